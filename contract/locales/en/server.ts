@@ -1,0 +1,51 @@
+import codes from './codes.json';
+import documents from './documents.json';
+import fields from './fields.json';
+import notifications from './notifications.json';
+import generalErrors from './errors/general.json';
+import accountsErrors from './errors/accounts.json';
+import galasErrors from './errors/galas.json';
+import salesErrors from './errors/sales.json';
+import statementsErrors from './errors/statements.json';
+import notificationsErrors from './errors/notifications.json';
+import fightersErrors from './errors/fighters.json';
+import registryErrors from './errors/registry.json';
+import gymsErrors from './errors/gyms.json';
+import boardErrors from './errors/board.json';
+import documentsErrors from './errors/documents.json';
+import layoutMail from './mail/layout.json';
+import accountsMail from './mail/accounts.json';
+import galasMail from './mail/galas.json';
+import ordersMail from './mail/orders.json';
+import notificationsMail from './mail/notifications.json';
+import gymsMail from './mail/gyms.json';
+import boardMail from './mail/board.json';
+
+export default {
+  codes,
+  fields,
+  notifications,
+  documents,
+  errors: {
+    ...generalErrors,
+    ...accountsErrors,
+    ...galasErrors,
+    ...salesErrors,
+    ...statementsErrors,
+    ...notificationsErrors,
+    ...fightersErrors,
+    ...registryErrors,
+    ...gymsErrors,
+    ...boardErrors,
+    ...documentsErrors,
+  },
+  mail: {
+    layout: layoutMail,
+    accounts: accountsMail,
+    galas: galasMail,
+    orders: ordersMail,
+    notifications: notificationsMail,
+    gyms: gymsMail,
+    board: boardMail,
+  },
+};

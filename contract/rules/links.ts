@@ -1,0 +1,20 @@
+/** Addresses in the app that mail and notifications point to. The navigation tables serve each one. */
+export const links = {
+  verify: (token: string): string => `/verify#${token}`,
+  reset: (token: string): string => `/reset#${token}`,
+  invite: (token: string): string => `/invite#${token}`,
+  settings: (): string => '/settings',
+  event: (eventId: string): string => `/events/${eventId}`,
+  fighterLink: (eventId: string, code: string): string => `/events/${eventId}?code=${code}`,
+  order: (orderId: string, secret?: string): string => `/orders/${orderId}${secret ? `#${secret}` : ''}`,
+  bout: (matchId: string, role: 'fighter' | 'gym_manager'): string =>
+    `/${role === 'fighter' ? 'fighter' : 'gym'}/matches/${matchId}`,
+  passport: (): string => '/fighter/passport',
+  fighterProfile: (): string => '/fighter/profile',
+  roster: (gymId: string): string => `/gym/roster?gymId=${gymId}`,
+  entries: (eventId: string): string => `/gym/entries?eventId=${eventId}`,
+  fightersWanted: (eventId: string): string => `/gym/wanted?eventId=${eventId}`,
+  boxes: (eventId: string): string => `/promoter/galas/${eventId}/boxes`,
+  board: (eventId: string): string => `/boards/${eventId}`,
+  operator: (): string => '/operator',
+};

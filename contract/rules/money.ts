@@ -1,0 +1,17 @@
+import type { Language } from '../schemas/codes';
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+function moneyFormat(language: Language, currency: string): Intl.NumberFormat {
+  const key = `${language} ${currency}`;
+  const format = formats.get(key) ?? new Intl.NumberFormat(language, { style: 'currency', currency });
+  formats.set(key, format);
+  return format;
+}
+
+/** Digits of the currency's minor unit: 2 for euros, 0 for yen. */
+export const minorDigits = (currency: string): number =>
+  moneyFormat('en', currency).resolvedOptions().maximumFractionDigits ?? 2;
+
+export const formatMoney = (cents: number, currency: string, language: Language): string =>
+  moneyFormat(language, currency).format(cents / 10 ** minorDigits(currency));

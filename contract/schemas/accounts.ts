@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { languages, roles } from './codes';
+import { emailAddress, id, instant, optionalLine } from './common';
+
+export const account = z.object({
+  id,
+  email: z.string(),
+  displayName: z.string(),
+  language: z.enum(languages),
+  roles: z.array(z.enum(roles)),
+  mainRole: z.enum(roles).nullable(),
+  emailVerified: z.boolean(),
+  operator: z.boolean(),
+  createdAt: instant,
+});
+export type Account = z.infer<typeof account>;
+
+/** The web app says so, and gets its refresh token as a cookie in place of a field. */
+const client = z.literal('web').optional();
+
+const typedPassword = z.string().normalize('NFC').min(1).max(1024);
+export const newPassword = z.string().normalize('NFC').min(10).max(128);
+
+export const signUpInput = z.object({
+  email: emailAddress,
+  password: newPassword,
+  displayName: optionalLine(80).optional(),
+  language: z.enum(languages).optional(),
+  role: z.enum(roles).optional(),
+  client,
+});
+export type SignUpInput = z.infer<typeof signUpInput>;
+
+export const loginInput = z.object({ email: emailAddress, password: typedPassword, client });
+export type LoginInput = z.infer<typeof loginInput>;
+
+export const refreshInput = z.object({ refreshToken: z.string().max(200).optional(), client });
+
+export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
+export type TokenPair = z.infer<typeof tokenPair>;
+
+export const signedIn = tokenPair.extend({ user: account });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const mailedToken = z.object({ token: z.string().trim().min(1).max(200) });
+
+export const roleInput = z.object({ role: z.enum(roles) });
+
+export const accountChanges = z.object({
+  displayName: optionalLine(80).optional(),
+  language: z.enum(languages).optional(),
+  mainRole: z.enum(roles).optional(),
+});
+export type AccountChanges = z.infer<typeof accountChanges>;

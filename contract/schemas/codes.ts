@@ -1,0 +1,47 @@
+export const languages = ['en', 'nl', 'de', 'fr', 'it'] as const;
+export type Language = (typeof languages)[number];
+
+export const roles = ['fighter', 'gym_manager', 'promoter', 'matchmaker'] as const;
+export type Role = (typeof roles)[number];
+
+export const categories = ['kickboxing', 'muay_thai', 'mma', 'boxing', 'grappling'] as const;
+export type Category = (typeof categories)[number];
+
+export const fightClasses = ['youth', 'n', 'c', 'b', 'a'] as const;
+export type FightClass = (typeof fightClasses)[number];
+
+export const fightStyles = [...categories, 'karate', 'taekwondo', 'wrestling', 'other'] as const;
+export type FightStyle = (typeof fightStyles)[number];
+
+export const genders = ['m', 'f', 'x'] as const;
+export type Gender = (typeof genders)[number];
+
+export const galaStatuses = ['draft', 'published', 'cancelled', 'finished'] as const;
+export type GalaStatus = (typeof galaStatuses)[number];
+
+export const orderStatuses = [
+  'pending',
+  'paid',
+  'failed',
+  'cancelled',
+  'refunded',
+  'partially_refunded',
+] as const;
+export type OrderStatus = (typeof orderStatuses)[number];
+
+export const registrationStates = ['entered', 'withdrawn', 'matched', 'confirmed', 'cancelled'] as const;
+export type RegistrationState = (typeof registrationStates)[number];
+
+export const matchStatuses = ['proposed', 'confirmed', 'cancelled'] as const;
+export type MatchStatus = (typeof matchStatuses)[number];
+
+export const subjects = [
+  'new_match',
+  'bout_cancelled',
+  'registration_confirmed',
+  'payment',
+  'event_reminder',
+  'fighter_joined',
+  'suspension',
+] as const;
+export type Subject = (typeof subjects)[number];

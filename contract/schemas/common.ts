@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import type { FieldText } from '../locales/field-text';
+
+/** Options for `.refine` that name the translated text shown under the field. */
+export const says = (text: FieldText, path?: PropertyKey[]): { params: object; path?: PropertyKey[] } => ({
+  params: { text },
+  ...(path && { path }),
+});
+
+/** Text that PostgreSQL can store: it refuses NUL, and JSON columns refuse half a surrogate pair. */
+const storable = z.string().refine((value) => !/[\0\p{Cs}]/u.test(value), says('characters'));
+
+/** Free text of several lines, which may be empty. */
+export const paragraphs = (max: number): z.ZodString => storable.trim().normalize('NFC').max(max);
+
+/** One line that may be empty. */
+export const optionalLine = (max: number): z.ZodString =>
+  paragraphs(max).overwrite((value) => value.replace(/\s+/g, ' '));
+
+export const line = (max: number): z.ZodString => optionalLine(max).min(1);
+
+export const emailAddress = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
+
+export const id = z.uuid();
+export const idParams = z.object({ id });
+
+export const instant = z.iso.datetime({ offset: true });
+export const day = z.iso.date();
+
+/** The wall clock at a venue, without an offset. The API sends it because phones convert zones unreliably. */
+export const venueTime = z.iso.datetime({ local: true });
+
+/** An amount in the currency's minor unit. */
+export const cents = z.int().min(0).max(1_000_000_000);
+
+export const pageQuery = z.object({
+  cursor: z.base64url().max(600).optional(),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+export type PageQuery = z.infer<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+export const pageOf = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
+  z.object({ items: z.array(item), next: z.string().nullable() });
+
+export const errorReply = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** Keyed by the field's path, such as `ticketTypes.0.capacity`. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorReply = z.infer<typeof errorReply>;
