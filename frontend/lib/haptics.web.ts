@@ -1,0 +1,5 @@
+import type { haptics as phoneHaptics } from './haptics';
+
+const still = (): void => undefined;
+
+export const haptics: typeof phoneHaptics = { tick: still, success: still, error: still };
