@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { radius, space, type Tone, useTheme } from '@/components/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+/** How a state looks. The icon is required so that colour is never the only signal. */
+export interface BadgeLook {
+  tone: Tone;
+  icon: IconName;
+}
+
+export function Badge({ label, tone, icon }: BadgeLook & { label: string }): ReactNode {
+  const { tones } = useTheme();
+  return (
+    // The outer row keeps the pill from stretching in a stack.
+    <Row style={{ maxWidth: '100%' }}>
+      <Row
+        gap="xs"
+        style={{
+          flexShrink: 1,
+          backgroundColor: tones[tone].wash,
+          borderRadius: radius.pill,
+          paddingVertical: space.xs,
+          paddingLeft: space.sm,
+          paddingRight: space.md,
+        }}
+      >
+        <Icon name={icon} size="small" tone={tone} />
+        <Text variant="tinyLabel" tone={tone}>
+          {label}
+        </Text>
+      </Row>
+    </Row>
+  );
+}

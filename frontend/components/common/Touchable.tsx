@@ -1,0 +1,24 @@
+import type { ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+
+import { sizes } from '@/components/theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+/** The base of every control: a button of a thumb's size that shows when it is pressed. */
+export function Touchable({ style, ...rest }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        { minHeight: sizes.target, minWidth: sizes.target },
+        style,
+        pressed && { opacity: 0.7 },
+      ]}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { usePreferences } from '@/store/preferences';
+
+import { darkTheme, lightTheme, type Theme } from './palette';
+
+export function useTheme(): Theme {
+  const chosen = usePreferences((preferences) => preferences.theme);
+  const system = useColorScheme();
+  return (chosen === 'system' ? system : chosen) === 'dark' ? darkTheme : lightTheme;
+}
+
+/** Makes a hook for styles that depend on the theme. Both sheets are built once. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles,
+): () => Styles {
+  const light = StyleSheet.create(build(lightTheme));
+  const dark = StyleSheet.create(build(darkTheme));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
