@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32, huge: 40 } as const;
 export type Space = keyof typeof space;
 
@@ -12,4 +14,4 @@ export type ContentWidth = keyof typeof widths;
 export const iconSizes = { small: 16, medium: 20, large: 24, huge: 32, emblem: 48 } as const;
 export type IconSize = keyof typeof iconSizes;
 
-export const motion = { fadeMs: 250, rise: 12 } as const;
+export const motion = { fadeMs: 250, rise: 12, nativeDriver: Platform.OS !== 'web' } as const;

@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { radius, useTheme } from '@/components/theme';
+import { absoluteUrl } from '@/lib/api-address';
+
+import { Icon, type IconName } from './Icon';
+
+interface PictureProps {
+  /** A path from the API, or a full address. */
+  uri: string | null | undefined;
+  /** Leave it out when the text beside the picture says the same. */
+  label?: string;
+  /** Stands in while there is no picture. */
+  icon?: IconName;
+  /** The side of a square. Without it the picture fills the width, at `aspectRatio`. */
+  size?: number;
+  aspectRatio?: number;
+  fit?: 'cover' | 'contain';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Picture({
+  uri,
+  label,
+  icon = 'image',
+  size,
+  aspectRatio = 1,
+  fit = 'cover',
+  style,
+}: PictureProps): ReactNode {
+  const { tones } = useTheme();
+  const shape = size ? { width: size, height: size } : { aspectRatio };
+  return (
+    <View
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      style={[styles.frame, shape, { backgroundColor: tones.accent.wash }, style]}
+    >
+      {uri ? (
+        <Image
+          source={absoluteUrl(uri)}
+          recyclingKey={uri}
+          accessibilityLabel=""
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name={icon} tone="accent" size={size && size < 80 ? 'large' : 'emblem'} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.control },
+});

@@ -1,0 +1,82 @@
+import { createContext, type ReactNode } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps, Stack } from '@/components/common';
+import { confirmDiscard, Notice, Sheet, useLeaveGuard } from '@/components/shared';
+
+import type { FormHandle } from './use-form';
+
+/** What Enter does in a text field. */
+export const SubmitContext = createContext<(() => Promise<void>) | undefined>(undefined);
+
+interface OfForm<Input extends FieldValues, Output> {
+  form: FormHandle<Input, Output>;
+}
+
+function LeaveGuard<Input extends FieldValues, Output>({ form }: OfForm<Input, Output>): ReactNode {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  useLeaveGuard(isDirty && !isSubmitting);
+  return null;
+}
+
+/** Stacks fields and lets Enter submit them. With `guard` it asks before unsaved changes are left behind. */
+export function Form<Input extends FieldValues, Output>({
+  form,
+  guard,
+  children,
+}: OfForm<Input, Output> & { guard?: boolean; children: ReactNode }): ReactNode {
+  return (
+    <SubmitContext value={form.submit}>
+      {guard && <LeaveGuard form={form} />}
+      <Stack gap="lg">{children}</Stack>
+    </SubmitContext>
+  );
+}
+
+type SubmitProps = Omit<ButtonProps, 'onPress' | 'busy'>;
+
+/** The form's button, under the reason why the last try failed. It may stand outside `Form`, in a foot bar. */
+export function SubmitButton<Input extends FieldValues, Output>({
+  form,
+  ...button
+}: OfForm<Input, Output> & SubmitProps): ReactNode {
+  const { t } = useTranslation();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const failure = errors.root?.message ?? (Object.keys(errors).length > 0 && t('common.checkFields'));
+  return (
+    <Stack gap="sm">
+      {!!failure && <Notice tone="danger" message={failure} />}
+      <Button writes {...button} busy={isSubmitting} onPress={form.submit} />
+    </Stack>
+  );
+}
+
+interface FormSheetProps {
+  title: string;
+  submit: SubmitProps;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet, which asks before it closes on typed text. */
+export function FormSheet<Input extends FieldValues, Output>({
+  form,
+  title,
+  submit,
+  onClose,
+  children,
+}: OfForm<Input, Output> & FormSheetProps): ReactNode {
+  const { isDirty } = useFormState({ control: form.control });
+  const close = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+  return (
+    <Sheet title={title} onClose={() => void close()}>
+      <Form form={form}>
+        {children}
+        <SubmitButton form={form} {...submit} />
+      </Form>
+    </Sheet>
+  );
+}

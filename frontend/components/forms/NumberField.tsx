@@ -1,0 +1,82 @@
+import { parseDecimal } from '@csm/contract/rules/decimal';
+import { minorDigits } from '@csm/contract/rules/money';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/hooks/useFormat';
+
+import { Input, type InputProps } from './Input';
+import type { Bound } from './use-form';
+
+interface NumberFieldProps extends InputProps {
+  /** How many decimals may be typed: none for a count, one for a weight. */
+  digits?: number;
+  /** Makes it an amount of money, whose value is in the currency's minor unit. */
+  currency?: string;
+}
+
+/** Keeps the text as typed and gives the form its number: null when blank, and NaN when it cannot be read. */
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  currency,
+  digits: allowedDigits = 0,
+  ...input
+}: Bound<Values, Output> & NumberFieldProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { money } = useFormat();
+  const {
+    field: { ref, value: held, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const [typed, setTyped] = useState<string>();
+  const digits = currency ? minorDigits(currency) : allowedDigits;
+  const value: number | null = held ?? null;
+
+  function read(text: string): number | null {
+    if (!text.trim()) return null;
+    const units = parseDecimal(text, digits);
+    return typeof units === 'number' ? units / (currency ? 1 : 10 ** digits) : NaN;
+  }
+
+  function print(): string {
+    if (value === null || Number.isNaN(value)) return '';
+    return (currency ? value / 10 ** digits : value).toLocaleString(i18n.language, {
+      useGrouping: false,
+      minimumFractionDigits: currency ? digits : 0,
+      maximumFractionDigits: digits,
+    });
+  }
+
+  // The form wins once it holds another number than was typed, as after a reset.
+  const text = typed !== undefined && Object.is(read(typed), value) ? typed : print();
+
+  function explain(): string | undefined {
+    if (error && Number.isNaN(value)) {
+      if (parseDecimal(text, digits) === 'ambiguous') return t('fields.ambiguousNumber');
+      return digits ? t('common.decimals', { count: digits }) : t('common.wholeNumber');
+    }
+    if (currency && (error?.type === 'too_small' || error?.type === 'too_big')) {
+      const limit = money(Number(error.types?.limit), currency);
+      return t(error.type === 'too_small' ? 'fields.tooLow' : 'fields.tooHigh', { limit });
+    }
+    return error?.message;
+  }
+
+  return (
+    <Input
+      ref={ref}
+      inputMode={digits ? 'decimal' : 'numeric'}
+      unit={currency}
+      value={text}
+      onChangeText={(next) => {
+        setTyped(next);
+        onChange(read(next));
+      }}
+      onBlur={onBlur}
+      error={explain()}
+      {...input}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { Input, type InputProps } from './Input';
+import type { Bound } from './use-form';
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: Bound<Values, Output> & InputProps): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Input
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...input}
+    />
+  );
+}

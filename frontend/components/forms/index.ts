@@ -1,0 +1,12 @@
+export * from './ChipsField';
+export * from './DateField';
+export { FieldNote } from './FieldFrame';
+export { Form, FormSheet, SubmitButton } from './Form';
+export * from './Input';
+export * from './NumberField';
+export * from './PicturePicker';
+export * from './SearchBox';
+export * from './Select';
+export * from './TextField';
+export * from './ToggleField';
+export * from './use-form';

@@ -1,0 +1,77 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardSkeleton, Stack } from '@/components/common';
+import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
+import { ApiError } from '@/lib/api-error';
+
+import { Empty } from './Empty';
+import { Notice } from './Notice';
+
+export interface Reading extends Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'> {
+  refetch: () => Promise<unknown>;
+}
+
+/** The record is gone or no longer this user's, so the cached copy must not be shown either. */
+export const isWithheld = ({ error }: Reading): boolean =>
+  error instanceof ApiError && [403, 404].includes(error.status);
+
+/** What stands in for data that has not come: a skeleton, the offline view, or the failure with a retry. */
+export function NotLoaded({ query, skeleton }: { query: Reading; skeleton?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (!online) {
+    return <Empty icon="cloud-off" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />;
+  }
+  if (query.error && !query.isFetching) {
+    return (
+      <Empty
+        icon="error-outline"
+        tone="danger"
+        title={t('common.loadFailed')}
+        message={query.error.message}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return (
+    <Stack accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
+      {skeleton ?? [0, 1, 2].map((place) => <CardSkeleton key={place} />)}
+    </Stack>
+  );
+}
+
+/** Says how old the data on screen is, when it could not be renewed. */
+export function StaleNotice({ query }: { query: Reading }): ReactNode {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const time = useFormat().clock(query.dataUpdatedAt);
+  if (!online) return <Notice tone="warning" icon="cloud-off" message={t('common.offlineSince', { time })} />;
+  if (!query.error) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t('common.lastUpdated', { time })}
+      message={query.error.message}
+      action={{ label: t('common.retry'), busy: query.isFetching, onPress: () => query.refetch() }}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  query: Reading & { data: Data | undefined };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
+  if (query.data === undefined || isWithheld(query)) return <NotLoaded query={query} skeleton={skeleton} />;
+  return (
+    <>
+      <StaleNotice query={query} />
+      {children(query.data)}
+    </>
+  );
+}

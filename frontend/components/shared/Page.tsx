@@ -1,0 +1,84 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+
+import { Stack } from '@/components/common';
+import { type ContentWidth, space, themed } from '@/components/theme';
+
+import { column, PageFrameContext, type Refresh } from './page-frame';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { PullToRefresh } from './Refresh';
+import { useDocumentTitle } from './use-document-title';
+
+export interface PageProps extends PageHeaderProps {
+  width?: ContentWidth;
+  /** Stays in view under the content and above the keyboard: a total, the main button, a bulk bar. */
+  foot?: ReactNode;
+  /** Adds pull to refresh. A `PagedList` brings its own. */
+  onRefresh?: Refresh;
+  /** Off when the child scrolls by itself, as a `PagedList` does. */
+  scroll?: boolean;
+  /** No header: the screen draws its own first-level heading. */
+  bare?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen. Its children are stacked with a gap. */
+export function Page({
+  width = 'office',
+  foot,
+  onRefresh,
+  scroll = true,
+  bare,
+  children,
+  ...header
+}: PageProps): ReactNode {
+  const styles = useStyles();
+  const frame = useRef<View>(null);
+  // The keyboard's height is measured from the window, so it must know what lies above this page.
+  const [top, setTop] = useState(0);
+  const [offered, offerRefresh] = useState<{ refresh: Refresh }>();
+  useDocumentTitle(header.title);
+
+  return (
+    <View ref={frame} style={styles.page} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.page}>
+        {!bare && <PageHeader {...header} width={width} onRefresh={onRefresh ?? offered?.refresh} />}
+        <PageFrameContext value={{ width, banner: header.banner, offerRefresh }}>
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              contentContainerStyle={[column(width), styles.content, header.banner && styles.underBanner]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <Stack gap="none" grow>
+              {children}
+            </Stack>
+          )}
+        </PageFrameContext>
+        {!!foot && (
+          <View style={styles.foot}>
+            <Stack gap="sm" style={column(width)}>
+              {foot}
+            </Stack>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
+  underBanner: { paddingTop: space.lg },
+  foot: {
+    paddingVertical: space.md,
+    backgroundColor: colors.bar,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Heading, IconButton, type IconName, Row, Stack, Text } from '@/components/common';
+import { type ContentWidth, radius, space, themed, useLayout, useTheme } from '@/components/theme';
+import { useBack } from '@/navigation/useBack';
+
+import { column, type Refresh } from './page-frame';
+import { RefreshButton } from './Refresh';
+
+/** A round button on a phone, and a labelled one on wider screens. */
+export interface PageAction {
+  label: string;
+  icon: IconName;
+  onPress: () => unknown;
+}
+
+export interface PageHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The accent band of the promoter's, gym's and matchmaker's pages. */
+  banner?: boolean;
+  actions?: (PageAction | false | undefined)[];
+}
+
+export function PageHeader({
+  title,
+  subtitle,
+  banner,
+  actions = [],
+  width,
+  onRefresh,
+}: PageHeaderProps & { width: ContentWidth; onRefresh?: Refresh }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { phone } = useLayout();
+  const styles = useStyles();
+  const back = useBack();
+  const round = banner ? 'banner' : 'card';
+  return (
+    <View style={banner && styles.banner}>
+      {banner && <View style={[styles.circle, styles.leftCircle]} />}
+      {banner && <View style={[styles.circle, styles.rightCircle]} />}
+      <Row style={[column(width), styles.row, !phone && styles.roomy]}>
+        {back && <IconButton icon="arrow-back" label={t('common.back')} variant={round} onPress={back} />}
+        <Stack gap="none" grow style={back && styles.afterBack}>
+          <Heading
+            level={1}
+            variant={banner || (phone && back) ? 'banner' : 'page'}
+            color={banner ? colors.onBanner : colors.text}
+            numberOfLines={2}
+          >
+            {title}
+          </Heading>
+          {!!subtitle && (
+            <Text variant="small" color={banner ? colors.onBanner : colors.muted} numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {actions.map(
+          (action) =>
+            action &&
+            (phone ? (
+              <IconButton key={action.label} variant={round} {...action} />
+            ) : (
+              <Button key={action.label} small variant="outline" {...action} />
+            )),
+        )}
+        {onRefresh && <RefreshButton variant={round} onRefresh={onRefresh} />}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themed(({ colors }) => ({
+  banner: { backgroundColor: colors.banner, overflow: 'hidden' },
+  circle: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.bannerVeil, opacity: 0.6 },
+  leftCircle: { width: 140, height: 140, left: -48, top: -76 },
+  rightCircle: { width: 200, height: 200, right: -56, bottom: -132 },
+  row: { minHeight: 68, paddingVertical: space.md },
+  roomy: { paddingVertical: space.page },
+  afterBack: { marginLeft: space.xs },
+}));

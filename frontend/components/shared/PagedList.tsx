@@ -1,0 +1,106 @@
+import type { Page } from '@csm/contract/schemas/common';
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactNode, use, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Stack } from '@/components/common';
+import { type Space, space } from '@/components/theme';
+
+import { Empty, type EmptyProps } from './Empty';
+import { isWithheld, NotLoaded, type Reading, StaleNotice } from './Loaded';
+import { column, PageFrameContext } from './page-frame';
+import { PullToRefresh } from './Refresh';
+
+export interface PagedQuery<Item>
+  extends Reading, Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage'> {
+  data: { pages: Page<Item>[] } | undefined;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Replaces the query's own items, for a list that is merged or grouped on the device. */
+  items?: Item[];
+  keyOf: (item: Item) => string;
+  /** Rows are recycled, so keep a row's state in the screen. */
+  renderItem: (item: Item) => ReactNode;
+  empty: EmptyProps;
+  /** Scrolls with the list and stays while it loads: filters, a search box, totals. */
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  columns?: number;
+  gap?: Space;
+}
+
+/** Goes in a `Page` with `scroll={false}`. */
+export function PagedList<Item>({
+  query,
+  items = query.data?.pages.flatMap((page) => page.items),
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  skeleton,
+  columns = 1,
+  gap = 'md',
+}: PagedListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { width, banner, offerRefresh } = use(PageFrameContext);
+  const { refetch } = query;
+  const shown = isWithheld(query) ? undefined : items;
+  const gutter = space[gap] / 2;
+
+  useEffect(() => {
+    offerRefresh?.({ refresh: refetch });
+    return () => offerRefresh?.(undefined);
+  }, [offerRefresh, refetch]);
+
+  return (
+    <FlashList
+      key={columns}
+      tabIndex={0}
+      data={shown}
+      numColumns={columns}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View style={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: space[gap] }}>
+          {renderItem(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <Stack style={{ paddingHorizontal: gutter, paddingTop: banner ? space.lg : space.xs }}>
+          {header}
+          {shown && query.data && <StaleNotice query={query} />}
+          <View />
+        </Stack>
+      }
+      ListEmptyComponent={
+        <View style={{ paddingHorizontal: gutter }}>
+          {shown ? <Empty {...empty} /> : <NotLoaded query={query} skeleton={skeleton} />}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={{ paddingBottom: space.page }}>
+          {query.hasNextPage && (
+            <Button
+              variant="quiet"
+              label={t('common.showMore')}
+              busy={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage()}
+            />
+          )}
+        </View>
+      }
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+      }}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={refetch} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...column(width), paddingHorizontal: space.page - gutter }}
+    />
+  );
+}

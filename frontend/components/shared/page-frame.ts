@@ -1,0 +1,23 @@
+import { createContext } from 'react';
+import type { ViewStyle } from 'react-native';
+
+import { type ContentWidth, space, widths } from '@/components/theme';
+
+export type Refresh = () => Promise<unknown>;
+
+interface PageFrame {
+  width: ContentWidth;
+  banner?: boolean;
+  /** Lets a list put its refresh button in the page's header. */
+  offerRefresh?: (offer: { refresh: Refresh } | undefined) => void;
+}
+
+export const PageFrameContext = createContext<PageFrame>({ width: 'office' });
+
+/** The centred column that a page's header, content and foot bar share. */
+export const column = (width: ContentWidth): ViewStyle => ({
+  width: '100%',
+  maxWidth: widths[width] + 2 * space.page,
+  alignSelf: 'center',
+  paddingHorizontal: space.page,
+});

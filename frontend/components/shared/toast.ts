@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+import type { NoticeProps } from './Notice';
+
+export interface Toast extends Omit<NoticeProps, 'action'> {
+  /** Makes the toast a button, which also keeps it longer. */
+  onPress?: () => void;
+}
+
+export const useShownToast = create<{ shown?: Toast }>(() => ({}));
+
+/** Shows a short message in place of the last one. A bare text reports success, and an error its message. */
+export function toast(content: string | Error | Toast): void {
+  const shown: Toast =
+    typeof content === 'string'
+      ? { message: content }
+      : content instanceof Error
+        ? { message: content.message, tone: 'danger' }
+        : content;
+  useShownToast.setState({ shown });
+}

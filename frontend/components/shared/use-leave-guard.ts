@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { i18n } from '@/lib/i18n';
+import { holdUnload } from '@/lib/unload';
+
+import { confirm } from './questions';
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    danger: true,
+    icon: 'edit-off',
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+  });
+
+/** Asks before unsaved changes are lost by leaving the screen or closing the browser's tab. */
+export function useLeaveGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, ({ data }) => {
+    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
+  });
+  useEffect(() => (unsaved ? holdUnload() : undefined), [unsaved]);
+}

@@ -1,0 +1,32 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+
+import type { PickedFile } from './pick-file';
+
+const LONGEST_SIDE = 1600;
+
+/** A picture from the library, scaled down so that it uploads quickly from a hall's network. */
+export async function pickPicture(square: boolean): Promise<PickedFile | 'denied' | undefined> {
+  if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+  const picked = await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: square, aspect: [1, 1] });
+  const asset = picked.assets?.[0];
+  if (!asset) return undefined;
+
+  const editor = ImageManipulator.manipulate(asset.uri);
+  const side = Math.min(asset.width, asset.height);
+  const { width, height } = square ? { width: side, height: side } : asset;
+  if (square) {
+    const [originX, originY] = [Math.floor((asset.width - side) / 2), Math.floor((asset.height - side) / 2)];
+    editor.crop({ originX, originY, width, height });
+  }
+  if (Math.max(width, height) > LONGEST_SIDE) {
+    editor.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+  }
+
+  // A logo keeps its transparency.
+  const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const image = await editor.renderAsync();
+  const { uri, base64 = '' } = await image.saveAsync({ format, compress: 0.9, base64: true });
+  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)).buffer;
+  return { name: `picture.${format}`, type: `image/${format}`, bytes, uri };
+}

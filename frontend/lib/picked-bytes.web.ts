@@ -1,0 +1,4 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
+
+export const pickedBytes = (asset: DocumentPickerAsset): Promise<ArrayBuffer> =>
+  new Response(asset.file).arrayBuffer();
