@@ -8,7 +8,11 @@ const LONGEST_SIDE = 1600;
 /** A picture from the library, scaled down so that it uploads quickly from a hall's network. */
 export async function pickPicture(square: boolean): Promise<PickedFile | 'denied' | undefined> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
-  const picked = await launchImageLibraryAsync({ mediaTypes: 'images', allowsEditing: square, aspect: [1, 1] });
+  const picked = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsEditing: square,
+    aspect: [1, 1],
+  });
   const asset = picked.assets?.[0];
   if (!asset) return undefined;
 

@@ -1,4 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-export const pickedBytes = (asset: DocumentPickerAsset): Promise<ArrayBuffer> => new File(asset.uri).arrayBuffer();
+export const pickedBytes = (asset: DocumentPickerAsset): Promise<ArrayBuffer> =>
+  new File(asset.uri).arrayBuffer();

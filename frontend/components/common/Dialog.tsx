@@ -22,7 +22,13 @@ export function Dialog({ label, onClose, sheet, above, children }: DialogProps):
   const insets = useSafeAreaInsets();
   const docked = useLayout().phone && sheet;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[docked ? styles.bottom : styles.middle, { paddingTop: insets.top + space.page }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

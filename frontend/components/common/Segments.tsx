@@ -39,6 +39,11 @@ export function Segments<Value>({ label, options, value, onChange }: ChoiceProps
 
 const useStyles = themed(({ colors }) => ({
   track: { backgroundColor: colors.hairline, borderRadius: radius.card, padding: space.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.md, borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
   selected: { backgroundColor: colors.accent },
 }));

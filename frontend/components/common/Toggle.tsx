@@ -63,7 +63,9 @@ export function Toggle(props: ToggleProps): ReactNode {
   return (
     <OnOffRow role="switch" {...props}>
       <View style={[styles.track, props.value && styles.trackOn]}>
-        <View style={styles.thumb}>{props.value && <Icon name="check" size="small" color={fixedColors.ink} />}</View>
+        <View style={styles.thumb}>
+          {props.value && <Icon name="check" size="small" color={fixedColors.ink} />}
+        </View>
       </View>
     </OnOffRow>
   );
@@ -95,6 +97,13 @@ const useStyles = themed(({ colors }) => ({
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { ...centred, width: 22, height: 22, borderRadius: radius.pill, backgroundColor: fixedColors.paper },
-  box: { ...centred, width: 24, height: 24, borderRadius: 6, borderWidth: 2, borderColor: colors.inputBorder },
+  box: {
+    ...centred,
+    width: 24,
+    height: 24,
+    borderRadius: 6,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+  },
   boxOn: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -25,7 +25,9 @@ export function ChipsField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const chosen: string[] = field.value ?? [];
   const flip = (flipped: string): void =>
-    field.onChange(options.map(({ value }) => value).filter((value) => chosen.includes(value) !== (value === flipped)));
+    field.onChange(
+      options.map(({ value }) => value).filter((value) => chosen.includes(value) !== (value === flipped)),
+    );
   return (
     <Stack gap="sm">
       <Text variant="label">{label}</Text>

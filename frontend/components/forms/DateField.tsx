@@ -13,6 +13,12 @@ export function DateField<Values extends FieldValues, Output>({
 }: Bound<Values, Output> & FieldLook & { time?: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
-    <DateInput icon="event" value={field.value ?? ''} onChange={field.onChange} error={fieldState.error?.message} {...look} />
+    <DateInput
+      icon="event"
+      value={field.value ?? ''}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      {...look}
+    />
   );
 }

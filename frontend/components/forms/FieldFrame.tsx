@@ -13,7 +13,11 @@ export interface FieldLook {
 }
 
 /** The error under a field, or else its hint. */
-export function FieldNote({ id, error, hint }: { id?: string } & Pick<FieldLook, 'error' | 'hint'>): ReactNode {
+export function FieldNote({
+  id,
+  error,
+  hint,
+}: { id?: string } & Pick<FieldLook, 'error' | 'hint'>): ReactNode {
   if (error) {
     return (
       <Text key="error" id={id} role="alert" aria-live="polite" variant="small" tone="danger">

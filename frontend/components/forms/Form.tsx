@@ -1,10 +1,11 @@
 import { createContext, type ReactNode } from 'react';
-import { type FieldValues, useFormState } from 'react-hook-form';
+import { type FieldError, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps, Stack } from '@/components/common';
 import { confirmDiscard, Notice, Sheet, useLeaveGuard } from '@/components/shared';
 
+import { WHOLE_FORM } from './resolver';
 import type { FormHandle } from './use-form';
 
 /** What Enter does in a text field. */
@@ -43,7 +44,8 @@ export function SubmitButton<Input extends FieldValues, Output>({
 }: OfForm<Input, Output> & SubmitProps): ReactNode {
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const failure = errors.root?.message ?? (Object.keys(errors).length > 0 && t('common.checkFields'));
+  const fault = errors.root ?? (errors[WHOLE_FORM] as FieldError | undefined);
+  const failure = fault?.message ?? (Object.keys(errors).length > 0 && t('common.checkFields'));
   return (
     <Stack gap="sm">
       {!!failure && <Notice tone="danger" message={failure} />}

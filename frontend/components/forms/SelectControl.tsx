@@ -15,7 +15,14 @@ export interface SelectControlProps {
 }
 
 /** The system's own list, lying unseen over the field's box. */
-export function SelectControl({ label, options, value, onPick, disabled, ...rest }: SelectControlProps): ReactNode {
+export function SelectControl({
+  label,
+  options,
+  value,
+  onPick,
+  disabled,
+  ...rest
+}: SelectControlProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Picker

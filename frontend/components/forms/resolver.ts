@@ -5,6 +5,9 @@ import type { core, ZodType } from 'zod';
 
 import { i18n } from '@/lib/i18n';
 
+/** Where a fault of no single field goes. Not `root`, which the library clears before it submits. */
+export const WHOLE_FORM = 'wholeForm';
+
 function without(value: unknown, [key, ...deeper]: PropertyKey[]): unknown {
   if (key === undefined) return undefined;
   const parent = value as Record<PropertyKey, unknown>;
@@ -29,7 +32,8 @@ export function schemaResolver<Input extends FieldValues, Output>(
     if (result.success) return { values: result.data, errors: {} };
 
     const errors: Record<string, FieldError> = {};
-    for (const issue of result.error.issues) errors[issue.path.join('.') || 'root'] ??= toFieldError(issue);
+    for (const issue of result.error.issues)
+      errors[issue.path.join('.') || WHOLE_FORM] ??= toFieldError(issue);
     return { values: {}, errors: toNestErrors(errors, options) };
   };
 }

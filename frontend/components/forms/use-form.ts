@@ -24,8 +24,11 @@ interface FormOptions<Input extends FieldValues, Output> {
 }
 
 /** Read its state with `useWatch` and `useFormState`: the React Compiler cannot see `watch()` change. */
-export interface FormHandle<Input extends FieldValues, Output = Input>
-  extends UseFormReturn<Input, unknown, Output> {
+export interface FormHandle<Input extends FieldValues, Output = Input> extends UseFormReturn<
+  Input,
+  unknown,
+  Output
+> {
   submit: () => Promise<void>;
 }
 

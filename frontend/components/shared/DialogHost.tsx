@@ -18,7 +18,13 @@ export function DialogHost(): ReactNode {
   const { title, message, icon, danger, choices, cancelLabel = t('common.cancel'), answer } = question;
   const pair = choices.length === 1;
   const cancel = (
-    <Button small grow={pair} variant={pair ? 'outline' : 'quiet'} label={cancelLabel} onPress={() => answer()} />
+    <Button
+      small
+      grow={pair}
+      variant={pair ? 'outline' : 'quiet'}
+      label={cancelLabel}
+      onPress={() => answer()}
+    />
   );
   const buttons = choices.map((choice, place) => (
     <Button key={choice.label} small grow={pair} {...choice} onPress={() => answer(place)} />
@@ -27,7 +33,11 @@ export function DialogHost(): ReactNode {
     <Dialog label={title} onClose={() => answer()}>
       <ScrollView contentContainerStyle={{ padding: space.page, gap: space.page }}>
         <Stack align="center" gap="sm">
-          <IconTile large icon={icon ?? (danger ? 'warning-amber' : 'help-outline')} tone={danger ? 'danger' : 'accent'} />
+          <IconTile
+            large
+            icon={icon ?? (danger ? 'warning-amber' : 'help-outline')}
+            tone={danger ? 'danger' : 'accent'}
+          />
           <Heading align="center">{title}</Heading>
           {!!message && (
             <Text variant="small" tone="muted" align="center">

@@ -19,7 +19,16 @@ interface ListRowProps {
 }
 
 /** One line of a list, inside a `Card`. */
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress, children }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
   const Main = onPress ? Touchable : View;
   return (
     <Row wrap justify="end">

@@ -23,7 +23,9 @@ export function NotLoaded({ query, skeleton }: { query: Reading; skeleton?: Reac
   const { t } = useTranslation();
   const online = useOnline();
   if (!online) {
-    return <Empty icon="cloud-off" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />;
+    return (
+      <Empty icon="cloud-off" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />
+    );
   }
   if (query.error && !query.isFetching) {
     return (

@@ -40,7 +40,11 @@ export function Page({
   useDocumentTitle(header.title);
 
   return (
-    <View ref={frame} style={styles.page} onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}>
+    <View
+      ref={frame}
+      style={styles.page}
+      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
+    >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.page}>
         {!bare && <PageHeader {...header} width={width} onRefresh={onRefresh ?? offered?.refresh} />}
         <PageFrameContext value={{ width, banner: header.banner, offerRefresh }}>

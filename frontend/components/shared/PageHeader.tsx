@@ -76,7 +76,12 @@ export function PageHeader({
 
 const useStyles = themed(({ colors }) => ({
   banner: { backgroundColor: colors.banner, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.bannerVeil, opacity: 0.6 },
+  circle: {
+    position: 'absolute',
+    borderRadius: radius.pill,
+    backgroundColor: colors.bannerVeil,
+    opacity: 0.6,
+  },
   leftCircle: { width: 140, height: 140, left: -48, top: -76 },
   rightCircle: { width: 200, height: 200, right: -56, bottom: -132 },
   row: { minHeight: 68, paddingVertical: space.md },

@@ -20,7 +20,11 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
           <Row key={place} role="listitem" gap="md" align="stretch">
             <Stack gap="none" align="center">
               <IconTile icon={icon} tone={tone} />
-              {more && <View style={{ flexGrow: 1, width: 2, minHeight: space.lg, backgroundColor: colors.hairline }} />}
+              {more && (
+                <View
+                  style={{ flexGrow: 1, width: 2, minHeight: space.lg, backgroundColor: colors.hairline }}
+                />
+              )}
             </Stack>
             <Stack gap="none" grow style={more && { paddingBottom: space.lg }}>
               <Text variant="card">{title}</Text>
