@@ -17,3 +17,8 @@ export const finishesAt = (gala: Scheduled): Date => addHours(gala.startsAt, RUN
 /** `finished` is never stored: a published gala becomes so by the clock alone. */
 export const statusAt = (gala: Scheduled & { status: GalaStatus }, now: Date): GalaStatus =>
   gala.status === 'published' && finishesAt(gala) <= now ? 'finished' : gala.status;
+
+export const isShopOpen = (
+  gala: Scheduled & { status: GalaStatus; ticketsOnSale: boolean },
+  now: Date,
+): boolean => gala.status === 'published' && gala.ticketsOnSale && !isPast(gala, now);

@@ -14,6 +14,7 @@ export const links = {
   roster: (gymId: string): string => `/gym/roster?gymId=${gymId}`,
   entries: (eventId: string): string => `/gym/entries?eventId=${eventId}`,
   fightersWanted: (eventId: string): string => `/gym/wanted?eventId=${eventId}`,
+  galas: (): string => '/promoter/galas',
   boxes: (eventId: string): string => `/promoter/galas/${eventId}/boxes`,
   board: (eventId: string): string => `/boards/${eventId}`,
   operator: (): string => '/operator',

@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { version } from '../../package.json';
+import { StartFault } from '../support/start-fault';
+import { runServer } from './run-server';
+
+const USAGE = `Usage: csm COMMAND
+
+  demo           the server with sample data, simulated payments and a mailbox page
+  serve          the real server; needs PUBLIC_URL, SMTP_URL and OPERATOR_EMAILS
+
+Settings are environment variables: see docs/server.md.`;
+
+async function run([command, ...rest]: string[]): Promise<void> {
+  if ((command === 'demo' || command === 'serve') && rest.length === 0) return runServer(command);
+  if (command === '--version') return console.log(version);
+  if (command === '--help' || command === 'help') return console.log(USAGE);
+  console.error(USAGE);
+  process.exitCode = 2;
+}
+
+await run(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof StartFault ? error.message : error);
+  process.exit(1);
+});

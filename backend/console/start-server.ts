@@ -1,0 +1,79 @@
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+
+import type { Clock, Context } from '../context';
+import { connect } from '../database/connect';
+import { startJobQueue } from '../database/job-queue';
+import { claimFor, migrate } from '../database/migrate';
+import { hearSignals } from '../database/signals';
+import { createDemo, type Demo } from '../demo';
+import { buildApp } from '../http/build-app';
+import { routes } from '../http/routes';
+import { startSendingMail } from '../jobs/send-mail';
+import { startSweeps } from '../jobs/sweeps';
+import { smtpMailer } from '../mail/smtp';
+import { createLog } from '../support/log';
+import type { Stop } from '../support/repeat';
+import type { Settings } from '../support/settings';
+import { openFrontDoor } from './front-door';
+
+export interface RunningServer {
+  ctx: Context;
+  demo: Demo | undefined;
+  stop: Stop;
+}
+
+const systemClock: Clock = { now: () => new Date() };
+
+/** Puts the parts together. They stop in the reverse of the order in which they started. */
+export async function startServer(asked: Settings, clock = systemClock): Promise<RunningServer> {
+  const stops: Stop[] = [];
+  const stop: Stop = async () => {
+    for (const stopPart of stops.splice(0).reverse()) await stopPart();
+  };
+
+  try {
+    const door = await openFrontDoor(asked);
+    stops.push(door.close);
+    const { port } = door.server.address() as AddressInfo;
+    const settings = { ...asked, port, publicUrl: asked.publicUrl.replace(/:0$/, `:${port}`) };
+    const log = createLog(settings.logLevel);
+
+    const { db, engine } = await connect(settings, log);
+    stops.push(() => engine.close());
+    const signals = await hearSignals(engine);
+
+    const { ctx, demo } = await engine.exclusively(async () => {
+      await migrate(db);
+      await claimFor(db, settings.mode);
+      const queue = await startJobQueue(db, log);
+      stops.push(() => queue.stop({ graceful: false, close: false }));
+      const ctx: Context = { db, queue, signals, clock, settings, log };
+      return { ctx, demo: settings.mode === 'demo' ? await createDemo(ctx) : undefined };
+    });
+
+    const smtp = settings.smtpUrl ? smtpMailer(settings.smtpUrl) : undefined;
+    const mailers = [smtp, demo?.mailbox].filter((mailer) => mailer !== undefined);
+    stops.push(async () => smtp?.close());
+    stops.push(
+      startSendingMail(ctx, async (mail) => {
+        for (const mailer of mailers) await mailer.send(mail);
+      }),
+      startSweeps(ctx),
+    );
+    if (demo) stops.push(demo.start());
+
+    const app = await buildApp(ctx, {
+      routes: [...routes, ...(demo?.routes ?? [])],
+      intercept: demo?.intercept,
+      webRoot: fileURLToPath(import.meta.resolve('#dist/web')),
+    });
+    await app.ready();
+    door.admitTo(app);
+    stops.push(async () => void (await Promise.all([door.close(), app.close()])));
+    return { ctx, demo, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

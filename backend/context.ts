@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+
+import type { Database } from './database/connect';
+import type { JobQueue } from './database/job-queue';
+import type { Signals } from './database/signals';
+import type { Settings } from './support/settings';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What every service is handed. Rules read the time from `clock`, never from SQL, so tests can move it. */
+export interface Context {
+  db: Database;
+  queue: JobQueue;
+  signals: Signals;
+  clock: Clock;
+  settings: Settings;
+  log: Logger;
+}
+
+/**
+ * Runs `work` in a transaction, or in the one that is already open. Use only the context that it receives, and no
+ * network: the embedded database has one connection, so a query through the outer context would wait for ever.
+ */
+export const atomically = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> =>
+  ctx.db.isTransaction ? work(ctx) : ctx.db.transaction().execute((db) => work({ ...ctx, db }));

@@ -1,0 +1,31 @@
+import { mkdir } from 'node:fs/promises';
+
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import type { Logger } from 'pino';
+
+import type { StorageSettings } from '../support/settings';
+import { StartFault } from '../support/start-fault';
+import { openEmbedded } from './embedded/open-embedded';
+import type { Engine } from './engine';
+import { openPostgres } from './postgres';
+import type { Tables } from './tables';
+
+/** Columns are snake_case in SQL and camelCase in TypeScript, also the keys inside a JSON result. */
+export type Database = Kysely<Tables>;
+
+export interface Connection {
+  db: Database;
+  engine: Engine;
+}
+
+export async function connect({ dataDir, databaseUrl }: StorageSettings, log: Logger): Promise<Connection> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error: NodeJS.ErrnoException) => {
+    throw new StartFault(`DATA_DIR ${dataDir} cannot be used as a folder (${error.code}).`);
+  });
+  const engine = await (databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir, log));
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: engine.pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+  return { db, engine };
+}

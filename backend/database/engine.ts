@@ -1,0 +1,11 @@
+import type pg from 'pg';
+
+/** What differs between the embedded database and a PostgreSQL server. Both speak through the `pg` driver. */
+export interface Engine {
+  pool: pg.Pool;
+  /** Calls `hear` for every NOTIFY on the channel, and `resumed` after a gap in which some may have been lost. */
+  listen(channel: string, hear: (payload: string) => void, resumed: () => void): Promise<void>;
+  /** Runs `work` while no other process does. */
+  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,43 @@
+import { CompiledQuery } from 'kysely';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+
+import type { Database } from './connect';
+
+export type JobQueue = PgBoss;
+
+/** Each lane has its own worker, so a reset or a ticket never waits behind a mailing. */
+export const mailLanes = ['account', 'tickets', 'bulk'] as const;
+export type MailLane = (typeof mailLanes)[number];
+
+const DAY_SECONDS = 86_400;
+
+/** Lets pg-boss write through this handle, and so inside its transaction. */
+export const through = (db: Database): PgBoss.Db => ({
+  executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)),
+});
+
+export async function startJobQueue(db: Database, log: Logger): Promise<JobQueue> {
+  const queue = new PgBoss({
+    db: through(db),
+    schedule: false,
+    maintenanceIntervalSeconds: 10,
+    archiveCompletedAfterSeconds: 600,
+    archiveFailedAfterSeconds: 7 * DAY_SECONDS,
+    deleteAfterMinutes: 1,
+  });
+  queue.on('error', (err) => log.error({ err }, 'job queue failed'));
+  await queue.start();
+  for (const name of mailLanes) {
+    // The first retry comes within 20 s, and the doubling waits add up to about two days. A job that a killed
+    // process left active is taken again once it expires.
+    await queue.createQueue(name, {
+      name,
+      retryLimit: 14,
+      retryDelay: 10,
+      retryBackoff: true,
+      expireInSeconds: 45,
+    });
+  }
+  return queue;
+}

@@ -1,0 +1,50 @@
+export const board = `
+create table gala_matchmakers (
+  id uuid primary key default gen_random_uuid(),
+  event_id uuid not null references events on delete cascade,
+  user_id uuid references users on delete cascade,
+  invite_email text not null,
+  state text not null check (state in ('invited', 'accepted', 'revoked')),
+  created_at timestamptz not null,
+  check (state <> 'accepted' or user_id is not null)
+);
+create index on gala_matchmakers (event_id);
+create index on gala_matchmakers (user_id);
+
+create table registrations (
+  id uuid primary key default gen_random_uuid(),
+  event_id uuid not null references events,
+  -- Null once the fighter has deleted their account; orders still count for the gym.
+  fighter_id uuid references fighters on delete set null,
+  gym_id uuid not null references gyms,
+  category text not null,
+  class text not null,
+  weight_tenths integer not null check (weight_tenths between 300 and 2000),
+  state text not null check (state in ('entered', 'withdrawn', 'matched', 'confirmed', 'cancelled')),
+  history jsonb not null,
+  link_code text not null,
+  song text references uploads,
+  created_at timestamptz not null,
+  constraint one_entry_per_gala unique (event_id, fighter_id),
+  unique (event_id, link_code)
+);
+create index on registrations (fighter_id);
+create index on registrations (gym_id, event_id);
+
+create table matches (
+  id uuid primary key default gen_random_uuid(),
+  event_id uuid not null references events,
+  red_reg_id uuid not null references registrations,
+  blue_reg_id uuid not null references registrations check (blue_reg_id <> red_reg_id),
+  category text not null,
+  class text not null,
+  max_weight_on boolean not null,
+  match_weight_tenths integer not null,
+  rounds integer not null,
+  status text not null check (status in ('proposed', 'confirmed', 'cancelled')),
+  created_at timestamptz not null
+);
+create index on matches (event_id);
+create index on matches (red_reg_id);
+create index on matches (blue_reg_id);
+`;

@@ -1,0 +1,16 @@
+import { groundwork } from './0001-groundwork';
+import { accounts } from './0002-accounts';
+import { galas } from './0003-galas';
+import { gyms } from './0004-gyms';
+import { fighters } from './0005-fighters';
+import { board } from './0006-board';
+
+/** Applied in the order of their names. A released one never changes: add the next. */
+export const migrations: Record<string, string> = {
+  '0001-groundwork': groundwork,
+  '0002-accounts': accounts,
+  '0003-galas': galas,
+  '0004-gyms': gyms,
+  '0005-fighters': fighters,
+  '0006-board': board,
+};

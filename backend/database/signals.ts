@@ -1,0 +1,42 @@
+import { EventEmitter } from 'node:events';
+
+import { sql } from 'kysely';
+
+import type { Database } from './connect';
+import type { Engine } from './engine';
+
+/**
+ * `figures`: ids of galas whose ticket boxes changed. `inbox`: ids of users with a new or read notification.
+ * `sessions`: ids of sessions that ended.
+ */
+export type Topic = 'figures' | 'inbox' | 'sessions';
+
+/** Hears what any process announced. `resumed` follows a lost connection, when anything may have changed unheard. */
+export type Signals = EventEmitter<Record<Topic, [ids: string[]]> & { resumed: [] }>;
+
+const CHANNEL = 'csm';
+
+/** A NOTIFY holds under 8,000 bytes. */
+const IDS_PER_NOTIFY = 200;
+
+/** Sent when the transaction commits, and never if it rolls back. */
+export async function announce(db: Database, topic: Topic, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const payloads = Array.from({ length: Math.ceil(ids.length / IDS_PER_NOTIFY) }, (_, part) =>
+    [topic, ...ids.slice(part * IDS_PER_NOTIFY, (part + 1) * IDS_PER_NOTIFY)].join(' '),
+  );
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(db);
+}
+
+export async function hearSignals(engine: Engine): Promise<Signals> {
+  const signals: Signals = new EventEmitter();
+  await engine.listen(
+    CHANNEL,
+    (payload) => {
+      const [topic, ...ids] = payload.split(' ');
+      signals.emit(topic as Topic, ids);
+    },
+    () => signals.emit('resumed'),
+  );
+  return signals;
+}

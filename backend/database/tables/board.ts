@@ -1,0 +1,36 @@
+import type { Category, FightClass, MatchStatus, RegistrationState } from '@csm/contract/schemas/codes';
+import type { Generated } from 'kysely';
+
+import type { Json, Moment } from './columns';
+import type { Invited } from './gyms';
+
+export interface BoardTables {
+  galaMatchmakers: Invited & { eventId: string };
+  registrations: {
+    id: Generated<string>;
+    eventId: string;
+    fighterId: string | null;
+    gymId: string;
+    category: Category;
+    class: FightClass;
+    weightTenths: number;
+    state: RegistrationState;
+    history: Json<{ state: RegistrationState; at: string }[]>;
+    linkCode: string;
+    song: string | null;
+    createdAt: Moment;
+  };
+  matches: {
+    id: Generated<string>;
+    eventId: string;
+    redRegId: string;
+    blueRegId: string;
+    category: Category;
+    class: FightClass;
+    maxWeightOn: boolean;
+    matchWeightTenths: number;
+    rounds: number;
+    status: MatchStatus;
+    createdAt: Moment;
+  };
+}

@@ -1,0 +1,67 @@
+import type { Category, GalaStatus } from '@csm/contract/schemas/codes';
+import type { Generated, Selectable } from 'kysely';
+
+import type { Moment } from './columns';
+
+export interface GalaTables {
+  promoters: {
+    id: Generated<string>;
+    userId: string | null;
+    federation: string;
+    iban: string | null;
+    accountHolder: string;
+    address: Generated<string>;
+    vatNumber: Generated<string>;
+    terms: Generated<string>;
+    ticketLogo: string | null;
+    scannerCode: string;
+    approvedAt: Moment | null;
+    createdAt: Moment;
+  };
+  promoterIbans: { promoterId: string; iban: string };
+  events: {
+    id: Generated<string>;
+    promoterId: string;
+    name: string;
+    poster: string | null;
+    startsAt: Moment;
+    timeZone: string;
+    venueName: string;
+    city: string;
+    country: string;
+    categories: Category[];
+    currency: string;
+    commissionPercent: number;
+    vatPercent: number;
+    status: Exclude<GalaStatus, 'finished'>;
+    ticketsOnSale: boolean;
+    /** Rises with each save, and not with sales. */
+    version: Generated<number>;
+    /** Rises with each change to the ticket boxes. */
+    figuresVersion: Generated<number>;
+    firstPublishedAt: Moment | null;
+    createdAt: Moment;
+  };
+  ticketTypes: {
+    id: Generated<string>;
+    eventId: string;
+    position: number;
+    name: string;
+    priceCents: number;
+    capacity: number;
+    /** Left out of the shop; the box office still sells it. */
+    hidden: Generated<boolean>;
+    /** Shown in the shop, but not for sale there now. */
+    paused: Generated<boolean>;
+    /** Set by its first order: from then on it cannot be deleted, and the gala's currency is fixed. */
+    ordered: Generated<boolean>;
+    sold: Generated<number>;
+    held: Generated<number>;
+    scanned: Generated<number>;
+    revenueCents: Generated<number>;
+  };
+}
+
+export type PromoterRow = Selectable<GalaTables['promoters']>;
+export type GalaRow = Selectable<GalaTables['events']>;
+export type TicketTypeRow = Selectable<GalaTables['ticketTypes']>;

@@ -1,0 +1,9 @@
+import type { Generated } from 'kysely';
+
+import type { Mode } from '../../support/settings';
+import type { Moment } from './columns';
+
+export interface GroundworkTables {
+  installation: { mode: Mode; sampled: Generated<boolean> };
+  throttles: { key: string; used: number; resetsAt: Moment };
+}

@@ -1,0 +1,29 @@
+import type { Generated } from 'kysely';
+
+import type { Day, Moment } from './columns';
+
+export interface Invited {
+  id: Generated<string>;
+  userId: string | null;
+  inviteEmail: string;
+  state: 'invited' | 'accepted' | 'revoked';
+  createdAt: Moment;
+}
+
+export interface GymTables {
+  gyms: {
+    id: Generated<string>;
+    name: string;
+    logo: string | null;
+    address: string;
+    contactPhone: Generated<string>;
+    contactEmail: string;
+    certifiedUntil: Day | null;
+    createdAt: Moment;
+  };
+  gymManagers: Invited & {
+    gymId: string;
+    mailNewGala: Generated<boolean>;
+    mailFightersWanted: Generated<boolean>;
+  };
+}

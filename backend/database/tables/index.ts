@@ -1,0 +1,9 @@
+import type { AccountTables } from './accounts';
+import type { BoardTables } from './board';
+import type { FighterTables } from './fighters';
+import type { GalaTables } from './galas';
+import type { GroundworkTables } from './groundwork';
+import type { GymTables } from './gyms';
+
+export interface Tables
+  extends GroundworkTables, AccountTables, GalaTables, GymTables, FighterTables, BoardTables {}

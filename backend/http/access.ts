@@ -1,0 +1,62 @@
+import { languages, type Language, type Role } from '@csm/contract/schemas/codes';
+import type { FastifyRequest } from 'fastify';
+import Negotiator from 'negotiator';
+
+import type { Context } from '../context';
+import { actorFor, type Actor } from '../services/accounts/actor';
+import { networkOf } from '../support/network-address';
+import { forbidden, unauthenticated } from '../support/refusal';
+import type { Api } from './api';
+
+/**
+ * Who may make a call; policies then decide on the record. `public` works the same with a dead token. `optional` is
+ * open to guests but answers 401 to a dead token, so that the app refreshes it and the account is credited.
+ */
+export type Access = 'public' | 'optional' | 'account' | 'operator' | readonly Role[];
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Null for a guest. Behind an access rule that needs an account, use `actorOf`. */
+    actor: Actor | null;
+  }
+}
+
+export function actorOf(request: FastifyRequest): Actor {
+  if (!request.actor) throw unauthenticated();
+  return request.actor;
+}
+
+export const languageOf = (request: FastifyRequest): Language =>
+  request.actor?.language ??
+  (new Negotiator(request.raw).language([...languages]) as Language | undefined) ??
+  'en';
+
+export const networkAddressOf = (request: FastifyRequest): string => networkOf(request.ip);
+
+function enforce(request: FastifyRequest, access: Access): void {
+  if (access === 'public' || (access === 'optional' && !request.headers.authorization)) return;
+  const actor = actorOf(request);
+  if (access === 'optional' || access === 'account') return;
+  const allowed = access === 'operator' ? actor.operator : access.some((role) => actor.roles.includes(role));
+  if (!allowed) throw forbidden('role_missing');
+}
+
+export function guardAccess(api: Api, ctx: Context): void {
+  api.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`${String(route.method)} ${route.url} does not state its access`);
+    const security = access === 'public' ? [] : [{ bearer: [] }, ...(access === 'optional' ? [{}] : [])];
+    route.schema = Object.assign({ security, 'x-access': access }, route.schema);
+  });
+  api.addHook('onRequest', async (request) => {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token) request.actor = await actorFor(ctx, token);
+  });
+  // After the rate limit, so that refused requests count too, and before the body is read.
+  api.addHook('preParsing', async (request) =>
+    enforce(request, request.routeOptions.config.access ?? 'public'),
+  );
+}

@@ -1,0 +1,76 @@
+import cookie from '@fastify/cookie';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+
+import type { Context } from '../context';
+import { throttled } from '../support/refusal';
+import { guardAccess, networkAddressOf } from './access';
+import type { Api, Routes } from './api';
+import { answerError, checkWithZod } from './errors';
+import { describeApi } from './openapi';
+import { addSecurityHeaders } from './security-headers';
+import { serveWebApp } from './web-app';
+
+const JSON_BYTES = 256 * 1024;
+const REQUESTS_A_MINUTE = 600;
+
+interface AppParts {
+  routes: Routes[];
+  webRoot: string;
+  /** Runs ahead of every API call. */
+  intercept?: (api: Api) => void;
+}
+
+export async function buildApp(
+  ctx: Context,
+  { routes, webRoot, intercept }: AppParts,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    trustProxy: (_address, hop) => hop < ctx.settings.trustProxy,
+    bodyLimit: JSON_BYTES,
+    frameworkErrors: answerError,
+  });
+  app
+    .setValidatorCompiler(checkWithZod)
+    .setSerializerCompiler(serializerCompiler)
+    .setErrorHandler(answerError);
+  app.decorateRequest('actor', null);
+
+  // Programs often label a call without a body as JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  await addSecurityHeaders(app, ctx.settings);
+  await describeApi(app);
+  await serveWebApp(app, webRoot);
+
+  await app.register(
+    async (api) => {
+      api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+      // The route's pattern, never its address: a query may hold a buyer's name.
+      api.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
+        ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }),
+      );
+      intercept?.(api as Api);
+      guardAccess(api as Api, ctx);
+      await api.register(cookie, { hook: false });
+      await api.register(rateLimit, {
+        max: REQUESTS_A_MINUTE,
+        timeWindow: 60_000,
+        cache: 100_000,
+        keyGenerator: (request) => request.actor?.id ?? networkAddressOf(request),
+        errorResponseBuilder: (_request, { ttl }) => throttled(ttl / 1000),
+      });
+      for (const addRoutes of routes) await api.register(async (scope) => addRoutes(scope as Api, ctx));
+    },
+    { prefix: '/api' },
+  );
+  return app;
+}

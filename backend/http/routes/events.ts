@@ -1,0 +1,35 @@
+import { idParams, pageOf } from '@csm/contract/schemas/common';
+import { eventDetail, eventsQuery, eventSummary } from '@csm/contract/schemas/events';
+
+import { listEvents, readEvent } from '../../services/galas/browse-events';
+import type { Routes } from '../api';
+
+export const eventRoutes: Routes = (api, ctx) => {
+  const config = { access: 'public' } as const;
+
+  api.get(
+    '/events',
+    {
+      config,
+      schema: {
+        summary: 'Upcoming galas, nearest first',
+        querystring: eventsQuery,
+        response: { 200: pageOf(eventSummary) },
+      },
+    },
+    (request) => listEvents(ctx, request.query),
+  );
+
+  api.get(
+    '/events/:id',
+    {
+      config,
+      schema: {
+        summary: 'A gala with the tickets in its shop',
+        params: idParams,
+        response: { 200: eventDetail },
+      },
+    },
+    (request) => readEvent(ctx, request.params.id),
+  );
+};

@@ -1,0 +1,15 @@
+import type { Context } from '../context';
+import { forgetOldThrottles } from '../services/throttle/spend';
+import { discardUnusedUploads } from '../services/uploads/discard-uploads';
+import { repeat, type Stop } from '../support/repeat';
+
+/** Work that the clock makes due. Every process runs each one, so each must be safe beside itself. */
+export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unknown> }[] = [
+  { everySeconds: 600, run: forgetOldThrottles },
+  { everySeconds: 3600, run: discardUnusedUploads },
+];
+
+export function startSweeps(ctx: Context): Stop {
+  const stops = sweeps.map(({ everySeconds, run }) => repeat(ctx.log, everySeconds * 1000, () => run(ctx)));
+  return async () => void (await Promise.all(stops.map((stop) => stop())));
+}

@@ -1,0 +1,14 @@
+import { promoterMails } from './letters/promoters';
+
+/** Every kind of mail, by the name under which it is queued. A queued name must stay readable after an upgrade. */
+export const catalogue = {
+  ...promoterMails,
+};
+
+export type MailName = keyof typeof catalogue;
+export type MailData<Name extends MailName> = Parameters<(typeof catalogue)[Name]['write']>[1];
+
+export interface MailJob {
+  name: MailName;
+  data: unknown;
+}

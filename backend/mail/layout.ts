@@ -1,0 +1,72 @@
+import escape from 'escape-html';
+import type { SendMailOptions } from 'nodemailer';
+
+import type { Settings } from '../support/settings';
+import { textsIn } from '../support/texts';
+import type { Block, Letter } from './letter';
+
+// The app's light palette. Mail programs need it inline.
+const ink = {
+  page: '#F3F7F4',
+  card: '#FFFFFF',
+  inset: '#EFF6EE',
+  line: '#E2E9E4',
+  text: '#16201A',
+  faint: '#5B6960',
+  accent: '#10B981',
+  onAccent: '#07130D',
+  accentText: '#047857',
+};
+
+const lines = (text: string): string => escape(text).replace(/\n/g, '<br>');
+
+function asText(block: Block, base: string): string {
+  if ('text' in block) return block.text;
+  if ('note' in block) return block.note;
+  if ('button' in block) return `${block.button}:\n${base}${block.path}`;
+  if ('facts' in block) return block.facts.map(([label, value]) => `${label}: ${value}`).join('\n');
+  return block.caption;
+}
+
+function asHtml(block: Block, base: string): string {
+  if ('text' in block) return `<p>${lines(block.text)}</p>`;
+  if ('note' in block) return `<p style="font-size:14px;color:${ink.faint}">${lines(block.note)}</p>`;
+  if ('button' in block) {
+    return `<p><a href="${escape(base + block.path)}" style="display:inline-block;padding:12px 20px;border-radius:12px;background:${ink.accent};color:${ink.onAccent};font-weight:800;text-decoration:none">${escape(block.button)}</a></p>`;
+  }
+  if ('facts' in block) {
+    const rows = block.facts.map(
+      ([label, value]) =>
+        `<tr><td style="padding:4px 12px 4px 0;color:${ink.faint}">${escape(label)}</td><td style="font-weight:700">${lines(value)}</td></tr>`,
+    );
+    return `<table role="presentation" style="width:100%;margin:16px 0;padding:12px 16px;border-radius:12px;background:${ink.inset}">${rows.join('')}</table>`;
+  }
+  return `<p style="text-align:center"><img src="cid:${escape(block.filename)}" width="${block.width}" alt=""><br>${lines(block.caption)}</p>`;
+}
+
+export type Mail = SendMailOptions & { to: { name: string; address: string }; subject: string; text: string };
+
+/** The letter as text and as HTML in the app's look. */
+export function layOut(letter: Letter, { publicUrl, mailFrom }: Settings): Mail {
+  const appName = textsIn(letter.language)('codes.appName');
+  return {
+    from: mailFrom.includes('<') ? mailFrom : { name: appName, address: mailFrom },
+    to: { name: '', address: letter.to },
+    subject: letter.subject,
+    headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': letter.language, ...letter.headers },
+    text: `${letter.blocks
+      .map((block) => asText(block, publicUrl))
+      .filter(Boolean)
+      .join('\n\n')}\n`,
+    html:
+      `<!doctype html><html lang="${letter.language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>` +
+      `<body style="margin:0;padding:20px;background:${ink.page};color:${ink.text};font:16px/24px 'Plus Jakarta Sans',Arial,sans-serif">` +
+      `<div style="max-width:520px;margin:0 auto;padding:24px;border:1px solid ${ink.line};border-radius:16px;background:${ink.card}">` +
+      `<div style="font-weight:800;color:${ink.accentText}">${escape(appName)}</div>` +
+      `<h1 style="font-size:22px;line-height:28px">${escape(letter.subject)}</h1>` +
+      `${letter.blocks.map((block) => asHtml(block, publicUrl)).join('')}</div></body></html>`,
+    attachments: letter.blocks.flatMap((block) =>
+      'picture' in block ? [{ filename: block.filename, cid: block.filename, content: block.picture }] : [],
+    ),
+  };
+}

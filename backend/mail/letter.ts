@@ -1,0 +1,30 @@
+import type { Language } from '@csm/contract/schemas/codes';
+
+import type { Context } from '../context';
+import type { MailLane } from '../database/job-queue';
+
+/** Every string is plain text. The layout escapes it. */
+export type Block =
+  | { text: string }
+  | { note: string }
+  /** `path` is an address in the app, from `links`. */
+  | { button: string; path: string }
+  | { facts: [label: string, value: string][] }
+  | { picture: Buffer; filename: string; caption: string; width: number };
+
+export interface Letter {
+  to: string;
+  language: Language;
+  subject: string;
+  blocks: Block[];
+  headers?: Record<string, string>;
+}
+
+/**
+ * A letter is written when it leaves, from the ids in its job. So it tells the facts of that moment, a mailed token
+ * never sits in the queue, and `write` can answer null when the mail is no longer wanted.
+ */
+export interface MailKind<Data> {
+  lane: MailLane;
+  write(ctx: Context, data: Data): Promise<Letter | null>;
+}

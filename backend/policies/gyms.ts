@@ -1,0 +1,17 @@
+import type { Context } from '../context';
+import type { Actor } from '../services/accounts/actor';
+import { absent } from '../support/refusal';
+
+export async function managedGymIds(ctx: Context, actor: Actor): Promise<string[]> {
+  const rows = await ctx.db
+    .selectFrom('gymManagers')
+    .select('gymId')
+    .where('userId', '=', actor.id)
+    .where('state', '=', 'accepted')
+    .execute();
+  return rows.map(({ gymId }) => gymId);
+}
+
+export async function mustManageGym(ctx: Context, actor: Actor, gymId: string): Promise<void> {
+  if (!(await managedGymIds(ctx, actor)).includes(gymId)) throw absent();
+}

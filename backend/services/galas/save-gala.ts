@@ -1,0 +1,120 @@
+import { statusAt } from '@csm/contract/rules/gala-phase';
+import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
+
+import { atomically, type Context } from '../../context';
+import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
+import { mustBeFitToPublish } from '../../policies/galas';
+import { conflict, invalid } from '../../support/refusal';
+import type { Actor } from '../accounts/actor';
+import { ensurePromoter } from '../promoters/promoter-profile';
+import { pictureNamedBy } from '../uploads/public-pictures';
+import { cancelGala } from './cancel-gala';
+import { checkVenue } from './check-venue';
+import { readGala, ticketTypesOf } from './read-galas';
+import { saveTicketTypes } from './save-ticket-types';
+import { figuresChanged, lockGala } from './stock';
+
+async function columnsOf(tx: Context, input: GalaInput) {
+  const {
+    name,
+    timeZone,
+    venueName,
+    city,
+    country,
+    categories,
+    currency,
+    commissionPercent,
+    vatPercent,
+    ticketsOnSale,
+  } = input;
+  return {
+    ...{
+      name,
+      timeZone,
+      venueName,
+      city,
+      country,
+      categories,
+      currency,
+      commissionPercent,
+      vatPercent,
+      ticketsOnSale,
+    },
+    startsAt: checkVenue(input),
+    poster: await pictureNamedBy(tx, input.posterUrl, 'posterUrl'),
+  };
+}
+
+async function publish(tx: Context, actor: Actor, gala: GalaRow): Promise<GalaRow> {
+  await mustBeFitToPublish(tx, actor);
+  return tx.db
+    .updateTable('events')
+    .set({ status: 'published', firstPublishedAt: gala.firstPublishedAt ?? tx.clock.now() })
+    .where('id', '=', gala.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function unpublish(tx: Context, gala: GalaRow, types: TicketTypeRow[]): Promise<GalaRow> {
+  const entry = await tx.db
+    .selectFrom('registrations')
+    .select('id')
+    .where('eventId', '=', gala.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (entry || types.some((type) => type.ordered)) throw conflict('cannot_unpublish', { field: 'status' });
+  return tx.db
+    .updateTable('events')
+    .set({ status: 'draft' })
+    .where('id', '=', gala.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promise<Gala> =>
+  atomically(ctx, async (tx) => {
+    if (input.status !== 'draft' && input.status !== 'published')
+      throw invalid('status_not_allowed', { field: 'status' });
+    const promoter = await ensurePromoter(tx, actor);
+    const draft = await tx.db
+      .insertInto('events')
+      .values({
+        ...(await columnsOf(tx, input)),
+        vatPercent: input.vatPercent ?? 0,
+        promoterId: promoter.id,
+        status: 'draft',
+        createdAt: tx.clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await saveTicketTypes(tx, draft.id, [], input.ticketTypes);
+    return readGala(tx, input.status === 'published' ? await publish(tx, actor, draft) : draft);
+  });
+
+export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: GalaUpdate): Promise<Gala> =>
+  atomically(ctx, async (tx) => {
+    const before = await lockGala(tx, eventId);
+    if (before.status === 'cancelled') throw conflict('gala_cancelled');
+    if (before.version !== input.version) throw conflict('saved_meanwhile');
+    if (input.status === 'cancelled') return cancelGala(tx, eventId);
+    if (input.status === 'finished' && statusAt(before, tx.clock.now()) !== 'finished') {
+      throw invalid('status_not_allowed', { field: 'status' });
+    }
+
+    const types = await ticketTypesOf(tx, eventId);
+    if (input.currency !== before.currency && types.some((type) => type.ordered)) {
+      throw conflict('currency_fixed', { field: 'currency' });
+    }
+    await saveTicketTypes(tx, eventId, types, input.ticketTypes);
+    let saved = await tx.db
+      .updateTable('events')
+      .set({ ...(await columnsOf(tx, input)), version: before.version + 1 })
+      .where('id', '=', eventId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    if (before.status === 'draft' && input.status === 'published') saved = await publish(tx, actor, saved);
+    if (before.status === 'published' && input.status === 'draft') saved = await unpublish(tx, saved, types);
+    await figuresChanged(tx, [eventId]);
+    return readGala(tx, saved);
+  });

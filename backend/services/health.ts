@@ -1,0 +1,19 @@
+import type { Health } from '@csm/contract/schemas/server';
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
+
+/** `failed` counts mail whose last try failed, whether or not it will be tried again. */
+export async function readHealth(ctx: Context): Promise<Health> {
+  const { mode } = ctx.settings;
+  try {
+    const { rows } = await sql<{ waiting: number; failed: number }>`
+      select count(*) filter (where state in ('created', 'retry', 'active')) as waiting,
+             count(*) filter (where state in ('retry', 'failed')) as failed
+      from pgboss.job`.execute(ctx.db);
+    return { status: 'ok', mode, mail: rows[0] };
+  } catch (err) {
+    ctx.log.error({ err }, 'the database does not answer');
+    return { status: 'down', mode };
+  }
+}

@@ -1,0 +1,52 @@
+import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
+
+import { atomically, type Context } from '../../context';
+import { queueMail } from '../../mail/queue-mail';
+import { conflict, invalid } from '../../support/refusal';
+import type { Actor } from '../accounts/actor';
+import { confirmPassword } from '../accounts/passwords';
+import { pictureNamedBy } from '../uploads/public-pictures';
+import { asProfile, ensurePromoter } from './promoter-profile';
+
+export async function savePromoter(
+  ctx: Context,
+  actor: Actor,
+  { password, ticketLogoUrl, ...fields }: PromoterInput,
+): Promise<PromoterProfile> {
+  const before = await ensurePromoter(ctx, actor);
+  const newIban = before.iban !== null && before.iban !== fields.iban;
+  if (newIban) {
+    if (!password) throw invalid('password_needed', { field: 'password' });
+    await confirmPassword(ctx, actor, password);
+  }
+
+  return atomically(ctx, async (tx) => {
+    const saved = await tx.db
+      .updateTable('promoters')
+      .set({ ...fields, ticketLogo: await pictureNamedBy(tx, ticketLogoUrl, 'ticketLogoUrl') })
+      .where('id', '=', before.id)
+      // The password was asked, or not, for this IBAN.
+      .where('iban', 'is not distinct from', before.iban)
+      .returningAll()
+      .executeTakeFirstOrThrow(() => conflict('promoter_changed'));
+    await tx.db
+      .insertInto('promoterIbans')
+      .values({ promoterId: saved.id, iban: fields.iban })
+      .onConflict((known) => known.doNothing())
+      .execute();
+
+    if (newIban) {
+      await queueMail(tx, 'ibanChanged', [
+        { to: actor.email, language: actor.language, lastDigits: fields.iban.slice(-4) },
+      ]);
+    }
+    if (before.iban === null && !saved.approvedAt) {
+      await queueMail(
+        tx,
+        'promoterWaiting',
+        tx.settings.operatorEmails.map((operator) => ({ promoterId: saved.id, operator })),
+      );
+    }
+    return asProfile(saved);
+  });
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Context } from '../../context';
+import type { StorageSettings } from '../../support/settings';
+
+export const uploadsFolder = ({ dataDir }: StorageSettings): string => join(dataDir, 'uploads');
+
+export const uploadPath = (ctx: Context, name: string): string => join(uploadsFolder(ctx.settings), name);
+
+export interface NewUpload {
+  bytes: Buffer;
+  extension: string;
+  ownerId: string;
+  public: boolean;
+}
+
+/** Answers the stored file's name. A file that no record refers to is discarded after a day. */
+export async function storeUpload(ctx: Context, { bytes, extension, ...row }: NewUpload): Promise<string> {
+  const name = `${randomUUID()}.${extension}`;
+  await ctx.db
+    .insertInto('uploads')
+    .values({ ...row, name, createdAt: ctx.clock.now() })
+    .execute();
+  await mkdir(uploadsFolder(ctx.settings), { recursive: true });
+  await writeFile(uploadPath(ctx, name), bytes, { flush: true });
+  return name;
+}

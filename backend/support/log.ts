@@ -1,0 +1,14 @@
+import pino, { type Logger } from 'pino';
+
+/** Only what locates a fault. A database error also carries the refused row, which may hold a secret. */
+const describeError = (err: Error & { code?: string }): object => ({
+  code: err.code,
+  stack: err.stack ?? err.message,
+});
+
+export const createLog = (level: string): Logger =>
+  pino(
+    { level, base: undefined, serializers: { err: describeError } },
+    // Buffered: a write per request would cost a rush a tenth of its speed.
+    pino.destination({ sync: false, minLength: 4096, periodicFlush: 500 }),
+  );

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Language, Role } from '@csm/contract/schemas/codes';
+
+import { openSession } from '../../services/accounts/open-session';
+import { hashPassword } from '../../services/accounts/passwords';
+import { OPERATOR } from './environment';
+import type { TestServer } from './server';
+
+export const PASSWORD = 'clinch-maple-orbit-77';
+const passwordHash = hashPassword(PASSWORD);
+
+export const newAddress = () => `${randomUUID().slice(0, 13)}@example.org`;
+
+interface Traits {
+  roles?: Role[];
+  email?: string;
+  language?: Language;
+  verified?: boolean;
+}
+
+export type Person = Awaited<ReturnType<typeof makeAccount>>;
+
+/** A signed-in account, made without the sign-up calls. Its token outlasts any move of the clock. */
+export async function makeAccount(
+  server: TestServer,
+  { roles = [], email = newAddress(), language = 'en', verified = true }: Traits = {},
+) {
+  const { db } = server.ctx;
+  const { id } = await db
+    .insertInto('users')
+    .values({
+      email,
+      language,
+      roles,
+      mainRole: roles[0],
+      emailVerified: verified,
+      passwordHash: await passwordHash,
+      createdAt: server.clock.now(),
+    })
+    .onConflict((taken) => taken.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const { accessToken } = await openSession(server.ctx, id);
+  await db.updateTable('sessions').set({ accessExpiresAt: '2999-01-01' }).where('userId', '=', id).execute();
+  return Object.assign(server.guest({ authorization: `Bearer ${accessToken}` }), { id, email });
+}
+
+export const makeOperator = (server: TestServer) => makeAccount(server, { email: OPERATOR });

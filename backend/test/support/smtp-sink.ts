@@ -1,0 +1,54 @@
+import type { AddressInfo } from 'node:net';
+
+import { simpleParser, type ParsedMail } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+import { eventually } from './eventually';
+
+export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startSmtpSink() {
+  const received: { to: string; mail: ParsedMail }[] = [];
+  const state = { refusing: false };
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData(stream, session, done) {
+      void simpleParser(stream).then((mail) => {
+        if (state.refusing) return done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
+        received.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, mail })));
+        done();
+      }, done);
+    },
+  });
+  // A sender that is killed resets its connection.
+  server.on('error', () => undefined);
+  await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
+
+  const to = (address: string) => received.filter((entry) => entry.to === address).map(({ mail }) => mail);
+  return {
+    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    state,
+    received,
+    to,
+    /** The newest mail to that address whose subject or text matches. */
+    waitFor: (address: string, pattern = /./) =>
+      eventually(`mail to ${address} matching ${pattern}`, () =>
+        to(address).findLast((mail) => pattern.test(`${mail.subject}\n${mail.text}`)),
+      ),
+    close: () => new Promise<void>((closed) => server.close(closed)),
+  };
+}
+
+/** The first link in a mail whose path starts so, such as `/verify`. */
+export function linkIn(mail: { text?: string }, path: string): URL {
+  const link = mail.text
+    ?.match(/https?:\/\/\S+/g)
+    ?.map((text) => new URL(text))
+    .find((url) => url.pathname.startsWith(path));
+  if (!link) throw new Error(`No link to ${path} in: ${mail.text}`);
+  return link;
+}

@@ -1,0 +1,52 @@
+import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
+import { z } from 'zod';
+
+import { id, instant, line, optionalLine, paragraphs, says } from './common';
+import { pictureField } from './uploads';
+
+const iban = line(60)
+  .overwrite((typed) => electronicFormatIBAN(typed.replace(/^IBAN:?/i, '')) ?? typed)
+  .refine((value) => isValidIBAN(value), says('iban'));
+
+/** A field that is left out keeps its saved value. */
+export const promoterInput = z.object({
+  federation: optionalLine(120),
+  iban,
+  // A bank transfer carries at most 70 characters of the name.
+  accountHolder: line(70),
+  address: paragraphs(300).optional(),
+  vatNumber: optionalLine(30).optional(),
+  terms: paragraphs(10_000).optional(),
+  ticketLogoUrl: pictureField,
+  /** Needed to change a saved IBAN. */
+  password: z.string().normalize('NFC').max(1024).optional(),
+});
+export type PromoterInput = z.infer<typeof promoterInput>;
+
+export const promoterProfile = z.object({
+  id,
+  userId: id.nullable(),
+  federation: z.string(),
+  iban: z.string().nullable(),
+  accountHolder: z.string(),
+  address: z.string(),
+  vatNumber: z.string(),
+  terms: z.string(),
+  ticketLogoUrl: z.string().nullable(),
+  scannerCode: z.string(),
+  approved: z.boolean(),
+});
+export type PromoterProfile = z.infer<typeof promoterProfile>;
+
+export const promoterForReview = promoterProfile
+  .pick({
+    id: true,
+    federation: true,
+    iban: true,
+    accountHolder: true,
+    address: true,
+    vatNumber: true,
+    approved: true,
+  })
+  .extend({ email: z.string(), emailVerified: z.boolean(), createdAt: instant });
+export type PromoterForReview = z.infer<typeof promoterForReview>;
