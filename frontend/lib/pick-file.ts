@@ -1,14 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { i18n } from './i18n';
-import { pickedBytes } from './picked-bytes';
 
-/** Ready to upload: `bytes` is the request's body, and `type` its Content-Type. */
+/** A file on this device, ready for `upload`. */
 export interface PickedFile {
   name: string;
   type: string;
-  bytes: ArrayBuffer;
-  /** Shows a picture before it is uploaded. */
   uri: string;
 }
 
@@ -20,5 +17,5 @@ export async function pickFile(types: string[], maxMegabytes: number): Promise<P
     throw new Error(i18n.t('common.fileTooLarge', { limit: maxMegabytes }));
   }
   const { name, uri, mimeType } = asset;
-  return { name, uri, type: mimeType || 'application/octet-stream', bytes: await pickedBytes(asset) };
+  return { name, uri, type: mimeType || 'application/octet-stream' };
 }

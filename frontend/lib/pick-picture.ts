@@ -30,7 +30,6 @@ export async function pickPicture(square: boolean): Promise<PickedFile | 'denied
   // A logo keeps its transparency.
   const format = asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const image = await editor.renderAsync();
-  const { uri, base64 = '' } = await image.saveAsync({ format, compress: 0.9, base64: true });
-  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)).buffer;
-  return { name: `picture.${format}`, type: `image/${format}`, bytes, uri };
+  const { uri } = await image.saveAsync({ format, compress: 0.9 });
+  return { name: `picture.${format}`, type: `image/${format}`, uri };
 }
