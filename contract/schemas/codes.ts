@@ -16,6 +16,18 @@ export type FightStyle = (typeof fightStyles)[number];
 export const genders = ['m', 'f', 'x'] as const;
 export type Gender = (typeof genders)[number];
 
+export const expiryStates = ['valid', 'expiring', 'expired'] as const;
+export type ExpiryState = (typeof expiryStates)[number];
+
+export const medicalStatuses = ['valid', 'expired', 'missing'] as const;
+export type MedicalStatus = (typeof medicalStatuses)[number];
+
+export const blockReasons = ['no_passport', 'ban', 'licence', 'medical'] as const;
+export type BlockReason = (typeof blockReasons)[number];
+
+export const fightResults = ['win', 'loss', 'draw', 'nc'] as const;
+export type FightResult = (typeof fightResults)[number];
+
 export const galaStatuses = ['draft', 'published', 'cancelled', 'finished'] as const;
 export type GalaStatus = (typeof galaStatuses)[number];
 

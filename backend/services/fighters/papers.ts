@@ -1,0 +1,33 @@
+import type { Papers } from '@csm/contract/rules/eligibility';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import type { Context } from '../../context';
+
+export interface FullPapers extends Papers {
+  bans: { from: string; to: string | null; reason: string }[];
+}
+
+/** What the registry holds on these licences, by licence. Bans that ended before `today` are left out. */
+export async function papersOf(
+  ctx: Context,
+  licences: (string | null)[],
+  today: string,
+): Promise<Map<string | null, FullPapers>> {
+  const rows = await ctx.db
+    .selectFrom('passports')
+    .select(['licenceNumber', 'licenceValidUntil', 'medicalStatus'])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('bans')
+          .select(['startsOn as from', 'endsOn as to', 'reason'])
+          .whereRef('bans.licenceNumber', '=', 'passports.licenceNumber')
+          .where((ban) => ban('endsOn', 'is', null).or('endsOn', '>=', today))
+          .orderBy('startsOn'),
+      ).as('bans'),
+    )
+    .where(sql<boolean>`licence_number = any(${licences})`)
+    .execute();
+  return new Map(rows.map(({ licenceNumber, ...papers }) => [licenceNumber, papers]));
+}
