@@ -20,3 +20,7 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 }
+
+/** The record is gone or no longer this user's, so a cached copy must not be shown or kept. */
+export const isWithheld = (error: Error | null): boolean =>
+  error instanceof ApiError && [403, 404].includes(error.status);

@@ -15,6 +15,7 @@ export const usePreferences = create<Preferences>()(
   persist((): Preferences => ({ theme: 'system', language: deviceLanguage() }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
     // Someone who never chose another language keeps following the device.
     partialize: ({ theme, language }) => (language === deviceLanguage() ? { theme } : { theme, language }),
   }),

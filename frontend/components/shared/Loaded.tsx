@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardSkeleton, Stack } from '@/components/common';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
-import { ApiError } from '@/lib/api-error';
+import { isWithheld } from '@/lib/api-error';
 
 import { Empty } from './Empty';
 import { Notice } from './Notice';
@@ -13,10 +13,6 @@ import { Notice } from './Notice';
 export interface Reading extends Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'> {
   refetch: () => Promise<unknown>;
 }
-
-/** The record is gone or no longer this user's, so the cached copy must not be shown either. */
-export const isWithheld = ({ error }: Reading): boolean =>
-  error instanceof ApiError && [403, 404].includes(error.status);
 
 /** What stands in for data that has not come: a skeleton, the offline view, or the failure with a retry. */
 export function NotLoaded({ query, skeleton }: { query: Reading; skeleton?: ReactNode }): ReactNode {
@@ -69,7 +65,8 @@ interface LoadedProps<Data> {
 }
 
 export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
-  if (query.data === undefined || isWithheld(query)) return <NotLoaded query={query} skeleton={skeleton} />;
+  if (query.data === undefined || isWithheld(query.error))
+    return <NotLoaded query={query} skeleton={skeleton} />;
   return (
     <>
       <StaleNotice query={query} />

@@ -7,9 +7,10 @@ import { View } from 'react-native';
 
 import { Button, Stack } from '@/components/common';
 import { type Space, space } from '@/components/theme';
+import { isWithheld } from '@/lib/api-error';
 
 import { Empty, type EmptyProps } from './Empty';
-import { isWithheld, NotLoaded, type Reading, StaleNotice } from './Loaded';
+import { NotLoaded, type Reading, StaleNotice } from './Loaded';
 import { column, PageFrameContext } from './page-frame';
 import { PullToRefresh } from './Refresh';
 
@@ -49,7 +50,7 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { width, banner, offerRefresh } = use(PageFrameContext);
   const { refetch } = query;
-  const shown = isWithheld(query) ? undefined : items;
+  const shown = isWithheld(query.error) ? undefined : items;
   const gutter = space[gap] / 2;
 
   useEffect(() => {

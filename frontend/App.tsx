@@ -1,0 +1,41 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { Suspense, use, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogHost, ToastHost } from '@/components/shared';
+import { CrashGuard } from '@/components/shell/CrashGuard';
+import { PlatformRoot } from '@/components/shell/PlatformRoot';
+import { Upkeep } from '@/components/shell/Upkeep';
+import { useAppFonts } from '@/components/theme';
+import { startUp } from '@/hooks/start-up';
+import { persistOptions, queryClient } from '@/lib/query-cache';
+import { Navigator } from '@/navigation/Navigator';
+
+void preventAutoHideAsync();
+const started = startUp();
+
+function Started(): ReactNode {
+  use(started);
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <Navigator onReady={hideSplash} />
+      <Upkeep />
+      <DialogHost />
+      <ToastHost />
+    </PersistQueryClientProvider>
+  );
+}
+
+export function App(): ReactNode {
+  const fontsReady = useAppFonts();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PlatformRoot>
+        <CrashGuard>
+          <Suspense>{fontsReady && <Started />}</Suspense>
+        </CrashGuard>
+      </PlatformRoot>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ExpoConfig } from 'expo/config';
+
+import de from '../contract/locales/de/screens/common.json';
+import en from '../contract/locales/en/screens/common.json';
+import fr from '../contract/locales/fr/screens/common.json';
+import it from '../contract/locales/it/screens/common.json';
+import nl from '../contract/locales/nl/screens/common.json';
+import { version } from '../package.json';
+import brand from './assets/brand/colors.json';
+import firebaseFiles from './firebase-files';
+
+const appId = process.env.APP_ID ?? 'org.example.combatsports';
+const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUBLIC_SERVER_URL) : undefined;
+// Phones open a link in the app only for an https address.
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+
+const locales = Object.fromEntries(
+  Object.entries({ en, nl, de, fr, it }).map(([language, { permissions }]) => [
+    language,
+    {
+      ios: {
+        NSCameraUsageDescription: permissions.camera,
+        NSPhotoLibraryUsageDescription: permissions.photos,
+      },
+    },
+  ]),
+);
+
+const camera = { cameraPermission: en.permissions.camera, microphonePermission: false };
+const emblem = './assets/brand/emblem.png';
+
+const crashReportPlugins: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Combat Sports',
+  slug: 'combat-sports',
+  scheme: 'combatsports',
+  version,
+  userInterfaceStyle: 'automatic',
+  icon: './assets/brand/icon.png',
+  locales,
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : undefined,
+    googleServicesFile: firebaseFiles?.ios,
+  },
+  android: {
+    package: appId,
+    // A backup would copy cached orders and tickets off the phone.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: emblem, monochromeImage: emblem, backgroundColor: brand.ground },
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost }],
+          },
+        ]
+      : undefined,
+    googleServicesFile: firebaseFiles?.android,
+  },
+  web: { output: 'single', favicon: './assets/brand/icon.png' },
+  plugins: [
+    ['expo-splash-screen', { image: emblem, imageWidth: 200, backgroundColor: brand.ground }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', { ...camera, recordAudioAndroid: false }],
+    ['expo-image-picker', { ...camera, photosPermission: en.permissions.photos }],
+    ['expo-notifications', { icon: './assets/brand/notification.png', color: brand.mark }],
+    'expo-background-task',
+    ...(firebaseFiles ? crashReportPlugins : []),
+  ],
+  experiments: { reactCompiler: true },
+  extra: { crashReports: firebaseFiles !== undefined },
+};
+
+export default config;

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Stack } from '@/components/common';
+import { useTheme } from '@/components/theme';
+
+/** Shown while a browser fetches a screen's code. */
+export function Arriving(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Stack grow align="center" justify="center">
+      <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.shell.opening')} />
+    </Stack>
+  );
+}

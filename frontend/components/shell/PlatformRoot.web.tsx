@@ -1,0 +1,19 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '@/components/theme';
+
+/** The page around the app follows its theme and language. */
+export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {
+  const { dark, colors } = useTheme();
+  const { language } = useTranslation().i18n;
+  useEffect(() => {
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = dark ? 'dark' : 'light';
+    document.body.style.backgroundColor = colors.page;
+    document
+      .querySelectorAll('meta[name=theme-color]')
+      .forEach((meta) => meta.setAttribute('content', colors.bar));
+  }, [dark, colors, language]);
+  return children;
+}

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+
+import { useAccountUpkeep } from '@/hooks/session';
+import { crashReports } from '@/lib/crash-reports';
+import { useAccount } from '@/store/session';
+
+/** Work that goes on whichever screen is open. */
+export function Upkeep(): null {
+  const accountId = useAccount()?.id;
+  useEffect(() => crashReports.identify(accountId), [accountId]);
+  useAccountUpkeep();
+  return null;
+}

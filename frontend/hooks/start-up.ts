@@ -1,0 +1,31 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { StorageValue } from 'zustand/middleware';
+import { AppState } from 'react-native';
+
+import { watchConnection } from '@/lib/connection';
+import { reportSignOut } from '@/lib/credentials';
+import { showLanguage } from '@/lib/i18n';
+import { reloadWhenStoredElsewhere } from '@/lib/other-tabs';
+import { usePreferences, type Preferences } from '@/store/preferences';
+import { sessionKey, useSession, type Session } from '@/store/session';
+
+import { restoreSession } from './session';
+
+// When a language cannot be downloaded, the app goes on in the one that it has.
+const speak = ({ language }: Preferences): Promise<void> => showLanguage(language).catch(() => undefined);
+
+const isSomeoneElse = (stored: string | null): boolean =>
+  (JSON.parse(stored ?? 'null') as StorageValue<Session> | null)?.state.account?.id !==
+  useSession.getState().account?.id;
+
+/** Everything that must be in place before the first screen. None of it waits for the API. */
+export async function startUp(): Promise<void> {
+  watchConnection();
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  await Promise.all([restoreSession(), usePreferences.persist.rehydrate()]);
+  await speak(usePreferences.getState());
+  usePreferences.subscribe((preferences) => void speak(preferences));
+  reloadWhenStoredElsewhere(sessionKey, isSomeoneElse);
+  void reportSignOut();
+  onlineManager.subscribe((online) => online && void reportSignOut());
+}

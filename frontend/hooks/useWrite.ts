@@ -1,0 +1,40 @@
+import { onlineManager, useMutation, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
+
+import { toast } from '@/components/shared/toast';
+import type { ApiError } from '@/lib/api-error';
+import { haptics } from '@/lib/haptics';
+import { queryClient } from '@/lib/query-cache';
+import { offlineError } from '@/lib/transport';
+
+export type Write<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
+
+interface Options<Input, Reply> {
+  /** Reads whose key starts with one of these are fetched again. */
+  invalidates?: readonly QueryKey[];
+  /** The toast after a success. */
+  done?: string;
+  onSuccess?: (reply: Reply, input: Input) => unknown;
+}
+
+/** A change on the server. `mutate` shows a failure as a toast; `mutateAsync` throws it, for a form to show. */
+export function useWrite<Input = void, Reply = unknown>(
+  send: (input: Input) => Promise<Reply>,
+  { invalidates = [], done, onSuccess }: Options<Input, Reply> = {},
+): Write<Input, Reply> {
+  const mutation = useMutation({
+    mutationFn: (input: Input) => (onlineManager.isOnline() ? send(input) : Promise.reject(offlineError())),
+    async onSuccess(reply, input) {
+      haptics.success();
+      if (done) toast(done);
+      await onSuccess?.(reply, input);
+    },
+    // A refusal often means that the screen is out of date, and a call that timed out may still have counted.
+    onSettled: () => invalidates.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey })),
+  });
+  const mutate: typeof mutation.mutate = (...call) =>
+    void mutation.mutateAsync(...call).catch((error: ApiError) => {
+      haptics.error();
+      toast(error);
+    });
+  return { ...mutation, mutate };
+}

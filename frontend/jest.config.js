@@ -1,0 +1,15 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const shippedAsModules = ['gifted-charts-core', '@formatjs', '@shopify/flash-list'].join('|');
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  setupFilesAfterEnv: ['<rootDir>/test/native-mocks.ts', '<rootDir>/test/clean-slate.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^@csm/contract/(.*)$': '<rootDir>/../contract/$1' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${shippedAsModules}|`),
+  ),
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 60_000 };

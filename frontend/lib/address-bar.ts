@@ -1,0 +1,2 @@
+/** A link reaches a phone whole. */
+export const withFragment = (path: string): string => path;

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { isWithheld, type ApiError } from './api-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    /** `stored: false` keeps a read out of the device's offline copy. */
+    queryMeta: { stored?: boolean };
+  }
+}
+
+const keptMs = 14 * 24 * 60 * 60 * 1000;
+/** Android reads no stored value over 2 MB, and a character can take more than one byte. */
+export const storedCharacters = 800_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      gcTime: keptMs,
+      // Such a retry waits for the connection. Time-outs and refusals are shown at once.
+      retry: (failures, error) => error.kind === 'offline' && failures < 2,
+      retryDelay: 500,
+    },
+    // A write is never queued for later: it is refused while offline.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** The most recently read records that fit, each as a plain success. */
+export function packCache({ clientState, ...rest }: PersistedClient): string {
+  let room = storedCharacters;
+  const queries = clientState.queries
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length + 1;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...rest, clientState: { mutations: [], queries } });
+}
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'records',
+    serialize: packCache,
+    throttleTime: 500,
+  }),
+  maxAge: keptMs,
+  buster: Constants.expoConfig?.version,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && meta?.stored !== false && !isWithheld(state.error),
+  },
+};
+
+/** Drops every record from memory and from the device. Open screens read theirs again. */
+export async function wipeCache(): Promise<void> {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries();
+  await persistOptions.persister.removeClient();
+}

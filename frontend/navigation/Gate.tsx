@@ -1,0 +1,75 @@
+import { StackActions, useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { Suspense, useCallback, useContext, useState, type ComponentType, type ReactNode } from 'react';
+
+import { Arriving } from '@/components/shell/Arriving';
+import { NotAllowed } from '@/components/shell/NotAllowed';
+import { useLayout } from '@/components/theme';
+import { switchRole } from '@/hooks/session';
+import { useAccount, useSession } from '@/store/session';
+
+import { admits, needsAccount } from './access';
+import { goHome, navigationRef } from './actions';
+import { MenuContext } from './menu-context';
+import { screens } from './tables';
+import type { Access, ScreenName, ScreenProps } from './types';
+import { BackContext } from './useBack';
+import { shownScreen } from './shown-screen';
+
+/** Returns to the screen that asked for sign-in, or else goes Home. */
+function leaveSignIn(): void {
+  const routes = navigationRef.getRootState()?.routes ?? [];
+  const index = routes.findLastIndex((route) => screens[shownScreen(route)].access !== 'guest');
+  const asker = routes[index];
+  if (asker && needsAccount(screens[shownScreen(asker)].access)) {
+    navigationRef.dispatch(StackActions.pop(routes.length - 1 - index));
+  } else {
+    goHome();
+  }
+}
+
+function takeRoleFor(access: Access): void {
+  const { account, role } = useSession.getState();
+  if (typeof access === 'string' || (role && access.includes(role))) return;
+  const needed = access.find((candidate) => account?.roles.includes(candidate));
+  if (needed) switchRole(needed);
+}
+
+/** The ids in a screen's path. Another record gets a fresh screen, without what was typed for the last one. */
+const recordKey = (path: string, params: object = {}): string =>
+  JSON.stringify(Object.entries(params).filter(([name]) => path.includes(`:${name}`)));
+
+/** Stands before every screen. A guest gets the login in its place, so that the address keeps its target. */
+export function Gate(props: ScreenProps<ScreenName>): ReactNode {
+  const { route, navigation } = props;
+  const { access, path, menu, component } = screens[route.name];
+  const account = useAccount();
+  const admitted = admits(access, account);
+  const { overflow } = useContext(MenuContext);
+  const { desktop } = useLayout();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (admitted) takeRoleFor(access);
+      else if (access === 'guest') leaveSignIn();
+    }, [access, admitted]),
+  );
+
+  // The tab beneath a linked screen reads nothing until it is seen.
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
+  if (!seen || (!admitted && (!focused || access === 'guest'))) return null;
+
+  const underMore = !desktop && overflow.some(({ name }) => name === route.name);
+  const back = underMore ? () => navigation.navigate('More') : menu ? undefined : () => navigation.goBack();
+  const Screen = (admitted ? component : account ? NotAllowed : screens.Login.component) as ComponentType<
+    typeof props
+  >;
+  return (
+    <BackContext value={back}>
+      <Suspense fallback={<Arriving />}>
+        <Screen key={recordKey(path, route.params)} {...props} />
+      </Suspense>
+    </BackContext>
+  );
+}

@@ -1,0 +1,13 @@
+import type { Account } from '@csm/contract/schemas/accounts';
+
+import type { Access } from './types';
+
+export const needsAccount = (access: Access): boolean => access !== 'public' && access !== 'guest';
+
+export function admits(access: Access, account: Account | null): boolean {
+  if (access === 'public') return true;
+  if (access === 'guest') return account === null;
+  if (account === null) return false;
+  if (access === 'account') return true;
+  return access === 'operator' ? account.operator : access.some((role) => account.roles.includes(role));
+}

@@ -1,0 +1,29 @@
+import type { Account } from '@csm/contract/schemas/accounts';
+import type { Role } from '@csm/contract/schemas/codes';
+
+import { admits } from './access';
+import { homeOf } from './actions';
+import type { Menu, MenuEntry } from './menu-context';
+import { screenNames, screens } from './tables';
+import type { ScreenName } from './types';
+
+const mostTabs = 5;
+
+function entryOf(name: ScreenName): MenuEntry[] {
+  const { menu, path } = screens[name];
+  return menu ? [{ name, href: `/${path}`, ...menu }] : [];
+}
+
+export function menuFor(account: Account | null, role: Role | null): Menu {
+  const inRole = account && { ...account, roles: role ? [role] : [] };
+  const names = screenNames.filter((name) => name !== 'More' && admits(screens[name].access, inRole));
+  const entries = [...new Set([homeOf(account, role), ...names])].flatMap(entryOf);
+  if (entries.length <= mostTabs) return { entries, tabs: entries, overflow: [] };
+  // Events is a tab for everyone.
+  const others = entries.filter(({ name }) => name !== 'Events');
+  return {
+    entries,
+    tabs: [...others.slice(0, mostTabs - 2), ...entryOf('Events'), ...entryOf('More')],
+    overflow: others.slice(mostTabs - 2),
+  };
+}

@@ -1,0 +1,15 @@
+import { later } from '../later';
+import type { Table } from '../types';
+
+export type OperatorParams = {
+  Operator: undefined;
+};
+
+export const operatorTable: Table<OperatorParams> = {
+  Operator: {
+    path: 'operator',
+    component: later('Operator'),
+    access: 'operator',
+    menu: { icon: 'admin-panel-settings', label: 'common.nav.operator' },
+  },
+};

@@ -1,0 +1,1 @@
+export const MyTickets = (): null => null;

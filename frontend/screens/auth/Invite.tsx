@@ -1,0 +1,1 @@
+export const Invite = (): null => null;

@@ -1,0 +1,1 @@
+export const ResetPassword = (): null => null;

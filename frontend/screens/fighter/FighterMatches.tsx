@@ -1,0 +1,1 @@
+export const FighterMatches = (): null => null;

@@ -1,0 +1,1 @@
+export const Registrations = (): null => null;

@@ -1,0 +1,1 @@
+export const Boxes = (): null => null;

@@ -1,0 +1,5 @@
+import type { Health } from '@csm/contract/schemas/server';
+
+import { api } from '@/lib/http';
+
+export const readHealth = (): Promise<Health> => api.get('/health');

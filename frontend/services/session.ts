@@ -1,0 +1,7 @@
+import type { Account, AccountChanges } from '@csm/contract/schemas/accounts';
+
+import { api } from '@/lib/http';
+
+export const readAccount = (): Promise<Account> => api.get('/me');
+
+export const changeAccount = (changes: AccountChanges): Promise<Account> => api.patch('/me', changes);

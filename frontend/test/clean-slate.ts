@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+import { dropTokens, signOutSettled } from '@/lib/credentials';
+import { queryClient } from '@/lib/query-cache';
+import { useSession } from '@/store/session';
+
+import { server } from './server';
+
+configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// A timer that collects unused records would keep Jest running.
+const defaults = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
+
+beforeEach(async () => {
+  await dropTokens();
+  await signOutSettled();
+  useSession.setState(useSession.getInitialState());
+  queryClient.clear();
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  server.reset();
+});
