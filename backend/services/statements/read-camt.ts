@@ -1,0 +1,135 @@
+import { foldCode } from '@csm/contract/rules/folding';
+import { minorDigits } from '@csm/contract/rules/money';
+import { day } from '@csm/contract/schemas/common';
+
+import { invalid } from '../../support/refusal';
+import { readXml } from './read-xml';
+
+export interface Credit {
+  iban: string;
+  bookedOn: string | null;
+  amountCents: number;
+  currency: string;
+  payerName: string;
+  payerIban: string;
+  description: string;
+  /** The bank's own name for the booking, where it gives one. */
+  bankReference: string;
+  /** The payer's name for the transfer, where some banks put the payment reference. */
+  endToEndId: string;
+  /** Why it must not pay an order by itself, whatever its description says. */
+  doubt?: 'returned' | 'taken_back' | 'batch';
+}
+
+export interface Statements {
+  ibans: Set<string>;
+  credits: Credit[];
+}
+
+/** The texts under one element, by their path from it. An amount is followed by its currency. */
+type Fields = Map<string, string[]>;
+
+const STATEMENT = 'Document/BkToCstmrStmt/Stmt';
+const ENTRY = `${STATEMENT}/Ntry`;
+const DETAIL = `${ENTRY}/NtryDtls/TxDtls`;
+const ACCOUNT = [`${STATEMENT}/Acct/Id/IBAN`, `${STATEMENT}/Acct/Id/Othr/Id`];
+const REMITTANCE = ['RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Ustrd', 'RmtInf/Strd/AddtlRmtInf', 'AddtlTxInf'];
+const MAX_TEXT = 1000;
+
+/** Versions 2 to 8 keep some facts in different places, so each is looked for under all of its paths. */
+const first = (fields: Fields, ...paths: string[]): string =>
+  paths.map((path) => fields.get(path)?.[0]).find(Boolean) ?? '';
+
+function amountAt(fields: Fields, path: string): Pick<Credit, 'amountCents' | 'currency'> | undefined {
+  const [written = '', currency = ''] = fields.get(path) ?? [];
+  const [, whole, fraction = ''] = /^\+?(\d{0,12})(?:\.(\d{0,18}))?$/.exec(written) ?? [];
+  if (whole === undefined || !/\d/.test(written) || !/^[A-Z]{3}$/.test(currency)) return undefined;
+  const digits = minorDigits(currency);
+  if (/[1-9]/.test(fraction.slice(digits))) return undefined;
+  return { amountCents: Number(whole + fraction.slice(0, digits).padEnd(digits, '0')), currency };
+}
+
+const describe = (detail: Fields): string => REMITTANCE.flatMap((path) => detail.get(path) ?? []).join(' ');
+
+const transferIn = (detail: Fields, entry: Fields) => ({
+  payerName: first(detail, 'RltdPties/Dbtr/Nm', 'RltdPties/Dbtr/Pty/Nm'),
+  payerIban: first(detail, 'RltdPties/DbtrAcct/Id/IBAN'),
+  description: describe(detail).slice(0, MAX_TEXT),
+  bankReference: first(detail, 'Refs/AcctSvcrRef') || first(entry, 'AcctSvcrRef', 'NtryRef'),
+  endToEndId: first(detail, 'Refs/EndToEndId'),
+});
+
+/** A batch is split only if its parts add up to what the bank booked. */
+function splitBatch(whole: Credit, entry: Fields, details: Fields[]): Credit[] {
+  const parts = details.map((detail) => {
+    const amount = [amountAt(detail, 'Amt'), amountAt(detail, 'AmtDtls/TxAmt/Amt')].find(
+      (candidate) => candidate?.currency === whole.currency,
+    );
+    const sign = first(detail, 'CdtDbtInd') === 'DBIT' ? -1 : 1;
+    return { ...whole, ...transferIn(detail, entry), amountCents: sign * (amount?.amountCents ?? NaN) };
+  });
+  if (parts.reduce((sum, part) => sum + part.amountCents, 0) === whole.amountCents) return parts;
+  const description = details.map(describe).join(' ').slice(0, MAX_TEXT);
+  return [{ ...whole, ...transferIn(new Map(), entry), description, doubt: whole.doubt ?? 'batch' }];
+}
+
+function creditsIn(entry: Fields, details: Fields[], iban: string, place: number): Credit[] {
+  const direction = first(entry, 'CdtDbtInd');
+  const status = first(entry, 'Sts', 'Sts/Cd', 'Sts/Prtry');
+  if (!status || (direction !== 'CRDT' && direction !== 'DBIT')) {
+    throw invalid('statement_bad_entry', { values: { place } });
+  }
+  const reversal = ['true', '1'].includes(first(entry, 'RvslInd'));
+  if (status !== 'BOOK' || (direction === 'DBIT' && !reversal)) return [];
+
+  const amount = amountAt(entry, 'Amt');
+  if (!amount) throw invalid('statement_bad_amount', { values: { place, amount: first(entry, 'Amt') } });
+  const transfer = transferIn(details[0] ?? new Map(), entry);
+  const whole: Credit = {
+    iban,
+    bookedOn: day.safeParse(first(entry, 'BookgDt/Dt', 'BookgDt/DtTm').slice(0, 10)).data ?? null,
+    ...amount,
+    ...transfer,
+    description: transfer.description || first(entry, 'AddtlNtryInf'),
+    ...(reversal && { doubt: direction === 'CRDT' ? 'returned' : 'taken_back' }),
+  };
+  const credits = details.length > 1 && direction === 'CRDT' ? splitBatch(whole, entry, details) : [whole];
+  return credits.filter((credit) => credit.amountCents > 0);
+}
+
+/** The booked credits of a CAMT.053 file, and the credits that the bank took back. */
+export async function readCamt(file: Buffer): Promise<Statements> {
+  const read: Statements = { ibans: new Set(), credits: [] };
+  let iban = '';
+  let entries = 0;
+  let entry: Fields = new Map();
+  let detail: Fields = new Map();
+  let details: Fields[] = [];
+
+  await readXml(file, ({ path, text, attributes }) => {
+    if (path === DETAIL) {
+      details.push(detail);
+      detail = new Map();
+    } else if (path === ENTRY) {
+      for (const credit of creditsIn(entry, details, iban, ++entries)) read.credits.push(credit);
+      entry = new Map();
+      details = [];
+    } else if (path === STATEMENT) {
+      if (!iban) throw invalid('statement_without_account');
+      read.ibans.add(iban);
+      iban = '';
+    } else if (ACCOUNT.includes(path)) {
+      iban = foldCode(text).slice(0, 34);
+    } else if (path.startsWith(ENTRY) && text.trim()) {
+      const [fields, root] = path.startsWith(DETAIL) ? [detail, DETAIL] : [entry, ENTRY];
+      const key = path.slice(root.length + 1);
+      const texts = fields.get(key) ?? [];
+      texts.push(text.trim().replace(/\s+/g, ' ').normalize('NFC').slice(0, MAX_TEXT));
+      if (attributes.Ccy) texts.push(attributes.Ccy);
+      fields.set(key, texts);
+    }
+  });
+  if (read.ibans.size === 0) throw invalid('statement_missing');
+  if (read.credits.some((credit) => !credit.iban)) throw invalid('statement_without_account');
+  return read;
+}
