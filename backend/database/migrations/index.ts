@@ -4,6 +4,7 @@ import { galas } from './0003-galas';
 import { gyms } from './0004-gyms';
 import { fighters } from './0005-fighters';
 import { board } from './0006-board';
+import { sales } from './0007-sales';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -13,4 +14,5 @@ export const migrations: Record<string, string> = {
   '0004-gyms': gyms,
   '0005-fighters': fighters,
   '0006-board': board,
+  '0007-sales': sales,
 };

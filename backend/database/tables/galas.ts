@@ -58,7 +58,9 @@ export interface GalaTables {
     sold: Generated<number>;
     held: Generated<number>;
     scanned: Generated<number>;
+    /** Paid minus refunded. */
     revenueCents: Generated<number>;
+    refundedCents: Generated<number>;
   };
 }
 

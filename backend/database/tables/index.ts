@@ -4,6 +4,7 @@ import type { FighterTables } from './fighters';
 import type { GalaTables } from './galas';
 import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
+import type { SalesTables } from './sales';
 
 export interface Tables
-  extends GroundworkTables, AccountTables, GalaTables, GymTables, FighterTables, BoardTables {}
+  extends GroundworkTables, AccountTables, GalaTables, GymTables, FighterTables, BoardTables, SalesTables {}

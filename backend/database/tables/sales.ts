@@ -1,0 +1,109 @@
+import type { Language, OrderStatus } from '@csm/contract/schemas/codes';
+import type {
+  FailureReason,
+  OrderFacts,
+  OrderLine,
+  OrderStep,
+  PaymentMethod,
+} from '@csm/contract/schemas/orders';
+import type { Generated, Selectable } from 'kysely';
+
+import type { Day, Json, Moment } from './columns';
+
+/** A line keeps the name and price that it was bought at. */
+export interface StoredLine extends OrderLine {
+  voided: number;
+  refundedCents: number;
+}
+
+/** Valid tickets, and paid minus refunded. A refund counts at the moment of its sale. */
+interface Takings {
+  eventId: string;
+  tickets: number;
+  revenueCents: number;
+}
+
+export interface SalesTables {
+  orders: {
+    id: string;
+    /** The bank reference is `RF`, two check digits and this. */
+    number: string;
+    eventId: string;
+    promoterId: string;
+    userId: string | null;
+    channel: OrderFacts['channel'];
+    status: OrderStatus;
+    failureReason: FailureReason | null;
+    buyerName: string;
+    buyerEmail: string;
+    language: Language;
+    /** Kept as it is, like the ticket codes that it opens, because every mail about the order links to it. */
+    secret: string;
+    /** Number, name and address, folded. */
+    search: string;
+    /** The buyer's network address, for as long as the order counts against the caps on unpaid and free orders. */
+    network: string | null;
+    lines: Json<StoredLine[]>;
+    seats: number;
+    totalCents: number;
+    receivedCents: number;
+    refundedCents: number;
+    /** What the promoter marked as sent back. */
+    repaidCents: number;
+    owedCents: number;
+    /** The registration whose link code was used. */
+    fighterLinkId: string | null;
+    gymId: string | null;
+    /** Null when nothing is to be transferred. */
+    iban: string | null;
+    accountHolder: string;
+    dueAt: Moment;
+    expiresAt: Moment;
+    history: Json<OrderStep[]>;
+    createdAt: Moment;
+    /** When its tickets were issued. It stays through refunds and cancellation. */
+    paidAt: Moment | null;
+  };
+  tickets: {
+    id: string;
+    orderId: string;
+    eventId: string;
+    ticketTypeId: string;
+    position: number;
+    code: string;
+    /** The start of `code`. Its index finds a ticket by either. */
+    shortCode: string;
+    void: Generated<boolean>;
+    scannedAt: Moment | null;
+    scanId: string | null;
+  };
+  payments: {
+    id: string;
+    orderId: string;
+    amountCents: number;
+    method: PaymentMethod;
+    payerName: string | null;
+    payerIban: string | null;
+    createdAt: Moment;
+  };
+  refunds: {
+    id: string;
+    orderId: string;
+    amountCents: number;
+    /** How the amount falls on the order's lines. */
+    lines: Json<{ ticketTypeId: string; amountCents: number }[]>;
+    createdAt: Moment;
+    sentAt: Moment | null;
+  };
+  idempotencyKeys: { key: string; fingerprint: string; orderId: string; createdAt: Moment };
+  salesByMinute: Takings & { minute: Moment };
+  /** By the day at the venue. */
+  salesByDay: Takings & { day: Day };
+  salesByLink: Takings & { fighterLinkId: string; gymId: string };
+}
+
+export type OrderRow = Selectable<SalesTables['orders']>;
+export type TicketRow = Selectable<SalesTables['tickets']>;
+export type PaymentRow = Selectable<SalesTables['payments']>;
+export type RefundRow = Selectable<SalesTables['refunds']>;
+export type KeyRow = Selectable<SalesTables['idempotencyKeys']>;

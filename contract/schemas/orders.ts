@@ -1,0 +1,232 @@
+/*
+ * POST /orders                       orderInput      → placedOrder
+ * GET  /orders/:id                   Order-Secret    → order; its promoter gets promoterOrder
+ * GET  /me/orders                    pageQuery       → page of order, newest first
+ *
+ * For the promoter:
+ * GET  /orders                       ordersQuery     → page of orderSummary, newest first
+ * POST /orders/:id/payments          paymentInput    → promoterOrder
+ * POST /orders/:id/refund            refundInput     → promoterOrder
+ * POST /orders/:id/cancel                            → promoterOrder
+ * POST /orders/:id/resend            resendInput     → promoterOrder
+ * POST /orders/:id/repayments        repaymentInput  → promoterOrder
+ * POST /orders/payments              orderSelection  → bulkOutcome
+ * POST /orders/cancellations         orderSelection  → bulkOutcome
+ * POST /galas/:id/cancel-unpaid                      → bulkOutcome
+ * GET  /promoter/owed                owedQuery       → page of owedOrder, oldest first
+ * POST /galas/:id/sales              saleInput       → promoterOrder
+ * GET  /galas/:id/orders/:number                     → promoterOrder
+ */
+import { z } from 'zod';
+
+import { foldCode } from '../rules/folding';
+import { orderStatuses } from './codes';
+import { cents, emailAddress, id, instant, line, optionalLine, pageQuery, says, venueTime } from './common';
+import { eventDetail, eventFacts } from './events';
+import { MAX_TICKET_TYPES } from './galas';
+
+export const MAX_PER_TYPE = 10;
+export const MAX_PER_TYPE_AT_BOX_OFFICE = 100;
+export const MAX_SELECTED_ORDERS = 500;
+
+export const paymentMethods = ['transfer', 'cash', 'card', 'complimentary', 'simulated'] as const;
+export type PaymentMethod = (typeof paymentMethods)[number];
+
+export const failureReasons = ['expired', 'declined'] as const;
+export type FailureReason = (typeof failureReasons)[number];
+
+export const orderSteps = [
+  'placed',
+  'payment',
+  'paid',
+  ...failureReasons,
+  'cancelled',
+  'refund',
+  'repaid',
+  'resent',
+  'address_corrected',
+] as const;
+
+const amount = cents.min(1);
+const blankAsAbsent = (value: unknown): unknown =>
+  value === null || (typeof value === 'string' && value.trim() === '') ? undefined : value;
+
+const linesOfAtMost = (qty: number) =>
+  z
+    .array(z.object({ ticketTypeId: id.toLowerCase(), qty: z.int().min(1).max(qty) }))
+    .min(1)
+    .max(MAX_TICKET_TYPES)
+    .refine(
+      (lines) => new Set(lines.map((each) => each.ticketTypeId)).size === lines.length,
+      says('repeatedType'),
+    );
+
+export const orderInput = z.object({
+  eventId: id.toLowerCase(),
+  buyerName: line(120),
+  buyerEmail: emailAddress,
+  lines: linesOfAtMost(MAX_PER_TYPE),
+  fighterLinkCode: optionalLine(40).overwrite(foldCode).nullish(),
+});
+export type OrderInput = z.infer<typeof orderInput>;
+
+export const saleInput = z.object({
+  lines: linesOfAtMost(MAX_PER_TYPE_AT_BOX_OFFICE),
+  method: z.enum(paymentMethods).extract(['cash', 'card', 'complimentary']),
+  buyerName: optionalLine(120).optional(),
+  buyerEmail: z.preprocess(blankAsAbsent, emailAddress.optional()),
+  fighterLinkCode: orderInput.shape.fighterLinkCode,
+});
+export type SaleInput = z.infer<typeof saleInput>;
+
+export const paymentInput = z.object({
+  amountCents: amount,
+  /** A transfer, the default, is always recorded. Cash and card are refused if the order cannot get its tickets. */
+  method: z.enum(paymentMethods).extract(['transfer', 'cash', 'card']).optional(),
+});
+export type PaymentInput = z.infer<typeof paymentInput>;
+
+export const refundInput = z.object({
+  amountCents: amount,
+  /** The tickets to void. A full refund voids all. */
+  ticketIds: z.array(id.toLowerCase()).max(5000).optional(),
+});
+export type RefundInput = z.infer<typeof refundInput>;
+
+/** Another address than the order's corrects it, which replaces the secret and the ticket codes. */
+export const resendInput = z.object({ buyerEmail: saleInput.shape.buyerEmail });
+export type ResendInput = z.infer<typeof resendInput>;
+
+/** Must equal the order's `owedCents`, so that a debt that grew meanwhile is not marked as sent unseen. */
+export const repaymentInput = z.object({ amountCents: z.int().min(1) });
+export type RepaymentInput = z.infer<typeof repaymentInput>;
+
+/** Only the pending ones change: each is paid what is still due, or cancelled. So a repeat does no harm. */
+export const orderSelection = z.object({ orderIds: z.array(id).min(1).max(MAX_SELECTED_ORDERS) });
+export type OrderSelection = z.infer<typeof orderSelection>;
+
+export const bulkOutcome = z.object({ changed: z.int(), skipped: z.int() });
+export type BulkOutcome = z.infer<typeof bulkOutcome>;
+
+export const owedQuery = pageQuery.extend({ eventId: z.preprocess(blankAsAbsent, id.optional()) });
+export type OwedQuery = z.infer<typeof owedQuery>;
+
+export const ordersQuery = owedQuery.extend({
+  q: optionalLine(254).optional(),
+  status: z.preprocess(blankAsAbsent, z.enum(orderStatuses).optional()),
+});
+export type OrdersQuery = z.infer<typeof ordersQuery>;
+
+/** The number as it is typed, or as a pending order's QR code holds it. */
+export const orderNumberParams = z.object({ id, number: line(40).overwrite(foldCode) });
+
+export const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });
+export const secretHeader = z.object({ 'order-secret': z.string().optional() });
+
+export const orderLine = z.object({ ticketTypeId: id, name: z.string(), qty: z.int(), priceCents: z.int() });
+export type OrderLine = z.infer<typeof orderLine>;
+
+export const ticket = z.object({
+  id,
+  /** What its QR code holds. */
+  code: z.string(),
+  /** The start of `code`, for door staff to type. */
+  shortCode: z.string(),
+  ticketTypeId: id,
+  typeName: z.string(),
+  priceCents: z.int(),
+  void: z.boolean(),
+  scannedAt: instant.nullable(),
+});
+export type Ticket = z.infer<typeof ticket>;
+
+export const paymentInstructions = z.object({
+  iban: z.string(),
+  accountHolder: z.string(),
+  reference: z.string(),
+  dueAt: instant,
+  dueAtLocal: venueTime,
+  /** What a banking app scans to pay `dueCents`. Only for euros, and while something is due. */
+  epcQr: z.string().nullable(),
+  /** The gala is too near for an ordinary transfer: pay by instant transfer or at the door. */
+  instantTransfer: z.boolean(),
+  /** In the demo, where the order pays itself. */
+  simulated: z.boolean(),
+});
+export type PaymentInstructions = z.infer<typeof paymentInstructions>;
+
+const orderFacts = z.object({
+  id,
+  /** Also what the QR code of a pending order holds, for the box office. */
+  number: z.string(),
+  eventId: id,
+  status: z.enum(orderStatuses),
+  failureReason: z.enum(failureReasons).nullable(),
+  channel: z.enum(['online', 'box_office']),
+  /** Both may be empty for a box-office sale. */
+  buyerName: z.string(),
+  buyerEmail: z.string(),
+  lines: z.array(orderLine),
+  currency: z.string(),
+  totalCents: z.int(),
+  /** All that came in, also too much or too late. */
+  receivedCents: z.int(),
+  /** Still to pay on a pending order. */
+  dueCents: z.int(),
+  refundedCents: z.int(),
+  /** For the promoter to pay back. */
+  owedCents: z.int(),
+  fighterLinkId: id.nullable(),
+  gymId: id.nullable(),
+  paymentRef: z.string(),
+  createdAt: instant,
+  paidAt: instant.nullable(),
+});
+export type OrderFacts = z.infer<typeof orderFacts>;
+
+export const orderSummary = orderFacts.extend({ eventName: z.string() });
+export type OrderSummary = z.infer<typeof orderSummary>;
+
+/** With the account that last paid, if a bank statement named it. */
+export const owedOrder = orderSummary.extend({
+  payerName: z.string().nullable(),
+  payerIban: z.string().nullable(),
+});
+export type OwedOrder = z.infer<typeof owedOrder>;
+
+export const order = orderFacts.extend({
+  event: eventFacts,
+  promoter: eventDetail.shape.promoter,
+  /** Issued when the order is paid. */
+  tickets: z.array(ticket),
+  /** Null for a free order and a box-office sale. */
+  payment: paymentInstructions.nullable(),
+  /** It is listed under the caller's account. */
+  mine: z.boolean(),
+});
+export type Order = z.infer<typeof order>;
+
+export const placedOrder = order.extend({ secret: z.string() });
+export type PlacedOrder = z.infer<typeof placedOrder>;
+
+export const orderStep = z.object({ step: z.enum(orderSteps), at: instant, amountCents: z.int().optional() });
+export type OrderStep = z.infer<typeof orderStep>;
+
+export const promoterOrder = order.extend({
+  /** Oldest first, as are the payments and refunds. */
+  history: z.array(orderStep),
+  payments: z.array(
+    z.object({
+      id,
+      amountCents: z.int(),
+      method: z.enum(paymentMethods),
+      payerName: z.string().nullable(),
+      payerIban: z.string().nullable(),
+      createdAt: instant,
+    }),
+  ),
+  refunds: z.array(z.object({ id, amountCents: z.int(), createdAt: instant, sentAt: instant.nullable() })),
+});
+export type PromoterOrder = z.infer<typeof promoterOrder>;
+
+export const orderForCaller = promoterOrder.partial({ history: true, payments: true, refunds: true });
