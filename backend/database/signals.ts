@@ -6,10 +6,10 @@ import type { Database } from './connect';
 import type { Engine } from './engine';
 
 /**
- * `figures`: ids of galas whose ticket boxes changed. `inbox`: ids of users with a new or read notification.
- * `sessions`: ids of sessions that ended.
+ * `figures`: ids of galas whose ticket boxes changed. `outbox`: subjects with messages to deliver. `inbox`: ids of users
+ * with a new notification. `read`: ids of users who read one. `sessions`: ids of sessions that ended.
  */
-export type Topic = 'figures' | 'inbox' | 'sessions';
+export type Topic = 'figures' | 'outbox' | 'inbox' | 'read' | 'sessions';
 
 /** Hears what any process announced. `resumed` follows a lost connection, when anything may have changed unheard. */
 export type Signals = EventEmitter<Record<Topic, [ids: string[]]> & { resumed: [] }>;

@@ -5,6 +5,7 @@ import { gyms } from './0004-gyms';
 import { fighters } from './0005-fighters';
 import { board } from './0006-board';
 import { sales } from './0007-sales';
+import { notifications } from './0008-notifications';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, string> = {
   '0005-fighters': fighters,
   '0006-board': board,
   '0007-sales': sales,
+  '0008-notifications': notifications,
 };

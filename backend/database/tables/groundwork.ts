@@ -4,6 +4,6 @@ import type { Mode } from '../../support/settings';
 import type { Moment } from './columns';
 
 export interface GroundworkTables {
-  installation: { mode: Mode; sampled: Generated<boolean> };
+  installation: { mode: Mode; sampled: Generated<boolean>; linkKey: Generated<string> };
   throttles: { key: string; used: number; resetsAt: Moment };
 }

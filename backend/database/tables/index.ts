@@ -4,7 +4,16 @@ import type { FighterTables } from './fighters';
 import type { GalaTables } from './galas';
 import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
+import type { NotificationTables } from './notifications';
 import type { SalesTables } from './sales';
 
 export interface Tables
-  extends GroundworkTables, AccountTables, GalaTables, GymTables, FighterTables, BoardTables, SalesTables {}
+  extends
+    GroundworkTables,
+    AccountTables,
+    GalaTables,
+    GymTables,
+    FighterTables,
+    BoardTables,
+    SalesTables,
+    NotificationTables {}

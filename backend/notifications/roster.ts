@@ -1,0 +1,26 @@
+import { links } from '@csm/contract/rules/links';
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
+import { fightersAndManagers, nameOf, type Hearer } from './audience';
+import { notify } from './notify';
+
+const aboutJoining =
+  (kind: 'joinRequested' | 'joinConfirmed') =>
+  async (tx: Context, gymId: string, fighterId: string): Promise<void> => {
+    const asked = kind === 'joinRequested';
+    const { rows } = await sql<Hearer & { fighter: string; gym: string }>`
+      select hearer.user_id, ${nameOf('joiner')} as fighter, gyms.name as gym
+      from fighters joiner, gyms,
+        lateral ${asked ? fightersAndManagers('null', 'gyms.id') : fightersAndManagers('joiner.id', 'null')} hearer
+      where joiner.id = ${fighterId} and gyms.id = ${gymId}`.execute(tx.db);
+    const link = asked ? links.roster(gymId) : links.fighterProfile();
+    await notify(
+      tx,
+      'fighter_joined',
+      rows.map(({ userId, fighter, gym }) => ({ userId, message: { kind, fighter, gym }, link })),
+    );
+  };
+
+export const notifyJoinRequested = aboutJoining('joinRequested');
+export const notifyJoinConfirmed = aboutJoining('joinConfirmed');

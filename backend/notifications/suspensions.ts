@@ -1,0 +1,32 @@
+import { links } from '@csm/contract/rules/links';
+import { sql } from 'kysely';
+
+import type { Context } from '../context';
+import { fightersAndManagers, nameOf, type Hearer } from './audience';
+import { notify, type Notice } from './notify';
+
+interface BanHearer extends Hearer {
+  fighter: string;
+  gymId: string;
+  banned: boolean;
+}
+
+const noticeFor = ({ userId, role, fighter, gymId, banned }: BanHearer): Notice =>
+  role === 'fighter'
+    ? { userId, message: { kind: banned ? 'ownBan' : 'ownBanLifted', fighter }, link: links.passport() }
+    : { userId, message: { kind: banned ? 'banned' : 'banLifted', fighter }, link: links.roster(gymId) };
+
+/** For licences whose bans were really added, changed or lifted, once they are written. The reason is never read. */
+export async function notifyBansChanged(tx: Context, licenceNumbers: string[]): Promise<void> {
+  if (licenceNumbers.length === 0) return;
+  const today = tx.clock.now().toISOString().slice(0, 10);
+  const { rows } = await sql<BanHearer>`
+    select hearer.*, ${nameOf('holder')} as fighter, member.gym_id,
+           exists (select from bans where licence_number = holder.passport
+                   and (ends_on is null or ends_on >= ${today})) as banned
+    from fighters holder
+    left join gym_members member on member.fighter_id = holder.id and member.state = 'active'
+    cross join lateral ${fightersAndManagers('holder.id', 'member.gym_id')} hearer
+    where holder.passport = any(${licenceNumbers})`.execute(tx.db);
+  await notify(tx, 'suspension', rows.map(noticeFor));
+}
