@@ -1,10 +1,12 @@
 import type { Context } from '../context';
+import { flagBlockedFighters } from '../services/board/flag-blocked';
 import { forgetOldThrottles } from '../services/throttle/spend';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
 import { repeat, type Stop } from '../support/repeat';
 
 /** Work that the clock makes due. Every process runs each one, so each must be safe beside itself. */
 export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unknown> }[] = [
+  { everySeconds: 600, run: flagBlockedFighters },
   { everySeconds: 600, run: forgetOldThrottles },
   { everySeconds: 3600, run: discardUnusedUploads },
 ];

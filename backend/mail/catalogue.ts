@@ -1,7 +1,9 @@
+import { boardMails } from './letters/board';
 import { promoterMails } from './letters/promoters';
 
 /** Every kind of mail, by the name under which it is queued. A queued name must stay readable after an upgrade. */
 export const catalogue = {
+  ...boardMails,
   ...promoterMails,
 };
 

@@ -1,4 +1,4 @@
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 
 /** Whole years on `day`. Both are `YYYY-MM-DD`; someone born on 29 February ages on 1 March in other years. */
 export const ageOn = (birthDate: string, day: string): number =>

@@ -24,9 +24,14 @@ create table registrations (
   history jsonb not null,
   link_code text not null,
   song text references uploads,
+  -- The one live bout that the fighter is in.
+  match_id uuid check ((match_id is not null) = (state in ('matched', 'confirmed'))),
+  -- Orders the fighters-wanted list, whose cursor must say nothing about the registration.
+  listing_key text not null default md5(gen_random_uuid()::text),
   created_at timestamptz not null,
   constraint one_entry_per_gala unique (event_id, fighter_id),
-  unique (event_id, link_code)
+  unique (event_id, link_code),
+  unique (id, event_id, match_id)
 );
 create index on registrations (fighter_id);
 create index on registrations (gym_id, event_id);
@@ -42,9 +47,20 @@ create table matches (
   match_weight_tenths integer not null,
   rounds integer not null,
   status text not null check (status in ('proposed', 'confirmed', 'cancelled')),
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  -- Both corners of a live bout must point back at it. A registration points at one bout, so no fighter is in two.
+  live_id uuid check (live_id is not distinct from case when status <> 'cancelled' then id end),
+  foreign key (red_reg_id, event_id, live_id) references registrations (id, event_id, match_id),
+  foreign key (blue_reg_id, event_id, live_id) references registrations (id, event_id, match_id)
 );
 create index on matches (event_id);
 create index on matches (red_reg_id);
 create index on matches (blue_reg_id);
+
+-- The paired fighters of whose block the promoter has been told.
+create table blocked_notices (
+  match_id uuid not null references matches,
+  registration_id uuid not null,
+  primary key (match_id, registration_id)
+);
 `;

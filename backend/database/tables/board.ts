@@ -1,5 +1,5 @@
 import type { Category, FightClass, MatchStatus, RegistrationState } from '@csm/contract/schemas/codes';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Json, Moment } from './columns';
 import type { Invited } from './gyms';
@@ -18,6 +18,8 @@ export interface BoardTables {
     history: Json<{ state: RegistrationState; at: string }[]>;
     linkCode: string;
     song: string | null;
+    matchId: string | null;
+    listingKey: Generated<string>;
     createdAt: Moment;
   };
   matches: {
@@ -32,5 +34,10 @@ export interface BoardTables {
     rounds: number;
     status: MatchStatus;
     createdAt: Moment;
+    liveId: string | null;
   };
+  blockedNotices: { matchId: string; registrationId: string };
 }
+
+export type RegistrationRow = Selectable<BoardTables['registrations']>;
+export type MatchRow = Selectable<BoardTables['matches']>;

@@ -3,6 +3,7 @@ import type { Gala } from '@csm/contract/schemas/galas';
 
 import { atomically, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
+import { clearBoard } from '../board/cancel-bouts';
 import { readGala } from './read-galas';
 import { figuresChanged, lockGala } from './stock';
 
@@ -19,6 +20,7 @@ export const cancelGala = (ctx: Context, eventId: string): Promise<Gala> =>
       .where('id', '=', eventId)
       .returningAll()
       .executeTakeFirstOrThrow();
+    await clearBoard(tx, eventId);
     await figuresChanged(tx, [eventId]);
     return readGala(tx, gala);
   });

@@ -1,8 +1,9 @@
 import { RUNNING_HOURS } from '@csm/contract/rules/gala-phase';
 import type { Page } from '@csm/contract/schemas/common';
+import type { EventFacts } from '@csm/contract/schemas/events';
 import type { Gala, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
 import { subHours } from 'date-fns/subHours';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
@@ -19,12 +20,23 @@ export const readGala = async (ctx: Context, gala: GalaRow): Promise<Gala> => ({
   ticketTypes: await ticketTypesOf(ctx, gala.id),
 });
 
-export async function listGalas(
+/** Coming galas soonest first, and otherwise the latest first. */
+export async function pageOfGalas<DB, From extends keyof DB, Row extends GalaRow>(
   ctx: Context,
-  actor: Actor,
+  galas: SelectQueryBuilder<DB, From, Row>,
   { when, ...page }: GalasQuery,
-): Promise<Page<GalaSummary>> {
+): Promise<Page<Row & EventFacts>> {
   const now = ctx.clock.now();
+  const running = sql<boolean>`events.starts_at > ${subHours(now, RUNNING_HOURS)}`;
+  const { items, next } = await readPage(
+    when ? galas.where(when === 'coming' ? running : sql<boolean>`not ${running}`) : galas,
+    { by: ['events.startsAt', 'events.id'], direction: when === 'coming' ? 'asc' : 'desc' },
+    page,
+  );
+  return { items: items.map((gala) => ({ ...gala, ...factsOf(gala, now) })), next };
+}
+
+export function listGalas(ctx: Context, actor: Actor, query: GalasQuery): Promise<Page<GalaSummary>> {
   const total = <Column extends string>(column: Column) =>
     sql<number>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
   const own = ctx.db
@@ -40,14 +52,6 @@ export async function listGalas(
       (join) => join.onTrue(),
     )
     .selectAll(['events', 'totals'])
-    .where('promoters.userId', '=', actor.id)
-    .$if(when !== undefined, (query) =>
-      query.where('startsAt', when === 'coming' ? '>' : '<=', subHours(now, RUNNING_HOURS).toISOString()),
-    );
-  const { items, next } = await readPage(
-    own,
-    { by: ['events.startsAt', 'events.id'], direction: when === 'coming' ? 'asc' : 'desc' },
-    page,
-  );
-  return { items: items.map((gala) => ({ ...gala, ...factsOf(gala, now) })), next };
+    .where('promoters.userId', '=', actor.id);
+  return pageOfGalas(ctx, own, query);
 }

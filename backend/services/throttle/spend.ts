@@ -36,6 +36,18 @@ export async function spend(ctx: Context, allowance: Allowance): Promise<void> {
   if (wait > 0) throw throttled(wait, allowance.code);
 }
 
+/** When a used-up allowance returns, or null while some of it is left. */
+export async function returnsAt(ctx: Context, { key, limit }: Allowance): Promise<string | null> {
+  const spent = await ctx.db
+    .selectFrom('throttles')
+    .select('resetsAt')
+    .where('key', '=', key)
+    .where('used', '>=', limit)
+    .where('resetsAt', '>', ctx.clock.now().toISOString())
+    .executeTakeFirst();
+  return spent?.resetsAt ?? null;
+}
+
 export async function forgetOldThrottles(ctx: Context): Promise<void> {
   await ctx.db.deleteFrom('throttles').where('resetsAt', '<', ctx.clock.now().toISOString()).execute();
 }

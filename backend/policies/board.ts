@@ -1,0 +1,94 @@
+import type { Role } from '@csm/contract/schemas/codes';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+
+import type { Context } from '../context';
+import type { Tables } from '../database/tables';
+import type { MatchRow, RegistrationRow } from '../database/tables/board';
+import type { GalaRow } from '../database/tables/galas';
+import type { Actor } from '../services/accounts/actor';
+import { absent } from '../support/refusal';
+
+/** A promoter needs no matchmaker role for their own board. */
+export const BOARD_ROLES: Role[] = ['matchmaker', 'promoter'];
+
+const eb = expressionBuilder<Tables, 'events' | 'registrations'>();
+
+const promotedGalas = (actor: Actor) =>
+  eb
+    .selectFrom('events as own')
+    .innerJoin('promoters', 'promoters.id', 'own.promoterId')
+    .select('own.id')
+    .where('promoters.userId', '=', actor.id);
+
+const boardGalas = (actor: Actor) =>
+  promotedGalas(actor).unionAll(
+    eb
+      .selectFrom('galaMatchmakers')
+      .select('galaMatchmakers.eventId as id')
+      .where('galaMatchmakers.userId', '=', actor.id)
+      .where('galaMatchmakers.state', '=', 'accepted'),
+  );
+
+/** A condition on `events`: a board is open to the gala's promoter and to the matchmakers they invited. */
+export const boardIsOpenTo = (actor: Actor): Expression<SqlBool> => eb('events.id', 'in', boardGalas(actor));
+
+/** How an account can stand to a registration. Each is a condition on `registrations`. */
+const ties = {
+  fighter: (actor: Actor) =>
+    eb(
+      'registrations.fighterId',
+      '=',
+      eb.selectFrom('fighters as self').select('self.id').where('self.userId', '=', actor.id),
+    ),
+  gym: (actor: Actor) =>
+    eb(
+      'registrations.gymId',
+      'in',
+      eb
+        .selectFrom('gymManagers')
+        .select('gymManagers.gymId')
+        .where('gymManagers.userId', '=', actor.id)
+        .where('gymManagers.state', '=', 'accepted'),
+    ),
+  promoter: (actor: Actor) => eb('registrations.eventId', 'in', promotedGalas(actor)),
+  board: (actor: Actor) => eb('registrations.eventId', 'in', boardGalas(actor)),
+};
+export type Tie = keyof typeof ties;
+
+export const ANY_TIE: Tie[] = ['fighter', 'gym', 'board'];
+
+export const tiedTo = (actor: Actor, as: Tie[]): Expression<SqlBool> =>
+  eb.or(as.map((tie) => ties[tie](actor)));
+
+export const openBoard = (ctx: Context, actor: Actor, eventId: string): Promise<GalaRow> =>
+  ctx.db
+    .selectFrom('events')
+    .selectAll()
+    .where('events.id', '=', eventId)
+    .where(boardIsOpenTo(actor))
+    .executeTakeFirstOrThrow(absent);
+
+export const ownRegistration = (
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  as: Tie[],
+): Promise<RegistrationRow> =>
+  ctx.db
+    .selectFrom('registrations')
+    .selectAll()
+    .where('registrations.id', '=', id)
+    .where(tiedTo(actor, as))
+    .executeTakeFirstOrThrow(absent);
+
+/** A bout belongs to whoever has such a tie to either corner. */
+export const ownMatch = (ctx: Context, actor: Actor, id: string, as: Tie[]): Promise<MatchRow> =>
+  ctx.db
+    .selectFrom('matches')
+    .innerJoin('registrations', (join) =>
+      join.on(({ eb: on, ref }) => on('registrations.id', 'in', [ref('redRegId'), ref('blueRegId')])),
+    )
+    .selectAll('matches')
+    .where('matches.id', '=', id)
+    .where(tiedTo(actor, as))
+    .executeTakeFirstOrThrow(absent);

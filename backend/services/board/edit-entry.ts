@@ -1,0 +1,27 @@
+import { isOpen } from '@csm/contract/rules/registration-states';
+import { toTenths } from '@csm/contract/rules/weight';
+import type { EntryTerms } from '@csm/contract/schemas/registrations';
+
+import { atomically, type Context } from '../../context';
+import type { RegistrationRow } from '../../database/tables/board';
+import { conflict } from '../../support/refusal';
+import { lockBoard, mustOffer } from './gala-guards';
+import { registrationRow } from './move-registrations';
+
+/** A bout keeps the terms that were agreed; its warnings show what no longer fits. */
+export const editEntry = (
+  ctx: Context,
+  { id, eventId }: RegistrationRow,
+  { weightKg, ...terms }: EntryTerms,
+): Promise<void> =>
+  atomically(ctx, async (tx) => {
+    const gala = await lockBoard(tx, eventId);
+    const entry = await registrationRow(tx, id);
+    if (!isOpen(entry.state)) throw conflict(`entry_${entry.state}`);
+    if (terms.category !== entry.category) mustOffer(gala, terms.category);
+    await tx.db
+      .updateTable('registrations')
+      .set({ ...terms, weightTenths: toTenths(weightKg) })
+      .where('id', '=', id)
+      .execute();
+  });

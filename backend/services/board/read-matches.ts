@@ -1,0 +1,75 @@
+import { warningsFor } from '@csm/contract/rules/pairing';
+import { toKg } from '@csm/contract/rules/weight';
+import type { Page, PageQuery } from '@csm/contract/schemas/common';
+import type { Bout, Match } from '@csm/contract/schemas/matches';
+import type { Entrant } from '@csm/contract/schemas/registrations';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+import type { Context } from '../../context';
+import { readPage } from '../../database/paging';
+import type { MatchRow } from '../../database/tables/board';
+import { tiedTo } from '../../policies/board';
+import { absent } from '../../support/refusal';
+import type { Actor } from '../accounts/actor';
+import { factsOf } from '../galas/event-facts';
+import { galasOf, lookUp, readEntrants, withIds } from './read-entrants';
+
+export const matchRow = (tx: Context, id: string): Promise<MatchRow> =>
+  tx.db.selectFrom('matches').selectAll().where('id', '=', id).executeTakeFirstOrThrow(absent);
+
+export const cornerIds = ({ redRegId, blueRegId }: Pick<MatchRow, 'redRegId' | 'blueRegId'>): string[] => [
+  redRegId,
+  blueRegId,
+];
+
+export function boutOf(row: MatchRow, entrantOf: (id: string) => Entrant): Bout {
+  const over = row.status === 'cancelled';
+  // Once a bout is off, the papers of a former opponent are nobody's business.
+  const corner = (id: string): Entrant => ({
+    ...entrantOf(id),
+    ...(over && { eligible: true, licenceRunsOut: false }),
+  });
+  const bout = {
+    ...row,
+    matchWeightKg: toKg(row.matchWeightTenths),
+    red: corner(row.redRegId),
+    blue: corner(row.blueRegId),
+  };
+  return { ...bout, warnings: over ? [] : warningsFor(bout) };
+}
+
+async function describe(ctx: Context, rows: MatchRow[]): Promise<Match[]> {
+  const galas = await galasOf(ctx, rows);
+  const eventOf = lookUp(galas.map((gala) => factsOf(gala, ctx.clock.now())));
+  const entrantOf = lookUp(await readEntrants(ctx, galas, withIds(rows.flatMap(cornerIds))));
+  return rows.map((row) => ({ ...boutOf(row, entrantOf), event: eventOf(row.eventId) }));
+}
+
+export const readMatch = async (ctx: Context, id: string): Promise<Match> =>
+  lookUp(await describe(ctx, [await matchRow(ctx, id)]))(id);
+
+/** The bouts with one of the chosen registrations in a corner, each once, newest gala first. */
+async function listMatches(ctx: Context, chosen: Expression<SqlBool>, page: PageQuery): Promise<Page<Match>> {
+  const inCorner = (corner: 'redRegId' | 'blueRegId') =>
+    ctx.db
+      .selectFrom('registrations')
+      .innerJoin('matches as own', `own.${corner}`, 'registrations.id')
+      .select('own.id')
+      .where(chosen);
+  const { items, next } = await readPage(
+    ctx.db
+      .selectFrom('matches')
+      .innerJoin('events', 'events.id', 'matches.eventId')
+      .selectAll('matches')
+      .where('matches.id', 'in', inCorner('redRegId').unionAll(inCorner('blueRegId'))),
+    { by: ['events.startsAt', 'matches.createdAt', 'matches.id'], direction: 'desc' },
+    page,
+  );
+  return { items: await describe(ctx, items), next };
+}
+
+export const listOwnMatches = (ctx: Context, actor: Actor, page: PageQuery): Promise<Page<Match>> =>
+  listMatches(ctx, tiedTo(actor, ['fighter']), page);
+
+export const listGymMatches = (ctx: Context, gymId: string, page: PageQuery): Promise<Page<Match>> =>
+  listMatches(ctx, sql`registrations.gym_id = ${gymId}`, page);

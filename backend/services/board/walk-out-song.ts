@@ -1,0 +1,48 @@
+import { isOpen } from '@csm/contract/rules/registration-states';
+import { fileTypeFromBuffer } from 'file-type';
+
+import { atomically, type Context } from '../../context';
+import type { RegistrationRow } from '../../database/tables/board';
+import { conflict, invalid } from '../../support/refusal';
+import type { Actor } from '../accounts/actor';
+import { spend } from '../throttle/spend';
+import { discardUploads } from '../uploads/discard-uploads';
+import { storeUpload } from '../uploads/store-upload';
+import { lockBoard } from './gala-guards';
+import { registrationRow } from './move-registrations';
+
+/** An MP4 names the kind of each track in a handler box, after eight empty bytes. */
+const hasTrack = (file: Buffer, kind: 'soun' | 'vide'): boolean =>
+  file.includes(`hdlr${'\0'.repeat(8)}${kind}`);
+
+async function extensionOf(file: Buffer): Promise<string> {
+  const type = await fileTypeFromBuffer(file).catch(() => undefined);
+  if (type?.ext === 'mp3' || type?.ext === 'm4a') return type.ext;
+  // Android's recorder and many downloads label an M4A as plain MP4.
+  if (type?.ext === 'mp4' && hasTrack(file, 'soun') && !hasTrack(file, 'vide')) return 'm4a';
+  throw invalid('not_a_song');
+}
+
+async function setSong(ctx: Context, { id, eventId }: RegistrationRow, song: string | null): Promise<void> {
+  const replaced = await atomically(ctx, async (tx) => {
+    await lockBoard(tx, eventId);
+    const entry = await registrationRow(tx, id);
+    if (song && !isOpen(entry.state)) throw conflict(`entry_${entry.state}`);
+    await tx.db.updateTable('registrations').set({ song }).where('id', '=', id).execute();
+    return entry.song;
+  });
+  if (replaced) await discardUploads(ctx, [replaced]);
+}
+
+export async function saveSong(
+  ctx: Context,
+  actor: Actor,
+  entry: RegistrationRow,
+  bytes: Buffer,
+): Promise<void> {
+  const extension = await extensionOf(bytes);
+  await spend(ctx, { key: `songs ${actor.id}`, limit: 100, perSeconds: 86_400 });
+  await setSong(ctx, entry, await storeUpload(ctx, { bytes, extension, ownerId: actor.id, public: false }));
+}
+
+export const removeSong = (ctx: Context, entry: RegistrationRow): Promise<void> => setSong(ctx, entry, null);
