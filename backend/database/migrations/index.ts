@@ -6,6 +6,7 @@ import { fighters } from './0005-fighters';
 import { board } from './0006-board';
 import { sales } from './0007-sales';
 import { notifications } from './0008-notifications';
+import { statements } from './0009-statements';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, string> = {
   '0006-board': board,
   '0007-sales': sales,
   '0008-notifications': notifications,
+  '0009-statements': statements,
 };

@@ -6,6 +6,7 @@ import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
 import type { NotificationTables } from './notifications';
 import type { SalesTables } from './sales';
+import type { StatementTables } from './statements';
 
 export interface Tables
   extends
@@ -16,4 +17,5 @@ export interface Tables
     FighterTables,
     BoardTables,
     SalesTables,
+    StatementTables,
     NotificationTables {}
