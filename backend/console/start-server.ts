@@ -9,6 +9,7 @@ import { hearSignals } from '../database/signals';
 import { createDemo, type Demo } from '../demo';
 import { buildApp } from '../http/build-app';
 import { routes } from '../http/routes';
+import { startDelivering } from '../jobs/deliver-notifications';
 import { startSendingMail } from '../jobs/send-mail';
 import { startSweeps } from '../jobs/sweeps';
 import { smtpMailer } from '../mail/smtp';
@@ -59,6 +60,7 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
       startSendingMail(ctx, async (mail) => {
         for (const mailer of mailers) await mailer.send(mail);
       }),
+      startDelivering(ctx),
       startSweeps(ctx),
     );
     if (demo) stops.push(demo.start());

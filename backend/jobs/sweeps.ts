@@ -1,5 +1,7 @@
 import type { Context } from '../context';
 import { flagBlockedFighters } from '../services/board/flag-blocked';
+import { sendReminders } from '../notifications/reminders';
+import { forgetOldNotifications } from '../services/notifications/forget-old';
 import { forgetOldThrottles } from '../services/throttle/spend';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
 import { repeat, type Stop } from '../support/repeat';
@@ -7,6 +9,8 @@ import { repeat, type Stop } from '../support/repeat';
 /** Work that the clock makes due. Every process runs each one, so each must be safe beside itself. */
 export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unknown> }[] = [
   { everySeconds: 600, run: flagBlockedFighters },
+  { everySeconds: 10, run: sendReminders },
+  { everySeconds: 3600, run: forgetOldNotifications },
   { everySeconds: 600, run: forgetOldThrottles },
   { everySeconds: 3600, run: discardUnusedUploads },
 ];

@@ -18,12 +18,15 @@ const ink = {
   accentText: '#047857',
 };
 
+const buttonStyle = `display:inline-block;padding:12px 20px;border:0;border-radius:12px;background:${ink.accent};color:${ink.onAccent};font:inherit;font-weight:800;text-decoration:none`;
+
 const lines = (text: string): string => escape(text).replace(/\n/g, '<br>');
 
 function asText(block: Block, base: string): string {
   if ('text' in block) return block.text;
   if ('note' in block) return block.note;
   if ('button' in block) return `${block.button}:\n${base}${block.path}`;
+  if ('link' in block) return `${block.link}:\n${base}${block.path}`;
   if ('facts' in block) return block.facts.map(([label, value]) => `${label}: ${value}`).join('\n');
   return block.caption;
 }
@@ -32,7 +35,10 @@ function asHtml(block: Block, base: string): string {
   if ('text' in block) return `<p>${lines(block.text)}</p>`;
   if ('note' in block) return `<p style="font-size:14px;color:${ink.faint}">${lines(block.note)}</p>`;
   if ('button' in block) {
-    return `<p><a href="${escape(base + block.path)}" style="display:inline-block;padding:12px 20px;border-radius:12px;background:${ink.accent};color:${ink.onAccent};font-weight:800;text-decoration:none">${escape(block.button)}</a></p>`;
+    return `<p><a href="${escape(base + block.path)}" style="${buttonStyle}">${escape(block.button)}</a></p>`;
+  }
+  if ('link' in block) {
+    return `<p style="margin:4px 0;font-size:14px"><a href="${escape(base + block.path)}" style="color:${ink.accentText}">${escape(block.link)}</a></p>`;
   }
   if ('facts' in block) {
     const rows = block.facts.map(
@@ -43,6 +49,25 @@ function asHtml(block: Block, base: string): string {
   }
   return `<p style="text-align:center"><img src="cid:${escape(block.filename)}" width="${block.width}" alt=""><br>${lines(block.caption)}</p>`;
 }
+
+type Heading = Pick<Letter, 'language' | 'subject'>;
+
+const framed = ({ language, subject }: Heading, content: string): string =>
+  `<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>` +
+  `<body style="margin:0;padding:20px;background:${ink.page};color:${ink.text};font:16px/24px 'Plus Jakarta Sans',Arial,sans-serif">` +
+  `<div role="main" style="max-width:520px;margin:0 auto;padding:24px;border:1px solid ${ink.line};border-radius:16px;background:${ink.card};overflow-wrap:anywhere">` +
+  `<div style="font-weight:800;color:${ink.accentText}">${escape(textsIn(language)('codes.appName'))}</div>` +
+  `<h1 style="font-size:22px;line-height:28px">${escape(subject)}</h1>${content}</div></body></html>`;
+
+/** A page in the look of the mail that led to it. `submit` labels a button that posts to the page's own address. */
+export const layOutPage = (page: Heading & { blocks: Block[]; submit?: string }): string =>
+  framed(
+    page,
+    page.blocks.map((block) => asHtml(block, '')).join('') +
+      (page.submit
+        ? `<form method="post"><button style="${buttonStyle}">${escape(page.submit)}</button></form>`
+        : ''),
+  );
 
 export type Mail = SendMailOptions & { to: { name: string; address: string }; subject: string; text: string };
 
@@ -58,13 +83,7 @@ export function layOut(letter: Letter, { publicUrl, mailFrom }: Settings): Mail 
       .map((block) => asText(block, publicUrl))
       .filter(Boolean)
       .join('\n\n')}\n`,
-    html:
-      `<!doctype html><html lang="${letter.language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>` +
-      `<body style="margin:0;padding:20px;background:${ink.page};color:${ink.text};font:16px/24px 'Plus Jakarta Sans',Arial,sans-serif">` +
-      `<div style="max-width:520px;margin:0 auto;padding:24px;border:1px solid ${ink.line};border-radius:16px;background:${ink.card}">` +
-      `<div style="font-weight:800;color:${ink.accentText}">${escape(appName)}</div>` +
-      `<h1 style="font-size:22px;line-height:28px">${escape(letter.subject)}</h1>` +
-      `${letter.blocks.map((block) => asHtml(block, publicUrl)).join('')}</div></body></html>`,
+    html: framed(letter, letter.blocks.map((block) => asHtml(block, publicUrl)).join('')),
     attachments: letter.blocks.flatMap((block) =>
       'picture' in block ? [{ filename: block.filename, cid: block.filename, content: block.picture }] : [],
     ),

@@ -9,6 +9,7 @@ export type Block =
   | { note: string }
   /** `path` is an address in the app, from `links`. */
   | { button: string; path: string }
+  | { link: string; path: string }
   | { facts: [label: string, value: string][] }
   | { picture: Buffer; filename: string; caption: string; width: number };
 

@@ -4,6 +4,7 @@ export const links = {
   reset: (token: string): string => `/reset#${token}`,
   invite: (token: string): string => `/invite#${token}`,
   settings: (): string => '/settings',
+  notificationSettings: (): string => '/settings/notifications',
   event: (eventId: string): string => `/events/${eventId}`,
   fighterLink: (eventId: string, code: string): string => `/events/${eventId}?code=${code}`,
   order: (orderId: string, secret?: string): string => `/orders/${orderId}${secret ? `#${secret}` : ''}`,

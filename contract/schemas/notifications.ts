@@ -50,8 +50,7 @@ export const comingReminder = notification
   .extend({ tag: z.string(), at: instant });
 export type ComingReminder = z.infer<typeof comingReminder>;
 
-export const liveQuery = z.object({ gala: id.optional() });
 export const liveHeaders = z.looseObject({ 'last-event-id': seqAsText.optional() });
 
-export const unsubscribeParams = z.object({ userId: id, subject, signature: z.base64url().max(43) });
+export const unsubscribeParams = z.object({ userId: id, subject, signature: z.base64url().length(43) });
 export type UnsubscribeParams = z.infer<typeof unsubscribeParams>;

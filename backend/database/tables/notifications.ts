@@ -1,6 +1,6 @@
 import type { Subject } from '@csm/contract/schemas/codes';
 import type { Channel } from '@csm/contract/schemas/notifications';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Day, Json, Moment } from './columns';
 
@@ -41,3 +41,5 @@ export interface NotificationTables {
   paymentPauses: { userId: string; channel: Channel; endsAt: Moment };
   reminded: { eventId: string; galaDay: Day; userId: string };
 }
+
+export type NotificationRow = Selectable<NotificationTables['notifications']>;

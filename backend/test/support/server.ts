@@ -3,6 +3,7 @@ import { afterAll, beforeAll } from 'vitest';
 
 import { startServer, type RunningServer } from '../../console/start-server';
 import { sweeps } from '../../jobs/sweeps';
+import { deliverAll } from '../../notifications/deliver';
 import { readSettings, type Mode } from '../../support/settings';
 import { Client, ok } from './client';
 import { serverEnvironment } from './environment';
@@ -65,10 +66,12 @@ export class TestServer {
   /** Does now what the clock has made due. */
   async sweep() {
     for (const { run } of sweeps) await run(this.ctx);
+    await deliverAll(this.ctx);
   }
 
   /** Waits until the queue is empty, after which a mail that has not come never will. */
   async mailSent() {
+    await deliverAll(this.ctx);
     await eventually(
       'the mail queue to empty',
       async () => (await ok(this.guest().get('/health'))).mail.waiting === 0,

@@ -1,0 +1,60 @@
+import { links } from '@csm/contract/rules/links';
+import type { Language, Subject } from '@csm/contract/schemas/codes';
+import { unsubscribeParams } from '@csm/contract/schemas/notifications';
+
+import { layOutPage } from '../../mail/layout';
+import { checkUnsubscribeLink, unsubscribe } from '../../services/notifications/unsubscribe';
+import { textsIn } from '../../support/texts';
+import type { Routes } from '../api';
+import { withFileBodies } from '../files';
+
+const PATH = '/unsubscribe/:userId/:subject/:signature';
+const HTML = 'text/html; charset=utf-8';
+
+function page(step: 'ask' | 'done', subject: Subject, language: Language): string {
+  const t = textsIn(language);
+  const title = t(`codes.subject.${subject}`);
+  return layOutPage({
+    language,
+    subject: title,
+    blocks: [
+      { text: t(`mail.notifications.unsubscribe.${step}`) },
+      ...(step === 'done'
+        ? [{ link: t('mail.notifications.settings'), path: links.notificationSettings() }]
+        : []),
+    ],
+    submit: step === 'ask' ? t('mail.notifications.stop') : undefined,
+  });
+}
+
+export const unsubscribeRoutes: Routes = (api, ctx) => {
+  const config = { access: 'public' } as const;
+
+  // Mail scanners open every link, so this only asks.
+  api.get(
+    PATH,
+    {
+      config,
+      schema: { summary: 'The page that offers to stop a subject’s mail', params: unsubscribeParams },
+    },
+    async ({ params }, reply) => {
+      const language = await checkUnsubscribeLink(ctx, params);
+      return reply.type(HTML).send(page('ask', params.subject, language));
+    },
+  );
+
+  // Providers send a form in either encoding, and it says nothing that the address does not.
+  withFileBodies(api, (forms) =>
+    forms.post(
+      PATH,
+      {
+        config,
+        schema: { summary: 'Stop a subject’s mail in one click (RFC 8058)', params: unsubscribeParams },
+      },
+      async ({ params }, reply) => {
+        const language = await unsubscribe(ctx, params);
+        return reply.type(HTML).send(page('done', params.subject, language));
+      },
+    ),
+  );
+};

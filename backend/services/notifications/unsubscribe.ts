@@ -1,0 +1,31 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import type { Language, Subject } from '@csm/contract/schemas/codes';
+import type { UnsubscribeParams } from '@csm/contract/schemas/notifications';
+
+import type { Context } from '../../context';
+import { absent } from '../../support/refusal';
+import { savePref } from './prefs';
+
+async function signatureFor(ctx: Context, userId: string, subject: Subject): Promise<string> {
+  const { linkKey } = await ctx.db.selectFrom('installation').select('linkKey').executeTakeFirstOrThrow();
+  return createHmac('sha256', linkKey).update(`unsubscribe ${userId} ${subject}`).digest('base64url');
+}
+
+/** A mail provider posts to it (RFC 8058), so the signature is in the path and not after a `#`. */
+export const unsubscribePath = async (ctx: Context, userId: string, subject: Subject): Promise<string> =>
+  `/api/unsubscribe/${userId}/${subject}/${await signatureFor(ctx, userId, subject)}`;
+
+/** The language of the account that this link was mailed to. */
+export async function checkUnsubscribeLink(ctx: Context, link: UnsubscribeParams): Promise<Language> {
+  const signature = await signatureFor(ctx, link.userId, link.subject);
+  if (!timingSafeEqual(Buffer.from(signature), Buffer.from(link.signature))) throw absent();
+  const account = ctx.db.selectFrom('users').select('language').where('id', '=', link.userId);
+  return (await account.executeTakeFirstOrThrow(absent)).language;
+}
+
+export async function unsubscribe(ctx: Context, link: UnsubscribeParams): Promise<Language> {
+  const language = await checkUnsubscribeLink(ctx, link);
+  await savePref(ctx, link.userId, link.subject, { email: false });
+  return language;
+}
