@@ -12,6 +12,7 @@ export async function buildServer() {
     entryPoints: {
       csm: 'backend/console/csm.ts',
       'pglite-worker': 'backend/database/embedded/pglite-worker.ts',
+      'strength-worker': 'backend/services/accounts/strength-worker.ts',
     },
     outdir: 'dist',
     bundle: true,

@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import { flagBlockedFighters } from '../services/board/flag-blocked';
 import { sendReminders } from '../notifications/reminders';
 import { forgetOldNotifications } from '../services/notifications/forget-old';
+import { forgetExpiredSecrets } from '../services/accounts/forget-expired';
 import { forgetOldThrottles } from '../services/throttle/spend';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
 import { repeat, type Stop } from '../support/repeat';
@@ -11,6 +12,7 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 600, run: flagBlockedFighters },
   { everySeconds: 10, run: sendReminders },
   { everySeconds: 3600, run: forgetOldNotifications },
+  { everySeconds: 600, run: forgetExpiredSecrets },
   { everySeconds: 600, run: forgetOldThrottles },
   { everySeconds: 3600, run: discardUnusedUploads },
 ];

@@ -1,9 +1,11 @@
+import { accountMails } from './letters/accounts';
 import { boardMails } from './letters/board';
 import { notificationMails } from './letters/notifications';
 import { promoterMails } from './letters/promoters';
 
 /** Every kind of mail, by the name under which it is queued. A queued name must stay readable after an upgrade. */
 export const catalogue = {
+  ...accountMails,
   ...boardMails,
   ...notificationMails,
   ...promoterMails,

@@ -11,6 +11,8 @@ export const account = z.object({
   roles: z.array(z.enum(roles)),
   mainRole: z.enum(roles).nullable(),
   emailVerified: z.boolean(),
+  /** A new address that has not been confirmed yet. */
+  pendingEmail: z.string().nullable(),
   operator: z.boolean(),
   createdAt: instant,
 });
@@ -44,6 +46,29 @@ export const signedIn = tokenPair.extend({ user: account });
 export type SignedIn = z.infer<typeof signedIn>;
 
 export const mailedToken = z.object({ token: z.string().trim().min(1).max(200) });
+
+export const resetRequest = z.object({ email: emailAddress });
+
+export const resetInput = mailedToken.extend({ password: newPassword, client });
+export type ResetInput = z.infer<typeof resetInput>;
+
+export const currentPassword = z.object({ password: typedPassword });
+
+export const passwordChange = currentPassword.extend({ newPassword });
+export type PasswordChange = z.infer<typeof passwordChange>;
+
+export const emailChange = currentPassword.extend({ email: emailAddress });
+export type EmailChange = z.infer<typeof emailChange>;
+
+export const device = z.object({
+  id,
+  /** Such as `Firefox · Windows`; empty when the program did not say. */
+  name: z.string(),
+  current: z.boolean(),
+  signedInAt: instant,
+  lastSeenAt: instant,
+});
+export type Device = z.infer<typeof device>;
 
 export const roleInput = z.object({ role: z.enum(roles) });
 

@@ -1,4 +1,6 @@
 import type { Routes } from '../api';
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { eventRoutes } from './events';
 import { galaRoutes } from './galas';
@@ -13,6 +15,8 @@ import { unsubscribeRoutes } from './unsubscribe';
 
 export const routes: Routes[] = [
   // A line each, in alphabetical order.
+  accountRoutes,
+  authRoutes,
   boardRoutes,
   eventRoutes,
   galaRoutes,

@@ -1,6 +1,7 @@
 import type { Account } from '@csm/contract/schemas/accounts';
 
 import type { Context } from '../../context';
+import type { UserRow } from '../../database/tables/accounts';
 import { digestOf } from '../../support/secrets';
 
 /** The signed-in account behind a request. */
@@ -8,26 +9,29 @@ export interface Actor extends Account {
   sessionId: string;
 }
 
+export const asAccount = (ctx: Context, user: UserRow): Account => ({
+  id: user.id,
+  email: user.email,
+  emailVerified: user.emailVerified,
+  pendingEmail: user.pendingEmail,
+  displayName: user.displayName,
+  language: user.language,
+  roles: user.roles,
+  mainRole: user.mainRole,
+  operator: user.emailVerified && ctx.settings.operatorEmails.includes(user.email),
+  createdAt: user.createdAt,
+});
+
 /** Read on every request, so that a sign-out, a reset or a deletion holds from the next one. */
 export async function actorFor(ctx: Context, accessToken: string): Promise<Actor | null> {
   const row = await ctx.db
-    .selectFrom('sessions')
+    .selectFrom('accessTokens')
+    .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'users.id',
-      'email',
-      'emailVerified',
-      'displayName',
-      'language',
-      'roles',
-      'mainRole',
-      'users.createdAt',
-    ])
-    .select('sessions.id as sessionId')
-    .where('accessDigest', '=', digestOf(accessToken))
-    .where('accessExpiresAt', '>', ctx.clock.now().toISOString())
+    .selectAll('users')
+    .select('sessionId')
+    .where('digest', '=', digestOf(accessToken))
+    .where('expiresAt', '>', ctx.clock.now().toISOString())
     .executeTakeFirst();
-  return row
-    ? { ...row, operator: row.emailVerified && ctx.settings.operatorEmails.includes(row.email) }
-    : null;
+  return row ? { ...asAccount(ctx, row), sessionId: row.sessionId } : null;
 }

@@ -3,18 +3,49 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Context } from '../../context';
 import { digestOf, newSecret } from '../../support/secrets';
+import { deviceName } from './device-name';
 
-export async function openSession(ctx: Context, userId: string): Promise<TokenPair> {
-  const accessToken = newSecret();
-  const now = ctx.clock.now();
+const ACCESS_MINUTES = 15;
+
+/** Where a sign-in comes from. */
+export interface Caller {
+  network: string;
+  userAgent: string;
+}
+
+export async function issueAccessToken(ctx: Context, sessionId: string): Promise<string> {
+  const token = newSecret();
   await ctx.db
+    .insertInto('accessTokens')
+    .values({ digest: digestOf(token), sessionId, expiresAt: addMinutes(ctx.clock.now(), ACCESS_MINUTES) })
+    .execute();
+  return token;
+}
+
+export async function openSession(
+  tx: Context,
+  userId: string,
+  { network, userAgent }: Caller,
+): Promise<Required<TokenPair>> {
+  const now = tx.clock.now();
+  const family = newSecret();
+  const refreshToken = `${family}.${newSecret()}`;
+  const session = await tx.db
     .insertInto('sessions')
     .values({
       userId,
-      accessDigest: digestOf(accessToken),
-      accessExpiresAt: addMinutes(now, 15),
+      device: deviceName(userAgent),
+      familyDigest: digestOf(family),
+      refreshDigest: digestOf(refreshToken),
+      refreshedAt: now,
       createdAt: now,
     })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await tx.db
+    .insertInto('knownNetworks')
+    .values({ userId, network, lastAt: now })
+    .onConflict((known) => known.columns(['userId', 'network']).doUpdateSet({ lastAt: now }))
     .execute();
-  return { accessToken };
+  return { accessToken: await issueAccessToken(tx, session.id), refreshToken };
 }

@@ -51,3 +51,7 @@ export async function returnsAt(ctx: Context, { key, limit }: Allowance): Promis
 export async function forgetOldThrottles(ctx: Context): Promise<void> {
   await ctx.db.deleteFrom('throttles').where('resetsAt', '<', ctx.clock.now().toISOString()).execute();
 }
+
+export async function restoreAllowance(ctx: Context, key: string): Promise<void> {
+  await ctx.db.deleteFrom('throttles').where('key', '=', key).execute();
+}

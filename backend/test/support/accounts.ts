@@ -4,6 +4,7 @@ import type { Language, Role } from '@csm/contract/schemas/codes';
 
 import { openSession } from '../../services/accounts/open-session';
 import { hashPassword } from '../../services/accounts/passwords';
+import { digestOf } from '../../support/secrets';
 import { OPERATOR } from './environment';
 import type { TestServer } from './server';
 
@@ -41,8 +42,13 @@ export async function makeAccount(
     .onConflict((taken) => taken.column('email').doUpdateSet({ email }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const { accessToken } = await openSession(server.ctx, id);
-  await db.updateTable('sessions').set({ accessExpiresAt: '2999-01-01' }).where('userId', '=', id).execute();
+  const { accessToken } = await openSession(server.ctx, id, { network: '127.0.0.1', userAgent: '' });
+  await db.updateTable('sessions').set({ refreshedAt: '2999-01-01' }).where('userId', '=', id).execute();
+  await db
+    .updateTable('accessTokens')
+    .set({ expiresAt: '2999-01-01' })
+    .where('digest', '=', digestOf(accessToken))
+    .execute();
   return Object.assign(server.guest({ authorization: `Bearer ${accessToken}` }), { id, email });
 }
 

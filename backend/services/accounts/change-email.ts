@@ -1,0 +1,32 @@
+import type { Account, EmailChange } from '@csm/contract/schemas/accounts';
+
+import { atomically, type Context } from '../../context';
+import { queueMail } from '../../mail/queue-mail';
+import { invalid } from '../../support/refusal';
+import { spend } from '../throttle/spend';
+import { asAccount, type Actor } from './actor';
+import { lockOwnAccount } from './lock-account';
+import { confirmPassword } from './passwords';
+import { emailTaken } from './sign-up';
+import { askToConfirm } from './verify-email';
+
+/** The account keeps its address until the link mailed to the new one is used. */
+export async function changeEmail(
+  ctx: Context,
+  actor: Actor,
+  { email, password }: EmailChange,
+): Promise<Account> {
+  if (email === actor.email) throw invalid('same_email', { field: 'email' });
+  await confirmPassword(ctx, actor, password);
+  await spend(ctx, { key: `address changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
+
+  return atomically(ctx, async (tx) => {
+    const user = await lockOwnAccount(tx, actor);
+    if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
+      throw emailTaken();
+    await tx.db.updateTable('users').set({ pendingEmail: email }).where('id', '=', user.id).execute();
+    await askToConfirm(tx, user.id, email);
+    await queueMail(tx, 'emailChanging', [{ to: user.email, language: user.language, newEmail: email }]);
+    return asAccount(tx, { ...user, pendingEmail: email });
+  });
+}

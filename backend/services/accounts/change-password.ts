@@ -1,0 +1,48 @@
+import type { PasswordChange } from '@csm/contract/schemas/accounts';
+
+import { atomically, type Context } from '../../context';
+import type { UserRow } from '../../database/tables/accounts';
+import { queueMail } from '../../mail/queue-mail';
+import { spend } from '../throttle/spend';
+import type { Actor } from './actor';
+import { endSessions } from './end-sessions';
+import { forgiveGuesses } from './guesses';
+import { lockOwnAccount } from './lock-account';
+import { revokeMailedTokens } from './mailed-tokens';
+import { mustBeHardToGuess } from './password-strength';
+import { confirmPassword, hashPassword } from './passwords';
+
+/** Also undoes what someone with the old password may have left behind: sessions, and a change of address. */
+export async function replacePassword(
+  tx: Context,
+  user: UserRow,
+  passwordHash: string,
+  keptSession?: string,
+): Promise<UserRow> {
+  await endSessions(tx, user.id, { except: keptSession });
+  await revokeMailedTokens(tx, user.id, 'reset');
+  await revokeMailedTokens(tx, user.id, 'move');
+  await forgiveGuesses(tx, user.email);
+  await queueMail(tx, 'passwordChanged', [{ to: user.email, language: user.language }]);
+  return tx.db
+    .updateTable('users')
+    .set({ passwordHash, pendingEmail: null })
+    .where('id', '=', user.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function changePassword(
+  ctx: Context,
+  actor: Actor,
+  { password, newPassword }: PasswordChange,
+): Promise<void> {
+  await confirmPassword(ctx, actor, password);
+  await mustBeHardToGuess(newPassword, actor, 'newPassword');
+  // Each change mails a notice, and an unconfirmed address may be a stranger's.
+  await spend(ctx, { key: `password changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
+  const passwordHash = await hashPassword(newPassword);
+  await atomically(ctx, async (tx) =>
+    replacePassword(tx, await lockOwnAccount(tx, actor), passwordHash, actor.sessionId),
+  );
+}

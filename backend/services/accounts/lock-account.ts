@@ -1,0 +1,24 @@
+import type { Context } from '../../context';
+import type { UserRow } from '../../database/tables/accounts';
+import { unauthenticated } from '../../support/refusal';
+import type { Actor } from './actor';
+
+/** The first lock of every transaction that changes how an account is entered. */
+export const lockAccount = (tx: Context, userId: string): Promise<UserRow> =>
+  tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => unauthenticated());
+
+/** Also refuses a request whose session was ended while its password was being checked. */
+export async function lockOwnAccount(tx: Context, actor: Actor): Promise<UserRow> {
+  const user = await lockAccount(tx, actor.id);
+  await tx.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', actor.sessionId)
+    .executeTakeFirstOrThrow(() => unauthenticated());
+  return user;
+}

@@ -1,0 +1,33 @@
+import type { LoginInput, SignedIn } from '@csm/contract/schemas/accounts';
+
+import { atomically, type Context } from '../../context';
+import { unauthenticated } from '../../support/refusal';
+import { asAccount } from './actor';
+import { lockAccount } from './lock-account';
+import { openSession, type Caller } from './open-session';
+import { passwordFits } from './passwords';
+
+export async function logIn(
+  ctx: Context,
+  { email, password }: LoginInput,
+  caller: Caller,
+): Promise<SignedIn> {
+  const found = await ctx.db
+    .selectFrom('users')
+    .leftJoin('knownNetworks', (known) =>
+      known.onRef('userId', '=', 'users.id').on('network', '=', caller.network),
+    )
+    .select(['id', 'passwordHash', 'network'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const guess = { email, source: caller.network, familiar: Boolean(found?.network) };
+  const fits = await passwordFits(ctx, guess, password, found?.passwordHash);
+  if (!fits || !found) throw unauthenticated('wrong_login');
+
+  return atomically(ctx, async (tx) => {
+    const user = await lockAccount(tx, found.id);
+    // A reset may have come between the check and the lock.
+    if (user.passwordHash !== found.passwordHash) throw unauthenticated('wrong_login');
+    return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+  });
+}

@@ -1,0 +1,48 @@
+import type { ResetInput, SignedIn } from '@csm/contract/schemas/accounts';
+
+import { atomically, type Context } from '../../context';
+import { queueMail } from '../../mail/queue-mail';
+import { digestOf } from '../../support/secrets';
+import { clearPayoutDetails } from '../promoters/clear-payout-details';
+import { restoreAllowance, trySpend } from '../throttle/spend';
+import { asAccount } from './actor';
+import { replacePassword } from './change-password';
+import { lockAccount } from './lock-account';
+import { readMailedToken } from './mailed-tokens';
+import { openSession, type Caller } from './open-session';
+import { mustBeHardToGuess } from './password-strength';
+import { hashPassword } from './passwords';
+
+const allowanceKey = (email: string): string => `resets ${digestOf(email)}`;
+
+/** Does the same work for every address. Only the letter, later, looks whether it has an account. */
+export const requestReset = (ctx: Context, email: string): Promise<void> =>
+  atomically(ctx, async (tx) => {
+    // Shorter than a link's life: while a stranger has used the allowance up, the owner holds a link that works.
+    const wait = await trySpend(tx, { key: allowanceKey(email), limit: 3, perSeconds: 20 * 60 });
+    if (wait === 0) await queueMail(tx, 'resetPassword', [{ to: email }]);
+  });
+
+export async function resetPassword(
+  ctx: Context,
+  { token, password }: ResetInput,
+  caller: Caller,
+): Promise<SignedIn> {
+  const owner = await readMailedToken(ctx, token, ['reset']);
+  await mustBeHardToGuess(password, owner);
+  const passwordHash = await hashPassword(password);
+
+  return atomically(ctx, async (tx) => {
+    const before = await lockAccount(tx, owner.id);
+    // Again under the lock, so that the link works once.
+    await readMailedToken(tx, token, ['reset']);
+    if (!before.emailVerified) {
+      // Whoever signed up never showed that the address was theirs.
+      await clearPayoutDetails(tx, owner.id);
+      await tx.db.updateTable('users').set({ emailVerified: true }).where('id', '=', owner.id).execute();
+    }
+    const user = await replacePassword(tx, before, passwordHash);
+    await restoreAllowance(tx, allowanceKey(user.email));
+    return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+  });
+}

@@ -1,0 +1,44 @@
+import type { SignedIn, SignUpInput } from '@csm/contract/schemas/accounts';
+import type { Language } from '@csm/contract/schemas/codes';
+
+import { atomically, type Context } from '../../context';
+import { onViolation } from '../../database/violations';
+import { queueMail } from '../../mail/queue-mail';
+import { conflict, type Refusal } from '../../support/refusal';
+import { spend } from '../throttle/spend';
+import { asAccount } from './actor';
+import { openSession, type Caller } from './open-session';
+import { mustBeHardToGuess } from './password-strength';
+import { hashPassword } from './passwords';
+
+export const emailTaken = (): Refusal => conflict('email_taken', { field: 'email' });
+
+export async function signUp(
+  ctx: Context,
+  { email, password, displayName, language, role }: SignUpInput & { language: Language },
+  caller: Caller,
+): Promise<SignedIn> {
+  await mustBeHardToGuess(password, { email, displayName });
+  // A whole gym may share the address. A taken e-mail address counts too, which limits asking who has an account.
+  await spend(ctx, { key: `sign-ups ${caller.network}`, limit: 60, perSeconds: 3600 });
+  const passwordHash = await hashPassword(password);
+
+  return atomically(ctx, async (tx) => {
+    const user = await tx.db
+      .insertInto('users')
+      .values({
+        email,
+        passwordHash,
+        displayName,
+        language,
+        roles: role ? [role] : [],
+        mainRole: role,
+        createdAt: tx.clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow()
+      .catch(onViolation({ email_taken: emailTaken }));
+    await queueMail(tx, 'verifyEmail', [{ userId: user.id, to: email }]);
+    return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+  });
+}

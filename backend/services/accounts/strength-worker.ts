@@ -1,0 +1,38 @@
+import { parentPort } from 'node:worker_threads';
+
+import { ZxcvbnFactory } from '@zxcvbn-ts/core';
+import { adjacencyGraphs, dictionary as common } from '@zxcvbn-ts/language-common';
+import { dictionary as english } from '@zxcvbn-ts/language-en';
+
+export interface StrengthQuestion {
+  password: string;
+  personalWords: string[];
+}
+
+export interface StrengthAnswer {
+  score: number;
+  /** The key of zxcvbn's warning, such as `straightRow`. */
+  warning: string | null;
+}
+
+const fightWords = [
+  'combat',
+  'sports',
+  'kickboxing',
+  'kickboksen',
+  'kickboxen',
+  'muaythai',
+  'muay',
+  'grappling',
+  'matchmaker',
+];
+
+const zxcvbn = new ZxcvbnFactory({
+  graphs: adjacencyGraphs,
+  dictionary: { ...common, ...english, fightWords },
+});
+
+parentPort?.on('message', ({ password, personalWords }: StrengthQuestion) => {
+  const { score, feedback } = zxcvbn.check(password, personalWords);
+  parentPort?.postMessage({ score, warning: feedback.warning } satisfies StrengthAnswer);
+});

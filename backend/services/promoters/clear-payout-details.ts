@@ -1,0 +1,13 @@
+import type { Context } from '../../context';
+import { newScannerCode } from './promoter-profile';
+
+/** Takes the bank account and the door code off a promoter whose account changes hands or is deleted. */
+export async function clearPayoutDetails(tx: Context, userId: string): Promise<void> {
+  const promoter = await tx.db
+    .updateTable('promoters')
+    .set({ iban: null, accountHolder: '', scannerCode: newScannerCode() })
+    .where('userId', '=', userId)
+    .returning('id')
+    .executeTakeFirst();
+  if (promoter) await tx.db.deleteFrom('promoterIbans').where('promoterId', '=', promoter.id).execute();
+}

@@ -1,0 +1,171 @@
+import { once } from 'node:events';
+
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+
+import { newAddress, PASSWORD } from './support/accounts';
+import { ok, refusal, type Answer } from './support/client';
+import { useServer } from './support/server';
+import { holding, logIn, mailedToken, signUp } from './support/sign-in';
+
+const server = useServer();
+const refresh = (refreshToken: string) => server.guest().post('/auth/refresh', { refreshToken });
+const statusOf = async (tokens: { accessToken: string }) => (await holding(server, tokens).get('/me')).status;
+
+describe('tokens', () => {
+  it('an access token lasts 15 minutes', async () => {
+    const person = await signUp(server);
+    server.clock.advance({ minutes: 14 });
+    await ok(person.get('/me'));
+    server.clock.advance({ minutes: 1 });
+    expect(await refusal(person.get('/me'))).toBe('401 not_signed_in');
+    expect(await statusOf(await ok(refresh(person.refreshToken)))).toBe(200);
+  });
+
+  it('a refresh token rotates and lasts 30 idle days', async () => {
+    let { refreshToken } = await signUp(server);
+    for (let month = 0; month < 2; month++) {
+      server.clock.advance({ days: 29 });
+      await server.sweep();
+      const next = await ok(refresh(refreshToken));
+      expect(next.refreshToken).not.toBe(refreshToken);
+      refreshToken = next.refreshToken;
+    }
+    server.clock.advance({ hours: 30 * 24 });
+    expect((await refresh(refreshToken)).status).toBe(401);
+  });
+
+  it('the reply is lost and the old token comes again after 20 s: still signed in', async () => {
+    const { refreshToken } = await signUp(server);
+    await ok(refresh(refreshToken));
+    server.clock.advance({ seconds: 20 });
+    const again = await ok(refresh(refreshToken));
+    server.clock.advance({ minutes: 20 });
+    expect(await statusOf(await ok(refresh(again.refreshToken)))).toBe(200);
+  });
+
+  it('eight parallel refreshes all succeed and agree on the successor', async () => {
+    const { refreshToken } = await signUp(server);
+    const replies = await Promise.all(Array.from({ length: 8 }, () => ok(refresh(refreshToken))));
+    expect(new Set(replies.map((reply) => reply.refreshToken)).size).toBe(1);
+    expect(await Promise.all(replies.map(statusOf))).toEqual(Array(8).fill(200));
+  });
+
+  it('the previous token after 60 s ends that session, and no other', async () => {
+    const person = await signUp(server);
+    const otherDevice = await ok(logIn(server, person.email));
+    const next = await ok(refresh(person.refreshToken));
+    server.clock.advance({ seconds: 30 });
+    await ok(refresh(person.refreshToken));
+    server.clock.advance({ seconds: 30 });
+    expect((await refresh(person.refreshToken)).status).toBe(401);
+    expect([await statusOf(next), (await refresh(next.refreshToken)).status]).toEqual([401, 401]);
+    expect(await statusOf(otherDevice)).toBe(200);
+  });
+
+  it('the previous token after its successor was used ends the session', async () => {
+    const { refreshToken } = await signUp(server);
+    const third = await ok(refresh((await ok(refresh(refreshToken))).refreshToken));
+    expect((await refresh(refreshToken)).status).toBe(401);
+    expect(await statusOf(third)).toBe(401);
+  });
+
+  it('neither kind stands in for the other, and a made-up one is refused', async () => {
+    const tokens = await ok(logIn(server, (await signUp(server)).email));
+    expect(await statusOf({ accessToken: tokens.refreshToken })).toBe(401);
+    for (const token of [tokens.accessToken, '', '.', 'a\0b'])
+      expect((await refresh(token)).status).toBe(401);
+    expect(await statusOf(tokens)).toBe(200);
+  });
+
+  it('every sign-in gets new tokens of 192 random bits', async () => {
+    const { email } = await signUp(server);
+    const logins = [await ok(logIn(server, email)), await ok(logIn(server, email))];
+    const parts: string[] = logins.flatMap((login) => [login.accessToken, ...login.refreshToken.split('.')]);
+    expect(new Set(parts).size).toBe(6);
+    expect(parts.map((part) => Buffer.from(part, 'base64url').length)).toEqual(Array(6).fill(24));
+  });
+
+  it('no token or password is stored readable', async () => {
+    const person = await signUp(server);
+    const next = await ok(refresh(person.refreshToken));
+    await ok(person.post('/auth/reset', { email: person.email }));
+    const mailed = [
+      await mailedToken(server, person.email, '/verify'),
+      await mailedToken(server, person.email, '/reset'),
+    ];
+    const tables = ['users', 'sessions', 'access_tokens', 'mailed_tokens', 'pgboss.job'];
+    const stored = JSON.stringify(
+      await Promise.all(tables.map((table) => sql`select * from ${sql.raw(table)}`.execute(server.ctx.db))),
+    );
+    expect(stored).toContain(person.email);
+    for (const secret of [PASSWORD, next.accessToken, ...next.refreshToken.split('.'), ...mailed])
+      expect(stored).not.toContain(secret);
+  });
+});
+
+describe('the web app', () => {
+  const cookieOf = ({ headers }: Answer) => ({ cookie: headers.get('set-cookie')!.split(';')[0]! });
+  const webSignUp = () =>
+    server.guest().post('/auth/signup', { email: newAddress(), password: PASSWORD, client: 'web' });
+
+  it('gets its refresh token only as an HttpOnly, SameSite cookie', async () => {
+    const answer = await webSignUp();
+    expect(Object.keys(answer.body).sort()).toEqual(['accessToken', 'user']);
+    expect(answer.headers.get('set-cookie')).toMatch(
+      /^refresh=[\w.-]+; Max-Age=2592000; Path=\/api\/auth; HttpOnly; SameSite=Strict$/,
+    );
+  });
+
+  it('cannot turn the cookie into a readable token by leaving `client` out', async () => {
+    const answer = await server.guest().post('/auth/refresh', {}, cookieOf(await webSignUp()));
+    expect(Object.keys(answer.body)).toEqual(['accessToken']);
+  });
+
+  it('keeps one tab signed in while another refreshes', async () => {
+    const firstTab = await webSignUp();
+    const secondTab = await server.guest().post('/auth/refresh', { client: 'web' }, cookieOf(firstTab));
+    expect(cookieOf(secondTab)).not.toEqual(cookieOf(firstTab));
+    expect([await statusOf(firstTab.body), await statusOf(secondTab.body)]).toEqual([200, 200]);
+  });
+
+  it('loses the cookie at sign-out', async () => {
+    const answer = await holding(server, (await webSignUp()).body).post('/auth/logout');
+    expect(answer.headers.get('set-cookie')).toMatch(/^refresh=; Max-Age=0;/);
+  });
+});
+
+describe('signing out', () => {
+  it('holds from the next request, and is announced to the live feed', async () => {
+    const person = await signUp(server);
+    const [device] = (await ok(person.get('/me/devices'))).items;
+    const announced = once(server.ctx.signals, 'sessions');
+    await ok(person.post('/auth/logout'));
+    expect([(await person.get('/me')).status, (await refresh(person.refreshToken)).status]).toEqual([
+      401, 401,
+    ]);
+    expect(await announced).toEqual([[device.id]]);
+  });
+
+  it('works for one listed device, and for all others', async () => {
+    const person = await signUp(server);
+    const from = (userAgent: string) =>
+      ok(logIn(server, person.email, PASSWORD, server.guest({ 'user-agent': userAgent })));
+    const phone = await from('okhttp/4.12.0');
+    const laptop = await from(
+      'Mozilla/5.0 (Windows NT 10.0) AppleWebKit/537.36 Chrome/140.0 Safari/537.36 Edg/140.0',
+    );
+    const { items } = await ok(person.get('/me/devices'));
+    expect(items).toMatchObject([
+      { name: 'Edge · Windows', current: false },
+      { name: 'Android', current: false },
+      { name: '', current: true },
+    ]);
+
+    await ok(person.delete(`/me/devices/${items[1].id}`));
+    expect([await statusOf(phone), await statusOf(laptop)]).toEqual([401, 200]);
+    await ok(person.delete('/me/devices'));
+    expect(await statusOf(laptop)).toBe(401);
+    expect((await ok(person.get('/me/devices'))).items).toHaveLength(1);
+  });
+});
