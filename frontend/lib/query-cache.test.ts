@@ -1,0 +1,40 @@
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { ApiError } from './api-error';
+import { persistOptions, queryClient, storedCharacters } from './query-cache';
+
+async function keysAfterRestart() {
+  await persistQueryClientSave({ ...persistOptions, queryClient });
+  queryClient.clear();
+  await persistQueryClientRestore({ ...persistOptions, queryClient });
+  return queryClient
+    .getQueryCache()
+    .getAll()
+    .map(({ queryKey }) => queryKey[0]);
+}
+
+async function failAfterReading(key: string, status: number) {
+  queryClient.setQueryData([key], 'read earlier');
+  const error = new ApiError('refused', { code: 'any', message: 'Refused.' }, status);
+  await queryClient.prefetchQuery({ queryKey: [key], queryFn: () => Promise.reject(error) });
+}
+
+test('when the records outgrow their room, the newest that fit are kept', async () => {
+  const third = 'x'.repeat(storedCharacters / 3);
+  ['oldest', 'older', 'newer'].forEach((key, age) =>
+    queryClient.setQueryData([key], third, { updatedAt: age + 1 }),
+  );
+  queryClient.setQueryData(['too large'], 'x'.repeat(storedCharacters));
+  expect(await keysAfterRestart()).toEqual(['newer', 'older']);
+});
+
+test('a record outlasts a failed reload, but not being withheld', async () => {
+  await failAfterReading('server fault', 500);
+  await failAfterReading('gone', 404);
+  await queryClient.prefetchQuery({ queryKey: ['secret'], queryFn: () => 'code', meta: { stored: false } });
+  expect(await keysAfterRestart()).toEqual(['server fault']);
+  expect(queryClient.getQueryState(['server fault'])).toMatchObject({
+    status: 'success',
+    data: 'read earlier',
+  });
+});
