@@ -13,6 +13,8 @@ const appId = process.env.APP_ID ?? 'org.example.combatsports';
 const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUBLIC_SERVER_URL) : undefined;
 // Phones open a link in the app only for an https address.
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+// Any other address, such as a mail's unsubscribe call, stays with the browser.
+const linkedAreas = 'events orders verify reset invite door settings fighter gym promoter boards'.split(' ');
 
 const locales = Object.fromEntries(
   Object.entries({ en, nl, de, fr, it }).map(([language, { permissions }]) => [
@@ -60,7 +62,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: linkHost }],
+            data: linkedAreas.map((area) => ({ scheme: 'https', host: linkHost, pathPrefix: `/${area}` })),
           },
         ]
       : undefined,

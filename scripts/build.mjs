@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { buildServer } from './build-server.mjs';
-import { root, run } from './run.mjs';
+import { expoOffline, root, run } from './run.mjs';
 import { unlessDone } from './stamps.mjs';
 
 const web = join(root, 'dist/web');
@@ -18,11 +18,7 @@ async function compress(file) {
 }
 
 async function buildWeb() {
-  run('npm run export:web --workspace frontend', {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
-  });
+  run('npm run export:web --workspace frontend', expoOffline);
   await rm(web, { recursive: true, force: true });
   await cp(join(root, 'frontend/dist'), web, { recursive: true });
   const files = await readdir(web, { recursive: true });
