@@ -17,7 +17,8 @@ interface PictureProps {
   /** The side of a square. Without it the picture fills the width, at `aspectRatio`. */
   size?: number;
   aspectRatio?: number;
-  fit?: 'cover' | 'contain';
+  /** `framed` shows all of it over a blurred copy, for a poster of any shape. */
+  fit?: 'cover' | 'contain' | 'framed';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,19 +33,24 @@ export function Picture({
 }: PictureProps): ReactNode {
   const { tones } = useTheme();
   const shape = size ? { width: size, height: size } : { aspectRatio };
+  const layer = (contentFit: 'cover' | 'contain', blurRadius?: number): ReactNode =>
+    !!uri && (
+      <Image
+        source={absoluteUrl(uri)}
+        recyclingKey={uri}
+        accessibilityLabel=""
+        contentFit={contentFit}
+        blurRadius={blurRadius}
+        style={[StyleSheet.absoluteFill, !!blurRadius && styles.backdrop]}
+      />
+    );
   return (
     <View
       {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={[styles.frame, shape, { backgroundColor: tones.accent.wash }, style]}
     >
-      {uri ? (
-        <Image
-          source={absoluteUrl(uri)}
-          recyclingKey={uri}
-          accessibilityLabel=""
-          contentFit={fit}
-          style={StyleSheet.absoluteFill}
-        />
+      {fit === 'framed' && layer('cover', 24)}
+      {uri ? (layer(fit === 'cover' ? 'cover' : 'contain')
       ) : (
         <Icon name={icon} tone="accent" size={size && size < 80 ? 'large' : 'emblem'} />
       )}
@@ -53,5 +59,7 @@ export function Picture({
 }
 
 const styles = StyleSheet.create({
+  // A blur fades out at its edges, so they are pushed out of the frame.
+  backdrop: { transform: [{ scale: 1.4 }] },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.control },
 });

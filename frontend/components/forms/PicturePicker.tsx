@@ -27,7 +27,7 @@ export async function choosePicture({ square = false } = {}): Promise<PickedFile
   return undefined;
 }
 
-interface PicturePickerProps {
+export interface PicturePickerProps {
   /** What the picture is. The button is named "Choose picture: label". */
   label: string;
   hint?: string;
@@ -64,7 +64,7 @@ export function PicturePicker({
         uri={uri}
         label={uri ? label : undefined}
         icon="add-photo-alternate"
-        fit="contain"
+        fit={aspectRatio ? 'framed' : 'contain'}
         {...(aspectRatio ? { aspectRatio } : { size: 96 })}
       />
       <Stack gap="sm" grow={!aspectRatio}>

@@ -62,8 +62,13 @@ export function Select<Value extends string | number>({
 export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
+  onPicked,
   ...look
-}: Bound<Values, Output> & SelectLook<string | number>): ReactNode {
+}: Bound<Values, Output> & SelectLook<string | number> & { onPicked?: () => void }): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  return <Select value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...look} />;
+  const pick = (value: unknown): void => {
+    field.onChange(value);
+    onPicked?.();
+  };
+  return <Select value={field.value} onChange={pick} error={fieldState.error?.message} {...look} />;
 }

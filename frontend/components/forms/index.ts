@@ -4,6 +4,7 @@ export { FieldNote } from './FieldFrame';
 export { Form, FormSheet, SubmitButton } from './Form';
 export * from './Input';
 export * from './NumberField';
+export * from './PictureField';
 export * from './PicturePicker';
 export * from './SearchBox';
 export * from './Select';

@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
+import { isUploadingPicture } from '@/hooks/uploads';
 import { ApiError } from '@/lib/api-error';
 import { haptics } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
@@ -56,6 +57,7 @@ export function useForm<Input extends FieldValues, Output>({
 
   async function save(values: Output): Promise<void> {
     if (!onlineManager.isOnline()) throw new Error(i18n.t('common.offline'));
+    if (isUploadingPicture()) throw new Error(i18n.t('common.picture.uploading'));
     if ((await onSubmit(values)) !== false) form.reset(form.getValues(), { keepValues: true });
   }
 

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardSkeleton, Stack } from '@/components/common';
@@ -58,19 +58,28 @@ export function StaleNotice({ query }: { query: Reading }): ReactNode {
   );
 }
 
-interface LoadedProps<Data> {
-  query: Reading & { data: Data | undefined };
+export interface LoadedProps<Data> {
+  query: Reading & { data: Data | undefined; isFetchedAfterMount?: boolean };
   skeleton?: ReactNode;
+  /** Waits for the server's answer even when there is a cached one: a form takes its values only once. */
+  fresh?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>): ReactNode {
-  if (query.data === undefined || isWithheld(query.error))
-    return <NotLoaded query={query} skeleton={skeleton} />;
+/** The data that may be shown, if any. */
+export function useShownData<Data>(query: LoadedProps<Data>['query'], fresh = false): Data | undefined {
+  const [waiting, setWaiting] = useState(fresh);
+  if (waiting && (!query.isFetching || query.isFetchedAfterMount)) setWaiting(false);
+  return waiting || isWithheld(query) ? undefined : query.data;
+}
+
+export function Loaded<Data>({ query, skeleton, fresh, children }: LoadedProps<Data>): ReactNode {
+  const data = useShownData(query, fresh);
+  if (data === undefined) return <NotLoaded query={query} skeleton={skeleton} />;
   return (
     <>
       <StaleNotice query={query} />
-      {children(query.data)}
+      {children(data)}
     </>
   );
 }

@@ -10,6 +10,8 @@ import { PullToRefresh } from './Refresh';
 import { useDocumentTitle } from './use-document-title';
 
 export interface PageProps extends PageHeaderProps {
+  /** For the browser's tab, where the heading would not tell records apart. */
+  documentTitle?: string;
   width?: ContentWidth;
   /** Stays in view under the content and above the keyboard: a total, the main button, a bulk bar. */
   foot?: ReactNode;
@@ -24,6 +26,7 @@ export interface PageProps extends PageHeaderProps {
 
 /** The frame of every screen. Its children are stacked with a gap. */
 export function Page({
+  documentTitle,
   width = 'office',
   foot,
   onRefresh,
@@ -37,7 +40,7 @@ export function Page({
   // The keyboard's height is measured from the window, so it must know what lies above this page.
   const [top, setTop] = useState(0);
   const [offered, offerRefresh] = useState<{ refresh: Refresh }>();
-  useDocumentTitle(header.title);
+  useDocumentTitle(documentTitle ?? header.title);
 
   return (
     <View

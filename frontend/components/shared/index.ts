@@ -3,6 +3,7 @@ export * from './DialogHost';
 export * from './Empty';
 export * from './Fact';
 export * from './Figure';
+export * from './FormPage';
 export * from './ListRow';
 export { Loaded, NotLoaded, StaleNotice } from './Loaded';
 export * from './Notice';

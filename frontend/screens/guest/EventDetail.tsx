@@ -1,1 +1,92 @@
-export const EventDetail = (): null => null;
+import type { EventDetail as Detail } from '@csm/contract/schemas/events';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Grid, Heading, Panel, Picture, Rise, Row, Stack, Text } from '@/components/common';
+import { EventSkeleton } from '@/components/events/EventCard';
+import { CategoryBadges, FromPrice, isForSale, POSTER_RATIO, SaleBadge } from '@/components/events/EventParts';
+import { PromoterCard } from '@/components/events/PromoterCard';
+import { TicketTypes } from '@/components/events/TicketTypes';
+import { ListRow, Loaded, Notice, Page } from '@/components/shared';
+import { radius, useLayout } from '@/components/theme';
+import { useEvent } from '@/hooks/events';
+import { useFormat } from '@/hooks/useFormat';
+import type { ScreenProps } from '@/navigation/types';
+
+function Facts({ event }: { event: Detail }): ReactNode {
+  const { t } = useTranslation();
+  const { venueTime, country } = useFormat();
+  return (
+    <Card>
+      <SaleBadge event={event} />
+      <Heading variant="banner">{event.name}</Heading>
+      <CategoryBadges event={event} />
+      <Panel gap="md">
+        <ListRow icon="event" title={venueTime(event.startsAtLocal)} subtitle={t('events.localTime', { city: event.city })} />
+        <ListRow icon="place" title={event.venueName} subtitle={`${event.city}, ${country(event.country)}`} />
+      </Panel>
+    </Card>
+  );
+}
+
+export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): ReactNode {
+  const { eventId, code } = route.params;
+  const { t } = useTranslation();
+  const { desktop } = useLayout();
+  const query = useEvent(eventId);
+
+  const offer = query.data && isForSale(query.data) && (
+    <Row gap="lg">
+      <FromPrice event={query.data} />
+      <Button icon="confirmation-number" label={t('events.buy')} onPress={() => navigation.navigate('Checkout', { eventId, code })} />
+    </Row>
+  );
+
+  return (
+    <Page
+      width="browse"
+      title={t('events.detail')}
+      documentTitle={query.data?.name}
+      onRefresh={query.refetch}
+      foot={!desktop && offer}
+    >
+      <Loaded query={query} skeleton={<EventSkeleton />}>
+        {(event) => (
+          <Rise>
+            <Grid minWidth={420} gap="lg">
+              <Stack gap="lg">
+                <Picture
+                  uri={event.posterUrl}
+                  label={t('events.poster', { name: event.name })}
+                  icon="sports-mma"
+                  fit="framed"
+                  aspectRatio={POSTER_RATIO}
+                  style={{ borderRadius: radius.sheet }}
+                />
+                {desktop && <PromoterCard promoter={event.promoter} />}
+              </Stack>
+              <Stack gap="lg">
+                <Facts event={event} />
+                {event.status === 'cancelled' ? (
+                  <Notice tone="danger" title={t('events.cancelled')} message={t('events.cancelledHint')} />
+                ) : (
+                  <Card title={t('events.tickets')} icon="confirmation-number">
+                    {!!code && <Notice icon="sports-mma" message={t('events.linked', { code })} />}
+                    <TicketTypes types={event.ticketTypes} />
+                    {!isForSale(event) && (
+                      <Text variant="small" tone="muted">
+                        {t(event.past ? 'events.salesEnded' : event.soldOut ? 'events.noneLeft' : 'events.notOnSale')}
+                      </Text>
+                    )}
+                    {desktop && offer && <Panel>{offer}</Panel>}
+                  </Card>
+                )}
+                {!desktop && <PromoterCard promoter={event.promoter} />}
+              </Stack>
+            </Grid>
+          </Rise>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,1 +1,79 @@
-export const PromoterProfile = (): null => null;
+import { inFours } from '@csm/contract/rules/grouping';
+import { promoterInput, type PromoterInput, type PromoterProfile as Profile } from '@csm/contract/schemas/promoters';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, Grid } from '@/components/common';
+import { Form, PictureField, SubmitButton, TextField, useForm } from '@/components/forms';
+import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
+import { FormPage, Page, toast } from '@/components/shared';
+import { usePromoter, useSavePromoter } from '@/hooks/promoter';
+
+const draftOf = (profile: Profile): PromoterInput => ({
+  federation: profile.federation,
+  iban: inFours(profile.iban ?? ''),
+  accountHolder: profile.accountHolder,
+  address: profile.address,
+  vatNumber: profile.vatNumber,
+  terms: profile.terms,
+  ticketLogoUrl: profile.ticketLogoUrl,
+  password: '',
+});
+
+function ProfileForm({ profile }: { profile: Profile }): ReactNode {
+  const { t } = useTranslation();
+  const { mutateAsync } = useSavePromoter();
+  const form = useForm({ schema: promoterInput, defaultValues: draftOf(profile), onSubmit: save });
+  const { control } = form;
+  const typedIban = promoterInput.shape.iban.safeParse(useWatch({ control, name: 'iban' })).data;
+  const field = (name: keyof PromoterInput) => ({ control, name, label: t(`promoter.field.${name}`) });
+
+  async function save(input: PromoterInput): Promise<void> {
+    form.reset(draftOf(await mutateAsync(input)));
+    toast(t('common.saved'));
+  }
+
+  return (
+    <Page banner title={t('promoter.title')} foot={<SubmitButton form={form} icon="check" label={t('common.save')} />}>
+      <ApprovalNotice promoter={profile} />
+      <Form form={form} guard>
+        <Card
+          icon="account-balance"
+          title={t('promoter.section.payment')}
+          subtitle={t('promoter.hint.payment')}
+          gap="lg"
+          trailing={profile.approved && <Badge tone="accent" icon="verified" label={t('promoter.approval.approved')} />}
+        >
+          <Grid minWidth={280} gap="lg">
+            <TextField {...field('iban')} kind="code" />
+            <TextField {...field('accountHolder')} hint={t('promoter.hint.accountHolder')} />
+          </Grid>
+          {!!profile.iban && typedIban !== profile.iban && (
+            <TextField {...field('password')} kind="password" icon="lock-outline" hint={t('promoter.hint.password')} />
+          )}
+        </Card>
+        <Card icon="business" title={t('promoter.section.organisation')} subtitle={t('promoter.hint.organisation')} gap="lg">
+          <Grid minWidth={280} gap="lg">
+            <TextField {...field('federation')} />
+            <TextField {...field('vatNumber')} kind="code" />
+          </Grid>
+          <TextField {...field('address')} multiline autoComplete="street-address" />
+        </Card>
+        <Card icon="confirmation-number" title={t('promoter.section.tickets')} gap="lg">
+          <PictureField {...field('ticketLogoUrl')} hint={t('promoter.hint.ticketLogoUrl')} />
+          <TextField {...field('terms')} multiline hint={t('promoter.hint.terms')} />
+        </Card>
+      </Form>
+    </Page>
+  );
+}
+
+export function PromoterProfile(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormPage banner title={t('promoter.title')} query={usePromoter()}>
+      {(profile) => <ProfileForm profile={profile} />}
+    </FormPage>
+  );
+}

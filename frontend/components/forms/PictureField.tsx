@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { Stack } from '@/components/common';
+import { usePictureUpload } from '@/hooks/uploads';
+
+import { FieldNote } from './FieldFrame';
+import { PicturePicker, type PicturePickerProps } from './PicturePicker';
+import type { Bound } from './use-form';
+
+/** A public picture, such as a poster or a logo. It is uploaded at once, and the form saves its address. */
+export function PictureField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...picker
+}: Bound<Values, Output> & Pick<PicturePickerProps, 'label' | 'hint' | 'square' | 'aspectRatio'>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const upload = usePictureUpload();
+  return (
+    <Stack gap="xs">
+      <PicturePicker
+        {...picker}
+        uri={field.value}
+        busy={upload.isPending}
+        onPick={(file) => upload.mutate(file, { onSuccess: ({ url }) => field.onChange(url) })}
+        onRemove={() => field.onChange(null)}
+      />
+      <FieldNote error={upload.error?.message ?? fieldState.error?.message} />
+    </Stack>
+  );
+}

@@ -1,0 +1,15 @@
+import type { PromoterProfile } from '@csm/contract/schemas/promoters';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/shared';
+import { useAccount } from '@/store/session';
+
+/** The next thing that stands between a promoter and publishing, if anything does. */
+export function ApprovalNotice({ promoter }: { promoter: PromoterProfile }): ReactNode {
+  const { t } = useTranslation();
+  const verified = useAccount()?.emailVerified;
+  if (!promoter.iban) return <Notice icon="account-balance" message={t('promoter.approval.needsIban')} />;
+  if (!verified) return <Notice icon="mail-outline" message={t('promoter.approval.needsVerifying')} />;
+  return !promoter.approved && <Notice tone="warning" icon="schedule" message={t('promoter.approval.waiting')} />;
+}

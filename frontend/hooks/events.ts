@@ -1,0 +1,15 @@
+import type { Category } from '@csm/contract/schemas/codes';
+import type { EventDetail, EventSummary } from '@csm/contract/schemas/events';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { listEvents, readEvent } from '@/services/events';
+
+import { type Paged, usePaged } from './usePaged';
+
+export const eventsKey = ['events'] as const;
+
+export const useEvents = (category?: Category): Paged<EventSummary> =>
+  usePaged([...eventsKey, 'list', category ?? 'all'], (cursor) => listEvents(category, cursor));
+
+export const useEvent = (eventId: string): UseQueryResult<EventDetail> =>
+  useQuery({ queryKey: [...eventsKey, eventId], queryFn: () => readEvent(eventId) });

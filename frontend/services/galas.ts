@@ -1,0 +1,11 @@
+import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
+
+import { api } from '@/lib/http';
+
+export const readGala = (eventId: string): Promise<Gala> => api.get(`/galas/${eventId}`);
+
+export const createGala = (input: GalaInput): Promise<Gala> => api.post('/galas', input);
+
+export const updateGala = (eventId: string, input: GalaUpdate): Promise<Gala> => api.put(`/galas/${eventId}`, input);
+
+export const cancelGala = (eventId: string): Promise<Gala> => api.post(`/galas/${eventId}/cancel`);

@@ -1,0 +1,7 @@
+import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
+
+import { api } from '@/lib/http';
+
+export const readPromoter = (): Promise<PromoterProfile> => api.get('/promoter');
+
+export const savePromoter = (input: PromoterInput): Promise<PromoterProfile> => api.put('/promoter', input);
