@@ -1,33 +1,36 @@
 import type { Gala, GalaInput } from '@csm/contract/schemas/galas';
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { ApiError } from '@/lib/api-error';
-import { queryClient } from '@/lib/query-cache';
 import { cancelGala, createGala, readGala, updateGala } from '@/services/galas';
 
 import { eventsKey } from './events';
+import { useWrite, type Write } from './useWrite';
 
 export const galasKey = ['galas'] as const;
 
 export const useGala = (eventId: string): UseQueryResult<Gala> =>
   useQuery({ queryKey: [...galasKey, eventId], queryFn: () => readGala(eventId) });
 
-function galaChanged(): void {
-  void queryClient.invalidateQueries({ queryKey: galasKey });
-  void queryClient.invalidateQueries({ queryKey: eventsKey });
+const invalidates = [galasKey, eventsKey];
+
+interface Edit {
+  input: GalaInput;
+  /** The version that the edit started from. A new gala has none. */
+  base?: Gala;
 }
 
-/** Saves over `base`, or makes a new gala. When someone else saved first, it resolves with their version. */
-export async function saveGala(input: GalaInput, base?: Gala): Promise<{ theirs?: Gala }> {
+/** When someone else saved first, it resolves with their version and nothing is saved. */
+async function saveGala({ input, base }: Edit): Promise<{ theirs?: Gala }> {
   try {
     await (base ? updateGala(base.id, { ...input, version: base.version }) : createGala(input));
+    return {};
   } catch (error) {
     if (!base || !(error instanceof ApiError) || error.code !== 'saved_meanwhile') throw error;
     return { theirs: await readGala(base.id) };
   }
-  galaChanged();
-  return {};
 }
 
-export const useCancelGala = (): UseMutationResult<Gala, ApiError, string> =>
-  useMutation({ mutationFn: cancelGala, onSuccess: galaChanged });
+export const useSaveGala = (): Write<Edit, { theirs?: Gala }> => useWrite(saveGala, { invalidates });
+
+export const useCancelGala = (): Write<string, Gala> => useWrite(cancelGala, { invalidates });

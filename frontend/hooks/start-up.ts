@@ -8,6 +8,7 @@ import { showLanguage } from '@/lib/i18n';
 import { reloadWhenStoredElsewhere } from '@/lib/other-tabs';
 import { usePreferences, type Preferences } from '@/store/preferences';
 import { sessionKey, useSession, type Session } from '@/store/session';
+import { openWallet } from '@/store/wallet';
 
 import { restoreSession } from './session';
 
@@ -22,7 +23,7 @@ const isSomeoneElse = (stored: string | null): boolean =>
 export async function startUp(): Promise<void> {
   watchConnection();
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-  await Promise.all([restoreSession(), usePreferences.persist.rehydrate()]);
+  await Promise.all([restoreSession(), usePreferences.persist.rehydrate(), openWallet()]);
   await speak(usePreferences.getState());
   usePreferences.subscribe((preferences) => void speak(preferences));
   reloadWhenStoredElsewhere(sessionKey, isSomeoneElse);

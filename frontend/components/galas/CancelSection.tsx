@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Text } from '@/components/common';
-import { confirm, toast } from '@/components/shared';
+import { confirm } from '@/components/shared';
 import { useCancelGala } from '@/hooks/galas';
 
 export function CancelSection({ gala }: { gala: Gala }): ReactNode {
@@ -19,7 +19,7 @@ export function CancelSection({ gala }: { gala: Gala }): ReactNode {
       confirmLabel: t('galas.cancel.action'),
       cancelLabel: t('galas.cancel.keep'),
     });
-    if (sure) cancel.mutate(gala.id, { onError: toast });
+    if (sure) cancel.mutate(gala.id);
   }
 
   return (

@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Grid } from '@/components/common';
 import { Form, SubmitButton, useForm } from '@/components/forms';
 import { confirm, Page, toast } from '@/components/shared';
-import { saveGala } from '@/hooks/galas';
+import { useSaveGala } from '@/hooks/galas';
 import { useFormat } from '@/hooks/useFormat';
-import { haptics } from '@/lib/haptics';
 
 import { CancelSection } from './CancelSection';
 import { ClashSheet } from './ClashSheet';
@@ -21,6 +20,7 @@ export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
   const { t } = useTranslation();
   const { venueTime } = useFormat();
   const navigation = useNavigation();
+  const { mutateAsync } = useSaveGala();
   // The version that the edits started from. A newer one read in the background must not pass for it.
   const [base, setBase] = useState(gala);
   const [clashes, setClashes] = useState<Clash[]>();
@@ -39,7 +39,7 @@ export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
 
   async function save(input: GalaInput): Promise<boolean> {
     if (!(await agreesToDate(input))) return false;
-    const { theirs } = await saveGala(input, base);
+    const { theirs } = await mutateAsync({ input, base });
     if (base && theirs) {
       const { merged, clashes: found } = mergeGala(draftOf(base), form.getValues(), draftOf(theirs));
       form.reset(draftOf(theirs));
@@ -48,7 +48,6 @@ export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
       setClashes(found);
       return false;
     }
-    haptics.success();
     toast(t('galas.saved'));
     navigation.goBack();
     return true;

@@ -1,1 +1,54 @@
-export const MyTickets = (): null => null;
+import type { Order } from '@csm/contract/schemas/orders';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider, Icon, Row, Text } from '@/components/common';
+import { EventStrip } from '@/components/events/EventParts';
+import { OrderBadge } from '@/components/orders/OrderBadge';
+import { Page, PagedList } from '@/components/shared';
+import { useOwnOrders } from '@/hooks/buying';
+import type { ScreenProps } from '@/navigation/types';
+import { useAccount } from '@/store/session';
+
+function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
+  return (
+    <Card onPress={onPress}>
+      <EventStrip event={order.event} />
+      <Divider />
+      <Row wrap justify="between">
+        <OrderBadge status={order.status} />
+        <Row gap="xs">
+          <Text variant="label">{t('checkout.tickets', { count })}</Text>
+          <Icon name="chevron-right" />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
+
+export function MyTickets({ navigation }: ScreenProps<'MyTickets'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const orders = useOwnOrders();
+  const { refetch } = orders;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return (
+    <Page width="narrow" scroll={false} title={t('checkout.mine.title')} subtitle={t('checkout.mine.subtitle')}>
+      <PagedList
+        query={orders}
+        items={orders.data || orders.items.length > 0 ? orders.items : undefined}
+        keyOf={(order) => order.id}
+        renderItem={(order) => <OrderCard order={order} onPress={() => navigation.navigate('Order', { orderId: order.id })} />}
+        empty={{
+          icon: 'confirmation-number',
+          title: t('checkout.mine.empty'),
+          message: t(account ? 'checkout.mine.emptyHint' : 'checkout.mine.emptyGuest'),
+          action: { label: t('checkout.mine.browse'), onPress: () => navigation.navigate('Events') },
+        }}
+      />
+    </Page>
+  );
+}

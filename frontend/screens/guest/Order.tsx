@@ -1,1 +1,71 @@
-export const Order = (): null => null;
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OrderOutcome } from '@/components/buying/OrderOutcome';
+import { PaymentSteps } from '@/components/buying/PaymentSteps';
+import { Receipt } from '@/components/buying/Receipt';
+import { TicketCard } from '@/components/buying/TicketCard';
+import { Button, Grid } from '@/components/common';
+import { PromoterCard } from '@/components/events/PromoterCard';
+import { confirm, Empty, Loaded, Page } from '@/components/shared';
+import { useOwnOrder } from '@/hooks/buying';
+import type { ScreenProps } from '@/navigation/types';
+import { dropOrders, useWallet } from '@/store/wallet';
+
+export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
+  const { t } = useTranslation();
+  const { orderId, secret } = route.params;
+  const query = useOwnOrder(orderId, secret);
+  const keptForGuest = useWallet((wallet) => wallet[orderId]?.ownerId === null);
+
+  async function forget(): Promise<void> {
+    const sure = await confirm({
+      danger: true,
+      icon: 'phonelink-erase',
+      title: t('checkout.forget.question'),
+      message: t('checkout.forget.effect'),
+      confirmLabel: t('common.remove'),
+    });
+    if (!sure) return;
+    navigation.goBack();
+    await dropOrders(({ order }) => order.id === orderId);
+  }
+
+  return (
+    <Page
+      width="narrow"
+      title={t(query.data?.tickets.length ? 'checkout.yourTickets' : 'checkout.yourOrder')}
+      onRefresh={query.isEnabled ? query.refetch : undefined}
+    >
+      {query.isEnabled || query.data ? (
+        <Loaded query={query}>
+          {(order) => (
+            <>
+              <OrderOutcome order={order} />
+              {order.status === 'pending' && order.payment && !order.payment.simulated && (
+                <PaymentSteps order={order} payment={order.payment} />
+              )}
+              {order.tickets.some((ticket) => !ticket.void) && (
+                <Grid minWidth={300} gap="lg">
+                  {order.tickets.map((ticket, place) => (
+                    <TicketCard key={ticket.id} order={order} ticket={ticket} place={place} />
+                  ))}
+                </Grid>
+              )}
+              <Receipt order={order} />
+              <PromoterCard promoter={order.promoter} />
+            </>
+          )}
+        </Loaded>
+      ) : (
+        <Empty
+          icon="lock-outline"
+          title={t('checkout.locked.title')}
+          message={t('checkout.locked.message')}
+          action={{ label: t('checkout.signIn'), onPress: () => navigation.navigate('Login') }}
+        />
+      )}
+      {keptForGuest && <Button small variant="quiet" label={t('checkout.forget.action')} onPress={forget} />}
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Order } from '@csm/contract/schemas/orders';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Heading, IconTile, Stack, Text } from '@/components/common';
+import { orderLooks } from '@/components/orders/OrderBadge';
+import { SuccessTick } from '@/components/shared';
+import { useFormat } from '@/hooks/useFormat';
+import { haptics } from '@/lib/haptics';
+
+/** Where the order stands. A ticket that was paid earlier gets none, so that its code is on top at the door. */
+export function OrderOutcome({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  const { venueTime } = useFormat();
+  const navigation = useNavigation();
+  const { status, payment, event } = order;
+  const [wasPending] = useState(status === 'pending');
+  const justPaid = wasPending && status === 'paid';
+
+  useEffect(() => {
+    if (justPaid) haptics.success();
+  }, [justPaid]);
+
+  function explanation(): string | undefined {
+    if (justPaid) return t('checkout.outcome.paid', { email: order.buyerEmail });
+    if (status === 'failed') return t(`checkout.outcome.${order.failureReason ?? 'expired'}`);
+    if (status === 'refunded') return t('checkout.outcome.refunded');
+    if (status === 'cancelled') return t(event.status === 'cancelled' ? 'events.cancelled' : 'checkout.outcome.cancelled');
+    if (status !== 'pending' || !payment) return undefined;
+    if (payment.simulated) return t('checkout.outcome.simulated');
+    return t('checkout.outcome.pending', { due: venueTime(payment.dueAtLocal), email: order.buyerEmail });
+  }
+
+  const message = explanation();
+  if (!message) return null;
+  return (
+    <Stack align="center">
+      {justPaid ? <SuccessTick /> : <IconTile large {...orderLooks[status]} />}
+      <View aria-live="polite">
+        <Heading variant="banner" align="center">
+          {justPaid ? t('checkout.outcome.paidTitle') : t(`codes.orderStatus.${status}`)}
+        </Heading>
+      </View>
+      <Text tone="muted" align="center" style={{ maxWidth: 480 }}>
+        {message}
+      </Text>
+      {status === 'failed' && !event.past && (
+        <Button label={t('checkout.outcome.again')} onPress={() => navigation.navigate('Checkout', { eventId: event.id })} />
+      )}
+    </Stack>
+  );
+}
