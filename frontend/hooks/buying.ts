@@ -54,8 +54,10 @@ export const usePlaceOrder = (): Write<OrderInput, Order> =>
     { invalidates: [eventsKey] },
   );
 
+type OwnOrder = Pick<UseQueryResult<Order>, 'data' | 'dataUpdatedAt' | 'error' | 'isEnabled' | 'isFetching' | 'refetch'>;
+
 /** The buyer's order: the wallet's copy at once, then the server's, polled while it is pending. */
-export function useOwnOrder(orderId: string, linkSecret?: string): UseQueryResult<Order> {
+export function useOwnOrder(orderId: string, linkSecret?: string): OwnOrder {
   const kept = useWallet((wallet) => wallet[orderId]);
   const signedIn = useAccount() !== null;
   const secret = linkSecret ?? kept?.secret;
@@ -65,21 +67,25 @@ export function useOwnOrder(orderId: string, linkSecret?: string): UseQueryResul
     // After a login has expired the server would refuse, and the refusal would hide the kept tickets.
     enabled: signedIn || secret !== undefined,
     refetchInterval: ({ state }) =>
-      (state.data ?? kept?.order)?.status === 'pending' && pollDelay(state.dataUpdateCount + state.errorUpdateCount),
+      (state.data ?? kept?.order)?.status === 'pending' &&
+      pollDelay(state.dataUpdateCount + state.errorUpdateCount),
     gcTime: 0,
     meta,
   });
   if (query.data || !kept) return query;
-  return { ...query, data: kept.order, dataUpdatedAt: kept.keptAt } as UseQueryResult<Order>;
+  return { ...query, data: kept.order, dataUpdatedAt: kept.keptAt };
 }
 
 async function readOwnPage(cursor?: string): Promise<Page<Order>> {
   const keep = keeper();
   const page = useSession.getState().account ? await listOwnOrders(cursor) : { items: [], next: null };
   const wallet = useWallet.getState();
-  await Promise.all(page.items.filter((order) => stillMatters(order) || wallet[order.id]).map((order) => keep(order)));
+  await Promise.all(
+    page.items.filter((order) => stillMatters(order) || wallet[order.id]).map((order) => keep(order)),
+  );
   const unlisted = Object.values(wallet).filter(
-    ({ order, secret }) => !cursor && secret && isAhead(order) && !page.items.some(({ id }) => id === order.id),
+    ({ order, secret }) =>
+      !cursor && secret && isAhead(order) && !page.items.some(({ id }) => id === order.id),
   );
   // One that cannot be renewed stays as it was kept.
   await Promise.allSettled(unlisted.map(({ order, secret }) => renew(order.id, secret)));
@@ -90,8 +96,13 @@ async function readOwnPage(cursor?: string): Promise<Page<Order>> {
 export function useOwnOrders(): Paged<Order> {
   const wallet = useWallet();
   const query = usePaged([...buyingKey, 'list', useAccount()?.id], readOwnPage, { meta });
-  const orders = [...query.items.filter(({ id }) => !wallet[id]), ...Object.values(wallet).map(({ order }) => order)];
+  const orders = [
+    ...query.items.filter(({ id }) => !wallet[id]),
+    ...Object.values(wallet).map(({ order }) => order),
+  ];
   const coming = orders.filter(stillMatters).sort((a, b) => a.event.startsAt.localeCompare(b.event.startsAt));
-  const over = orders.filter((order) => !stillMatters(order)).sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  const over = orders
+    .filter((order) => !stillMatters(order))
+    .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
   return { ...query, items: [...coming, ...over] };
 }

@@ -6,6 +6,7 @@ export const readGala = (eventId: string): Promise<Gala> => api.get(`/galas/${ev
 
 export const createGala = (input: GalaInput): Promise<Gala> => api.post('/galas', input);
 
-export const updateGala = (eventId: string, input: GalaUpdate): Promise<Gala> => api.put(`/galas/${eventId}`, input);
+export const updateGala = (eventId: string, input: GalaUpdate): Promise<Gala> =>
+  api.put(`/galas/${eventId}`, input);
 
 export const cancelGala = (eventId: string): Promise<Gala> => api.post(`/galas/${eventId}/cancel`);

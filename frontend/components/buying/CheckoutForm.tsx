@@ -29,13 +29,19 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
   const [quantities, setQuantities] = useState<Record<string, number>>({});
   const form = useForm({
     schema: buyerInput,
-    defaultValues: { buyerName: account?.displayName ?? '', buyerEmail: account?.email ?? '', fighterLinkCode: code ?? '' },
+    defaultValues: {
+      buyerName: account?.displayName ?? '',
+      buyerEmail: account?.email ?? '',
+      fighterLinkCode: code ?? '',
+    },
     onSubmit: place,
   });
   const { control } = form;
 
   // A choice is never trimmed to the stock: after a time-out the missing seats may be this very order's.
-  const chosen = event.ticketTypes.map((type) => ({ type, qty: quantities[type.id] ?? 0 })).filter(({ qty }) => qty > 0);
+  const chosen = event.ticketTypes
+    .map((type) => ({ type, qty: quantities[type.id] ?? 0 }))
+    .filter(({ qty }) => qty > 0);
   const count = chosen.reduce((sum, { qty }) => sum + qty, 0);
   const total = chosen.reduce((sum, { type, qty }) => sum + qty * type.priceCents, 0);
 
@@ -49,14 +55,22 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
   if (!isForSale(event) && count === 0) {
     return (
       <Page {...page}>
-        <Empty icon="event-busy" title={event.name} message={t(event.soldOut ? 'events.noneLeft' : 'events.notOnSale')} />
+        <Empty
+          icon="event-busy"
+          title={event.name}
+          message={t(event.soldOut ? 'events.noneLeft' : 'events.notOnSale')}
+        />
       </Page>
     );
   }
 
   const foot = (
     <>
-      <Fact total label={count > 0 ? t('checkout.tickets', { count }) : t('checkout.total')} value={money(total, event.currency)} />
+      <Fact
+        total
+        label={count > 0 ? t('checkout.tickets', { count }) : t('checkout.total')}
+        value={money(total, event.currency)}
+      />
       <SubmitButton form={form} label={t(count > 0 && total === 0 ? 'checkout.getFree' : 'checkout.place')} />
     </>
   );
@@ -65,7 +79,11 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
       <Card>
         <EventStrip event={event} />
       </Card>
-      <Card icon="confirmation-number" title={t('checkout.choose')} subtitle={t('checkout.limit', { limit: MAX_PER_TYPE })}>
+      <Card
+        icon="confirmation-number"
+        title={t('checkout.choose')}
+        subtitle={t('checkout.limit', { limit: MAX_PER_TYPE })}
+      >
         <TicketTypes
           types={event.ticketTypes}
           control={(type) => (
@@ -83,9 +101,29 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
       </Card>
       <Card icon="person-outline" title={t('checkout.buyer')} gap="lg">
         <Form form={form}>
-          <TextField control={control} name="buyerName" kind="name" icon="person-outline" label={t('checkout.name')} />
-          <TextField control={control} name="buyerEmail" kind="email" icon="mail-outline" label={t('checkout.email')} hint={t('checkout.emailHint')} />
-          <TextField control={control} name="fighterLinkCode" kind="code" icon="sports-mma" label={t('checkout.code')} hint={t('checkout.codeHint')} />
+          <TextField
+            control={control}
+            name="buyerName"
+            kind="name"
+            icon="person-outline"
+            label={t('checkout.name')}
+          />
+          <TextField
+            control={control}
+            name="buyerEmail"
+            kind="email"
+            icon="mail-outline"
+            label={t('checkout.email')}
+            hint={t('checkout.emailHint')}
+          />
+          <TextField
+            control={control}
+            name="fighterLinkCode"
+            kind="code"
+            icon="sports-mma"
+            label={t('checkout.code')}
+            hint={t('checkout.codeHint')}
+          />
         </Form>
       </Card>
       {total > 0 && <Notice icon="account-balance" message={t('checkout.howToPay')} />}

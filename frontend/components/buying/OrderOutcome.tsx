@@ -27,7 +27,8 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
     if (justPaid) return t('checkout.outcome.paid', { email: order.buyerEmail });
     if (status === 'failed') return t(`checkout.outcome.${order.failureReason ?? 'expired'}`);
     if (status === 'refunded') return t('checkout.outcome.refunded');
-    if (status === 'cancelled') return t(event.status === 'cancelled' ? 'events.cancelled' : 'checkout.outcome.cancelled');
+    if (status === 'cancelled')
+      return t(event.status === 'cancelled' ? 'events.cancelled' : 'checkout.outcome.cancelled');
     if (status !== 'pending' || !payment) return undefined;
     if (payment.simulated) return t('checkout.outcome.simulated');
     return t('checkout.outcome.pending', { due: venueTime(payment.dueAtLocal), email: order.buyerEmail });
@@ -47,7 +48,10 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
         {message}
       </Text>
       {status === 'failed' && !event.past && (
-        <Button label={t('checkout.outcome.again')} onPress={() => navigation.navigate('Checkout', { eventId: event.id })} />
+        <Button
+          label={t('checkout.outcome.again')}
+          onPress={() => navigation.navigate('Checkout', { eventId: event.id })}
+        />
       )}
     </Stack>
   );

@@ -21,18 +21,37 @@ export function PaymentSteps({ order, payment }: { order: Order; payment: Paymen
   return (
     <>
       {payment.instantTransfer && <Notice tone="warning" icon="bolt" message={t('checkout.instant')} />}
-      {order.receivedCents > 0 && <Notice message={t('checkout.pay.part', { amount: money(order.receivedCents, order.currency) })} />}
-      <Card icon="account-balance" title={t('checkout.pay.transfer')} subtitle={t('checkout.pay.transferHint')}>
+      {order.receivedCents > 0 && (
+        <Notice message={t('checkout.pay.part', { amount: money(order.receivedCents, order.currency) })} />
+      )}
+      <Card
+        icon="account-balance"
+        title={t('checkout.pay.transfer')}
+        subtitle={t('checkout.pay.transferHint')}
+      >
         <Panel gap="md">
-          <Fact label={t('checkout.pay.amount')} value={money(order.dueCents, order.currency)} copy={bareAmount} />
+          <Fact
+            label={t('checkout.pay.amount')}
+            value={money(order.dueCents, order.currency)}
+            copy={bareAmount}
+          />
           <Fact label={t('promoter.field.iban')} value={inFours(payment.iban)} copy={payment.iban} />
           <Fact label={t('promoter.field.accountHolder')} value={payment.accountHolder} copy />
-          <Fact label={t('checkout.pay.reference')} value={inFours(payment.reference)} copy={payment.reference} />
+          <Fact
+            label={t('checkout.pay.reference')}
+            value={inFours(payment.reference)}
+            copy={payment.reference}
+          />
         </Panel>
       </Card>
       <Grid minWidth={300} gap="lg">
         {payment.epcQr && (
-          <Card icon="qr-code-scanner" title={t('checkout.pay.scan')} subtitle={t('checkout.pay.scanHint')} style={{ flexGrow: 1 }}>
+          <Card
+            icon="qr-code-scanner"
+            title={t('checkout.pay.scan')}
+            subtitle={t('checkout.pay.scanHint')}
+            style={{ flexGrow: 1 }}
+          >
             <QrCode value={payment.epcQr} size={180} label={t('checkout.pay.scanQr')} />
           </Card>
         )}

@@ -22,12 +22,20 @@ export function Receipt({ order }: { order: Order }): ReactNode {
       <EventStrip event={order.event} />
       <Panel>
         {order.lines.map((line) => (
-          <Fact key={line.ticketTypeId} label={`${line.qty} × ${line.name}`} value={money(line.qty * line.priceCents)} />
+          <Fact
+            key={line.ticketTypeId}
+            label={`${line.qty} × ${line.name}`}
+            value={money(line.qty * line.priceCents)}
+          />
         ))}
         <Divider />
         <Fact total label={t('checkout.total')} value={money(order.totalCents)} />
-        {order.refundedCents > 0 && <Fact label={t('codes.orderStatus.refunded')} value={money(order.refundedCents)} />}
-        {order.owedCents > 0 && <Fact tone="warning" label={t('checkout.owed')} value={money(order.owedCents)} />}
+        {order.refundedCents > 0 && (
+          <Fact label={t('codes.orderStatus.refunded')} value={money(order.refundedCents)} />
+        )}
+        {order.owedCents > 0 && (
+          <Fact tone="warning" label={t('checkout.owed')} value={money(order.owedCents)} />
+        )}
       </Panel>
     </Card>
   );

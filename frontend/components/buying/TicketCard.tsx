@@ -24,7 +24,15 @@ function Perforation(): ReactNode {
   );
 }
 
-export function TicketCard({ order, ticket, place }: { order: Order; ticket: Ticket; place: number }): ReactNode {
+export function TicketCard({
+  order,
+  ticket,
+  place,
+}: {
+  order: Order;
+  ticket: Ticket;
+  place: number;
+}): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { venueTime, clock } = useFormat();
@@ -43,7 +51,9 @@ export function TicketCard({ order, ticket, place }: { order: Order; ticket: Tic
             {ticket.typeName}
           </Heading>
         </Stack>
-        {promoter.ticketLogoUrl && <Picture uri={promoter.ticketLogoUrl} label={promoter.name} size={48} fit="contain" />}
+        {promoter.ticketLogoUrl && (
+          <Picture uri={promoter.ticketLogoUrl} label={promoter.name} size={48} fit="contain" />
+        )}
       </Row>
       <Stack align="center" gap="sm" style={styles.code}>
         {ticket.void ? (
@@ -54,7 +64,13 @@ export function TicketCard({ order, ticket, place }: { order: Order; ticket: Tic
             <Text selectable variant="code" align="center">
               {ticket.shortCode.replace(/^.{5}/, '$& ')}
             </Text>
-            {ticket.scannedAt && <Badge tone="info" icon="done-all" label={t('checkout.ticket.scanned', { time: clock(ticket.scannedAt) })} />}
+            {ticket.scannedAt && (
+              <Badge
+                tone="info"
+                icon="done-all"
+                label={t('checkout.ticket.scanned', { time: clock(ticket.scannedAt) })}
+              />
+            )}
           </>
         )}
       </Stack>

@@ -50,7 +50,8 @@ export function Picture({
       style={[styles.frame, shape, { backgroundColor: tones.accent.wash }, style]}
     >
       {fit === 'framed' && layer('cover', 24)}
-      {uri ? (layer(fit === 'cover' ? 'cover' : 'contain')
+      {uri ? (
+        layer(fit === 'cover' ? 'cover' : 'contain')
       ) : (
         <Icon name={icon} tone="accent" size={size && size < 80 ? 'large' : 'emblem'} />
       )}

@@ -19,7 +19,13 @@ export function EventCard({ event, onOpen, onBuy }: EventCardProps): ReactNode {
   return (
     <Card flush role="article" aria-label={event.name} style={styles.grow}>
       <Touchable role="link" onPress={onOpen} style={styles.grow}>
-        <Picture uri={event.posterUrl} icon="sports-mma" fit="framed" aspectRatio={POSTER_RATIO} style={styles.poster} />
+        <Picture
+          uri={event.posterUrl}
+          icon="sports-mma"
+          fit="framed"
+          aspectRatio={POSTER_RATIO}
+          style={styles.poster}
+        />
         <Stack gap="sm" style={styles.facts}>
           <Text variant="section">{event.name}</Text>
           <WhenAndWhere event={event} />
@@ -35,7 +41,12 @@ export function EventCard({ event, onOpen, onBuy }: EventCardProps): ReactNode {
           {isForSale(event) ? (
             <>
               <FromPrice event={event} />
-              <Button small label={t('events.buy')} aria-label={`${t('events.buy')}: ${event.name}`} onPress={onBuy} />
+              <Button
+                small
+                label={t('events.buy')}
+                aria-label={`${t('events.buy')}: ${event.name}`}
+                onPress={onBuy}
+              />
             </>
           ) : (
             <Text variant="small" tone="muted">

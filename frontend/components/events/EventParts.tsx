@@ -9,7 +9,8 @@ import { categoryIcons } from './categories';
 
 export const POSTER_RATIO = 16 / 9;
 
-export const isForSale = (event: EventSummary): boolean => event.ticketsOnSale && event.fromPriceCents !== null;
+export const isForSale = (event: EventSummary): boolean =>
+  event.ticketsOnSale && event.fromPriceCents !== null;
 
 export function usePrice(): (cents: number, currency: string) => string {
   const { t } = useTranslation();
@@ -19,7 +20,8 @@ export function usePrice(): (cents: number, currency: string) => string {
 
 export function SaleBadge({ event }: { event: EventSummary }): ReactNode {
   const { t } = useTranslation();
-  if (event.status === 'cancelled') return <Badge tone="danger" icon="block" label={t('codes.galaStatus.cancelled')} />;
+  if (event.status === 'cancelled')
+    return <Badge tone="danger" icon="block" label={t('codes.galaStatus.cancelled')} />;
   if (isForSale(event)) return <Badge tone="accent" icon="confirmation-number" label={t('events.onSale')} />;
   return event.soldOut && <Badge tone="danger" icon="event-busy" label={t('events.soldOut')} />;
 }
@@ -29,7 +31,12 @@ export function CategoryBadges({ event }: { event: EventFacts }): ReactNode {
   return (
     <Row wrap gap="xs">
       {event.categories.map((category) => (
-        <Badge key={category} tone="neutral" icon={categoryIcons[category]} label={t(`codes.category.${category}`)} />
+        <Badge
+          key={category}
+          tone="neutral"
+          icon={categoryIcons[category]}
+          label={t(`codes.category.${category}`)}
+        />
       ))}
     </Row>
   );

@@ -41,7 +41,11 @@ export function PromoterCard({ promoter }: Pick<EventDetail, 'promoter'>): React
         leading={<Picture uri={promoter.ticketLogoUrl} icon="business" size={48} fit="contain" />}
         title={promoter.name}
         subtitle={[t('codes.role.promoter'), promoter.federation].filter(Boolean).join(' · ')}
-        trailing={!!promoter.terms && <Button small variant="quiet" label={t('events.terms')} onPress={() => setReading(true)} />}
+        trailing={
+          !!promoter.terms && (
+            <Button small variant="quiet" label={t('events.terms')} onPress={() => setReading(true)} />
+          )
+        }
       />
       {reading && (
         <Sheet title={t('events.terms')} onClose={() => setReading(false)}>

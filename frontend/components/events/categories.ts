@@ -13,5 +13,9 @@ export const categoryIcons: Record<Category, IconName> = {
 
 export function useCategoryOptions(): Option<Category>[] {
   const { t } = useTranslation();
-  return categories.map((value) => ({ value, label: t(`codes.category.${value}`), icon: categoryIcons[value] }));
+  return categories.map((value) => ({
+    value,
+    label: t(`codes.category.${value}`),
+    icon: categoryIcons[value],
+  }));
 }

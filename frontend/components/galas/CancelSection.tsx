@@ -28,7 +28,14 @@ export function CancelSection({ gala }: { gala: Gala }): ReactNode {
         {t('galas.cancel.effect')}
       </Text>
       <Row>
-        <Button small writes variant="danger" label={t('galas.cancel.action')} busy={cancel.isPending} onPress={ask} />
+        <Button
+          small
+          writes
+          variant="danger"
+          label={t('galas.cancel.action')}
+          busy={cancel.isPending}
+          onPress={ask}
+        />
       </Row>
     </Card>
   );

@@ -19,7 +19,9 @@ function ClashChoice({ form, clash }: ClashProps & { clash: Clash }): ReactNode 
   const format = useFormat();
   const name = clash.type ? (`ticketTypes.${clash.type.place}.${clash.field}` as const) : clash.field;
   const [current, currency] = useWatch({ control: form.control, name: [name, 'currency'] });
-  const label = clash.type ? `${clash.type.name}: ${t(`galas.type.${clash.field}`)}` : t(`galas.field.${clash.field}`);
+  const label = clash.type
+    ? `${clash.type.name}: ${t(`galas.type.${clash.field}`)}`
+    : t(`galas.field.${clash.field}`);
 
   function inWords(value: unknown): string {
     if (clash.field === 'startsAt') return format.venueTime(value as string);
@@ -34,7 +36,7 @@ function ClashChoice({ form, clash }: ClashProps & { clash: Clash }): ReactNode 
   return (
     <Panel>
       <Text variant="label">{label}</Text>
-      <ChipRow
+      <ChipRow<'mine' | 'theirs'>
         wrap
         label={label}
         options={(['mine', 'theirs'] as const).map((side) => ({
@@ -48,7 +50,11 @@ function ClashChoice({ form, clash }: ClashProps & { clash: Clash }): ReactNode 
   );
 }
 
-export function ClashSheet({ form, clashes, onClose }: ClashProps & { clashes: Clash[]; onClose: () => void }): ReactNode {
+export function ClashSheet({
+  form,
+  clashes,
+  onClose,
+}: ClashProps & { clashes: Clash[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet title={t('galas.clash.title')} onClose={onClose}>

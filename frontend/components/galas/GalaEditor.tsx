@@ -24,7 +24,11 @@ export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
   // The version that the edits started from. A newer one read in the background must not pass for it.
   const [base, setBase] = useState(gala);
   const [clashes, setClashes] = useState<Clash[]>();
-  const form = useForm({ schema: galaInput, defaultValues: base ? draftOf(base) : blankDraft(), onSubmit: save });
+  const form = useForm({
+    schema: galaInput,
+    defaultValues: base ? draftOf(base) : blankDraft(),
+    onSubmit: save,
+  });
 
   async function agreesToDate({ startsAt, timeZone }: GalaInput): Promise<boolean> {
     const moved = startsAt !== base?.startsAtLocal || timeZone !== base.timeZone;

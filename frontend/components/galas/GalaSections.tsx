@@ -60,7 +60,8 @@ export function VenueSection({ form }: SectionProps): ReactNode {
   const [country, timeZone] = useWatch({ control: form.control, name: ['country', 'timeZone'] });
 
   const collator = new Intl.Collator(i18n.language);
-  const countryOptions = [...new Set([...countries, country])].filter(Boolean)
+  const countryOptions = [...new Set([...countries, country])]
+    .filter(Boolean)
     .map((value) => ({ value, label: format.country(value) }))
     .sort((a, b) => collator.compare(a.label, b.label));
   const zoneOptions = [...new Set([...zonesOf(country), timeZone])]
@@ -103,7 +104,12 @@ export function RatesSection({ form }: SectionProps): ReactNode {
   return (
     <Card icon="percent" title={t('galas.section.rates')}>
       <Grid minWidth={280} gap="lg">
-        <NumberField {...field('commissionPercent')} digits={2} unit="%" hint={t('galas.hint.commissionPercent')} />
+        <NumberField
+          {...field('commissionPercent')}
+          digits={2}
+          unit="%"
+          hint={t('galas.hint.commissionPercent')}
+        />
         <NumberField {...field('vatPercent')} digits={2} unit="%" hint={t('galas.hint.vatPercent')} />
       </Grid>
     </Card>

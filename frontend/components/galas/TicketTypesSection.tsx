@@ -23,7 +23,11 @@ function TypeEditor({ form, place, saved, currency, onMoveUp, onRemove }: TypeEd
   const { t } = useTranslation();
   const title = t('galas.type.title', { place: place + 1 });
   const field = (name: TypeField) =>
-    ({ control: form.control, name: `ticketTypes.${place}.${name}`, label: t(`galas.type.${name}`) }) as const;
+    ({
+      control: form.control,
+      name: `ticketTypes.${place}.${name}`,
+      label: t(`galas.type.${name}`),
+    }) as const;
   return (
     <Panel role="group" aria-label={title} gap="md">
       <Row gap="none">
@@ -36,7 +40,9 @@ function TypeEditor({ form, place, saved, currency, onMoveUp, onRemove }: TypeEd
           )}
         </Stack>
         {place > 0 && <IconButton icon="arrow-upward" label={t('galas.type.moveUp')} onPress={onMoveUp} />}
-        {!saved?.ordered && <IconButton icon="delete-outline" tone="danger" label={t('common.remove')} onPress={onRemove} />}
+        {!saved?.ordered && (
+          <IconButton icon="delete-outline" tone="danger" label={t('common.remove')} onPress={onRemove} />
+        )}
       </Row>
       <Grid minWidth={280}>
         <TextField {...field('name')} />

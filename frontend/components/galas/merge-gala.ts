@@ -5,8 +5,7 @@ export type TypeField = Exclude<keyof TicketTypeInput, 'id'>;
 
 /** Both saves changed one field, each in their own way. The merged gala holds `mine`. */
 export type Clash = { mine: unknown; theirs: unknown } & (
-  | { field: GalaField; type?: undefined }
-  | { field: TypeField; type: { place: number; name: string } }
+  { field: GalaField; type?: undefined } | { field: TypeField; type: { place: number; name: string } }
 );
 
 const same = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
@@ -44,7 +43,12 @@ function mergeTypes(
     if (before && other) {
       const [both, clashing] = mergeFields(before, type, other);
       for (const field of clashing as TypeField[]) {
-        clashes.push({ field, type: { place: merged.length, name: both.name }, mine: type[field], theirs: other[field] });
+        clashes.push({
+          field,
+          type: { place: merged.length, name: both.name },
+          mine: type[field],
+          theirs: other[field],
+        });
       }
       merged.push(both);
     } else if (!before || !untouched(type, before)) {

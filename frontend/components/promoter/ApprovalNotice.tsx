@@ -11,5 +11,7 @@ export function ApprovalNotice({ promoter }: { promoter: PromoterProfile }): Rea
   const verified = useAccount()?.emailVerified;
   if (!promoter.iban) return <Notice icon="account-balance" message={t('promoter.approval.needsIban')} />;
   if (!verified) return <Notice icon="mail-outline" message={t('promoter.approval.needsVerifying')} />;
-  return !promoter.approved && <Notice tone="warning" icon="schedule" message={t('promoter.approval.waiting')} />;
+  return (
+    !promoter.approved && <Notice tone="warning" icon="schedule" message={t('promoter.approval.waiting')} />
+  );
 }

@@ -70,7 +70,7 @@ export interface LoadedProps<Data> {
 export function useShownData<Data>(query: LoadedProps<Data>['query'], fresh = false): Data | undefined {
   const [waiting, setWaiting] = useState(fresh);
   if (waiting && (!query.isFetching || query.isFetchedAfterMount)) setWaiting(false);
-  return waiting || isWithheld(query) ? undefined : query.data;
+  return waiting || isWithheld(query.error) ? undefined : query.data;
 }
 
 export function Loaded<Data>({ query, skeleton, fresh, children }: LoadedProps<Data>): ReactNode {

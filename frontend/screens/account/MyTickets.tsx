@@ -36,12 +36,19 @@ export function MyTickets({ navigation }: ScreenProps<'MyTickets'>): ReactNode {
   const { refetch } = orders;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return (
-    <Page width="narrow" scroll={false} title={t('checkout.mine.title')} subtitle={t('checkout.mine.subtitle')}>
+    <Page
+      width="narrow"
+      scroll={false}
+      title={t('checkout.mine.title')}
+      subtitle={t('checkout.mine.subtitle')}
+    >
       <PagedList
         query={orders}
         items={orders.data || orders.items.length > 0 ? orders.items : undefined}
         keyOf={(order) => order.id}
-        renderItem={(order) => <OrderCard order={order} onPress={() => navigation.navigate('Order', { orderId: order.id })} />}
+        renderItem={(order) => (
+          <OrderCard order={order} onPress={() => navigation.navigate('Order', { orderId: order.id })} />
+        )}
         empty={{
           icon: 'confirmation-number',
           title: t('checkout.mine.empty'),

@@ -11,7 +11,13 @@ export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactN
   const { eventId, code } = route.params;
   return (
     <FormPage width="narrow" title={t('checkout.title')} query={useEvent(eventId)}>
-      {(event) => <CheckoutForm event={event} code={code} onPlaced={(orderId) => navigation.replace('Order', { orderId })} />}
+      {(event) => (
+        <CheckoutForm
+          event={event}
+          code={code}
+          onPlaced={(orderId) => navigation.replace('Order', { orderId })}
+        />
+      )}
     </FormPage>
   );
 }

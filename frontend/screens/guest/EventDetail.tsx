@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Grid, Heading, Panel, Picture, Rise, Row, Stack, Text } from '@/components/common';
 import { EventSkeleton } from '@/components/events/EventCard';
-import { CategoryBadges, FromPrice, isForSale, POSTER_RATIO, SaleBadge } from '@/components/events/EventParts';
+import {
+  CategoryBadges,
+  FromPrice,
+  isForSale,
+  POSTER_RATIO,
+  SaleBadge,
+} from '@/components/events/EventParts';
 import { PromoterCard } from '@/components/events/PromoterCard';
 import { TicketTypes } from '@/components/events/TicketTypes';
 import { ListRow, Loaded, Notice, Page } from '@/components/shared';
@@ -22,7 +28,11 @@ function Facts({ event }: { event: Detail }): ReactNode {
       <Heading variant="banner">{event.name}</Heading>
       <CategoryBadges event={event} />
       <Panel gap="md">
-        <ListRow icon="event" title={venueTime(event.startsAtLocal)} subtitle={t('events.localTime', { city: event.city })} />
+        <ListRow
+          icon="event"
+          title={venueTime(event.startsAtLocal)}
+          subtitle={t('events.localTime', { city: event.city })}
+        />
         <ListRow icon="place" title={event.venueName} subtitle={`${event.city}, ${country(event.country)}`} />
       </Panel>
     </Card>
@@ -38,7 +48,11 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
   const offer = query.data && isForSale(query.data) && (
     <Row gap="lg">
       <FromPrice event={query.data} />
-      <Button icon="confirmation-number" label={t('events.buy')} onPress={() => navigation.navigate('Checkout', { eventId, code })} />
+      <Button
+        icon="confirmation-number"
+        label={t('events.buy')}
+        onPress={() => navigation.navigate('Checkout', { eventId, code })}
+      />
     </Row>
   );
 
@@ -53,7 +67,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
       <Loaded query={query} skeleton={<EventSkeleton />}>
         {(event) => (
           <Rise>
-            <Grid minWidth={420} gap="lg">
+            <Grid minWidth={340} gap="lg">
               <Stack gap="lg">
                 <Picture
                   uri={event.posterUrl}
@@ -75,7 +89,13 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
                     <TicketTypes types={event.ticketTypes} />
                     {!isForSale(event) && (
                       <Text variant="small" tone="muted">
-                        {t(event.past ? 'events.salesEnded' : event.soldOut ? 'events.noneLeft' : 'events.notOnSale')}
+                        {t(
+                          event.past
+                            ? 'events.salesEnded'
+                            : event.soldOut
+                              ? 'events.noneLeft'
+                              : 'events.notOnSale',
+                        )}
                       </Text>
                     )}
                     {desktop && offer && <Panel>{offer}</Panel>}

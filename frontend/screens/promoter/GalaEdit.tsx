@@ -13,7 +13,12 @@ function SavedGala({ eventId }: { eventId: string }): ReactNode {
       {(gala) =>
         gala.status === 'cancelled' ? (
           <Page banner title={t('galas.edit')} subtitle={gala.name}>
-            <Empty icon="event-busy" tone="danger" title={t('events.cancelled')} message={t('galas.cancel.after')} />
+            <Empty
+              icon="event-busy"
+              tone="danger"
+              title={t('events.cancelled')}
+              message={t('galas.cancel.after')}
+            />
           </Page>
         ) : (
           <GalaEditor gala={gala} />

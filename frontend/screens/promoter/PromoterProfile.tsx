@@ -1,5 +1,9 @@
 import { inFours } from '@csm/contract/rules/grouping';
-import { promoterInput, type PromoterInput, type PromoterProfile as Profile } from '@csm/contract/schemas/promoters';
+import {
+  promoterInput,
+  type PromoterInput,
+  type PromoterProfile as Profile,
+} from '@csm/contract/schemas/promoters';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +39,11 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   }
 
   return (
-    <Page banner title={t('promoter.title')} foot={<SubmitButton form={form} icon="check" label={t('common.save')} />}>
+    <Page
+      banner
+      title={t('promoter.title')}
+      foot={<SubmitButton form={form} icon="check" label={t('common.save')} />}
+    >
       <ApprovalNotice promoter={profile} />
       <Form form={form} guard>
         <Card
@@ -43,17 +51,31 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           title={t('promoter.section.payment')}
           subtitle={t('promoter.hint.payment')}
           gap="lg"
-          trailing={profile.approved && <Badge tone="accent" icon="verified" label={t('promoter.approval.approved')} />}
+          trailing={
+            profile.approved && (
+              <Badge tone="accent" icon="verified" label={t('promoter.approval.approved')} />
+            )
+          }
         >
           <Grid minWidth={280} gap="lg">
             <TextField {...field('iban')} kind="code" />
             <TextField {...field('accountHolder')} hint={t('promoter.hint.accountHolder')} />
           </Grid>
           {!!profile.iban && typedIban !== profile.iban && (
-            <TextField {...field('password')} kind="password" icon="lock-outline" hint={t('promoter.hint.password')} />
+            <TextField
+              {...field('password')}
+              kind="password"
+              icon="lock-outline"
+              hint={t('promoter.hint.password')}
+            />
           )}
         </Card>
-        <Card icon="business" title={t('promoter.section.organisation')} subtitle={t('promoter.hint.organisation')} gap="lg">
+        <Card
+          icon="business"
+          title={t('promoter.section.organisation')}
+          subtitle={t('promoter.hint.organisation')}
+          gap="lg"
+        >
           <Grid minWidth={280} gap="lg">
             <TextField {...field('federation')} />
             <TextField {...field('vatNumber')} kind="code" />
