@@ -54,7 +54,10 @@ export const usePlaceOrder = (): Write<OrderInput, Order> =>
     { invalidates: [eventsKey] },
   );
 
-type OwnOrder = Pick<UseQueryResult<Order>, 'data' | 'dataUpdatedAt' | 'error' | 'isEnabled' | 'isFetching' | 'refetch'>;
+type OwnOrder = Pick<
+  UseQueryResult<Order>,
+  'data' | 'dataUpdatedAt' | 'error' | 'isEnabled' | 'isFetching' | 'refetch'
+>;
 
 /** The buyer's order: the wallet's copy at once, then the server's, polled while it is pending. */
 export function useOwnOrder(orderId: string, linkSecret?: string): OwnOrder {
