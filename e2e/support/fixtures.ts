@@ -34,7 +34,6 @@ export const test = base.extend<TestFixtures, { siteFor: (mode: Mode) => Promise
   mode: ['demo', { option: true }],
 
   siteFor: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const sites: Partial<Record<Mode, Promise<Site>>> = {};
       await provide((mode) => (sites[mode] ??= startSite(mode)));
@@ -57,7 +56,6 @@ export const test = base.extend<TestFixtures, { siteFor: (mode: Mode) => Promise
   // Each test comes from a network address of its own, so that it meets no limit that another used up.
   extraHTTPHeaders: ({ site }, provide) => provide(site.guest().headers),
 
-  // eslint-disable-next-line no-empty-pattern -- as above
   async faults({}, provide) {
     const faults: string[] = [];
     await provide(faults);
