@@ -7,6 +7,7 @@ import { queryClient } from '@/lib/query-cache';
 import { useSession } from '@/store/session';
 
 import { server } from './server';
+import { streams } from './streams';
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
@@ -23,4 +24,5 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   server.reset();
+  streams.reset();
 });

@@ -63,3 +63,4 @@ jest.mock('axios', () => {
   const adapter = (config: unknown) => jest.requireActual('./server').receive(config);
   return { ...axios, create: (defaults: object) => axios.create({ ...defaults, adapter }) };
 });
+jest.mock('expo/fetch', () => ({ fetch: jest.requireActual('./streams').openStream }));
