@@ -22,3 +22,6 @@ export const fold = (text: string): string =>
 /** A code that people type, in which case, spaces and hyphens do not matter. */
 export const foldCode = (typed: string): string =>
   typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+
+/** A licence number as the registry knows it. Leading zeros do not count, since spreadsheets drop them. */
+export const licenceKey = (typed: string): string => foldCode(typed).replace(/^0+(?=\d)/, '');

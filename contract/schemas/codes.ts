@@ -25,6 +25,9 @@ export type MedicalStatus = (typeof medicalStatuses)[number];
 export const blockReasons = ['no_passport', 'ban', 'licence', 'medical'] as const;
 export type BlockReason = (typeof blockReasons)[number];
 
+export const memberStates = ['pending', 'active', 'removed'] as const;
+export type MemberState = (typeof memberStates)[number];
+
 export const fightResults = ['win', 'loss', 'draw', 'nc'] as const;
 export type FightResult = (typeof fightResults)[number];
 

@@ -2,6 +2,7 @@ export const gyms = `
 create table gyms (
   id uuid primary key default gen_random_uuid(),
   name text not null,
+  search_name text not null default '',
   logo text references uploads,
   address text not null,
   contact_phone text not null default '',
@@ -9,6 +10,7 @@ create table gyms (
   certified_until date,
   created_at timestamptz not null
 );
+create index on gyms (search_name, id);
 
 create table gym_managers (
   id uuid primary key default gen_random_uuid(),

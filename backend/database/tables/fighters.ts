@@ -1,5 +1,5 @@
-import type { FightClass, FightStyle, Gender } from '@csm/contract/schemas/codes';
-import type { Generated } from 'kysely';
+import type { FightClass, FightResult, FightStyle, Gender, MedicalStatus, MemberState } from '@csm/contract/schemas/codes';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Day, Moment } from './columns';
 
@@ -10,14 +10,21 @@ interface Person {
   gender: Gender;
 }
 
+interface Fight {
+  id: Generated<string>;
+  date: Day;
+  opponentName: string;
+  eventName: string;
+  result: FightResult;
+  method: string;
+}
+
 export interface FighterTables {
-  passports: Person & {
-    licenceNumber: string;
-    licenceValidUntil: Day;
-    medicalStatus: 'valid' | 'expired' | 'missing';
-    updatedAt: Moment;
-  };
+  registryUpdates: { one: Generated<boolean>; updatedAt: Moment };
+  passports: Person & { licenceNumber: string; licenceValidUntil: Day; medicalStatus: MedicalStatus };
   bans: { licenceNumber: string; startsOn: Day; endsOn: Day | null; reason: string };
+  officialResults: Fight & { licenceNumber: string; opponentKey: string };
+  undoneClaims: { userId: string; licenceNumber: string };
   fighters: Person & {
     id: Generated<string>;
     userId: string | null;
@@ -26,9 +33,14 @@ export interface FighterTables {
     style: FightStyle | null;
     licenceNumber: Generated<string>;
     vaNumber: Generated<string>;
+    namedLicence: Generated<string>;
     passport: string | null;
+    importedBy: string | null;
     createdAt: Moment;
   };
-  gymMembers: { gymId: string; fighterId: string; state: 'pending' | 'active' | 'removed'; joinedAt: Moment };
+  ownRecords: Fight & { fighterId: string };
+  gymMembers: { gymId: string; fighterId: string; state: MemberState; joinedAt: Moment };
   fighterPhotos: { upload: string; fighterId: string; position: number };
 }
+
+export type FighterRow = Selectable<FighterTables['fighters']>;

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Day, Moment } from './columns';
 
@@ -14,6 +14,7 @@ export interface GymTables {
   gyms: {
     id: Generated<string>;
     name: string;
+    searchName: Generated<string>;
     logo: string | null;
     address: string;
     contactPhone: Generated<string>;
@@ -27,3 +28,5 @@ export interface GymTables {
     mailFightersWanted: Generated<boolean>;
   };
 }
+
+export type GymRow = Selectable<GymTables['gyms']>;

@@ -1,10 +1,12 @@
-import type { Papers } from '@csm/contract/rules/eligibility';
+import { banCovers, type Papers } from '@csm/contract/rules/eligibility';
+import { daysLeft, licenceStateOn } from '@csm/contract/rules/expiry';
+import type { PassportStanding } from '@csm/contract/schemas/fighters';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
 
-export interface FullPapers extends Papers {
+interface FullPapers extends Papers {
   bans: { from: string; to: string | null; reason: string }[];
 }
 
@@ -31,3 +33,11 @@ export async function papersOf(
     .execute();
   return new Map(rows.map(({ licenceNumber, ...papers }) => [licenceNumber, papers]));
 }
+
+export const standingOf = (papers: FullPapers | undefined, today: string): PassportStanding => ({
+  licenceValidUntil: papers?.licenceValidUntil ?? null,
+  licenceState: papers ? licenceStateOn(papers.licenceValidUntil, today) : null,
+  licenceDaysLeft: papers ? daysLeft(papers.licenceValidUntil, today) : null,
+  medicalStatus: papers?.medicalStatus ?? 'missing',
+  bans: papers?.bans.map((ban) => ({ ...ban, active: banCovers(ban, today) })) ?? [],
+});

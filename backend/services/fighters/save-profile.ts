@@ -1,0 +1,67 @@
+import { licenceKey } from '@csm/contract/rules/folding';
+import { toTenths } from '@csm/contract/rules/weight';
+import type { FighterInput, FighterProfile } from '@csm/contract/schemas/fighters';
+
+import { atomically, type Context } from '../../context';
+import type { FighterRow } from '../../database/tables/fighters';
+import { fighterOf } from '../../policies/fighters';
+import { absent } from '../../support/refusal';
+import type { Actor } from '../accounts/actor';
+import { reportBlockedFighters } from '../board/report-blocked';
+import { chooseGym } from '../roster/choose-gym';
+import { countGuess } from '../registry/proof';
+import { holdRegistry } from '../registry/registry-lock';
+import { discardUploads } from '../uploads/discard-uploads';
+import { claimPassport, mergeInto, sameClaim } from './claim-passport';
+import { setPhotos } from './photos';
+import { readProfile } from './read-profile';
+
+function columnsOf(input: FighterInput, own: FighterRow | undefined) {
+  const { firstName, lastName, birthDate, gender, style = own?.style } = input;
+  const { licenceNumber = own?.licenceNumber ?? '', vaNumber = own?.vaNumber ?? '' } = input;
+  return {
+    ...{ firstName, lastName, birthDate, gender, style, licenceNumber, vaNumber },
+    class: input.class,
+    weightTenths: toTenths(input.weightKg),
+    namedLicence: licenceKey(licenceNumber) || licenceKey(vaNumber),
+  };
+}
+
+/** Answers the photo files that the profile may have let go of. */
+async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: FighterInput): Promise<string[]> {
+  const userId = actor.id;
+  await holdRegistry(tx);
+  // Two first saves at once would otherwise both insert.
+  await tx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow(absent);
+  const own = await fighterOf(tx, actor);
+  const fields = columnsOf(input, own);
+  const { passport, imported } = await claimPassport(tx, userId, fields, own);
+  if (imported && own) await mergeInto(tx, imported, own);
+
+  const columns = { ...fields, userId, passport };
+  const { id } = await tx.db
+    .insertInto('fighters')
+    .values({ ...columns, id: (imported ?? own)?.id, createdAt: tx.clock.now() })
+    .onConflict((known) => known.column('id').doUpdateSet(columns))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  // Someone who claims an imported profile has not seen its gym yet, so "no gym" is no wish to leave it.
+  if (input.gymId || (input.gymId === null && !imported)) await chooseGym(tx, id, input.gymId);
+  if (own?.passport && own.passport !== passport) await reportBlockedFighters(tx);
+  return input.photos ? setPhotos(tx, userId, id, input.photos) : [];
+}
+
+export async function saveProfile(ctx: Context, actor: Pick<Actor, 'id'>, input: FighterInput): Promise<FighterProfile> {
+  const before = await fighterOf(ctx, actor);
+  const claim = columnsOf(input, before);
+  const isGuess = claim.namedLicence !== '' && !sameClaim(claim, before);
+  const forgiveGuess = isGuess ? await countGuess(ctx, actor.id, claim.namedLicence) : undefined;
+
+  const formerPhotos = await atomically(ctx, (tx) => writeProfile(tx, actor, input));
+  if (formerPhotos.length > 0) await discardUploads(ctx, formerPhotos);
+  const profile = await readProfile(ctx, actor.id);
+  if (!profile) throw absent();
+  if (profile.passportLinked) await forgiveGuess?.();
+  return profile;
+}

@@ -1,0 +1,34 @@
+import { fold } from '@csm/contract/rules/folding';
+import type { Gym, GymInput } from '@csm/contract/schemas/gyms';
+
+import { atomically, type Context } from '../../context';
+import type { Actor } from '../accounts/actor';
+import { spend } from '../throttle/spend';
+import { pictureNamedBy } from '../uploads/public-pictures';
+import { readGym } from './read-gyms';
+
+const columnsOf = async (ctx: Context, { logoUrl, ...fields }: GymInput) => ({
+  ...fields,
+  // Cut short, since it travels in the cursor of the list.
+  searchName: fold(fields.name).slice(0, 120),
+  logo: await pictureNamedBy(ctx, logoUrl, 'logoUrl'),
+});
+
+export const createGym = (ctx: Context, actor: Pick<Actor, 'id' | 'email'>, input: GymInput): Promise<Gym> =>
+  atomically(ctx, async (tx) => {
+    await spend(tx, { key: `new gyms ${actor.id}`, limit: 20, perSeconds: 86_400 });
+    const createdAt = tx.clock.now();
+    const { id } = await tx.db.insertInto('gyms').values({ ...(await columnsOf(tx, input)), createdAt }).returning('id').executeTakeFirstOrThrow();
+    await tx.db.insertInto('gymManagers').values({ gymId: id, userId: actor.id, inviteEmail: actor.email, state: 'accepted', createdAt }).execute();
+    return readGym(tx, id);
+  });
+
+export async function editGym(ctx: Context, gymId: string, input: GymInput): Promise<Gym> {
+  await ctx.db.updateTable('gyms').set(await columnsOf(ctx, input)).where('id', '=', gymId).execute();
+  return readGym(ctx, gymId);
+}
+
+export async function certifyGym(ctx: Context, gymId: string, certifiedUntil: string | null): Promise<Gym> {
+  await ctx.db.updateTable('gyms').set({ certifiedUntil }).where('id', '=', gymId).execute();
+  return readGym(ctx, gymId);
+}

@@ -1,0 +1,29 @@
+import type { RegistryStatus } from '@csm/contract/schemas/registry';
+import { sql } from 'kysely';
+
+import { atomically, type Context } from '../../context';
+import { reportBlockedFighters } from '../board/report-blocked';
+
+const REGISTRY_LOCK = 0x726567;
+
+/** Holds the registry still while a profile is checked against it, so that neither misses the other's commit. */
+export async function holdRegistry(tx: Context): Promise<void> {
+  await sql`select pg_advisory_xact_lock_shared(${REGISTRY_LOCK})`.execute(tx.db);
+}
+
+/** One change to the registry at a time, all or nothing, after which the boards learn who is now blocked. */
+export const changeRegistry = (ctx: Context, change: (tx: Context) => Promise<unknown>): Promise<void> =>
+  atomically(ctx, async (tx) => {
+    await sql`select pg_advisory_xact_lock(${REGISTRY_LOCK})`.execute(tx.db);
+    await change(tx);
+    const updatedAt = tx.clock.now();
+    await tx.db
+      .insertInto('registryUpdates')
+      .values({ updatedAt })
+      .onConflict((known) => known.column('one').doUpdateSet({ updatedAt }))
+      .execute();
+    await reportBlockedFighters(tx);
+  });
+
+export const readRegistryStatus = async (ctx: Context): Promise<RegistryStatus> =>
+  (await ctx.db.selectFrom('registryUpdates').select('updatedAt').executeTakeFirst()) ?? { updatedAt: null };

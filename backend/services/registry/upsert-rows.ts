@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+
+const ROWS_PER_STATEMENT = 5000;
+
+export function* batchesOf<Row>(rows: Row[]): Generator<Row[]> {
+  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) yield rows.slice(at, at + ROWS_PER_STATEMENT);
+}
+
+type Columns<Row> = Record<string, [type: 'text' | 'date', valueOf: (row: Row) => string | null]>;
+
+interface Target<Row> {
+  table: string;
+  key: Columns<Row>;
+  rest: Columns<Row>;
+}
+
+/** Adds new rows and rewrites changed ones. The usual file repeats most of the registry, and those rows cost a read. */
+export async function upsertRows<Row>(tx: Context, { table, key, rest }: Target<Row>, rows: Row[]): Promise<void> {
+  const all = { ...key, ...rest };
+  const list = (columns: Columns<Row>, of?: string) =>
+    sql.join(Object.keys(columns).map((name) => (of ? sql.id(of, name) : sql.id(name))));
+
+  for (const batch of batchesOf(rows)) {
+    const arrays = Object.values(all).map(([type, valueOf]) => sql`${batch.map(valueOf)}::${sql.raw(type)}[]`);
+    await sql`
+      insert into ${sql.id(table)} (${list(all)})
+      select * from unnest(${sql.join(arrays)}) given (${list(all)})
+      where (select (${list(rest, 'saved')}) is distinct from (${list(rest, 'given')})
+             from ${sql.id(table)} saved where (${list(key, 'saved')}) = (${list(key, 'given')})) is not false
+      on conflict (${list(key)}) do update set (${list(rest)}) = (${list(rest, 'excluded')})`.execute(tx.db);
+  }
+}

@@ -1,0 +1,82 @@
+import { dayInUtc } from '@csm/contract/rules/expiry';
+import { fold } from '@csm/contract/rules/folding';
+import type { BanInput, PassportInput, ResultInput } from '@csm/contract/schemas/registry';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { notifyBansChanged } from '../../notifications/suspensions';
+import { absent } from '../../support/refusal';
+import { linkWaitingProfiles } from './proof';
+import { changeRegistry } from './registry-lock';
+import { upsertRows } from './upsert-rows';
+
+export const savePassports = (ctx: Context, passports: PassportInput[]): Promise<void> =>
+  changeRegistry(ctx, async (tx) => {
+    await upsertRows(tx, {
+      table: 'passports',
+      key: { licence_number: ['text', (row) => row.licenceNumber] },
+      rest: {
+        first_name: ['text', (row) => row.firstName],
+        last_name: ['text', (row) => row.lastName],
+        birth_date: ['date', (row) => row.birthDate],
+        gender: ['text', (row) => row.gender],
+        licence_valid_until: ['date', (row) => row.licenceValidUntil],
+        medical_status: ['text', (row) => row.medicalStatus],
+      },
+    }, passports);
+    await linkWaitingProfiles(tx);
+  });
+
+export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void> =>
+  changeRegistry(ctx, (tx) =>
+    upsertRows(tx, {
+      table: 'official_results',
+      key: {
+        licence_number: ['text', (row) => row.licenceNumber],
+        date: ['date', (row) => row.date],
+        opponent_key: ['text', (row) => fold(row.opponent)],
+      },
+      rest: {
+        opponent_name: ['text', (row) => row.opponent],
+        event_name: ['text', (row) => row.event],
+        result: ['text', (row) => row.result],
+        method: ['text', (row) => row.method],
+      },
+    }, results),
+  );
+
+/** Per licence that a profile holds, its bans that have not ended, as one text to compare. */
+async function openBans(tx: Context, today: string): Promise<Map<string, string>> {
+  const { rows } = await sql<{ licence: string; bans: string }>`
+    select licence_number as licence, json_agg(bans order by starts_on)::text as bans
+    from bans
+    where (ends_on is null or ends_on >= ${today})
+      and exists (select from fighters where passport = bans.licence_number)
+    group by licence_number`.execute(tx.db);
+  return new Map(rows.map(({ licence, bans }) => [licence, bans]));
+}
+
+/** Tells those whose open bans differ afterwards, so a repeated ban, or one that is long over, tells nobody. */
+const changeBans = (ctx: Context, change: (tx: Context) => Promise<unknown>): Promise<void> =>
+  changeRegistry(ctx, async (tx) => {
+    const today = dayInUtc(tx.clock.now());
+    const before = await openBans(tx, today);
+    await change(tx);
+    const after = await openBans(tx, today);
+    const licences = [...new Set([...before.keys(), ...after.keys()])];
+    await notifyBansChanged(tx, licences.filter((licence) => before.get(licence) !== after.get(licence)));
+  });
+
+export const saveBans = (ctx: Context, bans: BanInput[]): Promise<void> =>
+  changeBans(ctx, (tx) =>
+    upsertRows(tx, {
+      table: 'bans',
+      key: { licence_number: ['text', (row) => row.licenceNumber], starts_on: ['date', (row) => row.from] },
+      rest: { ends_on: ['date', (row) => row.to], reason: ['text', (row) => row.reason] },
+    }, bans),
+  );
+
+export const liftBan = (ctx: Context, licence: string, from: string): Promise<void> =>
+  changeBans(ctx, (tx) =>
+    tx.db.deleteFrom('bans').where('licenceNumber', '=', licence).where('startsOn', '=', from).returning('startsOn').executeTakeFirstOrThrow(absent),
+  );

@@ -1,0 +1,59 @@
+import { licenceKey } from '@csm/contract/rules/folding';
+import type { Membership, RegistryHit, RosterImport } from '@csm/contract/schemas/roster';
+
+import { atomically, type Context } from '../../context';
+import { conflict, forbidden, invalid } from '../../support/refusal';
+import { readGym } from '../gyms/read-gyms';
+import { countGuess } from '../registry/proof';
+import { holdRegistry } from '../registry/registry-lock';
+import { spend } from '../throttle/spend';
+import { membershipOf, putOnRoster } from './membership';
+
+async function mustBeCertified(ctx: Context, gymId: string): Promise<void> {
+  const { certificationState } = await readGym(ctx, gymId);
+  if (certificationState === null || certificationState === 'expired') throw forbidden('not_certified');
+}
+
+async function lookUp(ctx: Context, typed: string) {
+  const licence = licenceKey(typed);
+  const passport = await ctx.db
+    .selectFrom('passports')
+    .selectAll()
+    .where('licenceNumber', '=', licence)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => invalid('licence_unknown', { field: 'licenceNumber' }));
+  const holder = await ctx.db.selectFrom('fighters').select(['id', 'userId']).where('passport', '=', licence).executeTakeFirst();
+  return { passport, importable: !holder || (!holder.userId && !(await membershipOf(ctx, holder.id))) };
+}
+
+export async function searchRegistry(ctx: Context, gymId: string, licenceNumber: string): Promise<RegistryHit> {
+  await mustBeCertified(ctx, gymId);
+  await spend(ctx, { key: `registry searches ${gymId}`, limit: 300, perSeconds: 86_400 });
+  const { passport, importable } = await lookUp(ctx, licenceNumber);
+  const initials = [passport.firstName, passport.lastName].map(([letter = '']) => `${letter.toUpperCase()}.`).join(' ');
+  return { licenceNumber, initials, importable };
+}
+
+/** Makes a profile without an account, or takes on one that another gym made and let go. */
+export async function importFighter(ctx: Context, userId: string, gymId: string, input: RosterImport): Promise<Membership> {
+  await mustBeCertified(ctx, gymId);
+  const forgiveGuess = await countGuess(ctx, userId, licenceKey(input.licenceNumber));
+  const member = await atomically(ctx, async (tx) => {
+    await holdRegistry(tx);
+    const { passport, importable } = await lookUp(tx, input.licenceNumber);
+    if (!importable) throw conflict('not_importable');
+    const { licenceNumber: licence, firstName, lastName, birthDate, gender } = passport;
+    if (birthDate !== input.birthDate) throw invalid('wrong_birth_date', { field: 'birthDate' });
+
+    const columns = { firstName, lastName, birthDate, gender, licenceNumber: input.licenceNumber, importedBy: gymId };
+    const { id } = await tx.db
+      .insertInto('fighters')
+      .values({ ...columns, namedLicence: licence, passport: licence, createdAt: tx.clock.now() })
+      .onConflict((known) => known.column('passport').doUpdateSet(columns))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return putOnRoster(tx, gymId, id, 'active');
+  });
+  await forgiveGuess();
+  return member;
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { licenceKey } from '../rules/folding';
+import { medicalStatuses } from './codes';
+import { day, instant, line, optionalLine, says } from './common';
+import { ban, personInput } from './fighters';
+import { recordInput } from './records';
+
+export const REGISTRY_FILE_MB = 20;
+
+export const registryKinds = ['passports', 'bans', 'results'] as const;
+export type RegistryKind = (typeof registryKinds)[number];
+
+export const registryColumns = {
+  passports: ['licence_number', 'first_name', 'last_name', 'birth_date', 'gender', 'licence_valid_until', 'medical_status'],
+  bans: ['licence_number', 'from', 'to', 'reason'],
+  results: ['licence_number', 'date', 'opponent', 'event', 'result', 'method'],
+} as const;
+
+// Also stops a long number that a spreadsheet has rounded to 1.23457E+11.
+const licenceNumber = line(40)
+  .overwrite(licenceKey)
+  .refine((key) => /^[\p{L}\p{N}][\p{L}\p{N}./_]*$/u.test(key), says('licenceNumber'));
+
+export const licenceParams = z.object({ licenceNumber });
+export const banParams = licenceParams.extend({ from: day });
+export const registryParams = z.object({ kind: z.enum(registryKinds) });
+
+export const passportInput = licenceParams.extend({
+  ...personInput.shape,
+  licenceValidUntil: day,
+  medicalStatus: z.enum(medicalStatuses),
+});
+export type PassportInput = z.infer<typeof passportInput>;
+
+export const banInput = banParams
+  .extend({ to: day.nullable().default(null), reason: optionalLine(300).default('') })
+  .refine(({ from, to }) => to === null || from <= to, says('endBeforeStart', ['to']));
+export type BanInput = z.infer<typeof banInput>;
+
+export const resultInput = licenceParams.extend({
+  date: day,
+  opponent: recordInput.shape.opponentName,
+  event: recordInput.shape.eventName,
+  result: recordInput.shape.result,
+  method: recordInput.shape.method,
+});
+export type ResultInput = z.infer<typeof resultInput>;
+
+export const registryEntry = passportInput.extend({
+  bans: z.array(ban),
+  /** The e-mail address of the account that holds this passport. */
+  claimedBy: z.string().nullable(),
+});
+export type RegistryEntry = z.infer<typeof registryEntry>;
+
+export const registryStatus = z.object({ updatedAt: instant.nullable() });
+export type RegistryStatus = z.infer<typeof registryStatus>;
+
+export const registryImport = z.object({ imported: z.int() });
+export type RegistryImport = z.infer<typeof registryImport>;
