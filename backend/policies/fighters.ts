@@ -28,6 +28,8 @@ export async function mustSeePhoto(ctx: Context, actor: Actor, name: string): Pr
         where entry.fighter_id = photo.fighter_id and (
           promoters.user_id = ${actor.id}
           or exists (select from gala_matchmakers
-                     where event_id = events.id and user_id = ${actor.id} and state = 'accepted'))))`.execute(ctx.db);
+                     where event_id = events.id and user_id = ${actor.id} and state = 'accepted'))))`.execute(
+    ctx.db,
+  );
   if (rows.length === 0) throw absent();
 }

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { Actor } from '../services/accounts/actor';
 import { absent } from '../support/refusal';
 
-export async function managedGymIds(ctx: Context, actor: Actor): Promise<string[]> {
+export async function managedGymIds(ctx: Context, actor: Pick<Actor, 'id'>): Promise<string[]> {
   const rows = await ctx.db
     .selectFrom('gymManagers')
     .select('gymId')

@@ -29,7 +29,10 @@ export const instant = z.iso.datetime({ offset: true });
 export const day = z.iso.date().refine((value) => value >= '1900', says('date'));
 
 /** A day that has begun somewhere on earth, where clocks run up to 14 hours ahead of UTC. */
-export const pastDay = day.refine((value) => Date.parse(`${value}T00:00+14:00`) <= Date.now(), says('future'));
+export const pastDay = day.refine(
+  (value) => Date.parse(`${value}T00:00+14:00`) <= Date.now(),
+  says('future'),
+);
 
 /** The wall clock at a venue, without an offset. The API sends it because phones convert zones unreliably. */
 export const venueTime = z.iso.datetime({ local: true });

@@ -4,7 +4,10 @@ import { expiryStates } from './codes';
 import { day, emailAddress, id, line, optionalLine, pageQuery, paragraphs, says } from './common';
 import { pictureField } from './uploads';
 
-const phone = optionalLine(40).refine((typed) => /^$|^[\d\s+()./-]*\d[\d\s+()./-]*$/.test(typed), says('phone'));
+const phone = optionalLine(40).refine(
+  (typed) => /^$|^[\d\s+()./-]*\d[\d\s+()./-]*$/.test(typed),
+  says('phone'),
+);
 
 /** An optional field that is left out keeps its saved value. */
 export const gymInput = z.object({
@@ -17,7 +20,12 @@ export const gymInput = z.object({
 export type GymInput = z.infer<typeof gymInput>;
 
 /** What a fighter who looks for a gym sees. */
-export const gymListing = z.object({ id, name: z.string(), address: z.string(), logoUrl: z.string().nullable() });
+export const gymListing = z.object({
+  id,
+  name: z.string(),
+  address: z.string(),
+  logoUrl: z.string().nullable(),
+});
 export type GymListing = z.infer<typeof gymListing>;
 
 /** The certification fields are null for a gym that was never certified. */

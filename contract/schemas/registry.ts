@@ -12,7 +12,15 @@ export const registryKinds = ['passports', 'bans', 'results'] as const;
 export type RegistryKind = (typeof registryKinds)[number];
 
 export const registryColumns = {
-  passports: ['licence_number', 'first_name', 'last_name', 'birth_date', 'gender', 'licence_valid_until', 'medical_status'],
+  passports: [
+    'licence_number',
+    'first_name',
+    'last_name',
+    'birth_date',
+    'gender',
+    'licence_valid_until',
+    'medical_status',
+  ],
   bans: ['licence_number', 'from', 'to', 'reason'],
   results: ['licence_number', 'date', 'opponent', 'event', 'result', 'method'],
 } as const;

@@ -9,7 +9,12 @@ export type RosterQuery = z.infer<typeof rosterQuery>;
 
 export const memberParams = z.object({ id, fighterId: id });
 
-export const membership = z.object({ gymId: id, fighterId: id, state: z.enum(memberStates), joinedAt: instant });
+export const membership = z.object({
+  gymId: id,
+  fighterId: id,
+  state: z.enum(memberStates),
+  joinedAt: instant,
+});
 export type Membership = z.infer<typeof membership>;
 
 /** Photos, passport and block are withheld until the fighter is the gym's own. */
@@ -26,7 +31,11 @@ export type RosterFighter = z.infer<typeof rosterFighter>;
 export const registrySearch = z.object({ licenceNumber: line(40) });
 
 /** `importable` is false for a fighter who has an account or a gym. */
-export const registryHit = z.object({ licenceNumber: z.string(), initials: z.string(), importable: z.boolean() });
+export const registryHit = z.object({
+  licenceNumber: z.string(),
+  initials: z.string(),
+  importable: z.boolean(),
+});
 export type RegistryHit = z.infer<typeof registryHit>;
 
 export const rosterImport = registrySearch.extend({ birthDate: pastDay });

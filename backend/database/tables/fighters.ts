@@ -1,4 +1,11 @@
-import type { FightClass, FightResult, FightStyle, Gender, MedicalStatus, MemberState } from '@csm/contract/schemas/codes';
+import type {
+  FightClass,
+  FightResult,
+  FightStyle,
+  Gender,
+  MedicalStatus,
+  MemberState,
+} from '@csm/contract/schemas/codes';
 import type { Generated, Selectable } from 'kysely';
 
 import type { Day, Moment } from './columns';

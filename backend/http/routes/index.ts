@@ -3,13 +3,17 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { eventRoutes } from './events';
+import { fighterRoutes } from './fighters';
 import { galaRoutes } from './galas';
+import { gymRoutes } from './gyms';
 import { matchRoutes } from './matches';
 import { liveRoutes } from './live';
 import { notificationRoutes } from './notifications';
 import { pictureRoutes } from './pictures';
 import { promoterRoutes } from './promoters';
 import { registrationRoutes } from './registrations';
+import { registryRoutes } from './registry';
+import { rosterRoutes } from './roster';
 import { serverRoutes } from './server';
 import { unsubscribeRoutes } from './unsubscribe';
 
@@ -19,13 +23,17 @@ export const routes: Routes[] = [
   authRoutes,
   boardRoutes,
   eventRoutes,
+  fighterRoutes,
   galaRoutes,
+  gymRoutes,
   matchRoutes,
   liveRoutes,
   notificationRoutes,
   pictureRoutes,
   promoterRoutes,
   registrationRoutes,
+  registryRoutes,
+  rosterRoutes,
   serverRoutes,
   unsubscribeRoutes,
 ];

@@ -1,5 +1,14 @@
 import { idParams, pageOf } from '@csm/contract/schemas/common';
-import { memberParams, membership, registryHit, registrySearch, rosterFighter, rosterImport, rosterQuery, rosterRefresh } from '@csm/contract/schemas/roster';
+import {
+  memberParams,
+  membership,
+  registryHit,
+  registrySearch,
+  rosterFighter,
+  rosterImport,
+  rosterQuery,
+  rosterRefresh,
+} from '@csm/contract/schemas/roster';
 
 import { mustManageGym } from '../../policies/gyms';
 import { decideOnMember } from '../../services/roster/decide-on-member';
@@ -18,10 +27,23 @@ const decisions = [
 ] as const;
 
 export const rosterRoutes: Routes = (api, ctx) => {
-  api.addHook<{ Params: { id: string } }>('preHandler', (request) => mustManageGym(ctx, actorOf(request), request.params.id));
+  api.addHook<{ Params: { id: string } }>('preHandler', (request) =>
+    mustManageGym(ctx, actorOf(request), request.params.id),
+  );
 
-  api.get('/gyms/:id/roster', { config, schema: { summary: 'A gym’s pending and active fighters', params: idParams, querystring: rosterQuery, response: { 200: pageOf(rosterFighter) } } },
-    (request) => listRoster(ctx, request.params.id, request.query));
+  api.get(
+    '/gyms/:id/roster',
+    {
+      config,
+      schema: {
+        summary: 'A gym’s pending and active fighters',
+        params: idParams,
+        querystring: rosterQuery,
+        response: { 200: pageOf(rosterFighter) },
+      },
+    },
+    (request) => listRoster(ctx, request.params.id, request.query),
+  );
 
   for (const [decision, method, ending, summary] of decisions) {
     api.route({
@@ -33,12 +55,44 @@ export const rosterRoutes: Routes = (api, ctx) => {
     });
   }
 
-  api.get('/gyms/:id/registry', { config, schema: { summary: 'The initials on a licence, for a certified gym', params: idParams, querystring: registrySearch, response: { 200: registryHit } } },
-    (request) => searchRegistry(ctx, request.params.id, request.query.licenceNumber));
+  api.get(
+    '/gyms/:id/registry',
+    {
+      config,
+      schema: {
+        summary: 'The initials on a licence, for a certified gym',
+        params: idParams,
+        querystring: registrySearch,
+        response: { 200: registryHit },
+      },
+    },
+    (request) => searchRegistry(ctx, request.params.id, request.query.licenceNumber),
+  );
 
-  api.post('/gyms/:id/roster/import', { config, schema: { summary: 'Add a fighter from the passport registry', params: idParams, body: rosterImport, response: { 200: membership } } },
-    (request) => importFighter(ctx, actorOf(request).id, request.params.id, request.body));
+  api.post(
+    '/gyms/:id/roster/import',
+    {
+      config,
+      schema: {
+        summary: 'Add a fighter from the passport registry',
+        params: idParams,
+        body: rosterImport,
+        response: { 200: membership },
+      },
+    },
+    (request) => importFighter(ctx, actorOf(request).id, request.params.id, request.body),
+  );
 
-  api.post('/gyms/:id/roster/refresh', { config, schema: { summary: 'Update imported fighters from the registry', params: idParams, response: { 200: rosterRefresh } } },
-    (request) => refreshRoster(ctx, request.params.id));
+  api.post(
+    '/gyms/:id/roster/refresh',
+    {
+      config,
+      schema: {
+        summary: 'Update imported fighters from the registry',
+        params: idParams,
+        response: { 200: rosterRefresh },
+      },
+    },
+    (request) => refreshRoster(ctx, request.params.id),
+  );
 };

@@ -15,22 +15,43 @@ interface Outcome {
 }
 
 /** An unknown number and a wrong proof end alike, without a passport, so that neither tells what the registry holds. */
-export async function claimPassport(tx: Context, userId: string, claim: Claim, own: FighterRow | undefined): Promise<Outcome> {
+export async function claimPassport(
+  tx: Context,
+  userId: string,
+  claim: Claim,
+  own: FighterRow | undefined,
+): Promise<Outcome> {
   if (own?.passport && sameClaim(claim, own)) return { passport: own.passport };
 
   const field = 'licenceNumber';
   const licence = claim.namedLicence;
-  const passport = await tx.db.selectFrom('passports').selectAll().where('licenceNumber', '=', licence).forNoKeyUpdate().executeTakeFirst();
+  const passport = await tx.db
+    .selectFrom('passports')
+    .selectAll()
+    .where('licenceNumber', '=', licence)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
   if (!passport || !sameProof(claim, passport)) {
     // A slip in the name must not cost a fighter their passport, and with it their bout.
     if (own?.passport === licence) {
-      throw invalid('differs_from_passport', { field: claim.birthDate === passport?.birthDate ? 'lastName' : 'birthDate' });
+      throw invalid('differs_from_passport', {
+        field: claim.birthDate === passport?.birthDate ? 'lastName' : 'birthDate',
+      });
     }
     return { passport: null };
   }
 
-  const undone = await tx.db.selectFrom('undoneClaims').select('userId').where('userId', '=', userId).where('licenceNumber', '=', licence).executeTakeFirst();
-  const holder = await tx.db.selectFrom('fighters').selectAll().where('passport', '=', licence).executeTakeFirst();
+  const undone = await tx.db
+    .selectFrom('undoneClaims')
+    .select('userId')
+    .where('userId', '=', userId)
+    .where('licenceNumber', '=', licence)
+    .executeTakeFirst();
+  const holder = await tx.db
+    .selectFrom('fighters')
+    .selectAll()
+    .where('passport', '=', licence)
+    .executeTakeFirst();
   if (undone || (holder?.userId && holder.userId !== userId)) throw conflict('passport_taken', { field });
   return { passport: licence, imported: holder?.userId === null ? holder : undefined };
 }
@@ -44,7 +65,12 @@ export async function moveBelongings(tx: Context, fromId: string, toId: string):
 
 /** The imported profile survives, since the gym's roster and entries point to it. */
 export async function mergeInto(tx: Context, imported: FighterRow, own: FighterRow): Promise<void> {
-  const entry = await tx.db.selectFrom('registrations').select('id').where('fighterId', '=', own.id).limit(1).executeTakeFirst();
+  const entry = await tx.db
+    .selectFrom('registrations')
+    .select('id')
+    .where('fighterId', '=', own.id)
+    .limit(1)
+    .executeTakeFirst();
   if (entry) throw conflict('profile_has_entries', { field: 'licenceNumber' });
   await moveBelongings(tx, own.id, imported.id);
   await tx.db.deleteFrom('fighters').where('id', '=', own.id).execute();

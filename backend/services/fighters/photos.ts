@@ -30,12 +30,21 @@ export async function uploadedPhotos(ctx: Context, ownerId: string): Promise<str
 }
 
 /** Answers the files that the profile had before, to discard after the commit. */
-export async function setPhotos(tx: Context, ownerId: string, fighterId: string, urls: string[]): Promise<string[]> {
+export async function setPhotos(
+  tx: Context,
+  ownerId: string,
+  fighterId: string,
+  urls: string[],
+): Promise<string[]> {
   const names = [...new Set(urls)].map((url) => (url.startsWith(PREFIX) ? url.slice(PREFIX.length) : ''));
   const own = await uploadedPhotos(tx, ownerId);
   if (names.some((name) => !own.includes(name))) throw invalid('picture_gone', { field: 'photos' });
 
-  const before = await tx.db.deleteFrom('fighterPhotos').where('fighterId', '=', fighterId).returning('upload').execute();
+  const before = await tx.db
+    .deleteFrom('fighterPhotos')
+    .where('fighterId', '=', fighterId)
+    .returning('upload')
+    .execute();
   if (names.length > 0) {
     await tx.db
       .insertInto('fighterPhotos')

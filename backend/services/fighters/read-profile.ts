@@ -27,5 +27,10 @@ export async function readProfile(ctx: Context, userId: string): Promise<Fighter
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (!row) return null;
-  return { ...row, weightKg: weightOf(row), gymId: row.gym?.id ?? null, passportLinked: row.passport !== null };
+  return {
+    ...row,
+    weightKg: weightOf(row),
+    gymId: row.gym?.id ?? null,
+    passportLinked: row.passport !== null,
+  };
 }

@@ -10,22 +10,62 @@ import { absent, conflict } from '../../support/refusal';
 const FIGHT = ['id', 'date', 'opponentName', 'eventName', 'result', 'method'] as const;
 const sourced = (source: FightRecord['source']) => sql.lit(source).as('source');
 
-export async function listRecords(ctx: Context, fighter: FighterRow | undefined, page: PageQuery): Promise<Page<FightRecord>> {
+export async function listRecords(
+  ctx: Context,
+  fighter: FighterRow | undefined,
+  page: PageQuery,
+): Promise<Page<FightRecord>> {
   if (!fighter) return { items: [], next: null };
   const { db } = ctx;
-  const official = db.selectFrom('officialResults').select([...FIGHT, sourced('official')]).where('licenceNumber', '=', fighter.passport);
-  const own = db.selectFrom('ownRecords').select([...FIGHT, sourced('self')]).where('fighterId', '=', fighter.id);
-  const records = db.selectFrom(official.unionAll(own).as('records')).selectAll().select(sql<string>`${fighter.id}::uuid`.as('fighterId'));
+  const official = db
+    .selectFrom('officialResults')
+    .select([...FIGHT, sourced('official')])
+    .where('licenceNumber', '=', fighter.passport);
+  const own = db
+    .selectFrom('ownRecords')
+    .select([...FIGHT, sourced('self')])
+    .where('fighterId', '=', fighter.id);
+  const records = db
+    .selectFrom(official.unionAll(own).as('records'))
+    .selectAll()
+    .select(sql<string>`${fighter.id}::uuid`.as('fighterId'));
   return readPage(records, { by: ['date', 'id'], direction: 'desc' }, page);
 }
 
-export async function addRecord(ctx: Context, fighter: FighterRow | undefined, input: RecordInput): Promise<FightRecord> {
+export async function addRecord(
+  ctx: Context,
+  fighter: FighterRow | undefined,
+  input: RecordInput,
+): Promise<FightRecord> {
   if (!fighter) throw conflict('profile_needed');
-  return ctx.db.insertInto('ownRecords').values({ ...input, fighterId: fighter.id }).returningAll().returning(sourced('self')).executeTakeFirstOrThrow();
+  return ctx.db
+    .insertInto('ownRecords')
+    .values({ ...input, fighterId: fighter.id })
+    .returningAll()
+    .returning(sourced('self'))
+    .executeTakeFirstOrThrow();
 }
 
-export const editRecord = (ctx: Context, fighterId: string, id: string, input: RecordInput): Promise<FightRecord> =>
-  ctx.db.updateTable('ownRecords').set(input).where('id', '=', id).where('fighterId', '=', fighterId).returningAll().returning(sourced('self')).executeTakeFirstOrThrow(absent);
+export const editRecord = (
+  ctx: Context,
+  fighterId: string,
+  id: string,
+  input: RecordInput,
+): Promise<FightRecord> =>
+  ctx.db
+    .updateTable('ownRecords')
+    .set(input)
+    .where('id', '=', id)
+    .where('fighterId', '=', fighterId)
+    .returningAll()
+    .returning(sourced('self'))
+    .executeTakeFirstOrThrow(absent);
 
 export const deleteRecord = (ctx: Context, fighterId: string, id: string): Promise<FightRecord> =>
-  ctx.db.deleteFrom('ownRecords').where('id', '=', id).where('fighterId', '=', fighterId).returningAll().returning(sourced('self')).executeTakeFirstOrThrow(absent);
+  ctx.db
+    .deleteFrom('ownRecords')
+    .where('id', '=', id)
+    .where('fighterId', '=', fighterId)
+    .returningAll()
+    .returning(sourced('self'))
+    .executeTakeFirstOrThrow(absent);

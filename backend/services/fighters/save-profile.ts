@@ -7,7 +7,7 @@ import type { FighterRow } from '../../database/tables/fighters';
 import { fighterOf } from '../../policies/fighters';
 import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
-import { reportBlockedFighters } from '../board/report-blocked';
+import { flagBlockedFighters } from '../board/flag-blocked';
 import { chooseGym } from '../roster/choose-gym';
 import { countGuess } from '../registry/proof';
 import { holdRegistry } from '../registry/registry-lock';
@@ -32,7 +32,12 @@ async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: Fighte
   const userId = actor.id;
   await holdRegistry(tx);
   // Two first saves at once would otherwise both insert.
-  await tx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow(absent);
+  await tx.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(absent);
   const own = await fighterOf(tx, actor);
   const fields = columnsOf(input, own);
   const { passport, imported } = await claimPassport(tx, userId, fields, own);
@@ -48,11 +53,15 @@ async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: Fighte
 
   // Someone who claims an imported profile has not seen its gym yet, so "no gym" is no wish to leave it.
   if (input.gymId || (input.gymId === null && !imported)) await chooseGym(tx, id, input.gymId);
-  if (own?.passport && own.passport !== passport) await reportBlockedFighters(tx);
+  if (own && own.passport !== passport) await flagBlockedFighters(tx, [id]);
   return input.photos ? setPhotos(tx, userId, id, input.photos) : [];
 }
 
-export async function saveProfile(ctx: Context, actor: Pick<Actor, 'id'>, input: FighterInput): Promise<FighterProfile> {
+export async function saveProfile(
+  ctx: Context,
+  actor: Pick<Actor, 'id'>,
+  input: FighterInput,
+): Promise<FighterProfile> {
   const before = await fighterOf(ctx, actor);
   const claim = columnsOf(input, before);
   const isGuess = claim.namedLicence !== '' && !sameClaim(claim, before);

@@ -19,7 +19,11 @@ const members = (state: MemberState) =>
 async function readGyms(ctx: Context, chosen: Expression<boolean>, page: PageQuery): Promise<Page<Gym>> {
   const today = dayInUtc(ctx.clock.now());
   const { items, next } = await readPage(
-    ctx.db.selectFrom('gyms').selectAll().select([members('active').as('activeFighters'), members('pending').as('pendingFighters')]).where(chosen),
+    ctx.db
+      .selectFrom('gyms')
+      .selectAll()
+      .select([members('active').as('activeFighters'), members('pending').as('pendingFighters')])
+      .where(chosen),
     { by: ['searchName', 'id'] },
     page,
   );
@@ -28,7 +32,8 @@ async function readGyms(ctx: Context, chosen: Expression<boolean>, page: PageQue
     items: items.map((row) => ({
       ...row,
       logoUrl: pictureUrl(row.logo),
-      certificationState: row.certifiedUntil === null ? null : certificationStateOn(row.certifiedUntil, today),
+      certificationState:
+        row.certifiedUntil === null ? null : certificationStateOn(row.certifiedUntil, today),
       certificationDaysLeft: row.certifiedUntil === null ? null : daysLeft(row.certifiedUntil, today),
     })),
   };
@@ -44,6 +49,8 @@ export const listGyms = (ctx: Context, gymIds: string[], page: PageQuery): Promi
 
 /** Every typed word must occur in the name. */
 export function searchGyms(ctx: Context, { q, ...page }: GymSearch): Promise<Page<Gym>> {
-  const words = fold(q).split(' ').map((word) => sql`strpos(search_name, ${word}) > 0`);
+  const words = fold(q)
+    .split(' ')
+    .map((word) => sql`strpos(search_name, ${word}) > 0`);
   return readGyms(ctx, sql`${sql.join([isManaged, ...words], sql` and `)}`, page);
 }

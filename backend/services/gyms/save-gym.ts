@@ -18,13 +18,24 @@ export const createGym = (ctx: Context, actor: Pick<Actor, 'id' | 'email'>, inpu
   atomically(ctx, async (tx) => {
     await spend(tx, { key: `new gyms ${actor.id}`, limit: 20, perSeconds: 86_400 });
     const createdAt = tx.clock.now();
-    const { id } = await tx.db.insertInto('gyms').values({ ...(await columnsOf(tx, input)), createdAt }).returning('id').executeTakeFirstOrThrow();
-    await tx.db.insertInto('gymManagers').values({ gymId: id, userId: actor.id, inviteEmail: actor.email, state: 'accepted', createdAt }).execute();
+    const { id } = await tx.db
+      .insertInto('gyms')
+      .values({ ...(await columnsOf(tx, input)), createdAt })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await tx.db
+      .insertInto('gymManagers')
+      .values({ gymId: id, userId: actor.id, inviteEmail: actor.email, state: 'accepted', createdAt })
+      .execute();
     return readGym(tx, id);
   });
 
 export async function editGym(ctx: Context, gymId: string, input: GymInput): Promise<Gym> {
-  await ctx.db.updateTable('gyms').set(await columnsOf(ctx, input)).where('id', '=', gymId).execute();
+  await ctx.db
+    .updateTable('gyms')
+    .set(await columnsOf(ctx, input))
+    .where('id', '=', gymId)
+    .execute();
   return readGym(ctx, gymId);
 }
 

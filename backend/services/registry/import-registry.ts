@@ -1,5 +1,13 @@
 import { fold } from '@csm/contract/rules/folding';
-import { banInput, passportInput, registryColumns, resultInput, type BanInput, type RegistryImport, type RegistryKind } from '@csm/contract/schemas/registry';
+import {
+  banInput,
+  passportInput,
+  registryColumns,
+  resultInput,
+  type BanInput,
+  type RegistryImport,
+  type RegistryKind,
+} from '@csm/contract/schemas/registry';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
@@ -30,7 +38,12 @@ const importer =
   async (ctx: Context, file: Buffer): Promise<RegistryImport> => {
     const rows = await readRegistryFile(file, kind);
     const entries = rows.map(({ entry }) => entry);
-    const value = kind.needsPassport && (await firstUnknown(ctx, entries.map(({ licenceNumber }) => licenceNumber)));
+    const value =
+      kind.needsPassport &&
+      (await firstUnknown(
+        ctx,
+        entries.map(({ licenceNumber }) => licenceNumber),
+      ));
     const orphan = value && rows.find(({ entry }) => entry.licenceNumber === value);
     if (orphan) throw invalid('sheet_licence_unknown', { values: { row: orphan.row, value } });
     await kind.save(ctx, entries);
@@ -63,6 +76,7 @@ export const importRegistry: Record<RegistryKind, ReturnType<typeof importer>> =
 };
 
 export async function enterBan(ctx: Context, ban: BanInput): Promise<void> {
-  if (await firstUnknown(ctx, [ban.licenceNumber])) throw invalid('licence_unknown', { field: 'licenceNumber' });
+  if (await firstUnknown(ctx, [ban.licenceNumber]))
+    throw invalid('licence_unknown', { field: 'licenceNumber' });
   await saveBans(ctx, [ban]);
 }

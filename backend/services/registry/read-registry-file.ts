@@ -27,7 +27,8 @@ interface Place {
   value: string;
 }
 
-const fieldOf = (column: string): string => column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+const fieldOf = (column: string): string =>
+  column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 
 function readCell({ row, column, value }: Place): string | undefined {
   if (value === '') return undefined;
@@ -41,19 +42,31 @@ function readCell({ row, column, value }: Place): string | undefined {
 function refusalOf(issue: core.$ZodIssue, { row, column, value }: Place): Refusal {
   const place = { row, column, value: value.slice(0, 40) };
   if (value === '') return invalid('sheet_empty_cell', { values: place });
-  if (issue.code === 'invalid_value') return invalid('sheet_bad_code', { values: { ...place, codes: issue.values.join(', ') } });
+  if (issue.code === 'invalid_value')
+    return invalid('sheet_bad_code', { values: { ...place, codes: issue.values.join(', ') } });
   if (issue.code === 'invalid_format') return invalid('sheet_bad_date', { values: place });
   const { key, values } = fieldFault(issue);
-  return invalid('sheet_bad_cell', { values: (language) => ({ ...place, cause: textsIn(language)(key, values) }) });
+  return invalid('sheet_bad_cell', {
+    values: (language) => ({ ...place, cause: textsIn(language)(key, values) }),
+  });
 }
 
 /** Every entry of a registry file once, or a refusal that names the first row at fault and the cause. */
-export async function readRegistryFile<Entry>(file: Buffer, { columns, schema, keyOf }: FileFormat<Entry>): Promise<Numbered<Entry>[]> {
+export async function readRegistryFile<Entry>(
+  file: Buffer,
+  { columns, schema, keyOf }: FileFormat<Entry>,
+): Promise<Numbered<Entry>[]> {
   const fields = columns.map(fieldOf);
   const found = new Map<string, Numbered<Entry>>();
   for await (const { row, cells } of readSheet(file, columns)) {
-    const placeAt = (index: number): Place => ({ row, column: columns[index] ?? '', value: cells[index] ?? '' });
-    const parsed = schema.safeParse(Object.fromEntries(fields.map((field, index) => [field, readCell(placeAt(index))])));
+    const placeAt = (index: number): Place => ({
+      row,
+      column: columns[index] ?? '',
+      value: cells[index] ?? '',
+    });
+    const parsed = schema.safeParse(
+      Object.fromEntries(fields.map((field, index) => [field, readCell(placeAt(index))])),
+    );
     if (!parsed.success) {
       const [issue] = parsed.error.issues as [core.$ZodIssue];
       throw refusalOf(issue, placeAt(fields.indexOf(String(issue.path[0]))));

@@ -2,7 +2,7 @@ import type { RegistryStatus } from '@csm/contract/schemas/registry';
 import { sql } from 'kysely';
 
 import { atomically, type Context } from '../../context';
-import { reportBlockedFighters } from '../board/report-blocked';
+import { flagBlockedFighters } from '../board/flag-blocked';
 
 const REGISTRY_LOCK = 0x726567;
 
@@ -22,7 +22,7 @@ export const changeRegistry = (ctx: Context, change: (tx: Context) => Promise<un
       .values({ updatedAt })
       .onConflict((known) => known.column('one').doUpdateSet({ updatedAt }))
       .execute();
-    await reportBlockedFighters(tx);
+    await flagBlockedFighters(tx);
   });
 
 export const readRegistryStatus = async (ctx: Context): Promise<RegistryStatus> =>

@@ -15,17 +15,38 @@ const NO_LICENCE = { passport: null, namedLicence: '', licenceNumber: '', vaNumb
  */
 export const undoClaim = (ctx: Context, licence: string): Promise<void> =>
   changeRegistry(ctx, async (tx) => {
-    const holder = await tx.db.selectFrom('fighters').selectAll().where('passport', '=', licence).forNoKeyUpdate().executeTakeFirst();
+    const holder = await tx.db
+      .selectFrom('fighters')
+      .selectAll()
+      .where('passport', '=', licence)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
     if (!holder?.userId) throw conflict('not_claimed');
-    await tx.db.insertInto('undoneClaims').values({ userId: holder.userId, licenceNumber: licence }).execute();
+    await tx.db
+      .insertInto('undoneClaims')
+      .values({ userId: holder.userId, licenceNumber: licence })
+      .execute();
 
     const { id, importedBy, ...profile } = holder;
     const thatProfile = tx.db.updateTable('fighters').where('id', '=', id);
     if (!importedBy) return thatProfile.set(NO_LICENCE).execute();
 
-    await thatProfile.set({ userId: null, weightTenths: null, class: null, style: null, licenceNumber: licence, vaNumber: '' }).execute();
+    await thatProfile
+      .set({
+        userId: null,
+        weightTenths: null,
+        class: null,
+        style: null,
+        licenceNumber: licence,
+        vaNumber: '',
+      })
+      .execute();
     await copyFromRegistry(tx, sql`fighters.id = ${id}`);
-    const fresh = await tx.db.insertInto('fighters').values({ ...profile, ...NO_LICENCE }).returning('id').executeTakeFirstOrThrow();
+    const fresh = await tx.db
+      .insertInto('fighters')
+      .values({ ...profile, ...NO_LICENCE })
+      .returning('id')
+      .executeTakeFirstOrThrow();
     await moveBelongings(tx, id, fresh.id);
     return putOnRoster(tx, importedBy, id, 'active');
   });

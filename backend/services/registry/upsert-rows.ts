@@ -17,13 +17,19 @@ interface Target<Row> {
 }
 
 /** Adds new rows and rewrites changed ones. The usual file repeats most of the registry, and those rows cost a read. */
-export async function upsertRows<Row>(tx: Context, { table, key, rest }: Target<Row>, rows: Row[]): Promise<void> {
+export async function upsertRows<Row>(
+  tx: Context,
+  { table, key, rest }: Target<Row>,
+  rows: Row[],
+): Promise<void> {
   const all = { ...key, ...rest };
   const list = (columns: Columns<Row>, of?: string) =>
     sql.join(Object.keys(columns).map((name) => (of ? sql.id(of, name) : sql.id(name))));
 
   for (const batch of batchesOf(rows)) {
-    const arrays = Object.values(all).map(([type, valueOf]) => sql`${batch.map(valueOf)}::${sql.raw(type)}[]`);
+    const arrays = Object.values(all).map(
+      ([type, valueOf]) => sql`${batch.map(valueOf)}::${sql.raw(type)}[]`,
+    );
     await sql`
       insert into ${sql.id(table)} (${list(all)})
       select * from unnest(${sql.join(arrays)}) given (${list(all)})

@@ -12,37 +12,45 @@ import { upsertRows } from './upsert-rows';
 
 export const savePassports = (ctx: Context, passports: PassportInput[]): Promise<void> =>
   changeRegistry(ctx, async (tx) => {
-    await upsertRows(tx, {
-      table: 'passports',
-      key: { licence_number: ['text', (row) => row.licenceNumber] },
-      rest: {
-        first_name: ['text', (row) => row.firstName],
-        last_name: ['text', (row) => row.lastName],
-        birth_date: ['date', (row) => row.birthDate],
-        gender: ['text', (row) => row.gender],
-        licence_valid_until: ['date', (row) => row.licenceValidUntil],
-        medical_status: ['text', (row) => row.medicalStatus],
+    await upsertRows(
+      tx,
+      {
+        table: 'passports',
+        key: { licence_number: ['text', (row) => row.licenceNumber] },
+        rest: {
+          first_name: ['text', (row) => row.firstName],
+          last_name: ['text', (row) => row.lastName],
+          birth_date: ['date', (row) => row.birthDate],
+          gender: ['text', (row) => row.gender],
+          licence_valid_until: ['date', (row) => row.licenceValidUntil],
+          medical_status: ['text', (row) => row.medicalStatus],
+        },
       },
-    }, passports);
+      passports,
+    );
     await linkWaitingProfiles(tx);
   });
 
 export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void> =>
   changeRegistry(ctx, (tx) =>
-    upsertRows(tx, {
-      table: 'official_results',
-      key: {
-        licence_number: ['text', (row) => row.licenceNumber],
-        date: ['date', (row) => row.date],
-        opponent_key: ['text', (row) => fold(row.opponent)],
+    upsertRows(
+      tx,
+      {
+        table: 'official_results',
+        key: {
+          licence_number: ['text', (row) => row.licenceNumber],
+          date: ['date', (row) => row.date],
+          opponent_key: ['text', (row) => fold(row.opponent)],
+        },
+        rest: {
+          opponent_name: ['text', (row) => row.opponent],
+          event_name: ['text', (row) => row.event],
+          result: ['text', (row) => row.result],
+          method: ['text', (row) => row.method],
+        },
       },
-      rest: {
-        opponent_name: ['text', (row) => row.opponent],
-        event_name: ['text', (row) => row.event],
-        result: ['text', (row) => row.result],
-        method: ['text', (row) => row.method],
-      },
-    }, results),
+      results,
+    ),
   );
 
 /** Per licence that a profile holds, its bans that have not ended, as one text to compare. */
@@ -64,19 +72,31 @@ const changeBans = (ctx: Context, change: (tx: Context) => Promise<unknown>): Pr
     await change(tx);
     const after = await openBans(tx, today);
     const licences = [...new Set([...before.keys(), ...after.keys()])];
-    await notifyBansChanged(tx, licences.filter((licence) => before.get(licence) !== after.get(licence)));
+    await notifyBansChanged(
+      tx,
+      licences.filter((licence) => before.get(licence) !== after.get(licence)),
+    );
   });
 
 export const saveBans = (ctx: Context, bans: BanInput[]): Promise<void> =>
   changeBans(ctx, (tx) =>
-    upsertRows(tx, {
-      table: 'bans',
-      key: { licence_number: ['text', (row) => row.licenceNumber], starts_on: ['date', (row) => row.from] },
-      rest: { ends_on: ['date', (row) => row.to], reason: ['text', (row) => row.reason] },
-    }, bans),
+    upsertRows(
+      tx,
+      {
+        table: 'bans',
+        key: { licence_number: ['text', (row) => row.licenceNumber], starts_on: ['date', (row) => row.from] },
+        rest: { ends_on: ['date', (row) => row.to], reason: ['text', (row) => row.reason] },
+      },
+      bans,
+    ),
   );
 
 export const liftBan = (ctx: Context, licence: string, from: string): Promise<void> =>
   changeBans(ctx, (tx) =>
-    tx.db.deleteFrom('bans').where('licenceNumber', '=', licence).where('startsOn', '=', from).returning('startsOn').executeTakeFirstOrThrow(absent),
+    tx.db
+      .deleteFrom('bans')
+      .where('licenceNumber', '=', licence)
+      .where('startsOn', '=', from)
+      .returning('startsOn')
+      .executeTakeFirstOrThrow(absent),
   );

@@ -12,16 +12,30 @@ const decisions = {
 } satisfies Record<string, { from: MemberState; to: MemberState }>;
 
 /** The gym's side of the roster. A decision that was already taken changes nothing and tells nobody. */
-export const decideOnMember = (ctx: Context, gymId: string, fighterId: string, decision: keyof typeof decisions): Promise<Membership> =>
+export const decideOnMember = (
+  ctx: Context,
+  gymId: string,
+  fighterId: string,
+  decision: keyof typeof decisions,
+): Promise<Membership> =>
   atomically(ctx, async (tx) => {
     const { from, to } = decisions[decision];
     const key = { gymId, fighterId };
-    const member = await tx.db.selectFrom('gymMembers').selectAll().where((eb) => eb.and(key)).forUpdate().executeTakeFirstOrThrow(absent);
+    const member = await tx.db
+      .selectFrom('gymMembers')
+      .selectAll()
+      .where((eb) => eb.and(key))
+      .forUpdate()
+      .executeTakeFirstOrThrow(absent);
     if (member.state === to) return member;
     if (member.state !== from) throw conflict('roster_changed');
 
     const joinedAt = to === 'active' ? tx.clock.now().toISOString() : member.joinedAt;
-    await tx.db.updateTable('gymMembers').set({ state: to, joinedAt }).where((eb) => eb.and(key)).execute();
+    await tx.db
+      .updateTable('gymMembers')
+      .set({ state: to, joinedAt })
+      .where((eb) => eb.and(key))
+      .execute();
     if (to === 'active') await notifyJoinConfirmed(tx, gymId, fighterId);
     return { ...key, state: to, joinedAt };
   });

@@ -22,30 +22,45 @@ async function lookUp(ctx: Context, typed: string) {
     .where('licenceNumber', '=', licence)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => invalid('licence_unknown', { field: 'licenceNumber' }));
-  const holder = await ctx.db.selectFrom('fighters').select(['id', 'userId']).where('passport', '=', licence).executeTakeFirst();
+  const holder = await ctx.db
+    .selectFrom('fighters')
+    .select(['id', 'userId'])
+    .where('passport', '=', licence)
+    .executeTakeFirst();
   return { passport, importable: !holder || (!holder.userId && !(await membershipOf(ctx, holder.id))) };
 }
 
-export async function searchRegistry(ctx: Context, gymId: string, licenceNumber: string): Promise<RegistryHit> {
+export async function searchRegistry(
+  ctx: Context,
+  gymId: string,
+  licenceNumber: string,
+): Promise<RegistryHit> {
   await mustBeCertified(ctx, gymId);
   await spend(ctx, { key: `registry searches ${gymId}`, limit: 300, perSeconds: 86_400 });
   const { passport, importable } = await lookUp(ctx, licenceNumber);
-  const initials = [passport.firstName, passport.lastName].map(([letter = '']) => `${letter.toUpperCase()}.`).join(' ');
+  const initials = [passport.firstName, passport.lastName]
+    .map(([letter = '']) => `${letter.toUpperCase()}.`)
+    .join(' ');
   return { licenceNumber, initials, importable };
 }
 
 /** Makes a profile without an account, or takes on one that another gym made and let go. */
-export async function importFighter(ctx: Context, userId: string, gymId: string, input: RosterImport): Promise<Membership> {
-  await mustBeCertified(ctx, gymId);
-  const forgiveGuess = await countGuess(ctx, userId, licenceKey(input.licenceNumber));
-  const member = await atomically(ctx, async (tx) => {
+export const addToRoster = (ctx: Context, gymId: string, input: RosterImport): Promise<Membership> =>
+  atomically(ctx, async (tx) => {
     await holdRegistry(tx);
     const { passport, importable } = await lookUp(tx, input.licenceNumber);
     if (!importable) throw conflict('not_importable');
     const { licenceNumber: licence, firstName, lastName, birthDate, gender } = passport;
     if (birthDate !== input.birthDate) throw invalid('wrong_birth_date', { field: 'birthDate' });
 
-    const columns = { firstName, lastName, birthDate, gender, licenceNumber: input.licenceNumber, importedBy: gymId };
+    const columns = {
+      firstName,
+      lastName,
+      birthDate,
+      gender,
+      licenceNumber: input.licenceNumber,
+      importedBy: gymId,
+    };
     const { id } = await tx.db
       .insertInto('fighters')
       .values({ ...columns, namedLicence: licence, passport: licence, createdAt: tx.clock.now() })
@@ -54,6 +69,16 @@ export async function importFighter(ctx: Context, userId: string, gymId: string,
       .executeTakeFirstOrThrow();
     return putOnRoster(tx, gymId, id, 'active');
   });
+
+export async function importFighter(
+  ctx: Context,
+  userId: string,
+  gymId: string,
+  input: RosterImport,
+): Promise<Membership> {
+  await mustBeCertified(ctx, gymId);
+  const forgiveGuess = await countGuess(ctx, userId, licenceKey(input.licenceNumber));
+  const member = await addToRoster(ctx, gymId, input);
   await forgiveGuess();
   return member;
 }

@@ -11,7 +11,11 @@ import { papersOf, standingOf } from '../fighters/papers';
 import { photoUrls } from '../fighters/photos';
 import { weightOf } from '../fighters/read-profile';
 
-export async function listRoster(ctx: Context, gymId: string, { state, ...page }: RosterQuery): Promise<Page<RosterFighter>> {
+export async function listRoster(
+  ctx: Context,
+  gymId: string,
+  { state, ...page }: RosterQuery,
+): Promise<Page<RosterFighter>> {
   const today = dayInUtc(ctx.clock.now());
   const members = ctx.db
     .selectFrom('gymMembers')
@@ -20,8 +24,16 @@ export async function listRoster(ctx: Context, gymId: string, { state, ...page }
     .select([photoUrls.as('photos'), sql`lower(left(first_name || ' ' || last_name, 60))`.as('sortName')])
     .where('gymId', '=', gymId)
     .where('state', 'in', state ? [state] : ['pending', 'active']);
-  const { items, next } = await readPage(ctx.db.selectFrom(members.as('members')).selectAll(), { by: ['sortName', 'id'] }, page);
-  const allPapers = await papersOf(ctx, items.map(({ passport }) => passport), today);
+  const { items, next } = await readPage(
+    ctx.db.selectFrom(members.as('members')).selectAll(),
+    { by: ['sortName', 'id'] },
+    page,
+  );
+  const allPapers = await papersOf(
+    ctx,
+    items.map(({ passport }) => passport),
+    today,
+  );
 
   return {
     next,

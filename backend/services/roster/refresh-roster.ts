@@ -10,10 +10,15 @@ export async function copyFromRegistry(ctx: Context, chosen: Expression<boolean>
     update fighters set (first_name, last_name, birth_date, gender) = ${registered}
     from passports
     where passports.licence_number = fighters.passport and fighters.user_id is null and ${chosen}
-      and (fighters.first_name, fighters.last_name, fighters.birth_date, fighters.gender) <> ${registered}`.execute(ctx.db);
+      and (fighters.first_name, fighters.last_name, fighters.birth_date, fighters.gender) <> ${registered}`.execute(
+    ctx.db,
+  );
   return { updated: Number(numAffectedRows) };
 }
 
 /** Licences, medicals and bans need no refresh, since every list reads them from the registry itself. */
 export const refreshRoster = (ctx: Context, gymId: string): Promise<RosterRefresh> =>
-  copyFromRegistry(ctx, sql`fighters.id in (select fighter_id from gym_members where gym_id = ${gymId} and state = 'active')`);
+  copyFromRegistry(
+    ctx,
+    sql`fighters.id in (select fighter_id from gym_members where gym_id = ${gymId} and state = 'active')`,
+  );

@@ -48,6 +48,15 @@ export async function returnsAt(ctx: Context, { key, limit }: Allowance): Promis
   return spent?.resetsAt ?? null;
 }
 
+/** Takes back one use, for a guess that turned out right. */
+export async function giveBack(ctx: Context, { key }: Allowance): Promise<void> {
+  await ctx.db
+    .updateTable('throttles')
+    .set({ used: sql`greatest(used - 1, 0)` })
+    .where('key', '=', key)
+    .execute();
+}
+
 export async function forgetOldThrottles(ctx: Context): Promise<void> {
   await ctx.db.deleteFrom('throttles').where('resetsAt', '<', ctx.clock.now().toISOString()).execute();
 }

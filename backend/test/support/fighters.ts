@@ -14,7 +14,11 @@ export const inDays = (server: TestServer, days: number) =>
 
 export const newLicence = () => `NL${randomInt(1e9, 1e10)}`;
 
-export const gymFields = { name: 'Dockside Gym', address: 'Kade 4, Zaandam', contactEmail: 'desk@example.org' };
+export const gymFields = {
+  name: 'Dockside Gym',
+  address: 'Kade 4, Zaandam',
+  contactEmail: 'desk@example.org',
+};
 
 export const person = { firstName: 'Yara', lastName: 'Stolwijk', birthDate: '1999-04-17', gender: 'f' };
 
@@ -23,16 +27,26 @@ export const fighterFields = { ...person, weightKg: 70.2, class: 'b' };
 export type TestGym = Awaited<ReturnType<typeof makeGym>>;
 
 /** The signed-in manager of a new gym. */
-export async function makeGym(server: TestServer, { account, certifiedUntil, ...fields }: { account?: Traits; certifiedUntil?: string; name?: string } = {}) {
+export async function makeGym(
+  server: TestServer,
+  { account, certifiedUntil, ...fields }: { account?: Traits; certifiedUntil?: string; name?: string } = {},
+) {
   const manager = await makeAccount(server, { roles: ['gym_manager'], ...account });
   const { id } = await ok(manager.post('/gyms', { ...gymFields, ...fields }));
-  if (certifiedUntil) await ok((await makeOperator(server)).put(`/operator/gyms/${id}/certification`, { certifiedUntil }));
+  if (certifiedUntil)
+    await ok((await makeOperator(server)).put(`/operator/gyms/${id}/certification`, { certifiedUntil }));
   return Object.assign(manager, { gymId: id as string });
 }
 
 /** Adds or changes a passport, by default one that is in order for ten years. Answers its licence number. */
 export async function savePassport(server: TestServer, changes: object = {}): Promise<string> {
-  const passport = { ...person, licenceNumber: newLicence(), licenceValidUntil: inDays(server, 3650), medicalStatus: 'valid', ...changes };
+  const passport = {
+    ...person,
+    licenceNumber: newLicence(),
+    licenceValidUntil: inDays(server, 3650),
+    medicalStatus: 'valid',
+    ...changes,
+  };
   return (await ok((await makeOperator(server)).post('/operator/passports', passport))).licenceNumber;
 }
 
@@ -47,7 +61,10 @@ interface FighterTraits extends Partial<typeof fighterFields> {
 export type TestFighter = Awaited<ReturnType<typeof makeFighter>>;
 
 /** A signed-in fighter with a profile and a linked passport. */
-export async function makeFighter(server: TestServer, { account, gym, passport = {}, ...changes }: FighterTraits = {}) {
+export async function makeFighter(
+  server: TestServer,
+  { account, gym, passport = {}, ...changes }: FighterTraits = {},
+) {
   const fields = { ...fighterFields, ...changes };
   const fighter = await makeAccount(server, { roles: ['fighter'], ...account });
   const licenceNumber = passport ? await savePassport(server, { ...fields, ...passport }) : '';
@@ -57,5 +74,16 @@ export async function makeFighter(server: TestServer, { account, gym, passport =
 }
 
 /** By default a ban since yesterday that has no end. */
-export const addBan = async (server: TestServer, { licenceNumber }: { licenceNumber: string }, changes: object = {}) =>
-  ok((await makeOperator(server)).post('/operator/bans', { licenceNumber, from: inDays(server, -1), reason: 'Knockout', ...changes }));
+export const addBan = async (
+  server: TestServer,
+  { licenceNumber }: { licenceNumber: string },
+  changes: object = {},
+) =>
+  ok(
+    (await makeOperator(server)).post('/operator/bans', {
+      licenceNumber,
+      from: inDays(server, -1),
+      reason: 'Knockout',
+      ...changes,
+    }),
+  );
