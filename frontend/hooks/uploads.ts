@@ -8,8 +8,9 @@ import { uploadPicture } from '@/services/uploads';
 
 const mutationKey = ['picture'];
 
-export const usePictureUpload = (): UseMutationResult<StoredPicture, ApiError, PickedFile> =>
-  useMutation({ mutationKey, mutationFn: uploadPicture });
+export const usePictureUpload = (
+  mutationFn = uploadPicture,
+): UseMutationResult<StoredPicture, ApiError, PickedFile> => useMutation({ mutationKey, mutationFn });
 
 /** A form saved now would miss the picture. */
 export const isUploadingPicture = (): boolean => queryClient.isMutating({ mutationKey }) > 0;

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { Picture } from '@/components/common';
+import { usePrivatePicture } from '@/hooks/usePrivatePicture';
+
+export function Photo({
+  url,
+  size,
+  label,
+}: {
+  url: string | undefined;
+  size: number;
+  label?: string;
+}): ReactNode {
+  return <Picture uri={usePrivatePicture(url)} icon="person" size={size} label={label} />;
+}

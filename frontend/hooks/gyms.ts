@@ -1,0 +1,41 @@
+import type { Gym, GymInput, GymListing } from '@csm/contract/schemas/gyms';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { queryClient } from '@/lib/query-cache';
+import { createGym, editGym, readGym, readMyGyms, searchGyms } from '@/services/gyms';
+import { useChosenGym } from '@/store/current-gym';
+
+import { usePaged, type Paged } from './usePaged';
+import { useWrite, type Write } from './useWrite';
+
+export const gymsKey = ['gyms'] as const;
+const mineKey = [...gymsKey, 'mine'];
+
+export const useMyGyms = (): UseQueryResult<Gym[]> => useQuery({ queryKey: mineKey, queryFn: readMyGyms });
+
+export function useCurrentGym(linkedId?: string): Gym | undefined {
+  const gyms = useMyGyms().data;
+  const chosenId = useChosenGym((chosen) => chosen.gymId);
+  return gyms?.find(({ id }) => id === linkedId) ?? gyms?.find(({ id }) => id === chosenId) ?? gyms?.[0];
+}
+
+export const useGym = (id: string): UseQueryResult<Gym> =>
+  useQuery({ queryKey: [...gymsKey, 'one', id], queryFn: () => readGym(id) });
+
+export const useGymSearch = (q: string): Paged<GymListing> =>
+  usePaged([...gymsKey, 'search', q], (cursor) => searchGyms(q, cursor), {
+    keepPrevious: true,
+    meta: { stored: false },
+  });
+
+export const useCreateGym = (): Write<GymInput, Gym> =>
+  useWrite(createGym, {
+    invalidates: [gymsKey],
+    onSuccess(gym) {
+      queryClient.setQueryData<Gym[]>(mineKey, (gyms = []) => [...gyms, gym]);
+      useChosenGym.setState({ gymId: gym.id });
+    },
+  });
+
+export const useEditGym = (id: string): Write<GymInput, Gym> =>
+  useWrite((input) => editGym(id, input), { invalidates: [gymsKey] });
