@@ -15,8 +15,18 @@ import { registrationRow } from './move-registrations';
 const hasTrack = (file: Buffer, kind: 'soun' | 'vide'): boolean =>
   file.includes(`hdlr${'\0'.repeat(8)}${kind}`);
 
+const ID3_HEADER = 10;
+
+/** What follows an ID3 tag and its padding. file-type takes anything for an MP3 whose tag claims to outrun it. */
+function afterTag(file: Buffer): Buffer {
+  if (file.toString('latin1', 0, 3) !== 'ID3') return file;
+  const size = file.subarray(6, ID3_HEADER).reduce((sum, sevenBits) => sum * 128 + sevenBits, 0);
+  const rest = file.subarray(ID3_HEADER + size);
+  return rest.subarray(rest.findIndex((byte) => byte !== 0));
+}
+
 async function extensionOf(file: Buffer): Promise<string> {
-  const type = await fileTypeFromBuffer(file).catch(() => undefined);
+  const type = await fileTypeFromBuffer(afterTag(file)).catch(() => undefined);
   if (type?.ext === 'mp3' || type?.ext === 'm4a') return type.ext;
   // Android's recorder and many downloads label an M4A as plain MP4.
   if (type?.ext === 'mp4' && hasTrack(file, 'soun') && !hasTrack(file, 'vide')) return 'm4a';

@@ -1,15 +1,13 @@
 import { makeAccount } from './accounts';
 import { ok, type Client } from './client';
-import { makeFighter, makeGym } from './fighters';
+import { makeFighter, makeGym, type TestFighter, type TestGym } from './fighters';
 import type { TestServer } from './server';
 
-type Gym = Awaited<ReturnType<typeof makeGym>>;
-type Fighter = Awaited<ReturnType<typeof makeFighter>>;
 
 interface EntryTraits {
-  gym?: Gym;
+  gym?: TestGym;
   /** One who is on `gym`'s roster. */
-  fighter?: Fighter;
+  fighter?: TestFighter;
   category?: string;
   class?: string;
   weightKg?: number;
@@ -62,3 +60,7 @@ export async function makeMatchmaker(server: TestServer, gala: { id: string }) {
     .execute();
   return person;
 }
+
+/** Frames of silence at 128 kbit/s, each 417 bytes long. */
+export const silentMp3 = (bytes = 4170) =>
+  Buffer.alloc(bytes, Buffer.concat([Buffer.from([0xff, 0xfb, 0x90, 0x00]), Buffer.alloc(413)]));
