@@ -23,7 +23,12 @@ export type Board = z.infer<typeof board>;
 export const wantedMailReceipt = z.object({ recipients: z.int() });
 export type WantedMailReceipt = z.infer<typeof wantedMailReceipt>;
 
-const bound = z.coerce.number().min(0).max(200).optional();
+const amount = z.number().min(0).max(200);
+
+/** Text in a query, and a number in the filter form, where a blank must not be read as zero. */
+const bound = z
+  .preprocess((value) => (value && typeof value === 'string' ? Number(value) : value), amount)
+  .optional();
 
 /** Bounds include their own value. */
 export const wantedFilters = z.object({

@@ -44,7 +44,7 @@ export const registration = entrant.extend({
   event: eventFacts,
   history: z.array(z.object({ state: z.enum(registrationStates), at: instant })),
   linkCode: z.string(),
-  hasSong: z.boolean(),
+  songFormat: z.enum(['mp3', 'm4a']).nullable(),
   /** Null for a matchmaker, who sees no sales. */
   ticketsSold: z.int().nullable(),
 });

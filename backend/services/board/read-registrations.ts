@@ -46,7 +46,7 @@ export async function listRegistrations(
       ...row,
       ...entrantOf(row.id),
       event: eventOf(row.eventId),
-      hasSong: row.song !== null,
+      songFormat: row.song === null ? null : row.song.endsWith('.mp3') ? 'mp3' : 'm4a',
     })),
     next,
   };

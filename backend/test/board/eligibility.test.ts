@@ -16,7 +16,8 @@ beforeAll(async () => {
   gala = await makeGala(server, promoter);
 });
 
-const ban = (fighter, from = -2) => addBan(server, fighter, { from: inDays(server, from), to: inDays(server, 60), reason: 'Concussion' });
+const ban = (fighter, from = -2) =>
+  addBan(server, fighter, { from: inDays(server, from), to: inDays(server, 60), reason: 'Concussion' });
 const enter = (fighter: { fighterId: string }, changes = {}) =>
   gym.post('/registrations', {
     ...{ eventId: gala.id, gymId: gym.gymId, fighterId: fighter.fighterId },
@@ -44,7 +45,10 @@ describe('entering a fighter', () => {
   it('warns of a licence that runs out before the gala, and so does the bout', async () => {
     const fighter = await makeFighter(server, { gym, passport: { licenceValidUntil: inDays(server, 10) } });
     const { id, red } = await makeBout(server, promoter, gala, { red: { gym, fighter } });
-    expect(await ok(gym.get(`/registrations/${red.id}`))).toMatchObject({ eligible: true, licenceRunsOut: true });
+    expect(await ok(gym.get(`/registrations/${red.id}`))).toMatchObject({
+      eligible: true,
+      licenceRunsOut: true,
+    });
     expect((await ok(promoter.get(`/matches/${id}`))).warnings).toEqual(['red_licence_ends']);
   });
 
@@ -82,7 +86,10 @@ describe('a fighter who is banned after entering', () => {
       await pair(promoter, entry, await makeEntry(server, gala)),
       await promoter.post(`/matches/${bout.id}/confirm`),
     ];
-    expect(answers.map(({ status, body }) => `${status} ${body.code}`)).toEqual(['422 blocked', '422 blocked']);
+    expect(answers.map(({ status, body }) => `${status} ${body.code}`)).toEqual([
+      '422 blocked',
+      '422 blocked',
+    ]);
 
     const board = await ok(promoter.get(`/galas/${gala.id}/board`));
     expect(board.registrations.find(({ id }) => id === entry.id).eligible).toBe(false);

@@ -61,7 +61,7 @@ describe('fighters wanted', () => {
   it('pages with a cursor that holds no id of a person, gym or registration, nor an exact weight', async () => {
     const secrets = listed.flatMap(({ id, linkCode, body }) => [id, linkCode, body.fighterId, body.gymId]);
     const seen: number[] = [];
-    for (let cursor = ''; ; ) {
+    for (let cursor = ''; ;) {
       const { items, next } = await ok(reader.get(`/fighters-wanted?limit=1${cursor}`));
       seen.push(items[0].weightKg);
       if (!next) break;
@@ -75,7 +75,8 @@ describe('fighters wanted', () => {
 });
 
 describe('the fighters-wanted mail', () => {
-  const wantedMails = (email: string) => server.mail.to(email).filter(({ subject }) => subject?.includes('wanted'));
+  const wantedMails = (email: string) =>
+    server.mail.to(email).filter(({ subject }) => subject?.includes('wanted'));
 
   it('reaches the managers who want it, once a week per gala', async () => {
     const [matchmaker, uninterested] = [await makeMatchmaker(server, gala), await makeGym(server)];
@@ -90,7 +91,9 @@ describe('the fighters-wanted mail', () => {
     expect((await ok(promoter.get(`/galas/${gala.id}/board`))).nextWantedMailAt).not.toBeNull();
     await server.mailSent();
     expect(wantedMails(uninterested.email)).toHaveLength(0);
-    expect(wantedMails(reader.email).map((mail) => linkIn(mail, '/gym/wanted').search)).toEqual([`?eventId=${gala.id}`]);
+    expect(wantedMails(reader.email).map((mail) => linkIn(mail, '/gym/wanted').search)).toEqual([
+      `?eventId=${gala.id}`,
+    ]);
 
     server.clock.advance({ hours: 167 });
     expect(await refusal(matchmaker.post(path))).toBe('429 wanted_mail_sent');

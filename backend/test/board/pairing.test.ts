@@ -34,10 +34,13 @@ describe('a new match', () => {
     });
   });
 
-  it.each([{ maxWeightOn: false }, { matchWeightKg: 71.1 }])('has no weight warning with %o', async (terms) => {
-    const match = await ok(pair(promoter, await enter(), await enter({ weightKg: 71.1 }), terms));
-    expect(match).toMatchObject({ ...terms, warnings: [] });
-  });
+  it.each([{ maxWeightOn: false }, { matchWeightKg: 71.1 }])(
+    'has no weight warning with %o',
+    async (terms) => {
+      const match = await ok(pair(promoter, await enter(), await enter({ weightKg: 71.1 }), terms));
+      expect(match).toMatchObject({ ...terms, warnings: [] });
+    },
+  );
 
   it('warns of a different gender, class and category', async () => {
     const red = await enter({}, { gender: 'f' });
@@ -48,7 +51,9 @@ describe('a new match', () => {
 
   it('refuses a fighter against themselves, and one from another gala', async () => {
     const red = await enter();
-    expect((await pair(promoter, red, red)).body.fields).toEqual({ blueRegId: 'A fighter cannot meet themselves.' });
+    expect((await pair(promoter, red, red)).body.fields).toEqual({
+      blueRegId: 'A fighter cannot meet themselves.',
+    });
     const elsewhere = await makeEntry(server, await makeGala(server, promoter), { gym });
     expect(await refusal(pair(promoter, red, elsewhere))).toBe('404 not_found');
   });
@@ -60,7 +65,9 @@ describe('a new match', () => {
         .slice(0, 10),
     });
     const adult = await enter();
-    expect(await refusal(pair(promoter, adult, await enter({}, eighteenAfter(2))))).toBe('422 minor_against_adult');
+    expect(await refusal(pair(promoter, adult, await enter({}, eighteenAfter(2))))).toBe(
+      '422 minor_against_adult',
+    );
     await ok(pair(promoter, adult, await enter({}, eighteenAfter(-2))));
   });
 });
@@ -74,7 +81,9 @@ describe('a fighter is in one live bout at most', () => {
       rivals.map((rival, place) => (place % 2 ? pair(one, wanted, rival) : pair(other, rival, wanted))),
     );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
-    expect(answers.find(({ status }) => status === 409)?.body.message).toMatch(/^Sem Wildeman already has a bout/);
+    expect(answers.find(({ status }) => status === 409)?.body.message).toMatch(
+      /^Sem Wildeman already has a bout/,
+    );
 
     const states = await Promise.all(rivals.map(({ id }) => ok(one.get(`/registrations/${id}`))));
     expect(states.map(({ state }) => state).sort()).toEqual(['entered', 'entered', 'entered', 'matched']);
@@ -87,9 +96,16 @@ describe('a fighter is in one live bout at most', () => {
     const [rival, second] = [await enter(), randomUUID()];
     await expect(
       db.transaction().execute(async (tx) => {
-        await tx.updateTable('registrations').set({ state: 'matched', matchId: second }).where('id', '=', rival.id).execute();
+        await tx
+          .updateTable('registrations')
+          .set({ state: 'matched', matchId: second })
+          .where('id', '=', rival.id)
+          .execute();
         const corners = { redRegId: rival.id, blueRegId: red.id };
-        await tx.insertInto('matches').values({ ...bout, ...corners, id: second, liveId: second }).execute();
+        await tx
+          .insertInto('matches')
+          .values({ ...bout, ...corners, id: second, liveId: second })
+          .execute();
       }),
     ).rejects.toThrow(/foreign key/);
   });
@@ -115,7 +131,8 @@ describe('editing', () => {
     const { id, red } = await makeBout(server, promoter, gala);
     const edit = (changes: object) => promoter.put(`/registrations/${red.id}`, { ...red.body, ...changes });
     expect(await refusal(edit({ category: 'boxing' }))).toBe('422 category_not_offered');
-    for (const weightKg of [29.9, 200.1, 70.25]) expect(await refusal(edit({ weightKg }))).toBe('422 bad_input');
+    for (const weightKg of [29.9, 200.1, 70.25])
+      expect(await refusal(edit({ weightKg }))).toBe('422 bad_input');
 
     expect(await ok(edit({ weightKg: 70.1 }))).toMatchObject({ weightKg: 70.1, state: 'matched' });
     expect((await ok(promoter.get(`/matches/${id}`))).warnings).toEqual(['red_over_weight']);

@@ -23,7 +23,10 @@ function box(type: string, content: string) {
   return Buffer.concat([size, Buffer.from(type + content, 'latin1')]);
 }
 const mp4 = (brand: string, tracks: string[]) =>
-  Buffer.concat([box('ftyp', `${brand}\0\0\0\0isom`), ...tracks.map((kind) => box('hdlr', '\0'.repeat(8) + kind))]);
+  Buffer.concat([
+    box('ftyp', `${brand}\0\0\0\0isom`),
+    ...tracks.map((kind) => box('hdlr', '\0'.repeat(8) + kind)),
+  ]);
 
 const songOf = ({ id }: Entry) => `/registrations/${id}/song`;
 const upload = (person: Client, entry: Entry, file: Buffer) =>
@@ -33,7 +36,7 @@ const storedFiles = async () => (await readdir(uploadsFolder(server.ctx.settings
 describe('a walk-out song', () => {
   it('opens to the fighter, their gym and the gala, and not to the opponent', async () => {
     const { red, blue } = await makeBout(server, promoter, gala);
-    expect((await ok(upload(red.fighter, red, silentMp3()))).hasSong).toBe(true);
+    expect((await ok(upload(red.fighter, red, silentMp3()))).songFormat).toBe('mp3');
     for (const person of [red.fighter, red.gym, promoter, await makeMatchmaker(server, gala)])
       expect(await ok(person.get(songOf(red)))).toEqual(silentMp3());
     for (const person of [blue.fighter, blue.gym]) {
@@ -52,14 +55,19 @@ describe('a walk-out song', () => {
   it('may be an MP3 with a tag, and padding beyond it', async () => {
     const entry = await makeEntry(server, gala);
     const tag = Buffer.concat([Buffer.from('ID3\x03\0\0\0\0\x01\0'), Buffer.alloc(128 + 600)]);
-    expect((await ok(upload(entry.gym, entry, Buffer.concat([tag, silentMp3()])))).hasSong).toBe(true);
+    expect((await ok(upload(entry.gym, entry, Buffer.concat([tag, silentMp3()])))).songFormat).toBe('mp3');
   });
 
   it('is refused when it is something else or over 15 MB, and the earlier song stays', async () => {
     const entry = await makeEntry(server, gala);
     await ok(upload(entry.gym, entry, silentMp3(15 * 2 ** 20)));
     const page = '<!doctype html><script>alert(1)</script>';
-    const others = [Buffer.alloc(0), Buffer.from(page), Buffer.from(`ID3${page}`), mp4('mp42', ['vide', 'soun'])];
+    const others = [
+      Buffer.alloc(0),
+      Buffer.from(page),
+      Buffer.from(`ID3${page}`),
+      mp4('mp42', ['vide', 'soun']),
+    ];
     for (const file of others) expect(await refusal(upload(entry.gym, entry, file))).toBe('422 not_a_song');
 
     const { status, body } = await upload(entry.gym, entry, silentMp3(15 * 2 ** 20 + 1));
@@ -73,7 +81,7 @@ describe('a walk-out song', () => {
     const withSong = await storedFiles();
     await ok(upload(entry.gym, entry, silentMp3()));
     expect(await storedFiles()).toBe(withSong);
-    expect((await ok(entry.fighter.delete(songOf(entry)))).hasSong).toBe(false);
+    expect((await ok(entry.fighter.delete(songOf(entry)))).songFormat).toBeNull();
     expect(await storedFiles()).toBe(withSong - 1);
   });
 });

@@ -37,7 +37,8 @@ const actions = {
   enter: (entry: Entry) => gym.post('/registrations', entry.body),
   withdraw: (entry: Entry) => act(entry, 'withdraw'),
   restore: (entry: Entry) => act(entry, 'restore'),
-  pair: async (entry: Entry) => pair(promoter, entry, await makeEntry(server, { id: entry.body.eventId }, { gym })),
+  pair: async (entry: Entry) =>
+    pair(promoter, entry, await makeEntry(server, { id: entry.body.eventId }, { gym })),
   remove: (entry: Entry) => promoter.post(`/registrations/${entry.id}/remove`),
 };
 
@@ -66,7 +67,8 @@ describe('a bout', () => {
   it('takes both fighters from entered to confirmed, once', async () => {
     const { id, red, blue } = await makeBout(server, promoter, gala, { confirmed: true });
     expect(await refusal(promoter.post(`/matches/${id}/confirm`))).toBe('409 bout_confirmed');
-    for (const entry of [red, blue]) expect(await historyOf(entry)).toEqual(['entered', 'matched', 'confirmed']);
+    for (const entry of [red, blue])
+      expect(await historyOf(entry)).toEqual(['entered', 'matched', 'confirmed']);
   });
 
   it.each([false, true])('cancels both registrations (confirmed: %s), and stays off', async (confirmed) => {
@@ -108,7 +110,10 @@ describe('the gala', () => {
       const history = await historyOf(entry);
       expect(history.indexOf('cancelled')).toBe(history.length - 1);
     }
-    expect(await ok(promoter.get(`/galas/${doomed.id}/board`))).toMatchObject({ registrations: [], matches: [] });
+    expect(await ok(promoter.get(`/galas/${doomed.id}/board`))).toMatchObject({
+      registrations: [],
+      matches: [],
+    });
     expect(await refusal(actions.enter(entries[0]))).toBe('409 gala_cancelled');
   });
 

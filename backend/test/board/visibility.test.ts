@@ -27,7 +27,9 @@ describe('registrations', () => {
   it('show a fighter and a gym their own, and the board all of its gala', async () => {
     const { red, blue } = bout;
     const path = `/registrations?eventId=${gala.id}`;
-    const stranger = await makeAccount(server, { roles: ['fighter', 'gym_manager', 'promoter', 'matchmaker'] });
+    const stranger = await makeAccount(server, {
+      roles: ['fighter', 'gym_manager', 'promoter', 'matchmaker'],
+    });
     expect(await idsAt(red.fighter, path)).toEqual([red.id]);
     expect(await idsAt(red.fighter, '/fighter/registrations')).toEqual([red.id]);
     expect(await idsAt(blue.gym, path)).toEqual([blue.id]);
@@ -39,8 +41,14 @@ describe('registrations', () => {
   it('count the tickets that the fighter link sold, but not for a matchmaker', async () => {
     const fighterLinkCode = ` ${bout.red.linkCode.toLowerCase()} `;
     await paidOrder(server, promoter, gala, { qty: 3, fighterLinkCode });
-    const sold = async (person: Client) => (await ok(person.get(`/registrations/${bout.red.id}`))).ticketsSold;
-    expect(await Promise.all([bout.red.fighter, bout.red.gym, promoter, matchmaker].map(sold))).toEqual([3, 3, 3, null]);
+    const sold = async (person: Client) =>
+      (await ok(person.get(`/registrations/${bout.red.id}`))).ticketsSold;
+    expect(await Promise.all([bout.red.fighter, bout.red.gym, promoter, matchmaker].map(sold))).toEqual([
+      3,
+      3,
+      3,
+      null,
+    ]);
   });
 
   it('are withdrawn by their gym alone, and removed by the board alone', async () => {
@@ -79,7 +87,11 @@ describe('a bout', () => {
 it('closes the board to a matchmaker who is revoked', async () => {
   const former = await makeMatchmaker(server, gala);
   expect(await idsAt(former, '/boards')).toEqual([gala.id]);
-  await server.ctx.db.updateTable('galaMatchmakers').set({ state: 'revoked' }).where('userId', '=', former.id).execute();
+  await server.ctx.db
+    .updateTable('galaMatchmakers')
+    .set({ state: 'revoked' })
+    .where('userId', '=', former.id)
+    .execute();
   expect(await idsAt(former, '/boards')).toEqual([]);
   expect(await refusal(former.get(`/galas/${gala.id}/board`))).toBe('404 not_found');
   expect(await refusal(pair(former, bout.red, bout.blue))).toBe('404 not_found');

@@ -3,7 +3,6 @@ import { ok, type Client } from './client';
 import { makeFighter, makeGym, type TestFighter, type TestGym } from './fighters';
 import type { TestServer } from './server';
 
-
 interface EntryTraits {
   gym?: TestGym;
   /** One who is on `gym`'s roster. */
