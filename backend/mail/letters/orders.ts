@@ -1,0 +1,193 @@
+import { links } from '@csm/contract/rules/links';
+import { formatMoney } from '@csm/contract/rules/money';
+import { isOpen } from '@csm/contract/rules/order-money';
+import { formatAtVenue } from '@csm/contract/rules/venue-time';
+import type { Order } from '@csm/contract/schemas/orders';
+import { friendlyFormatIBAN } from 'ibantools';
+
+import type { Context } from '../../context';
+import type { MailLane } from '../../database/job-queue';
+import type { OrderRow } from '../../database/tables/sales';
+import { orderById, readOrder } from '../../services/orders/read-orders';
+import { textsIn, type Translate } from '../../support/texts';
+import type { Block, Letter, MailKind } from '../letter';
+import { qrPicture } from '../qr-picture';
+
+const QR_WIDTH = 220;
+
+/** An order with the means to write about it in its buyer's language. */
+interface Desk {
+  ctx: Context;
+  order: Order;
+  t: Translate;
+  /** The values that most texts name. */
+  about: { gala: string; number: string; promoter: string };
+  money(cents: number): string;
+  time(moment: string): string;
+  /** The link that opens the order. */
+  button: Block;
+}
+
+type Words = Pick<Letter, 'subject' | 'blocks'> | null;
+
+interface OrderMail<Data> {
+  lane: MailLane;
+  /** Whether the mail still applies when it leaves. */
+  applies?(order: OrderRow): boolean;
+  words(desk: Desk, data: Data): Words | Promise<Words>;
+}
+
+/** Anyone can order for any address, so the ticket lane is limited per recipient. */
+const orderMail = <Data = object>({ lane, applies, words }: OrderMail<Data>): MailKind<Data & { orderId: string }> => ({
+  lane,
+  async write(ctx, data): Promise<Letter | null> {
+    const row = await orderById(ctx, data.orderId);
+    if (applies && !applies(row)) return null;
+    const { language, buyerEmail: to } = row;
+    const order = await readOrder(ctx, row, null);
+    const t = textsIn(language);
+    const written = await words(
+      {
+        ctx,
+        order,
+        t,
+        about: { gala: order.event.name, number: order.number, promoter: order.promoter.name },
+        money: (cents) => formatMoney(cents, order.currency, language),
+        time: (moment) => formatAtVenue(moment, order.event.timeZone, language),
+        button: { button: t('mail.orders.open'), path: links.order(row.id, row.secret) },
+      },
+      data,
+    );
+    const allowance = lane === 'tickets' ? { key: `order mail ${to}`, limit: 10, perSeconds: 3600 } : undefined;
+    return written && { to, language, allowance, ...written };
+  },
+});
+
+const galaFacts = ({ order: { event, number, lines }, t, time, money }: Desk): Block => ({
+  facts: [
+    [t('mail.orders.when'), time(event.startsAt)],
+    [t('mail.orders.where'), `${event.venueName}, ${event.city}`],
+    [t('mail.orders.number'), number],
+    ...lines.map(({ qty, name, priceCents }): [string, string] => [`${qty} × ${name}`, money(qty * priceCents)]),
+  ],
+});
+
+const owedBack = ({ t, about, money }: Desk, cents: number): Block[] =>
+  cents > 0 ? [{ text: t('mail.orders.owed', { ...about, amount: money(cents) }) }] : [];
+
+const paymentDue = orderMail({
+  lane: 'tickets',
+  applies: (order) => order.status === 'pending',
+  words(desk) {
+    const { order, t, about, money, time, button } = desk;
+    if (!order.payment) return null;
+    const { iban, accountHolder, reference, dueAt, epcQr, instantTransfer } = order.payment;
+    const intro = order.receivedCents > 0 ? 'mail.orders.due.short' : 'mail.orders.due.text';
+    return {
+      subject: t('mail.orders.due.subject', about),
+      blocks: [
+        { text: t(intro, { received: money(order.receivedCents) }) },
+        ...(instantTransfer ? [{ text: t('mail.orders.due.instant') }] : []),
+        {
+          facts: [
+            [t('mail.orders.due.amount'), money(order.dueCents)],
+            ['IBAN', friendlyFormatIBAN(iban) ?? iban],
+            [t('mail.orders.due.holder'), accountHolder],
+            [t('mail.orders.due.reference'), reference],
+            [t('mail.orders.due.before'), time(dueAt)],
+          ],
+        },
+        ...(epcQr
+          ? [{ picture: qrPicture(epcQr), filename: 'transfer.png', caption: t('mail.orders.due.scan'), width: QR_WIDTH }]
+          : []),
+        galaFacts(desk),
+        button,
+      ],
+    };
+  },
+});
+
+const tickets = orderMail({
+  lane: 'tickets',
+  applies: isOpen,
+  words(desk) {
+    const { order, t, about, button } = desk;
+    const valid = order.tickets.filter((ticket) => !ticket.void);
+    if (valid.length === 0) return null;
+    return {
+      subject: t('mail.orders.tickets.subject', about),
+      blocks: [
+        { text: t('mail.orders.tickets.text') },
+        galaFacts(desk),
+        ...valid.map(({ code, shortCode, typeName }, index) => ({
+          picture: qrPicture(code),
+          filename: `ticket-${index + 1}.png`,
+          caption: `${typeName} · ${shortCode}`,
+          width: QR_WIDTH,
+        })),
+        button,
+        ...(order.promoter.terms ? [{ note: order.promoter.terms }] : []),
+      ],
+    };
+  },
+});
+
+const orderEnded = orderMail({
+  lane: 'tickets',
+  applies: (order) => !isOpen(order),
+  words(desk) {
+    const { order, t, about, button } = desk;
+    const why = order.failureReason ?? 'cancelled';
+    return {
+      subject: t(`mail.orders.${why}.subject`, about),
+      blocks: [{ text: t(`mail.orders.${why}.text`, about) }, ...owedBack(desk, order.owedCents), button],
+    };
+  },
+});
+
+const orderRefunded = orderMail<{ cents: number }>({
+  lane: 'tickets',
+  words: ({ order, t, about, money, button }, { cents }) => ({
+    subject: t('mail.orders.refund.subject', about),
+    blocks: [
+      { text: t('mail.orders.refund.text', { ...about, amount: money(cents) }) },
+      { facts: [[t('mail.orders.refund.valid'), String(order.tickets.filter((ticket) => !ticket.void).length)]] },
+      button,
+    ],
+  }),
+});
+
+const galaCancelled = orderMail({
+  lane: 'bulk',
+  async words(desk) {
+    const { ctx, order, t, about, time, button } = desk;
+    const { owed } = await ctx.db
+      .selectFrom('orders')
+      .select(({ fn }) => fn.sum<number>('owedCents').as('owed'))
+      .where('buyerEmail', '=', order.buyerEmail)
+      .where('eventId', '=', order.eventId)
+      .executeTakeFirstOrThrow();
+    return {
+      subject: t('mail.orders.galaCancelled.subject', about),
+      blocks: [
+        { text: t('mail.orders.galaCancelled.text', { ...about, when: time(order.event.startsAt) }) },
+        ...owedBack(desk, owed),
+        button,
+      ],
+    };
+  },
+});
+
+/** Dropped if the date has changed again, since a mail for that one follows. */
+const galaMoved = orderMail<{ startsAt: string }>({
+  lane: 'bulk',
+  words({ order: { event }, t, about, time, button }, { startsAt }) {
+    if (event.startsAt !== startsAt || event.status === 'cancelled') return null;
+    return {
+      subject: t('mail.orders.galaMoved.subject', about),
+      blocks: [{ text: t('mail.orders.galaMoved.text', { ...about, when: time(startsAt) }) }, button],
+    };
+  },
+});
+
+export const orderMails = { paymentDue, tickets, orderEnded, orderRefunded, galaCancelled, galaMoved };

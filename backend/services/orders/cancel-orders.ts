@@ -1,0 +1,36 @@
+import { isPast } from '@csm/contract/rules/gala-phase';
+import { isOpen, revenueOf } from '@csm/contract/rules/order-money';
+
+import type { Context } from '../../context';
+import type { OrderRow } from '../../database/tables/sales';
+import { conflict } from '../../support/refusal';
+import { amend, known, type Ledger } from './ledger';
+import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
+import { giveBack } from './refund-order';
+
+/** Frees the seats and refunds what is left, without a word to the buyer. */
+export function callOff(ledger: Ledger, order: OrderRow): void {
+  if (order.paidAt) giveBack(ledger, order, revenueOf(order), 'all');
+  amend(ledger, order, { status: 'cancelled' }, { step: 'cancelled' });
+}
+
+function cancel(ledger: Ledger, order: OrderRow): void {
+  if (isPast(known(ledger.galas, order.eventId), new Date(ledger.now))) throw conflict('cancel_too_late');
+  const cents = revenueOf(order);
+  callOff(ledger, order);
+  if (cents > 0) ledger.news.refunded.push({ order, cents });
+  else ledger.news.cancelled.push(order);
+}
+
+/** Cancelling twice changes nothing, so a retry is safe. */
+export const cancelOrder = (ctx: Context, ref: OrderRef): Promise<string> =>
+  withOrders(ctx, [ref], (ledger, orders) => {
+    const order = known(orders, ref.id);
+    if (isOpen(order)) cancel(ledger, order);
+    else if (order.status !== 'cancelled') throw conflict('order_closed');
+    return order.id;
+  });
+
+/** Leaves alone an order that was paid since it was chosen. Says how many were cancelled. */
+export const cancelUnpaid = (ctx: Context, refs: OrderRef[]): Promise<number> =>
+  changeOrders(ctx, refs, isPending, cancel);

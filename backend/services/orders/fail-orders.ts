@@ -1,0 +1,28 @@
+import type { FailureReason } from '@csm/contract/schemas/orders';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import type { OrderRow } from '../../database/tables/sales';
+import { amend, type Ledger } from './ledger';
+import { changeOrders, isPending } from './open-ledger';
+
+export function fail(ledger: Ledger, order: OrderRow, failureReason: FailureReason): void {
+  amend(ledger, order, { status: 'failed', failureReason }, { step: failureReason });
+  ledger.news.failed.push(order);
+}
+
+export async function expireOrders(ctx: Context): Promise<void> {
+  const now = ctx.clock.now().toISOString();
+  const overdue = await ctx.db
+    .selectFrom('orders')
+    .select(['id', 'eventId'])
+    .where('status', '=', sql.lit('pending' as const))
+    .where('expiresAt', '<=', now)
+    .execute();
+  await changeOrders(
+    ctx,
+    overdue,
+    (order) => isPending(order) && order.expiresAt <= now,
+    (ledger, order) => fail(ledger, order, 'expired'),
+  );
+}

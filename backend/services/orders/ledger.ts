@@ -1,0 +1,90 @@
+import { owedOn, revenueOf } from '@csm/contract/rules/order-money';
+import type { OrderStep } from '@csm/contract/schemas/orders';
+
+import type { Context } from '../../context';
+import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
+import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../database/tables/sales';
+import { absent } from '../../support/refusal';
+
+/** A change in what was sold in one minute through one link code, or through none. */
+export interface Taking extends Pick<OrderRow, 'eventId' | 'fighterLinkId' | 'gymId'> {
+  minute: string;
+  tickets: number;
+  revenueCents: number;
+}
+
+/**
+ * One transaction's changes to orders. They are decided in memory under the galas' locks and written together, so a
+ * use case must refuse before it changes anything.
+ */
+export interface Ledger {
+  tx: Context;
+  now: string;
+  galas: Map<string, GalaRow>;
+  /** With the counts as they stand after the changes so far. */
+  types: Map<string, TicketTypeRow>;
+  orders: Set<OrderRow>;
+  takings: Map<string, Taking>;
+  tickets: TicketRow[];
+  voided: { ticketIds: string[]; orderIds: string[] };
+  payments: PaymentRow[];
+  refunds: RefundRow[];
+  keys: KeyRow[];
+  /** What buyers must hear of. */
+  news: Record<'due' | 'paid' | 'failed' | 'cancelled', OrderRow[]> & {
+    refunded: { order: OrderRow; cents: number }[];
+  };
+}
+
+export function known<Row>(rows: Map<string, Row>, id: string): Row {
+  const row = rows.get(id);
+  if (!row) throw absent();
+  return row;
+}
+
+export const remainingOf = ({ capacity, sold, held }: TicketTypeRow): number => capacity - sold - held;
+
+function takingOf({ takings }: Ledger, { eventId, fighterLinkId, gymId }: OrderRow, paidAt: string): Taking {
+  const minute = `${paidAt.slice(0, 16)}:00Z`;
+  const key = `${eventId} ${minute} ${fighterLinkId} ${gymId}`;
+  const taking = takings.get(key) ?? { eventId, minute, fighterLinkId, gymId, tickets: 0, revenueCents: 0 };
+  takings.set(key, taking);
+  return taking;
+}
+
+/** Adds an order's whole part in every figure, or takes it out. No other code moves a figure, so they cannot drift. */
+function count(ledger: Ledger, order: OrderRow, sign: 1 | -1): void {
+  const taking = order.paidAt ? takingOf(ledger, order, order.paidAt) : undefined;
+  if (taking) taking.revenueCents += sign * revenueOf(order);
+  for (const { ticketTypeId, qty, priceCents, voided, refundedCents } of order.lines) {
+    const type = known(ledger.types, ticketTypeId);
+    type.ordered = true;
+    if (order.status === 'pending') type.held += sign * qty;
+    if (!taking) continue;
+    taking.tickets += sign * (qty - voided);
+    type.sold += sign * (qty - voided);
+    type.revenueCents += sign * (qty * priceCents - refundedCents);
+    type.refundedCents += sign * refundedCents;
+  }
+}
+
+export function enter(ledger: Ledger, order: OrderRow): void {
+  count(ledger, order, 1);
+  ledger.orders.add(order);
+}
+
+/** The only way in which an order changes. */
+export function amend(
+  ledger: Ledger,
+  order: OrderRow,
+  changes: Partial<OrderRow>,
+  step?: Omit<OrderStep, 'at'>,
+): void {
+  count(ledger, order, -1);
+  Object.assign(order, changes);
+  order.owedCents = owedOn(order);
+  if (step) order.history.push({ ...step, at: ledger.now });
+  const capped = order.status === 'pending' || (order.status === 'paid' && order.totalCents === 0);
+  if (!capped) order.network = null;
+  enter(ledger, order);
+}

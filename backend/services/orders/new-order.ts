@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { fold } from '@csm/contract/rules/folding';
+import { ORDER_NUMBER_LENGTH } from '@csm/contract/rules/order-codes';
+import { sum } from '@csm/contract/rules/split';
+import type { OrderInput } from '@csm/contract/schemas/orders';
+import { sql } from 'kysely';
+
+import type { GalaRow } from '../../database/tables/galas';
+import type { OrderRow, StoredLine } from '../../database/tables/sales';
+import { conflict, invalid } from '../../support/refusal';
+import { newSecret, newShortCode } from '../../support/secrets';
+import { enter, remainingOf, type Ledger } from './ledger';
+
+type Credit = Pick<OrderRow, 'fighterLinkId' | 'gymId'>;
+type LinkCode = OrderInput['fighterLinkCode'];
+
+/** Answers a look-up of whom each of these link codes credits, which refuses a code that the gala does not have. */
+export async function readCredits(
+  { tx }: Ledger,
+  eventId: string,
+  linkCodes: LinkCode[],
+): Promise<(linkCode: LinkCode) => Credit> {
+  const given = linkCodes.filter(Boolean);
+  const entries = given.length === 0 ? [] : await tx.db
+    .selectFrom('registrations')
+    .select(['linkCode', 'id', 'gymId'])
+    .where('eventId', '=', eventId)
+    .where('linkCode', '=', sql<string>`any(${given})`)
+    .execute();
+  return (linkCode) => {
+    const entry = entries.find((each) => each.linkCode === linkCode);
+    if (linkCode && !entry) throw invalid('unknown_link_code', { field: 'fighterLinkCode' });
+    return { fighterLinkId: entry?.id ?? null, gymId: entry?.gymId ?? null };
+  };
+}
+
+/** The wanted lines at today's prices, if their seats are free. The box office also sells hidden and paused types. */
+export const priceLines = (ledger: Ledger, wanted: OrderInput['lines'], channel: OrderRow['channel']): StoredLine[] =>
+  wanted.map(({ ticketTypeId, qty }, index) => {
+    const type = ledger.types.get(ticketTypeId);
+    const online = channel === 'online';
+    if (!type || (online && type.hidden)) throw invalid('unknown_ticket_type', { field: `lines.${index}.ticketTypeId` });
+    const { name, priceCents } = type;
+    const remaining = remainingOf(type);
+    if (online && type.paused) throw conflict('type_paused', { values: { name } });
+    if (qty > remaining) throw conflict('sold_out', { values: { name, remaining } });
+    return { ticketTypeId, name, qty, priceCents, voided: 0, refundedCents: 0 };
+  });
+
+export const seatsOf = (lines: { qty: number }[]): number => sum(lines.map((line) => line.qty));
+export const totalOf = (lines: StoredLine[]): number => sum(lines.map((line) => line.qty * line.priceCents));
+
+/** The leading space lets a search ask for the start of any word. */
+export const searchTextOf = (order: Pick<OrderRow, 'number' | 'buyerName' | 'buyerEmail'>): string =>
+  ` ${fold(`${order.number} ${order.buyerName} ${order.buyerEmail}`)}`;
+
+type Particulars = Credit &
+  Pick<
+    OrderRow,
+    | 'channel' | 'userId' | 'buyerName' | 'buyerEmail' | 'language' | 'network' | 'lines' | 'iban' | 'accountHolder' | 'dueAt' | 'expiresAt'
+  >;
+
+/** A pending order, which holds its seats from this moment. */
+export function openOrder(ledger: Ledger, gala: GalaRow, particulars: Particulars): OrderRow {
+  const { lines, buyerName, buyerEmail } = particulars;
+  const number = newShortCode(ORDER_NUMBER_LENGTH);
+  const order: OrderRow = {
+    id: randomUUID(),
+    number,
+    eventId: gala.id,
+    promoterId: gala.promoterId,
+    status: 'pending',
+    failureReason: null,
+    secret: newSecret(),
+    search: searchTextOf({ number, buyerName, buyerEmail }),
+    seats: seatsOf(lines),
+    totalCents: totalOf(lines),
+    receivedCents: 0,
+    refundedCents: 0,
+    repaidCents: 0,
+    owedCents: 0,
+    history: [{ step: 'placed', at: ledger.now }],
+    createdAt: ledger.now,
+    paidAt: null,
+    ...particulars,
+  };
+  enter(ledger, order);
+  return order;
+}

@@ -1,0 +1,99 @@
+import { isShopOpen } from '@csm/contract/rules/gala-phase';
+import { deadlinesFor } from '@csm/contract/rules/order-deadlines';
+import type { Language } from '@csm/contract/schemas/codes';
+import type { OrderInput, PlacedOrder } from '@csm/contract/schemas/orders';
+
+import type { Context } from '../../context';
+import { groupCommit } from '../../database/group-commit';
+import { absent, conflict, Refusal } from '../../support/refusal';
+import { readAttempts, remember, repeatedOrder, type Attempt } from './attempts';
+import { issueTickets } from './issue-tickets';
+import { known, type Ledger } from './ledger';
+import { openOrder, priceLines, readCredits, seatsOf, totalOf } from './new-order';
+import { inLedger } from './open-ledger';
+import { presenterFor, type Viewer } from './present-order';
+import { orderById, readOrder } from './read-orders';
+import { readCaps } from './unpaid-caps';
+
+/** From this many orders in one batch, ticket mail gives way. */
+const RUSH_BATCH = 8;
+
+export interface OrderRequest extends OrderInput {
+  buyer: Viewer;
+  language: Language;
+  network: string;
+  attempt?: Attempt;
+}
+
+type Placed = PlacedOrder | { repeats: string };
+
+/** Decides each request in turn. A refusal is an outcome and not a failure, so it never spoils the batch. */
+export async function takeOrders(ledger: Ledger, eventId: string, requests: OrderRequest[]): Promise<(Placed | Refusal)[]> {
+  const { tx } = ledger;
+  const gala = known(ledger.galas, eventId);
+  if (gala.status === 'draft' || !gala.firstPublishedAt) throw absent();
+
+  const promoter = await tx.db.selectFrom('promoters').selectAll().where('id', '=', gala.promoterId).executeTakeFirstOrThrow();
+  const earlier = await readAttempts(ledger, requests.map((request) => request.attempt));
+  const creditFor = await readCredits(ledger, eventId, requests.map((request) => request.fighterLinkCode));
+  const countAgainstCaps = await readCaps(ledger, eventId, requests);
+  const open = isShopOpen(gala, new Date(ledger.now)) && promoter.iban !== null;
+  const deadlines = deadlinesFor(ledger.now, gala);
+  const present = presenterFor(tx, gala, promoter);
+
+  function take(request: OrderRequest): Placed {
+    const { buyer, buyerName, buyerEmail, language, network, attempt } = request;
+    const repeats = repeatedOrder(earlier, attempt);
+    if (repeats) return { repeats };
+    if (!open) throw conflict(gala.status === 'cancelled' ? 'gala_cancelled' : 'sales_closed');
+    const credit = creditFor(request.fighterLinkCode);
+    const lines = priceLines(ledger, request.lines, 'online');
+    countAgainstCaps(request, seatsOf(lines));
+
+    const free = totalOf(lines) === 0;
+    const order = openOrder(ledger, gala, {
+      channel: 'online',
+      userId: buyer?.id ?? null,
+      buyerName,
+      buyerEmail,
+      language,
+      network,
+      lines,
+      iban: free ? null : promoter.iban,
+      accountHolder: promoter.accountHolder,
+      ...credit,
+      ...deadlines,
+    });
+    remember(ledger, earlier, attempt, order.id);
+    if (!free && tx.settings.mode === 'serve') ledger.news.due.push(order);
+    return Object.assign(present(order, free ? issueTickets(ledger, order) : [], buyer), { secret: order.secret });
+  }
+
+  return requests.map((request) => {
+    try {
+      return take(request);
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  });
+}
+
+async function answerAgain(ctx: Context, orderId: string, buyer: Viewer): Promise<PlacedOrder> {
+  const order = await orderById(ctx, orderId);
+  // Its secret was replaced to shut out whoever held the first one.
+  if (order.history.some(({ step }) => step === 'address_corrected')) throw conflict('key_reused');
+  return { ...(await readOrder(ctx, order, buyer)), secret: order.secret };
+}
+
+/** Answers the function that places an order. Each gala's orders commit in batches, and none is answered before. */
+export function openOrderDesk(ctx: Context): (request: OrderRequest) => Promise<PlacedOrder> {
+  const queue = groupCommit<OrderRequest, Placed>((eventId, requests) => {
+    if (requests.length >= RUSH_BATCH) ctx.signals.emit('rush');
+    return inLedger(ctx, [eventId], (ledger) => takeOrders(ledger, eventId, requests));
+  });
+  return async (request) => {
+    const placed = await queue(request.eventId, request);
+    return 'repeats' in placed ? answerAgain(ctx, placed.repeats, request.buyer) : placed;
+  };
+}

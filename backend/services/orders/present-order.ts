@@ -1,0 +1,78 @@
+import { epcPayload } from '@csm/contract/rules/epc-qr';
+import { referenceOf } from '@csm/contract/rules/order-codes';
+import { needsInstantTransfer } from '@csm/contract/rules/order-deadlines';
+import { dueOn } from '@csm/contract/rules/order-money';
+import { atVenue } from '@csm/contract/rules/venue-time';
+import type { Order, OrderFacts, PaymentInstructions, Ticket } from '@csm/contract/schemas/orders';
+
+import type { Context } from '../../context';
+import type { GalaRow } from '../../database/tables/galas';
+import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import { isBuyerOf } from '../../policies/orders';
+import type { Actor } from '../accounts/actor';
+import { factsOf } from '../galas/event-facts';
+import { shopfrontOf, type Shopfront } from '../promoters/shopfront';
+
+export type Viewer = Actor | null;
+
+/** Names each field, so that the secret cannot slip into a reply. */
+export const orderFactsOf = (order: OrderRow, currency: string): OrderFacts => ({
+  id: order.id,
+  number: order.number,
+  eventId: order.eventId,
+  status: order.status,
+  failureReason: order.failureReason,
+  channel: order.channel,
+  buyerName: order.buyerName,
+  buyerEmail: order.buyerEmail,
+  lines: order.lines,
+  currency,
+  totalCents: order.totalCents,
+  receivedCents: order.receivedCents,
+  dueCents: dueOn(order),
+  refundedCents: order.refundedCents,
+  owedCents: order.owedCents,
+  fighterLinkId: order.fighterLinkId,
+  gymId: order.gymId,
+  paymentRef: referenceOf(order.number),
+  createdAt: order.createdAt,
+  paidAt: order.paidAt,
+});
+
+const ticketsIn = ({ lines }: OrderRow, tickets: TicketRow[]): Ticket[] =>
+  lines.flatMap(({ ticketTypeId, name, priceCents }) =>
+    tickets
+      .filter((ticket) => ticket.ticketTypeId === ticketTypeId)
+      .map((ticket) => ({ ...ticket, typeName: name, priceCents })),
+  );
+
+export type Presenter = (order: OrderRow, tickets: TicketRow[], viewer: Viewer) => Order;
+
+/** Shows the orders of one gala. Converting a time to the venue's is dear, so they share that work. */
+export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller: Shopfront): Presenter {
+  const event = factsOf(gala, clock.now());
+  const promoter = shopfrontOf(seller);
+  const instantTransfer = needsInstantTransfer(gala, clock.now());
+  const simulated = settings.mode === 'demo';
+  const localTimes = new Map<string, string>();
+
+  function instructionsFor({ iban, accountHolder, dueAt }: OrderRow, facts: OrderFacts): PaymentInstructions | null {
+    if (!iban) return null;
+    const { paymentRef: reference, dueCents: euroCents, currency } = facts;
+    const dueAtLocal = localTimes.get(dueAt) ?? atVenue(dueAt, gala.timeZone);
+    localTimes.set(dueAt, dueAtLocal);
+    const epcQr = currency === 'EUR' && euroCents > 0 ? epcPayload({ iban, accountHolder, reference, euroCents }) : null;
+    return { iban, accountHolder, reference, dueAt, dueAtLocal, epcQr, instantTransfer, simulated };
+  }
+
+  return (order, tickets, viewer) => {
+    const facts = orderFactsOf(order, gala.currency);
+    return Object.assign(facts, {
+      event,
+      promoter,
+      tickets: ticketsIn(order, tickets),
+      payment: instructionsFor(order, facts),
+      mine: isBuyerOf(viewer, order),
+    });
+  };
+}

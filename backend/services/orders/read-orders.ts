@@ -1,0 +1,70 @@
+import type { OrderStatus } from '@csm/contract/schemas/codes';
+import type { Page, PageQuery } from '@csm/contract/schemas/common';
+import type { Order, PromoterOrder } from '@csm/contract/schemas/orders';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { readPage } from '../../database/paging';
+import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import { absent } from '../../support/refusal';
+import type { Actor } from '../accounts/actor';
+import { shopfrontColumns } from '../promoters/shopfront';
+import { known } from './ledger';
+import type { OrderRef } from './open-ledger';
+import { presenterFor, type Viewer } from './present-order';
+
+export const NEWEST_FIRST = { by: ['orders.createdAt', 'orders.id'], direction: 'desc' as const };
+
+export const orderById = ({ db }: Context, orderId: string): Promise<OrderRow> =>
+  db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirstOrThrow(absent);
+
+export const ordersOfGala = ({ db }: Context, eventId: string, statuses: readonly OrderStatus[]): Promise<OrderRef[]> =>
+  db.selectFrom('orders').select(['id', 'eventId']).where('eventId', '=', eventId).where('status', 'in', statuses).execute();
+
+export async function ticketsOf({ db }: Context, orders: OrderRow[]): Promise<TicketRow[]> {
+  const ids = orders.filter((order) => order.paidAt).map((order) => order.id);
+  if (ids.length === 0) return [];
+  return db.selectFrom('tickets').selectAll().where('orderId', '=', sql<string>`any(${ids})`).orderBy('position').execute();
+}
+
+/** Loads what these orders need to be shown, and answers the function that shows one. */
+async function viewOf(ctx: Context, orders: OrderRow[], viewer: Viewer): Promise<(order: OrderRow) => Order> {
+  const galas = await ctx.db
+    .selectFrom('events')
+    .innerJoin('promoters', 'promoters.id', 'events.promoterId')
+    .selectAll('events')
+    .select(shopfrontColumns)
+    .where('events.id', '=', sql<string>`any(${orders.map((order) => order.eventId)})`)
+    .execute();
+  const presenters = new Map(galas.map((gala) => [gala.id, presenterFor(ctx, gala, gala)]));
+  const tickets = await ticketsOf(ctx, orders);
+  return (order) =>
+    known(presenters, order.eventId)(order, tickets.filter((ticket) => ticket.orderId === order.id), viewer);
+}
+
+export const readOrder = async (ctx: Context, order: OrderRow, viewer: Viewer): Promise<Order> =>
+  (await viewOf(ctx, [order], viewer))(order);
+
+export async function readPromoterOrder(ctx: Context, order: OrderRow, actor: Actor): Promise<PromoterOrder> {
+  const { db } = ctx;
+  return {
+    ...(await readOrder(ctx, order, actor)),
+    history: order.history,
+    payments: await db.selectFrom('payments').selectAll().where('orderId', '=', order.id).orderBy('createdAt').execute(),
+    refunds: await db.selectFrom('refunds').selectAll().where('orderId', '=', order.id).orderBy('createdAt').execute(),
+  };
+}
+
+export async function listOwnOrders(ctx: Context, actor: Actor, page: PageQuery): Promise<Page<Order>> {
+  const own = ctx.db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) =>
+      eb.or([
+        eb('userId', '=', actor.id),
+        ...(actor.emailVerified ? [eb('buyerEmail', '=', actor.email).and('userId', 'is', null)] : []),
+      ]),
+    );
+  const { items, next } = await readPage(own, NEWEST_FIRST, page);
+  return { items: items.map(await viewOf(ctx, items, actor)), next };
+}

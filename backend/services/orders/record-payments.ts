@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import { statusAt } from '@csm/contract/rules/gala-phase';
+import { dueOn, inHand } from '@csm/contract/rules/order-money';
+import type { PaymentInput, PaymentMethod } from '@csm/contract/schemas/orders';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import type { OrderRow } from '../../database/tables/sales';
+import { conflict } from '../../support/refusal';
+import { once, type Attempt } from './attempts';
+import { issueTickets } from './issue-tickets';
+import { amend, known, remainingOf, type Ledger } from './ledger';
+import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
+
+interface Payment {
+  amountCents: number;
+  method: PaymentMethod;
+  payerName?: string | null;
+  payerIban?: string | null;
+}
+
+/** A failed order gave its seats back, so it is paid late only if they are all still free. */
+const canGetTickets = (ledger: Ledger, order: OrderRow): boolean =>
+  isPending(order) ||
+  (order.status === 'failed' &&
+    statusAt(known(ledger.galas, order.eventId), new Date(ledger.now)) === 'published' &&
+    order.lines.every((line) => line.qty <= remainingOf(known(ledger.types, line.ticketTypeId))));
+
+/** Money that arrived is always recorded. What does not buy tickets is owed back. */
+export function receive(ledger: Ledger, order: OrderRow, payment: Payment): void {
+  const { amountCents, method, payerName = null, payerIban = null } = payment;
+  const createdAt = ledger.now;
+  ledger.payments.push({ id: randomUUID(), orderId: order.id, amountCents, method, payerName, payerIban, createdAt });
+  amend(ledger, order, { receivedCents: order.receivedCents + amountCents }, { step: 'payment', amountCents });
+  if (inHand(order) >= order.totalCents && canGetTickets(ledger, order)) issueTickets(ledger, order);
+  else if (isPending(order) && method === 'transfer') ledger.news.due.push(order);
+}
+
+/** Takes the locks of all galas concerned, in id order, so call it once in a transaction. */
+export async function recordPayments(ctx: Context, payments: (Payment & { orderId: string })[]): Promise<void> {
+  if (payments.length === 0) return;
+  const refs = await ctx.db
+    .selectFrom('orders')
+    .select(['id', 'eventId'])
+    .where('id', '=', sql<string>`any(${payments.map((payment) => payment.orderId)})`)
+    .execute();
+  await withOrders(ctx, refs, (ledger, orders) => {
+    for (const payment of payments) receive(ledger, known(orders, payment.orderId), payment);
+  });
+}
+
+export const payOrder = (
+  ctx: Context,
+  ref: OrderRef,
+  { amountCents, method = 'transfer' }: PaymentInput,
+  attempt?: Attempt,
+): Promise<string> =>
+  withOrders(ctx, [ref], (ledger, orders) =>
+    once(ledger, attempt, () => {
+      const order = known(orders, ref.id);
+      // At the box office the money is still in the buyer's hand.
+      if (method !== 'transfer' && !canGetTickets(ledger, order)) {
+        throw conflict(order.paidAt ? 'already_paid' : 'not_payable');
+      }
+      receive(ledger, order, { amountCents, method });
+      return order;
+    }),
+  );
+
+/** Pays each pending order what is still due on it, and says how many there were. */
+export const payInFull = (ctx: Context, refs: OrderRef[], method: PaymentMethod): Promise<number> =>
+  changeOrders(ctx, refs, isPending, (ledger, order) => receive(ledger, order, { amountCents: dueOn(order), method }));

@@ -1,0 +1,48 @@
+import { statusAt } from '@csm/contract/rules/gala-phase';
+import type { Language } from '@csm/contract/schemas/codes';
+import type { SaleInput } from '@csm/contract/schemas/orders';
+
+import type { Context } from '../../context';
+import { conflict } from '../../support/refusal';
+import { once, type Attempt } from './attempts';
+import { known } from './ledger';
+import { openOrder, priceLines, readCredits } from './new-order';
+import { inLedger } from './open-ledger';
+import { receive } from './record-payments';
+
+const CLOSED = { draft: 'gala_not_published', cancelled: 'gala_cancelled', finished: 'gala_finished' } as const;
+
+interface Sale extends SaleInput {
+  eventId: string;
+  language: Language;
+}
+
+/** Works until the gala is finished, also while the shop is closed. Answers the paid order's id. */
+export const sellAtBoxOffice = (ctx: Context, sale: Sale, attempt?: Attempt): Promise<string> =>
+  inLedger(ctx, [sale.eventId], (ledger) =>
+    once(ledger, attempt, async () => {
+      const { eventId, method, fighterLinkCode, language, buyerName = '', buyerEmail = '' } = sale;
+      const gala = known(ledger.galas, eventId);
+      const status = statusAt(gala, new Date(ledger.now));
+      if (status !== 'published') throw conflict(CLOSED[status]);
+
+      const creditFor = await readCredits(ledger, eventId, [fighterLinkCode]);
+      const lines = priceLines(ledger, sale.lines, 'box_office');
+      const order = openOrder(ledger, gala, {
+        channel: 'box_office',
+        userId: null,
+        buyerName,
+        buyerEmail,
+        language,
+        network: null,
+        lines: method === 'complimentary' ? lines.map((line) => ({ ...line, priceCents: 0 })) : lines,
+        iban: null,
+        accountHolder: '',
+        dueAt: ledger.now,
+        expiresAt: ledger.now,
+        ...creditFor(fighterLinkCode),
+      });
+      receive(ledger, order, { amountCents: order.totalCents, method });
+      return order;
+    }),
+  );

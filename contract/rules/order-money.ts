@@ -1,0 +1,56 @@
+import type { OrderStatus } from '../schemas/codes';
+import { splitInProportion, sum } from './split';
+
+interface Balance {
+  status: OrderStatus;
+  paidAt: string | null;
+  totalCents: number;
+  receivedCents: number;
+  refundedCents: number;
+  repaidCents: number;
+}
+
+/** An order in one of these holds seats or has tickets, and can be cancelled or resent. */
+export const openStatuses = ['pending', 'paid', 'partially_refunded'] as const satisfies OrderStatus[];
+
+export const isOpen = ({ status }: Pick<Balance, 'status'>): boolean =>
+  openStatuses.some((open) => open === status);
+
+/** What the promoter has in hand for this order. */
+export const inHand = (order: Balance): number => order.receivedCents - order.repaidCents;
+
+export const dueOn = (order: Balance): number =>
+  order.status === 'pending' ? order.totalCents - inHand(order) : 0;
+
+/** Paid minus refunded, which is also the most that can still be refunded. */
+export const revenueOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refundedCents'>): number =>
+  order.paidAt ? order.totalCents - order.refundedCents : 0;
+
+/** One rule for refunds and for money that came twice, too late or for a cancelled order. */
+export const owedOn = (order: Balance): number =>
+  order.status === 'pending' ? 0 : inHand(order) - revenueOf(order);
+
+interface RefundedLine {
+  /** The line's revenue before this refund. */
+  leftCents: number;
+  /** The price of its tickets that this refund voids. */
+  voidedCents: number;
+}
+
+/**
+ * How a refund falls on an order's lines: on those of the voided tickets as far as their revenue goes, and otherwise
+ * on all of them in proportion. So no line ends below zero.
+ */
+export function splitRefund(cents: number, lines: RefundedLine[]): number[] {
+  const left = lines.map((line) => line.leftCents);
+  const take = (wanted: number, weights: number[]): void => {
+    const shares = splitInProportion(Math.min(wanted, sum(weights)), weights);
+    shares.forEach((share, index) => (left[index] = (left[index] ?? 0) - share));
+  };
+  const rest = (): number => cents - sum(lines.map((line) => line.leftCents)) + sum(left);
+
+  take(rest(), lines.map((line) => Math.min(line.voidedCents, line.leftCents)));
+  take(rest(), lines.map((line, index) => (line.voidedCents > 0 ? (left[index] ?? 0) : 0)));
+  take(rest(), left);
+  return lines.map((line, index) => line.leftCents - (left[index] ?? 0));
+}
