@@ -22,7 +22,10 @@ export function groupCommit<Item, Result>(
 
   async function settle(lane: string, batch: Waiting<Item, Result>[]): Promise<void> {
     try {
-      const outcomes = await commit(lane, batch.map(({ item }) => item));
+      const outcomes = await commit(
+        lane,
+        batch.map(({ item }) => item),
+      );
       outcomes.forEach((outcome, index) =>
         outcome instanceof Error ? batch[index]?.reject(outcome) : batch[index]?.resolve(outcome),
       );

@@ -11,8 +11,11 @@ import type { Engine } from './engine';
  */
 export type Topic = 'figures' | 'outbox' | 'inbox' | 'read' | 'sessions';
 
-/** Hears what any process announced. `resumed` follows a lost connection, when anything may have changed unheard. */
-export type Signals = EventEmitter<Record<Topic, [ids: string[]]> & { resumed: [] }>;
+/**
+ * Hears what any process announced. Two stay within this one: `resumed` follows a lost connection, when anything may
+ * have changed unheard, and `rush` comes with each large batch of orders.
+ */
+export type Signals = EventEmitter<Record<Topic, [ids: string[]]> & { resumed: []; rush: [] }>;
 
 const CHANNEL = 'csm';
 

@@ -7,20 +7,32 @@ import { catalogue, type MailJob } from '../mail/catalogue';
 import { layOut } from '../mail/layout';
 import type { MailKind } from '../mail/letter';
 import type { Mailer } from '../mail/smtp';
+import { trySpend } from '../services/throttle/spend';
 import { repeat, type Stop } from '../support/repeat';
 
 const BATCH = 100;
 const PAUSE_MS = 250;
+
+/** Buyers in a rush wait for their answer, not for their mail. It keeps trickling, and catches up afterwards. */
+const RUSH = { batch: 10, everyMs: 1000, lingersMs: 1000 };
+
 const AT_ONCE: Record<MailLane, number> = { account: 4, tickets: 8, bulk: 4 };
 
 /** Sends a lane's next batch, and says how many it took. A mail that fails is retried alone. */
-async function sendBatch(ctx: Context, send: Mailer['send'], lane: MailLane): Promise<number> {
-  const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize: BATCH, priority: false });
+async function sendBatch(
+  ctx: Context,
+  send: Mailer['send'],
+  lane: MailLane,
+  batchSize: number,
+): Promise<number> {
+  const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false });
   const sent: string[] = [];
   await pLimit(AT_ONCE[lane]).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
     try {
       const letter = await (catalogue[job.name] as MailKind<unknown>).write(ctx, job.data);
-      if (letter) await send(layOut(letter, ctx.settings));
+      const wait = letter?.allowance ? await trySpend(ctx, letter.allowance) : 0;
+      if (wait > 0) await ctx.queue.send(lane, job, { startAfter: wait });
+      else if (letter) await send(layOut(letter, ctx.settings));
       sent.push(id);
     } catch (err) {
       ctx.log.warn({ err, mail: job.name }, 'mail not sent, will retry');
@@ -33,9 +45,24 @@ async function sendBatch(ctx: Context, send: Mailer['send'], lane: MailLane): Pr
 
 export function startSendingMail(ctx: Context, send: Mailer['send']): Stop {
   let stopping = false;
+  let rushEndsAt = 0;
+  let nextTrickleAt = 0;
+  ctx.signals.on('rush', () => (rushEndsAt = performance.now() + RUSH.lingersMs));
+
+  function batchSizeFor(lane: MailLane): number {
+    const now = performance.now();
+    if (lane !== 'tickets' || now >= rushEndsAt) return BATCH;
+    if (now < nextTrickleAt) return 0;
+    nextTrickleAt = now + RUSH.everyMs;
+    return RUSH.batch;
+  }
+
   const stops = mailLanes.map((lane) =>
     repeat(ctx.log, PAUSE_MS, async () => {
-      while (!stopping && (await sendBatch(ctx, send, lane)) === BATCH);
+      while (!stopping) {
+        const size = batchSizeFor(lane);
+        if (size === 0 || (await sendBatch(ctx, send, lane, size)) < BATCH) return;
+      }
     }),
   );
   return async () => {

@@ -3,6 +3,8 @@ import { flagBlockedFighters } from '../services/board/flag-blocked';
 import { sendReminders } from '../notifications/reminders';
 import { forgetOldNotifications } from '../services/notifications/forget-old';
 import { forgetExpiredSecrets } from '../services/accounts/forget-expired';
+import { forgetOldAttempts } from '../services/orders/attempts';
+import { expireOrders } from '../services/orders/fail-orders';
 import { forgetOldThrottles } from '../services/throttle/spend';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
 import { repeat, type Stop } from '../support/repeat';
@@ -13,6 +15,8 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 10, run: sendReminders },
   { everySeconds: 3600, run: forgetOldNotifications },
   { everySeconds: 600, run: forgetExpiredSecrets },
+  { everySeconds: 10, run: expireOrders },
+  { everySeconds: 600, run: forgetOldAttempts },
   { everySeconds: 600, run: forgetOldThrottles },
   { everySeconds: 3600, run: discardUnusedUploads },
 ];

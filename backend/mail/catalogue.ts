@@ -1,6 +1,7 @@
 import { accountMails } from './letters/accounts';
 import { boardMails } from './letters/board';
 import { notificationMails } from './letters/notifications';
+import { orderMails } from './letters/orders';
 import { promoterMails } from './letters/promoters';
 
 /** Every kind of mail, by the name under which it is queued. A queued name must stay readable after an upgrade. */
@@ -8,6 +9,7 @@ export const catalogue = {
   ...accountMails,
   ...boardMails,
   ...notificationMails,
+  ...orderMails,
   ...promoterMails,
 };
 

@@ -2,6 +2,7 @@ import type { Language } from '@csm/contract/schemas/codes';
 
 import type { Context } from '../context';
 import type { MailLane } from '../database/job-queue';
+import type { Allowance } from '../services/throttle/spend';
 
 /** Every string is plain text. The layout escapes it. */
 export type Block =
@@ -19,6 +20,8 @@ export interface Letter {
   subject: string;
   blocks: Block[];
   headers?: Record<string, string>;
+  /** Once this is used up, the letter waits for the next period. It is never dropped. */
+  allowance?: Allowance;
 }
 
 /**

@@ -9,7 +9,8 @@ import { digestOf } from '../support/secrets';
 
 /** A guest order belongs to the account that has proved its address. */
 export const isBuyerOf = (actor: Actor | null, order: OrderRow): boolean =>
-  actor !== null && (order.userId ? order.userId === actor.id : actor.emailVerified && order.buyerEmail === actor.email);
+  actor !== null &&
+  (order.userId ? order.userId === actor.id : actor.emailVerified && order.buyerEmail === actor.email);
 
 /** An order opens with its secret, to its buyer's account, and to its promoter. */
 export async function visibleOrder(
@@ -27,16 +28,23 @@ export async function visibleOrder(
     .executeTakeFirstOrThrow(absent);
   if (actor?.id === order.sellerId) return { order, promoter: actor };
   // Comparing digests keeps the time of the answer from telling how much of a guess was right.
-  if (isBuyerOf(actor, order) || digestOf(secret) === digestOf(order.secret)) return { order, promoter: null };
+  if (isBuyerOf(actor, order) || digestOf(secret) === digestOf(order.secret))
+    return { order, promoter: null };
   throw absent();
 }
 
 /** Refuses them all if one is not this promoter's. */
-export async function soldOrders({ db }: Context, actor: Actor, orderIds: string[]): Promise<[OrderRef, ...OrderRef[]]> {
+export async function soldOrders(
+  { db }: Context,
+  actor: Actor,
+  orderIds: string[],
+): Promise<[OrderRef, ...OrderRef[]]> {
   const found = await db
     .selectFrom('orders')
     .select(['id', 'eventId'])
-    .select(sql<boolean | null>`promoter_id = (select id from promoters where user_id = ${actor.id})`.as('own'))
+    .select(
+      sql<boolean | null>`promoter_id = (select id from promoters where user_id = ${actor.id})`.as('own'),
+    )
     .where('id', '=', sql<string>`any(${orderIds})`)
     .execute();
   const [first, ...others] = found.filter((order) => order.own);

@@ -3,12 +3,15 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 
-/** `failed` counts mail whose last try failed, whether or not it will be tried again. */
+/**
+ * `failed` counts mail whose last try failed, whether or not it will be tried again. Mail that a recipient's hourly
+ * limit put off is not `waiting`.
+ */
 export async function readHealth(ctx: Context): Promise<Health> {
   const { mode } = ctx.settings;
   try {
     const { rows } = await sql<{ waiting: number; failed: number }>`
-      select count(*) filter (where state in ('created', 'retry', 'active')) as waiting,
+      select count(*) filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now())) as waiting,
              count(*) filter (where state in ('retry', 'failed')) as failed
       from pgboss.job`.execute(ctx.db);
     return { status: 'ok', mode, mail: rows[0] };

@@ -49,8 +49,14 @@ export function splitRefund(cents: number, lines: RefundedLine[]): number[] {
   };
   const rest = (): number => cents - sum(lines.map((line) => line.leftCents)) + sum(left);
 
-  take(rest(), lines.map((line) => Math.min(line.voidedCents, line.leftCents)));
-  take(rest(), lines.map((line, index) => (line.voidedCents > 0 ? (left[index] ?? 0) : 0)));
+  take(
+    rest(),
+    lines.map((line) => Math.min(line.voidedCents, line.leftCents)),
+  );
+  take(
+    rest(),
+    lines.map((line, index) => (line.voidedCents > 0 ? (left[index] ?? 0) : 0)),
+  );
   take(rest(), left);
   return lines.map((line, index) => line.leftCents - (left[index] ?? 0));
 }

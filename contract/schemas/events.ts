@@ -47,6 +47,8 @@ export type ShopTicketType = z.infer<typeof shopTicketType>;
 
 export const eventDetail = eventSummary.extend({
   ticketTypes: z.array(shopTicketType),
+  /** The gala is too near for an ordinary transfer: pay by instant transfer or at the door. */
+  instantTransfer: z.boolean(),
   promoter: z.object({
     name: z.string(),
     federation: z.string(),

@@ -148,8 +148,7 @@ export const paymentInstructions = z.object({
   dueAtLocal: venueTime,
   /** What a banking app scans to pay `dueCents`. Only for euros, and while something is due. */
   epcQr: z.string().nullable(),
-  /** The gala is too near for an ordinary transfer: pay by instant transfer or at the door. */
-  instantTransfer: z.boolean(),
+  instantTransfer: eventDetail.shape.instantTransfer,
   /** In the demo, where the order pays itself. */
   simulated: z.boolean(),
 });

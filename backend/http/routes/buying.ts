@@ -1,5 +1,12 @@
 import { idParams, pageOf, pageQuery } from '@csm/contract/schemas/common';
-import { idempotencyHeader, order, orderForCaller, orderInput, placedOrder, secretHeader } from '@csm/contract/schemas/orders';
+import {
+  idempotencyHeader,
+  order,
+  orderForCaller,
+  orderInput,
+  placedOrder,
+  secretHeader,
+} from '@csm/contract/schemas/orders';
 import type { FastifyRequest } from 'fastify';
 
 import { visibleOrder } from '../../policies/orders';

@@ -2,6 +2,7 @@ import type { Routes } from '../api';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
+import { buyingRoutes } from './buying';
 import { eventRoutes } from './events';
 import { fighterRoutes } from './fighters';
 import { galaRoutes } from './galas';
@@ -9,6 +10,7 @@ import { gymRoutes } from './gyms';
 import { matchRoutes } from './matches';
 import { liveRoutes } from './live';
 import { notificationRoutes } from './notifications';
+import { orderRoutes } from './orders';
 import { pictureRoutes } from './pictures';
 import { promoterRoutes } from './promoters';
 import { registrationRoutes } from './registrations';
@@ -22,6 +24,7 @@ export const routes: Routes[] = [
   accountRoutes,
   authRoutes,
   boardRoutes,
+  buyingRoutes,
   eventRoutes,
   fighterRoutes,
   galaRoutes,
@@ -29,6 +32,7 @@ export const routes: Routes[] = [
   matchRoutes,
   liveRoutes,
   notificationRoutes,
+  orderRoutes,
   pictureRoutes,
   promoterRoutes,
   registrationRoutes,

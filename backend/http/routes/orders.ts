@@ -1,7 +1,21 @@
 import { idParams, pageOf } from '@csm/contract/schemas/common';
 import {
-  bulkOutcome, idempotencyHeader, orderNumberParams, orderSelection, ordersQuery, orderSummary, owedOrder, owedQuery, paymentInput, promoterOrder, refundInput, repaymentInput, resendInput, saleInput,
-  type BulkOutcome, type PromoterOrder,
+  bulkOutcome,
+  idempotencyHeader,
+  orderNumberParams,
+  orderSelection,
+  ordersQuery,
+  orderSummary,
+  owedOrder,
+  owedQuery,
+  paymentInput,
+  promoterOrder,
+  refundInput,
+  repaymentInput,
+  resendInput,
+  saleInput,
+  type BulkOutcome,
+  type PromoterOrder,
 } from '@csm/contract/schemas/orders';
 import type { FastifyRequest } from 'fastify';
 
@@ -25,7 +39,10 @@ const oneOrder = { params: idParams, response: { 200: promoterOrder } };
 const repeatable = { ...oneOrder, headers: idempotencyHeader };
 const manyOrders = { body: orderSelection, response: { 200: bulkOutcome } };
 
-const outcomeOf = (refs: OrderRef[], changed: number): BulkOutcome => ({ changed, skipped: refs.length - changed });
+const outcomeOf = (refs: OrderRef[], changed: number): BulkOutcome => ({
+  changed,
+  skipped: refs.length - changed,
+});
 
 export const orderRoutes: Routes = (api, ctx) => {
   const show = async (request: FastifyRequest, orderId: string): Promise<PromoterOrder> =>
@@ -41,13 +58,27 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   api.get(
     '/orders',
-    { config, schema: { summary: 'Search the promoter’s orders by number, name or address', querystring: ordersQuery, response: { 200: pageOf(orderSummary) } } },
+    {
+      config,
+      schema: {
+        summary: 'Search the promoter’s orders by number, name or address',
+        querystring: ordersQuery,
+        response: { 200: pageOf(orderSummary) },
+      },
+    },
     (request) => searchOrders(ctx, actorOf(request), request.query),
   );
 
   api.get(
     '/promoter/owed',
-    { config, schema: { summary: 'Orders with money to pay back', querystring: owedQuery, response: { 200: pageOf(owedOrder) } } },
+    {
+      config,
+      schema: {
+        summary: 'Orders with money to pay back',
+        querystring: owedQuery,
+        response: { 200: pageOf(owedOrder) },
+      },
+    },
     (request) => listOwed(ctx, actorOf(request), request.query),
   );
 
@@ -77,7 +108,10 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/orders/:id/resend',
-    { config, schema: { summary: 'Mail an order again, also to a corrected address', body: resendInput, ...oneOrder } },
+    {
+      config,
+      schema: { summary: 'Mail an order again, also to a corrected address', body: resendInput, ...oneOrder },
+    },
     (request) => change(request, (ref) => resendOrder(ctx, ref, request.body)),
   );
 
@@ -101,7 +135,14 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/galas/:id/cancel-unpaid',
-    { config, schema: { summary: 'Cancel all pending orders of a gala', params: idParams, response: { 200: bulkOutcome } } },
+    {
+      config,
+      schema: {
+        summary: 'Cancel all pending orders of a gala',
+        params: idParams,
+        response: { 200: bulkOutcome },
+      },
+    },
     async (request) => {
       const { id } = await ownGala(ctx, actorOf(request), request.params.id);
       const refs = await ordersOfGala(ctx, id, ['pending']);
@@ -121,7 +162,10 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   api.get(
     '/galas/:id/orders/:number',
-    { config, schema: { summary: 'An order by its number or reference', ...oneOrder, params: orderNumberParams } },
+    {
+      config,
+      schema: { summary: 'An order by its number or reference', ...oneOrder, params: orderNumberParams },
+    },
     async (request) => {
       const { id } = await ownGala(ctx, actorOf(request), request.params.id);
       return readPromoterOrder(ctx, await orderByNumber(ctx, id, request.params.number), actorOf(request));

@@ -38,7 +38,11 @@ interface OrderMail<Data> {
 }
 
 /** Anyone can order for any address, so the ticket lane is limited per recipient. */
-const orderMail = <Data = object>({ lane, applies, words }: OrderMail<Data>): MailKind<Data & { orderId: string }> => ({
+const orderMail = <Data = object>({
+  lane,
+  applies,
+  words,
+}: OrderMail<Data>): MailKind<Data & { orderId: string }> => ({
   lane,
   async write(ctx, data): Promise<Letter | null> {
     const row = await orderById(ctx, data.orderId);
@@ -58,7 +62,8 @@ const orderMail = <Data = object>({ lane, applies, words }: OrderMail<Data>): Ma
       },
       data,
     );
-    const allowance = lane === 'tickets' ? { key: `order mail ${to}`, limit: 10, perSeconds: 3600 } : undefined;
+    const allowance =
+      lane === 'tickets' ? { key: `order mail ${to}`, limit: 10, perSeconds: 3600 } : undefined;
     return written && { to, language, allowance, ...written };
   },
 });
@@ -68,7 +73,10 @@ const galaFacts = ({ order: { event, number, lines }, t, time, money }: Desk): B
     [t('mail.orders.when'), time(event.startsAt)],
     [t('mail.orders.where'), `${event.venueName}, ${event.city}`],
     [t('mail.orders.number'), number],
-    ...lines.map(({ qty, name, priceCents }): [string, string] => [`${qty} × ${name}`, money(qty * priceCents)]),
+    ...lines.map(({ qty, name, priceCents }): [string, string] => [
+      `${qty} × ${name}`,
+      money(qty * priceCents),
+    ]),
   ],
 });
 
@@ -98,7 +106,14 @@ const paymentDue = orderMail({
           ],
         },
         ...(epcQr
-          ? [{ picture: qrPicture(epcQr), filename: 'transfer.png', caption: t('mail.orders.due.scan'), width: QR_WIDTH }]
+          ? [
+              {
+                picture: qrPicture(epcQr),
+                filename: 'transfer.png',
+                caption: t('mail.orders.due.scan'),
+                width: QR_WIDTH,
+              },
+            ]
           : []),
         galaFacts(desk),
         button,
@@ -151,7 +166,11 @@ const orderRefunded = orderMail<{ cents: number }>({
     subject: t('mail.orders.refund.subject', about),
     blocks: [
       { text: t('mail.orders.refund.text', { ...about, amount: money(cents) }) },
-      { facts: [[t('mail.orders.refund.valid'), String(order.tickets.filter((ticket) => !ticket.void).length)]] },
+      {
+        facts: [
+          [t('mail.orders.refund.valid'), String(order.tickets.filter((ticket) => !ticket.void).length)],
+        ],
+      },
       button,
     ],
   }),

@@ -1,4 +1,5 @@
 import { isShopOpen } from '@csm/contract/rules/gala-phase';
+import { needsInstantTransfer } from '@csm/contract/rules/order-deadlines';
 import type { Page } from '@csm/contract/schemas/common';
 import type { EventDetail, EventsQuery, EventSummary, ShopTicketType } from '@csm/contract/schemas/events';
 import { sql } from 'kysely';
@@ -8,7 +9,7 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { GalaRow } from '../../database/tables/galas';
 import { absent } from '../../support/refusal';
-import { pictureUrl } from '../uploads/public-pictures';
+import { shopfrontColumns, shopfrontOf } from '../promoters/shopfront';
 import { factsOf } from './event-facts';
 
 const eventsWithShop = ({ db }: Context) =>
@@ -56,15 +57,15 @@ export async function listEvents(
 export async function readEvent(ctx: Context, eventId: string): Promise<EventDetail> {
   const gala = await eventsWithShop(ctx)
     .innerJoin('promoters', 'promoters.id', 'events.promoterId')
-    .select(['accountHolder', 'federation', 'terms', 'ticketLogo'])
+    .select(shopfrontColumns)
     .where('events.id', '=', eventId)
     .where('status', '!=', 'draft')
     .where('firstPublishedAt', 'is not', null)
     .executeTakeFirstOrThrow(absent);
-  const { accountHolder: name, federation, terms, ticketLogo, ticketTypes } = gala;
   return {
     ...summaryOf(gala, ctx.clock.now()),
-    ticketTypes,
-    promoter: { name, federation, terms, ticketLogoUrl: pictureUrl(ticketLogo) },
+    ticketTypes: gala.ticketTypes,
+    instantTransfer: needsInstantTransfer(gala, ctx.clock.now()),
+    promoter: shopfrontOf(gala),
   };
 }

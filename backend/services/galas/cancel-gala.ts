@@ -4,6 +4,7 @@ import type { Gala } from '@csm/contract/schemas/galas';
 import { atomically, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { clearBoard } from '../board/cancel-bouts';
+import { cancelOrdersOf } from '../orders/follow-gala';
 import { readGala } from './read-galas';
 import { figuresChanged, lockGala } from './stock';
 
@@ -20,6 +21,7 @@ export const cancelGala = (ctx: Context, eventId: string): Promise<Gala> =>
       .where('id', '=', eventId)
       .returningAll()
       .executeTakeFirstOrThrow();
+    await cancelOrdersOf(tx, eventId);
     await clearBoard(tx, eventId);
     await figuresChanged(tx, [eventId]);
     return readGala(tx, gala);

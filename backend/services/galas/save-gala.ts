@@ -6,6 +6,7 @@ import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import { mustBeFitToPublish } from '../../policies/galas';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
+import { moveOrdersWith } from '../orders/follow-gala';
 import { ensurePromoter } from '../promoters/promoter-profile';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { cancelGala } from './cancel-gala';
@@ -115,6 +116,7 @@ export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: G
 
     if (before.status === 'draft' && input.status === 'published') saved = await publish(tx, actor, saved);
     if (before.status === 'published' && input.status === 'draft') saved = await unpublish(tx, saved, types);
+    await moveOrdersWith(tx, before, saved);
     await figuresChanged(tx, [eventId]);
     return readGala(tx, saved);
   });

@@ -18,7 +18,10 @@ export const attemptOf = (scope: string, key: string, input: unknown): Attempt =
 });
 
 /** Read under the gala's lock, so that a retry that overtakes its original waits for it. */
-export async function readAttempts({ tx }: Ledger, attempts: (Attempt | undefined)[]): Promise<EarlierAttempts> {
+export async function readAttempts(
+  { tx }: Ledger,
+  attempts: (Attempt | undefined)[],
+): Promise<EarlierAttempts> {
   const keys = attempts.flatMap((attempt) => attempt?.key ?? []);
   if (keys.length === 0) return new Map();
   const rows = await tx.db
@@ -36,7 +39,12 @@ export function repeatedOrder(earlier: EarlierAttempts, attempt: Attempt | undef
   return first?.orderId;
 }
 
-export function remember(ledger: Ledger, earlier: EarlierAttempts, attempt: Attempt | undefined, orderId: string): void {
+export function remember(
+  ledger: Ledger,
+  earlier: EarlierAttempts,
+  attempt: Attempt | undefined,
+  orderId: string,
+): void {
   if (!attempt) return;
   const row = { ...attempt, orderId, createdAt: ledger.now };
   ledger.keys.push(row);
@@ -58,5 +66,8 @@ export async function once(
 }
 
 export async function forgetOldAttempts({ db, clock }: Context): Promise<void> {
-  await db.deleteFrom('idempotencyKeys').where('createdAt', '<', subHours(clock.now(), 24).toISOString()).execute();
+  await db
+    .deleteFrom('idempotencyKeys')
+    .where('createdAt', '<', subHours(clock.now(), 24).toISOString())
+    .execute();
 }

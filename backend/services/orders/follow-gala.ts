@@ -52,5 +52,9 @@ export async function moveOrdersWith(tx: Context, before: GalaRow, gala: GalaRow
   );
   if (startsAt === before.startsAt) return;
   const buyers = await oneOrderPerBuyer(tx, id);
-  await queueMail(tx, 'galaMoved', buyers.map((buyer) => ({ ...buyer, startsAt })));
+  await queueMail(
+    tx,
+    'galaMoved',
+    buyers.map((buyer) => ({ ...buyer, startsAt })),
+  );
 }

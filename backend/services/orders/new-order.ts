@@ -22,12 +22,15 @@ export async function readCredits(
   linkCodes: LinkCode[],
 ): Promise<(linkCode: LinkCode) => Credit> {
   const given = linkCodes.filter(Boolean);
-  const entries = given.length === 0 ? [] : await tx.db
-    .selectFrom('registrations')
-    .select(['linkCode', 'id', 'gymId'])
-    .where('eventId', '=', eventId)
-    .where('linkCode', '=', sql<string>`any(${given})`)
-    .execute();
+  const entries =
+    given.length === 0
+      ? []
+      : await tx.db
+          .selectFrom('registrations')
+          .select(['linkCode', 'id', 'gymId'])
+          .where('eventId', '=', eventId)
+          .where('linkCode', '=', sql<string>`any(${given})`)
+          .execute();
   return (linkCode) => {
     const entry = entries.find((each) => each.linkCode === linkCode);
     if (linkCode && !entry) throw invalid('unknown_link_code', { field: 'fighterLinkCode' });
@@ -36,11 +39,16 @@ export async function readCredits(
 }
 
 /** The wanted lines at today's prices, if their seats are free. The box office also sells hidden and paused types. */
-export const priceLines = (ledger: Ledger, wanted: OrderInput['lines'], channel: OrderRow['channel']): StoredLine[] =>
+export const priceLines = (
+  ledger: Ledger,
+  wanted: OrderInput['lines'],
+  channel: OrderRow['channel'],
+): StoredLine[] =>
   wanted.map(({ ticketTypeId, qty }, index) => {
     const type = ledger.types.get(ticketTypeId);
     const online = channel === 'online';
-    if (!type || (online && type.hidden)) throw invalid('unknown_ticket_type', { field: `lines.${index}.ticketTypeId` });
+    if (!type || (online && type.hidden))
+      throw invalid('unknown_ticket_type', { field: `lines.${index}.ticketTypeId` });
     const { name, priceCents } = type;
     const remaining = remainingOf(type);
     if (online && type.paused) throw conflict('type_paused', { values: { name } });
@@ -58,7 +66,17 @@ export const searchTextOf = (order: Pick<OrderRow, 'number' | 'buyerName' | 'buy
 type Particulars = Credit &
   Pick<
     OrderRow,
-    | 'channel' | 'userId' | 'buyerName' | 'buyerEmail' | 'language' | 'network' | 'lines' | 'iban' | 'accountHolder' | 'dueAt' | 'expiresAt'
+    | 'channel'
+    | 'userId'
+    | 'buyerName'
+    | 'buyerEmail'
+    | 'language'
+    | 'network'
+    | 'lines'
+    | 'iban'
+    | 'accountHolder'
+    | 'dueAt'
+    | 'expiresAt'
   >;
 
 /** A pending order, which holds its seats from this moment. */

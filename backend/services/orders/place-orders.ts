@@ -28,14 +28,29 @@ export interface OrderRequest extends OrderInput {
 type Placed = PlacedOrder | { repeats: string };
 
 /** Decides each request in turn. A refusal is an outcome and not a failure, so it never spoils the batch. */
-export async function takeOrders(ledger: Ledger, eventId: string, requests: OrderRequest[]): Promise<(Placed | Refusal)[]> {
+export async function takeOrders(
+  ledger: Ledger,
+  eventId: string,
+  requests: OrderRequest[],
+): Promise<(Placed | Refusal)[]> {
   const { tx } = ledger;
   const gala = known(ledger.galas, eventId);
   if (gala.status === 'draft' || !gala.firstPublishedAt) throw absent();
 
-  const promoter = await tx.db.selectFrom('promoters').selectAll().where('id', '=', gala.promoterId).executeTakeFirstOrThrow();
-  const earlier = await readAttempts(ledger, requests.map((request) => request.attempt));
-  const creditFor = await readCredits(ledger, eventId, requests.map((request) => request.fighterLinkCode));
+  const promoter = await tx.db
+    .selectFrom('promoters')
+    .selectAll()
+    .where('id', '=', gala.promoterId)
+    .executeTakeFirstOrThrow();
+  const earlier = await readAttempts(
+    ledger,
+    requests.map((request) => request.attempt),
+  );
+  const creditFor = await readCredits(
+    ledger,
+    eventId,
+    requests.map((request) => request.fighterLinkCode),
+  );
   const countAgainstCaps = await readCaps(ledger, eventId, requests);
   const open = isShopOpen(gala, new Date(ledger.now)) && promoter.iban !== null;
   const deadlines = deadlinesFor(ledger.now, gala);
@@ -66,7 +81,9 @@ export async function takeOrders(ledger: Ledger, eventId: string, requests: Orde
     });
     remember(ledger, earlier, attempt, order.id);
     if (!free && tx.settings.mode === 'serve') ledger.news.due.push(order);
-    return Object.assign(present(order, free ? issueTickets(ledger, order) : [], buyer), { secret: order.secret });
+    return Object.assign(present(order, free ? issueTickets(ledger, order) : [], buyer), {
+      secret: order.secret,
+    });
   }
 
   return requests.map((request) => {

@@ -56,12 +56,16 @@ export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller
   const simulated = settings.mode === 'demo';
   const localTimes = new Map<string, string>();
 
-  function instructionsFor({ iban, accountHolder, dueAt }: OrderRow, facts: OrderFacts): PaymentInstructions | null {
+  function instructionsFor(
+    { iban, accountHolder, dueAt }: OrderRow,
+    facts: OrderFacts,
+  ): PaymentInstructions | null {
     if (!iban) return null;
     const { paymentRef: reference, dueCents: euroCents, currency } = facts;
     const dueAtLocal = localTimes.get(dueAt) ?? atVenue(dueAt, gala.timeZone);
     localTimes.set(dueAt, dueAtLocal);
-    const epcQr = currency === 'EUR' && euroCents > 0 ? epcPayload({ iban, accountHolder, reference, euroCents }) : null;
+    const epcQr =
+      currency === 'EUR' && euroCents > 0 ? epcPayload({ iban, accountHolder, reference, euroCents }) : null;
     return { iban, accountHolder, reference, dueAt, dueAtLocal, epcQr, instantTransfer, simulated };
   }
 

@@ -18,13 +18,27 @@ export const NEWEST_FIRST = { by: ['orders.createdAt', 'orders.id'], direction: 
 export const orderById = ({ db }: Context, orderId: string): Promise<OrderRow> =>
   db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirstOrThrow(absent);
 
-export const ordersOfGala = ({ db }: Context, eventId: string, statuses: readonly OrderStatus[]): Promise<OrderRef[]> =>
-  db.selectFrom('orders').select(['id', 'eventId']).where('eventId', '=', eventId).where('status', 'in', statuses).execute();
+export const ordersOfGala = (
+  { db }: Context,
+  eventId: string,
+  statuses: readonly OrderStatus[],
+): Promise<OrderRef[]> =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'eventId'])
+    .where('eventId', '=', eventId)
+    .where('status', 'in', statuses)
+    .execute();
 
 export async function ticketsOf({ db }: Context, orders: OrderRow[]): Promise<TicketRow[]> {
   const ids = orders.filter((order) => order.paidAt).map((order) => order.id);
   if (ids.length === 0) return [];
-  return db.selectFrom('tickets').selectAll().where('orderId', '=', sql<string>`any(${ids})`).orderBy('position').execute();
+  return db
+    .selectFrom('tickets')
+    .selectAll()
+    .where('orderId', '=', sql<string>`any(${ids})`)
+    .orderBy('position')
+    .execute();
 }
 
 /** Loads what these orders need to be shown, and answers the function that shows one. */
@@ -39,7 +53,11 @@ async function viewOf(ctx: Context, orders: OrderRow[], viewer: Viewer): Promise
   const presenters = new Map(galas.map((gala) => [gala.id, presenterFor(ctx, gala, gala)]));
   const tickets = await ticketsOf(ctx, orders);
   return (order) =>
-    known(presenters, order.eventId)(order, tickets.filter((ticket) => ticket.orderId === order.id), viewer);
+    known(presenters, order.eventId)(
+      order,
+      tickets.filter((ticket) => ticket.orderId === order.id),
+      viewer,
+    );
 }
 
 export const readOrder = async (ctx: Context, order: OrderRow, viewer: Viewer): Promise<Order> =>
@@ -50,8 +68,18 @@ export async function readPromoterOrder(ctx: Context, order: OrderRow, actor: Ac
   return {
     ...(await readOrder(ctx, order, actor)),
     history: order.history,
-    payments: await db.selectFrom('payments').selectAll().where('orderId', '=', order.id).orderBy('createdAt').execute(),
-    refunds: await db.selectFrom('refunds').selectAll().where('orderId', '=', order.id).orderBy('createdAt').execute(),
+    payments: await db
+      .selectFrom('payments')
+      .selectAll()
+      .where('orderId', '=', order.id)
+      .orderBy('createdAt')
+      .execute(),
+    refunds: await db
+      .selectFrom('refunds')
+      .selectAll()
+      .where('orderId', '=', order.id)
+      .orderBy('createdAt')
+      .execute(),
   };
 }
 

@@ -31,14 +31,30 @@ const canGetTickets = (ledger: Ledger, order: OrderRow): boolean =>
 export function receive(ledger: Ledger, order: OrderRow, payment: Payment): void {
   const { amountCents, method, payerName = null, payerIban = null } = payment;
   const createdAt = ledger.now;
-  ledger.payments.push({ id: randomUUID(), orderId: order.id, amountCents, method, payerName, payerIban, createdAt });
-  amend(ledger, order, { receivedCents: order.receivedCents + amountCents }, { step: 'payment', amountCents });
+  ledger.payments.push({
+    id: randomUUID(),
+    orderId: order.id,
+    amountCents,
+    method,
+    payerName,
+    payerIban,
+    createdAt,
+  });
+  amend(
+    ledger,
+    order,
+    { receivedCents: order.receivedCents + amountCents },
+    { step: 'payment', amountCents },
+  );
   if (inHand(order) >= order.totalCents && canGetTickets(ledger, order)) issueTickets(ledger, order);
   else if (isPending(order) && method === 'transfer') ledger.news.due.push(order);
 }
 
 /** Takes the locks of all galas concerned, in id order, so call it once in a transaction. */
-export async function recordPayments(ctx: Context, payments: (Payment & { orderId: string })[]): Promise<void> {
+export async function recordPayments(
+  ctx: Context,
+  payments: (Payment & { orderId: string })[],
+): Promise<void> {
   if (payments.length === 0) return;
   const refs = await ctx.db
     .selectFrom('orders')
@@ -70,4 +86,6 @@ export const payOrder = (
 
 /** Pays each pending order what is still due on it, and says how many there were. */
 export const payInFull = (ctx: Context, refs: OrderRef[], method: PaymentMethod): Promise<number> =>
-  changeOrders(ctx, refs, isPending, (ledger, order) => receive(ledger, order, { amountCents: dueOn(order), method }));
+  changeOrders(ctx, refs, isPending, (ledger, order) =>
+    receive(ledger, order, { amountCents: dueOn(order), method }),
+  );

@@ -18,7 +18,9 @@ type Chosen = Pick<TicketRow, 'id' | 'ticketTypeId'>[];
 export function giveBack(ledger: Ledger, order: OrderRow, amountCents: number, voids: Chosen | 'all'): void {
   const affected = order.lines.map((line) => {
     const voiding =
-      voids === 'all' ? line.qty - line.voided : voids.filter((each) => each.ticketTypeId === line.ticketTypeId).length;
+      voids === 'all'
+        ? line.qty - line.voided
+        : voids.filter((each) => each.ticketTypeId === line.ticketTypeId).length;
     const leftCents = line.qty * line.priceCents - line.refundedCents;
     return { line, voiding, leftCents, voidedCents: voiding * line.priceCents };
   });
@@ -30,7 +32,12 @@ export function giveBack(ledger: Ledger, order: OrderRow, amountCents: number, v
   }));
   const refundedCents = order.refundedCents + amountCents;
   const status = voids === 'all' ? 'refunded' : 'partially_refunded';
-  amend(ledger, order, { status, lines, refundedCents }, amountCents > 0 ? { step: 'refund', amountCents } : undefined);
+  amend(
+    ledger,
+    order,
+    { status, lines, refundedCents },
+    amountCents > 0 ? { step: 'refund', amountCents } : undefined,
+  );
 
   if (voids === 'all') ledger.voided.orderIds.push(order.id);
   else ledger.voided.ticketIds.push(...voids.map((ticket) => ticket.id));

@@ -8,7 +8,12 @@ import { amend, known } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
 
 /** Notes that the promoter has sent back all that the order is owed. */
-export const repayOrder = (ctx: Context, ref: OrderRef, { amountCents }: RepaymentInput, attempt?: Attempt): Promise<string> =>
+export const repayOrder = (
+  ctx: Context,
+  ref: OrderRef,
+  { amountCents }: RepaymentInput,
+  attempt?: Attempt,
+): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) =>
     once(ledger, attempt, async () => {
       const order = known(orders, ref.id);

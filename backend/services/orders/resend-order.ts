@@ -33,7 +33,12 @@ export const resendOrder = (ctx: Context, ref: OrderRef, input: ResendInput): Pr
     const address = input.buyerEmail ?? order.buyerEmail;
     if (!isOpen(order)) throw conflict('order_closed');
     if (!address) throw invalid('address_needed', { field: 'buyerEmail' });
-    await spend(ledger.tx, { key: `resend ${order.id}`, limit: 5, perSeconds: 86_400, code: 'resent_too_often' });
+    await spend(ledger.tx, {
+      key: `resend ${order.id}`,
+      limit: 5,
+      perSeconds: 86_400,
+      code: 'resent_too_often',
+    });
 
     // A first address corrects nothing: the tickets that the box office handed over stay good.
     if (!order.buyerEmail) {

@@ -22,12 +22,16 @@ const patternFor = (word: string): string =>
 function wordsIn(q: string): string[] {
   const code = foldCode(q);
   const number = orderNumberIn(code);
-  return fold(number === code ? q.replace(/^#/, '') : number).split(' ').filter(Boolean);
+  return fold(number === code ? q.replace(/^#/, '') : number)
+    .split(' ')
+    .filter(Boolean);
 }
 
 /** Null for an account that has no promoter profile yet. */
 async function ordersSoldBy(ctx: Context, actor: Actor, eventId: string | undefined) {
-  const promoterId = eventId ? (await ownGala(ctx, actor, eventId)).promoterId : (await promoterOf(ctx, actor))?.id;
+  const promoterId = eventId
+    ? (await ownGala(ctx, actor, eventId)).promoterId
+    : (await promoterOf(ctx, actor))?.id;
   if (!promoterId) return null;
   const query = ctx.db
     .selectFrom('orders')
@@ -60,7 +64,11 @@ export async function searchOrders(
   return { items: items.map(summaryOf), next };
 }
 
-export async function listOwed(ctx: Context, actor: Actor, { eventId, ...page }: OwedQuery): Promise<Page<OwedOrder>> {
+export async function listOwed(
+  ctx: Context,
+  actor: Actor,
+  { eventId, ...page }: OwedQuery,
+): Promise<Page<OwedOrder>> {
   const sold = await ordersSoldBy(ctx, actor, eventId);
   if (!sold) return NOTHING;
   const owed = sold.query
@@ -79,7 +87,10 @@ export async function listOwed(ctx: Context, actor: Actor, { eventId, ...page }:
     )
     .selectAll('payer');
   const { items, next } = await readPage(owed, { ...NEWEST_FIRST, direction: 'asc' }, page);
-  return { items: items.map((row) => ({ ...summaryOf(row), payerName: row.payerName, payerIban: row.payerIban })), next };
+  return {
+    items: items.map((row) => ({ ...summaryOf(row), payerName: row.payerName, payerIban: row.payerIban })),
+    next,
+  };
 }
 
 export const orderByNumber = ({ db }: Context, eventId: string, typed: string): Promise<OrderRow> =>

@@ -10,7 +10,11 @@ import { openOrder, priceLines, readCredits } from './new-order';
 import { inLedger } from './open-ledger';
 import { receive } from './record-payments';
 
-const CLOSED = { draft: 'gala_not_published', cancelled: 'gala_cancelled', finished: 'gala_finished' } as const;
+const CLOSED = {
+  draft: 'gala_not_published',
+  cancelled: 'gala_cancelled',
+  finished: 'gala_finished',
+} as const;
 
 interface Sale extends SaleInput {
   eventId: string;

@@ -17,16 +17,28 @@ const mailable = (orders: OrderRow[]): { orderId: string }[] =>
   orders.filter((order) => order.buyerEmail).map((order) => ({ orderId: order.id }));
 
 /** Tickets and instructions are always mailed. Of a failure or a refund, an account hears by its own switches. */
-export async function tellBuyers({ tx, news: { due, paid, failed, cancelled, refunded } }: Ledger): Promise<void> {
+export async function tellBuyers({
+  tx,
+  news: { due, paid, failed, cancelled, refunded },
+}: Ledger): Promise<void> {
   await queueMail(tx, 'paymentDue', mailable(due));
   await queueMail(tx, 'tickets', mailable(paid));
   await queueMail(tx, 'orderEnded', mailable(cancelled));
-  await notifyOrdersPaid(tx, paid.map((order) => newsOf(order)));
+  await notifyOrdersPaid(
+    tx,
+    paid.map((order) => newsOf(order)),
+  );
 
-  const toldOfFailure = await notifyOrdersFailed(tx, failed.map((order) => newsOf(order)));
+  const toldOfFailure = await notifyOrdersFailed(
+    tx,
+    failed.map((order) => newsOf(order)),
+  );
   await queueMail(tx, 'orderEnded', mailable(failed.filter((order) => !toldOfFailure.has(order.id))));
 
-  const toldOfRefund = await notifyOrdersRefunded(tx, refunded.map(({ order, cents }) => newsOf(order, cents)));
+  const toldOfRefund = await notifyOrdersRefunded(
+    tx,
+    refunded.map(({ order, cents }) => newsOf(order, cents)),
+  );
   await queueMail(
     tx,
     'orderRefunded',

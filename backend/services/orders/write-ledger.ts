@@ -67,6 +67,8 @@ export async function writeLedger(ledger: Ledger): Promise<void> {
     .execute(ledger.tx.db)
     // One key at once for two galas: no lock keeps those apart.
     .catch((error: unknown) =>
-      ledger.keys.length === 1 ? onViolation({ key_taken: () => conflict('key_reused') })(error) : Promise.reject(error),
+      ledger.keys.length === 1
+        ? onViolation({ key_taken: () => conflict('key_reused') })(error)
+        : Promise.reject(error),
     );
 }
