@@ -7,7 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { categoryIcons } from './categories';
 
-export const POSTER_RATIO = 16 / 9;
+export const POSTER_RATIO = 16 / 10;
 
 export const isForSale = (event: EventSummary): boolean =>
   event.ticketsOnSale && event.fromPriceCents !== null;

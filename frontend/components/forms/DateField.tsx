@@ -14,7 +14,6 @@ export function DateField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <DateInput
-      icon="event"
       value={field.value ?? ''}
       onChange={field.onChange}
       error={fieldState.error?.message}

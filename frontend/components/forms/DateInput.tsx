@@ -4,7 +4,7 @@ import { type ReactNode, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Text, Touchable } from '@/components/common';
+import { Icon, Text, Touchable } from '@/components/common';
 import { useTheme } from '@/components/theme';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -64,7 +64,7 @@ export function DateInput({ time, value, onChange, ...look }: DateInputProps): R
     );
 
   return (
-    <FieldFrame {...look} noteId={noteId} raised={!!value} cover={cover}>
+    <FieldFrame {...look} noteId={noteId} raised={!!value} cover={cover} trailing={<Icon name="event" />}>
       <Text aria-hidden style={styles.value}>
         {shown}
       </Text>

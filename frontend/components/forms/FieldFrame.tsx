@@ -72,13 +72,19 @@ export function FieldFrame({
     <Stack gap="xs">
       <Row
         gap="md"
-        style={[styles.box, disabled && styles.off, focused && styles.focused, !!error && styles.wrong]}
+        style={[
+          styles.box,
+          disabled && styles.off,
+          focused && styles.focused,
+          !!error && styles.wrong,
+          focused && !!error && styles.wrongRing,
+        ]}
       >
         {icon && <Icon name={icon} tone={tone} />}
         <Stack gap="none" grow>
           <View aria-hidden style={styles.label}>
             <Text variant="tiny" tone={tone} numberOfLines={1}>
-              {raised ? label : ' '}
+              {raised ? label : '\u00a0'}
             </Text>
           </View>
           {children}
@@ -109,6 +115,7 @@ export const useFieldStyles = themed(({ colors, tones }) => ({
   off: { backgroundColor: colors.inset, borderColor: colors.hairline },
   focused: { borderColor: tones.accent.text, boxShadow: `0 0 0 1.5px ${tones.accent.text}` },
   wrong: { borderColor: tones.danger.text },
+  wrongRing: { boxShadow: `0 0 0 1.5px ${tones.danger.text}` },
   // The control reaches up under the label, so that a tap anywhere in the box lands on it.
   label: { paddingTop: space.sm, marginBottom: -space.xl, pointerEvents: 'none' },
   resting: { position: 'absolute', top: space.lg, left: 0, right: 0, pointerEvents: 'none' },

@@ -1,9 +1,11 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { type FieldError, type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps, Stack } from '@/components/common';
+import { Button, type ButtonProps, Row, Stack } from '@/components/common';
 import { confirmDiscard, Notice, Sheet, useLeaveGuard } from '@/components/shared';
+import { PageFrameContext } from '@/components/shared/page-frame';
+import { useLayout } from '@/components/theme';
 
 import { WHOLE_FORM } from './resolver';
 import type { FormHandle } from './use-form';
@@ -46,10 +48,19 @@ export function SubmitButton<Input extends FieldValues, Output>({
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const fault = errors.root ?? (errors[WHOLE_FORM] as FieldError | undefined);
   const failure = fault?.message ?? (Object.keys(errors).length > 0 && t('common.checkFields'));
-  return (
+  const notice = !!failure && <Notice tone="danger" message={failure} />;
+  const submit = <Button writes {...button} busy={isSubmitting} onPress={form.submit} />;
+  const { width, inFoot } = use(PageFrameContext);
+  const { phone } = useLayout();
+  return inFoot && !phone && width !== 'narrow' ? (
+    <Row gap="lg">
+      <Stack grow>{notice}</Stack>
+      <Stack style={{ minWidth: 220 }}>{submit}</Stack>
+    </Row>
+  ) : (
     <Stack gap="sm">
-      {!!failure && <Notice tone="danger" message={failure} />}
-      <Button writes {...button} busy={isSubmitting} onPress={form.submit} />
+      {notice}
+      {submit}
     </Stack>
   );
 }

@@ -7,6 +7,7 @@ import { type ContentWidth, space, themed } from '@/components/theme';
 import { column, PageFrameContext, type Refresh } from './page-frame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { PullToRefresh } from './Refresh';
+import { useCramped } from './use-cramped';
 import { useDocumentTitle } from './use-document-title';
 
 export interface PageProps extends PageHeaderProps {
@@ -40,6 +41,7 @@ export function Page({
   // The keyboard's height is measured from the window, so it must know what lies above this page.
   const [top, setTop] = useState(0);
   const [offered, offerRefresh] = useState<{ refresh: Refresh }>();
+  const cramped = useCramped();
   useDocumentTitle(documentTitle ?? header.title);
 
   return (
@@ -49,14 +51,16 @@ export function Page({
       onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.page}>
-        {!bare && <PageHeader {...header} width={width} onRefresh={onRefresh ?? offered?.refresh} />}
-        <PageFrameContext value={{ width, banner: header.banner, offerRefresh }}>
+        {!bare && !cramped && (
+          <PageHeader {...header} width={width} onRefresh={onRefresh ?? offered?.refresh} />
+        )}
+        <PageFrameContext value={{ width, offerRefresh }}>
           {scroll ? (
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-              contentContainerStyle={[column(width), styles.content, header.banner && styles.underBanner]}
+              contentContainerStyle={[column(width), styles.content]}
             >
               {children}
             </ScrollView>
@@ -69,7 +73,7 @@ export function Page({
         {!!foot && (
           <View style={styles.foot}>
             <Stack gap="sm" style={column(width)}>
-              {foot}
+              <PageFrameContext value={{ width, inFoot: true }}>{foot}</PageFrameContext>
             </Stack>
           </View>
         )}
@@ -80,8 +84,7 @@ export function Page({
 
 const useStyles = themed(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  content: { flexGrow: 1, gap: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
-  underBanner: { paddingTop: space.lg },
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
   foot: {
     paddingVertical: space.md,
     backgroundColor: colors.bar,

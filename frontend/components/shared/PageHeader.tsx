@@ -39,7 +39,7 @@ export function PageHeader({
   const back = useBack();
   const round = banner ? 'banner' : 'card';
   return (
-    <View style={banner && styles.banner}>
+    <View style={banner ? styles.banner : styles.plain}>
       {banner && <View style={[styles.circle, styles.leftCircle]} />}
       {banner && <View style={[styles.circle, styles.rightCircle]} />}
       <Row style={[column(width), styles.row, !phone && styles.roomy]}>
@@ -75,6 +75,7 @@ export function PageHeader({
 }
 
 const useStyles = themed(({ colors }) => ({
+  plain: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   banner: { backgroundColor: colors.banner, overflow: 'hidden' },
   circle: {
     position: 'absolute',
@@ -85,6 +86,6 @@ const useStyles = themed(({ colors }) => ({
   leftCircle: { width: 140, height: 140, left: -48, top: -76 },
   rightCircle: { width: 200, height: 200, right: -56, bottom: -132 },
   row: { minHeight: 68, paddingVertical: space.md },
-  roomy: { paddingVertical: space.page },
+  roomy: { paddingVertical: space.lg },
   afterBack: { marginLeft: space.xs },
 }));

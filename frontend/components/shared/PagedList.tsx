@@ -48,7 +48,7 @@ export function PagedList<Item>({
   gap = 'md',
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
-  const { width, banner, offerRefresh } = use(PageFrameContext);
+  const { width, offerRefresh } = use(PageFrameContext);
   const { refetch } = query;
   const shown = isWithheld(query.error) ? undefined : items;
   const gutter = space[gap] / 2;
@@ -71,7 +71,7 @@ export function PagedList<Item>({
         </View>
       )}
       ListHeaderComponent={
-        <Stack style={{ paddingHorizontal: gutter, paddingTop: banner ? space.lg : space.xs }}>
+        <Stack style={{ paddingHorizontal: gutter, paddingTop: header ? space.lg : space.xs }}>
           {header}
           {shown && query.data && <StaleNotice query={query} />}
           <View />

@@ -7,7 +7,8 @@ export type Refresh = () => Promise<unknown>;
 
 interface PageFrame {
   width: ContentWidth;
-  banner?: boolean;
+  /** Inside the foot bar. */
+  inFoot?: boolean;
   /** Lets a list put its refresh button in the page's header. */
   offerRefresh?: (offer: { refresh: Refresh } | undefined) => void;
 }

@@ -31,7 +31,7 @@ export const typography = {
   card: type('JakartaBold', 16, 22),
   body: type('JakartaRegular', 16, 24),
   small: type('JakartaRegular', 14, 20),
-  tiny: type('JakartaRegular', 12, 16),
+  tiny: { ...type('JakartaRegular', 12, 16), letterSpacing: 0.2 },
   label: type('JakartaBold', 14, 18),
   tinyLabel: type('JakartaBold', 12, 16),
   button: type('JakartaHeavy', 16, 20),

@@ -18,7 +18,7 @@ export function Events({ route, navigation }: ScreenProps<'Events'>): ReactNode 
   const options = [{ value: undefined, label: t('common.all') }, ...useCategoryOptions()];
 
   const header = (
-    <Stack style={{ paddingTop: phone ? space.md : space.xl }}>
+    <Stack style={{ paddingTop: phone ? space.none : space.md }}>
       <Row>
         <Stack gap="xs" grow>
           <Heading level={1} variant={phone ? 'page' : 'hero'}>

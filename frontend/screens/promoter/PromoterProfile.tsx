@@ -84,7 +84,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
         </Card>
         <Card icon="confirmation-number" title={t('promoter.section.tickets')} gap="lg">
           <PictureField {...field('ticketLogoUrl')} hint={t('promoter.hint.ticketLogoUrl')} />
-          <TextField {...field('terms')} multiline hint={t('promoter.hint.terms')} />
+          <TextField {...field('terms')} multiline numberOfLines={8} hint={t('promoter.hint.terms')} />
         </Card>
       </Form>
     </Page>

@@ -1,0 +1,61 @@
+import type { GalaInput } from '@csm/contract/schemas/galas';
+
+import { mergeGala } from './merge-gala';
+
+const standing = { id: 'standing', name: 'Standing', priceCents: 3000, capacity: 100 };
+const ringside = { id: 'ringside', name: 'Ringside', priceCents: 7500, capacity: 10 };
+const base = {
+  name: 'Harbour Fight Night',
+  city: 'Amsterdam',
+  categories: ['mma'],
+  ticketTypes: [standing, ringside],
+} as GalaInput;
+
+const merge = (mine: Partial<GalaInput>, theirs: Partial<GalaInput>) =>
+  mergeGala(base, { ...base, ...mine }, { ...base, ...theirs });
+
+test('edits of different fields are both kept', () => {
+  expect(merge({ name: 'Dock Night' }, { categories: ['boxing'] })).toEqual({
+    merged: { ...base, name: 'Dock Night', categories: ['boxing'] },
+    clashes: [],
+  });
+});
+
+test('one field edited in two ways keeps my value and reports theirs, and edited alike is no clash', () => {
+  const { merged, clashes } = merge({ name: 'Mine', city: 'Delft' }, { name: 'Theirs', city: 'Delft' });
+  expect(merged).toMatchObject({ name: 'Mine', city: 'Delft' });
+  expect(clashes).toEqual([{ field: 'name', mine: 'Mine', theirs: 'Theirs' }]);
+});
+
+test('ticket types are joined by id, whatever their order', () => {
+  const { merged, clashes } = merge(
+    { ticketTypes: [ringside, { ...standing, priceCents: 3500, capacity: 150 }] },
+    {
+      ticketTypes: [
+        { ...standing, capacity: 200 },
+        { ...ringside, name: 'Front row' },
+      ],
+    },
+  );
+  expect(merged.ticketTypes).toEqual([
+    { ...ringside, name: 'Front row' },
+    { ...standing, priceCents: 3500, capacity: 150 },
+  ]);
+  expect(clashes).toEqual([
+    { field: 'capacity', type: { place: 1, name: 'Standing' }, mine: 150, theirs: 200 },
+  ]);
+});
+
+test('types that either side added are kept, and those that either side deleted are gone', () => {
+  const mine = { name: 'Balcony', priceCents: 2000, capacity: 50 };
+  const theirs = { id: 'table', name: 'Table', priceCents: 9000, capacity: 8 };
+  const { merged } = merge({ ticketTypes: [standing, mine] }, { ticketTypes: [ringside, theirs] });
+  expect(merged.ticketTypes).toEqual([mine, theirs]);
+});
+
+test('a type that one side edited and the other deleted stays', () => {
+  const myEdit = { ...standing, capacity: 1 };
+  const theirEdit = { ...ringside, capacity: 2 };
+  const { merged } = merge({ ticketTypes: [myEdit] }, { ticketTypes: [theirEdit] });
+  expect(merged.ticketTypes).toEqual([{ ...myEdit, id: undefined }, theirEdit]);
+});

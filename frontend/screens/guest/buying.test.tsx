@@ -1,0 +1,132 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pollDelay } from '@/hooks/buying';
+import { signOut } from '@/hooks/session';
+import { useSession } from '@/store/session';
+import { keepOrder, openWallet, useWallet } from '@/store/wallet';
+import { anAccount, signIn } from '@/test/accounts';
+import { renderApp } from '@/test/render';
+import { refusal, server, timedOut } from '@/test/server';
+
+const promoter = { name: 'Brandvoort Events', federation: '', terms: '', ticketLogoUrl: null };
+const standing = {
+  id: 'standing',
+  name: 'Standing',
+  priceCents: 3000,
+  currency: 'EUR',
+  remaining: 40,
+  paused: false,
+};
+const event = {
+  id: 'harbour',
+  name: 'Harbour Fight Night',
+  posterUrl: null,
+  startsAt: '2099-03-06T18:30:00Z',
+  startsAtLocal: '2099-03-06T19:30:00',
+  venueName: 'Dokhal',
+  city: 'Amsterdam',
+  country: 'NL',
+  categories: ['mma'],
+  currency: 'EUR',
+  status: 'published',
+  ticketsOnSale: true,
+  fromPriceCents: 3000,
+  ticketTypes: [standing],
+  promoter,
+};
+
+const paidOrder = (id: string, changes = {}): any => ({
+  id,
+  number: 'K7M2P9QX',
+  status: 'paid',
+  currency: 'EUR',
+  totalCents: 3000,
+  createdAt: '2027-01-04T10:00:00Z',
+  lines: [{ ticketTypeId: 'standing', name: 'Standing', qty: 1, priceCents: 3000 }],
+  tickets: [
+    { id: 't', code: 'ABCDEFGHJK0123456789', shortCode: 'ABCDEFGHJK', typeName: 'Standing', void: false },
+  ],
+  event,
+  promoter,
+  mine: false,
+  ...changes,
+});
+
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+beforeEach(openWallet);
+
+test('at most 10 tickets of a type can be chosen', async () => {
+  server.on('GET /events/harbour', event);
+  await renderApp('/events/harbour/checkout');
+  await screen.findByText('Choose your tickets');
+  for (let tap = 0; tap < 11; tap++) await press('More: Standing');
+  expect(screen.getByText('10 tickets')).toBeOnTheScreen();
+  expect(screen.getByText('€300.00')).toBeOnTheScreen();
+});
+
+test('an order that timed out is sent again with the same key, also when it took the last seat', async () => {
+  server.on('GET /events/harbour', event);
+  server.on('POST /orders', () => {
+    server.on('GET /events/harbour', {
+      ...event,
+      fromPriceCents: null,
+      soldOut: true,
+      ticketTypes: [{ ...standing, remaining: 0 }],
+    });
+    return timedOut;
+  });
+  await renderApp('/events/harbour/checkout?code=ab12');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Sanne Bakker');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'sanne@example.org');
+  await press('More: Standing');
+  await press('Order and pay');
+  await screen.findByText('Sold out');
+
+  server.on('POST /orders', { ...paidOrder('first'), secret: 'hush' });
+  server.on('GET /orders/first', paidOrder('first'));
+  await press('Order and pay');
+  expect(await screen.findByRole('img', { name: 'QR code of ticket 1' })).toBeOnTheScreen();
+  const [first, second] = server.callsTo('POST /orders');
+  expect(first.body).toMatchObject({
+    fighterLinkCode: 'AB12',
+    lines: [{ ticketTypeId: 'standing', qty: 1 }],
+  });
+  expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
+  await waitFor(() => expect(server.callsTo('GET /orders/first')[0].headers['Order-Secret']).toBe('hush'));
+});
+
+test("signing out takes the account's tickets off the device, and leaves what was bought as a guest", async () => {
+  await keepOrder({ order: paidOrder('guest'), secret: 'hush', ownerId: null, keptAt: 1 });
+  await signIn();
+  server.on('GET /me/orders', {
+    items: ['guest', 'own'].map((id) => paidOrder(id, { mine: true })),
+    next: null,
+  });
+  await renderApp('/tickets');
+  await waitFor(() => expect(Object.keys(useWallet.getState())).toEqual(['guest', 'own']));
+  await act(signOut);
+  await act(openWallet);
+  expect(Object.keys(useWallet.getState())).toEqual(['guest']);
+});
+
+test("an expired login leaves the account's tickets ready for the door", async () => {
+  await signIn();
+  await keepOrder({ order: paidOrder('own'), ownerId: anAccount().id, keptAt: 1 });
+  useSession.setState({ account: null });
+  await renderApp('/orders/own');
+  expect(await screen.findByText('ABCDE FGHJK')).toBeOnTheScreen();
+  expect(server.callsTo('GET /orders/own')).toEqual([]);
+});
+
+test('a link with a wrong secret does not replace the right one', async () => {
+  await keepOrder({ order: paidOrder('guest'), secret: 'hush', ownerId: null, keptAt: 1 });
+  server.on('GET /orders/guest', refusal(404, 'not_found', 'Not found.'));
+  await renderApp('/orders/guest#hus');
+  await screen.findByText('Not found.');
+  expect(useWallet.getState().guest.secret).toBe('hush');
+});
+
+test('polling starts within a second and slows to 30 seconds', () => {
+  expect([0, 11, 10_000].map(pollDelay)).toEqual([1000, 30_000, 30_000]);
+});
