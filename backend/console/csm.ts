@@ -1,17 +1,22 @@
 #!/usr/bin/env node
 import { version } from '../../package.json';
 import { StartFault } from '../support/start-fault';
+import { runBackup, runRestore } from './run-backup';
 import { runServer } from './run-server';
 
 const USAGE = `Usage: csm COMMAND
 
   demo           the server with sample data, simulated payments and a mailbox page
   serve          the real server; needs PUBLIC_URL, SMTP_URL and OPERATOR_EMAILS
+  backup FILE    write all data and uploads to FILE
+  restore FILE   read FILE into an empty database
 
 Settings are environment variables: see docs/server.md.`;
 
 async function run([command, ...rest]: string[]): Promise<void> {
   if ((command === 'demo' || command === 'serve') && rest.length === 0) return runServer(command);
+  if (command === 'backup' && rest[0] && rest.length === 1) return runBackup(rest[0]);
+  if (command === 'restore' && rest[0] && rest.length === 1) return runRestore(rest[0]);
   if (command === '--version') return console.log(version);
   if (command === '--help' || command === 'help') return console.log(USAGE);
   console.error(USAGE);

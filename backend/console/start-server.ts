@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import type { Clock, Context } from '../context';
 import { connect } from '../database/connect';
 import { startJobQueue } from '../database/job-queue';
-import { claimFor, migrate } from '../database/migrate';
+import { migrateFor } from '../database/migrate';
 import { hearSignals } from '../database/signals';
 import { createDemo, type Demo } from '../demo';
 import { buildApp } from '../http/build-app';
@@ -45,8 +45,7 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
     const signals = await hearSignals(engine);
 
     const { ctx, demo } = await engine.exclusively(async () => {
-      await migrate(db);
-      await claimFor(db, settings.mode);
+      await migrateFor(db, settings.mode);
       const queue = await startJobQueue(db, log);
       stops.push(() => queue.stop({ graceful: false, close: false }));
       const ctx: Context = { db, queue, signals, clock, settings, log };

@@ -18,17 +18,28 @@ export async function migrate(db: Database, target?: string): Promise<void> {
   if (error) throw error;
 }
 
+export async function lastMigration(db: Database): Promise<string> {
+  const { rows } = await sql<{ name: string }>`select max(name) as name from kysely_migration`.execute(db);
+  return rows[0]?.name ?? '';
+}
+
+/** The command that first ran on this database, if one has. */
+export async function madeBy(db: Database): Promise<Mode | undefined> {
+  const { rows } =
+    await sql`select from pg_tables where schemaname = 'public' and tablename = 'installation'`.execute(db);
+  return rows.length === 0
+    ? undefined
+    : (await db.selectFrom('installation').select('mode').executeTakeFirst())?.mode;
+}
+
 /** Keeps simulated payments away from real orders, and sample accounts off a real server. */
-export async function claimFor(db: Database, mode: Mode): Promise<void> {
-  await db
-    .insertInto('installation')
-    .values({ mode })
-    .onConflict((taken) => taken.doNothing())
-    .execute();
-  const made = await db.selectFrom('installation').select('mode').executeTakeFirstOrThrow();
-  if (made.mode !== mode) {
+export async function migrateFor(db: Database, mode: Mode): Promise<void> {
+  const maker = await madeBy(db);
+  if (maker && maker !== mode) {
     throw new StartFault(
-      `This database belongs to csm ${made.mode}. Give csm ${mode} another DATA_DIR or DATABASE_URL.`,
+      `This database belongs to csm ${maker}. Give csm ${mode} another DATA_DIR or DATABASE_URL.`,
     );
   }
+  await migrate(db);
+  if (!maker) await db.insertInto('installation').values({ mode }).execute();
 }

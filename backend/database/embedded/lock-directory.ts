@@ -18,6 +18,8 @@ export const lockDirectory = (dataDir: string): Promise<() => Promise<void>> =>
     retries: { retries: (STALE_MS + 1500) / 250, factor: 1, minTimeout: 250 },
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ELOCKED'
-      ? new StartFault(`DATA_DIR ${dataDir} is in use by another csm process.`)
+      ? new StartFault(
+          `DATA_DIR ${dataDir} is in use by another csm process. Stop it first; its nightly backups are in ${join(dataDir, 'backups')}.`,
+        )
       : error;
   });

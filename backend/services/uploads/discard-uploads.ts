@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { uploadPath } from './store-upload';
 
-const inUse = sql<boolean>`exists (
+export const inUse = sql<boolean>`exists (
   select from (
     select poster from events union all select ticket_logo from promoters union all select logo from gyms
     union all select upload from fighter_photos union all select song from registrations
