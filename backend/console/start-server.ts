@@ -13,8 +13,9 @@ import { startDelivering } from '../jobs/deliver-notifications';
 import { startSendingMail } from '../jobs/send-mail';
 import { startSweeps } from '../jobs/sweeps';
 import { smtpMailer } from '../mail/smtp';
+import { backUpNightly } from '../services/backups/nightly-backup';
 import { createLog } from '../support/log';
-import type { Stop } from '../support/repeat';
+import { repeat, type Stop } from '../support/repeat';
 import type { Settings } from '../support/settings';
 import { openFrontDoor } from './front-door';
 
@@ -23,6 +24,8 @@ export interface RunningServer {
   demo: Demo | undefined;
   stop: Stop;
 }
+
+const BACKUP_CHECK_MS = 600_000;
 
 const systemClock: Clock = { now: () => new Date() };
 
@@ -63,6 +66,7 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
       startSweeps(ctx),
     );
     if (demo) stops.push(demo.start());
+    else if (!settings.databaseUrl) stops.push(repeat(log, BACKUP_CHECK_MS, () => backUpNightly(ctx)));
 
     const app = await buildApp(ctx, {
       routes: [...routes, ...(demo?.routes ?? [])],

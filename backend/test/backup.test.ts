@@ -12,6 +12,7 @@ import { readStorageSettings } from '../support/settings';
 import { makeAccount } from './support/accounts';
 import { Client, ok } from './support/client';
 import { OPERATOR } from './support/environment';
+import { eventually } from './support/eventually';
 import { promoterFields } from './support/galas';
 import { runCsm, spawnServer } from './support/process';
 import { TestServer } from './support/server';
@@ -112,14 +113,15 @@ describe('a backup', () => {
   it.skipIf(postgresUrl)('is written each night by an embedded server, which keeps seven', async () => {
     const server = await new TestServer().open();
     onTestFinished(() => server.close());
-    await backUpNightly(server.ctx);
+    const kept = () => readdir(join(server.env.DATA_DIR, 'backups')).catch(() => []);
+    await eventually('the night that was missed', async () => (await kept()).some((name) => name.endsWith('.gz')));
     for (let day = 11; day <= 19; day++) {
       server.clock.set(new Date(2090, 0, day, 4, 1));
       await backUpNightly(server.ctx);
     }
     server.clock.set(new Date(2090, 0, 20, 3, 50));
     await backUpNightly(server.ctx);
-    expect((await readdir(join(server.env.DATA_DIR, 'backups'))).sort()).toEqual(
+    expect((await kept()).sort()).toEqual(
       [13, 14, 15, 16, 17, 18, 19].map((day) => `2090-01-${day}.tar.gz`),
     );
   });

@@ -16,7 +16,6 @@ const NIGHTLY = /^\d{4}-\d\d-\d\d\.tar\.gz$/;
  * clock, or at the first chance after a night that was missed.
  */
 export async function backUpNightly(ctx: Context): Promise<void> {
-  if (ctx.settings.databaseUrl) return;
   const folder = join(ctx.settings.dataDir, 'backups');
   const name = `${format(subHours(ctx.clock.now(), AT_HOUR), 'yyyy-MM-dd')}.tar.gz`;
   await mkdir(folder, { recursive: true });
