@@ -7,6 +7,8 @@ import type {
 } from '@csm/contract/schemas/roster';
 import { useMutation } from '@tanstack/react-query';
 
+import { toast } from '@/components/shared/toast';
+import { i18n } from '@/lib/i18n';
 import { decideOnMember, importFighter, readRoster, refreshRoster, searchRegistry } from '@/services/roster';
 
 import { fighterKey } from './fighter';
@@ -23,14 +25,21 @@ export const useRoster = (gymId: string, state: 'pending' | 'active'): Paged<Ros
 export const useMemberDecision = (
   decision: Parameters<typeof decideOnMember>[2],
 ): Write<RosterFighter, Membership> =>
-  useWrite(({ gymId, fighterId }) => decideOnMember(gymId, fighterId, decision), { invalidates });
+  useWrite(({ gymId, fighterId }) => decideOnMember(gymId, fighterId, decision), {
+    invalidates,
+    onSuccess: (_, { firstName, lastName }) =>
+      toast(i18n.t(`gym.roster.done.${decision}`, { name: `${firstName} ${lastName}` })),
+  });
 
 /** Asked for by a button and never cached, since searches are counted. */
 export const useRegistrySearch = (gymId: string): Write<string, RegistryHit> =>
   useMutation({ mutationFn: (licenceNumber) => searchRegistry(gymId, licenceNumber) });
 
 export const useImportFighter = (gymId: string): Write<RosterImport, Membership> =>
-  useWrite((input) => importFighter(gymId, input), { invalidates });
+  useWrite((input) => importFighter(gymId, input), { invalidates, done: i18n.t('gym.import.done') });
 
 export const useRefreshRoster = (gymId: string): Write<void, RosterRefresh> =>
-  useWrite(() => refreshRoster(gymId), { invalidates });
+  useWrite(() => refreshRoster(gymId), {
+    invalidates,
+    onSuccess: ({ updated }) => toast(i18n.t('gym.roster.refreshed', { count: updated })),
+  });

@@ -14,6 +14,7 @@ export { chooseAction, confirm } from './questions';
 export * from './RecordCard';
 export { RefreshButton } from './Refresh';
 export * from './Sheet';
+export * from './ShortList';
 export * from './SuccessTick';
 export * from './Timeline';
 export { toast } from './toast';

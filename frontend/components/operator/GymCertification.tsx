@@ -1,0 +1,66 @@
+import { certificationInput, type Gym } from '@csm/contract/schemas/gyms';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card } from '@/components/common';
+import { standingLooks } from '@/components/fighter/Standing';
+import { DateField, FormSheet, SearchBox, useForm } from '@/components/forms';
+import { ListRow, ShortList } from '@/components/shared';
+import { useAllGyms, useCertifyGym } from '@/hooks/operator';
+import { useFormat } from '@/hooks/useFormat';
+
+function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { mutateAsync } = useCertifyGym(gym.id);
+  const form = useForm({
+    schema: certificationInput,
+    defaultValues: { certifiedUntil: gym.certifiedUntil ?? '' },
+    onSubmit: ({ certifiedUntil }) => mutateAsync(certifiedUntil).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={gym.name} submit={{ label: t('common.save') }} onClose={onClose}>
+      <DateField
+        control={form.control}
+        name="certifiedUntil"
+        label={t('operator.gyms.until')}
+        hint={t('operator.gyms.untilHint')}
+      />
+    </FormSheet>
+  );
+}
+
+export function GymCertification(): ReactNode {
+  const { t } = useTranslation();
+  const { day } = useFormat();
+  const [q, setQ] = useState('');
+  const [open, setOpen] = useState<Gym>();
+  return (
+    <>
+      <SearchBox label={t('gym.field.name')} onSearch={setQ} />
+      <ShortList
+        query={useAllGyms(q)}
+        empty={{ icon: 'search-off', title: t('gym.notFound') }}
+        renderItem={(gym) => (
+          <Card key={gym.id}>
+            <ListRow
+              icon="fitness-center"
+              title={gym.name}
+              subtitle={`${gym.address.replaceAll('\n', ', ')}\n${gym.contactEmail}`}
+              onPress={() => setOpen(gym)}
+            >
+              {gym.certificationState && gym.certifiedUntil ? (
+                <Badge
+                  {...standingLooks[gym.certificationState]}
+                  label={`${t(`codes.expiry.${gym.certificationState}`)} · ${day(gym.certifiedUntil)}`}
+                />
+              ) : (
+                <Badge tone="neutral" icon="help-outline" label={t('gym.certification.none')} />
+              )}
+            </ListRow>
+          </Card>
+        )}
+      />
+      {open && <CertifySheet gym={open} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}
