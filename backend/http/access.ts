@@ -36,7 +36,7 @@ export const languageOf = (request: FastifyRequest): Language =>
 
 export const networkAddressOf = (request: FastifyRequest): string => networkOf(request.ip);
 
-function enforce(request: FastifyRequest, access: Access): void {
+export function enforce(request: FastifyRequest, access: Access): void {
   if (access === 'public' || (access === 'optional' && !request.headers.authorization)) return;
   const actor = actorOf(request);
   if (access === 'optional' || access === 'account') return;

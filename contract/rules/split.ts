@@ -12,3 +12,6 @@ export function splitInProportion(cents: number, weights: number[]): number[] {
   for (const part of [...parts].sort((a, b) => b.remainder - a.remainder).slice(0, odd)) part.share += 1;
   return parts.map((part) => part.share);
 }
+
+export const sumOf = <Key extends string>(rows: readonly Record<Key, number>[], key: Key): number =>
+  sum(rows.map((row) => row[key]));

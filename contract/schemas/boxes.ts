@@ -63,3 +63,5 @@ export const boxParams = z.object({ id, ticketTypeId: id.toLowerCase() });
 /** A field that is left out keeps its value. */
 export const boxChange = z.object({ paused: z.boolean().optional(), capacity: capacity.optional() });
 export type BoxChange = z.infer<typeof boxChange>;
+
+export const liveQuery = z.object({ gala: id.optional() });

@@ -3,6 +3,8 @@ import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { buyingRoutes } from './buying';
+import { boxRoutes } from './boxes';
+import { doorRoutes } from './door';
 import { eventRoutes } from './events';
 import { fighterRoutes } from './fighters';
 import { galaRoutes } from './galas';
@@ -15,8 +17,10 @@ import { pictureRoutes } from './pictures';
 import { promoterRoutes } from './promoters';
 import { registrationRoutes } from './registrations';
 import { registryRoutes } from './registry';
+import { reportRoutes } from './reports';
 import { rosterRoutes } from './roster';
 import { serverRoutes } from './server';
+import { statementRoutes } from './statements';
 import { unsubscribeRoutes } from './unsubscribe';
 
 export const routes: Routes[] = [
@@ -25,6 +29,8 @@ export const routes: Routes[] = [
   authRoutes,
   boardRoutes,
   buyingRoutes,
+  boxRoutes,
+  doorRoutes,
   eventRoutes,
   fighterRoutes,
   galaRoutes,
@@ -37,7 +43,9 @@ export const routes: Routes[] = [
   promoterRoutes,
   registrationRoutes,
   registryRoutes,
+  reportRoutes,
   rosterRoutes,
   serverRoutes,
+  statementRoutes,
   unsubscribeRoutes,
 ];

@@ -1,6 +1,8 @@
 import { foldCode } from '@csm/contract/rules/folding';
 import { minorDigits } from '@csm/contract/rules/money';
+import { sumOf } from '@csm/contract/rules/split';
 import { day } from '@csm/contract/schemas/common';
+import type { ReviewReason } from '@csm/contract/schemas/statements';
 
 import { invalid } from '../../support/refusal';
 import { readXml } from './read-xml';
@@ -18,7 +20,7 @@ export interface Credit {
   /** The payer's name for the transfer, where some banks put the payment reference. */
   endToEndId: string;
   /** Why it must not pay an order by itself, whatever its description says. */
-  doubt?: 'returned' | 'taken_back' | 'batch';
+  doubt?: Extract<ReviewReason, 'returned' | 'taken_back' | 'batch'>;
 }
 
 export interface Statements {
@@ -68,7 +70,7 @@ function splitBatch(whole: Credit, entry: Fields, details: Fields[]): Credit[] {
     const sign = first(detail, 'CdtDbtInd') === 'DBIT' ? -1 : 1;
     return { ...whole, ...transferIn(detail, entry), amountCents: sign * (amount?.amountCents ?? NaN) };
   });
-  if (parts.reduce((sum, part) => sum + part.amountCents, 0) === whole.amountCents) return parts;
+  if (sumOf(parts, 'amountCents') === whole.amountCents) return parts;
   const description = details.map(describe).join(' ').slice(0, MAX_TEXT);
   return [{ ...whole, ...transferIn(new Map(), entry), description, doubt: whole.doubt ?? 'batch' }];
 }

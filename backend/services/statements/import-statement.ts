@@ -1,0 +1,96 @@
+import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
+import { sql } from 'kysely';
+
+import { atomically, type Context } from '../../context';
+import { invalid } from '../../support/refusal';
+import { digestOf } from '../../support/secrets';
+import { matchCredits } from './match-credits';
+import { readCamt, type Credit } from './read-camt';
+import { recordCredits } from './record-credits';
+
+/** Live sales wait for a transaction that holds their gala, so each one is kept short. */
+const CREDITS_PER_TRANSACTION = 100;
+
+type Known = Credit & { fingerprint: string };
+
+/**
+ * A credit is known by what it says, since overlapping downloads give one booking different statement ids. Identical
+ * credits in one file are different transfers, and are numbered.
+ */
+function fingerprinter(): (credit: Credit) => Known {
+  const seen = new Map<string, number>();
+  return (credit) => {
+    const { iban, bookedOn, amountCents, currency, payerIban, description, bankReference, endToEndId } =
+      credit;
+    const takenBack = credit.doubt === 'taken_back';
+    const facts = [iban, bookedOn, amountCents, currency, payerIban, description, bankReference, endToEndId];
+    const digest = digestOf(JSON.stringify([...facts, takenBack]));
+    const copy = (seen.get(digest) ?? 0) + 1;
+    seen.set(digest, copy);
+    return { ...credit, fingerprint: `${digest} ${copy}` };
+  };
+}
+
+async function mustBeOwnAccounts(ctx: Context, promoterId: string, ibans: Set<string>): Promise<void> {
+  const saved = await ctx.db
+    .selectFrom('promoterIbans')
+    .select('iban')
+    .where('promoterId', '=', promoterId)
+    .execute();
+  const iban = [...ibans].find((named) => !saved.some((own) => own.iban === named));
+  if (iban) throw invalid('statement_other_account', { values: { iban } });
+}
+
+/** Stores the credits that are new, pays their orders, and answers them. */
+async function keepNew(tx: Context, promoterId: string, credits: Known[]): Promise<BankCredit[]> {
+  // Two uploads of one file take turns, so the second finds what the first stored.
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`statements ${promoterId}`}, 0))`.execute(tx.db);
+  const stored = await tx.db
+    .selectFrom('bankCredits')
+    .select('fingerprint')
+    .where('promoterId', '=', promoterId)
+    .where('fingerprint', '=', sql<string>`any(${credits.map(({ fingerprint }) => fingerprint)})`)
+    .execute();
+  const repeated = new Set(stored.map(({ fingerprint }) => fingerprint));
+  const fresh = credits.filter(({ fingerprint }) => !repeated.has(fingerprint));
+  if (fresh.length === 0) return [];
+
+  const rows = (await matchCredits(tx, promoterId, fresh)).map((credit) => ({
+    promoterId,
+    fingerprint: credit.fingerprint,
+    bookedOn: credit.bookedOn,
+    amountCents: credit.amountCents,
+    currency: credit.currency,
+    payerName: credit.payerName,
+    payerIban: credit.payerIban,
+    description: credit.description,
+    orderId: credit.orderId,
+    reason: credit.reason,
+    state: credit.reason ? ('open' as const) : ('recorded' as const),
+    createdAt: tx.clock.now(),
+  }));
+  const kept = await tx.db.insertInto('bankCredits').values(rows).returningAll().execute();
+  await recordCredits(tx, kept);
+  return kept;
+}
+
+/** The whole file is checked first. If the import is cut short after that, the same file finishes it. */
+export async function importStatement(
+  ctx: Context,
+  promoterId: string,
+  file: Buffer,
+): Promise<ImportOutcome> {
+  const { ibans, credits } = await readCamt(file);
+  await mustBeOwnAccounts(ctx, promoterId, ibans);
+
+  const outcome = { matched: 0, unmatched: 0, repeated: 0, takenBack: 0 };
+  const withFingerprint = fingerprinter();
+  for (let start = 0; start < credits.length; start += CREDITS_PER_TRANSACTION) {
+    const part = credits.slice(start, start + CREDITS_PER_TRANSACTION).map(withFingerprint);
+    for (const { reason } of await atomically(ctx, (tx) => keepNew(tx, promoterId, part))) {
+      outcome[reason === 'taken_back' ? 'takenBack' : reason ? 'unmatched' : 'matched'] += 1;
+    }
+  }
+  const received = credits.filter(({ doubt }) => doubt !== 'taken_back').length;
+  return { ...outcome, repeated: received - outcome.matched - outcome.unmatched };
+}

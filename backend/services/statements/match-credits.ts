@@ -1,0 +1,74 @@
+import { referenceOf } from '@csm/contract/rules/order-codes';
+import type { BankCredit } from '@csm/contract/schemas/statements';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import type { Credit } from './read-camt';
+
+type Match = Pick<BankCredit, 'orderId' | 'reason'>;
+
+/**
+ * The order numbers that valid RF references in the credit would stand for. Banks break lines and payers add spaces
+ * anywhere, so a reference has no visible end, and every length is tried.
+ */
+function numbersIn({ description, endToEndId }: Credit): string[] {
+  const text = `${description} ${endToEndId}`
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '');
+  return [...text.matchAll(/RF(\d\d)(?=(.{1,21}))/g)].flatMap(([, check, rest = '']) =>
+    Array.from(rest, (_, last) => rest.slice(0, last + 1)).filter(
+      (number) => referenceOf(number) === `RF${check}${number}`,
+    ),
+  );
+}
+
+const ordersNumbered = (ctx: Context, promoterId: string, numbers: string[]) =>
+  ctx.db
+    .selectFrom('orders')
+    .innerJoin('events', 'events.id', 'orders.eventId')
+    .select(['orders.id', 'number', 'currency'])
+    // The transfers that the promoter marked by hand, and that no statement has shown yet.
+    .select(
+      sql<number[]>`to_json(array(
+        select amount_cents from payments where order_id = orders.id and method = 'transfer'
+        except all
+        select amount_cents from bank_credits where order_id = orders.id
+          and (state = 'recorded' or reason = 'marked_paid')
+      ))`.as('markedCents'),
+    )
+    .where('number', '=', sql<string>`any(${numbers})`)
+    .where('orders.promoterId', '=', promoterId)
+    .execute();
+
+/** Adds to each credit the promoter's order that it names, and the reason if it must wait for review. */
+export async function matchCredits<Row extends Credit>(
+  ctx: Context,
+  promoterId: string,
+  credits: Row[],
+): Promise<(Row & Match)[]> {
+  const named = credits.map((credit) => ({ credit, numbers: [...new Set(numbersIn(credit))] }));
+  const found = await ordersNumbered(
+    ctx,
+    promoterId,
+    named.flatMap(({ numbers }) => numbers),
+  );
+  const orders = new Map(found.map((order) => [order.number, order]));
+
+  function match(credit: Credit, numbers: string[]): Match {
+    const [order, another] = numbers.flatMap((number) => orders.get(number) ?? []);
+    if (!order || another) {
+      return { orderId: null, reason: credit.doubt ?? (order ? 'several_orders' : 'no_reference') };
+    }
+    const orderId = order.id;
+    if (credit.doubt) return { orderId, reason: credit.doubt };
+    if (credit.currency !== order.currency) return { orderId, reason: 'other_currency' };
+    // Most likely the very transfer that was marked. Counting it again would make the promoter pay it back.
+    const marked = order.markedCents.indexOf(credit.amountCents);
+    if (marked < 0) return { orderId, reason: null };
+    order.markedCents.splice(marked, 1);
+    return { orderId, reason: 'marked_paid' };
+  }
+
+  return named.map(({ credit, numbers }) => ({ ...credit, ...match(credit, numbers) }));
+}
