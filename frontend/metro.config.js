@@ -9,6 +9,8 @@ config.cacheVersion = JSON.stringify(
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
 );
 
+config.resolver.assetExts.push('wasm');
+
 // Zod's own messages in fifty languages are never shown: fields get ours.
 config.resolver.resolveRequest = (context, name, platform) =>
   /locales\/index\.c?js$/.test(name) && /[\\/]zod[\\/]/.test(context.originModulePath)

@@ -1,13 +1,19 @@
-import type { Gala, GalaInput } from '@csm/contract/schemas/galas';
+import type { Gala, GalaInput, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { ApiError } from '@/lib/api-error';
-import { cancelGala, createGala, readGala, updateGala } from '@/services/galas';
+import { cancelGala, createGala, readGala, readGalas, updateGala } from '@/services/galas';
 
 import { eventsKey } from './events';
+import { usePaged, type Paged } from './usePaged';
 import { useWrite, type Write } from './useWrite';
 
 export const galasKey = ['galas'] as const;
+
+export const useGalas = (when?: GalasQuery['when'], { polled = false } = {}): Paged<GalaSummary> =>
+  usePaged([...galasKey, 'list', when], (cursor) => readGalas(when, cursor), {
+    refetchInterval: polled ? 5000 : undefined,
+  });
 
 export const useGala = (eventId: string): UseQueryResult<Gala> =>
   useQuery({ queryKey: [...galasKey, eventId], queryFn: () => readGala(eventId) });

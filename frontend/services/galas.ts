@@ -1,6 +1,10 @@
-import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
+import type { Page } from '@csm/contract/schemas/common';
+import type { Gala, GalaInput, GalasQuery, GalaSummary, GalaUpdate } from '@csm/contract/schemas/galas';
 
 import { api } from '@/lib/http';
+
+export const readGalas = (when: GalasQuery['when'], cursor?: string): Promise<Page<GalaSummary>> =>
+  api.get('/galas', { params: { when, cursor } });
 
 export const readGala = (eventId: string): Promise<Gala> => api.get(`/galas/${eventId}`);
 

@@ -9,9 +9,10 @@ interface FillBarProps {
   /** Drawn in amber after the value, such as held seats after sold ones. */
   pending?: number;
   max: number;
+  height?: number;
 }
 
-export function FillBar({ label, value, pending = 0, max }: FillBarProps): ReactNode {
+export function FillBar({ label, value, pending = 0, max, height = 8 }: FillBarProps): ReactNode {
   const styles = useStyles();
   const share = (part: number) => ({ width: `${max > 0 ? (100 * part) / max : 0}%` }) as const;
   return (
@@ -22,7 +23,7 @@ export function FillBar({ label, value, pending = 0, max }: FillBarProps): React
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={styles.track}
+      style={[styles.track, { height }]}
     >
       <View style={[styles.filled, share(value)]} />
       <View style={[styles.pending, share(pending)]} />
@@ -33,7 +34,6 @@ export function FillBar({ label, value, pending = 0, max }: FillBarProps): React
 const useStyles = themed(({ colors, tones }) => ({
   track: {
     flexDirection: 'row',
-    height: 8,
     borderRadius: radius.pill,
     overflow: 'hidden',
     backgroundColor: colors.hairline,

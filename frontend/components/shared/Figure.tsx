@@ -3,23 +3,39 @@ import type { ReactNode } from 'react';
 import { Stack, Text } from '@/components/common';
 import type { Tone } from '@/components/theme';
 
+const wholeSizes = { card: 'small', banner: 'label', hero: 'card', display: 'banner', wall: 'hero' } as const;
+
 export interface FigureProps {
   caption: string;
   value: string | number;
+  /** The whole that the value is a part of. */
+  outOf?: string;
   hint?: string;
   tone?: Tone;
-  size?: 'card' | 'banner' | 'hero';
+  size?: keyof typeof wholeSizes;
 }
 
 /** A caption in capitals over a value. */
-export function Figure({ caption, value, hint, tone, size = 'banner' }: FigureProps): ReactNode {
+export function Figure({ caption, value, outOf, hint, tone, size = 'banner' }: FigureProps): ReactNode {
+  const whole = outOf ? ` / ${outOf}` : '';
   return (
-    <Stack accessible role="group" aria-label={`${caption}: ${value}`} accessibilityHint={hint} gap="xs">
+    <Stack
+      accessible
+      role="group"
+      aria-label={`${caption}: ${value}${whole}`}
+      accessibilityHint={hint}
+      gap="xs"
+    >
       <Text variant="caption" tone="muted">
         {caption}
       </Text>
-      <Text variant={size} tone={tone}>
+      <Text variant={size} tone={tone} style={{ fontVariant: ['tabular-nums'] }}>
         {value}
+        {!!whole && (
+          <Text variant={wholeSizes[size]} tone="muted">
+            {whole}
+          </Text>
+        )}
       </Text>
       {!!hint && (
         <Text variant="tiny" tone="muted">

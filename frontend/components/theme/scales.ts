@@ -8,7 +8,7 @@ export const radius = { control: 12, card: 16, dialog: 20, sheet: 24, pill: 999 
 export const sizes = { target: 44, control: 52, tabBar: 64, sidebar: 256 } as const;
 
 /** The widest that a page's content grows. */
-export const widths = { browse: 1200, office: 900, narrow: 700 } as const;
+export const widths = { wall: 2400, browse: 1200, office: 900, narrow: 700 } as const;
 export type ContentWidth = keyof typeof widths;
 
 export const iconSizes = { small: 16, medium: 20, large: 24, huge: 32, emblem: 48 } as const;

@@ -24,6 +24,9 @@ const type = (face: keyof typeof faces, fontSize: number, lineHeight: number): T
 });
 
 export const typography = {
+  /** Figures to be read across a room. */
+  wall: { ...type('JakartaHeavy', 72, 80), letterSpacing: -1.5 },
+  display: { ...type('JakartaHeavy', 48, 56), letterSpacing: -1 },
   hero: { ...type('JakartaHeavy', 32, 38), letterSpacing: -0.5 },
   page: { ...type('JakartaHeavy', 28, 34), letterSpacing: -0.4 },
   banner: type('JakartaHeavy', 22, 28),

@@ -1,1 +1,72 @@
-export const OrderDetail = (): null => null;
+import { inFours } from '@csm/contract/rules/grouping';
+import type { PromoterOrder } from '@csm/contract/schemas/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Grid, Panel, Stack } from '@/components/common';
+import { OrderBadge, orderLooks } from '@/components/orders/OrderBadge';
+import { MarkRepaid } from '@/components/sales/MarkRepaid';
+import { buyerOf } from '@/components/sales/order-words';
+import { OrderActions } from '@/components/sales/OrderActions';
+import { OrderHistory } from '@/components/sales/OrderHistory';
+import { OrderSum } from '@/components/sales/OrderSum';
+import { OrderTickets } from '@/components/sales/OrderTickets';
+import { Fact, Loaded, Page } from '@/components/shared';
+import { usePromoterOrder } from '@/hooks/sales';
+import { useFormat } from '@/hooks/useFormat';
+import type { ScreenProps } from '@/navigation/types';
+
+function Summary({ order }: { order: PromoterOrder }): ReactNode {
+  const { t } = useTranslation();
+  const { money, venueTime } = useFormat();
+  const { payment, currency } = order;
+  const amount = (label: string, cents: number): ReactNode =>
+    cents > 0 && <Fact label={label} value={money(cents, currency)} />;
+  return (
+    <Card
+      title={buyerOf(order)}
+      subtitle={order.buyerEmail}
+      icon="person-outline"
+      tone={orderLooks[order.status].tone}
+      trailing={<OrderBadge status={order.status} />}
+    >
+      <OrderSum {...order}>
+        {amount(t('orders.received'), order.receivedCents)}
+        {amount(t('orders.due'), order.dueCents)}
+        {amount(t('orders.refunded'), order.refundedCents)}
+      </OrderSum>
+      {payment && <Fact label={t('checkout.pay.reference')} value={inFours(payment.reference)} />}
+      {payment && order.status === 'pending' && (
+        <Fact label={t('orders.dueAt')} value={venueTime(payment.dueAtLocal)} />
+      )}
+      {order.owedCents > 0 && (
+        <Panel tone="warning">
+          <Fact total label={t('orders.owed.amount')} value={money(order.owedCents, currency)} />
+          <MarkRepaid order={order} />
+        </Panel>
+      )}
+      <OrderActions order={order} />
+    </Card>
+  );
+}
+
+export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const query = usePromoterOrder(route.params.orderId);
+  const title = query.data ? t('checkout.order', { number: query.data.number }) : t('common.nav.orders');
+  return (
+    <Page banner title={title} subtitle={query.data?.event.name} onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {(order) => (
+          <Grid minWidth={360} gap="lg">
+            <Stack gap="lg">
+              <Summary order={order} />
+              {order.tickets.length > 0 && <OrderTickets order={order} />}
+            </Stack>
+            <OrderHistory order={order} />
+          </Grid>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

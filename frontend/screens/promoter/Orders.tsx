@@ -1,1 +1,109 @@
-export const Orders = (): null => null;
+import { orderStatuses, type OrderStatus } from '@csm/contract/schemas/codes';
+import { MAX_SELECTED_ORDERS, type OrderSummary } from '@csm/contract/schemas/orders';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ChipRow, Grid, Row } from '@/components/common';
+import { SearchBox } from '@/components/forms';
+import { GalaFilter } from '@/components/sales/GalaFilter';
+import { OrderCard } from '@/components/sales/OrderCard';
+import { PaymentSheet } from '@/components/sales/PaymentSheet';
+import { confirmCancelling } from '@/components/sales/questions';
+import { SelectionBar } from '@/components/sales/SelectionBar';
+import { Page, PagedList } from '@/components/shared';
+import { useLayout } from '@/components/theme';
+import { useCancelUnpaid, useOrders } from '@/hooks/sales';
+import type { ScreenProps } from '@/navigation/types';
+
+export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode {
+  const eventId = route.params?.eventId;
+  const { t } = useTranslation();
+  const { columns } = useLayout();
+  const [q, setQ] = useState('');
+  const [status, setStatus] = useState<OrderStatus>();
+  const [ticked, setTicked] = useState<string[]>([]);
+  const [paying, setPaying] = useState<OrderSummary>();
+  const orders = useOrders({ q, eventId, status });
+  const cancelUnpaid = useCancelUnpaid();
+
+  const unpaid = orders.items.filter((order) => order.status === 'pending').map(({ id }) => id);
+  // An order that a filter hides must not be paid or cancelled unseen.
+  const selected = unpaid.filter((id) => ticked.includes(id)).slice(0, MAX_SELECTED_ORDERS);
+
+  return (
+    <Page
+      banner
+      scroll={false}
+      width="browse"
+      title={t('common.nav.orders')}
+      foot={selected.length > 0 && <SelectionBar orderIds={selected} onClear={() => setTicked([])} />}
+    >
+      <PagedList
+        query={orders}
+        columns={columns === 3 ? 2 : 1}
+        keyOf={(order) => order.id}
+        renderItem={(order) => (
+          <OrderCard
+            order={order}
+            selected={selected.includes(order.id)}
+            onSelect={(on) =>
+              setTicked(on ? [...selected, order.id] : selected.filter((id) => id !== order.id))
+            }
+            onOpen={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+            onPay={() => setPaying(order)}
+          />
+        )}
+        header={
+          <>
+            <Grid minWidth={280}>
+              <SearchBox label={t('orders.search')} onSearch={setQ} />
+              <GalaFilter
+                eventId={eventId}
+                onChange={(chosen) => navigation.setParams({ eventId: chosen })}
+              />
+            </Grid>
+            <ChipRow
+              label={t('orders.status')}
+              options={[undefined, ...orderStatuses].map((value) => ({
+                value,
+                label: value ? t(`codes.orderStatus.${value}`) : t('common.all'),
+              }))}
+              value={status}
+              onChange={setStatus}
+            />
+            {status === 'pending' && unpaid.length > 0 && (
+              <Row wrap justify="between">
+                <Button
+                  small
+                  variant="quiet"
+                  icon="done-all"
+                  label={t('orders.bulk.selectAll')}
+                  onPress={() => setTicked(unpaid)}
+                />
+                {eventId && !q && (
+                  <Button
+                    small
+                    writes
+                    variant="danger"
+                    label={t('orders.bulk.cancelUnpaid')}
+                    busy={cancelUnpaid.isPending}
+                    onPress={async () =>
+                      (await confirmCancelling(t('orders.bulk.cancelUnpaidTitle'))) &&
+                      cancelUnpaid.mutate(eventId)
+                    }
+                  />
+                )}
+              </Row>
+            )}
+          </>
+        }
+        empty={
+          q || status
+            ? { icon: 'search-off', title: t('orders.noMatch'), message: t('orders.noMatchHint') }
+            : { icon: 'receipt-long', title: t('orders.none'), message: t('boxes.noOrders') }
+        }
+      />
+      {paying && <PaymentSheet order={paying} onClose={() => setPaying(undefined)} />}
+    </Page>
+  );
+}

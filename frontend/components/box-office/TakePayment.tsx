@@ -1,0 +1,69 @@
+import type { PromoterOrder } from '@csm/contract/schemas/orders';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Row } from '@/components/common';
+import { OrderBadge } from '@/components/orders/OrderBadge';
+import { buyerOf } from '@/components/sales/order-words';
+import { OrderSum } from '@/components/sales/OrderSum';
+import { Fact, Notice } from '@/components/shared';
+import { useTakePayment } from '@/hooks/sales';
+import { useFormat } from '@/hooks/useFormat';
+
+const icons = { cash: 'payments', card: 'credit-card' } as const;
+
+export function TakePayment({
+  order,
+  onPaid,
+}: {
+  order: PromoterOrder;
+  onPaid: (order: PromoterOrder) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const navigation = useNavigation();
+  const take = useTakePayment(order.id);
+  // What came in for an order that expired is owed back, and counts again once the rest is paid.
+  const amountCents = order.status === 'failed' ? order.totalCents - order.owedCents : order.dueCents;
+  const amount = money(amountCents, order.currency);
+
+  return (
+    <Card
+      title={buyerOf(order)}
+      subtitle={order.number}
+      icon="receipt-long"
+      trailing={<OrderBadge status={order.status} />}
+    >
+      <OrderSum {...order}>
+        {amountCents > 0 && amountCents < order.totalCents && (
+          <Fact total label={t('orders.due')} value={amount} />
+        )}
+      </OrderSum>
+      {amountCents > 0 ? (
+        <Row wrap align="stretch">
+          {(['cash', 'card'] as const).map((method) => (
+            <Button
+              key={method}
+              grow
+              writes
+              icon={icons[method]}
+              label={`${t(`orders.method.${method}`)} · ${amount}`}
+              busy={take.isPending}
+              onPress={() => take.mutate({ amountCents, method }, { onSuccess: onPaid })}
+            />
+          ))}
+        </Row>
+      ) : (
+        <Notice
+          tone="warning"
+          message={t('boxes.till.nothingDue')}
+          action={{
+            label: t('orders.open'),
+            onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }),
+          }}
+        />
+      )}
+    </Card>
+  );
+}

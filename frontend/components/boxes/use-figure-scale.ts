@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useLayout } from '@/components/theme';
+
+const scales = {
+  hand: { lead: 'hero', second: 'banner', side: 'card', name: 'section', bar: 10, boxWidth: 290 },
+  desk: { lead: 'display', second: 'hero', side: 'banner', name: 'banner', bar: 14, boxWidth: 300 },
+  wall: { lead: 'wall', second: 'display', side: 'hero', name: 'page', bar: 20, boxWidth: 380 },
+} as const;
+
+const WALL_WIDTH = 1700;
+
+/** The wider the screen, the further away it is read. */
+export function useFigureScale(): (typeof scales)[keyof typeof scales] {
+  const { width } = useWindowDimensions();
+  const { desktop } = useLayout();
+  return scales[width >= WALL_WIDTH ? 'wall' : desktop ? 'desk' : 'hand'];
+}

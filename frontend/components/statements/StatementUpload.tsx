@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Grid, Panel } from '@/components/common';
+import { Figure, Notice } from '@/components/shared';
+import { useStatementUpload } from '@/hooks/statements';
+import { useFormat } from '@/hooks/useFormat';
+
+export function StatementUpload(): ReactNode {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const { choose, isPending, data: outcome, error } = useStatementUpload();
+  return (
+    <Card title={t('statements.uploadTitle')} subtitle={t('statements.uploadHint')} icon="upload-file">
+      {error && <Notice tone="danger" message={error.message} />}
+      {outcome && (
+        <Panel role="status">
+          <Grid minWidth={90}>
+            {(['matched', 'unmatched', 'repeated'] as const).map((count) => (
+              <Figure key={count} caption={t(`statements.${count}`)} value={number(outcome[count])} />
+            ))}
+            {outcome.takenBack > 0 && (
+              <Figure tone="danger" caption={t('statements.takenBack')} value={number(outcome.takenBack)} />
+            )}
+          </Grid>
+        </Panel>
+      )}
+      <Button writes icon="upload" label={t('statements.choose')} busy={isPending} onPress={choose} />
+    </Card>
+  );
+}

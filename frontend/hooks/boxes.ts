@@ -1,0 +1,52 @@
+import { newerOf } from '@csm/contract/rules/box-state';
+import type { BoxChange, BoxesSnapshot } from '@csm/contract/schemas/boxes';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { isWithheld } from '@/lib/api-error';
+import { watchGala } from '@/lib/live-feed';
+import { queryClient } from '@/lib/query-cache';
+import { changeBox, readBoxes } from '@/services/boxes';
+
+import { galasKey } from './galas';
+import { useLiveStatus } from './live';
+import { useWrite, type Write } from './useWrite';
+
+export type FeedStatus = ReturnType<typeof useLiveStatus>;
+
+const POLL_MS = 3000;
+/** An open stream does not prove that the server can still read its database. */
+const CHECK_MS = 30_000;
+
+const boxesKey = (eventId: string) => [...galasKey, 'boxes', eventId];
+
+/** The stream, polls and replies to changes overtake each other, so each passes through here. */
+const newest = (arrived: BoxesSnapshot): BoxesSnapshot =>
+  newerOf(queryClient.getQueryData<BoxesSnapshot>(boxesKey(arrived.eventId)), arrived);
+
+const show = (arrived: BoxesSnapshot): void =>
+  void queryClient.setQueryData(boxesKey(arrived.eventId), newest(arrived));
+
+/** A gala's figures: from the live stream while the screen is in front, and polled whenever that stream is not live. */
+export function useBoxes(eventId: string): { query: UseQueryResult<BoxesSnapshot>; status: FeedStatus } {
+  const inFront = useIsFocused();
+  const stream = useLiveStatus();
+  const query = useQuery({
+    queryKey: boxesKey(eventId),
+    queryFn: () => readBoxes(eventId).then(newest),
+    refetchInterval: ({ state }) =>
+      inFront && !isWithheld(state.error) && (stream === 'live' && !state.error ? CHECK_MS : POLL_MS),
+  });
+  const watching = inFront && !isWithheld(query.error);
+  useEffect(() => (watching ? watchGala(eventId, show) : undefined), [eventId, watching]);
+  // Figures from the device's copy are not live, whatever the stream says.
+  const unconfirmed = query.error !== null || !query.isFetchedAfterMount;
+  return { query, status: stream === 'live' && unconfirmed ? 'reconnecting' : stream };
+}
+
+export const useChangeBox = (eventId: string, ticketTypeId: string): Write<BoxChange, BoxesSnapshot> =>
+  useWrite((change) => changeBox(eventId, ticketTypeId, change), {
+    invalidates: [galasKey],
+    onSuccess: show,
+  });

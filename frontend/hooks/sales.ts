@@ -1,0 +1,105 @@
+import type {
+  BulkOutcome,
+  OrderSummary,
+  OwedOrder,
+  PaymentInput,
+  PromoterOrder,
+  RefundInput,
+  RepaymentInput,
+  ResendInput,
+  SaleInput,
+} from '@csm/contract/schemas/orders';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { toast } from '@/components/shared';
+import { i18n } from '@/lib/i18n';
+import { queryClient } from '@/lib/query-cache';
+import * as sales from '@/services/sales';
+
+import { galasKey } from './galas';
+import { usePaged, type Paged } from './usePaged';
+import { useWrite, type Write } from './useWrite';
+
+const salesKey = ['sales'];
+const orderKey = (orderId: string) => [...salesKey, 'order', orderId];
+
+/** What is out of date once money or seats have moved. */
+export const salesKeys = [salesKey, galasKey];
+
+export const useOrders = (filter: sales.OrderFilter): Paged<OrderSummary> =>
+  usePaged([...salesKey, 'list', filter], (cursor) => sales.readOrders(filter, cursor), {
+    keepPrevious: true,
+    meta: { stored: !filter.q },
+  });
+
+export const useOwed = (eventId?: string): Paged<OwedOrder> =>
+  usePaged([...salesKey, 'owed', eventId], (cursor) => sales.readOwed(eventId, cursor));
+
+export const usePromoterOrder = (orderId: string): UseQueryResult<PromoterOrder> =>
+  useQuery({ queryKey: orderKey(orderId), queryFn: () => sales.readOrder(orderId) });
+
+/** Never from an earlier look: the cashier takes money on the strength of it. */
+export const useOrderByNumber = (eventId: string, number: string): UseQueryResult<PromoterOrder> =>
+  useQuery({
+    queryKey: [...salesKey, 'number', eventId, number],
+    queryFn: () => sales.findOrder(eventId, number),
+    gcTime: 0,
+    meta: { stored: false },
+  });
+
+const useOrderWrite = <Input = void>(
+  send: (input: Input) => Promise<PromoterOrder>,
+  done?: string,
+): Write<Input, PromoterOrder> =>
+  useWrite(send, {
+    done,
+    invalidates: salesKeys,
+    onSuccess: (order) => queryClient.setQueryData(orderKey(order.id), order),
+  });
+
+export const useSell = (eventId: string): Write<SaleInput, PromoterOrder> =>
+  useOrderWrite((sale) => sales.sell(eventId, sale));
+
+export const useRecordPayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
+  useOrderWrite((payment) => sales.recordPayment(orderId, payment), i18n.t('orders.pay.done'));
+
+/** At the box office, where the tickets that appear say that it worked. */
+export const useTakePayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
+  useOrderWrite((payment) => sales.recordPayment(orderId, payment));
+
+export const useRefund = (orderId: string): Write<RefundInput, PromoterOrder> =>
+  useOrderWrite((input) => sales.refund(orderId, input), i18n.t('orders.refund.done'));
+
+export const useResend = (orderId: string): Write<ResendInput, PromoterOrder> =>
+  useOrderWrite((input) => sales.resend(orderId, input), i18n.t('orders.resend.done'));
+
+export const useCancelOrder = (orderId: string): Write<void, PromoterOrder> =>
+  useOrderWrite(() => sales.cancelOrder(orderId), i18n.t('orders.cancel.done'));
+
+export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOrder> =>
+  useOrderWrite((input) => sales.markRepaid(orderId, input), i18n.t('orders.owed.done'));
+
+export const useAdmit = (orderId: string): Write<string[]> =>
+  useWrite(
+    async (ticketIds) => {
+      for (const ticketId of ticketIds) await sales.admitTicket(orderId, ticketId);
+    },
+    { invalidates: salesKeys },
+  );
+
+const useBulkWrite = <Input>(send: (input: Input) => Promise<BulkOutcome>): Write<Input, BulkOutcome> =>
+  useWrite(send, {
+    invalidates: salesKeys,
+    onSuccess: ({ changed, skipped }) => {
+      const message = i18n.t('orders.bulk.changed', { count: changed });
+      toast(
+        skipped
+          ? { tone: 'warning', title: message, message: i18n.t('orders.bulk.skipped', { count: skipped }) }
+          : message,
+      );
+    },
+  });
+
+export const useMarkAllPaid = (): Write<string[], BulkOutcome> => useBulkWrite(sales.markAllPaid);
+export const useCancelAll = (): Write<string[], BulkOutcome> => useBulkWrite(sales.cancelAll);
+export const useCancelUnpaid = (): Write<string, BulkOutcome> => useBulkWrite(sales.cancelUnpaid);
