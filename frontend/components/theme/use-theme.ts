@@ -1,12 +1,17 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { usePreferences } from '@/store/preferences';
 
 import { darkTheme, lightTheme, type Theme } from './palette';
 
+// Not `useColorScheme`: it asks the browser at every render, and Chromium then sends no event for that change.
+const useSystem = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystem.setState({ colorScheme }));
+
 export function useTheme(): Theme {
   const chosen = usePreferences((preferences) => preferences.theme);
-  const system = useColorScheme();
+  const system = useSystem(({ colorScheme }) => colorScheme);
   return (chosen === 'system' ? system : chosen) === 'dark' ? darkTheme : lightTheme;
 }
 
