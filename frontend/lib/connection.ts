@@ -1,3 +1,4 @@
+import type { Health } from '@csm/contract/schemas/server';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 
@@ -10,9 +11,11 @@ export function watchConnection(): void {
     reachabilityUrl: `${apiAddress}/health`,
     reachabilityMethod: 'GET',
     reachabilityShortTimeout: 3000,
-    reachabilityTest: async ({ ok }) => {
-      onlineManager.setOnline(ok);
-      return ok;
+    // A Wi-Fi's sign-in page also answers 200. It is no JSON, and NetInfo takes the throw as "unreachable".
+    async reachabilityTest(response) {
+      const online = ((await response.json()) as Health).status === 'ok';
+      onlineManager.setOnline(online);
+      return online;
     },
   });
   // The listener repeats its last verdict, so only a fresh answer may say "online".

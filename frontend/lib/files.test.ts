@@ -1,0 +1,73 @@
+import { downloadAsync } from 'expo-file-system/legacy';
+import { shareAsync } from 'expo-sharing';
+
+import { signIn } from '@/test/accounts';
+import { server } from '@/test/server';
+
+import { download, upload } from './files';
+
+const mockDisk = new Map<string, string>();
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({ downloadAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    uri: string;
+    constructor(...parts: any[]) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
+    }
+    create() {}
+    text = async () => mockDisk.get(this.uri);
+    arrayBuffer = async () => new ArrayBuffer(mockDisk.get(this.uri)!.length);
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: 'file:///cache' } };
+});
+
+const answerDownload = (status: number, content: string) =>
+  jest.mocked(downloadAsync).mockImplementationOnce(async (_, uri) => {
+    mockDisk.set(uri, content);
+    return { status } as never;
+  });
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await signIn();
+});
+
+test('a download with an expired token is refreshed, and shared under a safe name', async () => {
+  server.on('POST /auth/refresh', { accessToken: 'access-2', refreshToken: 'refresh-2' });
+  answerDownload(401, JSON.stringify({ code: 'not_signed_in', message: 'Sign in.' }));
+  answerDownload(200, 'name;gym');
+  await download('/galas/1/downloads/fighters.csv', 'Night 1/2.csv');
+  expect(downloadAsync).toHaveBeenLastCalledWith(
+    expect.stringMatching(/\/api\/galas\/1\/downloads\/fighters.csv$/),
+    expect.any(String),
+    {
+      headers: expect.objectContaining({ Authorization: 'Bearer access-2' }),
+    },
+  );
+  const [uri] = jest.mocked(shareAsync).mock.calls[0];
+  expect(uri).toMatch(/\/Night 1-2.csv$/);
+  expect(mockDisk.get(uri)).toBe('name;gym');
+});
+
+test("a refused download gives the server's reason, and shares nothing", async () => {
+  answerDownload(409, JSON.stringify({ code: 'unpaid', message: 'Not paid yet.' }));
+  await expect(download('/orders/1/invoice', 'invoice.pdf')).rejects.toMatchObject({
+    message: 'Not paid yet.',
+  });
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a download that breaks off means offline', async () => {
+  jest.mocked(downloadAsync).mockRejectedValueOnce(new Error('connection lost'));
+  await expect(download('/orders/1/invoice', 'invoice.pdf')).rejects.toMatchObject({ kind: 'offline' });
+});
+
+test("an upload's body is the file itself", async () => {
+  mockDisk.set('file:///song.mp3', 'walk-out');
+  server.on('PUT /song', {});
+  await upload('PUT', '/song', { uri: 'file:///song.mp3', type: 'audio/mpeg' });
+  expect(server.calls[0].headers['Content-Type']).toBe('audio/mpeg');
+  expect(server.calls[0].body.byteLength).toBe(8);
+});
