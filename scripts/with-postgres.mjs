@@ -6,12 +6,12 @@ import { delimiter, join } from 'node:path';
 
 import { freePort } from './free-port.mjs';
 
-// Debian keeps the server's programs off the PATH.
+// Debian keeps PostgreSQL's programs, and nginx, off a user's PATH.
 const DEBIAN = '/usr/lib/postgresql';
 const debianBins = existsSync(DEBIAN)
   ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin'))
   : [];
-const env = { ...process.env, PATH: [...debianBins, process.env.PATH].join(delimiter) };
+const env = { ...process.env, PATH: [...debianBins, process.env.PATH, '/usr/sbin'].join(delimiter) };
 
 const runCommand = () =>
   spawnSync(process.argv[2], process.argv.slice(3), { stdio: 'inherit', env }).status ?? 1;

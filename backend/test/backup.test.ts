@@ -114,15 +114,15 @@ describe('a backup', () => {
     const server = await new TestServer().open();
     onTestFinished(() => server.close());
     const kept = () => readdir(join(server.env.DATA_DIR, 'backups')).catch(() => []);
-    await eventually('the night that was missed', async () => (await kept()).some((name) => name.endsWith('.gz')));
+    await eventually('the night that was missed', async () =>
+      (await kept()).some((name) => name.endsWith('.gz')),
+    );
     for (let day = 11; day <= 19; day++) {
       server.clock.set(new Date(2090, 0, day, 4, 1));
       await backUpNightly(server.ctx);
     }
     server.clock.set(new Date(2090, 0, 20, 3, 50));
     await backUpNightly(server.ctx);
-    expect((await kept()).sort()).toEqual(
-      [13, 14, 15, 16, 17, 18, 19].map((day) => `2090-01-${day}.tar.gz`),
-    );
+    expect((await kept()).sort()).toEqual([13, 14, 15, 16, 17, 18, 19].map((day) => `2090-01-${day}.tar.gz`));
   });
 });

@@ -7,8 +7,8 @@ import { eventually } from './eventually';
 const CSM = join(process.cwd(), 'dist/csm.js');
 
 /** Runs the built `csm` command with only these settings. */
-export function runCsm(args: string[], env: Record<string, string>) {
-  const child = spawn(process.execPath, [CSM, ...args], { env: { PATH: process.env.PATH, ...env } });
+export function runCsm(args: string[], env: Record<string, string>, csm = CSM) {
+  const child = spawn(process.execPath, [csm, ...args], { env: { PATH: process.env.PATH, ...env } });
   const printed = { output: '' };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (printed.output += chunk));
   const exited = once(child, 'close').then(([code]) => ({
@@ -19,8 +19,8 @@ export function runCsm(args: string[], env: Record<string, string>) {
 }
 
 /** A server in a process of its own, once it is ready. */
-export async function spawnServer(mode: 'demo' | 'serve', env: Record<string, string>) {
-  const { child, printed, exited } = runCsm([mode], env);
+export async function spawnServer(mode: 'demo' | 'serve', env: Record<string, string>, csm = CSM) {
+  const { child, printed, exited } = runCsm([mode], env, csm);
   const url = await eventually(
     `csm ${mode} to start`,
     () => {
