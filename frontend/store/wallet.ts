@@ -25,10 +25,11 @@ export async function keepOrder(kept: KeptOrder): Promise<void> {
 }
 
 export async function dropOrders(dropped: (kept: KeptOrder) => boolean): Promise<void> {
-  const all = await readStored();
   const staying = Object.values(useWallet.getState()).filter((kept) => !dropped(kept));
   useWallet.setState(byId(staying), true);
-  await AsyncStorage.multiRemove(all.filter(dropped).map(({ order }) => PREFIX + order.id));
+  // Another tab may have stored orders that this one never saw.
+  const stored = await readStored();
+  await AsyncStorage.multiRemove(stored.filter(dropped).map(({ order }) => PREFIX + order.id));
 }
 
 const byId = (orders: KeptOrder[]): Record<string, KeptOrder> =>

@@ -59,6 +59,7 @@ export function Header({ entries, active }: HeaderProps): ReactNode {
       ) : (
         <Button
           small
+          variant="outline"
           icon="login"
           label={t('common.shell.signIn')}
           onPress={() => navigation.navigate('Login')}

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pollDelay } from '@/hooks/buying';
@@ -54,7 +55,7 @@ const paidOrder = (id: string, changes = {}): any => ({
 
 const press = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
-beforeEach(openWallet);
+beforeEach(() => act(openWallet));
 
 test('at most 10 tickets of a type can be chosen', async () => {
   server.on('GET /events/harbour', event);
@@ -106,8 +107,9 @@ test("signing out takes the account's tickets off the device, and leaves what wa
   await renderApp('/tickets');
   await waitFor(() => expect(Object.keys(useWallet.getState())).toEqual(['guest', 'own']));
   await act(signOut);
-  await act(openWallet);
   expect(Object.keys(useWallet.getState())).toEqual(['guest']);
+  await waitFor(async () => expect(await AsyncStorage.getItem('wallet:own')).toBeNull());
+  expect(await AsyncStorage.getItem('wallet:guest')).toContain('hush');
 });
 
 test("an expired login leaves the account's tickets ready for the door", async () => {

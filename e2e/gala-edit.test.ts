@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+
+import { editGala } from '../backend/test/support/galas';
+import { placeOrder } from '../backend/test/support/orders';
+import { expect, expectAccessible, menuLink, ok, shown, signIn, type Site, smallPhone, test } from './support';
+import { openShop } from './support/shop';
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const typeField = (page: Page, place: number, name: string) =>
+  page.getByRole('group', { name: `Ticket type ${place}` }).getByRole('textbox', { name });
+
+async function openEditor(page: Page, site: Site) {
+  const { promoter, gala } = await openShop(site);
+  await signIn(page, promoter, `/promoter/galas/edit/${gala.id}`);
+  await expect(field(page, 'Gala name')).toHaveValue(gala.name);
+  return { promoter, gala, saved: () => ok(promoter.get(`/galas/${gala.id}`)) };
+}
+
+test.use({ viewport: smallPhone });
+
+test('leaving with changes asks first, by the back button and by a tab', async ({ page, site }) => {
+  const { saved } = await openEditor(page, site);
+  await expectAccessible(page);
+  await field(page, 'City').fill('Delft');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'City')).toHaveValue('Delft');
+
+  await menuLink(page, 'Orders').click();
+  await button(page, 'Discard').click();
+  await expect(page).toHaveURL('/promoter/orders');
+  expect((await saved()).city).toBe('Amsterdam');
+});
+
+test("a conflicting save loses nobody's typing", async ({ page, site }) => {
+  const { promoter, gala, saved } = await openEditor(page, site);
+  await field(page, 'Gala name').fill('Harbour Grand Prix');
+  await field(page, 'City').fill('Delft');
+  await typeField(page, 1, 'Price').fill('32,50');
+
+  const [standing, ringside] = gala.ticketTypes;
+  const ticketTypes = [{ ...standing, capacity: 250 }, ringside, { name: 'Balcony', priceCents: 2000, capacity: 40 }];
+  await ok(editGala(promoter, gala.id, { venueName: 'Kadehal', city: 'Leiden', ticketTypes }));
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('radio', { name: 'Yours: Delft' })).toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Theirs: Leiden' }).click();
+  await button(page, 'Back to the form').click();
+  await expect(field(page, 'Venue name')).toHaveValue('Kadehal');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/promoter/galas');
+  expect(await saved()).toMatchObject({
+    name: 'Harbour Grand Prix',
+    venueName: 'Kadehal',
+    city: 'Leiden',
+    ticketTypes: [{ priceCents: 3250, capacity: 250 }, { name: 'Ringside' }, { name: 'Balcony' }],
+  });
+});
+
+test('a refusal shows under its field, and a new date is asked about', async ({ page, site }) => {
+  const { gala, saved } = await openEditor(page, site);
+  await placeOrder(site, gala, { qty: 3 });
+  await typeField(page, 1, 'Capacity').fill('2');
+  await button(page, 'Save').click();
+  await expect(typeField(page, 1, 'Capacity')).toHaveAccessibleDescription(/has 3 seats sold or held/);
+
+  const startsAt = `${new Date().getFullYear() + 2}-05-08T20:15`;
+  await typeField(page, 1, 'Capacity').fill('3');
+  await page.getByLabel('Date and time').fill(startsAt);
+  await button(page, 'Save').click();
+  await button(page, 'Move gala').click();
+  await expect(page).toHaveURL('/promoter/galas');
+  expect((await saved()).startsAtLocal).toBe(`${startsAt}:00`);
+});
+
+test('ticket types can be reordered and removed', async ({ page, site }) => {
+  const { gala, saved } = await openEditor(page, site);
+  await button(page, 'Add ticket type').click();
+  await typeField(page, 3, 'Name').fill('Balcony');
+  await typeField(page, 3, 'Price').fill('20');
+  await typeField(page, 3, 'Capacity').fill('40');
+  await button(page, 'Move up').last().click();
+  await page.getByRole('group', { name: 'Ticket type 1' }).getByRole('button', { name: 'Remove' }).click();
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/promoter/galas');
+  expect((await saved()).ticketTypes).toMatchObject([{ name: 'Balcony', priceCents: 2000 }, gala.ticketTypes[1]]);
+});
+
+test('cancelling a gala asks first, and its page then says so', async ({ page, site }) => {
+  const { gala } = await openEditor(page, site);
+  await button(page, 'Cancel gala').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel gala' }).click();
+  await expect(page.getByRole('heading', { name: 'This gala has been cancelled' })).toBeVisible();
+  await page.goto(`/events/${gala.id}`);
+  await expect(shown(page, 'This gala has been cancelled')).toBeVisible();
+  await expect(button(page, 'Buy tickets')).toHaveCount(0);
+});
+
+test("changing the promoter's IBAN asks for the password", async ({ page, site }) => {
+  const { promoter } = await openShop(site);
+  await signIn(page, promoter, '/promoter/profile');
+  await expect(field(page, 'IBAN')).toHaveValue('NL91 ABNA 0417 1643 00');
+  await expect(page.getByLabel('Your password')).toHaveCount(0);
+  await field(page, 'IBAN').fill('de89 3704 0044 0532 0130 00');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Your password')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
+  await page.getByLabel('Your password').fill(promoter.password);
+  await page.getByLabel('Your password').press('Enter');
+  await expect(page.getByLabel('Your password')).toHaveCount(0);
+  expect((await ok(promoter.get('/promoter'))).iban).toBe('DE89370400440532013000');
+});
