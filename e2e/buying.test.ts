@@ -57,7 +57,11 @@ test('an order whose answer was lost is not placed twice, also after a restart',
 test.describe('on a real server', () => {
   test.use({ mode: 'serve', permissions: ['clipboard-read', 'clipboard-write'] });
 
-  test('the buyer is shown how to transfer, and gets tickets when the promoter has the money', async ({ page, site, newWindow }) => {
+  test('the buyer is shown how to transfer, and gets tickets when the promoter has the money', async ({
+    page,
+    site,
+    newWindow,
+  }) => {
     const { promoter, gala } = await openShop(site);
     await page.goto(`/events/${gala.id}/checkout`);
     const email = await checkOut(page);
@@ -92,8 +96,14 @@ test.describe('on a real server', () => {
     await expect(elsewhere.getByRole('heading', { name: 'No tickets yet' })).toBeVisible();
   });
 
-  test('close to the gala, the buyer is told to pay at once, and yen get no banking code', async ({ page, site }) => {
-    const { gala } = await openShop(site, { currency: 'JPY', startsAt: new Date(Date.now() + 3_600_000).toISOString() });
+  test('close to the gala, the buyer is told to pay at once, and yen get no banking code', async ({
+    page,
+    site,
+  }) => {
+    const { gala } = await openShop(site, {
+      currency: 'JPY',
+      startsAt: new Date(Date.now() + 3_600_000).toISOString(),
+    });
     await page.goto(`/events/${gala.id}/checkout`);
     await page.getByRole('button', { name: 'More: Ringside' }).click();
     await expect(shown(page, /Pay by instant transfer or at the door/)).toBeVisible();

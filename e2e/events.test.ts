@@ -19,7 +19,10 @@ const soon = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOS
 
 test.use({ hasTouch: true });
 
-test('check 1: without signing in, published events are listed and tickets can be bought', async ({ page, site }) => {
+test('check 1: without signing in, published events are listed and tickets can be bought', async ({
+  page,
+  site,
+}) => {
   const { promoter, gala } = await openShop(site, { name: 'Quayside Open', startsAt: soon(20) });
   await ok(promoter.post('/galas', { ...gala, name: 'Still a Draft', status: 'draft', ticketTypes: [] }));
 
@@ -34,7 +37,10 @@ test('check 1: without signing in, published events are listed and tickets can b
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
-test('check 2: a category chip shows only its events, and pulling down reloads the list', async ({ page, site }) => {
+test('check 2: a category chip shows only its events, and pulling down reloads the list', async ({
+  page,
+  site,
+}) => {
   await openShop(site, { name: 'Gloves Only', categories: ['boxing'], startsAt: soon(14) });
   await openShop(site, { name: 'Mat Masters', categories: ['grappling'], startsAt: soon(15) });
   await page.goto('/events');
@@ -62,7 +68,10 @@ test('offline, the cached list stays and says how old it is', async ({ page, sit
   await expect(card(page, first.name)).toBeVisible();
 });
 
-test("a fighter's link carries its code to the checkout, where an unknown one is named", async ({ page, site }) => {
+test("a fighter's link carries its code to the checkout, where an unknown one is named", async ({
+  page,
+  site,
+}) => {
   const { gala } = await openShop(site);
   await page.goto(`/events/${gala.id}?code=NOSUCH`);
   await page.getByRole('button', { name: 'Buy tickets' }).click();

@@ -2,7 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { editGala } from '../backend/test/support/galas';
 import { placeOrder } from '../backend/test/support/orders';
-import { expect, expectAccessible, menuLink, ok, shown, signIn, type Site, smallPhone, test } from './support';
+import {
+  expect,
+  expectAccessible,
+  menuLink,
+  ok,
+  shown,
+  signIn,
+  type Site,
+  smallPhone,
+  test,
+} from './support';
 import { openShop } from './support/shop';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
@@ -42,7 +52,11 @@ test("a conflicting save loses nobody's typing", async ({ page, site }) => {
   await typeField(page, 1, 'Price').fill('32,50');
 
   const [standing, ringside] = gala.ticketTypes;
-  const ticketTypes = [{ ...standing, capacity: 250 }, ringside, { name: 'Balcony', priceCents: 2000, capacity: 40 }];
+  const ticketTypes = [
+    { ...standing, capacity: 250 },
+    ringside,
+    { name: 'Balcony', priceCents: 2000, capacity: 40 },
+  ];
   await ok(editGala(promoter, gala.id, { venueName: 'Kadehal', city: 'Leiden', ticketTypes }));
 
   await button(page, 'Save').click();
@@ -90,7 +104,10 @@ test('ticket types can be reordered and removed', async ({ page, site }) => {
   await page.getByRole('group', { name: 'Ticket type 1' }).getByRole('button', { name: 'Remove' }).click();
   await button(page, 'Save').click();
   await expect(page).toHaveURL('/promoter/galas');
-  expect((await saved()).ticketTypes).toMatchObject([{ name: 'Balcony', priceCents: 2000 }, gala.ticketTypes[1]]);
+  expect((await saved()).ticketTypes).toMatchObject([
+    { name: 'Balcony', priceCents: 2000 },
+    gala.ticketTypes[1],
+  ]);
 });
 
 test('cancelling a gala asks first, and its page then says so', async ({ page, site }) => {

@@ -127,7 +127,9 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
         </Form>
       </Card>
       {total > 0 && <Notice icon="account-balance" message={t('checkout.howToPay')} />}
-      {total > 0 && event.instantTransfer && <Notice tone="warning" icon="bolt" message={t('checkout.instant')} />}
+      {total > 0 && event.instantTransfer && (
+        <Notice tone="warning" icon="bolt" message={t('checkout.instant')} />
+      )}
       <PromoterCard promoter={event.promoter} />
       {!!event.promoter.terms && (
         <Text variant="tiny" tone="muted" align="center">
