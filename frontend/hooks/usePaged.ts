@@ -6,6 +6,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 export type Paged<Item, Reply = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Reply>> & { items: Item[] };
 
@@ -33,4 +34,13 @@ export function usePaged<Reply extends Page<unknown>>(
   });
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
   return { ...query, items };
+}
+
+/** Reads on to the last page, for a list to choose from. */
+export function useAllPages<Item>(query: Paged<Item>): Paged<Item> {
+  const { hasNextPage, isFetching, error, fetchNextPage, dataUpdatedAt } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !error) void fetchNextPage();
+  }, [hasNextPage, isFetching, error, fetchNextPage, dataUpdatedAt]);
+  return query;
 }

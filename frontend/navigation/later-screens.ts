@@ -22,6 +22,8 @@ export { FighterProfile } from '@/screens/fighter/FighterProfile';
 export { GymHome } from '@/screens/gym/GymHome';
 export { Roster } from '@/screens/gym/Roster';
 export { Entries } from '@/screens/gym/Entries';
+export { EnterFighters } from '@/screens/gym/EnterFighters';
+export { EntryDetail } from '@/screens/gym/EntryDetail';
 export { GymMatches } from '@/screens/gym/GymMatches';
 export { GymBout } from '@/screens/gym/GymBout';
 export { FightersWanted } from '@/screens/gym/FightersWanted';

@@ -21,10 +21,13 @@ export interface PagedQuery<Item>
 }
 
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  /** A read that comes whole also gives `items`. */
+  query: PagedQuery<Item> | (Reading & { data: unknown });
   /** Replaces the query's own items, for a list that is merged or grouped on the device. */
   items?: Item[];
   keyOf: (item: Item) => string;
+  /** Keeps rows of unlike shapes from being recycled into each other. */
+  kindOf?: (item: Item) => string;
   /** Rows are recycled, so keep a row's state in the screen. */
   renderItem: (item: Item) => ReactNode;
   empty: EmptyProps;
@@ -38,8 +41,9 @@ interface PagedListProps<Item> {
 /** Goes in a `Page` with `scroll={false}`. */
 export function PagedList<Item>({
   query,
-  items = query.data?.pages.flatMap((page) => page.items),
+  items,
   keyOf,
+  kindOf,
   renderItem,
   empty,
   header,
@@ -50,7 +54,10 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { width, offerRefresh } = use(PageFrameContext);
   const { refetch } = query;
-  const shown = isWithheld(query.error) ? undefined : items;
+  const paged = 'fetchNextPage' in query ? query : undefined;
+  const shown = isWithheld(query.error)
+    ? undefined
+    : (items ?? paged?.data?.pages.flatMap((page) => page.items));
   const gutter = space[gap] / 2;
 
   useEffect(() => {
@@ -65,6 +72,7 @@ export function PagedList<Item>({
       data={shown}
       numColumns={columns}
       keyExtractor={keyOf}
+      getItemType={kindOf}
       renderItem={({ item }) => (
         <View style={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: space[gap] }}>
           {renderItem(item)}
@@ -73,7 +81,7 @@ export function PagedList<Item>({
       ListHeaderComponent={
         <Stack style={{ paddingHorizontal: gutter, paddingTop: header ? space.lg : space.xs }}>
           {header}
-          {shown && query.data && <StaleNotice query={query} />}
+          {shown && !!query.data && <StaleNotice query={query} />}
           <View />
         </Stack>
       }
@@ -84,18 +92,18 @@ export function PagedList<Item>({
       }
       ListFooterComponent={
         <View style={{ paddingBottom: space.page }}>
-          {query.hasNextPage && (
+          {paged?.hasNextPage && (
             <Button
               variant="quiet"
               label={t('common.showMore')}
-              busy={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
+              busy={paged.isFetchingNextPage}
+              onPress={() => paged.fetchNextPage()}
             />
           )}
         </View>
       }
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+        if (paged?.hasNextPage && !query.isFetching && !query.error) void paged.fetchNextPage();
       }}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}

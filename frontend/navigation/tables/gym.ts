@@ -5,6 +5,8 @@ export type GymParams = {
   GymHome: { gymId?: string } | undefined;
   Roster: { gymId?: string } | undefined;
   Entries: { gymId?: string; eventId?: string } | undefined;
+  EnterFighters: { gymId?: string; eventId?: string } | undefined;
+  EntryDetail: { registrationId: string };
   GymMatches: { gymId?: string } | undefined;
   GymBout: { matchId: string };
   FightersWanted: { eventId?: string } | undefined;
@@ -31,6 +33,18 @@ export const gymTable: Table<GymParams> = {
     component: later('Entries'),
     access: ['gym_manager'],
     menu: { icon: 'assignment', label: 'common.nav.entries' },
+  },
+  EnterFighters: {
+    path: 'gym/enter',
+    component: later('EnterFighters'),
+    access: ['gym_manager'],
+    parent: 'Entries',
+  },
+  EntryDetail: {
+    path: 'gym/entries/:registrationId',
+    component: later('EntryDetail'),
+    access: ['gym_manager'],
+    parent: 'Entries',
   },
   GymMatches: {
     path: 'gym/matches',

@@ -1,1 +1,8 @@
-export const FighterBout = (): null => null;
+import type { ReactNode } from 'react';
+
+import { BoutPage } from '@/components/board/BoutPage';
+import type { ScreenProps } from '@/navigation/types';
+
+export const FighterBout = ({ route }: ScreenProps<'FighterBout'>): ReactNode => (
+  <BoutPage matchId={route.params.matchId} />
+);

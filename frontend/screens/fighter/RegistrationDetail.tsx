@@ -1,1 +1,11 @@
-export const RegistrationDetail = (): null => null;
+import type { ReactNode } from 'react';
+
+import { RegistrationPage } from '@/components/board/RegistrationPage';
+import type { ScreenProps } from '@/navigation/types';
+
+export const RegistrationDetail = ({ route, navigation }: ScreenProps<'RegistrationDetail'>): ReactNode => (
+  <RegistrationPage
+    registrationId={route.params.registrationId}
+    onOpenBout={(matchId) => navigation.navigate('FighterBout', { matchId })}
+  />
+);

@@ -1,1 +1,8 @@
-export const GymBout = (): null => null;
+import type { ReactNode } from 'react';
+
+import { BoutPage } from '@/components/board/BoutPage';
+import type { ScreenProps } from '@/navigation/types';
+
+export const GymBout = ({ route }: ScreenProps<'GymBout'>): ReactNode => (
+  <BoutPage banner matchId={route.params.matchId} />
+);

@@ -1,1 +1,45 @@
-export const RegistrationEdit = (): null => null;
+import { entryTerms, type Registration } from '@csm/contract/schemas/registrations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StateBadge } from '@/components/board/badges';
+import { TermFields } from '@/components/board/TermFields';
+import { useWording } from '@/components/board/use-wording';
+import { Card } from '@/components/common';
+import { Form, SubmitButton, useForm } from '@/components/forms';
+import { Loaded, Notice, Page } from '@/components/shared';
+import { useEditRegistration, useRegistration } from '@/hooks/registrations';
+import type { ScreenProps } from '@/navigation/types';
+
+function TermsForm({ entry, onSaved }: { entry: Registration; onSaved: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const words = useWording();
+  const edit = useEditRegistration(entry.id);
+  const form = useForm({
+    schema: entryTerms,
+    defaultValues: { category: entry.category, class: entry.class, weightKg: entry.weightKg },
+    onSubmit: (terms) => edit.mutateAsync(terms).then(onSaved),
+  });
+  return (
+    <Form form={form} guard>
+      <Card title={words.name(entry)} subtitle={entry.gymName} trailing={<StateBadge state={entry.state} />}>
+        <TermFields weight control={form.control} offered={[...entry.event.categories, entry.category]} />
+        {!!entry.matchId && <Notice message={t('board.registration.boutStays')} />}
+      </Card>
+      <SubmitButton form={form} label={t('common.save')} />
+    </Form>
+  );
+}
+
+export function RegistrationEdit({ route, navigation }: ScreenProps<'RegistrationEdit'>): ReactNode {
+  const { eventId, registrationId } = route.params;
+  const { t } = useTranslation();
+  const query = useRegistration(registrationId);
+  return (
+    <Page banner width="narrow" title={t('board.registration.edit')} subtitle={query.data?.event.name}>
+      <Loaded fresh query={query}>
+        {(entry) => <TermsForm entry={entry} onSaved={() => navigation.popTo('Board', { eventId })} />}
+      </Loaded>
+    </Page>
+  );
+}

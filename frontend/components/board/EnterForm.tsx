@@ -1,0 +1,129 @@
+import { isOpen } from '@csm/contract/rules/registration-states';
+import type { EventFacts } from '@csm/contract/schemas/events';
+import { registrationInput } from '@csm/contract/schemas/registrations';
+import type { RosterFighter } from '@csm/contract/schemas/roster';
+import { type ReactNode, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Badge, Card, Checkbox, Row, Stack } from '@/components/common';
+import { Form, SubmitButton, useForm } from '@/components/forms';
+import { Notice, Page, type PageProps, toast } from '@/components/shared';
+import { type EntryOutcome, useEnterFighters, useEntries } from '@/hooks/registrations';
+import { useAllPages } from '@/hooks/usePaged';
+
+import { StateBadge } from './badges';
+import { TermFields } from './TermFields';
+import { useWording } from './use-wording';
+
+const selection = z.object({ entries: z.array(registrationInput) });
+type Selected = z.input<typeof registrationInput>;
+
+const nameOf = ({ firstName, lastName }: RosterFighter): string => `${firstName} ${lastName}`;
+
+interface EnterFormProps {
+  page: Omit<PageProps, 'children'>;
+  event: EventFacts;
+  roster: RosterFighter[];
+  gymId: string;
+  onAllEntered: () => void;
+  /** Above the roster. */
+  children: ReactNode;
+}
+
+export function EnterForm({ page, event, roster, gymId, onAllEntered, children }: EnterFormProps): ReactNode {
+  const { t } = useTranslation();
+  const words = useWording();
+  const entries = useAllPages(useEntries(gymId, event.id)).items;
+  const enter = useEnterFighters();
+  const [refused, setRefused] = useState<EntryOutcome['refused']>([]);
+  const form = useForm({
+    schema: selection,
+    defaultValues: { entries: [] },
+    async onSubmit(values) {
+      const outcome = await enter.mutateAsync(values.entries);
+      setRefused(outcome.refused);
+      form.reset({ entries: [] });
+      if (outcome.entered.length > 0) toast(t('board.entries.entered', { count: outcome.entered.length }));
+      if (outcome.refused.length === 0) onAllEntered();
+    },
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'entries' });
+
+  /** From the profile. What that leaves open is asked for. */
+  const termsOf = ({ fighterId, style, weightKg, ...fighter }: RosterFighter): Selected =>
+    ({
+      ...{ eventId: event.id, gymId, fighterId, weightKg, class: fighter.class },
+      category: event.categories.find((category) => category === style) ?? event.categories[0],
+    }) as Selected;
+
+  const refusedNames = roster
+    .filter(({ fighterId }) => refused.some((refusal) => refusal.fighterId === fighterId))
+    .map(nameOf)
+    .join(', ');
+  const foot = (
+    <>
+      {refused.length > 0 && (
+        <Notice tone="danger" message={t('board.entries.refused', { names: refusedNames })} />
+      )}
+      <SubmitButton
+        form={form}
+        disabled={fields.length === 0}
+        label={
+          fields.length > 0
+            ? t('board.entries.register', { count: fields.length })
+            : t('board.entries.select')
+        }
+      />
+    </>
+  );
+
+  return (
+    <Page {...page} foot={foot}>
+      {children}
+      <Form form={form} guard>
+        <Stack gap="sm">
+          {roster.map((fighter) => {
+            const { fighterId, blockedBy } = fighter;
+            const name = nameOf(fighter);
+            const entry = entries.find((other) => other.fighterId === fighterId && isOpen(other.state));
+            const place = fields.findIndex((field) => field.fighterId === fighterId);
+            const reason = refused.find((refusal) => refusal.fighterId === fighterId)?.reason;
+            return (
+              <Card key={fighterId} role="group" aria-label={name} gap="sm">
+                <Row>
+                  <Stack grow>
+                    <Checkbox
+                      label={name}
+                      hint={words.build(entry ?? fighter)}
+                      value={place >= 0 || !!entry}
+                      disabled={!!entry && place < 0}
+                      onChange={(on) =>
+                        on ? append(termsOf(fighter), { shouldFocus: false }) : remove(place)
+                      }
+                    />
+                  </Stack>
+                  {entry && <StateBadge state={entry.state} />}
+                </Row>
+                {blockedBy && !reason && (
+                  <Badge tone="danger" icon="gpp-bad" label={t(`codes.blockReason.${blockedBy}`)} />
+                )}
+                {!!reason && <Notice tone="danger" message={reason} />}
+                {place >= 0 && (
+                  <TermFields
+                    weight
+                    key={fields[place]?.id}
+                    control={form.control}
+                    under={`entries.${place}.`}
+                    offered={event.categories}
+                  />
+                )}
+              </Card>
+            );
+          })}
+        </Stack>
+      </Form>
+    </Page>
+  );
+}

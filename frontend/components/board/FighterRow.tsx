@@ -1,0 +1,50 @@
+import type { Entrant } from '@csm/contract/schemas/registrations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Row, Text } from '@/components/common';
+import { ListRow } from '@/components/shared';
+
+import { FitnessBadge, StateBadge } from './badges';
+import { useWording } from './use-wording';
+
+interface FighterRowProps {
+  entrant: Entrant;
+  opponent?: Entrant;
+  /** Absent on a board that is closed. */
+  onActions?: (entrant: Entrant) => unknown;
+}
+
+export function FighterRow({ entrant, opponent, onActions }: FighterRowProps): ReactNode {
+  const { t } = useTranslation();
+  const words = useWording();
+  const name = words.name(entrant);
+  return (
+    <Card role="group" aria-label={name} gap="sm">
+      <ListRow
+        title={name}
+        subtitle={`${words.build(entrant)}\n${entrant.gymName}`}
+        trailing={
+          onActions && (
+            <Button
+              small
+              variant="outline"
+              label={t('board.actions')}
+              aria-label={`${t('board.actions')}: ${name}`}
+              onPress={() => onActions(entrant)}
+            />
+          )
+        }
+      />
+      <Row wrap>
+        <StateBadge state={entrant.state} />
+        {opponent && (
+          <Text variant="small" tone="muted">
+            {t('board.against', { name: words.name(opponent) })}
+          </Text>
+        )}
+        <FitnessBadge entrant={entrant} />
+      </Row>
+    </Card>
+  );
+}

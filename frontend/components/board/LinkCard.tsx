@@ -1,0 +1,37 @@
+import { links } from '@csm/contract/rules/links';
+import type { Registration } from '@csm/contract/schemas/registrations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Fact, RecordCard, toast } from '@/components/shared';
+import { absoluteUrl } from '@/lib/api-address';
+import { shareLink } from '@/lib/share-link';
+
+export function LinkCard({ entry }: { entry: Registration }): ReactNode {
+  const { t } = useTranslation();
+  const url = absoluteUrl(links.fighterLink(entry.eventId, entry.linkCode));
+  const forSale = entry.event.status === 'published' && !entry.event.past;
+  const message = t('board.link.message', { gala: entry.event.name, url });
+  return (
+    <RecordCard
+      icon="confirmation-number"
+      title={t('board.link.title')}
+      subtitle={t('board.link.hint')}
+      facts={[
+        { caption: t('board.link.code'), value: entry.linkCode },
+        { caption: t('board.link.sold'), value: entry.ticketsSold ?? 0 },
+      ]}
+      actions={[
+        forSale &&
+          !!shareLink && {
+            label: t('board.link.share'),
+            icon: 'share',
+            variant: 'outline',
+            onPress: () => shareLink?.(message).catch(toast),
+          },
+      ]}
+    >
+      {forSale && <Fact label={t('board.link.address')} value={url} copy />}
+    </RecordCard>
+  );
+}

@@ -1,0 +1,201 @@
+import {
+  agesMayMeet,
+  type CornerName,
+  corners,
+  DEFAULT_ROUNDS,
+  suggestedWeight,
+  warningsFor,
+} from '@csm/contract/rules/pairing';
+import type { EventFacts } from '@csm/contract/schemas/events';
+import { type Bout, type MatchTerms, matchTerms } from '@csm/contract/schemas/matches';
+import type { Entrant } from '@csm/contract/schemas/registrations';
+import { type ReactNode, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Grid, Row, Stack } from '@/components/common';
+import { Form, NumberField, Select, SubmitButton, ToggleField, useForm } from '@/components/forms';
+import { Notice, Page, type PageProps, toast } from '@/components/shared';
+import { useSaveMatch } from '@/hooks/matches';
+import { useFormat } from '@/hooks/useFormat';
+
+import { Corner } from './BoutCard';
+import { TermFields } from './TermFields';
+import { useWording } from './use-wording';
+
+type Pair = Partial<Record<CornerName, Entrant>>;
+
+/** The likeliest opponents first: the same category, gender and class, and then the nearest weight. */
+function opponentsOf(fighter: Entrant, free: Entrant[]): Entrant[] {
+  const compare = (distance: (entrant: Entrant) => number | boolean, one: Entrant, other: Entrant): number =>
+    Number(distance(one)) - Number(distance(other));
+  return free
+    .filter((other) => other.id !== fighter.id && agesMayMeet(fighter, other))
+    .sort(
+      (...two) =>
+        compare(({ category }) => category !== fighter.category, ...two) ||
+        compare(({ gender }) => gender !== fighter.gender, ...two) ||
+        compare((other) => other.class !== fighter.class, ...two) ||
+        compare(({ weightKg }) => Math.abs(weightKg - fighter.weightKg), ...two),
+    );
+}
+
+interface MatchFormProps {
+  page: Omit<PageProps, 'children'>;
+  event: EventFacts;
+  /** The proposed bout that is being changed. */
+  bout?: Bout;
+  /** For a new bout: who can be chosen, and who starts in the red corner. */
+  free?: Entrant[];
+  red?: Entrant;
+  onSaved: () => void;
+  /** Shown under the form while it holds no unsaved change. */
+  children?: ReactNode;
+}
+
+export function MatchForm({
+  page,
+  event,
+  bout,
+  free,
+  red: first,
+  onSaved,
+  children,
+}: MatchFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { weight } = useFormat();
+  const words = useWording();
+  const save = useSaveMatch(event.id, bout?.id);
+  // Kept here, so that a fighter whom another matchmaker takes meanwhile does not vanish from the form.
+  const [pair, setPair] = useState<Pair>({ red: bout?.red ?? first, blue: bout?.blue });
+  const { red, blue } = pair;
+
+  const form = useForm<MatchTerms, MatchTerms>({
+    schema: matchTerms,
+    defaultValues: {
+      redRegId: red?.id,
+      blueRegId: blue?.id,
+      category: (bout ?? red)?.category,
+      class: (bout ?? red)?.class,
+      maxWeightOn: bout?.maxWeightOn ?? true,
+      matchWeightKg: bout?.matchWeightKg,
+      rounds: bout?.rounds ?? DEFAULT_ROUNDS,
+    },
+    async onSubmit(terms) {
+      const saved = await save.mutateAsync(terms);
+      const title = t('board.match.saved');
+      const message = words.warnings(saved.warnings, saved);
+      toast(message ? { tone: 'warning', title, message } : title);
+      onSaved();
+    },
+  });
+  const { control } = form;
+  const { errors, isDirty } = useFormState({ control });
+  const [maxWeightOn = true, typedWeight] = useWatch({ control, name: ['maxWeightOn', 'matchWeightKg'] });
+  const suggested = red && blue && suggestedWeight(red.weightKg, blue.weightKg);
+  const matchWeightKg = typedWeight ?? suggested ?? 0;
+  const warnings =
+    red && blue && words.warnings(warningsFor({ red, blue, maxWeightOn, matchWeightKg }), { red, blue });
+
+  function seat(next: Pair): void {
+    setPair(next);
+    for (const corner of corners) {
+      const seated = next[corner];
+      if (seated) form.setValue(`${corner}RegId`, seated.id, { shouldDirty: true });
+    }
+    form.clearErrors();
+  }
+
+  function choose(corner: CornerName, id: string | null): void {
+    const chosen = free?.find((entrant) => entrant.id === id);
+    if (!chosen) return;
+    const next = { ...pair, [corner]: chosen };
+    seat(next);
+    if (corner === 'red') {
+      form.setValue('category', chosen.category);
+      form.setValue('class', chosen.class);
+    }
+    // A weight that the matchmaker typed stays.
+    if (next.red && next.blue && matchWeightKg === (suggested ?? 0))
+      form.setValue('matchWeightKg', suggestedWeight(next.red.weightKg, next.blue.weightKg));
+  }
+
+  function optionsFor(corner: CornerName, others: Entrant[]) {
+    const [seated, rival] = corner === 'red' ? [red, blue] : [blue, red];
+    const offered = rival ? opponentsOf(rival, others) : others;
+    return [...(seated && !offered.some(({ id }) => id === seated.id) ? [seated] : []), ...offered].map(
+      (entrant) => ({
+        value: entrant.id,
+        label: `${words.name(entrant)} · ${weight(entrant.weightKg)} · ${words.division(entrant)}`,
+      }),
+    );
+  }
+
+  return (
+    <Page
+      {...page}
+      foot={<SubmitButton form={form} label={t(bout ? 'common.save' : 'board.match.propose')} />}
+    >
+      <Form form={form} guard>
+        <Card>
+          {free && (
+            <Grid>
+              {corners.map((corner) => (
+                <Select
+                  key={corner}
+                  label={t(`board.${corner}`)}
+                  options={optionsFor(corner, free)}
+                  value={pair[corner]?.id}
+                  error={errors[`${corner}RegId`]?.message}
+                  onChange={(id) => choose(corner, id)}
+                />
+              ))}
+            </Grid>
+          )}
+          {red && blue && (
+            <Stack gap="xs">
+              <Grid minWidth={120} gap="sm">
+                <Corner corner="red" entrant={red} />
+                <Corner corner="blue" entrant={blue} />
+              </Grid>
+              <Row justify="center">
+                <Button
+                  small
+                  variant="quiet"
+                  icon="swap-horiz"
+                  label={t('board.match.swap')}
+                  onPress={() => seat({ red: blue, blue: red })}
+                />
+              </Row>
+            </Stack>
+          )}
+        </Card>
+        <Card>
+          <TermFields
+            control={control}
+            offered={[...event.categories, ...(red ? [(bout ?? red).category] : [])]}
+          />
+          <Grid minWidth={136}>
+            <NumberField
+              control={control}
+              name="matchWeightKg"
+              digits={1}
+              unit="kg"
+              label={t('board.match.weight')}
+              hint={suggested ? t('board.match.suggested', { weight: weight(suggested) }) : undefined}
+            />
+            <NumberField control={control} name="rounds" label={t('board.match.rounds')} />
+          </Grid>
+          <ToggleField
+            control={control}
+            name="maxWeightOn"
+            label={t('board.match.maxWeight')}
+            hint={t('board.match.maxWeightHint')}
+          />
+          {!!warnings && <Notice tone="warning" message={warnings} />}
+        </Card>
+        {!isDirty && children}
+      </Form>
+    </Page>
+  );
+}

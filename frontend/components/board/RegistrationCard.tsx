@@ -1,0 +1,36 @@
+import { isOpen } from '@csm/contract/rules/registration-states';
+import type { Registration } from '@csm/contract/schemas/registrations';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecordCard } from '@/components/shared';
+import { useFormat } from '@/hooks/useFormat';
+
+import { FitnessBadge, StateBadge } from './badges';
+import { useWording } from './use-wording';
+
+interface RegistrationCardProps extends ComponentProps<typeof RecordCard> {
+  entry: Registration;
+}
+
+export function RegistrationCard({ entry, ...card }: RegistrationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { weight, day } = useFormat();
+  const words = useWording();
+  return (
+    <RecordCard
+      role={card.onPress ? 'button' : 'group'}
+      aria-label={card.onPress ? undefined : words.name(entry)}
+      title={words.name(entry)}
+      subtitle={`${entry.event.name} · ${day(entry.event.startsAtLocal)}`}
+      trailing={<StateBadge state={entry.state} />}
+      facts={[
+        { caption: t(`codes.category.${entry.category}`), value: t(`codes.class.${entry.class}`) },
+        { caption: t('board.weight'), value: weight(entry.weightKg) },
+      ]}
+      {...card}
+    >
+      {isOpen(entry.state) && <FitnessBadge entrant={entry} />}
+    </RecordCard>
+  );
+}

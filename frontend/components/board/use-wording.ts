@@ -1,0 +1,37 @@
+import type { BoutWarning, CornerName } from '@csm/contract/rules/pairing';
+import type { Entrant } from '@csm/contract/schemas/registrations';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/hooks/useFormat';
+
+interface Wording {
+  name: (entrant: Entrant) => string;
+  /** `Kickboxing · B class` */
+  division: (terms: Pick<Entrant, 'category' | 'class'>) => string;
+  /** `70.2 kg · Male · 24 years` */
+  build: (person: Pick<Entrant, 'gender' | 'age'> & { weightKg: number | null }) => string;
+  /** A sentence a line. */
+  warnings: (warnings: BoutWarning[], bout: Record<CornerName, Entrant>) => string;
+}
+
+export function useWording(): Wording {
+  const { t } = useTranslation();
+  const { weight } = useFormat();
+  const name: Wording['name'] = (entrant) => entrant.name ?? t('board.formerFighter');
+  return {
+    name,
+    division: (terms) => `${t(`codes.category.${terms.category}`)} · ${t(`codes.class.${terms.class}`)}`,
+    build: ({ weightKg, gender, age }) =>
+      [
+        weightKg && weight(weightKg),
+        gender && t(`codes.gender.${gender}`),
+        age !== null && t('board.years', { count: age }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    warnings: (warnings, { red, blue }) =>
+      warnings
+        .map((warning) => t(`board.warning.${warning}`, { red: name(red), blue: name(blue) }))
+        .join('\n'),
+  };
+}

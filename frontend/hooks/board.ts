@@ -1,0 +1,44 @@
+import type {
+  Board,
+  BoardSummary,
+  WantedFighter,
+  WantedFilters,
+  WantedMailReceipt,
+} from '@csm/contract/schemas/board';
+import type { GalasQuery } from '@csm/contract/schemas/galas';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { toast } from '@/components/shared/toast';
+import { i18n } from '@/lib/i18n';
+import { listBoards, listFightersWanted, mailFightersWanted, readBoard } from '@/services/board';
+
+import { type Paged, usePaged } from './usePaged';
+import { useWrite, type Write } from './useWrite';
+
+/** Boards, registrations and bouts share one key, because a change to any of them shows in the others. */
+export const boardKey = ['board'] as const;
+
+export const changesBoard = { invalidates: [boardKey] };
+
+/** Several matchmakers work on one board. */
+const BOARD_POLL_MS = 15_000;
+
+export const useBoards = (when: GalasQuery['when']): Paged<BoardSummary> =>
+  usePaged([...boardKey, 'list', when], (cursor) => listBoards(when, cursor));
+
+export const useBoard = (eventId: string): UseQueryResult<Board> =>
+  useQuery({
+    queryKey: [...boardKey, eventId],
+    queryFn: () => readBoard(eventId),
+    refetchInterval: useIsFocused() && BOARD_POLL_MS,
+  });
+
+export const useMailFightersWanted = (): Write<string, WantedMailReceipt> =>
+  useWrite(mailFightersWanted, {
+    ...changesBoard,
+    onSuccess: ({ recipients }) => toast(i18n.t('board.mail.sent', { count: recipients })),
+  });
+
+export const useFightersWanted = (filters: WantedFilters): Paged<WantedFighter> =>
+  usePaged([...boardKey, 'wanted', filters], (cursor) => listFightersWanted(filters, cursor));

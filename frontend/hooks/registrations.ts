@@ -1,0 +1,80 @@
+import {
+  type EntryTerms,
+  type Registration,
+  type RegistrationInput,
+  SONG_MEGABYTES,
+} from '@csm/contract/schemas/registrations';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { toast } from '@/components/shared/toast';
+import { ApiError } from '@/lib/api-error';
+import { i18n } from '@/lib/i18n';
+import { pickFile } from '@/lib/pick-file';
+import {
+  actOnRegistration,
+  downloadSong,
+  editRegistration,
+  enterFighter,
+  listEntries,
+  listOwnRegistrations,
+  readRegistration,
+  type RegistrationAction,
+  removeSong,
+  uploadSong,
+} from '@/services/registrations';
+
+import { boardKey, changesBoard } from './board';
+import { type Paged, usePaged } from './usePaged';
+import { useWrite, type Write } from './useWrite';
+
+const key = [...boardKey, 'registrations'];
+
+export const useOwnRegistrations = (): Paged<Registration> => usePaged([...key, 'own'], listOwnRegistrations);
+
+export const useEntries = (gymId: string, eventId?: string): Paged<Registration> =>
+  usePaged([...key, 'gym', gymId, eventId], (cursor) => listEntries(gymId, eventId, cursor));
+
+export const useRegistration = (id: string): UseQueryResult<Registration> =>
+  useQuery({ queryKey: [...key, id], queryFn: () => readRegistration(id) });
+
+export interface EntryOutcome {
+  entered: Registration[];
+  refused: { fighterId: string; reason: string }[];
+}
+
+/** A refusal concerns one fighter and lets the others through. Any other failure stops, and can be tried again. */
+async function enterEach(inputs: RegistrationInput[]): Promise<EntryOutcome> {
+  const outcome: EntryOutcome = { entered: [], refused: [] };
+  for (const input of inputs) {
+    try {
+      outcome.entered.push(await enterFighter(input));
+    } catch (error) {
+      if (!(error instanceof ApiError) || ![404, 409, 422].includes(error.status)) throw error;
+      outcome.refused.push({ fighterId: input.fighterId, reason: error.message });
+    }
+  }
+  return outcome;
+}
+
+export const useEnterFighters = (): Write<RegistrationInput[], EntryOutcome> =>
+  useWrite(enterEach, changesBoard);
+
+export const useEditRegistration = (id: string): Write<EntryTerms, Registration> =>
+  useWrite((terms) => editRegistration(id, terms), { ...changesBoard, done: i18n.t('common.saved') });
+
+export const useRegistrationAction = (action: RegistrationAction): Write<string, Registration> =>
+  useWrite((id) => actOnRegistration(id, action), { ...changesBoard, done: i18n.t(`board.${action}.done`) });
+
+const SONG_TYPES = ['audio/mpeg', 'audio/mp4', 'audio/x-m4a'];
+
+export const useChooseSong = (): Write<string, void> =>
+  useWrite(async (id) => {
+    const file = await pickFile(SONG_TYPES, SONG_MEGABYTES);
+    if (!file) return;
+    await uploadSong(id, file);
+    toast(i18n.t('board.song.saved'));
+  }, changesBoard);
+
+export const useRemoveSong = (): Write<string, Registration> => useWrite(removeSong, changesBoard);
+
+export const useDownloadSong = (): Write<Registration, void> => useWrite(downloadSong);
