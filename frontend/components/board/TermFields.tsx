@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/common';
 import { useCategoryOptions } from '@/components/events/categories';
+import { useFighterOptions } from '@/components/fighter/options';
 import { NumberField, SelectField } from '@/components/forms';
-import { useClassOptions } from '@/components/fighters/options';
 
 interface TermFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -27,7 +27,7 @@ export function TermFields<Values extends FieldValues, Output>({
 }: TermFieldsProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const categories = useCategoryOptions().filter(({ value }) => offered.includes(value));
-  const classes = useClassOptions();
+  const { classes } = useFighterOptions();
   const field = (name: string) => ({ control, name: `${under}${name}` as FieldPath<Values> });
   return (
     <Grid minWidth={136}>

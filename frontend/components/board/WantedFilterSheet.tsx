@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/common';
-import { useClassOptions, useGenderOptions } from '@/components/fighters/options';
+import { useFighterOptions } from '@/components/fighter/options';
 import { FormSheet, NumberField, SelectField, useForm } from '@/components/forms';
 
 const ranges = [
@@ -20,6 +20,7 @@ interface WantedFilterSheetProps {
 export function WantedFilterSheet({ filters, onApply, onClose }: WantedFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useForm({ schema: wantedFilters, defaultValues: filters, onSubmit: onApply });
+  const { classes, genders } = useFighterOptions();
   const { control } = form;
   return (
     <FormSheet
@@ -34,14 +35,14 @@ export function WantedFilterSheet({ filters, onApply, onClose }: WantedFilterShe
           name="class"
           label={t('board.class')}
           none={t('common.all')}
-          options={useClassOptions()}
+          options={classes}
         />
         <SelectField
           control={control}
           name="gender"
           label={t('board.wanted.gender')}
           none={t('common.all')}
-          options={useGenderOptions()}
+          options={genders}
         />
       </Grid>
       {ranges.map((range) => (

@@ -25,7 +25,7 @@ interface PagedListProps<Item> {
   query: PagedQuery<Item> | (Reading & { data: unknown });
   /** Replaces the query's own items, for a list that is merged or grouped on the device. */
   items?: Item[];
-  keyOf: (item: Item) => string;
+  keyOf: (item: Item, place: number) => string;
   /** Keeps rows of unlike shapes from being recycled into each other. */
   kindOf?: (item: Item) => string;
   /** Rows are recycled, so keep a row's state in the screen. */

@@ -30,8 +30,7 @@ export function FightersWanted({ route, navigation }: ScreenProps<'FightersWante
       <PagedList
         query={query}
         // The rows have no id of their own, since that could lead to a person.
-        items={query.data && query.items.map((fighter, place) => ({ ...fighter, key: String(place) }))}
-        keyOf={({ key }) => key}
+        keyOf={(_, place) => String(place)}
         gap="sm"
         header={
           <>
