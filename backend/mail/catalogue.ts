@@ -1,5 +1,6 @@
 import { accountMails } from './letters/accounts';
 import { boardMails } from './letters/board';
+import { invitationMails } from './letters/invitations';
 import { notificationMails } from './letters/notifications';
 import { orderMails } from './letters/orders';
 import { promoterMails } from './letters/promoters';
@@ -8,6 +9,7 @@ import { promoterMails } from './letters/promoters';
 export const catalogue = {
   ...accountMails,
   ...boardMails,
+  ...invitationMails,
   ...notificationMails,
   ...orderMails,
   ...promoterMails,

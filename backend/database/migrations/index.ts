@@ -7,6 +7,7 @@ import { board } from './0006-board';
 import { sales } from './0007-sales';
 import { notifications } from './0008-notifications';
 import { statements } from './0009-statements';
+import { invitations } from './0010-invitations';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -19,4 +20,5 @@ export const migrations: Record<string, string> = {
   '0007-sales': sales,
   '0008-notifications': notifications,
   '0009-statements': statements,
+  '0010-invitations': invitations,
 };

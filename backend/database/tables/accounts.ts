@@ -1,4 +1,5 @@
 import type { Language, Role } from '@csm/contract/schemas/codes';
+import type { InvitedRole } from '@csm/contract/schemas/invitations';
 import type { Generated, Selectable } from 'kysely';
 
 import type { Moment } from './columns';
@@ -34,6 +35,7 @@ export interface AccountTables {
   };
   accessTokens: { digest: string; sessionId: string; expiresAt: Moment };
   mailedTokens: { digest: string; purpose: TokenPurpose; userId: string; sentTo: string; expiresAt: Moment };
+  invitationTokens: { digest: string; role: InvitedRole; seatId: string; expiresAt: Moment };
   wrongPasswords: {
     emailDigest: string;
     source: string;

@@ -10,6 +10,7 @@ import { fighterRoutes } from './fighters';
 import { galaRoutes } from './galas';
 import { gymRoutes } from './gyms';
 import { matchRoutes } from './matches';
+import { invitationRoutes } from './invitations';
 import { liveRoutes } from './live';
 import { notificationRoutes } from './notifications';
 import { orderRoutes } from './orders';
@@ -36,6 +37,7 @@ export const routes: Routes[] = [
   galaRoutes,
   gymRoutes,
   matchRoutes,
+  invitationRoutes,
   liveRoutes,
   notificationRoutes,
   orderRoutes,

@@ -7,6 +7,7 @@ export async function forgetExpiredSecrets(ctx: Context): Promise<void> {
   const daysAgo = (days: number): string => subDays(ctx.clock.now(), days).toISOString();
   await ctx.db.deleteFrom('accessTokens').where('expiresAt', '<', daysAgo(0)).execute();
   await ctx.db.deleteFrom('mailedTokens').where('expiresAt', '<', daysAgo(0)).execute();
+  await ctx.db.deleteFrom('invitationTokens').where('expiresAt', '<', daysAgo(0)).execute();
   await ctx.db.deleteFrom('sessions').where('refreshedAt', '<', idleLimit(ctx)).execute();
   await ctx.db.deleteFrom('wrongPasswords').where('lastAt', '<', daysAgo(1)).execute();
   await ctx.db.deleteFrom('knownNetworks').where('lastAt', '<', daysAgo(90)).execute();

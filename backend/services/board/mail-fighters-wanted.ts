@@ -1,9 +1,8 @@
 import type { WantedMailReceipt } from '@csm/contract/schemas/board';
 
 import { atomically, type Context } from '../../context';
-import { readersOfWantedMail } from '../../mail/letters/board';
-import { queueMail } from '../../mail/queue-mail';
 import { conflict } from '../../support/refusal';
+import { inviteGymsToGala } from '../invitations/invite-gyms';
 import { returnsAt, spend, type Allowance } from '../throttle/spend';
 import { lockBoard, lockForEntries } from './gala-guards';
 
@@ -17,17 +16,10 @@ const onceAWeek = (eventId: string): Allowance => ({
 export const nextWantedMailAt = (ctx: Context, eventId: string): Promise<string | null> =>
   returnsAt(ctx, onceAWeek(eventId));
 
-/** One mail per person, however many gyms they manage. */
 export const mailFightersWanted = (ctx: Context, eventId: string): Promise<WantedMailReceipt> =>
   atomically(ctx, async (tx) => {
     if ((await lockBoard(tx, eventId)).status === 'draft') throw conflict('gala_not_published');
     await lockForEntries(tx, eventId);
     await spend(tx, onceAWeek(eventId));
-    const readers = await readersOfWantedMail(tx);
-    await queueMail(
-      tx,
-      'fightersWanted',
-      readers.map(({ id }) => ({ userId: id, eventId })),
-    );
-    return { recipients: readers.length };
+    return { recipients: await inviteGymsToGala(tx, 'fightersWanted', eventId) };
   });

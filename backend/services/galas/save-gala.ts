@@ -7,6 +7,7 @@ import { mustBeFitToPublish } from '../../policies/galas';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { moveOrdersWith } from '../orders/follow-gala';
+import { inviteGymsToGala } from '../invitations/invite-gyms';
 import { ensurePromoter } from '../promoters/promoter-profile';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { cancelGala } from './cancel-gala';
@@ -48,6 +49,7 @@ async function columnsOf(tx: Context, input: GalaInput) {
 
 async function publish(tx: Context, actor: Actor, gala: GalaRow): Promise<GalaRow> {
   await mustBeFitToPublish(tx, actor);
+  if (!gala.firstPublishedAt) await inviteGymsToGala(tx, 'newGala', gala.id);
   return tx.db
     .updateTable('events')
     .set({ status: 'published', firstPublishedAt: gala.firstPublishedAt ?? tx.clock.now() })

@@ -18,6 +18,7 @@ const light = {
   bannerVeil: 'rgba(255, 255, 255, 0.22)',
   /** Decorative circles and glows on the page. */
   glow: 'rgba(16, 185, 129, 0.08)',
+  halo: 'rgba(16, 185, 129, 0.22)',
   scrim: 'rgba(7, 19, 13, 0.55)',
 };
 
@@ -39,6 +40,7 @@ const dark: Palette = {
   onBanner: '#F4F7F5',
   bannerVeil: 'rgba(52, 217, 129, 0.12)',
   glow: 'rgba(52, 217, 129, 0.06)',
+  halo: 'rgba(52, 217, 129, 0.2)',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
@@ -50,6 +52,9 @@ export const fixedColors = {
   onForest: '#F4F7F5',
   forestMuted: '#AAB4B0',
   forestAccent: '#34D981',
+  forestVeil: 'rgba(52, 217, 129, 0.12)',
+  redCorner: '#F87171',
+  blueCorner: '#60A5FA',
 } as const;
 
 export interface Theme {

@@ -19,7 +19,7 @@ export type AuthParams = {
 export const authTable: Table<AuthParams> = {
   Login: { path: 'login', component: Login, access: 'guest', bare: true },
   SignUp: { path: 'signup', component: SignUp, access: 'guest', bare: true },
-  ForgotPassword: { path: 'forgot-password', component: ForgotPassword, access: 'guest', bare: true },
+  ForgotPassword: { path: 'forgot-password', component: ForgotPassword, access: 'public', bare: true },
   ResetPassword: { path: 'reset', component: ResetPassword, access: 'public', bare: true },
   Verify: { path: 'verify', component: Verify, access: 'account' },
   Invite: { path: 'invite', component: Invite, access: 'account' },

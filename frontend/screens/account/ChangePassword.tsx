@@ -1,1 +1,45 @@
-export const ChangePassword = (): null => null;
+import { passwordChange } from '@csm/contract/schemas/accounts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
+import { Button, Card, Text } from '@/components/common';
+import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
+import { Page } from '@/components/shared';
+import { useChangePassword } from '@/hooks/accounts';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
+  const { t } = useTranslation();
+  const change = useChangePassword();
+  const form = useForm({
+    schema: passwordChange,
+    defaultValues: { password: '', newPassword: '' },
+    onSubmit: (values) => change.mutateAsync(values).then(() => navigation.goBack()),
+  });
+  const title = t('account.password.title');
+  return (
+    <Page width="narrow" title={title} foot={<SubmitButton form={form} label={title} />}>
+      <Card>
+        <Form form={form}>
+          <Text tone="muted">{t('account.password.others')}</Text>
+          <CurrentPasswordField control={form.control} name="password" />
+          <TextField
+            control={form.control}
+            name="newPassword"
+            kind="newPassword"
+            icon="lock-reset"
+            label={t('auth.newPassword')}
+            hint={t('auth.passwordHint')}
+          />
+        </Form>
+      </Card>
+      <Button
+        small
+        variant="quiet"
+        label={t('auth.forgot.title')}
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
+    </Page>
+  );
+}

@@ -1,1 +1,74 @@
-export const Home = (): null => null;
+import { roles, type Role } from '@csm/contract/schemas/codes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Divider, Grid, Heading, Stack, Text } from '@/components/common';
+import { ListRow, Page } from '@/components/shared';
+import { roleIcons } from '@/components/shell/role-icons';
+import { useTakeRole } from '@/hooks/accounts';
+import { goHome } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/types';
+import { useAccount } from '@/store/session';
+
+function RoleCard({ role, held }: { role: Role; held: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const take = useTakeRole();
+  const name = t(`codes.role.${role}`);
+  const label = t(held ? 'account.home.open' : 'account.home.add');
+  return (
+    <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
+      <ListRow
+        icon={roleIcons[role]}
+        tone={held ? 'accent' : 'neutral'}
+        title={name}
+        subtitle={t(`account.home.role.${role}`)}
+        trailing={
+          <Button
+            small
+            variant={held ? 'quiet' : 'outline'}
+            label={label}
+            aria-label={`${label}: ${name}`}
+            writes={!held}
+            busy={take.isPending}
+            onPress={() => (held ? goHome(role) : take.mutate(role, { onSuccess: () => goHome(role) }))}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+export function Home({ navigation }: ScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  return (
+    <Page title={t('common.shell.account')} subtitle={account?.displayName || account?.email}>
+      <Card>
+        <ListRow
+          icon="confirmation-number"
+          title={t('common.nav.tickets')}
+          subtitle={t('account.home.tickets')}
+          onPress={() => navigation.navigate('MyTickets')}
+        />
+        <Divider />
+        <ListRow
+          icon="settings"
+          title={t('common.nav.settings')}
+          subtitle={t('account.home.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Card>
+      <Stack gap="xs">
+        <Heading>{t('account.home.roles')}</Heading>
+        <Text variant="small" tone="muted">
+          {t('account.home.rolesHint')}
+        </Text>
+      </Stack>
+      <Grid minWidth={340}>
+        {roles.map((role) => (
+          <RoleCard key={role} role={role} held={account?.roles.includes(role) ?? false} />
+        ))}
+      </Grid>
+    </Page>
+  );
+}

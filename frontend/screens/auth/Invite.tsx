@@ -1,1 +1,89 @@
-export const Invite = (): null => null;
+import { links } from '@csm/contract/rules/links';
+import type { Invitation } from '@csm/contract/schemas/invitations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOtherAccountButton, useResendButton } from '@/components/account/link-actions';
+import { Button, Card } from '@/components/common';
+import { Empty, Loaded, Notice, Page } from '@/components/shared';
+import { roleIcons } from '@/components/shell/role-icons';
+import { useAcceptInvitation, useInvitation } from '@/hooks/invitations';
+import { ApiError } from '@/lib/api-error';
+import { goHome, openLink } from '@/navigation/actions';
+import type { ScreenProps } from '@/navigation/types';
+import { useAccount } from '@/store/session';
+
+function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: string }): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const accept = useAcceptInvitation();
+  const resend = useResendButton();
+  const otherAccount = useOtherAccountButton(links.invite(token));
+
+  if (account?.email !== inviteEmail) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('auth.invite.otherAddress', { email: inviteEmail })}
+        action={otherAccount}
+      />
+    );
+  }
+  if (!account.emailVerified)
+    return <Notice tone="warning" message={t('auth.invite.confirmFirst')} action={resend} />;
+  const onSuccess = (): void =>
+    openLink(role === 'gym_manager' ? links.roster(placeId) : links.board(placeId));
+  return (
+    <Button
+      writes
+      icon="check"
+      label={t('auth.invite.accept')}
+      busy={accept.isPending}
+      onPress={() => accept.mutate(token, { onSuccess })}
+    />
+  );
+}
+
+function DeadLink({ message }: { message: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Empty
+      icon="link-off"
+      tone="warning"
+      title={t('auth.deadLink')}
+      message={message}
+      action={{ label: t('common.shell.goHome'), onPress: () => goHome() }}
+    />
+  );
+}
+
+function OpenInvitation({ token }: { token: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useInvitation(token);
+  if (query.error instanceof ApiError && query.error.code === 'link_dead')
+    return <DeadLink message={query.error.message} />;
+  return (
+    <Loaded query={query}>
+      {(invitation) => (
+        <Card>
+          <Empty
+            icon={roleIcons[invitation.role]}
+            title={invitation.placeName}
+            message={t(`auth.invite.${invitation.role}`)}
+          />
+          <NextStep token={token} {...invitation} />
+        </Card>
+      )}
+    </Loaded>
+  );
+}
+
+export function Invite({ route }: ScreenProps<'Invite'>): ReactNode {
+  const { t } = useTranslation();
+  const token = route.params?.secret;
+  return (
+    <Page width="narrow" title={t('auth.invite.title')}>
+      {token ? <OpenInvitation token={token} /> : <DeadLink message={t('common.shell.checkLink')} />}
+    </Page>
+  );
+}

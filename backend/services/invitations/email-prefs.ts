@@ -1,0 +1,45 @@
+import type { Language } from '@csm/contract/schemas/codes';
+import type { ManagerEmailPrefs } from '@csm/contract/schemas/invitations';
+
+import type { Context } from '../../context';
+import { absent } from '../../support/refusal';
+
+export type GymMail = keyof ManagerEmailPrefs;
+
+const columns = { newGala: 'mailNewGala', fightersWanted: 'mailFightersWanted' } as const;
+
+export const readEmailPrefs = (ctx: Context, userId: string, gymId: string): Promise<ManagerEmailPrefs> =>
+  ctx.db
+    .selectFrom('gymManagers')
+    .select(['mailNewGala as newGala', 'mailFightersWanted as fightersWanted'])
+    .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
+    .executeTakeFirstOrThrow(absent);
+
+export async function saveEmailPrefs(
+  ctx: Context,
+  userId: string,
+  gymId: string,
+  prefs: ManagerEmailPrefs,
+): Promise<ManagerEmailPrefs> {
+  await ctx.db
+    .updateTable('gymManagers')
+    .set({ mailNewGala: prefs.newGala, mailFightersWanted: prefs.fightersWanted })
+    .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
+    .execute();
+  return readEmailPrefs(ctx, userId, gymId);
+}
+
+/** Managers with a confirmed address who have this mail switched on for one of their gyms; or that one among them. */
+export const managersWhoWant = (
+  ctx: Context,
+  mail: GymMail,
+  userId?: string,
+): Promise<{ id: string; email: string; language: Language }[]> =>
+  ctx.db
+    .selectFrom('gymManagers')
+    .innerJoin('users', 'users.id', 'gymManagers.userId')
+    .select(['users.id', 'email', 'language'])
+    .distinct()
+    .where((eb) => eb.and({ userId, state: 'accepted', emailVerified: true }))
+    .where(columns[mail], '=', true)
+    .execute();

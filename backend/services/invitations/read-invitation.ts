@@ -1,0 +1,52 @@
+import type { Invitation, InvitedRole } from '@csm/contract/schemas/invitations';
+import { addDays } from 'date-fns/addDays';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { invalid } from '../../support/refusal';
+import { digestOf, newSecret } from '../../support/secrets';
+import { seatsOf, seatTables } from './seats';
+
+const DAYS = 14;
+
+export type OpenInvitation = Invitation & { seatId: string };
+
+/** Undefined once it has been accepted or revoked. */
+export async function openInvitation(
+  ctx: Context,
+  role: InvitedRole,
+  seatId: string,
+): Promise<OpenInvitation | undefined> {
+  const { column, places } = seatTables[role];
+  const found = await seatsOf(ctx, role)
+    .select([
+      'inviteEmail',
+      sql.ref<string>(column).as('placeId'),
+      sql<string>`(select name from ${sql.table(places)} where id = ${sql.ref(column)})`.as('placeName'),
+    ])
+    .where('id', '=', seatId)
+    .where('state', '=', 'invited')
+    .executeTakeFirst();
+  return found && { ...found, role, seatId };
+}
+
+export async function issueInvitationToken(ctx: Context, { role, seatId }: OpenInvitation): Promise<string> {
+  const token = newSecret();
+  await ctx.db
+    .insertInto('invitationTokens')
+    .values({ digest: digestOf(token), role, seatId, expiresAt: addDays(ctx.clock.now(), DAYS) })
+    .execute();
+  return token;
+}
+
+export async function readInvitation(ctx: Context, token: string): Promise<OpenInvitation> {
+  const link = await ctx.db
+    .selectFrom('invitationTokens')
+    .select(['role', 'seatId'])
+    .where('digest', '=', digestOf(token))
+    .where('expiresAt', '>', ctx.clock.now().toISOString())
+    .executeTakeFirst();
+  return (
+    (link && (await openInvitation(ctx, link.role, link.seatId))) ?? Promise.reject(invalid('link_dead'))
+  );
+}

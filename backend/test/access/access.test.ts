@@ -1,0 +1,114 @@
+import { readdirSync } from 'node:fs';
+
+import { roles } from '@csm/contract/schemas/codes';
+import { describe, expect, it } from 'vitest';
+
+import { makeAccount } from '../support/accounts';
+import { makeEntry, makeMatchmaker } from '../support/board';
+import { ok, type Client } from '../support/client';
+import { makeGala, makePromoter } from '../support/galas';
+import { useServer } from '../support/server';
+import type { Call, Subject } from './table';
+
+const server = useServer();
+
+const subjects: [string, Subject][] = await Promise.all(
+  readdirSync(new URL('rows', import.meta.url)).map(async (file) => {
+    const name = file.replace('.ts', '');
+    return [name, (await import(`./rows/${name}.ts`)).default] as [string, Subject];
+  }),
+);
+
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+async function send(route: string, { params = [], query, body, headers }: Call, caller: Client) {
+  const [method, pattern] = route.split(' ') as [string, string];
+  const values = [...params];
+  const path = pattern.replace(/\{\w+\}/g, () => String(values.shift()));
+  const json = body !== undefined && !Buffer.isBuffer(body);
+  const response = await fetch(`${server.url}/api${path}?${new URLSearchParams(query)}`, {
+    method,
+    headers: { ...(json && { 'content-type': 'application/json' }), ...caller.headers, ...headers },
+    body: json ? JSON.stringify(body) : (body as BodyInit | undefined),
+  });
+  // The live feed never ends by itself.
+  const endless = response.headers.get('content-type')?.includes('event-stream');
+  return {
+    status: response.status,
+    text: endless ? String(await response.body?.cancel()) : await response.text(),
+  };
+}
+
+/** People with every role, and with a gala, gym, profile or board of their own. */
+async function makeRivals() {
+  const promoter = await makePromoter(server);
+  const gala = await makeGala(server, promoter);
+  const { gym, fighter } = await makeEntry(server, gala);
+  const rivals = { promoter, gym, fighter, matchmaker: await makeMatchmaker(server, gala) };
+  const ids = Object.values(rivals).map(({ id }) => id);
+  await server.ctx.db
+    .updateTable('users')
+    .set({ roles: [...roles] })
+    .where('id', 'in', ids)
+    .execute();
+  return rivals;
+}
+
+it('every route has one row, which states the access that the route has', async () => {
+  const { paths } = await ok(server.guest().get('/openapi.json'));
+  const served = Object.entries<object>(paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, call]) => `${method.toUpperCase()} ${path}: ${call['x-access']}`),
+  );
+  const stated = subjects.flatMap(([, { rows }]) =>
+    Object.entries(rows).map(([route, [access]]) => `${route}: ${access}`),
+  );
+  expect(stated.sort()).toEqual(served.sort());
+});
+
+describe.each(subjects)('%s', (_name, { setUp, rows }) => {
+  it.each(Object.entries(rows))('%s', async (route, [access, others, callFor]) => {
+    // The new gala of each row would be mailed to the gyms of all earlier rows.
+    await server.ctx.db
+      .updateTable('gymManagers')
+      .set({ mailNewGala: false, mailFightersWanted: false })
+      .execute();
+    const scene = await setUp(server);
+    const call = await callFor(scene, server);
+    const statusFor = async (caller: Client) => (await send(route, call, caller)).status;
+    const mustSucceed = async (caller: Client, who: string) => {
+      const { status, text } = await send(route, call, caller);
+      expect(status, `${who}: ${text}`).toBeLessThan(300);
+    };
+
+    const open = access === 'public' || access === 'optional';
+    if (open && others === 'same') {
+      await mustSucceed(server.guest(), 'a guest');
+      return;
+    }
+    expect(await statusFor(server.guest()), 'a guest').toBe(open ? others : 401);
+
+    if (access === 'operator' || typeof access !== 'string') {
+      const wrongRoles = roles.filter((role) => access === 'operator' || !access.includes(role));
+      expect(await statusFor(await makeAccount(server, { roles: wrongRoles })), 'the wrong role').toBe(403);
+    }
+
+    if (others !== 'same') {
+      const ownersIds = JSON.stringify(scene).match(UUID) ?? [];
+      for (const [who, rival] of Object.entries(await makeRivals())) {
+        const { status, text } = await send(route, call, rival);
+        if (others !== 'own') expect(status, `another ${who}: ${text}`).toBe(others);
+        else
+          expect(status < 300 || status === 404 || status === 409, `another ${who}: ${status} ${text}`).toBe(
+            true,
+          );
+        expect(
+          ownersIds.filter((id) => text.includes(id)),
+          `ids shown to another ${who}`,
+        ).toEqual([]);
+      }
+    }
+
+    // Shows that those refusals were about the caller, not the input, and that they used nothing up.
+    await mustSucceed(call.by, 'the owner');
+  });
+});

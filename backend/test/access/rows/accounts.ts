@@ -1,0 +1,59 @@
+import { makeAccount, newAddress, PASSWORD } from '../../support/accounts';
+import { ok } from '../../support/client';
+import { logIn, mailedToken } from '../../support/sign-in';
+import { subject } from '../table';
+
+const password = PASSWORD;
+const newPassword = 'gravel otter pylon mango';
+
+export default subject(
+  async (server) => {
+    const by = await makeAccount(server, { verified: false });
+    return { by, email: by.email, device: (await ok(by.get('/me/devices'))).items[0] };
+  },
+  {
+    'POST /auth/signup': ['public', 'same', ({ by }) => ({ by, body: { email: newAddress(), password } })],
+    'POST /auth/login': ['public', 'same', ({ by, email }) => ({ by, body: { email, password } })],
+    'POST /auth/refresh': [
+      'public',
+      'same',
+      async ({ by, email }, server) => ({ by, body: await ok(logIn(server, email)) }),
+    ],
+    'POST /auth/logout': ['account', 'own', ({ by }) => ({ by })],
+    'POST /auth/verify': [
+      'account',
+      422,
+      async ({ by, email }, server) => {
+        await ok(by.post('/auth/verify/resend'));
+        return { by, body: { token: await mailedToken(server, email, '/verify') } };
+      },
+    ],
+    'POST /auth/verify/resend': ['account', 'own', ({ by }) => ({ by })],
+    'POST /auth/reset': ['public', 'same', ({ by, email }) => ({ by, body: { email } })],
+    'POST /auth/reset/confirm': [
+      'public',
+      'same',
+      async ({ by, email }, server) => {
+        await ok(by.post('/auth/reset', { email }));
+        return { by, body: { token: await mailedToken(server, email, '/reset'), password: newPassword } };
+      },
+    ],
+    'GET /me': ['account', 'own', ({ by }) => ({ by })],
+    'PATCH /me': ['account', 'own', ({ by }) => ({ by, body: { language: 'nl' } })],
+    'POST /me/roles': ['account', 'own', ({ by }) => ({ by, body: { role: 'fighter' } })],
+    'POST /me/password': ['account', 'own', ({ by }) => ({ by, body: { password, newPassword } })],
+    'POST /me/email': [
+      'account',
+      'own',
+      ({ by }) => ({
+        by,
+        get body() {
+          return { password, email: newAddress() };
+        },
+      }),
+    ],
+    'GET /me/devices': ['account', 'own', ({ by }) => ({ by })],
+    'DELETE /me/devices': ['account', 'own', ({ by }) => ({ by })],
+    'DELETE /me/devices/{id}': ['account', 404, ({ by, device }) => ({ by, params: [device.id] })],
+  },
+);

@@ -1,0 +1,50 @@
+import sharp from 'sharp';
+
+import { makeOperator } from '../../support/accounts';
+import { ok } from '../../support/client';
+import { galaFields, makeGala, makePromoter, promoterFields } from '../../support/galas';
+import { subject } from '../table';
+
+const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .png()
+  .toBuffer();
+
+export default subject(
+  async (server) => {
+    const by = await makePromoter(server);
+    return { by, gala: await makeGala(server, by) };
+  },
+  {
+    'GET /health': ['public', 'same', ({ by }) => ({ by })],
+    'GET /openapi.json': ['public', 'same', ({ by }) => ({ by })],
+    'GET /events': ['public', 'same', ({ by }) => ({ by })],
+    'GET /events/{id}': ['public', 'same', ({ by, gala }) => ({ by, params: [gala.id] })],
+    'GET /galas': [['promoter'], 'own', ({ by }) => ({ by })],
+    'POST /galas': [
+      ['promoter'],
+      'own',
+      ({ by }, server) => ({ by, body: galaFields(server.clock.now(), { status: 'draft' }) }),
+    ],
+    'GET /galas/{id}': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
+    'PUT /galas/{id}': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id], body: gala })],
+    'POST /galas/{id}/cancel': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
+    'GET /promoter': [['promoter'], 'own', ({ by }) => ({ by })],
+    'PUT /promoter': [['promoter'], 'own', ({ by }) => ({ by, body: promoterFields })],
+    'POST /pictures': [['promoter', 'gym_manager'], 'own', ({ by }) => ({ by, body: picture })],
+    'GET /pictures/{name}': [
+      'public',
+      'same',
+      async ({ by }) => ({ by, params: [(await ok(by.post('/pictures', picture))).url.split('/').at(-1)] }),
+    ],
+    'GET /operator/promoters': [
+      'operator',
+      'same',
+      async (_scene, server) => ({ by: await makeOperator(server) }),
+    ],
+    'POST /operator/promoters/{id}/approve': [
+      'operator',
+      'same',
+      async ({ by }, server) => ({ by: await makeOperator(server), params: [by.promoterId] }),
+    ],
+  },
+);

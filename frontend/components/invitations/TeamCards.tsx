@@ -1,0 +1,106 @@
+import { invitationInput, type Seat, type Team } from '@csm/contract/schemas/invitations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, IconButton } from '@/components/common';
+import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
+import { chooseAction, confirm, ListRow, ShortList } from '@/components/shared';
+import { useInvite, useRevokeSeat, useSeats } from '@/hooks/invitations';
+import { useAccount } from '@/store/session';
+
+function SeatRow({ team, seat }: { team: Team; seat: Seat }): ReactNode {
+  const { t } = useTranslation();
+  const own = useAccount()?.id === seat.userId;
+  const invite = useInvite(team);
+  const revoke = useRevokeSeat(team);
+  const name = seat.displayName ?? seat.inviteEmail;
+  const waiting = seat.state === 'invited';
+
+  async function askToRevoke(): Promise<void> {
+    const message = t(`account.team.${waiting ? 'revokeInvited' : own ? 'revokeOwn' : 'revokeAccepted'}`);
+    if (await confirm({ title: name, message, confirmLabel: t('account.team.revoke'), danger: true }))
+      revoke.mutate(seat.id);
+  }
+
+  const offer = (): Promise<void> =>
+    chooseAction(
+      [
+        waiting && {
+          label: t('auth.verify.resend'),
+          icon: 'send',
+          writes: true,
+          onPress: () => invite.mutate(seat.inviteEmail),
+        },
+        {
+          label: t('account.team.revoke'),
+          icon: 'person-remove',
+          writes: true,
+          danger: true,
+          onPress: askToRevoke,
+        },
+      ],
+      { title: name },
+    );
+
+  return (
+    <ListRow
+      icon={waiting ? 'mail-outline' : 'person'}
+      tone={waiting ? 'neutral' : 'accent'}
+      title={name}
+      subtitle={seat.displayName ? seat.inviteEmail : undefined}
+      trailing={<IconButton icon="more-horiz" label={t('common.more', { label: name })} onPress={offer} />}
+    >
+      {waiting ? (
+        <Badge tone="warning" icon="schedule" label={t('account.team.invited')} />
+      ) : (
+        <Badge tone="accent" icon="check-circle" label={t('account.team.accepted')} />
+      )}
+    </ListRow>
+  );
+}
+
+function InviteCard({ team }: { team: Team }): ReactNode {
+  const { t } = useTranslation();
+  const invite = useInvite(team);
+  const form = useForm({
+    schema: invitationInput,
+    defaultValues: { email: '' },
+    onSubmit: ({ email }): Promise<void> => invite.mutateAsync(email).then(() => form.setValue('email', '')),
+  });
+  return (
+    <Card
+      icon="person-add-alt"
+      title={t(`account.team.${team.role}.invite`)}
+      subtitle={t(`account.team.${team.role}.rights`)}
+    >
+      <Form form={form}>
+        <TextField
+          control={form.control}
+          name="email"
+          kind="email"
+          autoComplete="off"
+          icon="mail-outline"
+          label={t('auth.email')}
+        />
+        <SubmitButton form={form} icon="send" label={t('account.team.send')} />
+      </Form>
+    </Card>
+  );
+}
+
+/** A gym's managers or a gala's matchmakers, with the form that invites another. */
+export function TeamCards(team: Team): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card title={t('account.team.title')} gap="lg">
+        <ShortList
+          query={useSeats(team)}
+          renderItem={(seat) => <SeatRow key={seat.id} team={team} seat={seat} />}
+          empty={{ icon: 'group', title: t('account.team.empty') }}
+        />
+      </Card>
+      <InviteCard team={team} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Account } from '@csm/contract/schemas/accounts';
+import type { Invitation, ManagerEmailPrefs, Seat, Team } from '@csm/contract/schemas/invitations';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { i18n } from '@/lib/i18n';
+import { queryClient } from '@/lib/query-cache';
+import * as invitations from '@/services/invitations';
+
+import { gymsKey } from './gyms';
+import { rememberAccount } from './session';
+import { usePaged, type Paged } from './usePaged';
+import { useWrite, type Write } from './useWrite';
+
+const seatsKey = ['seats'] as const;
+const prefsKey = (gymId: string): string[] => ['manager-mail', gymId];
+
+export const useSeats = (team: Team): Paged<Seat> =>
+  usePaged([...seatsKey, team.placeId], (cursor) => invitations.listSeats(team, cursor));
+
+export const useInvite = (team: Team): Write<string, Seat> =>
+  useWrite((email) => invitations.invite(team, email), {
+    invalidates: [seatsKey],
+    done: i18n.t('account.team.sent'),
+  });
+
+// A manager can give up their own seat, and with it the gym.
+export const useRevokeSeat = (team: Team): Write<string, Seat> =>
+  useWrite((seatId) => invitations.revokeSeat(team, seatId), { invalidates: [seatsKey, gymsKey] });
+
+export const useInvitation = (token: string): UseQueryResult<Invitation> =>
+  useQuery({
+    queryKey: ['invitation', token],
+    queryFn: () => invitations.previewInvitation(token),
+    meta: { stored: false },
+  });
+
+export const useAcceptInvitation = (): Write<string, Account> =>
+  useWrite(invitations.acceptInvitation, { onSuccess: rememberAccount, invalidates: [gymsKey, ['boards']] });
+
+export const useEmailPrefs = (gymId: string): UseQueryResult<ManagerEmailPrefs> =>
+  useQuery({ queryKey: prefsKey(gymId), queryFn: () => invitations.readEmailPrefs(gymId) });
+
+export const useSaveEmailPrefs = (gymId: string): Write<ManagerEmailPrefs, ManagerEmailPrefs> =>
+  useWrite((prefs) => invitations.saveEmailPrefs(gymId, prefs), {
+    onSuccess: (saved) => queryClient.setQueryData(prefsKey(gymId), saved),
+  });
