@@ -2,7 +2,7 @@
 export const links = {
   verify: (token: string): string => `/verify#${token}`,
   reset: (token: string): string => `/reset#${token}`,
-  forgotPassword: (): string => '/forgot',
+  forgotPassword: (): string => '/forgot-password',
   invite: (token: string): string => `/invite#${token}`,
   settings: (): string => '/settings',
   notificationSettings: (): string => '/settings/notifications',

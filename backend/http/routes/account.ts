@@ -1,6 +1,7 @@
 import {
   account,
   accountChanges,
+  currentPassword,
   device,
   emailChange,
   passwordChange,
@@ -10,11 +11,13 @@ import { idParams, pageOf, pageQuery } from '@csm/contract/schemas/common';
 
 import { changeEmail } from '../../services/accounts/change-email';
 import { changePassword } from '../../services/accounts/change-password';
+import { deleteAccount } from '../../services/accounts/delete-account';
 import { listDevices, signOutDevice } from '../../services/accounts/devices';
 import { endSessions } from '../../services/accounts/end-sessions';
 import { takeRole, updateAccount } from '../../services/accounts/update-account';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
+import { refreshCookie } from '../refresh-cookie';
 
 export const accountRoutes: Routes = (api, ctx) => {
   const config = { access: 'account' } as const;
@@ -28,6 +31,15 @@ export const accountRoutes: Routes = (api, ctx) => {
     '/me',
     { config, schema: { summary: 'Change the name, language or main role', body: accountChanges, response } },
     (request) => updateAccount(ctx, actorOf(request), request.body),
+  );
+
+  api.delete(
+    '/me',
+    { config, schema: { summary: 'Delete the account', body: currentPassword } },
+    async (request, reply) => {
+      await deleteAccount(ctx, actorOf(request), request.body.password);
+      return refreshCookie(ctx.settings).clear(reply).code(204).send();
+    },
   );
 
   api.post(

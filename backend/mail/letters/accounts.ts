@@ -78,7 +78,21 @@ const securityNotice = <Data extends Notice>(kind: 'passwordChanged' | 'emailCha
   },
 });
 
+const accountDeleted: MailKind<Notice> = {
+  lane: 'account',
+  async write(_ctx, { to, language }): Promise<Letter> {
+    const t = textsIn(language);
+    return {
+      to,
+      language,
+      subject: t('mail.accounts.deleted.subject'),
+      blocks: [{ text: t('mail.accounts.deleted.text') }],
+    };
+  },
+};
+
 export const accountMails = {
+  accountDeleted,
   verifyEmail,
   resetPassword,
   passwordChanged: securityNotice<Notice>('passwordChanged'),

@@ -9,10 +9,10 @@ import { spend } from '../throttle/spend';
 import { liveSeats, lockTeam, seatTables } from './seats';
 
 async function addSeat(tx: Context, { role, placeId }: Team, inviteEmail: string): Promise<Seat> {
-  const fields = { inviteEmail, state: 'invited', createdAt: tx.clock.now() } as const;
+  const { table, column } = seatTables[role];
   const seat = await tx.db
-    .insertInto(seatTables[role].table)
-    .values(role === 'gym_manager' ? { ...fields, gymId: placeId } : { ...fields, eventId: placeId })
+    .insertInto(table)
+    .values({ [column]: placeId, inviteEmail, state: 'invited', createdAt: tx.clock.now() })
     .returning(['id', 'userId', 'inviteEmail', 'state', 'createdAt'])
     .executeTakeFirstOrThrow();
   return { ...seat, displayName: null };

@@ -54,6 +54,9 @@ async function makeRivals() {
   return rivals;
 }
 
+/** Shared by the rows that refuse them, and so leave them as they are. */
+let refusedRivals: ReturnType<typeof makeRivals> | undefined;
+
 it('every route has one row, which states the access that the route has', async () => {
   const { paths } = await ok(server.guest().get('/openapi.json'));
   const served = Object.entries<object>(paths).flatMap(([path, methods]) =>
@@ -94,7 +97,8 @@ describe.each(subjects)('%s', (_name, { setUp, rows }) => {
 
     if (others !== 'same') {
       const ownersIds = JSON.stringify(scene).match(UUID) ?? [];
-      for (const [who, rival] of Object.entries(await makeRivals())) {
+      const rivals = await (others === 'own' ? makeRivals() : (refusedRivals ??= makeRivals()));
+      for (const [who, rival] of Object.entries(rivals)) {
         const { status, text } = await send(route, call, rival);
         if (others !== 'own') expect(status, `another ${who}: ${text}`).toBe(others);
         else

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import type { Access } from '../../http/access';
 import type { Client } from '../support/client';
 import type { TestServer } from '../support/server';
@@ -37,3 +39,7 @@ export const subject = <Scene>(
   setUp: Subject<Scene>['setUp'],
   rows: Subject<Scene>['rows'],
 ): Subject<Scene> => ({ setUp, rows });
+
+export const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .png()
+  .toBuffer();

@@ -40,6 +40,7 @@ export default subject(
     ],
     'GET /me': ['account', 'own', ({ by }) => ({ by })],
     'PATCH /me': ['account', 'own', ({ by }) => ({ by, body: { language: 'nl' } })],
+    'DELETE /me': ['account', 'own', ({ by }) => ({ by, body: { password } })],
     'POST /me/roles': ['account', 'own', ({ by }) => ({ by, body: { role: 'fighter' } })],
     'POST /me/password': ['account', 'own', ({ by }) => ({ by, body: { password, newPassword } })],
     'POST /me/email': [

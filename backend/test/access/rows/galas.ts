@@ -1,13 +1,7 @@
-import sharp from 'sharp';
-
 import { makeOperator } from '../../support/accounts';
 import { ok } from '../../support/client';
 import { galaFields, makeGala, makePromoter, promoterFields } from '../../support/galas';
-import { subject } from '../table';
-
-const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-  .png()
-  .toBuffer();
+import { picture, subject } from '../table';
 
 export default subject(
   async (server) => {

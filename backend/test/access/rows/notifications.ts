@@ -1,6 +1,15 @@
-import { makeAccount } from '../../support/accounts';
+import { makeAccount, type Person } from '../../support/accounts';
+import { ok } from '../../support/client';
 import { inboxOf, raise } from '../../support/notifications';
+import type { TestServer } from '../../support/server';
+import { linkIn } from '../../support/smtp-sink';
 import { subject } from '../table';
+
+async function viaMailedLink({ by }: { by: Person }, server: TestServer) {
+  await ok(by.post('/me/notification-prefs/payment/test'));
+  const link = linkIn(await server.mail.waitFor(by.email, /unsubscribe/), '/api/unsubscribe');
+  return { by, params: link.pathname.split('/').slice(-3) };
+}
 
 export default subject(
   async (server) => {
@@ -25,6 +34,8 @@ export default subject(
       'own',
       ({ by }) => ({ by, params: ['payment'] }),
     ],
+    'GET /unsubscribe/{userId}/{subject}/{signature}': ['public', 'same', viaMailedLink],
+    'POST /unsubscribe/{userId}/{subject}/{signature}': ['public', 'same', viaMailedLink],
     'GET /me/reminders': ['account', 'own', ({ by }) => ({ by })],
   },
 );

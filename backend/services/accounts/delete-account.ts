@@ -1,0 +1,31 @@
+import { atomically, type Context } from '../../context';
+import { queueMail } from '../../mail/queue-mail';
+import { fighterOf } from '../../policies/fighters';
+import { withdrawFighter } from '../board/take-off-board';
+import { eraseFighter } from '../fighters/erase-fighter';
+import { leaveGyms } from '../gyms/leave-gyms';
+import { retirePromoter } from '../promoters/retire-promoter';
+import { discardUploads } from '../uploads/discard-uploads';
+import type { Actor } from './actor';
+import { endSessions } from './end-sessions';
+import { lockOwnAccount } from './lock-account';
+import { confirmPassword } from './passwords';
+
+/** All or nothing: a refusal by any subject leaves the account as it was. Orders and invoices stay, detached. */
+export async function deleteAccount(ctx: Context, actor: Actor, password: string): Promise<void> {
+  await confirmPassword(ctx, actor, password);
+  const files = await atomically(ctx, async (tx) => {
+    const { id, email, language } = await lockOwnAccount(tx, actor);
+    await retirePromoter(tx, actor);
+    const fighter = await fighterOf(tx, actor);
+    const songs = fighter ? await withdrawFighter(tx, fighter.id) : [];
+    const photos = await eraseFighter(tx, id);
+    await leaveGyms(tx, id);
+
+    await endSessions(tx, id);
+    await tx.db.deleteFrom('users').where('id', '=', id).execute();
+    await queueMail(tx, 'accountDeleted', [{ to: email, language }]);
+    return [...songs, ...photos];
+  });
+  await discardUploads(ctx, files);
+}

@@ -1,0 +1,100 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+
+import { describe, expect, it } from 'vitest';
+
+import { uploadPath } from '../services/uploads/store-upload';
+import { picture } from './access/table';
+import { makeOperator, PASSWORD } from './support/accounts';
+import { makeBout, makeEntry } from './support/board';
+import { ok, refusal, type Client } from './support/client';
+import { makeFighter, makeGym } from './support/fighters';
+import { makeGala, makePromoter } from './support/galas';
+import { addManager } from './support/invitations';
+import { useServer } from './support/server';
+import { logIn, signUp } from './support/sign-in';
+
+const server = useServer();
+const leave = (person: Client, password = PASSWORD) => person.delete('/me', { password });
+
+describe('deleting an account', () => {
+  it('needs the password', async () => {
+    const person = await signUp(server);
+    expect(await refusal(leave(person, 'wrong'))).toBe('422 wrong_password');
+    await ok(person.get('/me'));
+  });
+
+  it('holds from the next request, closes the live feed and frees the address', async () => {
+    const person = await signUp(server);
+    const announced = once(server.ctx.signals, 'sessions');
+    await ok(leave(person));
+    expect((await announced)[0]).toHaveLength(1);
+    expect((await person.get('/me')).status).toBe(401);
+    expect((await person.post('/auth/refresh', { refreshToken: person.refreshToken })).status).toBe(401);
+    expect((await logIn(server, person.email)).status).toBe(401);
+    await server.mail.waitFor(person.email, /was deleted/);
+    expect((await signUp(server, { email: person.email })).user.id).not.toBe(person.user.id);
+  });
+
+  it('removes the profile, photos and own records, and leaves official records in the registry', async () => {
+    const fighter = await makeFighter(server);
+    const { url } = await ok(fighter.post('/fighter/photos', picture));
+    await ok(fighter.put('/fighter', { ...fighter.fields, photos: [url] }));
+    const file = uploadPath(server.ctx, url.split('/').at(-1));
+    await ok(
+      fighter.post('/fighter/records', {
+        date: '2024-03-09',
+        opponentName: 'Mila',
+        eventName: 'Own',
+        result: 'win',
+      }),
+    );
+    const results = `licence_number,date,opponent,event,result,method\n${fighter.licenceNumber},2024-05-11,Tess,Cup,loss,KO`;
+    await ok((await makeOperator(server)).post('/operator/registry/results', Buffer.from(results)));
+    expect(existsSync(file)).toBe(true);
+
+    await ok(leave(fighter));
+    expect(existsSync(file)).toBe(false);
+    const returned = await makeFighter(server, { passport: null });
+    await ok(returned.put('/fighter', { ...fighter.fields, licenceNumber: fighter.licenceNumber }));
+    expect((await ok(returned.get('/fighter/records'))).items).toMatchObject([{ source: 'official' }]);
+  });
+
+  it('withdraws open entries and cancels their bouts', async () => {
+    const promoter = await makePromoter(server);
+    const { id, red } = await makeBout(server, promoter, await makeGala(server, promoter));
+    await ok(leave(red.fighter));
+    expect(await ok(red.gym.get(`/registrations/${red.id}`))).toMatchObject({
+      state: 'withdrawn',
+      name: null,
+    });
+    expect((await ok(promoter.get(`/matches/${id}`))).status).toBe('cancelled');
+  });
+
+  it('is refused, with nothing lost, for the last manager of a gym with fighters', async () => {
+    const gym = await makeGym(server, { account: { roles: ['gym_manager', 'fighter'] } });
+    const member = await makeFighter(server, { gym });
+    await ok(gym.put('/fighter', member.fields));
+    const { status, body } = await leave(gym);
+    expect([status, body.message]).toEqual([409, expect.stringContaining('Dockside Gym')]);
+    expect(await ok(gym.get('/fighter'))).toMatchObject({ firstName: member.fields.firstName });
+  });
+
+  it('lets one of two managers go when both try at once', async () => {
+    const gym = await makeGym(server);
+    await makeFighter(server, { gym });
+    const answers = await Promise.all([gym, await addManager(server, gym)].map((manager) => leave(manager)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([204, 409]);
+  });
+
+  it('cancels a promoter’s coming galas, which nobody would run', async () => {
+    const promoter = await makePromoter(server);
+    const gala = await makeGala(server, promoter);
+    const entry = await makeEntry(server, gala);
+    await ok(leave(promoter));
+    expect(
+      (await ok(server.guest().get('/events?limit=200'))).items.map(({ id }: { id: string }) => id),
+    ).not.toContain(gala.id);
+    expect((await ok(entry.gym.get(`/registrations/${entry.id}`))).state).toBe('cancelled');
+  });
+});
