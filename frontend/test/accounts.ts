@@ -11,6 +11,7 @@ export const anAccount = (roles: Role[] = [], changes: Partial<Account> = {}): A
   roles,
   mainRole: roles[0] ?? null,
   emailVerified: true,
+  pendingEmail: null,
   operator: false,
   createdAt: '2027-01-04T10:00:00Z',
   ...changes,

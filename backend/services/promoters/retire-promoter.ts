@@ -5,6 +5,7 @@ import { promoterOf } from '../../policies/galas';
 import type { Actor } from '../accounts/actor';
 import { cancelGala } from '../galas/cancel-gala';
 import { lockGalas } from '../galas/stock';
+import { mustHaveSettledSales } from '../orders/settled-sales';
 import { clearPayoutDetails } from './clear-payout-details';
 
 /** Before an account is deleted. Its coming galas are cancelled, since nobody would be left to run them. */
@@ -16,6 +17,7 @@ export async function retirePromoter(tx: Context, actor: Actor): Promise<void> {
     tx,
     own.map(({ id }) => id),
   );
+  await mustHaveSettledSales(tx, promoter.id);
   for (const gala of galas) {
     if (gala.status === 'published' && !isPast(gala, tx.clock.now())) await cancelGala(tx, gala.id);
   }
