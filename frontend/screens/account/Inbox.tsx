@@ -1,1 +1,62 @@
-export const Inbox = (): null => null;
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton, Row, Text } from '@/components/common';
+import { AlertsInvitation } from '@/components/notifications/AlertsInvitation';
+import { InboxRow } from '@/components/notifications/InboxRow';
+import { Page, PagedList } from '@/components/shared';
+import { useInbox, useMarkAllRead } from '@/hooks/inbox';
+import type { ScreenProps } from '@/navigation/types';
+
+export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
+  const { t } = useTranslation();
+  const inbox = useInbox();
+  const markAllRead = useMarkAllRead();
+  const unread = inbox.data?.pages[0]?.unread ?? 0;
+  const [newest] = inbox.items;
+  const now = useTicking(60_000);
+  return (
+    <Page
+      title={t('common.shell.inbox')}
+      width="narrow"
+      scroll={false}
+      actions={
+        <IconButton
+          icon="tune"
+          variant="card"
+          label={t('inbox.settings')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      }
+    >
+      <PagedList
+        query={inbox}
+        gap="sm"
+        keyOf={({ seq }) => String(seq)}
+        renderItem={(message) => <InboxRow message={message} now={now} />}
+        empty={{ icon: 'notifications-none', title: t('inbox.empty.title'), message: t('inbox.empty.message') }}
+        header={
+          <>
+            <AlertsInvitation />
+            {newest && unread > 0 && (
+              <Row wrap justify="between">
+                <Text variant="label" tone="muted">
+                  {t('inbox.unreadCount', { count: unread })}
+                </Text>
+                <Button
+                  small
+                  writes
+                  variant="quiet"
+                  icon="done-all"
+                  label={t('inbox.markAll')}
+                  busy={markAllRead.isPending}
+                  onPress={() => markAllRead.mutate(newest.seq)}
+                />
+              </Row>
+            )}
+          </>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Subject } from '@csm/contract/schemas/codes';
+import type { NotificationPref, Switches } from '@csm/contract/schemas/notifications';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { toast } from '@/components/shared/toast';
+import { i18n } from '@/lib/i18n';
+import { pushChannel } from '@/lib/push/chosen-channel';
+import { readPermission, type Permission } from '@/lib/push/permission';
+import { systemAlerts } from '@/lib/push/system-alerts';
+import { queryClient } from '@/lib/query-cache';
+import { readPrefs, sendTest } from '@/services/notifications';
+
+import { useWrite, type Write } from './useWrite';
+
+const prefsKey = ['notification-prefs'] as const;
+const permissionKey = ['notification-permission'] as const;
+export const remindersKey = ['reminders'] as const;
+
+export const usePrefs = (): UseQueryResult<NotificationPref[]> => useQuery({ queryKey: prefsKey, queryFn: readPrefs });
+
+const showPref = (pref: NotificationPref): void =>
+  void queryClient.setQueryData<NotificationPref[]>(prefsKey, (prefs) =>
+    prefs?.map((other) => (other.subject === pref.subject ? pref : other)),
+  );
+
+/** A switch moves at once and moves back if the save fails. Saves go one after another, so the last press wins. */
+export function useSetPref(): (before: NotificationPref, change: Partial<Switches>) => void {
+  const { mutate } = useMutation({
+    mutationKey: prefsKey,
+    scope: { id: 'notification-prefs' },
+    mutationFn: ({ after }: Record<'before' | 'after', NotificationPref>) =>
+      pushChannel.setPrefs(after.subject, after.push, after.email),
+    async onMutate({ after }) {
+      await queryClient.cancelQueries({ queryKey: prefsKey });
+      showPref(after);
+    },
+    onError(error, { before }) {
+      showPref(before);
+      toast(error);
+    },
+    onSettled() {
+      if (queryClient.isMutating({ mutationKey: prefsKey }) > 1) return;
+      for (const queryKey of [prefsKey, remindersKey]) void queryClient.invalidateQueries({ queryKey });
+    },
+  });
+  return (before, change) => mutate({ before, after: { ...before, ...change } });
+}
+
+export const useSendTest = (): Write<Subject, Switches> =>
+  useWrite(sendTest, {
+    // A pushed test is its own confirmation.
+    onSuccess: ({ push, email }) =>
+      push || toast(email ? i18n.t('inbox.test.mailed') : { tone: 'warning', message: i18n.t('inbox.test.nothing') }),
+  });
+
+/** Read again on every return to the app, which is how a change in the system's settings is noticed. */
+export const usePermission = (): Permission | undefined =>
+  useQuery({ queryKey: permissionKey, queryFn: readPermission, networkMode: 'always', meta: { stored: false } }).data;
+
+export async function askPermission(): Promise<void> {
+  await pushChannel.register();
+  await queryClient.invalidateQueries({ queryKey: permissionKey });
+}
+
+export const { openSettings: openSystemSettings } = systemAlerts;

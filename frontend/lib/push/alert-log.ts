@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** What this device has already told its owner. It outlives the app, and the background task and other tabs share it. */
+export interface AlertLog {
+  /** The newest message that was dealt with. Absent until the account's inbox is first seen here. */
+  seq?: number;
+  /** Tags of the reminders that were handed to the system. */
+  reminders: string[];
+  lastTap?: string;
+}
+
+const key = 'alert-log';
+let queue: Promise<unknown> = Promise.resolve();
+
+function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  const result = queue.then(work);
+  queue = result.catch(() => undefined);
+  return result;
+}
+
+/** Lends the log to one piece of work at a time, and stores what it changed. */
+export const withAlertLog = <Result>(work: (log: AlertLog) => Result | Promise<Result>): Promise<Result> =>
+  inTurn(async () => {
+    const stored = (await AsyncStorage.getItem(key)) ?? '{"reminders":[]}';
+    const log = JSON.parse(stored) as AlertLog;
+    const result = await work(log);
+    if (JSON.stringify(log) !== stored) await AsyncStorage.setItem(key, JSON.stringify(log));
+    return result;
+  });
+
+export const forgetAlertLog = (): Promise<void> => inTurn(() => AsyncStorage.removeItem(key));

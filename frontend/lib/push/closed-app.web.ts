@@ -1,0 +1,1 @@
+export const closedApp = undefined;
