@@ -8,12 +8,15 @@ import { CrashGuard } from '@/components/shell/CrashGuard';
 import { PlatformRoot } from '@/components/shell/PlatformRoot';
 import { Upkeep } from '@/components/shell/Upkeep';
 import { useAppFonts } from '@/components/theme';
+import { checkWhileClosed } from '@/hooks/alerts';
 import { startUp } from '@/hooks/start-up';
+import { closedApp } from '@/lib/push/closed-app';
 import { persistOptions, queryClient } from '@/lib/query-cache';
 import { Navigator } from '@/navigation/Navigator';
 
 void preventAutoHideAsync();
 const started = startUp();
+closedApp?.whenWoken(() => started.then(checkWhileClosed));
 
 function Started(): ReactNode {
   use(started);

@@ -55,6 +55,8 @@ const config: ExpoConfig = {
     package: appId,
     // A backup would copy cached orders and tickets off the phone.
     allowBackup: false,
+    // Without it, Android may hold a reminder back to save power.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: emblem, monochromeImage: emblem, backgroundColor: brand.ground },
     intentFilters: linkHost
       ? [

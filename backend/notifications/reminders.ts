@@ -108,13 +108,15 @@ export async function sendReminders(ctx: Context): Promise<void> {
 /** The nearest reminders that are still to come, for a phone to schedule. */
 export async function comingReminders(ctx: Context, actor: Actor): Promise<ComingReminder[]> {
   if (!(await prefFor(ctx, actor.id, 'event_reminder')).push) return [];
-  const { rows } = await sql<GalaRow & Attendee>`
-    select distinct on (starts_at, events.id) events.*, part, target
+  const { rows } = await sql<GalaRow & Attendee & { remindedFor: string[] }>`
+    select distinct on (starts_at, events.id) events.*, part, target,
+      array(select gala_day::text from reminded where event_id = events.id and user_id = ${actor.id}) as reminded_for
     from ${attendees} join events on events.id = attendee.event_id
     where attendee.user_id = ${actor.id} and status = 'published'
       and starts_at > ${addHours(ctx.clock.now(), HOURS_AHEAD)}
     order by starts_at, events.id, part, target limit ${ON_DEVICE}`.execute(ctx.db);
-  return rows.map((row) => ({
+  const coming = rows.filter((row) => !row.remindedFor.includes(dayAtVenue(row.startsAt, row.timeZone)));
+  return coming.map((row) => ({
     ...(wordsFor('event_reminder', reminderOf(row), actor.language) as Omit<ComingReminder, 'link' | 'at'>),
     link: linkFor(row),
     at: addHours(row.startsAt, -HOURS_AHEAD).toISOString(),

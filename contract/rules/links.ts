@@ -5,6 +5,7 @@ export const links = {
   forgotPassword: (): string => '/forgot-password',
   invite: (token: string): string => `/invite#${token}`,
   settings: (): string => '/settings',
+  inbox: (): string => '/inbox',
   notificationSettings: (): string => '/settings/notifications',
   event: (eventId: string): string => `/events/${eventId}`,
   fighterLink: (eventId: string, code: string): string => `/events/${eventId}?code=${code}`,

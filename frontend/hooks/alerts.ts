@@ -121,7 +121,8 @@ export function useAlerts(): void {
   useEffect(() => systemAlerts.onTap(openMessage), []);
   useEffect(() => onAccountLeft(leaveNoTrace), []);
   useEffect(
-    () => useLiveFeed.subscribe((now, before) => now.inboxChanges !== before.inboxChanges && void refreshInbox()),
+    () =>
+      useLiveFeed.subscribe((now, before) => now.inboxChanges !== before.inboxChanges && void refreshInbox()),
     [],
   );
   useEffect(() => {

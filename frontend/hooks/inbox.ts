@@ -22,7 +22,11 @@ export function useInbox(): Paged<Notification, InboxPage> {
 
 export function useUnread(): number | undefined {
   const signedIn = useAccount() !== null;
-  const { data } = useQuery({ queryKey: [...inboxKey, 'unread'], queryFn: readInboxState, enabled: signedIn });
+  const { data } = useQuery({
+    queryKey: [...inboxKey, 'unread'],
+    queryFn: readInboxState,
+    enabled: signedIn,
+  });
   return signedIn ? data?.unread : undefined;
 }
 

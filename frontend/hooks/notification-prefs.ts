@@ -16,7 +16,8 @@ const prefsKey = ['notification-prefs'] as const;
 const permissionKey = ['notification-permission'] as const;
 export const remindersKey = ['reminders'] as const;
 
-export const usePrefs = (): UseQueryResult<NotificationPref[]> => useQuery({ queryKey: prefsKey, queryFn: readPrefs });
+export const usePrefs = (): UseQueryResult<NotificationPref[]> =>
+  useQuery({ queryKey: prefsKey, queryFn: readPrefs });
 
 const showPref = (pref: NotificationPref): void =>
   void queryClient.setQueryData<NotificationPref[]>(prefsKey, (prefs) =>
@@ -50,12 +51,18 @@ export const useSendTest = (): Write<Subject, Switches> =>
   useWrite(sendTest, {
     // A pushed test is its own confirmation.
     onSuccess: ({ push, email }) =>
-      push || toast(email ? i18n.t('inbox.test.mailed') : { tone: 'warning', message: i18n.t('inbox.test.nothing') }),
+      push ||
+      toast(email ? i18n.t('inbox.test.mailed') : { tone: 'warning', message: i18n.t('inbox.test.nothing') }),
   });
 
 /** Read again on every return to the app, which is how a change in the system's settings is noticed. */
 export const usePermission = (): Permission | undefined =>
-  useQuery({ queryKey: permissionKey, queryFn: readPermission, networkMode: 'always', meta: { stored: false } }).data;
+  useQuery({
+    queryKey: permissionKey,
+    queryFn: readPermission,
+    networkMode: 'always',
+    meta: { stored: false },
+  }).data;
 
 export async function askPermission(): Promise<void> {
   await pushChannel.register();

@@ -11,7 +11,8 @@ import type {
 import { api } from '@/lib/http';
 import { localChannel } from '@/lib/push/chosen-channel';
 
-export const readInbox = (cursor?: string): Promise<InboxPage> => api.get('/notifications', { params: { cursor } });
+export const readInbox = (cursor?: string): Promise<InboxPage> =>
+  api.get('/notifications', { params: { cursor } });
 
 export const markRead = (seq: number): Promise<InboxState> => api.post(`/notifications/${seq}/read`);
 
@@ -20,7 +21,8 @@ export const markAllRead = (upTo: number): Promise<InboxState> => api.post('/not
 export const readPrefs = async (): Promise<NotificationPref[]> =>
   localChannel?.prefs() ?? (await api.get<Page<NotificationPref>>('/me/notification-prefs')).items;
 
-export const sendTest = (subject: Subject): Promise<Switches> => api.post(`/me/notification-prefs/${subject}/test`);
+export const sendTest = (subject: Subject): Promise<Switches> =>
+  api.post(`/me/notification-prefs/${subject}/test`);
 
 export const readComingReminders = async (): Promise<ComingReminder[]> =>
   localChannel ? [] : (await api.get<Page<ComingReminder>>('/me/reminders')).items;

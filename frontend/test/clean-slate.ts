@@ -6,6 +6,7 @@ import { dropTokens, signOutSettled } from '@/lib/credentials';
 import { queryClient } from '@/lib/query-cache';
 import { useSession } from '@/store/session';
 
+import { phone } from './phone';
 import { server } from './server';
 import { streams } from './streams';
 
@@ -25,4 +26,5 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   server.reset();
   streams.reset();
+  phone.reset();
 });

@@ -35,27 +35,9 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `combatsports:/${path}`,
 }));
-jest.mock('expo-notifications', () => {
-  const subscribe = () => ({ remove: jest.fn() });
-  const granted = async () => ({ granted: true, status: 'granted', canAskAgain: true });
-  return {
-    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    getPermissionsAsync: jest.fn(granted),
-    requestPermissionsAsync: jest.fn(granted),
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(async () => null),
-    setBadgeCountAsync: jest.fn(async () => true),
-    scheduleNotificationAsync: jest.fn(async () => 'scheduled'),
-    getAllScheduledNotificationsAsync: jest.fn(async () => []),
-    cancelScheduledNotificationAsync: jest.fn(async () => undefined),
-    cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
-    dismissAllNotificationsAsync: jest.fn(async () => undefined),
-    getLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-    addNotificationResponseReceivedListener: jest.fn(subscribe),
-  };
-});
+jest.mock('expo-notifications', () => jest.requireActual('./phone').notificationsModule);
+jest.mock('expo-background-task', () => jest.requireActual('./phone').backgroundTaskModule);
+jest.mock('expo-task-manager', () => jest.requireActual('./phone').taskManagerModule);
 
 // No test reaches a network: every call goes to the replies that the test has set.
 jest.mock('axios', () => {

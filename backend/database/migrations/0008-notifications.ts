@@ -56,7 +56,7 @@ create table reminded (
   event_id uuid not null,
   gala_day date not null,
   user_id uuid not null,
-  primary key (event_id, gala_day, user_id)
+  primary key (event_id, user_id, gala_day)
 );
 
 -- Signs unsubscribe links. They must outlive every session, and work in every process.

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useAlerts } from '@/hooks/alerts';
 import { useAccountUpkeep } from '@/hooks/session';
 import { crashReports } from '@/lib/crash-reports';
 import { useAccount } from '@/store/session';
@@ -9,5 +10,6 @@ export function Upkeep(): null {
   const accountId = useAccount()?.id;
   useEffect(() => crashReports.identify(accountId), [accountId]);
   useAccountUpkeep();
+  useAlerts();
   return null;
 }

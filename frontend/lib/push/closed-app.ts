@@ -49,7 +49,8 @@ export const closedApp: ClosedApp | undefined = {
       const tags = wanted.map(({ tag }) => tag);
       for (const tag of waiting) if (!tags.includes(tag)) await cancel(log, tag);
       // Under the same tag it replaces the earlier one, whose hour or language may be out of date.
-      for (const { at, ...reminder } of wanted) await systemAlerts.show({ ...reminder, subject: 'event_reminder' }, new Date(at));
+      for (const { at, ...reminder } of wanted)
+        await systemAlerts.show({ ...reminder, subject: 'event_reminder' }, new Date(at));
       log.reminders = [...given, ...tags].slice(-rememberedReminders);
     }),
 

@@ -16,7 +16,8 @@ export interface LocalChannel extends PushChannel {
 /** The stand-in that needs no server: the seven subjects in turn on a timer, and switches in memory. */
 export function createLocalChannel(): LocalChannel {
   const chosen = new Map<Subject, NotificationPref>();
-  const prefs = (): NotificationPref[] => subjects.map((subject) => chosen.get(subject) ?? defaultPref(subject));
+  const prefs = (): NotificationPref[] =>
+    subjects.map((subject) => chosen.get(subject) ?? defaultPref(subject));
   return {
     prefs,
     register: registerDevice,

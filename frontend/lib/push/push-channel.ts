@@ -14,7 +14,9 @@ export interface PushChannel {
 }
 
 /** An `onMessage` whose source runs while anyone listens. */
-export function sharedSource(start: (emit: (message: PushMessage) => void) => () => void): PushChannel['onMessage'] {
+export function sharedSource(
+  start: (emit: (message: PushMessage) => void) => () => void,
+): PushChannel['onMessage'] {
   const handlers = new Set<(message: PushMessage) => void>();
   let stop: (() => void) | undefined;
   return (handler) => {

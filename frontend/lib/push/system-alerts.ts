@@ -67,14 +67,20 @@ export const systemAlerts: SystemAlerts = {
 
   // Android stops timers in the background.
   gather: () =>
-    AppState.currentState === 'active' ? new Promise((resolve) => setTimeout(resolve, 200)) : Promise.resolve(),
+    AppState.currentState === 'active'
+      ? new Promise((resolve) => setTimeout(resolve, 200))
+      : Promise.resolve(),
 
   async show({ subject: channelId, title, body, link, seq, tag }, at) {
     await nameChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: tag,
       content: { title, body, sound: true, data: { link, seq } satisfies Tap },
-      trigger: at ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId } : Platform.OS === 'android' ? { channelId } : null,
+      trigger: at
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
+        : Platform.OS === 'android'
+          ? { channelId }
+          : null,
     });
   },
 
@@ -82,7 +88,9 @@ export const systemAlerts: SystemAlerts = {
 
   onTap(handler) {
     // The system can report one tap as the last response, to the listener, and again at the next start.
-    async function follow({ notification: { request, date } }: Notifications.NotificationResponse): Promise<void> {
+    async function follow({
+      notification: { request, date },
+    }: Notifications.NotificationResponse): Promise<void> {
       Notifications.clearLastNotificationResponse();
       const tap = `${request.identifier} ${date}`;
       const isNew = await withAlertLog((log) => {
@@ -92,7 +100,9 @@ export const systemAlerts: SystemAlerts = {
       });
       if (isNew) handler(request.content.data as Tap);
     }
-    const subscription = Notifications.addNotificationResponseReceivedListener((response) => void follow(response));
+    const subscription = Notifications.addNotificationResponseReceivedListener(
+      (response) => void follow(response),
+    );
     const launcher = Notifications.getLastNotificationResponse();
     if (launcher) void follow(launcher);
     return () => subscription.remove();

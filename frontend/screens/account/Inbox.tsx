@@ -6,6 +6,7 @@ import { AlertsInvitation } from '@/components/notifications/AlertsInvitation';
 import { InboxRow } from '@/components/notifications/InboxRow';
 import { Page, PagedList } from '@/components/shared';
 import { useInbox, useMarkAllRead } from '@/hooks/inbox';
+import { useTicking } from '@/hooks/useTicking';
 import type { ScreenProps } from '@/navigation/types';
 
 export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
@@ -34,7 +35,11 @@ export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
         gap="sm"
         keyOf={({ seq }) => String(seq)}
         renderItem={(message) => <InboxRow message={message} now={now} />}
-        empty={{ icon: 'notifications-none', title: t('inbox.empty.title'), message: t('inbox.empty.message') }}
+        empty={{
+          icon: 'notifications-none',
+          title: t('inbox.empty.title'),
+          message: t('inbox.empty.message'),
+        }}
         header={
           <>
             <AlertsInvitation />

@@ -52,7 +52,9 @@ export function NotificationSettings(): ReactNode {
         />
       )}
       {!verified && <Notice icon="mail-outline" message={t('inbox.unverified')} />}
-      <Loaded query={prefs}>{(items) => <SwitchMatrix prefs={items} columns={denied ? ['email'] : channels} />}</Loaded>
+      <Loaded query={prefs}>
+        {(items) => <SwitchMatrix prefs={items} columns={denied ? ['email'] : channels} />}
+      </Loaded>
       <Card icon="schedule" tone="info" title={t('inbox.closed.title')}>
         <Text variant="small">{t('inbox.closed.phone')}</Text>
         <Text variant="small">{t('inbox.closed.browser')}</Text>
