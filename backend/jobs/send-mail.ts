@@ -46,14 +46,14 @@ async function sendBatch(
 export function startSendingMail(ctx: Context, send: Mailer['send']): Stop {
   let stopping = false;
   let rushEndsAt = 0;
-  let nextTrickleAt = 0;
+  const nextTrickleAt = { tickets: 0, bulk: 0 };
   ctx.signals.on('rush', () => (rushEndsAt = performance.now() + RUSH.lingersMs));
 
   function batchSizeFor(lane: MailLane): number {
     const now = performance.now();
-    if (lane !== 'tickets' || now >= rushEndsAt) return BATCH;
-    if (now < nextTrickleAt) return 0;
-    nextTrickleAt = now + RUSH.everyMs;
+    if (lane === 'account' || now >= rushEndsAt) return BATCH;
+    if (now < nextTrickleAt[lane]) return 0;
+    nextTrickleAt[lane] = now + RUSH.everyMs;
     return RUSH.batch;
   }
 

@@ -1,3 +1,4 @@
+import { dayInUtc } from '@csm/contract/rules/expiry';
 import { links } from '@csm/contract/rules/links';
 import { sql } from 'kysely';
 
@@ -19,7 +20,7 @@ const noticeFor = ({ userId, role, fighter, gymId, banned }: BanHearer): Notice 
 /** For licences whose bans were really added, changed or lifted, once they are written. The reason is never read. */
 export async function notifyBansChanged(tx: Context, licenceNumbers: string[]): Promise<void> {
   if (licenceNumbers.length === 0) return;
-  const today = tx.clock.now().toISOString().slice(0, 10);
+  const today = dayInUtc(tx.clock.now());
   const { rows } = await sql<BanHearer>`
     select hearer.*, ${nameOf('holder')} as fighter, member.gym_id,
            exists (select from bans where licence_number = holder.passport

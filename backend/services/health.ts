@@ -5,13 +5,14 @@ import type { Context } from '../context';
 
 /**
  * `failed` counts mail whose last try failed, whether or not it will be tried again. Mail that a recipient's hourly
- * limit put off is not `waiting`.
+ * limit put off is not `waiting`; a notification that has yet to be sorted into push and mail is.
  */
 export async function readHealth(ctx: Context): Promise<Health> {
   const { mode } = ctx.settings;
   try {
     const { rows } = await sql<{ waiting: number; failed: number }>`
-      select count(*) filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now())) as waiting,
+      select count(*) filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now()))
+               + (select count(*) from outbox) as waiting,
              count(*) filter (where state in ('retry', 'failed')) as failed
       from pgboss.job`.execute(ctx.db);
     return { status: 'ok', mode, mail: rows[0] };

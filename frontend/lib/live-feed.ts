@@ -72,8 +72,9 @@ async function keepConnected(signal: AbortSignal, failures = 0): Promise<void> {
   const began = Date.now();
   await connect(signal).catch(() => undefined);
   if (signal.aborted) return;
+  const lasted = useLiveFeed.getState().open && Date.now() - began > longestPauseMs;
+  const failed = lasted ? 0 : failures + 1;
   useLiveFeed.setState({ open: false });
-  const failed = heardAt - began > longestPauseMs ? 0 : failures + 1;
   // Spread out, so that a restarted server does not meet every device at once.
   const pause = Math.min(longestPauseMs, 500 * 2 ** failed) * (0.5 + Math.random() / 2);
   const retry = setTimeout(() => void keepConnected(signal, failed), pause);

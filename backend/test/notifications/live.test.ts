@@ -70,6 +70,14 @@ describe('the live feed', () => {
     await stream.close();
   });
 
+  test('signing out ends the stream', async () => {
+    const coach = await makeAccount(server);
+    const stream = await listen(coach);
+    await ok(coach.post('/auth/logout'));
+    await stream.ended;
+    expect(await refusal(coach.get('/live'))).toBe('401 not_signed_in');
+  });
+
   test('after a gap in the signals it sends what was stored and ends the streams of ended sessions', async () => {
     const [coach, leaver] = [await makeAccount(server), await makeAccount(server)];
     const [stream, left] = [await listen(coach), await listen(leaver)];

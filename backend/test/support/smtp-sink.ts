@@ -10,14 +10,16 @@ export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
 /** A real SMTP server on loopback that keeps what it receives. */
 export async function startSmtpSink() {
   const received: { to: string; mail: ParsedMail }[] = [];
-  const state = { refusing: false };
+  /** `holdUp` keeps the sender waiting for its answer until the promise that it gives is settled. */
+  const state = { refusing: false, holdUp: (_mail: ParsedMail): Promise<unknown> | undefined => undefined };
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, done) {
-      void simpleParser(stream).then((mail) => {
+      void simpleParser(stream).then(async (mail) => {
+        await state.holdUp(mail);
         if (state.refusing) return done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
         received.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, mail })));
         done();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, Row, Text } from '@/components/common';
+import { Button, Row, Text } from '@/components/common';
 import { AlertsInvitation } from '@/components/notifications/AlertsInvitation';
 import { InboxRow } from '@/components/notifications/InboxRow';
 import { Page, PagedList } from '@/components/shared';
@@ -21,14 +21,13 @@ export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
       title={t('common.shell.inbox')}
       width="narrow"
       scroll={false}
-      actions={
-        <IconButton
-          icon="tune"
-          variant="card"
-          label={t('inbox.settings')}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
-      }
+      actions={[
+        {
+          icon: 'tune',
+          label: t('inbox.settings'),
+          onPress: () => navigation.navigate('NotificationSettings'),
+        },
+      ]}
     >
       <PagedList
         query={inbox}
