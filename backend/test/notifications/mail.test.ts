@@ -16,7 +16,7 @@ const health = async () => (await ok(server.guest().get('/health'))).mail;
 describe('a notification mail', () => {
   test('has text and HTML in the reader’s language, and a user’s text stays text', async () => {
     const [promoter, buyer] = [await makePromoter(server), await makeAccount(server, { language: 'de' })];
-    const name = '<b>K.O.</b> & $t(codes.appName) {{number}}';
+    const name = '<b>K.O.</b> & $t(codes.appName) $& {{amount}}';
     const order = await paidOrder(buyer, promoter, await makeGala(server, promoter, { name }));
     const mail = await server.mail.waitFor(buyer.email, /^Zahlung/);
     expect(mail.subject).toBe(`Zahlung · ${name}`);

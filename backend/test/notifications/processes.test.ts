@@ -4,9 +4,10 @@ import { describe, expect, test } from 'vitest';
 import { atomically } from '../../context';
 import { makeAccount } from '../support/accounts';
 import { Client, ok } from '../support/client';
-import { makeFighter, makeGym } from '../support/fighters';
+import { makeGala, makePromoter } from '../support/galas';
 import { listen } from '../support/live';
-import { numbered, raise } from '../support/notifications';
+import { numbered, raise, setSwitches } from '../support/notifications';
+import { paidOrder } from '../support/orders';
 import { spawnServer } from '../support/process';
 import { useServer } from '../support/server';
 import { postgresUrl } from '../support/storage';
@@ -19,24 +20,19 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
     const second = await spawnServer('serve', { ...server.env, PORT: '0' });
     const through = (person: Client, turn: number) =>
       new Client(turn % 2 ? second.url : server.url, person.headers);
-    const [coach, elsewhere] = [await makeGym(server), await makeGym(server)];
-    const fighters = await Promise.all(
-      numbered(10).map((_, place) =>
-        makeFighter(server, { passport: null, lastName: `Joiner ${'ABCDEFGHIJ'[place]}` }),
-      ),
-    );
+    const buyer = await makeAccount(server);
+    await setSwitches(buyer, 'payment', true, false);
+    const cents = Array.from({ length: 99 }, (_, place) => place + 1);
 
-    // Each asks to join the coach's gym 100 times, by way of another gym, in turn through both processes.
-    const asking = Promise.all(
-      fighters.map(async (fighter, place) => {
-        for (let round = 0; round < 100; round++) {
-          for (const { gymId } of [coach, elsewhere]) {
-            const firstName = `Round ${round}`;
-            await ok(
-              through(fighter, place + round).put('/fighter', { ...fighter.fields, firstName, gymId }),
-            );
-          }
+    // Ten promoters at once each take a payment and make 99 refunds, in turn through both processes.
+    const selling = Promise.all(
+      numbered(10).map(async () => {
+        const promoter = await makePromoter(server);
+        const order = await paidOrder(buyer, promoter, await makeGala(server, promoter));
+        for (const amountCents of cents) {
+          await ok(through(promoter, amountCents).post(`/orders/${order.id}/refund`, { amountCents }));
         }
+        return order.id;
       }),
     );
 
@@ -45,22 +41,24 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
     let connections = 0;
     async function hearAll() {
       while (heard.length < 1000) {
-        const stream = await listen(through(coach, connections), { after: heard.at(-1)?.seq ?? 0 });
+        const stream = await listen(through(buyer, connections), { after: heard.at(-1)?.seq ?? 0 });
         const wanted = Math.min(cuts[connections++]!, 1000 - heard.length);
         // Whatever came beyond these is lost with the connection.
         heard.push(...(await stream.waitFor('notification', wanted)).slice(0, wanted));
         await stream.close();
       }
     }
-    await Promise.all([asking, hearAll()]).finally(() => second.stop());
+    const [orderIds] = await Promise.all([selling, hearAll()]).finally(() => second.stop());
 
     expect(connections).toBeGreaterThan(20);
     expect(heard.map(({ seq }) => `/${seq}`)).toEqual(numbered(1000));
-    for (const { fields } of fighters) {
-      const theirs = heard.filter(({ body }) => body.includes(`${fields.lastName} `));
-      expect(theirs.map(({ body }) => Number(/\d+/.exec(body)))).toEqual([...Array(100).keys()]);
+    for (const id of orderIds) {
+      const amounts = heard
+        .filter(({ link }) => link.endsWith(id))
+        .map(({ body }) => /€(\d+)\.(\d+)/.exec(body)!);
+      expect(amounts.map(([, euros, rest]) => Number(euros! + rest))).toEqual([6000, ...cents]);
     }
-    expect((await ok(coach.get('/notifications/unread'))).lastSeq).toBe(1000);
+    expect((await ok(buyer.get('/notifications/unread'))).lastSeq).toBe(1000);
   }, 300_000);
 
   test('a message whose transaction began first and commits last is not skipped, and the two do not wait for each other', async () => {
