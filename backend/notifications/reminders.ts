@@ -84,6 +84,8 @@ const remind = (ctx: Context, gala: GalaRow, galaDay: string, people: Attendee[]
 /** Reads who is due from the galas as they stand, so a new date, a late ticket or a restart needs no bookkeeping. */
 export async function sendReminders(ctx: Context): Promise<void> {
   const now = ctx.clock.now();
+  // All batches of one round carry the same moment.
+  const round = { ...ctx, clock: { now: () => now } };
   const galas = await ctx.db
     .selectFrom('events')
     .selectAll()
@@ -100,7 +102,7 @@ export async function sendReminders(ctx: Context): Promise<void> {
         select user_id from reminded where event_id = ${gala.id} and gala_day = ${galaDay})
       order by user_id, part, target`.execute(ctx.db);
     for (let from = 0; from < rows.length; from += BATCH) {
-      await remind(ctx, gala, galaDay, rows.slice(from, from + BATCH));
+      await remind(round, gala, galaDay, rows.slice(from, from + BATCH));
     }
   }
 }
