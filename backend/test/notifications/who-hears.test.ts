@@ -275,7 +275,7 @@ test.each(languages)(
         expect(mail?.subject, body).toContain(title);
         expect(mail?.html).toContain(`<html lang="${language}">`);
         expect(mail?.text?.replace(/http\S+/g, '')).not.toMatch(
-          /[{}]|undefined|null|notifications\.\w|Knockout/,
+          /[{}]|undefined|\bnull\b|notifications\.\w|Knockout/,
         );
         expect(languageOfBody.get(body) ?? language, `"${body}" is the same in two languages`).toBe(language);
         languageOfBody.set(body, language);
