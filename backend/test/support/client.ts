@@ -26,7 +26,7 @@ export class Client {
     const response = await fetch(`${this.url}/api${path}`, {
       method,
       headers: { ...(json && { 'content-type': 'application/json' }), ...this.headers, ...headers },
-      body: json ? JSON.stringify(body) : (body as BodyInit | undefined),
+      body: json ? JSON.stringify(body) : (body as RequestInit['body']),
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('content-type')?.includes('json') && bytes.length > 0;
