@@ -10,7 +10,7 @@ for (const locale of ['en-GB', 'de-DE']) {
   }) => {
     const page = await newWindow({ locale });
     const requests: Request[] = [];
-    page.on('request', (request) => requests.push(request));
+    page.on('requestfinished', (request) => requests.push(request));
     const listed = page.waitForResponse(/\/api\/events/);
     await page.goto('/events');
     await listed;
@@ -21,6 +21,9 @@ for (const locale of ['en-GB', 'de-DE']) {
     const bytes = sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
     console.log(`First load in ${locale}: ${Math.round(bytes / 1000)} kB in ${counted.length} requests`);
     expect(counted.map((request) => request.url()).join()).not.toContain('later-screens');
+    expect(counted.map((request) => request.resourceType())).toEqual(
+      expect.arrayContaining(['script', 'font']),
+    );
     expect(bytes).toBeLessThan(limitBytes);
   });
 }

@@ -1,6 +1,11 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const shippedAsModules = ['gifted-charts-core', '@formatjs', '@shopify/flash-list'].join('|');
+const shippedAsModules = [
+  'gifted-charts-core',
+  'country-to-currency',
+  '@formatjs',
+  '@shopify/flash-list',
+].join('|');
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
