@@ -81,7 +81,7 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
       </Card>
       <Card
         icon="confirmation-number"
-        title={t('checkout.choose')}
+        title={t('checkout.choose')} gap="lg"
         subtitle={t('checkout.limit', { limit: MAX_PER_TYPE })}
       >
         <TicketTypes

@@ -7,13 +7,11 @@ import { View } from 'react-native';
 import { Button, Heading, IconTile, Stack, Text } from '@/components/common';
 import { orderLooks } from '@/components/orders/OrderBadge';
 import { SuccessTick } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
 import { haptics } from '@/lib/haptics';
 
 /** Where the order stands. A ticket that was paid earlier gets none, so that its code is on top at the door. */
 export function OrderOutcome({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const { venueTime } = useFormat();
   const navigation = useNavigation();
   const { status, payment, event } = order;
   const [wasPending] = useState(status === 'pending');
@@ -31,7 +29,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
       return t(event.status === 'cancelled' ? 'events.cancelled' : 'checkout.outcome.cancelled');
     if (status !== 'pending' || !payment) return undefined;
     if (payment.simulated) return t('checkout.outcome.simulated');
-    return t('checkout.outcome.pending', { due: venueTime(payment.dueAtLocal), email: order.buyerEmail });
+    return t('checkout.outcome.pending', { email: order.buyerEmail });
   }
 
   const message = explanation();

@@ -11,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 /** The three ways to pay a pending order. */
 export function PaymentSteps({ order, payment }: { order: Order; payment: PaymentInstructions }): ReactNode {
   const { t, i18n } = useTranslation();
-  const { money } = useFormat();
+  const { money, venueTime } = useFormat();
   const digits = minorDigits(order.currency);
   // A banking app's amount field takes no currency sign.
   const bareAmount = (order.dueCents / 10 ** digits).toLocaleString(i18n.language, {
@@ -43,6 +43,7 @@ export function PaymentSteps({ order, payment }: { order: Order; payment: Paymen
             copy={payment.reference}
           />
         </Panel>
+        <Fact label={t('checkout.pay.due')} value={venueTime(payment.dueAtLocal)} tone="warning" />
       </Card>
       <Grid minWidth={300} gap="lg">
         {payment.epcQr && (

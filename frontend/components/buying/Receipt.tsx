@@ -14,7 +14,6 @@ export function Receipt({ order }: { order: Order }): ReactNode {
   const money = (cents: number): string => format.money(cents, order.currency);
   return (
     <Card
-      icon="receipt-long"
       title={t('checkout.order', { number: order.number })}
       subtitle={format.deviceTime(order.createdAt)}
       trailing={<OrderBadge status={order.status} />}

@@ -70,12 +70,12 @@ function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
 
 type Placed = Pick<EventFacts, 'startsAtLocal' | 'venueName' | 'city' | 'country'>;
 
-export function WhenAndWhere({ event }: { event: Placed }): ReactNode {
+export function WhenAndWhere({ event, brief }: { event: Placed; brief?: boolean }): ReactNode {
   const { venueTime, country } = useFormat();
   return (
     <Stack gap="xs">
       <Line icon="event" text={venueTime(event.startsAtLocal)} />
-      <Line icon="place" text={`${event.venueName}, ${event.city}, ${country(event.country)}`} />
+      <Line icon="place" text={`${event.venueName}, ${event.city}${brief ? '' : `, ${country(event.country)}`}`} />
     </Stack>
   );
 }
@@ -87,7 +87,7 @@ export function EventStrip({ event }: { event: Placed & Pick<EventFacts, 'name' 
       <Picture uri={event.posterUrl} icon="sports-mma" size={72} />
       <Stack gap="xs" grow>
         <Text variant="card">{event.name}</Text>
-        <WhenAndWhere event={event} />
+        <WhenAndWhere brief event={event} />
       </Stack>
     </Row>
   );

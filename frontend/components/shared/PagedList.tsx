@@ -79,7 +79,7 @@ export function PagedList<Item>({
         </View>
       )}
       ListHeaderComponent={
-        <Stack style={{ paddingHorizontal: gutter, paddingTop: header ? space.lg : space.xs }}>
+        <Stack style={{ paddingHorizontal: gutter, paddingTop: space.lg }}>
           {header}
           {shown && !!query.data && <StaleNotice query={query} />}
           <View />
