@@ -23,7 +23,11 @@ async function becomePromoter(page: Page, site: Site, holder: string) {
   await page.goto(await site.mailedLink(email, '/verify'));
   await press(page, 'Continue');
   await menuLink(page, 'More').click();
-  await page.getByRole('main').getByText('Promoter profile', { exact: true }).filter({ visible: true }).click();
+  await page
+    .getByRole('main')
+    .getByText('Promoter profile', { exact: true })
+    .filter({ visible: true })
+    .click();
   await field(page, 'IBAN').fill('nl91 abna 0417 1643 00');
   await field(page, 'Account holder').fill(holder);
   await press(page, 'Save');
@@ -49,7 +53,9 @@ async function publishGala(page: Page, name: string) {
 
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Choose picture: Poster');
-  await (await chooser).setFiles({ name: 'poster.jpg', mimeType: 'image/jpeg', buffer: await poster.jpeg().toBuffer() });
+  await (
+    await chooser
+  ).setFiles({ name: 'poster.jpg', mimeType: 'image/jpeg', buffer: await poster.jpeg().toBuffer() });
   await expect(page.getByRole('img', { name: 'Poster' })).toBeVisible();
 
   await press(page, 'Add ticket type');
@@ -67,12 +73,21 @@ async function publishGala(page: Page, name: string) {
 async function buyTwo(guest: Page, gala: string) {
   await guest.goto('/events?category=muay_thai');
   await guest.getByRole('link', { name: gala }).click();
-  await expect(guest.getByRole('img', { name: `Poster of ${gala}` }).locator('img').last()).toHaveJSProperty('naturalHeight', 1200);
+  await expect(
+    guest
+      .getByRole('img', { name: `Poster of ${gala}` })
+      .locator('img')
+      .last(),
+  ).toHaveJSProperty('naturalHeight', 1200);
   await press(guest, 'Buy tickets');
   return checkOut(guest);
 }
 
-test('a new promoter publishes a gala, a guest buys, and the ticket box changes without a reload', async ({ page, site, newWindow }) => {
+test('a new promoter publishes a gala, a guest buys, and the ticket box changes without a reload', async ({
+  page,
+  site,
+  newWindow,
+}) => {
   test.slow();
   await becomePromoter(page, site, 'Minato Promotions');
   await publishGala(page, 'Minato Clash');
@@ -88,7 +103,11 @@ test('a new promoter publishes a gala, a guest buys, and the ticket box changes 
 test.describe('on a real server', () => {
   test.use({ mode: 'serve' });
 
-  test('the operator approves the promoter, the guest gets transfer instructions, and the promoter marks the order paid', async ({ page, site, newWindow }) => {
+  test('the operator approves the promoter, the guest gets transfer instructions, and the promoter marks the order paid', async ({
+    page,
+    site,
+    newWindow,
+  }) => {
     test.slow();
     await becomePromoter(page, site, 'Kansai Ring');
     await expect(shown(page, /waiting for approval/)).toBeVisible();

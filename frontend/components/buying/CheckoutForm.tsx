@@ -81,7 +81,8 @@ export function CheckoutForm({ event, code, onPlaced }: CheckoutFormProps): Reac
       </Card>
       <Card
         icon="confirmation-number"
-        title={t('checkout.choose')} gap="lg"
+        title={t('checkout.choose')}
+        gap="lg"
         subtitle={t('checkout.limit', { limit: MAX_PER_TYPE })}
       >
         <TicketTypes

@@ -75,7 +75,10 @@ export function WhenAndWhere({ event, brief }: { event: Placed; brief?: boolean 
   return (
     <Stack gap="xs">
       <Line icon="event" text={venueTime(event.startsAtLocal)} />
-      <Line icon="place" text={`${event.venueName}, ${event.city}${brief ? '' : `, ${country(event.country)}`}`} />
+      <Line
+        icon="place"
+        text={`${event.venueName}, ${event.city}${brief ? '' : `, ${country(event.country)}`}`}
+      />
     </Stack>
   );
 }
