@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { radius, sizes, space, type Theme, useTheme } from '@/components/theme';
 import { useOnline } from '@/hooks/useOnline';
@@ -55,6 +55,7 @@ export function Button({
   'aria-label': spokenLabel,
 }: ButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const online = useOnline();
   const blocked = writes && !online;
   const { text, fill, border } = paint(useTheme(), variant, disabled || blocked);
@@ -68,7 +69,7 @@ export function Button({
       style={[
         styles.button,
         small ? styles.small : styles.regular,
-        grow && styles.grow,
+        grow && { flexGrow: 1, flexBasis: 130 * fontScale },
         { backgroundColor: fill, borderColor: border ?? 'transparent' },
       ]}
     >
@@ -102,5 +103,4 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: sizes.control, paddingHorizontal: space.lg },
   small: { paddingHorizontal: space.md },
-  grow: { flexGrow: 1, flexBasis: 130 },
 });

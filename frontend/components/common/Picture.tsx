@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radius, useTheme } from '@/components/theme';
+import { fixedColors, radius, useTheme } from '@/components/theme';
 import { absoluteUrl } from '@/lib/api-address';
 
 import { Icon, type IconName } from './Icon';
@@ -32,6 +32,7 @@ export function Picture({
   style,
 }: PictureProps): ReactNode {
   const { tones } = useTheme();
+  const framed = fit === 'framed';
   const shape = size ? { width: size, height: size } : { aspectRatio };
   const layer = (contentFit: 'cover' | 'contain', blurRadius?: number): ReactNode =>
     !!uri && (
@@ -47,13 +48,23 @@ export function Picture({
   return (
     <View
       {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
-      style={[styles.frame, shape, { backgroundColor: tones.accent.wash }, style]}
+      style={[
+        styles.frame,
+        shape,
+        { backgroundColor: framed ? fixedColors.forest : tones.accent.wash },
+        style,
+      ]}
     >
-      {fit === 'framed' && layer('cover', 24)}
+      {framed && layer('cover', 24)}
       {uri ? (
         layer(fit === 'cover' ? 'cover' : 'contain')
       ) : (
-        <Icon name={icon} tone="accent" size={size && size < 80 ? 'large' : 'emblem'} />
+        <Icon
+          name={icon}
+          tone="accent"
+          color={framed ? fixedColors.forestAccent : undefined}
+          size={size && size < 80 ? 'large' : 'emblem'}
+        />
       )}
     </View>
   );

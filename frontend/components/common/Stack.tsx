@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { type Space, space } from '@/components/theme';
 
@@ -61,10 +61,13 @@ interface GridProps {
 
 /** Equal cells that share a row where they fit, and stack where they do not. */
 export function Grid({ minWidth = 240, gap = 'md', children }: GridProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap gap={gap} align="stretch">
       {Children.map(children, (child) =>
-        child ? <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>{child}</View> : null,
+        child ? (
+          <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }}>{child}</View>
+        ) : null,
       )}
     </Row>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type TextVariant, type Tone, typography, useTheme } from '@/components/theme';
+import { maxScale, type TextVariant, type Tone, typography, useTheme } from '@/components/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,7 +16,7 @@ export function Text({ variant = 'body', tone, color, align, style, ...rest }: T
   const toned = tone === 'muted' ? colors.muted : tone && tones[tone].text;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale(variant)}
       style={[
         typography[variant],
         { color: color ?? toned ?? colors.text, textAlign: align, flexShrink: 1 },

@@ -37,7 +37,7 @@ export function EventCard({ event, onOpen, onBuy }: EventCardProps): ReactNode {
       </Touchable>
       <Stack style={styles.foot}>
         <Divider />
-        <Row style={styles.offer}>
+        <Row wrap justify="between" style={styles.offer}>
           {isForSale(event) ? (
             <>
               <FromPrice event={event} />

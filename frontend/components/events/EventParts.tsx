@@ -46,7 +46,7 @@ export function FromPrice({ event }: { event: EventSummary }): ReactNode {
   const { t } = useTranslation();
   const price = usePrice();
   return (
-    <Stack gap="none" grow>
+    <Stack gap="none">
       <Text variant="tiny" tone="muted">
         {t('events.from')}
       </Text>

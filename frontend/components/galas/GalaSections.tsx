@@ -79,7 +79,7 @@ export function VenueSection({ form }: SectionProps): ReactNode {
   }
 
   return (
-    <Card icon="place" title={t('galas.section.venue')} gap="lg">
+    <Card icon="place" title={t('galas.section.venue')} style={{ flexGrow: 1 }} gap="lg">
       <TextField {...field('venueName')} />
       <TextField {...field('city')} />
       <SelectField {...field('country')} options={countryOptions} onPicked={followCountry} />
@@ -92,7 +92,7 @@ export function PosterSection({ form }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const field = useGalaField(form)('posterUrl');
   return (
-    <Card icon="image" title={field.label} gap="lg">
+    <Card icon="image" title={field.label} style={{ flexGrow: 1 }} gap="lg">
       <PictureField {...field} aspectRatio={POSTER_RATIO} hint={t('galas.hint.posterUrl')} />
     </Card>
   );

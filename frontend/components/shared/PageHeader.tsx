@@ -54,7 +54,12 @@ export function PageHeader({
             {title}
           </Heading>
           {!!subtitle && (
-            <Text variant="small" color={banner ? colors.onBanner : colors.muted} numberOfLines={2}>
+            <Text
+              variant="small"
+              color={banner ? colors.onBanner : colors.muted}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {subtitle}
             </Text>
           )}

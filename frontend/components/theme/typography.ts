@@ -43,3 +43,7 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text follows the phone's size setting to double. Headlines stop at 36 points, past which one word outgrows a line. */
+export const maxScale = (variant: TextVariant): number =>
+  Math.max(1, Math.min(2, 36 / (typography[variant].fontSize ?? 1)));

@@ -46,7 +46,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
   const query = useEvent(eventId);
 
   const offer = query.data && isForSale(query.data) && (
-    <Row gap="lg">
+    <Row wrap justify="between">
       <FromPrice event={query.data} />
       <Button
         icon="confirmation-number"
