@@ -34,7 +34,13 @@ export function ToastHost(): ReactNode {
     <View role="status" aria-live="polite" style={[styles.layer, { top: insets.top + sizes.tabBar }]}>
       {shown && (
         <Rise key={shown.message} style={[styles.toast, !shown.onPress && styles.untouchable]}>
-          {shown.onPress ? <Touchable onPress={open}>{notice}</Touchable> : notice}
+          {shown.onPress ? (
+            <Touchable aria-label={[shown.title, shown.message].join(' ').trim()} onPress={open}>
+              {notice}
+            </Touchable>
+          ) : (
+            notice
+          )}
         </Rise>
       )}
     </View>
