@@ -30,7 +30,8 @@ export const newAddress = () => `${randomUUID().slice(0, 13)}@example.org`;
 /** The built `csm` command on a free port, with a database and a mail server of its own. */
 export async function startSite(mode: Mode) {
   const [mail, storage] = await Promise.all([startSmtpSink(), newStorage()]);
-  const server = await spawnServer(mode, { ...serverEnvironment(mail), ...storage.env, DEMO_PAY_MS: '1000' });
+  const env = { ...serverEnvironment(mail), ...storage.env, DEMO_PAY_MS: '1000' };
+  let server = await spawnServer(mode, env);
   const guest = () => new Client(server.url);
 
   async function enter(path: string, body: { email: string; password: string }): Promise<Person> {
@@ -65,6 +66,13 @@ export async function startSite(mode: Mode) {
       enter('/auth/login', { email: demoPeople[who].email, password: DEMO_PASSWORD }),
     /** Sets the demo's switches. They are put back after the test. */
     setFaults: (faults: Partial<Faults>) => ok(guest().put('/demo/faults', faults)),
+    /** Stops the server, and starts it on the same port and data once `whileDown` is done. */
+    async restart(whileDown: () => Promise<unknown>) {
+      await server.stop();
+      await whileDown().finally(async () => {
+        server = await spawnServer(mode, { ...env, PORT: new URL(server.url).port, PUBLIC_URL: server.url });
+      });
+    },
     async close() {
       await server.stop();
       await Promise.all([mail.close(), storage.remove()]);

@@ -3,9 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Row } from '@/components/common';
-import { OrderBadge } from '@/components/orders/OrderBadge';
-import { buyerOf } from '@/components/sales/order-words';
+import { Button, Row } from '@/components/common';
+import { OrderFrame } from '@/components/sales/OrderFrame';
 import { OrderSum } from '@/components/sales/OrderSum';
 import { Fact, Notice } from '@/components/shared';
 import { useTakePayment } from '@/hooks/sales';
@@ -26,18 +25,12 @@ export function TakePayment({
   const take = useTakePayment(order.id);
   // What came in for an order that expired is owed back, and counts again once the rest is paid.
   const amountCents = order.status === 'failed' ? order.totalCents - order.owedCents : order.dueCents;
-  const amount = money(amountCents, order.currency);
 
   return (
-    <Card
-      title={buyerOf(order)}
-      subtitle={order.number}
-      icon="receipt-long"
-      trailing={<OrderBadge status={order.status} />}
-    >
+    <OrderFrame order={order}>
       <OrderSum {...order}>
         {amountCents > 0 && amountCents < order.totalCents && (
-          <Fact total label={t('orders.due')} value={amount} />
+          <Fact total label={t('orders.due')} value={money(amountCents, order.currency)} />
         )}
       </OrderSum>
       {amountCents > 0 ? (
@@ -48,7 +41,7 @@ export function TakePayment({
               grow
               writes
               icon={icons[method]}
-              label={`${t(`orders.method.${method}`)} · ${amount}`}
+              label={t(`orders.method.${method}`)}
               busy={take.isPending}
               onPress={() => take.mutate({ amountCents, method }, { onSuccess: onPaid })}
             />
@@ -64,6 +57,6 @@ export function TakePayment({
           }}
         />
       )}
-    </Card>
+    </OrderFrame>
   );
 }

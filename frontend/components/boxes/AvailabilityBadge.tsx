@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeLook } from '@/components/common';
 
-const looks: Record<Exclude<Availability, 'available'>, BadgeLook> = {
+export const availabilityLooks: Record<Exclude<Availability, 'available'>, BadgeLook> = {
   nearlySoldOut: { tone: 'warning', icon: 'local-fire-department' },
   allHeld: { tone: 'warning', icon: 'hourglass-top' },
   soldOut: { tone: 'danger', icon: 'do-not-disturb-on' },
@@ -21,7 +21,7 @@ export function AvailabilityBadge({
   const availability = availabilityOf(stock);
   return (
     availability !== 'available' && (
-      <Badge {...looks[availability]} label={t(`boxes.state.${availability}`)} />
+      <Badge {...availabilityLooks[availability]} label={t(`boxes.state.${availability}`)} />
     )
   );
 }

@@ -5,6 +5,8 @@ import { Badge, type BadgeLook, Row, Text } from '@/components/common';
 import type { FeedStatus } from '@/hooks/boxes';
 import { useFormat } from '@/hooks/useFormat';
 
+import { useFigureScale } from './use-figure-scale';
+
 const looks: Record<FeedStatus, BadgeLook> = {
   live: { tone: 'accent', icon: 'sensors' },
   reconnecting: { tone: 'warning', icon: 'sync' },
@@ -18,6 +20,7 @@ export function FeedBadge({ status, updatedAt }: { status: FeedStatus; updatedAt
   return (
     <Row wrap role="status" aria-label={t('boxes.feed.label')} style={{ flexShrink: 1 }}>
       <Badge
+        large={useFigureScale().far}
         {...looks[status]}
         label={status === 'offline' ? t('common.offlineSince', { time }) : t(`boxes.feed.${status}`)}
       />

@@ -2,20 +2,15 @@ import type { Stock } from '@csm/contract/schemas/boxes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FigureProps } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 
 import { LiveFigure } from './LiveFigure';
-import { useFigureScale } from './use-figure-scale';
 
-export function SoldFigure({ stock }: { stock: Stock }): ReactNode {
+export function SoldFigure({ stock, size }: { stock: Stock; size: FigureProps['size'] }): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
   return (
-    <LiveFigure
-      size={useFigureScale().lead}
-      caption={t('boxes.sold')}
-      value={stock.sold}
-      outOf={number(stock.capacity)}
-    />
+    <LiveFigure size={size} caption={t('boxes.sold')} value={stock.sold} outOf={number(stock.capacity)} />
   );
 }

@@ -26,7 +26,7 @@ function Period({
   return (
     <Stack gap="none" style={styles.period}>
       <LiveFigure
-        size={useFigureScale().second}
+        size={useFigureScale().period}
         caption={caption}
         value={takings.revenueCents}
         currency={currency}
@@ -77,7 +77,7 @@ export function Totals({
   snapshot: BoxesSnapshot;
 }): ReactNode {
   const { t } = useTranslation();
-  const { lead } = useFigureScale();
+  const { lead, second } = useFigureScale();
   return (
     <Row wrap align="stretch" gap="md">
       <Card role="group" aria-label={t('boxes.totals')} style={styles.whole}>
@@ -89,7 +89,7 @@ export function Totals({
             value={totals.revenueCents}
             currency={currency}
           />
-          <SoldFigure stock={totals} />
+          <SoldFigure size={second} stock={totals} />
         </Row>
         <SeatFigures stock={totals} />
       </Card>

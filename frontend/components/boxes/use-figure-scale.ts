@@ -3,9 +3,36 @@ import { useWindowDimensions } from 'react-native';
 import { useLayout } from '@/components/theme';
 
 const scales = {
-  hand: { lead: 'hero', second: 'banner', side: 'card', name: 'section', bar: 10, boxWidth: 290 },
-  desk: { lead: 'display', second: 'hero', side: 'banner', name: 'banner', bar: 14, boxWidth: 300 },
-  wall: { lead: 'wall', second: 'display', side: 'hero', name: 'page', bar: 20, boxWidth: 380 },
+  hand: {
+    lead: 'hero',
+    second: 'banner',
+    period: 'banner',
+    side: 'card',
+    name: 'section',
+    bar: 10,
+    boxWidth: 290,
+    far: false,
+  },
+  desk: {
+    lead: 'display',
+    second: 'hero',
+    period: 'banner',
+    side: 'banner',
+    name: 'banner',
+    bar: 14,
+    boxWidth: 350,
+    far: false,
+  },
+  wall: {
+    lead: 'wall',
+    second: 'display',
+    period: 'hero',
+    side: 'hero',
+    name: 'page',
+    bar: 20,
+    boxWidth: 380,
+    far: true,
+  },
 } as const;
 
 const WALL_WIDTH = 1700;

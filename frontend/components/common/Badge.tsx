@@ -12,7 +12,12 @@ export interface BadgeLook {
   icon: IconName;
 }
 
-export function Badge({ label, tone, icon }: BadgeLook & { label: string }): ReactNode {
+export function Badge({
+  label,
+  tone,
+  icon,
+  large,
+}: BadgeLook & { label: string; large?: boolean }): ReactNode {
   const { tones } = useTheme();
   return (
     // The outer row keeps the pill from stretching in a stack.
@@ -28,8 +33,8 @@ export function Badge({ label, tone, icon }: BadgeLook & { label: string }): Rea
           paddingRight: space.md,
         }}
       >
-        <Icon name={icon} size="small" tone={tone} />
-        <Text variant="tinyLabel" tone={tone}>
+        <Icon name={icon} size={large ? 'medium' : 'small'} tone={tone} />
+        <Text variant={large ? 'card' : 'tinyLabel'} tone={tone}>
           {label}
         </Text>
       </Row>

@@ -2,12 +2,12 @@ import type { OrderSummary } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Checkbox, Row, Text } from '@/components/common';
-import { OrderBadge, orderLooks } from '@/components/orders/OrderBadge';
-import { RecordCard } from '@/components/shared';
+import { Button, Checkbox, Panel, Row, Text } from '@/components/common';
+import { Fact } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 
-import { buyerOf, linesOf } from './order-words';
+import { linesOf } from './order-words';
+import { OrderFrame } from './OrderFrame';
 
 interface OrderCardProps {
   order: OrderSummary;
@@ -19,31 +19,21 @@ interface OrderCardProps {
 
 export function OrderCard({ order, selected, onSelect, onOpen, onPay }: OrderCardProps): ReactNode {
   const { t } = useTranslation();
-  const { clock, money } = useFormat();
+  const { money } = useFormat();
   const pending = order.status === 'pending';
   const named = (label: string) => ({ label, 'aria-label': `${label}: ${order.number}` });
   return (
-    <RecordCard
-      role="group"
-      aria-label={order.number}
-      icon="receipt-long"
-      tone={orderLooks[order.status].tone}
-      title={buyerOf(order)}
-      subtitle={`${order.number} · ${clock(order.createdAt)}`}
-      trailing={<OrderBadge status={order.status} />}
-      facts={[
-        { caption: t('orders.tickets'), value: linesOf(order), hint: order.eventName },
-        {
-          caption: t('checkout.total'),
-          value: money(order.totalCents, order.currency),
-          hint:
-            order.owedCents > 0
-              ? `${t('orders.owed.amount')}: ${money(order.owedCents, order.currency)}`
-              : undefined,
-        },
-      ]}
-      style={{ flexGrow: 1, justifyContent: 'space-between' }}
-    >
+    <OrderFrame order={order} style={{ flexGrow: 1 }}>
+      <Panel gap="xs">
+        <Fact label={order.eventName} value={linesOf(order)} />
+        {order.owedCents > 0 && (
+          <Fact
+            tone="warning"
+            label={t('orders.owed.amount')}
+            value={money(order.owedCents, order.currency)}
+          />
+        )}
+      </Panel>
       <Row wrap justify="end">
         {pending && (
           <Checkbox
@@ -53,12 +43,12 @@ export function OrderCard({ order, selected, onSelect, onOpen, onPay }: OrderCar
             onChange={onSelect}
           />
         )}
-        <Text variant="small" tone="muted" numberOfLines={1} style={{ flex: 1 }}>
-          {!pending && order.buyerEmail}
+        <Text variant="section" style={{ flexGrow: 1 }}>
+          {money(order.totalCents, order.currency)}
         </Text>
         <Button small variant="outline" {...named(t('orders.open'))} onPress={onOpen} />
         {pending && <Button small writes {...named(t('orders.pay.action'))} onPress={onPay} />}
       </Row>
-    </RecordCard>
+    </OrderFrame>
   );
 }

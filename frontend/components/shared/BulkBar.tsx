@@ -13,8 +13,8 @@ interface BulkBarProps {
 export function BulkBar({ count, onClear, actions }: BulkBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row wrap justify="between">
-      <Row gap="xs">
+    <Row wrap justify="end">
+      <Row gap="xs" style={{ flexGrow: 1 }}>
         <IconButton icon="close" label={t('common.clearSelection')} onPress={onClear} />
         <Text variant="card" aria-live="polite">
           {t('common.selected', { count })}

@@ -7,7 +7,7 @@ import { Panel, Text } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { OrderBadge } from '@/components/orders/OrderBadge';
 import { orderTitle } from '@/components/sales/order-words';
-import { confirm, ListRow, Loaded, Sheet } from '@/components/shared';
+import { confirm, ListRow, Sheet, ShortList } from '@/components/shared';
 import { useOrders } from '@/hooks/sales';
 import { useAssignCredit } from '@/hooks/statements';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,7 +20,6 @@ export function AssignSheet({ credit, onClose }: { credit: BankCredit; onClose: 
   const orders = useOrders(q ? { q } : { status: 'pending' });
   const assign = useAssignCredit(credit.id);
   const amount = money(credit.amountCents, credit.currency);
-  const fits = (order: OrderFacts): number => Number(order.dueCents === credit.amountCents);
 
   async function ask(order: OrderFacts): Promise<void> {
     const question = { title: t('statements.assignQuestion', { amount }), message: orderTitle(order) };
@@ -37,26 +36,20 @@ export function AssignSheet({ credit, onClose }: { credit: BankCredit; onClose: 
         </Text>
       </Panel>
       <SearchBox label={t('orders.search')} onSearch={setQ} />
-      <Loaded query={orders}>
-        {() =>
-          orders.items.length === 0 ? (
-            <Text tone="muted">{t('orders.noMatchHint')}</Text>
-          ) : (
-            [...orders.items]
-              .sort((a, b) => fits(b) - fits(a))
-              .map((order) => (
-                <ListRow
-                  key={order.id}
-                  title={orderTitle(order)}
-                  subtitle={`${money(order.totalCents, order.currency)} · ${order.eventName}`}
-                  onPress={() => void ask(order)}
-                >
-                  <OrderBadge status={order.status} />
-                </ListRow>
-              ))
-          )
-        }
-      </Loaded>
+      <ShortList
+        query={orders}
+        empty={{ icon: 'search', title: t('orders.noMatch'), message: t('orders.noMatchHint') }}
+        renderItem={(order) => (
+          <ListRow
+            key={order.id}
+            title={orderTitle(order)}
+            subtitle={`${money(order.totalCents, order.currency)} · ${order.eventName}`}
+            onPress={() => void ask(order)}
+          >
+            <OrderBadge status={order.status} />
+          </ListRow>
+        )}
+      />
     </Sheet>
   );
 }

@@ -3,10 +3,9 @@ import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Grid, Panel, Stack } from '@/components/common';
-import { OrderBadge, orderLooks } from '@/components/orders/OrderBadge';
+import { Grid, Panel, Stack } from '@/components/common';
 import { MarkRepaid } from '@/components/sales/MarkRepaid';
-import { buyerOf } from '@/components/sales/order-words';
+import { OrderFrame } from '@/components/sales/OrderFrame';
 import { OrderActions } from '@/components/sales/OrderActions';
 import { OrderHistory } from '@/components/sales/OrderHistory';
 import { OrderSum } from '@/components/sales/OrderSum';
@@ -23,13 +22,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
   const amount = (label: string, cents: number): ReactNode =>
     cents > 0 && <Fact label={label} value={money(cents, currency)} />;
   return (
-    <Card
-      title={buyerOf(order)}
-      subtitle={order.buyerEmail}
-      icon="person-outline"
-      tone={orderLooks[order.status].tone}
-      trailing={<OrderBadge status={order.status} />}
-    >
+    <OrderFrame order={order}>
       <OrderSum {...order}>
         {amount(t('orders.received'), order.receivedCents)}
         {amount(t('orders.due'), order.dueCents)}
@@ -46,7 +39,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
         </Panel>
       )}
       <OrderActions order={order} />
-    </Card>
+    </OrderFrame>
   );
 }
 
@@ -59,11 +52,11 @@ export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactNode {
       <Loaded query={query}>
         {(order) => (
           <Grid minWidth={360} gap="lg">
+            <Summary order={order} />
             <Stack gap="lg">
-              <Summary order={order} />
               {order.tickets.length > 0 && <OrderTickets order={order} />}
+              <OrderHistory order={order} />
             </Stack>
-            <OrderHistory order={order} />
           </Grid>
         )}
       </Loaded>

@@ -3,11 +3,10 @@ import type { OwedOrder } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Panel, Row, Text } from '@/components/common';
-import { OrderBadge } from '@/components/orders/OrderBadge';
+import { Button, Panel, Row, Text } from '@/components/common';
 import { GalaFilter } from '@/components/sales/GalaFilter';
 import { MarkRepaid } from '@/components/sales/MarkRepaid';
-import { buyerOf } from '@/components/sales/order-words';
+import { OrderFrame } from '@/components/sales/OrderFrame';
 import { Fact, Page, PagedList } from '@/components/shared';
 import { useOwed } from '@/hooks/sales';
 import { useFormat } from '@/hooks/useFormat';
@@ -17,16 +16,11 @@ function Debt({ order, onOpen }: { order: OwedOrder; onOpen: () => void }): Reac
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
-    <Card
-      role="group"
-      aria-label={order.number}
-      icon="currency-exchange"
-      tone="warning"
-      title={buyerOf(order)}
-      subtitle={`${order.number} · ${order.eventName}`}
-      trailing={<OrderBadge status={order.status} />}
-    >
+    <OrderFrame order={order}>
       <Panel>
+        <Text variant="small" tone="muted">
+          {order.eventName}
+        </Text>
         <Fact total label={t('orders.owed.amount')} value={money(order.owedCents, order.currency)} />
         {!!order.payerName && <Fact copy label={t('orders.owed.holder')} value={order.payerName} />}
         {order.payerIban ? (
@@ -35,9 +29,6 @@ function Debt({ order, onOpen }: { order: OwedOrder; onOpen: () => void }): Reac
           <Text variant="small" tone="muted">
             {t('orders.owed.noAccount')}
           </Text>
-        )}
-        {!order.payerIban && !!order.buyerEmail && (
-          <Fact copy label={t('checkout.email')} value={order.buyerEmail} />
         )}
       </Panel>
       <Row wrap justify="end">
@@ -50,7 +41,7 @@ function Debt({ order, onOpen }: { order: OwedOrder; onOpen: () => void }): Reac
         />
         <MarkRepaid key={order.id} order={order} />
       </Row>
-    </Card>
+    </OrderFrame>
   );
 }
 

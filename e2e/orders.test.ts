@@ -1,0 +1,182 @@
+import type { Page } from '@playwright/test';
+
+import { editGala } from '../backend/test/support/galas';
+import { paidOrder, placeOrder } from '../backend/test/support/orders';
+import { camt } from '../backend/test/support/statements';
+import { expect, expectAccessible, newAddress, ok, shown, signIn, test, wide, type Site } from './support';
+import { group, press, topDialog } from './support/sales';
+import { openShop } from './support/shop';
+
+test.use({ mode: 'serve' });
+
+async function openPaidOrder(page: Page, site: Site) {
+  const { promoter, gala } = await openShop(site);
+  const order = await paidOrder(site, promoter, gala);
+  await signIn(page, promoter, `/promoter/orders/${order.id}`);
+  await expect(group(page, order.number)).toContainText('Paid');
+  return {
+    promoter,
+    gala,
+    order,
+    card: group(page, order.number),
+    read: () => ok(promoter.get(`/orders/${order.id}`)),
+  };
+}
+
+async function refundPart(page: Page, amount: string) {
+  await press(page, 'Refund');
+  await page.getByRole('tab', { name: 'In part' }).click();
+  await page.getByRole('textbox', { name: 'Amount to refund' }).fill(amount);
+  await press(topDialog(page), /^Refund €/);
+}
+
+test('acceptance check 10: Resend asks for confirmation once the event has passed', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala, read } = await openPaidOrder(page, site);
+  const resends = async () => (await read()).history.filter(({ step }: any) => step === 'resent').length;
+  await press(page, 'Resend');
+  await expect(shown(page, 'Mailed again')).toHaveCount(1);
+
+  await ok(editGala(promoter, gala.id, { startsAt: new Date(Date.now() - 2 * 86_400_000).toISOString() }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Cancel order' })).toHaveCount(0);
+  await press(page, 'Resend');
+  await expect(topDialog(page)).toContainText('Resend after the event?');
+  await press(topDialog(page), 'Cancel');
+  expect(await resends()).toBe(1);
+
+  await press(page, 'Resend');
+  await press(topDialog(page), 'Resend');
+  await expect.poll(resends).toBe(2);
+});
+
+test('acceptance check 11: €20 of a €60 order is refunded, and €50 more is rejected', async ({
+  page,
+  site,
+}) => {
+  const { card, read } = await openPaidOrder(page, site);
+  await refundPart(page, '20,00');
+  await expect(card).toContainText('Partly refunded');
+  await expectAccessible(page);
+
+  await refundPart(page, '50');
+  await expect(topDialog(page).getByRole('alert').last()).toContainText('€40.00');
+  await expectAccessible(page);
+  expect(await read()).toMatchObject({ status: 'partially_refunded', refundedCents: 2000 });
+});
+
+test('a refund voids the chosen ticket, and is owed until it is marked as sent', async ({ page, site }) => {
+  const { order, read } = await openPaidOrder(page, site);
+  await press(page, `Admit: ${order.tickets[0].shortCode}`);
+  await press(topDialog(page), 'Admit');
+  await expect(shown(page, /^Scanned: /)).toBeVisible();
+  await press(page, 'Refund');
+  await page.getByRole('tab', { name: 'In part' }).click();
+  await page.getByRole('checkbox', { name: order.tickets[1].shortCode }).click();
+  await press(page, 'Refund €30.00');
+  await expect(shown(page, 'No longer valid')).toHaveCount(1);
+
+  await page.goto('/promoter/owed');
+  await expect(group(page, order.number)).toContainText('€30.00');
+  await expectAccessible(page);
+  await press(page, `Mark as sent: ${order.number}`);
+  await press(topDialog(page), 'Mark as sent');
+  await expect(shown(page, 'You owe nothing')).toBeVisible();
+  expect(await read()).toMatchObject({ owedCents: 0, tickets: [{ void: false }, { void: true }] });
+});
+
+test('a corrected address gets new tickets, and cancelling says what will be owed', async ({
+  page,
+  site,
+}) => {
+  const { order, card, read } = await openPaidOrder(page, site);
+  const email = newAddress();
+  await press(page, 'Edit e-mail');
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await press(page, 'Save and send');
+  await site.mail.waitFor(email, /Harbour Fight Night/);
+  await expect(shown(page, order.tickets[0].shortCode)).toHaveCount(0);
+
+  await press(page, 'Cancel order');
+  await expect(topDialog(page)).toContainText('you owe the buyer €60.00');
+  await press(topDialog(page), 'Cancel order');
+  await expect(card).toContainText('Cancelled');
+  expect((await read()).owedCents).toBe(6000);
+});
+
+test('orders are found whatever the case or accents, and paid or cancelled singly and in bulk', async ({
+  page,
+  site,
+}) => {
+  await page.setViewportSize({ ...wide, height: 1200 });
+  const { promoter, gala } = await openShop(site);
+  const orders = [];
+  for (const buyerName of ['Çağrı Müller', 'Ada Veen', 'Bo Terp', 'Cas Riet'])
+    orders.push(await placeOrder(site, gala, { buyerName }));
+  const [found, second, third, fourth] = orders.map(({ number }) => number);
+  const tick = (number: string) => page.getByRole('checkbox', { name: `Select order ${number}` }).click();
+  await signIn(page, promoter, '/promoter/orders');
+
+  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('CAGRI mull');
+  await expect(group(page, second)).toBeHidden();
+  await press(page, `Mark paid: ${found}`);
+  await press(page, 'Record payment');
+  await expect(group(page, found)).toContainText('Paid');
+
+  await press(page, 'Clear');
+  await page.getByRole('radio', { name: 'Awaiting payment' }).click();
+  await expect(group(page, found)).toBeHidden();
+  await tick(second);
+  await tick(third);
+  await expectAccessible(page);
+  await press(page, 'Mark paid');
+  await press(topDialog(page), 'Mark paid');
+  await expect(shown(page, '2 orders updated')).toBeVisible();
+  await expect(group(page, second)).toBeHidden();
+
+  await tick(fourth);
+  await press(page, 'Cancel orders');
+  await press(topDialog(page), 'Cancel orders');
+  await expect(shown(page, 'No orders found')).toBeVisible();
+  expect((await ok(promoter.get(`/galas/${gala.id}/boxes`))).totals).toMatchObject({ sold: 6, held: 0 });
+});
+
+test('a statement pays what it names, and the rest is assigned or dismissed', async ({ page, site }) => {
+  await page.setViewportSize({ width: 390, height: 1200 });
+  const { promoter, gala } = await openShop(site);
+  const [named, forgotten] = [await placeOrder(site, gala), await placeOrder(site, gala)];
+  const statement = camt([
+    { amount: '60', reference: named.payment.reference },
+    { amount: '60', text: 'my tickets' },
+    { amount: '500', text: 'sponsor' },
+  ]);
+  async function upload(text: string) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose file')]);
+    await chooser.setFiles({ name: 'march.xml', mimeType: 'text/xml', buffer: Buffer.from(text) });
+  }
+  await signIn(page, promoter, '/promoter/statements');
+
+  await upload('date;amount');
+  await expect(page.getByRole('alert')).toContainText('not readable XML');
+  await upload(statement);
+  await expect(group(page, 'Matched: 1')).toBeVisible();
+  await expect(group(page, /€500.00/)).toContainText('sponsor');
+  await expectAccessible(page);
+
+  await press(group(page, /€60.00/), 'Assign');
+  await press(topDialog(page), new RegExp(forgotten.number));
+  await press(topDialog(page), 'Assign');
+  await expect(group(page, /€60.00/)).toBeHidden();
+  await press(page, 'Dismiss');
+  await press(topDialog(page), 'Dismiss');
+  await expect(shown(page, 'Nothing to review')).toBeVisible();
+
+  await upload(statement);
+  await expect(group(page, 'Seen before: 3')).toBeVisible();
+  expect((await ok(promoter.get(`/galas/${gala.id}/boxes`))).totals).toMatchObject({
+    sold: 4,
+    revenueCents: 12_000,
+  });
+});
