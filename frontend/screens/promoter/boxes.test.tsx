@@ -12,6 +12,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
+jest.mock('@/components/theme/use-reduced-motion', () => ({ useReducedMotion: () => true }));
+
 const READ = 'GET /galas/harbour/boxes';
 const gala = {
   id: 'harbour',
