@@ -20,9 +20,12 @@ const characters = Object.values(blocks)
   .map((point) => String.fromCodePoint(point))
   .join('');
 
+// Kerning, and figures of equal width. The alternate letters of the other features are a third of the file.
+const keepFeatures = ['kern', 'tnum'];
+
 for (const weight of ['400Regular', '700Bold', '800ExtraBold']) {
   const file = `PlusJakartaSans_${weight}.ttf`;
   const font = await readFile(source(`${weight}/${file}`));
-  await writeFile(target(file), await subsetFont(font, characters, { targetFormat: 'sfnt' }));
+  await writeFile(target(file), await subsetFont(font, characters, { targetFormat: 'sfnt', keepFeatures }));
 }
 await copyFile(source('LICENSE_FONT'), target('OFL.txt'));
