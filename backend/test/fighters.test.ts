@@ -10,6 +10,7 @@ import {
   makeFighter,
   makeGym,
   newLicence,
+  ownRecord,
   person,
   savePassport,
 } from './support/fighters';
@@ -184,7 +185,7 @@ describe('linking a passport', () => {
 
   it('tells the promoter when a paired fighter lets go of their passport', async () => {
     const promoter = await makePromoter(server);
-    const { red } = await makeBout(server, promoter, await makeGala(server, promoter), { red: {} });
+    const { red } = await makeBout(server, promoter, await makeGala(server, promoter));
     await server.mailSent();
     const before = server.mail.to(promoter.email).length;
     expect(await linked(red.fighter, { licenceNumber: '' })).toBe(false);
@@ -194,8 +195,6 @@ describe('linking a passport', () => {
 });
 
 describe('claiming a profile that a gym imported', () => {
-  const record = { date: '2020-02-02', opponentName: 'Ana Brink', eventName: 'Club night', result: 'win' };
-
   async function imported() {
     const gym = await makeGym(server, { certifiedUntil: inDays(server, 100) });
     const licenceNumber = await savePassport(server);
@@ -208,14 +207,14 @@ describe('claiming a profile that a gym imported', () => {
   it('keeps its place on the roster, and what the account had added before', async () => {
     const { gym, licenceNumber, fighterId } = await imported();
     const fighter = await makeFighter(server, { passport: null });
-    await ok(fighter.post('/fighter/records', record));
+    await ok(fighter.post('/fighter/records', ownRecord));
     expect(await ok(fighter.put('/fighter', { ...fighterFields, licenceNumber, gymId: null }))).toMatchObject(
       {
         id: fighterId,
         gym: { id: gym.gymId, state: 'active' },
       },
     );
-    expect((await ok(fighter.get('/fighter/records'))).items).toMatchObject([record]);
+    expect((await ok(fighter.get('/fighter/records'))).items).toMatchObject([ownRecord]);
   });
 
   it('is undone by the operator, after which only someone else can claim it', async () => {
@@ -230,7 +229,7 @@ describe('claiming a profile that a gym imported', () => {
         gymId: elsewhere.gymId,
       }),
     );
-    await ok(impostor.post('/fighter/records', record));
+    await ok(impostor.post('/fighter/records', ownRecord));
     expect((await ok(operator.get(`/operator/passports/${licenceNumber}`))).claimedBy).toBe(impostor.email);
 
     expect((await ok(operator.delete(`/operator/passports/${licenceNumber}/claim`))).claimedBy).toBeNull();

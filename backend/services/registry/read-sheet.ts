@@ -13,6 +13,7 @@ const SLICE_BYTES = 32 * 1024;
 
 const LENIENT: Options = {
   bom: true,
+  trim: true,
   relax_quotes: true,
   relax_column_count: true,
   record_delimiter: ['\r\n', '\n', '\r'],

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { dayInUtc } from '@csm/contract/rules/expiry';
+import sharp from 'sharp';
 
 import { makeAccount, makeOperator } from './accounts';
 import { ok, type Client } from './client';
@@ -87,3 +88,18 @@ export const addBan = async (
       ...changes,
     }),
   );
+
+export const blankPicture = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } });
+
+/** Makes one photo the fighter's only one, and answers its address. */
+export async function addPhoto(fighter: TestFighter): Promise<string> {
+  const { url } = await ok(fighter.post('/fighter/photos', await blankPicture(40, 40).jpeg().toBuffer()));
+  await ok(fighter.put('/fighter', { ...fighter.fields, photos: [url] }));
+  return url;
+}
+
+export const uploadRegistry = async (server: TestServer, kind: string, file: string | Buffer, headers = {}) =>
+  (await makeOperator(server)).post(`/operator/registry/${kind}`, Buffer.from(file), { 'content-type': 'text/csv', ...headers });
+
+export const ownRecord = { date: '2020-02-02', opponentName: 'Ana Brink', eventName: 'Club night', result: 'win' };

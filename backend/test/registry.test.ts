@@ -1,0 +1,146 @@
+import { describe, expect, it } from 'vitest';
+
+import { makeOperator } from './support/accounts';
+import { makeBout } from './support/board';
+import { ok, refusal } from './support/client';
+import { addBan, inDays, makeFighter, makeGym, newLicence, savePassport, uploadRegistry } from './support/fighters';
+import { makeGala, makePromoter } from './support/galas';
+import { inboxOf } from './support/notifications';
+import { useServer } from './support/server';
+
+const server = useServer();
+const entry = async (licence: string) => (await makeOperator(server)).get(`/operator/passports/${licence}`);
+
+const HEADER = 'licence_number,first_name,last_name,birth_date,gender,licence_valid_until,medical_status';
+const BANS = 'licence_number,from,to,reason';
+const row = (licence: string) => `${licence},Çağrı,Müller,1999-12-01,m,2027-12-31,valid`;
+const clean = (licence: string) => `${HEADER}\n${row(licence)}\n`;
+
+describe('a passports file', () => {
+  const forms: Record<string, (text: string, licence: string) => string> = {
+    'nothing unusual': (text) => text,
+    semicolons: (text) => text.replaceAll(',', ';'),
+    tabs: (text) => text.replaceAll(',', '\t'),
+    'a BOM': (text) => `\uFEFF${text}`,
+    CRLF: (text) => text.replaceAll('\n', '\r\n'),
+    'other letter case': (text) => text.replace(HEADER, HEADER.toUpperCase()).replace(',m,', ',M,').replace(',valid', ',Valid'),
+    'other column order': (text) => text.replace(/.+/g, (line) => line.split(',').reverse().join()),
+    'spaces for underscores': (text) => text.replaceAll('_', ' '),
+    'empty rows': (text) => `\n${text.replaceAll('\n', '\n\n,,,,,,\n')}`,
+    'a title above the header': (text) => `Licences, "all", as of today\n\n${text.replaceAll(',', ';')}`,
+    'day-first dates': (text) => text.replace('1999-12-01', '1-12-1999').replace('2027-12-31', '31.12.2027'),
+    'leading zeros': (text, licence) => text.replace(licence, `00${licence}`),
+    'quotes and spaces around every cell': (text) => text.replace(/[^,\n]+/g, ' "$&" '),
+    'decomposed accents': (text) => text.normalize('NFD'),
+    'an extra column': (text) => text.replace(/.+/g, 'note,$&'),
+    'a row twice': (text, licence) => text + row(licence),
+  };
+
+  it.each(Object.keys(forms))('with %s gives the same passport', async (form) => {
+    const licenceNumber = newLicence().slice(2);
+    expect(await ok(uploadRegistry(server, 'passports', forms[form](clean(licenceNumber), licenceNumber)))).toEqual({ imported: 1 });
+    expect(await ok(entry(licenceNumber))).toEqual({
+      ...{ licenceNumber, firstName: 'Çağrı', lastName: 'Müller', birthDate: '1999-12-01', gender: 'm' },
+      ...{ licenceValidUntil: '2027-12-31', medicalStatus: 'valid', bans: [], claimedBy: null },
+    });
+  });
+
+  it.each([
+    [row('X1').replace('2027-12-31', '03/04/2031'), 'Row 4, column licence_valid_until: the date “03/04/2031” is ambiguous.'],
+    [row('X1').replace('1999-12-01', '1-12-99'), 'Row 4, column birth_date: the date “1-12-99” is ambiguous.'],
+    [row('X1').replace('2027-12-31', '31.02.2027'), 'Row 4, column licence_valid_until: “31.02.2027” is not a date'],
+    [row('X1').replace('1999', '2999'), 'Row 4, column birth_date, “2999-12-01”: This date lies in the future.'],
+    [row('X1').replace('valid', 'fine'), 'Row 4, column medical_status: “fine” is not one of valid, expired, missing.'],
+    [row('X1').replace('Müller', ''), 'Row 4, column last_name: this cell must not be empty.'],
+    [row('1.23457E+11'), 'Row 4, column licence_number, “1.23457E+11”: Write the licence number in full'],
+    [row('X1').replace('Müller', 'Müller, Jr'), 'Row 4 has more cells than the header.'],
+    [`${row('X1').replace('Müller', '"Müller')}\n${row('X2')}`, 'Row 4 has a double quote that is never closed'],
+    [`${row('X1')}\n${row('x-1').replace('valid', 'missing')}`, 'Row 5 repeats row 4 with other values.'],
+    [Buffer.from('X1,René,Roy,1999-12-01,m,2027-12-31,valid', 'latin1'), 'Row 4 is not UTF-8 text.'],
+  ])('is refused with row and cause, and changes nothing (%#)', async (bad, message) => {
+    const licence = newLicence();
+    const { status, body } = await uploadRegistry(server, 'passports', Buffer.concat([Buffer.from(`${clean(licence)}\n`), Buffer.from(bad)]));
+    expect([status, body.message]).toEqual([422, expect.stringContaining(message)]);
+    expect((await entry(licence)).status).toBe(404);
+  });
+
+  it.each([
+    ['empty', '', '422 sheet_columns_missing'],
+    ['a bans file', `${BANS}\nX1,2027-01-01,,`, '422 sheet_columns_missing'],
+    ['headed by one column twice', `${HEADER},Gender\n`, '422 sheet_column_twice'],
+    ['UTF-16', Buffer.from(clean('X1'), 'utf16le'), '422 sheet_not_utf8'],
+    ['one endless line', 'x'.repeat(2 ** 20), '422 sheet_columns_missing'],
+    ['over 20 MB', Buffer.alloc(20 * 2 ** 20 + 1, 'x'), '413 too_large'],
+  ])('that is %s is refused', async (_what, file, answer) => {
+    expect(await refusal(uploadRegistry(server, 'passports', file))).toBe(answer);
+  });
+
+  it('updates the rows that it names, across statements, and leaves the others', async () => {
+    const absent = await savePassport(server);
+    const rows = Array.from({ length: 5003 }, (_, index) => row(`MANY${index}`)).join('\n');
+    await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows}`));
+    expect(await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows.replace(/valid$/, 'expired')}`))).toEqual({ imported: 5003 });
+    const entries = await Promise.all(['MANY0', 'MANY5002', absent].map((licence) => ok(entry(licence))));
+    expect(entries.map(({ medicalStatus }) => medicalStatus)).toEqual(['valid', 'expired', 'valid']);
+  });
+
+  it('shows fighters when the registry was last updated', async () => {
+    const fighter = await makeFighter(server);
+    server.clock.advance({ days: 3 });
+    const before = server.clock.now().toISOString();
+    await ok(uploadRegistry(server, 'passports', clean(newLicence())));
+    expect((await ok(fighter.get('/fighter/passport'))).registryUpdatedAt >= before).toBe(true);
+  });
+});
+
+describe('bans', () => {
+  it('for an unknown licence are refused, from a file with its row', async () => {
+    const known = await savePassport(server);
+    const { status, body } = await uploadRegistry(server, 'bans', `${BANS}\n${known},2020-01-01,,\nNOBODY,2020-01-01,,`);
+    expect([status, body.message]).toEqual([422, expect.stringMatching(/^Row 3: .* NOBODY/)]);
+    expect((await ok(entry(known))).bans).toEqual([]);
+    await expect(addBan(server, { licenceNumber: 'NOBODY' })).rejects.toThrow('licence_unknown');
+  });
+
+  it('cannot end before they start', async () => {
+    const { body } = await uploadRegistry(server, 'bans', `${BANS}\n${await savePassport(server)},2020-01-02,2020-01-01,`);
+    expect(body.message).toBe('Row 2, column to, “2020-01-01”: The last day comes before the first.');
+  });
+
+  it('tell the fighter and their gym when added, changed or lifted, and not when repeated or long over', async () => {
+    const gym = await makeGym(server);
+    const fighter = await makeFighter(server, { gym });
+    const from = inDays(server, -2);
+    const file = (to: string) => `${BANS}\n${fighter.licenceNumber},${from},${to},"Cut, left eye"`;
+    await ok(uploadRegistry(server, 'bans', file('')));
+    await ok(uploadRegistry(server, 'bans', file('')));
+    await addBan(server, fighter, { from: '2019-01-01', to: '2019-02-01' });
+    await ok(uploadRegistry(server, 'bans', file(inDays(server, 9))));
+    expect((await ok(fighter.get('/fighter/passport'))).bans).toEqual([{ from, to: inDays(server, 9), reason: 'Cut, left eye', active: true }]);
+
+    const lift = async () => (await makeOperator(server)).delete(`/operator/passports/${fighter.licenceNumber}/bans/${from}`);
+    expect((await ok(lift())).bans).toEqual([]);
+    expect(await refusal(lift())).toBe('404 not_found');
+    for (const hearer of [fighter, gym]) {
+      await expect.poll(async () => (await inboxOf(hearer, 'suspension'))[0]?.body, { timeout: 30_000 }).toMatch(/lifted/);
+      expect(await inboxOf(hearer, 'suspension')).toHaveLength(3);
+    }
+  });
+
+  it('on a paired fighter are mailed to the promoter, without the reason', async () => {
+    const promoter = await makePromoter(server);
+    const { red } = await makeBout(server, promoter, await makeGala(server, promoter));
+    await addBan(server, red.fighter);
+    expect((await server.mail.waitFor(promoter.email, /Yara Stolwijk/)).text).not.toContain('Knockout');
+  });
+});
+
+it('knows a result by licence, day and opponent, so a corrected file does not double it', async () => {
+  const fighter = await makeFighter(server);
+  const file = (opponent: string, result: string) =>
+    `Licence Number;Date;Opponent;Event;Result;Method\n${fighter.licenceNumber};5-6-2021;${opponent};Cup;${result};\n${fighter.licenceNumber};5-6-2021;Mia Roos;Cup;NC;`;
+  await ok(uploadRegistry(server, 'results', file('zoe holt', 'loss')));
+  await ok(uploadRegistry(server, 'results', file('Zoë Holt', 'Win')));
+  const { items } = await ok(fighter.get('/fighter/records'));
+  expect(items.map(({ date, opponentName, result }) => `${date} ${opponentName} ${result}`).sort()).toEqual(['2021-06-05 Mia Roos nc', '2021-06-05 Zoë Holt win']);
+});
