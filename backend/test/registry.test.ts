@@ -3,7 +3,15 @@ import { describe, expect, it } from 'vitest';
 import { makeOperator } from './support/accounts';
 import { makeBout } from './support/board';
 import { ok, refusal } from './support/client';
-import { addBan, inDays, makeFighter, makeGym, newLicence, savePassport, uploadRegistry } from './support/fighters';
+import {
+  addBan,
+  inDays,
+  makeFighter,
+  makeGym,
+  newLicence,
+  savePassport,
+  uploadRegistry,
+} from './support/fighters';
 import { makeGala, makePromoter } from './support/galas';
 import { inboxOf } from './support/notifications';
 import { useServer } from './support/server';
@@ -23,7 +31,8 @@ describe('a passports file', () => {
     tabs: (text) => text.replaceAll(',', '\t'),
     'a BOM': (text) => `\uFEFF${text}`,
     CRLF: (text) => text.replaceAll('\n', '\r\n'),
-    'other letter case': (text) => text.replace(HEADER, HEADER.toUpperCase()).replace(',m,', ',M,').replace(',valid', ',Valid'),
+    'other letter case': (text) =>
+      text.replace(HEADER, HEADER.toUpperCase()).replace(',m,', ',M,').replace(',valid', ',Valid'),
     'other column order': (text) => text.replace(/.+/g, (line) => line.split(',').reverse().join()),
     'spaces for underscores': (text) => text.replaceAll('_', ' '),
     'empty rows': (text) => `\n${text.replaceAll('\n', '\n\n,,,,,,\n')}`,
@@ -38,7 +47,9 @@ describe('a passports file', () => {
 
   it.each(Object.keys(forms))('with %s gives the same passport', async (form) => {
     const licenceNumber = newLicence().slice(2);
-    expect(await ok(uploadRegistry(server, 'passports', forms[form](clean(licenceNumber), licenceNumber)))).toEqual({ imported: 1 });
+    expect(
+      await ok(uploadRegistry(server, 'passports', forms[form](clean(licenceNumber), licenceNumber))),
+    ).toEqual({ imported: 1 });
     expect(await ok(entry(licenceNumber))).toEqual({
       ...{ licenceNumber, firstName: 'Çağrı', lastName: 'Müller', birthDate: '1999-12-01', gender: 'm' },
       ...{ licenceValidUntil: '2027-12-31', medicalStatus: 'valid', bans: [], claimedBy: null },
@@ -46,20 +57,43 @@ describe('a passports file', () => {
   });
 
   it.each([
-    [row('X1').replace('2027-12-31', '03/04/2031'), 'Row 4, column licence_valid_until: the date “03/04/2031” is ambiguous.'],
-    [row('X1').replace('1999-12-01', '1-12-99'), 'Row 4, column birth_date: the date “1-12-99” is ambiguous.'],
-    [row('X1').replace('2027-12-31', '31.02.2027'), 'Row 4, column licence_valid_until: “31.02.2027” is not a date'],
-    [row('X1').replace('1999', '2999'), 'Row 4, column birth_date, “2999-12-01”: This date lies in the future.'],
-    [row('X1').replace('valid', 'fine'), 'Row 4, column medical_status: “fine” is not one of valid, expired, missing.'],
+    [
+      row('X1').replace('2027-12-31', '03/04/2031'),
+      'Row 4, column licence_valid_until: the date “03/04/2031” is ambiguous.',
+    ],
+    [
+      row('X1').replace('1999-12-01', '1-12-99'),
+      'Row 4, column birth_date: the date “1-12-99” is ambiguous.',
+    ],
+    [
+      row('X1').replace('2027-12-31', '31.02.2027'),
+      'Row 4, column licence_valid_until: “31.02.2027” is not a date',
+    ],
+    [
+      row('X1').replace('1999', '2999'),
+      'Row 4, column birth_date, “2999-12-01”: This date lies in the future.',
+    ],
+    [
+      row('X1').replace('valid', 'fine'),
+      'Row 4, column medical_status: “fine” is not one of valid, expired, missing.',
+    ],
     [row('X1').replace('Müller', ''), 'Row 4, column last_name: this cell must not be empty.'],
+    [row('n/a'), 'Row 4, column licence_number, “n/a”: Write the licence number in full'],
     [row('1.23457E+11'), 'Row 4, column licence_number, “1.23457E+11”: Write the licence number in full'],
     [row('X1').replace('Müller', 'Müller, Jr'), 'Row 4 has more cells than the header.'],
-    [`${row('X1').replace('Müller', '"Müller')}\n${row('X2')}`, 'Row 4 has a double quote that is never closed'],
+    [
+      `${row('X1').replace('Müller', '"Müller')}\n${row('X2')}`,
+      'Row 4 has a double quote that is never closed',
+    ],
     [`${row('X1')}\n${row('x-1').replace('valid', 'missing')}`, 'Row 5 repeats row 4 with other values.'],
     [Buffer.from('X1,René,Roy,1999-12-01,m,2027-12-31,valid', 'latin1'), 'Row 4 is not UTF-8 text.'],
   ])('is refused with row and cause, and changes nothing (%#)', async (bad, message) => {
     const licence = newLicence();
-    const { status, body } = await uploadRegistry(server, 'passports', Buffer.concat([Buffer.from(`${clean(licence)}\n`), Buffer.from(bad)]));
+    const { status, body } = await uploadRegistry(
+      server,
+      'passports',
+      Buffer.concat([Buffer.from(`${clean(licence)}\n`), Buffer.from(bad)]),
+    );
     expect([status, body.message]).toEqual([422, expect.stringContaining(message)]);
     expect((await entry(licence)).status).toBe(404);
   });
@@ -79,7 +113,9 @@ describe('a passports file', () => {
     const absent = await savePassport(server);
     const rows = Array.from({ length: 5003 }, (_, index) => row(`MANY${index}`)).join('\n');
     await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows}`));
-    expect(await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows.replace(/valid$/, 'expired')}`))).toEqual({ imported: 5003 });
+    expect(
+      await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows.replace(/valid$/, 'expired')}`)),
+    ).toEqual({ imported: 5003 });
     const entries = await Promise.all(['MANY0', 'MANY5002', absent].map((licence) => ok(entry(licence))));
     expect(entries.map(({ medicalStatus }) => medicalStatus)).toEqual(['valid', 'expired', 'valid']);
   });
@@ -96,14 +132,30 @@ describe('a passports file', () => {
 describe('bans', () => {
   it('for an unknown licence are refused, from a file with its row', async () => {
     const known = await savePassport(server);
-    const { status, body } = await uploadRegistry(server, 'bans', `${BANS}\n${known},2020-01-01,,\nNOBODY,2020-01-01,,`);
-    expect([status, body.message]).toEqual([422, expect.stringMatching(/^Row 3: .* NOBODY/)]);
+    const { status, body } = await uploadRegistry(
+      server,
+      'bans',
+      `${BANS}\n${known},2020-01-01,,\nNOBODY1,2020-01-01,,`,
+    );
+    expect([status, body.message]).toEqual([422, expect.stringMatching(/^Row 3: .* NOBODY1/)]);
     expect((await ok(entry(known))).bans).toEqual([]);
-    await expect(addBan(server, { licenceNumber: 'NOBODY' })).rejects.toThrow('licence_unknown');
+    await expect(addBan(server, { licenceNumber: 'NOBODY1' })).rejects.toThrow('licence_unknown');
+  });
+
+  it('keep an empty last day between tabs in its own column', async () => {
+    const licence = await savePassport(server);
+    await ok(uploadRegistry(server, 'bans', `${BANS}\n${licence},2020-01-01,,Doping`.replaceAll(',', '\t')));
+    expect((await ok(entry(licence))).bans).toEqual([
+      { from: '2020-01-01', to: null, reason: 'Doping', active: true },
+    ]);
   });
 
   it('cannot end before they start', async () => {
-    const { body } = await uploadRegistry(server, 'bans', `${BANS}\n${await savePassport(server)},2020-01-02,2020-01-01,`);
+    const { body } = await uploadRegistry(
+      server,
+      'bans',
+      `${BANS}\n${await savePassport(server)},2020-01-02,2020-01-01,`,
+    );
     expect(body.message).toBe('Row 2, column to, “2020-01-01”: The last day comes before the first.');
   });
 
@@ -116,13 +168,18 @@ describe('bans', () => {
     await ok(uploadRegistry(server, 'bans', file('')));
     await addBan(server, fighter, { from: '2019-01-01', to: '2019-02-01' });
     await ok(uploadRegistry(server, 'bans', file(inDays(server, 9))));
-    expect((await ok(fighter.get('/fighter/passport'))).bans).toEqual([{ from, to: inDays(server, 9), reason: 'Cut, left eye', active: true }]);
+    expect((await ok(fighter.get('/fighter/passport'))).bans).toEqual([
+      { from, to: inDays(server, 9), reason: 'Cut, left eye', active: true },
+    ]);
 
-    const lift = async () => (await makeOperator(server)).delete(`/operator/passports/${fighter.licenceNumber}/bans/${from}`);
+    const lift = async () =>
+      (await makeOperator(server)).delete(`/operator/passports/${fighter.licenceNumber}/bans/${from}`);
     expect((await ok(lift())).bans).toEqual([]);
     expect(await refusal(lift())).toBe('404 not_found');
     for (const hearer of [fighter, gym]) {
-      await expect.poll(async () => (await inboxOf(hearer, 'suspension'))[0]?.body, { timeout: 30_000 }).toMatch(/lifted/);
+      await expect
+        .poll(async () => (await inboxOf(hearer, 'suspension')).at(-1)?.body, { timeout: 30_000 })
+        .toMatch(/None is in force/);
       expect(await inboxOf(hearer, 'suspension')).toHaveLength(3);
     }
   });
@@ -142,5 +199,8 @@ it('knows a result by licence, day and opponent, so a corrected file does not do
   await ok(uploadRegistry(server, 'results', file('zoe holt', 'loss')));
   await ok(uploadRegistry(server, 'results', file('Zoë Holt', 'Win')));
   const { items } = await ok(fighter.get('/fighter/records'));
-  expect(items.map(({ date, opponentName, result }) => `${date} ${opponentName} ${result}`).sort()).toEqual(['2021-06-05 Mia Roos nc', '2021-06-05 Zoë Holt win']);
+  expect(items.map(({ date, opponentName, result }) => `${date} ${opponentName} ${result}`).sort()).toEqual([
+    '2021-06-05 Mia Roos nc',
+    '2021-06-05 Zoë Holt win',
+  ]);
 });

@@ -10,7 +10,8 @@ import { toKg, toTenths } from './weight';
 import { readWrittenDay } from './written-day';
 
 it('keeps every allowed weight through tenths', () => {
-  for (let tenths = 300; tenths <= 2000; tenths++) expect(toTenths(weightKg.parse(toKg(tenths)))).toBe(tenths);
+  for (let tenths = 300; tenths <= 2000; tenths++)
+    expect(toTenths(weightKg.parse(toKg(tenths)))).toBe(tenths);
 });
 
 it('counts age in whole years, from the birthday on', () => {
@@ -19,15 +20,23 @@ it('counts age in whole years, from the birthday on', () => {
 });
 
 it('warns 30 days before a licence ends and 60 before a certification, across a change of the clocks', () => {
-  const licence = ['2027-02-28', '2027-03-01', '2027-03-31', '2027-04-01'].map((today) => licenceStateOn('2027-03-31', today));
-  const certification = ['2027-01-29', '2027-01-30', '2027-03-31', '2027-04-01'].map((today) => certificationStateOn('2027-03-31', today));
+  const licence = ['2027-02-28', '2027-03-01', '2027-03-31', '2027-04-01'].map((today) =>
+    licenceStateOn('2027-03-31', today),
+  );
+  const certification = ['2027-01-29', '2027-01-30', '2027-03-31', '2027-04-01'].map((today) =>
+    certificationStateOn('2027-03-31', today),
+  );
   expect(licence).toEqual(['valid', 'expiring', 'expiring', 'expired']);
   expect(certification).toEqual(licence);
 });
 
 describe('eligibility on 1 March for a gala on 20 March', () => {
   const judge = (changes: Partial<Papers>) =>
-    eligibilityOf({ licenceValidUntil: '2028-01-01', medicalStatus: 'valid', bans: [], ...changes }, '2027-03-01', '2027-03-20');
+    eligibilityOf(
+      { licenceValidUntil: '2028-01-01', medicalStatus: 'valid', bans: [], ...changes },
+      '2027-03-01',
+      '2027-03-20',
+    );
 
   it.each([
     ['2027-02-01', '2027-02-28', null],
@@ -45,9 +54,12 @@ describe('eligibility on 1 March for a gala on 20 March', () => {
     ['2027-03-01', null, true],
     ['2027-03-19', null, true],
     ['2027-03-20', null, false],
-  ])('with a licence until %s is blocked by %s, warning %s', (licenceValidUntil, blockedBy, licenceRunsOut) => {
-    expect(judge({ licenceValidUntil })).toEqual({ blockedBy, licenceRunsOut });
-  });
+  ])(
+    'with a licence until %s is blocked by %s, warning %s',
+    (licenceValidUntil, blockedBy, licenceRunsOut) => {
+      expect(judge({ licenceValidUntil })).toEqual({ blockedBy, licenceRunsOut });
+    },
+  );
 
   it('needs a passport and a valid medical', () => {
     expect(eligibilityOf(null, '2027-03-01', '2027-03-20').blockedBy).toBe('no_passport');
@@ -57,7 +69,9 @@ describe('eligibility on 1 March for a gala on 20 March', () => {
 });
 
 it('knows a licence number however it is spelled', () => {
-  expect(['nl-2401', ' NL 24 01', '000815', '815', '000', 'A007'].map(licenceKey)).toEqual(['NL2401', 'NL2401', '815', '815', '0', 'A007']);
+  expect(['nl-2401', ' NL 24 01', '000815', '815', '000', 'A007', '815.0', '10.230'].map(licenceKey)).toEqual(
+    ['NL2401', 'NL2401', '815', '815', '0', 'A007', '815', '10230'],
+  );
 });
 
 describe('a date in a file', () => {
@@ -81,7 +95,10 @@ describe('a date in a file', () => {
         const iso = date.toISOString().slice(0, 10);
         const [year, month, day] = iso.split('-');
         const expected = Number(day) > 12 || day === month ? iso : null;
-        expect([`${day}/${month}/${year}`, `${month}/${day}/${year}`].map(readWrittenDay)).toEqual([expected, expected]);
+        expect([`${day}/${month}/${year}`, `${month}/${day}/${year}`].map(readWrittenDay)).toEqual([
+          expected,
+          expected,
+        ]);
       }),
       { seed: 6 },
     );

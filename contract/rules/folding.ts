@@ -23,5 +23,9 @@ export const fold = (text: string): string =>
 export const foldCode = (typed: string): string =>
   typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
 
-/** A licence number as the registry knows it. Leading zeros do not count, since spreadsheets drop them. */
-export const licenceKey = (typed: string): string => foldCode(typed).replace(/^0+(?=\d)/, '');
+/** A licence number without what spreadsheets add to a number or drop from it: `.0`, points and leading zeros. */
+export const licenceKey = (typed: string): string =>
+  foldCode(typed)
+    .replace(/^(\d+)[.,]0$/, '$1')
+    .replace(/\./g, '')
+    .replace(/^0+(?=\d)/, '');

@@ -25,10 +25,10 @@ export const registryColumns = {
   results: ['licence_number', 'date', 'opponent', 'event', 'result', 'method'],
 } as const;
 
-// Also stops a long number that a spreadsheet has rounded to 1.23457E+11.
+// Also stops n/a, and a long number that a spreadsheet has rounded to 1.23457E+11.
 const licenceNumber = line(40)
   .overwrite(licenceKey)
-  .refine((key) => /^[\p{L}\p{N}][\p{L}\p{N}./_]*$/u.test(key), says('licenceNumber'));
+  .refine((key) => /^[\p{L}\d/_]+$/u.test(key) && /\d/.test(key), says('licenceNumber'));
 
 export const licenceParams = z.object({ licenceNumber });
 export const banParams = licenceParams.extend({ from: day });

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Signs this window in without the login form, and opens the path. */
 export async function signIn(
@@ -61,3 +61,11 @@ export async function expectAccessible(page: Page) {
   }
   expect(await page.evaluate(stickingOut), 'what overflows sideways').toEqual([]);
 }
+
+/** Presses a button that opens the file chooser, and picks this file in it. */
+export async function pickFile(page: Page, opener: Locator, name: string, mimeType: string, buffer: Buffer) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles({ name, mimeType, buffer });
+}
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

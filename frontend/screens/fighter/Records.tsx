@@ -48,7 +48,7 @@ function FightCard({ record, onEdit }: { record: FightRecord; onEdit: () => void
     <RecordCard
       {...resultLooks[record.result]}
       title={record.opponentName}
-      subtitle={`${record.eventName} · ${day(record.date)}`}
+      subtitle={`${record.eventName}\n${day(record.date)}`}
       trailing={
         own ? (
           <Badge tone="neutral" icon="edit" label={t('fighter.records.self')} />
