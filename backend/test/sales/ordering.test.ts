@@ -2,11 +2,11 @@ import { referenceOf } from '@csm/contract/rules/order-codes';
 import { addDays, addHours } from 'date-fns';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { makeAccount, newAddress, PASSWORD } from './support/accounts';
-import { ok, refusal } from './support/client';
-import { editGala, IBAN, makeGala, makePromoter, promoterFields } from './support/galas';
-import { openOrder, orderFields, paidOrder, placeOrder, stockOf, withKey } from './support/orders';
-import { useServer } from './support/server';
+import { makeAccount, newAddress, PASSWORD } from '../support/accounts';
+import { ok, refusal } from '../support/client';
+import { editGala, IBAN, makeGala, makePromoter, promoterFields } from '../support/galas';
+import { openOrder, orderFields, paidOrder, placeOrder, stockOf, withKey } from '../support/orders';
+import { useServer } from '../support/server';
 
 const server = useServer();
 let promoter: Awaited<ReturnType<typeof makePromoter>>;

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { ok, refusal } from './support/client';
-import { eventually } from './support/eventually';
-import { makeAccount } from './support/accounts';
-import { makeGala, promoterFields } from './support/galas';
-import { openOrder, placeOrder, stockOf } from './support/orders';
-import { expectFiguresToMatchOrders } from './support/recount';
-import { useServer } from './support/server';
+import { ok, refusal } from '../support/client';
+import { eventually } from '../support/eventually';
+import { makeAccount } from '../support/accounts';
+import { makeGala, promoterFields } from '../support/galas';
+import { openOrder, placeOrder, stockOf } from '../support/orders';
+import { expectFiguresToMatchOrders } from '../support/recount';
+import { useServer } from '../support/server';
 
 // So long that an order is only paid once a test moves the clock.
 const server = useServer('demo', { DEMO_PAY_MS: '600000' });

@@ -1,0 +1,120 @@
+import { sql } from 'kysely';
+import { toBuffer } from 'qrcode';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+
+import { makeAccount, newAddress } from '../support/accounts';
+import { ok, refusal } from '../support/client';
+import { openOrder, orderFields, paidOrder, placeOrder, withKey } from '../support/orders';
+import { useServer } from '../support/server';
+import { useShop } from '../support/shop';
+import { linkIn } from '../support/smtp-sink';
+
+const server = useServer();
+const shop = useShop(server);
+
+const pixelsOf = (png: Buffer) => sharp(png).removeAlpha().greyscale().raw().toBuffer();
+const ticketMails = (address: string) =>
+  server.mail.to(address).filter(({ subject }) => subject?.startsWith('Your tickets'));
+const codesOf = (order: { tickets: { code: string }[] }) => order.tickets.map(({ code }) => code);
+
+describe('the ticket mail', () => {
+  it('has a QR code of each ticket, its short code, and the link that opens the order', async () => {
+    const order = await shop.sell();
+    const mail = await server.mail.waitFor(order.buyerEmail, /Your tickets/);
+
+    expect(linkIn(mail, `/orders/${order.id}`).hash).toBe(`#${order.secret}`);
+    expect(mail.attachments).toHaveLength(2);
+    for (const [index, { code, shortCode }] of order.tickets.entries()) {
+      const expected = await pixelsOf(await toBuffer(code, { scale: 8 }));
+      expect((await pixelsOf(mail.attachments[index]!.content)).equals(expected)).toBe(true);
+      expect(mail.text).toContain(`Standing · ${shortCode}`);
+    }
+  });
+
+  it('is in the buyer’s language', async () => {
+    const order = await paidOrder(server.guest({ 'accept-language': 'nl-NL' }), shop.promoter, shop.gala);
+
+    expect((await server.mail.waitFor(order.buyerEmail, /Je tickets/)).text).toMatch(
+      /2 × Standing: €\s60,00/,
+    );
+  });
+
+  it('waits for the next hour once a recipient has had ten, and is not lost', async () => {
+    const buyerEmail = newAddress();
+    const sale = { lines: orderFields(shop.gala).lines, method: 'cash', buyerEmail };
+    for (let count = 0; count < 12; count++)
+      await ok(shop.promoter.post(`/galas/${shop.gala.id}/sales`, sale));
+    await server.mailSent();
+    expect(ticketMails(buyerEmail)).toHaveLength(10);
+
+    // The queue keeps the database's time, which the test's clock does not move.
+    server.clock.advance({ hours: 1 });
+    await sql`update pgboss.job set start_after = start_after - interval '1 hour'`.execute(server.ctx.db);
+    await server.mailSent();
+    expect(new Set(ticketMails(buyerEmail).map(({ text }) => text)).size).toBe(12);
+  });
+});
+
+it('a buyer with an account hears of a refund once', async () => {
+  const buyer = await makeAccount(server);
+  const order = await paidOrder(buyer, shop.promoter, shop.gala, { buyerEmail: buyer.email });
+  await ok(shop.act(order, 'refund', { amountCents: 1234 }));
+  await server.mail.waitFor(buyer.email, /€12\.34/);
+  await server.mailSent();
+
+  expect(server.mail.to(buyer.email).filter(({ text }) => text?.includes('€12.34'))).toHaveLength(1);
+});
+
+describe('resending', () => {
+  it('mails the same tickets again, five times a day', async () => {
+    const order = await shop.sell();
+    for (let time = 0; time < 5; time++)
+      expect(codesOf(await ok(shop.act(order, 'resend')))).toEqual(codesOf(order));
+
+    expect(await refusal(shop.act(order, 'resend', { buyerEmail: newAddress() }))).toBe(
+      '429 resent_too_often',
+    );
+    await server.mailSent();
+    expect(ticketMails(order.buyerEmail)).toHaveLength(6);
+  });
+
+  it('to a corrected address replaces the secret and the codes', async () => {
+    const [body, key] = [orderFields(shop.gala), withKey()];
+    const order = await ok(server.guest().post('/orders', body, key));
+    const before = codesOf(await shop.pay(order, 6000));
+    const buyerEmail = newAddress();
+    const corrected = await ok(shop.act(order, 'resend', { buyerEmail }));
+    const secret = linkIn(await server.mail.waitFor(buyerEmail, /Your tickets/), '/orders').hash.slice(1);
+
+    expect(new Set([...before, ...codesOf(corrected)]).size).toBe(4);
+    expect(await refusal(openOrder(server, order))).toBe('404 not_found');
+    expect(await refusal(server.guest().post('/orders', body, key))).toBe('409 key_reused');
+    expect(codesOf(await shop.read({ id: order.id, secret }))).toEqual(codesOf(corrected));
+    expect((await ok(shop.promoter.get(`/orders?q=${buyerEmail}`))).items).toMatchObject([{ id: order.id }]);
+  });
+
+  it('a box-office sale needs an address, and keeps the tickets that were handed over', async () => {
+    const sale = await ok(
+      shop.promoter.post(`/galas/${shop.gala.id}/sales`, {
+        lines: orderFields(shop.gala).lines,
+        method: 'card',
+      }),
+    );
+    const buyerEmail = newAddress();
+
+    expect(await refusal(shop.act(sale, 'resend'))).toBe('422 address_needed');
+    expect(codesOf(await ok(shop.act(sale, 'resend', { buyerEmail })))).toEqual(codesOf(sale));
+    await server.mail.waitFor(buyerEmail, /Your tickets/);
+  });
+
+  it('a pending order mails how to pay, and a cancelled one is refused', async () => {
+    const order = await placeOrder(server, shop.gala);
+    const buyerEmail = newAddress();
+    await ok(shop.act(order, 'resend', { buyerEmail }));
+
+    expect((await server.mail.waitFor(buyerEmail, /How to pay/)).text).toContain(order.paymentRef);
+    await ok(shop.act(order, 'cancel'));
+    expect(await refusal(shop.act(order, 'resend'))).toBe('409 order_closed');
+  });
+});
