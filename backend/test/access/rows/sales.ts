@@ -1,0 +1,60 @@
+import { makeAccount } from '../../support/accounts';
+import { ok } from '../../support/client';
+import { makeGala, makePromoter } from '../../support/galas';
+import { orderFields, paidOrder, placeOrder } from '../../support/orders';
+import { subject } from '../table';
+
+export default subject(
+  async (server) => {
+    const [by, buyer] = [await makePromoter(server), await makeAccount(server)];
+    const gala = await makeGala(server, by);
+    const [paid, pending] = [await paidOrder(buyer, by, gala), await placeOrder(server, gala)];
+    await ok(by.post(`/orders/${paid.id}/refund`, { amountCents: 1000 }));
+    return { by, buyer, gala, paid, pending };
+  },
+  {
+    'POST /orders': ['optional', 'same', ({ buyer, gala }) => ({ by: buyer, body: orderFields(gala) })],
+    'GET /orders/{id}': ['optional', 404, ({ buyer, paid }) => ({ by: buyer, params: [paid.id] })],
+    'GET /me/orders': ['account', 'own', ({ buyer }) => ({ by: buyer })],
+    'GET /orders': [['promoter'], 'own', ({ by }) => ({ by })],
+    'GET /promoter/owed': [['promoter'], 'own', ({ by }) => ({ by })],
+    'POST /orders/{id}/payments': [
+      ['promoter'],
+      404,
+      ({ by, pending }) => ({ by, params: [pending.id], body: { amountCents: 6000 } }),
+    ],
+    'POST /orders/{id}/refund': [
+      ['promoter'],
+      404,
+      ({ by, paid }) => ({ by, params: [paid.id], body: { amountCents: 5000 } }),
+    ],
+    'POST /orders/{id}/repayments': [
+      ['promoter'],
+      404,
+      ({ by, paid }) => ({ by, params: [paid.id], body: { amountCents: 1000 } }),
+    ],
+    'POST /orders/{id}/cancel': [['promoter'], 404, ({ by, paid }) => ({ by, params: [paid.id] })],
+    'POST /orders/{id}/resend': [['promoter'], 404, ({ by, paid }) => ({ by, params: [paid.id] })],
+    'POST /orders/payments': [
+      ['promoter'],
+      404,
+      ({ by, pending }) => ({ by, body: { orderIds: [pending.id] } }),
+    ],
+    'POST /orders/cancellations': [
+      ['promoter'],
+      404,
+      ({ by, pending }) => ({ by, body: { orderIds: [pending.id] } }),
+    ],
+    'POST /galas/{id}/cancel-unpaid': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
+    'POST /galas/{id}/sales': [
+      ['promoter'],
+      404,
+      ({ by, gala }) => ({ by, params: [gala.id], body: { lines: orderFields(gala).lines, method: 'cash' } }),
+    ],
+    'GET /galas/{id}/orders/{number}': [
+      ['promoter'],
+      404,
+      ({ by, gala, pending }) => ({ by, params: [gala.id, pending.number] }),
+    ],
+  },
+);
