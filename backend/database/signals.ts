@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from './connect';
 import type { Engine } from './engine';
@@ -22,13 +22,17 @@ const CHANNEL = 'csm';
 /** A NOTIFY holds under 8,000 bytes. */
 const IDS_PER_NOTIFY = 200;
 
-/** Sent when the transaction commits, and never if it rolls back. */
-export async function announce(db: Database, topic: Topic, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
+/** The statement of `announce`, to end a `with` and so save a round trip. */
+export function announcement(topic: Topic, ids: readonly string[]): RawBuilder<unknown> {
   const payloads = Array.from({ length: Math.ceil(ids.length / IDS_PER_NOTIFY) }, (_, part) =>
     [topic, ...ids.slice(part * IDS_PER_NOTIFY, (part + 1) * IDS_PER_NOTIFY)].join(' '),
   );
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(db);
+  return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`;
+}
+
+/** Sent when the transaction commits, and never if it rolls back. */
+export async function announce(db: Database, topic: Topic, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await announcement(topic, ids).execute(db);
 }
 
 export async function hearSignals(engine: Engine): Promise<Signals> {

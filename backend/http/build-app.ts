@@ -1,7 +1,6 @@
 import cookie from '@fastify/cookie';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 
 import type { Context } from '../context';
 import { throttled } from '../support/refusal';
@@ -9,6 +8,7 @@ import { guardAccess, networkAddressOf } from './access';
 import type { Api, Routes } from './api';
 import { answerError, checkWithZod } from './errors';
 import { describeApi } from './openapi';
+import { writeWithZod } from './replies';
 import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
@@ -36,7 +36,7 @@ export async function buildApp(
   });
   app
     .setValidatorCompiler(checkWithZod)
-    .setSerializerCompiler(serializerCompiler)
+    .setSerializerCompiler(writeWithZod)
     .setErrorHandler(answerError);
   app.decorateRequest('actor', null);
 
@@ -47,7 +47,7 @@ export async function buildApp(
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
-  await addSecurityHeaders(app, ctx.settings);
+  addSecurityHeaders(app, ctx.settings);
   await describeApi(app);
   await serveWebApp(app, webRoot);
 

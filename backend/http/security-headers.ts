@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { Settings } from '../support/settings';
 
-export async function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Settings): Promise<void> {
-  await app.register(helmet, {
+export function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Settings): void {
+  // Built once: Fastify's plugin for it parses these options again on every request.
+  const setHeaders = helmet({
     hsts: publicUrl.startsWith('https:') && { includeSubDomains: false },
     frameguard: { action: 'deny' },
     contentSecurityPolicy: {
@@ -24,4 +25,5 @@ export async function addSecurityHeaders(app: FastifyInstance, { publicUrl }: Se
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

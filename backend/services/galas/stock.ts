@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../context';
-import { announce } from '../../database/signals';
+import { announcement } from '../../database/signals';
 import type { GalaRow } from '../../database/tables/galas';
 import { absent } from '../../support/refusal';
 
@@ -21,12 +21,12 @@ export const lockGalas = (tx: Context, eventIds: string[]): Promise<GalaRow[]> =
 export const lockGala = async (tx: Context, eventId: string): Promise<GalaRow> =>
   (await lockGalas(tx, [eventId]))[0] ?? Promise.reject(absent());
 
-/** Raises the ticket boxes' version, and wakes the live feed in every process at the commit. */
-export async function figuresChanged(tx: Context, eventIds: string[]): Promise<void> {
-  await tx.db
-    .updateTable('events')
-    .set({ figuresVersion: sql`figures_version + 1` })
-    .where('id', '=', sql<string>`any(${eventIds})`)
-    .execute();
-  await announce(tx.db, 'figures', eventIds);
+/**
+ * Raises the ticket boxes' version, and wakes the live feed in every process at the commit. `writes` run in the same
+ * statement, since the galas stay locked for every round trip.
+ */
+export async function figuresChanged(tx: Context, eventIds: string[], writes: RawBuilder<unknown>[] = []): Promise<void> {
+  const raise = sql`update events set figures_version = figures_version + 1 where id = any(${eventIds})`;
+  const parts = [...writes, raise].map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
+  await sql`with ${sql.join(parts)} ${announcement('figures', eventIds)}`.execute(tx.db);
 }

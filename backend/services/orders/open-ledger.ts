@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { atomically, type Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
-import { figuresChanged, lockGalas } from '../galas/stock';
+import { lockGalas } from '../galas/stock';
 import type { Ledger } from './ledger';
 import { tellBuyers } from './tell-buyers';
 import { writeLedger } from './write-ledger';
@@ -44,7 +44,6 @@ export const inLedger = <Result>(
     if (ledger.orders.size > 0) {
       await writeLedger(ledger);
       await tellBuyers(ledger);
-      await figuresChanged(tx, eventIds);
     }
     return result;
   });

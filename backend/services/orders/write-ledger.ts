@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { rowsLike } from '../../database/rows';
 import { onViolation } from '../../database/violations';
 import { conflict } from '../../support/refusal';
+import { figuresChanged } from '../galas/stock';
 import { known, type Ledger } from './ledger';
 
 type Write = RawBuilder<unknown>;
@@ -59,16 +60,11 @@ const voidTickets = ({ voided: { ticketIds, orderIds } }: Ledger): Write[] =>
     ? [sql`update tickets set void = true where id = any(${ticketIds}) or order_id = any(${orderIds})`]
     : [];
 
-/** One statement, since the galas stay locked for every round trip. */
 export async function writeLedger(ledger: Ledger): Promise<void> {
-  const writes = [saveOrders(ledger), ...addRows(ledger), ...voidTickets(ledger), ...addTakings(ledger)];
-  const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
-  await sql`with ${sql.join(parts)} ${saveStock(ledger)}`
-    .execute(ledger.tx.db)
-    // One key at once for two galas: no lock keeps those apart.
-    .catch((error: unknown) =>
-      ledger.keys.length === 1
-        ? onViolation({ key_taken: () => conflict('key_reused') })(error)
-        : Promise.reject(error),
-    );
+  const writes = [saveOrders(ledger), saveStock(ledger), ...addRows(ledger), ...voidTickets(ledger), ...addTakings(ledger)];
+  await figuresChanged(ledger.tx, [...ledger.galas.keys()], writes).catch((error: unknown) => {
+    // One key at once for two galas: no lock keeps those apart. A batch is halved until that order stands alone.
+    if (ledger.keys.length > 1) throw error;
+    return onViolation({ key_taken: () => conflict('key_reused') })(error);
+  });
 }
