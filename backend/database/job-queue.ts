@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
@@ -39,5 +39,9 @@ export async function startJobQueue(db: Database, log: Logger): Promise<JobQueue
       expireInSeconds: 45,
     });
   }
+  // pg-boss has no index in the order in which it hands out jobs, so each fetch would sort all that a rush left.
+  await sql`create index if not exists job_turn on pgboss.job (created_on, id) where state < 'active'`.execute(
+    db,
+  );
   return queue;
 }

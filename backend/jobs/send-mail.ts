@@ -3,11 +3,10 @@ import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
 import { mailLanes, type MailLane } from '../database/job-queue';
-import { catalogue, type MailJob } from '../mail/catalogue';
+import { catalogue, type MailJob, type MailName } from '../mail/catalogue';
 import { layOut } from '../mail/layout';
-import type { MailKind } from '../mail/letter';
+import type { MailKind, MassMailKind, Writer } from '../mail/letter';
 import type { Mailer } from '../mail/smtp';
-import { trySpend } from '../services/throttle/spend';
 import { repeat, type Stop } from '../support/repeat';
 
 const BATCH = 100;
@@ -18,6 +17,19 @@ const RUSH = { batch: 10, everyMs: 1000, lingersMs: 1000 };
 
 const AT_ONCE: Record<MailLane, number> = { account: 4, tickets: 8, bulk: 4 };
 
+async function writerFor(
+  ctx: Context,
+  name: MailName,
+  jobs: PgBoss.Job<MailJob>[],
+): Promise<Writer<unknown>> {
+  const kind = catalogue[name] as MailKind<unknown> | MassMailKind<unknown>;
+  if ('write' in kind) return (data) => kind.write(ctx, data);
+  return kind.read(
+    ctx,
+    jobs.filter((job) => job.data.name === name).map((job) => job.data.data),
+  );
+}
+
 /** Sends a lane's next batch, and says how many it took. A mail that fails is retried alone. */
 async function sendBatch(
   ctx: Context,
@@ -26,12 +38,14 @@ async function sendBatch(
   batchSize: number,
 ): Promise<number> {
   const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false });
+  const writers: Partial<Record<MailName, Promise<Writer<unknown>>>> = {};
   const sent: string[] = [];
   await pLimit(AT_ONCE[lane]).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
     try {
-      const letter = await (catalogue[job.name] as MailKind<unknown>).write(ctx, job.data);
-      const wait = letter?.allowance ? await trySpend(ctx, letter.allowance) : 0;
-      if (wait > 0) await ctx.queue.send(lane, job, { startAfter: wait });
+      const write = await (writers[job.name] ??= writerFor(ctx, job.name, jobs));
+      const letter = await write(job.data);
+      if (letter && 'putOffSeconds' in letter)
+        await ctx.queue.send(lane, job, { startAfter: letter.putOffSeconds });
       else if (letter) await send(layOut(letter, ctx.settings));
       sent.push(id);
     } catch (err) {

@@ -1,3 +1,4 @@
+import type { MailKind, MassMailKind } from './letter';
 import { accountMails } from './letters/accounts';
 import { boardMails } from './letters/board';
 import { invitationMails } from './letters/invitations';
@@ -16,7 +17,12 @@ export const catalogue = {
 };
 
 export type MailName = keyof typeof catalogue;
-export type MailData<Name extends MailName> = Parameters<(typeof catalogue)[Name]['write']>[1];
+export type MailData<Name extends MailName> =
+  (typeof catalogue)[Name] extends MassMailKind<infer Data>
+    ? Data
+    : (typeof catalogue)[Name] extends MailKind<infer Data>
+      ? Data
+      : never;
 
 export interface MailJob {
   name: MailName;

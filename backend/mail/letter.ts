@@ -2,7 +2,6 @@ import type { Language } from '@csm/contract/schemas/codes';
 
 import type { Context } from '../context';
 import type { MailLane } from '../database/job-queue';
-import type { Allowance } from '../services/throttle/spend';
 
 /** Every string is plain text. The layout escapes it. */
 export type Block =
@@ -20,8 +19,6 @@ export interface Letter {
   subject: string;
   blocks: Block[];
   headers?: Record<string, string>;
-  /** Once this is used up, the letter waits for the next period. It is never dropped. */
-  allowance?: Allowance;
 }
 
 /**
@@ -31,4 +28,17 @@ export interface Letter {
 export interface MailKind<Data> {
   lane: MailLane;
   write(ctx: Context, data: Data): Promise<Letter | null>;
+}
+
+/** The mail goes back into the queue for so long. */
+export interface PutOff {
+  putOffSeconds: number;
+}
+
+export type Writer<Data> = (data: Data) => Promise<Letter | PutOff | null>;
+
+/** For mail that leaves by the thousand: `read` loads at once what all jobs of this kind in a batch need. */
+export interface MassMailKind<Data> {
+  lane: MailLane;
+  read(ctx: Context, batch: Data[]): Promise<Writer<Data>>;
 }

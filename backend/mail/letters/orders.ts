@@ -1,72 +1,11 @@
-import { links } from '@csm/contract/rules/links';
-import { formatMoney } from '@csm/contract/rules/money';
 import { isOpen } from '@csm/contract/rules/order-money';
-import { formatAtVenue } from '@csm/contract/rules/venue-time';
-import type { Order } from '@csm/contract/schemas/orders';
 import { friendlyFormatIBAN } from 'ibantools';
 
-import type { Context } from '../../context';
-import type { MailLane } from '../../database/job-queue';
-import type { OrderRow } from '../../database/tables/sales';
-import { orderById, readOrder } from '../../services/orders/read-orders';
-import { textsIn, type Translate } from '../../support/texts';
-import type { Block, Letter, MailKind } from '../letter';
+import type { Block } from '../letter';
+import { orderMail, type Desk } from '../order-mail';
 import { qrPicture } from '../qr-picture';
 
 const QR_WIDTH = 220;
-
-/** An order with the means to write about it in its buyer's language. */
-interface Desk {
-  ctx: Context;
-  order: Order;
-  t: Translate;
-  /** The values that most texts name. */
-  about: { gala: string; number: string; promoter: string };
-  money(cents: number): string;
-  time(moment: string): string;
-  /** The link that opens the order. */
-  button: Block;
-}
-
-type Words = Pick<Letter, 'subject' | 'blocks'> | null;
-
-interface OrderMail<Data> {
-  lane: MailLane;
-  /** Whether the mail still applies when it leaves. */
-  applies?(order: OrderRow): boolean;
-  words(desk: Desk, data: Data): Words | Promise<Words>;
-}
-
-/** Anyone can order for any address, so the ticket lane is limited per recipient. */
-const orderMail = <Data = object>({
-  lane,
-  applies,
-  words,
-}: OrderMail<Data>): MailKind<Data & { orderId: string }> => ({
-  lane,
-  async write(ctx, data): Promise<Letter | null> {
-    const row = await orderById(ctx, data.orderId);
-    if (applies && !applies(row)) return null;
-    const { language, buyerEmail: to } = row;
-    const order = await readOrder(ctx, row, null);
-    const t = textsIn(language);
-    const written = await words(
-      {
-        ctx,
-        order,
-        t,
-        about: { gala: order.event.name, number: order.number, promoter: order.promoter.name },
-        money: (cents) => formatMoney(cents, order.currency, language),
-        time: (moment) => formatAtVenue(moment, order.event.timeZone, language),
-        button: { button: t('mail.orders.open'), path: links.order(row.id, row.secret) },
-      },
-      data,
-    );
-    const allowance =
-      lane === 'tickets' ? { key: `order mail ${to}`, limit: 10, perSeconds: 3600 } : undefined;
-    return written && { to, language, allowance, ...written };
-  },
-});
 
 const galaFacts = ({ order: { event, number, lines }, t, time, money }: Desk): Block => ({
   facts: [

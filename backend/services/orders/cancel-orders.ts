@@ -6,11 +6,11 @@ import type { OrderRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
 import { amend, known, type Ledger } from './ledger';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
-import { giveBack } from './refund-order';
+import { bookRefund } from './refund-order';
 
 /** Frees the seats and refunds what is left, without a word to the buyer. */
 export function callOff(ledger: Ledger, order: OrderRow): void {
-  if (order.paidAt) giveBack(ledger, order, revenueOf(order), 'all');
+  if (order.paidAt) bookRefund(ledger, order, revenueOf(order), 'all');
   amend(ledger, order, { status: 'cancelled' }, { step: 'cancelled' });
 }
 

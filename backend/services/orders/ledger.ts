@@ -36,6 +36,9 @@ export interface Ledger {
   };
 }
 
+export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
+  new Map(rows.map((row) => [row.id, row]));
+
 export function known<Row>(rows: Map<string, Row>, id: string): Row {
   const row = rows.get(id);
   if (!row) throw absent();

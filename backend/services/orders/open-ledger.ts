@@ -3,15 +3,13 @@ import { sql } from 'kysely';
 import { atomically, type Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { lockGalas } from '../galas/stock';
-import type { Ledger } from './ledger';
+import { byId, type Ledger } from './ledger';
+import { ordersById } from './read-orders';
 import { tellBuyers } from './tell-buyers';
 import { writeLedger } from './write-ledger';
 
 /** Bounds the memory of a change to all orders of a gala. */
 const ORDERS_AT_ONCE = 1000;
-
-export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
-  new Map(rows.map((row) => [row.id, row]));
 
 /** Locks the galas and lets `decide` fill the ledger. Orders, figures, notifications and mail then commit together. */
 export const inLedger = <Result>(
@@ -57,14 +55,15 @@ export const withOrders = <Result>(
   refs: OrderRef[],
   decide: (ledger: Ledger, orders: Map<string, OrderRow>) => Result | Promise<Result>,
 ): Promise<Result> =>
-  inLedger(ctx, [...new Set(refs.map((ref) => ref.eventId))], async (ledger) => {
-    const orders = await ledger.tx.db
-      .selectFrom('orders')
-      .selectAll()
-      .where('id', '=', sql<string>`any(${refs.map((ref) => ref.id)})`)
-      .execute();
-    return decide(ledger, byId(orders));
-  });
+  inLedger(ctx, [...new Set(refs.map((ref) => ref.eventId))], async (ledger) =>
+    decide(
+      ledger,
+      await ordersById(
+        ledger.tx,
+        refs.map((ref) => ref.id),
+      ),
+    ),
+  );
 
 /** Applies `change` to those of the orders that are `wanted` once locked, and says how many were. */
 export async function changeOrders(

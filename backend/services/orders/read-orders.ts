@@ -9,7 +9,7 @@ import type { OrderRow, TicketRow } from '../../database/tables/sales';
 import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { shopfrontColumns } from '../promoters/shopfront';
-import { known } from './ledger';
+import { byId, known } from './ledger';
 import type { OrderRef } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 
@@ -17,6 +17,15 @@ export const NEWEST_FIRST = { by: ['orders.createdAt', 'orders.id'], direction: 
 
 export const orderById = ({ db }: Context, orderId: string): Promise<OrderRow> =>
   db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirstOrThrow(absent);
+
+export const ordersById = async ({ db }: Context, ids: string[]): Promise<Map<string, OrderRow>> =>
+  byId(
+    await db
+      .selectFrom('orders')
+      .selectAll()
+      .where('id', '=', sql<string>`any(${ids})`)
+      .execute(),
+  );
 
 export const ordersOfGala = (
   { db }: Context,
@@ -42,7 +51,11 @@ export async function ticketsOf({ db }: Context, orders: OrderRow[]): Promise<Ti
 }
 
 /** Loads what these orders need to be shown, and answers the function that shows one. */
-async function viewOf(ctx: Context, orders: OrderRow[], viewer: Viewer): Promise<(order: OrderRow) => Order> {
+export async function viewOf(
+  ctx: Context,
+  orders: OrderRow[],
+  viewer: Viewer,
+): Promise<(order: OrderRow) => Order> {
   const galas = await ctx.db
     .selectFrom('events')
     .innerJoin('promoters', 'promoters.id', 'events.promoterId')

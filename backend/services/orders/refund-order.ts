@@ -15,7 +15,12 @@ import { withOrders, type OrderRef } from './open-ledger';
 type Chosen = Pick<TicketRow, 'id' | 'ticketTypeId'>[];
 
 /** Books a refund, which is owed from now on, and frees the seats of the tickets that it voids. */
-export function giveBack(ledger: Ledger, order: OrderRow, amountCents: number, voids: Chosen | 'all'): void {
+export function bookRefund(
+  ledger: Ledger,
+  order: OrderRow,
+  amountCents: number,
+  voids: Chosen | 'all',
+): void {
   const affected = order.lines.map((line) => {
     const voiding =
       voids === 'all'
@@ -85,7 +90,7 @@ export const refundOrder = (
         });
       }
       const chosen = await chosenTickets(ledger, order.id, ticketIds);
-      giveBack(ledger, order, amountCents, amountCents === limit ? 'all' : chosen);
+      bookRefund(ledger, order, amountCents, amountCents === limit ? 'all' : chosen);
       ledger.news.refunded.push({ order, cents: amountCents });
       return order;
     }),

@@ -3,6 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { rowsLike } from '../../database/rows';
 import { throttled, type RefusalCode } from '../../support/refusal';
 
 export interface Allowance {
@@ -13,22 +14,39 @@ export interface Allowance {
   code?: RefusalCode;
 }
 
-/** Uses one of an allowance that all processes share. Answers 0, or the seconds to wait if none was left. */
-export async function trySpend(ctx: Context, { key, limit, perSeconds }: Allowance): Promise<number> {
+/**
+ * Uses one of each allowance, which all processes share. A key may come more than once. Answers for each 0, or the
+ * seconds to wait if none was left.
+ */
+export async function trySpendEach(ctx: Context, allowances: Allowance[]): Promise<number[]> {
+  if (allowances.length === 0) return [];
   const now = ctx.clock.now();
-  const { used, resetsAt } = await ctx.db
-    .insertInto('throttles')
-    .values({ key, used: 1, resetsAt: addSeconds(now, perSeconds) })
-    .onConflict((taken) =>
-      taken.column('key').doUpdateSet({
-        used: sql`case when throttles.resets_at <= ${now} then 1 else throttles.used + 1 end`,
-        resetsAt: sql`case when throttles.resets_at <= ${now} then excluded.resets_at else throttles.resets_at end`,
-      }),
-    )
-    .returning(['used', 'resetsAt'])
-    .executeTakeFirstOrThrow();
-  return used <= limit ? 0 : differenceInSeconds(resetsAt, now, { roundingMethod: 'ceil' });
+  const uses = allowances.map(({ key, perSeconds }) => ({
+    key,
+    resetsAt: addSeconds(now, perSeconds).toISOString(),
+  }));
+  const { rows } = await sql<{ key: string; used: number; resetsAt: string }>`
+    insert into throttles (key, used, resets_at)
+    select key, count(*), max(resets_at) from ${rowsLike('throttles', uses)} group by key order by key
+    on conflict (key) do update set
+      used = excluded.used + case when throttles.resets_at <= ${now} then 0 else throttles.used end,
+      resets_at = case when throttles.resets_at <= ${now} then excluded.resets_at else throttles.resets_at end
+    returning key, used, resets_at`.execute(ctx.db);
+  const counts = new Map(rows.map((row) => [row.key, row]));
+  // Counted back from the total, so that it is the last ones that wait.
+  return allowances
+    .toReversed()
+    .map(({ key, limit }) => {
+      const count = counts.get(key);
+      return count && count.used-- > limit
+        ? differenceInSeconds(count.resetsAt, now, { roundingMethod: 'ceil' })
+        : 0;
+    })
+    .reverse();
 }
+
+export const trySpend = async (ctx: Context, allowance: Allowance): Promise<number> =>
+  (await trySpendEach(ctx, [allowance]))[0] ?? 0;
 
 /** Refuses once the allowance is used up. A rollback gives the use back, so count guesses outside a transaction. */
 export async function spend(ctx: Context, allowance: Allowance): Promise<void> {

@@ -1,0 +1,94 @@
+import { links } from '@csm/contract/rules/links';
+import { formatMoney } from '@csm/contract/rules/money';
+import { formatAtVenue } from '@csm/contract/rules/venue-time';
+import type { Order } from '@csm/contract/schemas/orders';
+
+import type { Context } from '../context';
+import type { MailLane } from '../database/job-queue';
+import type { OrderRow } from '../database/tables/sales';
+import { ordersById, viewOf } from '../services/orders/read-orders';
+import { trySpendEach, type Allowance } from '../services/throttle/spend';
+import { textsIn, type Translate } from '../support/texts';
+import type { Block, Letter, MassMailKind } from './letter';
+
+/** An order with the means to write about it in its buyer's language. */
+export interface Desk {
+  ctx: Context;
+  order: Order;
+  t: Translate;
+  /** The values that most texts name. */
+  about: { gala: string; number: string; promoter: string };
+  money(cents: number): string;
+  time(moment: string): string;
+  /** The link that opens the order. */
+  button: Block;
+}
+
+type Words = Pick<Letter, 'subject' | 'blocks'> | null;
+
+interface OrderMail<Data> {
+  lane: MailLane;
+  /** Whether the mail still applies when it leaves. */
+  applies?(order: OrderRow): boolean;
+  words(desk: Desk, data: Data): Words | Promise<Words>;
+}
+
+/** Anyone can order for any address. Past this limit a mail waits for the next hour, so no ticket is lost. */
+const allowanceOf = (address: string): Allowance => ({
+  key: `order mail ${address}`,
+  limit: 10,
+  perSeconds: 3600,
+});
+
+function deskFor(ctx: Context, { id, language, secret }: OrderRow, order: Order): Desk {
+  const t = textsIn(language);
+  return {
+    ctx,
+    order,
+    t,
+    about: { gala: order.event.name, number: order.number, promoter: order.promoter.name },
+    money: (cents) => formatMoney(cents, order.currency, language),
+    time: (moment) => formatAtVenue(moment, order.event.timeZone, language),
+    button: { button: t('mail.orders.open'), path: links.order(id, secret) },
+  };
+}
+
+/** A kind of mail to the buyer of an order. The recipient's limit holds in the ticket lane. */
+export const orderMail = <Extra = object>({
+  lane,
+  applies = () => true,
+  words,
+}: OrderMail<Extra>): MassMailKind<Extra & { orderId: string }> => ({
+  lane,
+  async read(ctx, batch) {
+    const rows = await ordersById(
+      ctx,
+      batch.map((data) => data.orderId),
+    );
+    const wanted = batch.flatMap((data) => {
+      const row = rows.get(data.orderId);
+      return row && applies(row) ? [{ data, row }] : [];
+    });
+    const show = await viewOf(
+      ctx,
+      wanted.map(({ row }) => row),
+      null,
+    );
+    const waits =
+      lane === 'tickets'
+        ? await trySpendEach(
+            ctx,
+            wanted.map(({ row }) => allowanceOf(row.buyerEmail)),
+          )
+        : [];
+    const jobs = new Map(wanted.map(({ data, row }, index) => [data, { row, putOffSeconds: waits[index] }]));
+
+    return async (data) => {
+      const { row, putOffSeconds } = jobs.get(data) ?? {};
+      if (!row) return null;
+      if (putOffSeconds) return { putOffSeconds };
+      const written = await words(deskFor(ctx, row, show(row)), data);
+      return written && { to: row.buyerEmail, language: row.language, ...written };
+    };
+  },
+});
