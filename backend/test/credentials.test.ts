@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { makeAccount, newAddress, PASSWORD } from './support/accounts';
 import { ok, refusal } from './support/client';
 import { IBAN, makePromoter, promoterFields } from './support/galas';
+import { listen } from './support/live';
 import { useServer } from './support/server';
 import { holding, logIn, mailedToken, signUp } from './support/sign-in';
 
@@ -29,7 +30,9 @@ describe('a reset', () => {
 
   it('signs in, confirms the address, ends every other session and mails a notice', async () => {
     const person = await signUp(server);
+    const feed = await listen(person);
     const signedIn = await ok(reset(await resetToken(person.email)));
+    await feed.ended;
     expect((await ok(holding(server, signedIn).get('/me'))).emailVerified).toBe(true);
     expect((await person.get('/me')).status).toBe(401);
     expect((await person.post('/auth/refresh', { refreshToken: person.refreshToken })).status).toBe(401);

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
@@ -11,6 +10,8 @@ import { ok, refusal, type Client } from './support/client';
 import { makeFighter, makeGym } from './support/fighters';
 import { makeGala, makePromoter } from './support/galas';
 import { addManager } from './support/invitations';
+import { listen } from './support/live';
+import { openOrder, paidOrder } from './support/orders';
 import { useServer } from './support/server';
 import { logIn, signUp } from './support/sign-in';
 
@@ -26,9 +27,9 @@ describe('deleting an account', () => {
 
   it('holds from the next request, closes the live feed and frees the address', async () => {
     const person = await signUp(server);
-    const announced = once(server.ctx.signals, 'sessions');
+    const feed = await listen(person);
     await ok(leave(person));
-    expect((await announced)[0]).toHaveLength(1);
+    await feed.ended;
     expect((await person.get('/me')).status).toBe(401);
     expect((await person.post('/auth/refresh', { refreshToken: person.refreshToken })).status).toBe(401);
     expect((await logIn(server, person.email)).status).toBe(401);
@@ -85,6 +86,33 @@ describe('deleting an account', () => {
     await makeFighter(server, { gym });
     const answers = await Promise.all([gym, await addManager(server, gym)].map((manager) => leave(manager)));
     expect(answers.map(({ status }) => status).sort()).toEqual([204, 409]);
+  });
+
+  it('leaves a buyer’s order with the promoter, and their tickets valid', async () => {
+    const promoter = await makePromoter(server);
+    const buyer = await signUp(server);
+    const order = await paidOrder(buyer, promoter, await makeGala(server, promoter));
+    await ok(leave(buyer));
+    expect((await ok(promoter.get(`/orders/${order.id}`))).status).toBe('paid');
+    expect((await ok(openOrder(server, order))).tickets).toMatchObject([{ void: false }, { void: false }]);
+  });
+
+  it('is refused for a promoter with paid orders on a coming gala, and then while refunds are owed', async () => {
+    const promoter = await makePromoter(server);
+    const gala = await makeGala(server, promoter);
+    await paidOrder(server, promoter, gala);
+    expect(await refusal(leave(promoter))).toBe('409 has_paid_orders');
+    expect((await ok(promoter.get(`/galas/${gala.id}`))).status).toBe('published');
+    await ok(promoter.post(`/galas/${gala.id}/cancel`));
+    expect(await refusal(leave(promoter))).toBe('409 owes_refunds');
+  });
+
+  it('lets a promoter go once the gala is over, and leaves its orders to their buyers', async () => {
+    const promoter = await makePromoter(server);
+    const order = await paidOrder(server, promoter, await makeGala(server, promoter));
+    server.clock.advance({ days: 32 });
+    await ok(leave(promoter));
+    expect((await ok(openOrder(server, order))).status).toBe('paid');
   });
 
   it('cancels a promoter’s coming galas, which nobody would run', async () => {

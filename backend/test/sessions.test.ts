@@ -1,11 +1,10 @@
-import { once } from 'node:events';
-
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { newAddress, PASSWORD } from './support/accounts';
 import { ok, refusal, type Answer } from './support/client';
-import { useServer } from './support/server';
+import { listen } from './support/live';
+import { TestServer, useServer } from './support/server';
 import { holding, logIn, mailedToken, signUp } from './support/sign-in';
 
 const server = useServer();
@@ -129,6 +128,27 @@ describe('the web app', () => {
     expect([await statusOf(firstTab.body), await statusOf(secondTab.body)]).toEqual([200, 200]);
   });
 
+  it('ends the session whose cookie a new sign-in replaces', async () => {
+    const first = await webSignUp();
+    const body = { email: first.body.user.email, password: PASSWORD, client: 'web' };
+    expect(
+      (await server.guest().post('/auth/login', { ...body, password: 'wrong' }, cookieOf(first))).status,
+    ).toBe(401);
+    expect(await statusOf(first.body)).toBe(200);
+    const second = await ok(server.guest().post('/auth/login', body, cookieOf(first)));
+    expect([await statusOf(first.body), await statusOf(second)]).toEqual([401, 200]);
+  });
+
+  it('gets a Secure cookie with the matching prefix when the site is https', async () => {
+    const site = await new TestServer('serve', { PUBLIC_URL: 'https://tickets.example.org' }).open();
+    onTestFinished(() => site.close());
+    const answer = await site
+      .guest()
+      .post('/auth/signup', { email: newAddress(), password: PASSWORD, client: 'web' });
+    expect(answer.headers.get('set-cookie')).toMatch(/^__Secure-refresh=.*; Secure/);
+    await ok(site.guest().post('/auth/refresh', { client: 'web' }, cookieOf(answer)));
+  });
+
   it('loses the cookie at sign-out', async () => {
     const answer = await holding(server, (await webSignUp()).body).post('/auth/logout');
     expect(answer.headers.get('set-cookie')).toMatch(/^refresh=; Max-Age=0;/);
@@ -136,15 +156,15 @@ describe('the web app', () => {
 });
 
 describe('signing out', () => {
-  it('holds from the next request, and is announced to the live feed', async () => {
+  it('holds from the next request, and closes the live feed', async () => {
     const person = await signUp(server);
-    const [device] = (await ok(person.get('/me/devices'))).items;
-    const announced = once(server.ctx.signals, 'sessions');
+    const feed = await listen(person);
+    expect(feed.response.status).toBe(200);
     await ok(person.post('/auth/logout'));
     expect([(await person.get('/me')).status, (await refresh(person.refreshToken)).status]).toEqual([
       401, 401,
     ]);
-    expect(await announced).toEqual([[device.id]]);
+    await feed.ended;
   });
 
   it('works for one listed device, and for all others', async () => {

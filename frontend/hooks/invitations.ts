@@ -6,6 +6,7 @@ import { i18n } from '@/lib/i18n';
 import { queryClient } from '@/lib/query-cache';
 import * as invitations from '@/services/invitations';
 
+import { boardKey } from './board';
 import { gymsKey } from './gyms';
 import { rememberAccount } from './session';
 import { usePaged, type Paged } from './usePaged';
@@ -35,7 +36,7 @@ export const useInvitation = (token: string): UseQueryResult<Invitation> =>
   });
 
 export const useAcceptInvitation = (): Write<string, Account> =>
-  useWrite(invitations.acceptInvitation, { onSuccess: rememberAccount, invalidates: [gymsKey, ['boards']] });
+  useWrite(invitations.acceptInvitation, { onSuccess: rememberAccount, invalidates: [gymsKey, boardKey] });
 
 export const useEmailPrefs = (gymId: string): UseQueryResult<ManagerEmailPrefs> =>
   useQuery({ queryKey: prefsKey(gymId), queryFn: () => invitations.readEmailPrefs(gymId) });

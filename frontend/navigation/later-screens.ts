@@ -2,6 +2,9 @@
 export { Door } from '@/screens/guest/Door';
 export { Demo } from '@/screens/guest/Demo';
 
+export { Verify } from '@/screens/auth/Verify';
+export { Invite } from '@/screens/auth/Invite';
+
 export { Home } from '@/screens/account/Home';
 export { Settings } from '@/screens/account/Settings';
 export { NotificationSettings } from '@/screens/account/NotificationSettings';

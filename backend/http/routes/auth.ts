@@ -8,13 +8,14 @@ import {
   signedIn,
   signUpInput,
   tokenPair,
+  type SignedIn,
 } from '@csm/contract/schemas/accounts';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { endSessions } from '../../services/accounts/end-sessions';
 import { logIn } from '../../services/accounts/log-in';
 import type { Caller } from '../../services/accounts/open-session';
-import { refreshSession } from '../../services/accounts/refresh-session';
+import { abandonSession, refreshSession } from '../../services/accounts/refresh-session';
 import { requestReset, resetPassword } from '../../services/accounts/reset-password';
 import { signUp } from '../../services/accounts/sign-up';
 import { resendVerification, verifyEmail } from '../../services/accounts/verify-email';
@@ -33,12 +34,18 @@ export const authRoutes: Routes = (api, ctx) => {
   const signedInOnly = { access: 'account' } as const;
   const response = { 200: signedIn };
 
+  async function admit(reply: FastifyReply, client: 'web' | undefined, entered: SignedIn): Promise<SignedIn> {
+    const replaced = client && cookie.read(reply.request);
+    if (replaced) await abandonSession(ctx, replaced);
+    return cookie.handOver(reply, client, entered);
+  }
+
   api.post(
     '/auth/signup',
     { config: open, schema: { summary: 'Create a free account and sign in', body: signUpInput, response } },
     async (request, reply) => {
       const input = { ...request.body, language: request.body.language ?? languageOf(request) };
-      return cookie.handOver(reply, input.client, await signUp(ctx, input, callerOf(request)));
+      return admit(reply, input.client, await signUp(ctx, input, callerOf(request)));
     },
   );
 
@@ -46,7 +53,7 @@ export const authRoutes: Routes = (api, ctx) => {
     '/auth/login',
     { config: open, schema: { summary: 'Sign in', body: loginInput, response } },
     async (request, reply) =>
-      cookie.handOver(reply, request.body.client, await logIn(ctx, request.body, callerOf(request))),
+      admit(reply, request.body.client, await logIn(ctx, request.body, callerOf(request))),
   );
 
   api.post(
@@ -115,6 +122,6 @@ export const authRoutes: Routes = (api, ctx) => {
     '/auth/reset/confirm',
     { config: open, schema: { summary: 'Choose a new password and sign in', body: resetInput, response } },
     async (request, reply) =>
-      cookie.handOver(reply, request.body.client, await resetPassword(ctx, request.body, callerOf(request))),
+      admit(reply, request.body.client, await resetPassword(ctx, request.body, callerOf(request))),
   );
 };

@@ -71,3 +71,13 @@ export async function refreshSession(ctx: Context, token: string): Promise<Requi
   if (!tokens) throw unauthenticated();
   return tokens;
 }
+
+/** For a token that a new sign-in replaces, so that no session lives on that nobody can sign out of. */
+export async function abandonSession(ctx: Context, token: string): Promise<void> {
+  const session = await ctx.db
+    .selectFrom('sessions')
+    .select(['id', 'userId'])
+    .where('familyDigest', '=', digestOf(familyOf(token)))
+    .executeTakeFirst();
+  if (session) await endSessions(ctx, session.userId, { only: session.id });
+}

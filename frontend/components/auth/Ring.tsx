@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import Svg, { Defs, Ellipse, G, Line, Polygon, Polyline, RadialGradient, Stop } from 'react-native-svg';
 
 import { fixedColors } from '@/components/theme';
@@ -31,10 +31,12 @@ const ropes = (corners: Point[], opacity: number): ReactNode => (
 /** A ring under its spotlight, with the red and the blue corner. */
 export function Ring(): ReactNode {
   const { forestAccent: green, forestMuted, redCorner, blueCorner } = fixedColors;
+  // A hidden screen beneath holds a ring too, and a browser draws nothing from a hidden gradient.
+  const spotlight = useId();
   return (
     <Svg width="100%" height="100%" viewBox="0 20 600 360">
       <Defs>
-        <RadialGradient id="spotlight">
+        <RadialGradient id={spotlight}>
           <Stop offset={0} stopColor={green} stopOpacity={0.4} />
           <Stop offset={1} stopColor={green} stopOpacity={0} />
         </RadialGradient>
@@ -46,7 +48,7 @@ export function Ring(): ReactNode {
         />
         <Polygon points={raised([left, back, right, front])} fillOpacity={0.09} />
       </G>
-      <Ellipse cx={300} cy={232} rx={230} ry={96} fill="url(#spotlight)" />
+      <Ellipse cx={300} cy={232} rx={230} ry={96} fill={`url(#${spotlight})`} />
       {ropes([left, back, right], 0.35)}
       {post(back, forestMuted)}
       {ropes([left, front, right], 0.85)}

@@ -22,6 +22,8 @@ interface FormOptions<Input extends FieldValues, Output> {
   defaultValues: NoInfer<DefaultValues<Input>>;
   /** What it throws is shown on the form. Return `false` when nothing was saved, as after a declined question. */
   onSubmit: (values: Output) => unknown;
+  /** Fields that a short form keeps in view. A refusal under one of them is not repeated above the button. */
+  alwaysShown?: NoInfer<FieldPath<Input>>[];
 }
 
 /** Read its state with `useWatch` and `useFormState`: the React Compiler cannot see `watch()` change. */
@@ -43,16 +45,22 @@ export function useForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   onSubmit,
+  alwaysShown = [],
 }: FormOptions<Input, Output>): FormHandle<Input, Output> {
   const form = useHookForm<Input, unknown, Output>({ defaultValues, resolver: schemaResolver(schema) });
   const running = useRef(false);
 
   function showFailure(failure: unknown): void {
     haptics.error();
-    Object.entries(failure instanceof ApiError ? failure.fields : {}).forEach(([name, message], place) =>
+    const fields = Object.entries(failure instanceof ApiError ? failure.fields : {});
+    fields.forEach(([name, message], place) =>
       form.setError(name as FieldPath<Input>, { type: 'server', message }, { shouldFocus: place === 0 }),
     );
-    form.setError('root', { message: failure instanceof Error ? failure.message : String(failure) });
+    const message = failure instanceof Error ? failure.message : String(failure);
+    const shownUnderField = fields.some(
+      ([name, text]) => text === message && alwaysShown.includes(name as FieldPath<Input>),
+    );
+    if (!shownUnderField) form.setError('root', { message });
   }
 
   async function save(values: Output): Promise<void> {

@@ -65,6 +65,7 @@ function InviteCard({ team }: { team: Team }): ReactNode {
   const form = useForm({
     schema: invitationInput,
     defaultValues: { email: '' },
+    alwaysShown: ['email'],
     onSubmit: ({ email }): Promise<void> => invite.mutateAsync(email).then(() => form.setValue('email', '')),
   });
   return (

@@ -2,9 +2,8 @@ import { Login } from '@/screens/auth/Login';
 import { SignUp } from '@/screens/auth/SignUp';
 import { ForgotPassword } from '@/screens/auth/ForgotPassword';
 import { ResetPassword } from '@/screens/auth/ResetPassword';
-import { Verify } from '@/screens/auth/Verify';
-import { Invite } from '@/screens/auth/Invite';
 
+import { later } from '../later';
 import type { Table } from '../types';
 
 export type AuthParams = {
@@ -21,6 +20,6 @@ export const authTable: Table<AuthParams> = {
   SignUp: { path: 'signup', component: SignUp, access: 'guest', bare: true },
   ForgotPassword: { path: 'forgot-password', component: ForgotPassword, access: 'public', bare: true },
   ResetPassword: { path: 'reset', component: ResetPassword, access: 'public', bare: true },
-  Verify: { path: 'verify', component: Verify, access: 'account' },
-  Invite: { path: 'invite', component: Invite, access: 'account' },
+  Verify: { path: 'verify', component: later('Verify'), access: 'account' },
+  Invite: { path: 'invite', component: later('Invite'), access: 'account' },
 };

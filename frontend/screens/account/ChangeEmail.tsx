@@ -17,6 +17,7 @@ export function ChangeEmail({ navigation }: ScreenProps<'ChangeEmail'>): ReactNo
   const form = useForm({
     schema: emailChange,
     defaultValues: { email: '', password: '' },
+    alwaysShown: ['email', 'password'],
     async onSubmit(values) {
       await change.mutateAsync(values);
       toast(t('account.email.sent', { email: values.email }));

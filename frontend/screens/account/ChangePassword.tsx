@@ -15,6 +15,7 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): R
   const form = useForm({
     schema: passwordChange,
     defaultValues: { password: '', newPassword: '' },
+    alwaysShown: ['password', 'newPassword'],
     onSubmit: (values) => change.mutateAsync(values).then(() => navigation.goBack()),
   });
   const title = t('account.password.title');

@@ -24,6 +24,7 @@ export function DeleteAccount(): ReactNode {
   const form = useForm({
     schema: currentPassword,
     defaultValues: { password: '' },
+    alwaysShown: ['password'],
     onSubmit: async ({ password }) =>
       (await confirm({ ...question, danger: true })) && remove.mutateAsync(password),
   });

@@ -20,7 +20,8 @@ export function Login({ navigation, route }: ScreenProps<'Login'>): ReactNode {
   const form = useForm({
     schema,
     defaultValues: { email, password: '' },
-    onSubmit: (values) => logIn.mutateAsync(values),
+    onSubmit: (values): Promise<unknown> =>
+      logIn.mutateAsync(values, { onError: () => form.setFocus('password', { shouldSelect: true }) }),
   });
   return (
     <AuthPage

@@ -18,6 +18,7 @@ export function ResetPassword({ navigation, route }: ScreenProps<'ResetPassword'
   const form = useForm({
     schema,
     defaultValues: { password: '' },
+    alwaysShown: ['password'],
     async onSubmit({ password }) {
       await reset.mutateAsync({ token, password });
       goHome();

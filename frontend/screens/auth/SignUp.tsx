@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AuthPage } from '@/components/auth/AuthPage';
 import { CredentialFields } from '@/components/auth/CredentialFields';
-import { Button, Chip, Row, Stack, Text } from '@/components/common';
+import { Button, Chip, Grid, Stack, Text } from '@/components/common';
 import { SubmitButton, useForm } from '@/components/forms';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useSignUp } from '@/hooks/accounts';
@@ -22,6 +22,7 @@ export function SignUp({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   const form = useForm({
     schema,
     defaultValues: { email, password: '' },
+    alwaysShown: ['email', 'password'],
     onSubmit: (values) => signUp.mutateAsync({ ...values, role }),
   });
   return (
@@ -41,18 +42,20 @@ export function SignUp({ navigation }: ScreenProps<'SignUp'>): ReactNode {
       <CredentialFields form={form} isNew />
       <Stack gap="sm">
         <Text variant="label">{t('auth.signUp.role')}</Text>
-        <Row wrap role="radiogroup" aria-label={t('auth.signUp.role')}>
-          {roles.map((offered) => (
-            <Chip
-              key={offered}
-              role="radio"
-              icon={roleIcons[offered]}
-              label={t(`codes.role.${offered}`)}
-              selected={offered === role}
-              onPress={() => setRole(offered === role ? undefined : offered)}
-            />
-          ))}
-        </Row>
+        <Stack role="radiogroup" aria-label={t('auth.signUp.role')}>
+          <Grid minWidth={130} gap="sm">
+            {roles.map((offered) => (
+              <Chip
+                key={offered}
+                role="radio"
+                icon={roleIcons[offered]}
+                label={t(`codes.role.${offered}`)}
+                selected={offered === role}
+                onPress={() => setRole(offered === role ? undefined : offered)}
+              />
+            ))}
+          </Grid>
+        </Stack>
       </Stack>
     </AuthPage>
   );

@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
+
+import { navigationRef } from '@/navigation/actions';
+import { anAccount } from '@/test/accounts';
+import { renderApp } from '@/test/render';
+import { refusal, server } from '@/test/server';
+
+const PASSWORD = 'gravel otter pylon mango';
+const button = (name: string) => screen.getByRole('button', { name });
+
+function typeCredentials() {
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Lotte@Example.com ');
+  fireEvent.changeText(screen.getByLabelText('Password'), PASSWORD);
+}
+
+test('"Create free account" with an address, a password and a role lands on that role’s Home', async () => {
+  server.on('POST /auth/signup', { user: anAccount(['fighter']), accessToken: 'a', refreshToken: 'r' });
+  await renderApp('/login');
+  fireEvent.press(button('Create free account'));
+  typeCredentials();
+  fireEvent.press(screen.getByRole('radio', { name: 'Fighter' }));
+  fireEvent.press(button('Create account'));
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Passport'));
+  expect(server.callsTo('POST /auth/signup').map(({ body }) => body)).toEqual([
+    { email: 'lotte@example.com', password: PASSWORD, role: 'fighter', language: 'en' },
+  ]);
+});
+
+test('advice on a guessable password is announced once, and what was typed stays', async () => {
+  server.on('POST /auth/signup', refusal(422, 'password_common', 'Too easy.', { password: 'Too easy.' }));
+  await renderApp('/signup');
+  typeCredentials();
+  fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  expect(await screen.findAllByText('Too easy.')).toHaveLength(1);
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    value: PASSWORD,
+    accessibilityHint: 'Too easy.',
+  });
+});
+
+test('the fields tell the password manager what they are', async () => {
+  await renderApp('/login');
+  expect(screen.getByLabelText('E-mail address').props.autoComplete).toBe('username');
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    autoComplete: 'current-password',
+    secureTextEntry: true,
+  });
+  fireEvent.press(button('Create free account'));
+  expect(screen.getByLabelText('Password').props.autoComplete).toBe('new-password');
+});
+
+test('with the keyboard open, the button leaves the scrolling card to stand above it', async () => {
+  await renderApp('/login');
+  const inCard = () => within(screen.UNSAFE_getByType(ScrollView)).queryByRole('button', { name: 'Sign in' });
+  const keyboard = (event: string) =>
+    act(() =>
+      DeviceEventEmitter.emit(event, {
+        endCoordinates: { screenX: 0, screenY: 400, width: 390, height: 300 },
+      }),
+    );
+  expect(inCard()).not.toBeNull();
+  await keyboard('keyboardDidShow');
+  expect(inCard()).toBeNull();
+  expect(button('Sign in')).toBeEnabled();
+  await keyboard('keyboardDidHide');
+  expect(inCard()).not.toBeNull();
+});
