@@ -9,7 +9,7 @@ import type { MailedNotice } from '../mail/letters/notifications';
 import { dueTallies, foldPayments } from './fold-payments';
 
 /** Small enough that the embedded database soon serves a sale again. */
-const BATCH = 250;
+const BATCH = 500;
 const DELIVERY_LOCK = 0x63736e;
 const DEFAULTS = JSON.stringify(subjects.map(defaultPref));
 

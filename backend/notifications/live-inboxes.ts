@@ -6,7 +6,7 @@ import type { NotificationRow } from '../database/tables/notifications';
 import type { Actor } from '../services/accounts/actor';
 import { throttled } from '../support/refusal';
 import { repeat, type Stop } from '../support/repeat';
-import { asNotification } from './words';
+import { newReader, type Reader } from './words';
 
 const STREAMS_PER_ACCOUNT = 500;
 const LISTENERS_PER_READ = 500;
@@ -75,12 +75,12 @@ export function startLiveInboxes(ctx: Context): LiveInboxes {
     return batch;
   }
 
-  function serve(listener: Listener, rows: NewsRow[]): void {
+  function serve(listener: Listener, rows: NewsRow[], read: Reader): void {
     if (rows.length === 0) return listener.outlet.close();
     let frames = '';
     for (const row of rows) {
       if (row.seq === null) return;
-      frames += `id: ${row.seq}\nevent: notification\ndata: ${JSON.stringify(asNotification(row, row.language))}\n\n`;
+      frames += `id: ${row.seq}\nevent: notification\ndata: ${JSON.stringify(read(row, row.language))}\n\n`;
       listener.cursor = row.seq;
     }
     listener.outlet.send(frames);
@@ -96,8 +96,9 @@ export function startLiveInboxes(ctx: Context): LiveInboxes {
     });
     const news = batch.map((): NewsRow[] => []);
     for (const row of rows) news[row.place - 1]?.push(row);
-    batch.forEach((listener, place) => serve(listener, news[place] ?? []));
-    markDue([]);
+    const read = newReader();
+    batch.forEach((listener, place) => serve(listener, news[place] ?? [], read));
+    if (due.size > 0) serving.wake();
   });
 
   function tellOfReading(listeners: Listener[]): void {

@@ -13,7 +13,7 @@ import { notify } from './notify';
 import { wordsFor } from './words';
 
 const HOURS_AHEAD = 24;
-const BATCH = 500;
+const BATCH = 1000;
 /** iOS keeps 64 scheduled notifications of an app. */
 const ON_DEVICE = 50;
 

@@ -26,7 +26,15 @@ export function wordsFor(subject: Subject, message: Message, language: Language)
   };
 }
 
-export const asNotification = (
-  { seq, subject, message, link, createdAt, readAt }: NotificationRow,
-  language: Language,
-): Notification => ({ seq, subject, ...wordsFor(subject, message, language), link, createdAt, readAt });
+export type Reader = (row: NotificationRow, language: Language) => Notification;
+
+/** Turns rows into what the API answers. A hall gets one and the same reminder, so a reader words each message once. */
+export function newReader(): Reader {
+  const worded = new Map<string, Words>();
+  return ({ seq, subject, message, link, createdAt, readAt }, language) => {
+    const key = JSON.stringify([subject, message, language]);
+    const words = worded.get(key) ?? wordsFor(subject, message, language);
+    worded.set(key, words);
+    return { seq, subject, ...words, link, createdAt, readAt };
+  };
+}

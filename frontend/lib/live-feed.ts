@@ -1,3 +1,4 @@
+import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
 import type { Notification } from '@csm/contract/schemas/notifications';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
@@ -17,7 +18,7 @@ interface InboxFollower {
 
 interface GalaWatcher {
   eventId: string;
-  hear: (snapshot: never) => void;
+  hear: (snapshot: BoxesSnapshot) => void;
   refused?: boolean;
 }
 
@@ -59,7 +60,7 @@ async function connect(signal: AbortSignal): Promise<void> {
     onEvent({ event, data }) {
       if (event === 'notification') inbox?.hear(JSON.parse(data) as Notification);
       if (event === 'read') noteInboxChange();
-      if (event === 'boxes') ofGala.forEach((watcher) => watcher.hear(JSON.parse(data) as never));
+      if (event === 'boxes') ofGala.forEach((watcher) => watcher.hear(JSON.parse(data) as BoxesSnapshot));
     },
   });
   if (refusal === 401) await accessToken(token);
@@ -111,7 +112,7 @@ export function followInbox(inbox: InboxFollower): () => void {
 }
 
 /** Hears a gala's ticket boxes on connecting and after each change. The stream carries the gala watched last. */
-export function watchGala<Snapshot>(eventId: string, hear: (snapshot: Snapshot) => void): () => void {
+export function watchGala(eventId: string, hear: GalaWatcher['hear']): () => void {
   const watcher = { eventId, hear };
   watchers = [...watchers, watcher];
   reconnect();

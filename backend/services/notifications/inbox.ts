@@ -5,7 +5,7 @@ import { atomically, type Context } from '../../context';
 import { readPage } from '../../database/paging';
 import { announce } from '../../database/signals';
 import { deliverAll } from '../../notifications/deliver';
-import { asNotification } from '../../notifications/words';
+import { newReader } from '../../notifications/words';
 import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 
@@ -30,8 +30,9 @@ export async function readInbox(ctx: Context, actor: Actor, query: Notifications
     { by: ['seq'], direction: query.after === undefined ? 'desc' : 'asc' },
     query,
   );
+  const read = newReader();
   return {
-    items: items.map((row) => asNotification(row, actor.language)),
+    items: items.map((row) => read(row, actor.language)),
     next,
     ...(await inboxStateOf(ctx, actor.id)),
   };

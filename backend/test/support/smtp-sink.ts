@@ -11,7 +11,10 @@ export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
 export async function startSmtpSink() {
   const received: { to: string; mail: ParsedMail }[] = [];
   /** `holdUp` keeps the sender waiting for its answer until the promise that it gives is settled. */
-  const state = { refusing: false, holdUp: (_mail: ParsedMail): Promise<unknown> | undefined => undefined };
+  const state = {
+    refusing: false,
+    holdUp: (() => undefined) as (mail: ParsedMail) => Promise<unknown> | undefined,
+  };
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
