@@ -4,7 +4,7 @@ import { fighterFields, gymFields, newLicence } from '../backend/test/support/fi
 import { galaFields, promoterFields } from '../backend/test/support/galas';
 import { inboxOf } from '../backend/test/support/notifications';
 import { paidOrder } from '../backend/test/support/orders';
-import { expect, expectAccessible, ok, shown, signIn, smallPhone, test } from './support';
+import { button, expect, expectAccessible, ok, shown, signIn, smallPhone, test } from './support';
 import type { Person, Site } from './support/site';
 
 async function aGala(site: Site) {
@@ -42,7 +42,6 @@ async function listenAs(page: Page, person: Person, path: string) {
 
 const sendTest = (person: Person, subject = 'fighter_joined') =>
   ok(person.post(`/me/notification-prefs/${subject}/test`));
-const bell = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const toast = (page: Page, name: RegExp) => page.getByRole('status').getByRole('button', { name });
 
 test.use({ mode: 'serve' });
@@ -74,7 +73,7 @@ test.describe('with permission', () => {
     // Messages come in order, so once a later one is here, the payment's never will be.
     await page.getByRole('button', { name: 'Send me a test' }).click();
     await expect(toast(page, /^New match/)).toBeVisible();
-    await expect(bell(page, 'Notifications, 1 unread')).toBeVisible();
+    await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
     expect(await inboxOf(buyer, 'payment')).toEqual([]);
   });
 
@@ -127,7 +126,7 @@ test('a coach hears of a cancelled bout, and a tap opens that bout in the right 
   const bout = await aBout(site);
   await ok(bout.coach.post('/me/roles', { role: 'promoter' }));
   await listenAs(page, bout.coach, '/promoter/galas');
-  await expect(bell(page, 'Notifications, 3 unread')).toBeVisible();
+  await expect(button(page, 'Notifications, 3 unread')).toBeVisible();
 
   await bout.cancel();
   await toast(page, /^Bout cancelled Noor Stolwijk vs Sanne Stolwijk is off/).click();
@@ -135,6 +134,16 @@ test('a coach hears of a cancelled bout, and a tap opens that bout in the right 
   await expect(shown(page, 'Cancelled', { exact: true }).first()).toBeVisible();
   await expect(page.getByRole('navigation').getByRole('link', { name: 'Roster' })).toBeVisible();
   await expect.poll(async () => (await inboxOf(bout.coach, 'bout_cancelled'))[0].readAt).not.toBeNull();
+});
+
+test('a mailed link to a bout opens it after sign-in', async ({ page, site }) => {
+  const { coach, id } = await aBout(site);
+  await page.goto(await site.mailedLink(coach.email, '/gym/matches'));
+  await page.getByLabel('E-mail').fill(coach.email);
+  await page.getByLabel('Password', { exact: true }).fill(coach.password);
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'Noor Stolwijk').first()).toBeVisible();
+  await expect(page).toHaveURL(`/gym/matches/${id}`);
 });
 
 test('reading in the inbox keeps in step with another device', async ({ page, newWindow, site }) => {
@@ -147,9 +156,9 @@ test('reading in the inbox keeps in step with another device', async ({ page, ne
 
   await page.getByRole('button', { name: /Sanne Stolwijk asks to join/ }).click();
   await expect(page).toHaveURL(/\/gym\/roster/);
-  await expect(bell(phone, 'Notifications, 2 unread')).toBeVisible();
+  await expect(button(phone, 'Notifications, 2 unread')).toBeVisible();
   await phone.getByRole('button', { name: 'Mark all read' }).click();
-  await expect(bell(page, 'Notifications')).toBeVisible();
+  await expect(button(page, 'Notifications')).toBeVisible();
 });
 
 test('what came while offline shows as one alert, and not again after a reload', async ({
@@ -170,7 +179,7 @@ test('what came while offline shows as one alert, and not again after a reload',
   await Promise.all([page.waitForResponse('**/api/live'), page.reload()]);
   await sendTest(person, 'suspension');
   await expect(toast(page, /./)).toHaveText(/Suspension/);
-  await expect(bell(page, 'Notifications, 3 unread')).toBeVisible();
+  await expect(button(page, 'Notifications, 3 unread')).toBeVisible();
 });
 
 test('with permission denied, Settings shows the e-mail switches and a hint', async ({

@@ -3,7 +3,7 @@ import type { Subject } from '@csm/contract/schemas/codes';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import type { BoutKind, GalaFacts } from '../database/tables/notifications';
+import type { BoutKind, GalaFacts } from '../database/tables/messages';
 import { fightersAndManagers, nameOf, type Hearer } from './audience';
 import { notify } from './notify';
 

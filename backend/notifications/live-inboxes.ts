@@ -2,7 +2,7 @@ import type { Language } from '@csm/contract/schemas/codes';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import type { NotificationRow } from '../database/tables/notifications';
+import type { NotificationRow } from '../database/tables/messages';
 import type { Actor } from '../services/accounts/actor';
 import { throttled } from '../support/refusal';
 import { repeat, type Stop } from '../support/repeat';

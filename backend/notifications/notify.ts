@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { announce } from '../database/signals';
-import type { Message } from '../database/tables/notifications';
+import type { Message } from '../database/tables/messages';
 
 export interface Notice {
   userId: string;

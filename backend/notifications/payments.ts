@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { announce } from '../database/signals';
-import type { OrderKind } from '../database/tables/notifications';
+import type { OrderKind } from '../database/tables/messages';
 import { notify } from './notify';
 
 /** What the order path already has in hand, so that the orders need no second read. */

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 
 import { atomically, type Context } from '../context';
 import type { GalaRow } from '../database/tables/galas';
-import type { Message } from '../database/tables/notifications';
+import type { Message } from '../database/tables/messages';
 import type { Actor } from '../services/accounts/actor';
 import { prefFor } from '../services/notifications/prefs';
 import { notify } from './notify';

@@ -3,7 +3,7 @@ import { dayAtVenue, formatAtVenue } from '@csm/contract/rules/venue-time';
 import type { Language, Subject } from '@csm/contract/schemas/codes';
 import type { Notification } from '@csm/contract/schemas/notifications';
 
-import type { Message, NotificationRow } from '../database/tables/notifications';
+import type { Message, NotificationRow } from '../database/tables/messages';
 import { textsIn } from '../support/texts';
 
 type Words = Pick<Notification, 'title' | 'body' | 'tag'>;

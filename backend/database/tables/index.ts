@@ -4,7 +4,7 @@ import type { FighterTables } from './fighters';
 import type { GalaTables } from './galas';
 import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
-import type { NotificationTables } from './notifications';
+import type { NotificationTables } from './messages';
 import type { SalesTables } from './sales';
 import type { StatementTables } from './statements';
 

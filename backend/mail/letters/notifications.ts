@@ -1,7 +1,7 @@
 import { links } from '@csm/contract/rules/links';
 import type { Subject } from '@csm/contract/schemas/codes';
 
-import type { Message } from '../../database/tables/notifications';
+import type { Message } from '../../database/tables/messages';
 import { wordsFor } from '../../notifications/words';
 import { prefFor } from '../../services/notifications/prefs';
 import { unsubscribePath } from '../../services/notifications/unsubscribe';

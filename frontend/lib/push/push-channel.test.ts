@@ -85,3 +85,15 @@ describe.each(Object.entries(channels))('the push channel %s', (_name, setUp) =>
     expect(heard).toEqual(subjects.filter((subject) => subject !== 'payment'));
   });
 });
+
+test.each([
+  ['', false],
+  ['local', true],
+])('a build with EXPO_PUBLIC_PUSH=%s has the local channel: %s', (setting, local) => {
+  process.env.EXPO_PUBLIC_PUSH = setting;
+  jest.isolateModules(() => {
+    const { pushChannel, localChannel } = jest.requireActual('./chosen-channel');
+    expect(pushChannel === localChannel).toBe(local);
+  });
+  delete process.env.EXPO_PUBLIC_PUSH;
+});
