@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, ok, shown, signIn, test } from './support';
+import { button, expect, expectAccessible, group, ok, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
 
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function choose(page: Page, fighter: string, action: string) {
@@ -99,7 +97,9 @@ test('a bout is edited, confirmed, flagged after a ban and cancelled', async ({ 
   await signIn(page, promoter, `/boards/${gala.id}`);
   await page.getByRole('tab', { name: 'Bouts' }).click();
   await button(page, 'Edit').click();
+  await expect(button(page, /^Confirm bout:/)).toBeVisible();
   await button(page, 'Swap corners').click();
+  await expect(button(page, /^Confirm bout:/)).toBeHidden();
   await field(page, 'Rounds').fill('5');
   await page.getByRole('switch', { name: 'Maximum weight' }).click();
   await button(page, 'Save').click();

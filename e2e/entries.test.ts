@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { silentMp3 } from '../backend/test/support/board';
-import { expect, expectAccessible, ok, shown, signIn, test } from './support';
+import { button, expect, expectAccessible, group, ok, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
-
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function uploadSong(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');

@@ -15,9 +15,10 @@ export async function lockBoard(tx: Context, eventId: string): Promise<GalaRow> 
   return gala;
 }
 
-export async function lockForEntries(tx: Context, eventId: string): Promise<GalaRow> {
+/** To a gym a draft does not exist. Its own board is told why with `ifDraft`. */
+export async function lockForEntries(tx: Context, eventId: string, ifDraft = absent): Promise<GalaRow> {
   const gala = await lockBoard(tx, eventId);
-  if (gala.status === 'draft') throw absent();
+  if (gala.status === 'draft') throw ifDraft();
   if (isPast(gala, tx.clock.now())) throw conflict('entries_closed');
   return gala;
 }

@@ -4,7 +4,7 @@ import { atomically, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { inviteGymsToGala } from '../invitations/invite-gyms';
 import { returnsAt, spend, type Allowance } from '../throttle/spend';
-import { lockBoard, lockForEntries } from './gala-guards';
+import { lockForEntries } from './gala-guards';
 
 const onceAWeek = (eventId: string): Allowance => ({
   key: `fighters wanted ${eventId}`,
@@ -18,8 +18,7 @@ export const nextWantedMailAt = (ctx: Context, eventId: string): Promise<string 
 
 export const mailFightersWanted = (ctx: Context, eventId: string): Promise<WantedMailReceipt> =>
   atomically(ctx, async (tx) => {
-    if ((await lockBoard(tx, eventId)).status === 'draft') throw conflict('gala_not_published');
-    await lockForEntries(tx, eventId);
+    await lockForEntries(tx, eventId, () => conflict('gala_not_published'));
     await spend(tx, onceAWeek(eventId));
     return { recipients: await inviteGymsToGala(tx, 'fightersWanted', eventId) };
   });

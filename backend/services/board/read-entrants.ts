@@ -44,9 +44,12 @@ export async function readEntrants(
     .where(chosen)
     .execute();
 
+  const byGala = new Map(galas.map(({ id }) => [id, [] as typeof rows]));
+  for (const row of rows) byGala.get(row.eventId)?.push(row);
+
   const entrants: Entrant[] = [];
   for (const gala of galas) {
-    const here = rows.filter(({ eventId }) => eventId === gala.id);
+    const here = byGala.get(gala.id) ?? [];
     const galaDay = dayAtVenue(gala.startsAt, gala.timeZone);
     // Today's papers say nothing about a gala that is over.
     const papers =

@@ -12,6 +12,7 @@ import { tiedTo } from '../../policies/board';
 import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
+import { galaOrder } from './gala-order';
 import { galasOf, lookUp, readEntrants, withIds } from './read-entrants';
 
 export const matchRow = (tx: Context, id: string): Promise<MatchRow> =>
@@ -48,7 +49,7 @@ async function describe(ctx: Context, rows: MatchRow[]): Promise<Match[]> {
 export const readMatch = async (ctx: Context, id: string): Promise<Match> =>
   lookUp(await describe(ctx, [await matchRow(ctx, id)]))(id);
 
-/** The bouts with one of the chosen registrations in a corner, each once, newest gala first. */
+/** The bouts with one of the chosen registrations in a corner, each once. */
 async function listMatches(ctx: Context, chosen: Expression<SqlBool>, page: PageQuery): Promise<Page<Match>> {
   const inCorner = (corner: 'redRegId' | 'blueRegId') =>
     ctx.db
@@ -59,10 +60,10 @@ async function listMatches(ctx: Context, chosen: Expression<SqlBool>, page: Page
   const { items, next } = await readPage(
     ctx.db
       .selectFrom('matches')
-      .innerJoin('events', 'events.id', 'matches.eventId')
+      .innerJoin(galaOrder(ctx), 'galas.id', 'matches.eventId')
       .selectAll('matches')
       .where('matches.id', 'in', inCorner('redRegId').unionAll(inCorner('blueRegId'))),
-    { by: ['events.startsAt', 'matches.createdAt', 'matches.id'], direction: 'desc' },
+    { by: ['galas.place', 'galas.id', 'matches.createdAt', 'matches.id'] },
     page,
   );
   return { items: await describe(ctx, items), next };

@@ -8,12 +8,12 @@ import { ANY_TIE, tiedTo, type Tie } from '../../policies/board';
 import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
+import { galaOrder } from './gala-order';
 import { galasOf, lookUp, readEntrants, withIds } from './read-entrants';
 
 const TICKETS_SOLD = sql`(select coalesce(sum(tickets), 0) from sales_by_link
   where sales_by_link.event_id = registrations.event_id and fighter_link_id = registrations.id)`;
 
-/** Newest gala first. */
 export async function listRegistrations(
   ctx: Context,
   actor: Actor,
@@ -22,7 +22,7 @@ export async function listRegistrations(
 ): Promise<Page<Registration>> {
   const visible = ctx.db
     .selectFrom('registrations')
-    .innerJoin('events', 'events.id', 'registrations.eventId')
+    .innerJoin(galaOrder(ctx), 'galas.id', 'registrations.eventId')
     .select(['registrations.id', 'eventId', 'history', 'linkCode', 'song'])
     .select(
       sql<
@@ -35,7 +35,7 @@ export async function listRegistrations(
     .where((eb) => eb.and({ 'registrations.id': id, eventId, gymId }));
   const { items, next } = await readPage(
     visible,
-    { by: ['events.startsAt', 'registrations.createdAt', 'registrations.id'], direction: 'desc' },
+    { by: ['galas.place', 'galas.id', 'registrations.createdAt', 'registrations.id'] },
     page,
   );
   const galas = await galasOf(ctx, items);

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { makeAccount, PASSWORD } from '../support/accounts';
@@ -33,7 +34,7 @@ describe('registrations', () => {
     expect(await idsAt(red.fighter, path)).toEqual([red.id]);
     expect(await idsAt(red.fighter, '/fighter/registrations')).toEqual([red.id]);
     expect(await idsAt(blue.gym, path)).toEqual([blue.id]);
-    for (const board of [promoter, matchmaker]) expect(await idsAt(board, path)).toEqual([blue.id, red.id]);
+    for (const board of [promoter, matchmaker]) expect(await idsAt(board, path)).toEqual([red.id, blue.id]);
     expect(await idsAt(stranger, path)).toEqual([]);
     expect(await refusal(blue.gym.get(`/registrations/${red.id}`))).toBe('404 not_found');
   });
@@ -82,6 +83,26 @@ describe('a bout', () => {
     const { items } = await ok(gym.get(`/gyms/${gym.gymId}/matches`));
     expect(items).toMatchObject([{ red: { gymId: gym.gymId }, blue: { gymId: gym.gymId } }]);
   });
+});
+
+it('lists the next gala first and finished ones last, across pages', async () => {
+  const gym = await makeGym(server);
+  const galas: string[] = [];
+  for (const days of [9, 1, 6, 2]) {
+    const at = await makeGala(server, promoter, {
+      startsAt: addDays(server.clock.now(), days).toISOString(),
+    });
+    await makeBout(server, promoter, at, { red: { gym } });
+    galas[days] = at.id;
+  }
+  server.clock.advance({ days: 4 });
+  for (const path of ['/registrations', `/gyms/${gym.gymId}/matches`]) {
+    const first = await ok(gym.get(`${path}?limit=3`));
+    const second = await ok(gym.get(`${path}?cursor=${first.next}`));
+    expect([...first.items, ...second.items].map(({ eventId }) => galas.indexOf(eventId))).toEqual([
+      6, 9, 2, 1,
+    ]);
+  }
 });
 
 it('closes the board to a matchmaker who is revoked', async () => {

@@ -14,6 +14,7 @@ import { useWording } from './use-wording';
 export function Corner({ corner, entrant }: { corner: CornerName; entrant: Entrant }): ReactNode {
   const { t } = useTranslation();
   const words = useWording();
+  const { weight } = useFormat();
   const tone = corner === 'red' ? 'danger' : 'info';
   return (
     <Panel role="group" aria-label={t(`board.${corner}`)} tone={tone} gap="xs" style={{ flexGrow: 1 }}>
@@ -21,8 +22,9 @@ export function Corner({ corner, entrant }: { corner: CornerName; entrant: Entra
         {t(`board.${corner}`)}
       </Text>
       <Text variant="card">{words.name(entrant)}</Text>
-      <Text variant="small">{entrant.gymName}</Text>
-      <Text variant="tiny">{words.build(entrant)}</Text>
+      <Text variant="tiny">{entrant.gymName}</Text>
+      <Text variant="label">{weight(entrant.weightKg)}</Text>
+      <Text variant="tiny">{words.build({ gender: entrant.gender, age: entrant.age })}</Text>
       <FitnessBadge entrant={entrant} />
     </Panel>
   );

@@ -7,7 +7,8 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Badge, Card, Checkbox, Row, Stack } from '@/components/common';
+import { Card, Checkbox, Row, Stack } from '@/components/common';
+import { BlockBadge } from '@/components/fighter/Standing';
 import { Form, SubmitButton, useForm } from '@/components/forms';
 import { Notice, Page, type PageProps, toast } from '@/components/shared';
 import { type EntryOutcome, useEnterFighters, useEntries } from '@/hooks/registrations';
@@ -58,6 +59,12 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
       category: event.categories.find((category) => category === style) ?? event.categories[0],
     }) as Selected;
 
+  const entered = new Map(
+    entries.filter(({ state }) => isOpen(state)).map((entry) => [entry.fighterId, entry]),
+  );
+  const stillToEnterFirst = [false, true].flatMap((done) =>
+    roster.filter(({ fighterId }) => entered.has(fighterId) === done),
+  );
   const refusedNames = roster
     .filter(({ fighterId }) => refused.some((refusal) => refusal.fighterId === fighterId))
     .map(nameOf)
@@ -84,10 +91,10 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
       {children}
       <Form form={form} guard>
         <Stack gap="sm">
-          {roster.map((fighter) => {
+          {stillToEnterFirst.map((fighter) => {
             const { fighterId, blockedBy } = fighter;
             const name = nameOf(fighter);
-            const entry = entries.find((other) => other.fighterId === fighterId && isOpen(other.state));
+            const entry = entered.get(fighterId);
             const place = fields.findIndex((field) => field.fighterId === fighterId);
             const reason = refused.find((refusal) => refusal.fighterId === fighterId)?.reason;
             return (
@@ -106,9 +113,7 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
                   </Stack>
                   {entry && <StateBadge state={entry.state} />}
                 </Row>
-                {blockedBy && !reason && (
-                  <Badge tone="danger" icon="gpp-bad" label={t(`codes.blockReason.${blockedBy}`)} />
-                )}
+                {blockedBy && !reason && <BlockBadge reason={blockedBy} />}
                 {!!reason && <Notice tone="danger" message={reason} />}
                 {place >= 0 && (
                   <TermFields

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Text } from '@/components/common';
 import { ListRow } from '@/components/shared';
+import { useLayout } from '@/components/theme';
 
 import { FitnessBadge, StateBadge } from './badges';
 import { useWording } from './use-wording';
@@ -18,12 +19,13 @@ interface FighterRowProps {
 export function FighterRow({ entrant, opponent, onActions }: FighterRowProps): ReactNode {
   const { t } = useTranslation();
   const words = useWording();
+  const { phone } = useLayout();
   const name = words.name(entrant);
   return (
-    <Card role="group" aria-label={name} gap="sm">
+    <Card role="group" aria-label={name}>
       <ListRow
         title={name}
-        subtitle={`${words.build(entrant)}\n${entrant.gymName}`}
+        subtitle={[words.build(entrant), entrant.gymName].join(phone ? '\n' : ' · ')}
         trailing={
           onActions && (
             <Button
@@ -35,16 +37,17 @@ export function FighterRow({ entrant, opponent, onActions }: FighterRowProps): R
             />
           )
         }
-      />
-      <Row wrap>
-        <StateBadge state={entrant.state} />
-        {opponent && (
-          <Text variant="small" tone="muted">
-            {t('board.against', { name: words.name(opponent) })}
-          </Text>
-        )}
-        <FitnessBadge entrant={entrant} />
-      </Row>
+      >
+        <Row wrap>
+          <StateBadge state={entrant.state} />
+          {opponent && (
+            <Text variant="small" tone="muted">
+              {t('board.against', { name: words.name(opponent) })}
+            </Text>
+          )}
+          <FitnessBadge entrant={entrant} />
+        </Row>
+      </ListRow>
     </Card>
   );
 }

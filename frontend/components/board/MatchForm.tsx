@@ -13,7 +13,7 @@ import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Grid, Row, Stack } from '@/components/common';
+import { Button, type ButtonProps, Card, Grid, Row, Stack } from '@/components/common';
 import { Form, NumberField, Select, SubmitButton, ToggleField, useForm } from '@/components/forms';
 import { Notice, Page, type PageProps, toast } from '@/components/shared';
 import { useSaveMatch } from '@/hooks/matches';
@@ -49,8 +49,8 @@ interface MatchFormProps {
   free?: Entrant[];
   red?: Entrant;
   onSaved: () => void;
-  /** Shown under the form while it holds no unsaved change. */
-  children?: ReactNode;
+  /** In Save's place while nothing is changed. */
+  actions?: (ButtonProps | false)[];
 }
 
 export function MatchForm({
@@ -60,7 +60,7 @@ export function MatchForm({
   free,
   red: first,
   onSaved,
-  children,
+  actions,
 }: MatchFormProps): ReactNode {
   const { t } = useTranslation();
   const { weight } = useFormat();
@@ -131,11 +131,15 @@ export function MatchForm({
     );
   }
 
+  const foot =
+    actions && !isDirty ? (
+      <Row wrap>{actions.map((action) => action && <Button key={action.label} grow {...action} />)}</Row>
+    ) : (
+      <SubmitButton form={form} label={t(bout ? 'common.save' : 'board.match.propose')} />
+    );
+
   return (
-    <Page
-      {...page}
-      foot={<SubmitButton form={form} label={t(bout ? 'common.save' : 'board.match.propose')} />}
-    >
+    <Page {...page} foot={foot}>
       <Form form={form} guard>
         <Card>
           {free && (
@@ -194,7 +198,6 @@ export function MatchForm({
           />
           {!!warnings && <Notice tone="warning" message={warnings} />}
         </Card>
-        {!isDirty && children}
       </Form>
     </Page>
   );

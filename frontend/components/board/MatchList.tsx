@@ -25,7 +25,7 @@ export function MatchList({ query, empty, onOpen }: MatchListProps): ReactNode {
         <BoutCard
           bout={match}
           title={match.event.name}
-          subtitle={`${venueTime(match.event.startsAtLocal)} · ${match.event.city}`}
+          subtitle={venueTime(match.event.startsAtLocal)}
           onPress={() => onOpen(match.id)}
         />
       )}

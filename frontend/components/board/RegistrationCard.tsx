@@ -15,14 +15,14 @@ interface RegistrationCardProps extends ComponentProps<typeof RecordCard> {
 
 export function RegistrationCard({ entry, ...card }: RegistrationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { weight, day } = useFormat();
+  const { weight } = useFormat();
   const words = useWording();
   return (
     <RecordCard
       role={card.onPress ? 'button' : 'group'}
       aria-label={card.onPress ? undefined : words.name(entry)}
       title={words.name(entry)}
-      subtitle={`${entry.event.name} · ${day(entry.event.startsAtLocal)}`}
+      subtitle={entry.event.name}
       trailing={<StateBadge state={entry.state} />}
       facts={[
         { caption: t(`codes.category.${entry.category}`), value: t(`codes.class.${entry.class}`) },

@@ -31,7 +31,7 @@ export function BoutBadge({ status }: { status: MatchStatus }): ReactNode {
 /** Draws nothing for a fighter whose papers are in order. */
 export function FitnessBadge({ entrant }: { entrant: Entrant }): ReactNode {
   const { t } = useTranslation();
-  if (!entrant.eligible) return <Badge tone="danger" icon="gpp-bad" label={t('board.notEligible')} />;
+  if (!entrant.eligible) return <Badge tone="danger" icon="block" label={t('board.notEligible')} />;
   return (
     entrant.licenceRunsOut && <Badge tone="warning" icon="timelapse" label={t('board.licenceRunsOut')} />
   );

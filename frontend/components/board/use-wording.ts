@@ -9,7 +9,7 @@ interface Wording {
   /** `Kickboxing · B class` */
   division: (terms: Pick<Entrant, 'category' | 'class'>) => string;
   /** `70.2 kg · Male · 24 years` */
-  build: (person: Pick<Entrant, 'gender' | 'age'> & { weightKg: number | null }) => string;
+  build: (person: Pick<Entrant, 'gender' | 'age'> & { weightKg?: number | null }) => string;
   /** A sentence a line. */
   warnings: (warnings: BoutWarning[], bout: Record<CornerName, Entrant>) => string;
 }

@@ -28,7 +28,7 @@ export function Registrations({ navigation }: ScreenProps<'Registrations'>): Rea
           <RegistrationCard
             entry={entry}
             title={entry.event.name}
-            subtitle={`${venueTime(entry.event.startsAtLocal)} · ${entry.event.city}`}
+            subtitle={venueTime(entry.event.startsAtLocal)}
             onPress={() => navigation.navigate('RegistrationDetail', { registrationId: entry.id })}
           />
         )}

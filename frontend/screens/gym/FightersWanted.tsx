@@ -74,7 +74,7 @@ export function FightersWanted({ route, navigation }: ScreenProps<'FightersWante
           >
             <Row justify="between">
               <Text variant="small" tone="muted">
-                {`${fighter.event.name} · ${day(fighter.event.startsAtLocal)}`}
+                {`${fighter.event.name}\n${day(fighter.event.startsAtLocal)}`}
               </Text>
               <Button
                 small

@@ -94,7 +94,7 @@ export function Board({ route, navigation }: ScreenProps<'Board'>): ReactNode {
           <>
             {status && !open && <Notice tone="neutral" message={t(`board.board.closed.${status}`)} />}
             {blocked > 0 && (
-              <Notice tone="warning" icon="gpp-bad" message={t('board.board.blocked', { count: blocked })} />
+              <Notice tone="warning" icon="block" message={t('board.board.blocked', { count: blocked })} />
             )}
             <Segments
               label={t('board.board.title')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { BoutCard } from '@/components/board/BoutCard';
 import { MatchForm } from '@/components/board/MatchForm';
 import { useBoutActions } from '@/components/board/use-board-actions';
-import { Button, Row } from '@/components/common';
 import { FormPage, Page } from '@/components/shared';
 import { useBoard } from '@/hooks/board';
 import { useMatch } from '@/hooks/matches';
@@ -52,11 +51,13 @@ function SavedBout({ matchId, onSaved }: { matchId: string; onSaved: () => void 
           );
         }
         return (
-          <MatchForm page={page} event={match.event} bout={match} onSaved={onSaved}>
-            <Row wrap>
-              {actionsFor(match).map((action) => action && <Button key={action.label} grow {...action} />)}
-            </Row>
-          </MatchForm>
+          <MatchForm
+            page={page}
+            event={match.event}
+            bout={match}
+            onSaved={onSaved}
+            actions={actionsFor(match)}
+          />
         );
       }}
     </FormPage>
