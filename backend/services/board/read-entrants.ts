@@ -1,13 +1,16 @@
 import { ageOn } from '@csm/contract/rules/age';
+import { eligibilityOf } from '@csm/contract/rules/eligibility';
+import { dayInUtc } from '@csm/contract/rules/expiry';
 import { statusAt } from '@csm/contract/rules/gala-phase';
 import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { toKg } from '@csm/contract/rules/weight';
 import type { Entrant } from '@csm/contract/schemas/registrations';
+import { subDays } from 'date-fns/subDays';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import { eligibilityFor, type NamedEligibility } from '../fighters/eligibility';
+import { papersOf } from '../fighters/papers';
 
 export const withIds = (ids: string[]): Expression<SqlBool> => sql`registrations.id = any(${ids})`;
 
@@ -28,7 +31,7 @@ export const galasOf = (ctx: Context, rows: { eventId: string }[]): Promise<Gala
     .where('id', '=', sql<string>`any(${[...new Set(rows.map(({ eventId }) => eventId))]})`)
     .execute();
 
-/** The chosen registrations, all at these galas, with their person, gym and fitness to fight. */
+/** Those chosen registrations that are at these galas, with their person, gym and fitness to fight. */
 export async function readEntrants(
   ctx: Context,
   galas: GalaRow[],
@@ -39,37 +42,50 @@ export async function readEntrants(
     .innerJoin('gyms', 'gyms.id', 'registrations.gymId')
     .leftJoin('fighters', 'fighters.id', 'registrations.fighterId')
     .select(['registrations.id', 'registrations.class', 'registrations.weightTenths', 'gyms.name as gymName'])
-    .select(['eventId', 'fighterId', 'gymId', 'category', 'state', 'matchId', 'gender', 'birthDate'])
+    .select([
+      'eventId',
+      'fighterId',
+      'gymId',
+      'category',
+      'state',
+      'matchId',
+      'gender',
+      'birthDate',
+      'passport',
+    ])
     .select(sql<string | null>`first_name || ' ' || last_name`.as('name'))
     .where(chosen)
     .execute();
 
-  const byGala = new Map(galas.map(({ id }) => [id, [] as typeof rows]));
-  for (const row of rows) byGala.get(row.eventId)?.push(row);
-
-  const entrants: Entrant[] = [];
-  for (const gala of galas) {
-    const here = byGala.get(gala.id) ?? [];
-    const galaDay = dayAtVenue(gala.startsAt, gala.timeZone);
+  const now = ctx.clock.now();
+  // Yesterday in UTC is no later than today at any venue.
+  const papers = await papersOf(
+    ctx,
+    rows.map(({ passport }) => passport),
+    dayInUtc(subDays(now, 1)),
+  );
+  const days = new Map(
+    galas.map((gala) => [
+      gala.id,
+      {
+        today: dayAtVenue(now, gala.timeZone),
+        galaDay: dayAtVenue(gala.startsAt, gala.timeZone),
+        coming: statusAt(gala, now) === 'published',
+      },
+    ]),
+  );
+  return rows.flatMap(({ birthDate, weightTenths, passport, ...row }) => {
+    const at = days.get(row.eventId);
+    if (!at) return [];
     // Today's papers say nothing about a gala that is over.
-    const papers =
-      statusAt(gala, ctx.clock.now()) === 'published'
-        ? await eligibilityFor(
-            ctx,
-            here.flatMap(({ fighterId }) => fighterId ?? []),
-            gala,
-          )
-        : new Map<string, NamedEligibility>();
-    for (const { birthDate, weightTenths, ...row } of here) {
-      const fitness = papers.get(row.fighterId ?? '');
-      entrants.push({
-        ...row,
-        weightKg: toKg(weightTenths),
-        age: birthDate === null ? null : ageOn(birthDate, galaDay),
-        eligible: !fitness?.blockedBy,
-        licenceRunsOut: fitness?.licenceRunsOut ?? false,
-      });
-    }
-  }
-  return entrants;
+    const fitness =
+      at.coming && row.fighterId ? eligibilityOf(papers.get(passport) ?? null, at.today, at.galaDay) : null;
+    return {
+      ...row,
+      weightKg: toKg(weightTenths),
+      age: birthDate === null ? null : ageOn(birthDate, at.galaDay),
+      eligible: !fitness?.blockedBy,
+      licenceRunsOut: fitness?.licenceRunsOut ?? false,
+    };
+  });
 }

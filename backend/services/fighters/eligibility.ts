@@ -11,7 +11,7 @@ interface Scheduled {
   timeZone: string;
 }
 
-export type NamedEligibility = Eligibility & { name: string };
+type NamedEligibility = Eligibility & { name: string };
 
 /** Whether each fighter may fight at the gala, by fighter id, in two queries however many they are. */
 export async function eligibilityFor(
