@@ -12,7 +12,7 @@ import { openWallet } from '@/store/wallet';
 
 import { restoreSession } from './session';
 
-// When a language cannot be downloaded, the app goes on in the one that it has.
+// When another language cannot be downloaded, the app goes on in the one that it has.
 const speak = ({ language }: Preferences): Promise<void> => showLanguage(language).catch(() => undefined);
 
 const isSomeoneElse = (stored: string | null): boolean =>
@@ -24,7 +24,7 @@ export async function startUp(): Promise<void> {
   watchConnection();
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   await Promise.all([restoreSession(), usePreferences.persist.rehydrate(), openWallet()]);
-  await speak(usePreferences.getState());
+  await showLanguage(usePreferences.getState().language);
   usePreferences.subscribe((preferences) => void speak(preferences));
   reloadWhenStoredElsewhere(sessionKey, isSomeoneElse);
   void reportSignOut();

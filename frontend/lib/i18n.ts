@@ -1,6 +1,5 @@
 import './intl-polyfills';
 
-import english from '@csm/contract/locales/en/app';
 import type { TextKey } from '@csm/contract/locales/text-key';
 import { languages, type Language } from '@csm/contract/schemas/codes';
 import type { Locale } from 'date-fns';
@@ -9,8 +8,10 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { firstTexts } from './first-texts';
+
 /** The key of any text of the app, for tables that name a text before it is translated. */
-export type AppText = TextKey<typeof english>;
+export type AppText = TextKey<typeof firstTexts>;
 
 declare module 'i18next' {
   // One flat union of keys spares the compiler a walk through the whole tree at every call of `t`.
@@ -21,7 +22,7 @@ declare module 'i18next' {
 }
 
 const fetchLanguage: Record<Language, () => Promise<[{ default: object }, Locale]>> = {
-  en: async () => [{ default: english }, enGB],
+  en: () => Promise.all([import('@csm/contract/locales/en/app'), enGB]),
   nl: () =>
     Promise.all([import('@csm/contract/locales/nl/app'), import('date-fns/locale/nl').then((m) => m.nl)]),
   de: () =>
@@ -39,7 +40,7 @@ export const i18n = createInstance().use(initReactI18next);
 void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: english } },
+  resources: { en: { translation: firstTexts } },
   initAsync: false,
   // React escapes what it shows.
   interpolation: { escapeValue: false },
