@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { queryClient } from '@/lib/query-cache';
+import { anAccount, signIn } from '@/test/accounts';
+import { renderPart } from '@/test/render';
+import { server } from '@/test/server';
+
+import { FighterProfile } from './FighterProfile';
+
+jest.mock('expo-image-picker');
+
+const gym = { id: '0d7c2f7e-3b7a-4f0e-8a55-5c1b2a3d4e5f', name: 'Dockside', state: 'pending' };
+const profile = {
+  ...{
+    firstName: 'Yara',
+    lastName: 'Stolwijk',
+    birthDate: '1999-04-17',
+    gender: 'f',
+    weightKg: 70.2,
+    class: 'b',
+  },
+  ...{
+    style: null,
+    licenceNumber: 'NL2401',
+    vaNumber: '',
+    photos: [],
+    gymId: gym.id,
+    gym,
+    passportLinked: true,
+  },
+};
+
+async function open(changes: object = {}) {
+  server.on('GET /fighter', { ...profile, ...changes });
+  server.on('PUT /fighter', profile);
+  await signIn(anAccount(['fighter']));
+  renderPart(<FighterProfile />);
+  await screen.findByText('Dockside');
+}
+
+test('a denied photo permission is explained, and leads to the settings', async () => {
+  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: false } as never);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await open();
+  fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+});
+
+test('a seventh photo is not offered', async () => {
+  await open({ photos: [1, 2, 3, 4, 5, 6].map((number) => `/api/photos/${number}.jpg`) });
+  expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Remove: Photo 6' }));
+  expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
+});
+
+test('saving a weight does not ask a gym again that said no in the meantime', async () => {
+  await open();
+  fireEvent.changeText(screen.getByLabelText('Weight'), '71,1');
+  server.on('GET /fighter', { ...profile, gymId: null, gym: null });
+  void queryClient.invalidateQueries();
+  await screen.findByText('No gym yet');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Saved');
+  const [{ body }] = server.callsTo('PUT /fighter');
+  expect([body.weightKg, body.gymId]).toEqual([71.1, undefined]);
+});
