@@ -3,7 +3,19 @@ import type { Page } from '@playwright/test';
 import { editGala } from '../backend/test/support/galas';
 import { paidOrder, placeOrder } from '../backend/test/support/orders';
 import { camt } from '../backend/test/support/statements';
-import { expect, expectAccessible, newAddress, ok, shown, signIn, test, wide, type Site } from './support';
+import {
+  button,
+  pickFile,
+  expect,
+  expectAccessible,
+  newAddress,
+  ok,
+  shown,
+  signIn,
+  test,
+  wide,
+  type Site,
+} from './support';
 import { group, press, topDialog } from './support/sales';
 import { openShop } from './support/shop';
 
@@ -119,7 +131,7 @@ test('orders are found whatever the case or accents, and paid or cancelled singl
   const tick = (number: string) => page.getByRole('checkbox', { name: `Select order ${number}` }).click();
   await signIn(page, promoter, '/promoter/orders');
 
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('CAGRI mull');
+  await page.getByLabel('Number, name or e-mail').fill('CAGRI mull');
   await expect(group(page, second)).toBeHidden();
   await press(page, `Mark paid: ${found}`);
   await press(page, 'Record payment');
@@ -152,10 +164,8 @@ test('a statement pays what it names, and the rest is assigned or dismissed', as
     { amount: '60', text: 'my tickets' },
     { amount: '500', text: 'sponsor' },
   ]);
-  async function upload(text: string) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose file')]);
-    await chooser.setFiles({ name: 'march.xml', mimeType: 'text/xml', buffer: Buffer.from(text) });
-  }
+  const upload = (text: string) =>
+    pickFile(page, button(page, 'Choose file'), 'march.xml', 'text/xml', Buffer.from(text));
   await signIn(page, promoter, '/promoter/statements');
 
   await upload('date;amount');

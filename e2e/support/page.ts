@@ -72,4 +72,5 @@ export async function pickFile(page: Page, opener: Locator, name: string, mimeTy
   await chooser.setFiles({ name, mimeType, buffer });
 }
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true });

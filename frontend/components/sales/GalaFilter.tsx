@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Select } from '@/components/forms';
@@ -13,7 +13,11 @@ interface GalaFilterProps {
 export function GalaFilter({ eventId, onChange }: GalaFilterProps): ReactNode {
   const { t } = useTranslation();
   const { day } = useFormat();
-  const { items } = useGalas();
+  const { items, hasNextPage, fetchNextPage } = useGalas();
+  // A select cannot ask for more as it scrolls.
+  useEffect(() => {
+    if (hasNextPage) void fetchNextPage();
+  }, [fetchNextPage, hasNextPage, items.length]);
   return (
     <Select
       label={t('orders.gala')}

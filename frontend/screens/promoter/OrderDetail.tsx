@@ -14,6 +14,7 @@ import { Fact, Loaded, Page } from '@/components/shared';
 import { usePromoterOrder } from '@/hooks/sales';
 import { useFormat } from '@/hooks/useFormat';
 import type { ScreenProps } from '@/navigation/types';
+import { NotFound } from '@/screens/shell/NotFound';
 
 function Summary({ order }: { order: PromoterOrder }): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +47,8 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
 export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactNode {
   const { t } = useTranslation();
   const query = usePromoterOrder(route.params.orderId);
+  // An order that this account bought from another promoter comes without its history.
+  if (query.data && !query.data.history) return <NotFound />;
   const title = query.data ? t('checkout.order', { number: query.data.number }) : t('common.nav.orders');
   return (
     <Page banner title={title} subtitle={query.data?.event.name} onRefresh={query.refetch}>
