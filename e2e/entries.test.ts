@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { silentMp3 } from '../backend/test/support/board';
-import { button, expect, expectAccessible, group, ok, shown, signIn, test } from './support';
+import { button, expect, expectAccessible, group, ok, pickFile, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
 
-async function uploadSong(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Upload song').click();
-  await (await chooser).setFiles({ name: 'song.mp3', mimeType: 'audio/mpeg', buffer });
-}
+const uploadSong = (page: Page, buffer: Buffer) =>
+  pickFile(page, button(page, 'Upload song'), 'song.mp3', 'audio/mpeg', buffer);
 
 test('check 5: a banned fighter is blocked with the ban message, and the others go through', async ({
   page,
@@ -32,6 +29,20 @@ test('check 5: a banned fighter is blocked with the ban message, and the others 
   await expect(group(page, 'Timo Vlietstra')).toContainText('Entered');
   const { items } = await ok(coach.get('/registrations'));
   expect(items).toMatchObject([{ name: 'Timo Vlietstra', weightKg: 68.4 }]);
+});
+
+test('an imported fighter is entered once their class and weight are filled in', async ({ page, site }) => {
+  const { coach, gala, importFighter } = await stageGala(site, 'Import Gala');
+  await importFighter('Joep Steenhuis');
+  await signIn(page, coach, `/gym/enter?eventId=${gala.id}`);
+  await page.getByRole('checkbox', { name: 'Joep Steenhuis' }).click();
+  await button(page, 'Register 1 fighter').click();
+  await expect(shown(page, 'Fill this in.')).toHaveCount(2);
+
+  await page.getByRole('combobox', { name: 'Class' }).selectOption('n');
+  await page.getByRole('textbox', { name: 'Weight' }).fill('81');
+  await button(page, 'Register 1 fighter').click();
+  await expect(button(page, 'Withdraw: Joep Steenhuis')).toBeVisible();
 });
 
 test('check 6: Withdraw and Restore leave three entries in the history', async ({ page, site }) => {

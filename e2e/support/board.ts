@@ -23,20 +23,23 @@ export async function stageGala(site: Site, name: string) {
   );
   const { id: gymId } = await ok(coach.post('/gyms', gymFields));
 
+  async function savePassport(fullName: string, changes: object = {}) {
+    const [firstName, lastName] = fullName.split(' ');
+    const fields = { ...passport, firstName, lastName, licenceNumber: newLicence(), ...changes };
+    await ok(operator.post('/operator/passports', fields));
+    return fields;
+  }
+
+  /** From the registry, and so without an account, a class or a weight. */
+  async function importFighter(fullName: string) {
+    await ok(operator.put(`/operator/gyms/${gymId}/certification`, { certifiedUntil: '2099-01-01' }));
+    await ok(coach.post(`/gyms/${gymId}/roster/import`, await savePassport(fullName)));
+  }
+
   /** With an account and a passport, on the gym's roster. */
   async function addFighter(fullName: string, weightKg = 70, changes: object = {}) {
-    const [firstName, lastName] = fullName.split(' ');
-    const fields = {
-      ...passport,
-      firstName,
-      lastName,
-      licenceNumber: newLicence(),
-      weightKg,
-      class: 'b',
-      ...changes,
-    };
+    const fields = await savePassport(fullName, { weightKg, class: 'b', ...changes });
     const fighter = await site.makeAccount({ role: 'fighter', verified: false });
-    await ok(operator.post('/operator/passports', fields));
     const { id } = await ok(fighter.put('/fighter', { ...fields, gymId }));
     await ok(coach.post(`/gyms/${gymId}/roster/${id}/confirm`));
     return Object.assign(fighter, { fighterId: id as string, fields });
@@ -61,5 +64,5 @@ export async function stageGala(site: Site, name: string) {
       }),
     );
 
-  return { promoter, coach, gala, gymId, addFighter, enter, pair, ban };
+  return { promoter, coach, gala, importFighter, addFighter, enter, pair, ban };
 }

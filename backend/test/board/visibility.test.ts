@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { makeAccount, PASSWORD } from '../support/accounts';
 import { makeBout, makeEntry, makeMatchmaker, pair } from '../support/board';
 import { ok, refusal, type Client } from '../support/client';
-import { makeGym, type TestGym } from '../support/fighters';
+import { makeGym } from '../support/fighters';
 import { makeGala, makePromoter } from '../support/galas';
 import { paidOrder } from '../support/orders';
 import { useServer } from '../support/server';
