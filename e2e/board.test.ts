@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, expectAccessible, group, ok, shown, signIn, test } from './support';
+import { button, expect, expectAccessible, ok, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+import { field } from './support/sign-in';
+import { group } from './support/sales';
 
 async function choose(page: Page, fighter: string, action: string) {
   await button(page, `Actions: ${fighter}`).click();

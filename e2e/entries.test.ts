@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { silentMp3 } from '../backend/test/support/board';
-import { button, expect, expectAccessible, group, ok, pickFile, shown, signIn, test } from './support';
+import { button, expect, expectAccessible, ok, pickFile, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
+import { group } from './support/sales';
 
 const uploadSong = (page: Page, buffer: Buffer) =>
   pickFile(page, button(page, 'Upload song'), 'song.mp3', 'audio/mpeg', buffer);

@@ -28,10 +28,6 @@ export async function signIn(
 export const shown = (page: Page, text: string | RegExp, options?: { exact: boolean }) =>
   page.getByText(text, options).filter({ visible: true });
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-
-export const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-
 export const menuLink = (page: Page, name: string) =>
   page.getByRole('navigation').getByRole('link', { name, exact: true });
 
