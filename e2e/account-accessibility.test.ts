@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { gymFields } from '../backend/test/support/fighters';
-import { expect, expectAccessible, newAddress, ok, PASSWORD, signIn, test, wide } from './support';
-import { button, expectTitle, field, tabTo } from './support/sign-in';
+import { button, expect, expectAccessible, newAddress, ok, PASSWORD, signIn, test, wide } from './support';
+import { expectTitle, field, tabTo } from './support/sign-in';
 
 test.use({ mode: 'serve' });
 
@@ -37,7 +37,11 @@ function doubleText() {
     Object.assign(element.style, { fontSize: `${2 * size}px`, lineHeight: `${2 * line}px` });
   return texts
     .map(({ element }) => element)
-    .filter((element) => element.closest('main') && element.scrollWidth > element.clientWidth + 1)
+    .filter(
+      (element) =>
+        element.closest('main') &&
+        (element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight * 1.5),
+    )
     .map((element) => element.textContent);
 }
 

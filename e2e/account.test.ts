@@ -1,8 +1,19 @@
 import { gymFields } from '../backend/test/support/fighters';
 import { placeOrder } from '../backend/test/support/orders';
-import { expect, expectAccessible, menuLink, newAddress, ok, PASSWORD, shown, signIn, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  menuLink,
+  newAddress,
+  ok,
+  PASSWORD,
+  shown,
+  signIn,
+  test,
+} from './support';
 import { openShop } from './support/shop';
-import { button, expectTitle, field, sendCredentials } from './support/sign-in';
+import { expectTitle, field, sendCredentials } from './support/sign-in';
 
 test.use({ mode: 'serve' });
 

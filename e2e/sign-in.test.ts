@@ -1,5 +1,15 @@
-import { expect, expectAccessible, menuLink, newAddress, PASSWORD, shown, signIn, test } from './support';
-import { button, expectTitle, field, sendCredentials } from './support/sign-in';
+import {
+  button,
+  expect,
+  expectAccessible,
+  menuLink,
+  newAddress,
+  PASSWORD,
+  shown,
+  signIn,
+  test,
+} from './support';
+import { expectTitle, field, sendCredentials } from './support/sign-in';
 
 test.use({ mode: 'serve' });
 

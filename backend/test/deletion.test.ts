@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { uploadPath } from '../services/uploads/store-upload';
 import { picture } from './access/table';
-import { makeOperator, PASSWORD } from './support/accounts';
+import { makeOperator, newAddress, PASSWORD } from './support/accounts';
 import { makeBout, makeEntry } from './support/board';
 import { ok, refusal, type Client } from './support/client';
 import { makeFighter, makeGym } from './support/fighters';
@@ -35,6 +35,13 @@ describe('deleting an account', () => {
     expect((await logIn(server, person.email)).status).toBe(401);
     await server.mail.waitFor(person.email, /was deleted/);
     expect((await signUp(server, { email: person.email })).user.id).not.toBe(person.user.id);
+  });
+
+  it('and signing up again, over and over, does not flood an address that was never confirmed', async () => {
+    const email = newAddress();
+    for (let round = 0; round < 12; round++) await ok(leave(await signUp(server, { email })));
+    await server.mailSent();
+    expect(server.mail.to(email).filter(({ subject }) => subject?.includes('deleted'))).toHaveLength(5);
   });
 
   it('removes the profile, photos and own records, and leaves official records in the registry', async () => {

@@ -1,7 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 export const expectTitle = (page: Page, name: string) =>

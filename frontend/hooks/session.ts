@@ -73,11 +73,12 @@ export function switchLanguage(language: Language): void {
 }
 
 /** Keeps the snapshot fresh: at start, on return to the app and when the connection is back. */
-export function useAccountUpkeep(): void {
+export function useAccountUpkeep(refetchInterval?: number): void {
   const accountId = useAccount()?.id;
   useQuery({
     queryKey: [...accountKey, accountId],
     enabled: accountId !== undefined,
+    refetchInterval,
     meta: { stored: false },
     async queryFn() {
       const account = await readAccount();

@@ -6,6 +6,7 @@ import { invalid } from '../../support/refusal';
 import { spend } from '../throttle/spend';
 import { asAccount, type Actor } from './actor';
 import { lockOwnAccount } from './lock-account';
+import { mayBeMailed } from './may-be-mailed';
 import { confirmPassword } from './passwords';
 import { emailTaken } from './sign-up';
 import { askToConfirm } from './verify-email';
@@ -26,7 +27,9 @@ export async function changeEmail(
       throw emailTaken();
     await tx.db.updateTable('users').set({ pendingEmail: email }).where('id', '=', user.id).execute();
     await askToConfirm(tx, user.id, email);
-    await queueMail(tx, 'emailChanging', [{ to: user.email, language: user.language, newEmail: email }]);
+    if (await mayBeMailed(tx, user)) {
+      await queueMail(tx, 'emailChanging', [{ to: user.email, language: user.language, newEmail: email }]);
+    }
     return asAccount(tx, { ...user, pendingEmail: email });
   });
 }

@@ -9,6 +9,7 @@ import { endSessions } from './end-sessions';
 import { forgiveGuesses } from './guesses';
 import { lockOwnAccount } from './lock-account';
 import { revokeMailedTokens } from './mailed-tokens';
+import { mayBeMailed } from './may-be-mailed';
 import { mustBeHardToGuess } from './password-strength';
 import { confirmPassword, hashPassword } from './passwords';
 
@@ -23,7 +24,9 @@ export async function replacePassword(
   await revokeMailedTokens(tx, user.id, 'reset');
   await revokeMailedTokens(tx, user.id, 'move');
   await forgiveGuesses(tx, user.email);
-  await queueMail(tx, 'passwordChanged', [{ to: user.email, language: user.language }]);
+  if (await mayBeMailed(tx, user)) {
+    await queueMail(tx, 'passwordChanged', [{ to: user.email, language: user.language }]);
+  }
   return tx.db
     .updateTable('users')
     .set({ passwordHash, pendingEmail: null })
@@ -39,7 +42,7 @@ export async function changePassword(
 ): Promise<void> {
   await confirmPassword(ctx, actor, password);
   await mustBeHardToGuess(newPassword, actor, 'newPassword');
-  // Each change mails a notice, and an unconfirmed address may be a stranger's.
+  // Each change mails a notice.
   await spend(ctx, { key: `password changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
   const passwordHash = await hashPassword(newPassword);
   await atomically(ctx, async (tx) =>

@@ -9,13 +9,15 @@ import { discardUploads } from '../uploads/discard-uploads';
 import type { Actor } from './actor';
 import { endSessions } from './end-sessions';
 import { lockOwnAccount } from './lock-account';
+import { mayBeMailed } from './may-be-mailed';
 import { confirmPassword } from './passwords';
 
 /** All or nothing: a refusal by any subject leaves the account as it was. Orders and invoices stay, detached. */
 export async function deleteAccount(ctx: Context, actor: Actor, password: string): Promise<void> {
   await confirmPassword(ctx, actor, password);
   const files = await atomically(ctx, async (tx) => {
-    const { id, email, language } = await lockOwnAccount(tx, actor);
+    const user = await lockOwnAccount(tx, actor);
+    const { id, email, language } = user;
     await retirePromoter(tx, actor);
     const fighter = await fighterOf(tx, actor);
     const songs = fighter ? await withdrawFighter(tx, fighter.id) : [];
@@ -24,7 +26,9 @@ export async function deleteAccount(ctx: Context, actor: Actor, password: string
 
     await endSessions(tx, id);
     await tx.db.deleteFrom('users').where('id', '=', id).execute();
-    await queueMail(tx, 'accountDeleted', [{ to: email, language }]);
+    if (await mayBeMailed(tx, user)) {
+      await queueMail(tx, 'accountDeleted', [{ to: email, language }]);
+    }
     return [...songs, ...photos];
   });
   await discardUploads(ctx, files);

@@ -41,7 +41,7 @@ export async function resetPassword(
       await clearPayoutDetails(tx, owner.id);
       await tx.db.updateTable('users').set({ emailVerified: true }).where('id', '=', owner.id).execute();
     }
-    const user = await replacePassword(tx, before, passwordHash);
+    const user = await replacePassword(tx, { ...before, emailVerified: true }, passwordHash);
     await restoreAllowance(tx, allowanceKey(user.email));
     return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
   });

@@ -7,6 +7,7 @@ import { queueMail } from '../../mail/queue-mail';
 import { conflict, type Refusal } from '../../support/refusal';
 import { spend } from '../throttle/spend';
 import { asAccount } from './actor';
+import { mayBeMailed } from './may-be-mailed';
 import { openSession, type Caller } from './open-session';
 import { mustBeHardToGuess } from './password-strength';
 import { hashPassword } from './passwords';
@@ -38,7 +39,9 @@ export async function signUp(
       .returningAll()
       .executeTakeFirstOrThrow()
       .catch(onViolation({ email_taken: emailTaken }));
-    await queueMail(tx, 'verifyEmail', [{ userId: user.id, to: email }]);
+    if (await mayBeMailed(tx, user)) {
+      await queueMail(tx, 'verifyEmail', [{ userId: user.id, to: email }]);
+    }
     return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
   });
 }

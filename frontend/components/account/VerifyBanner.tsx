@@ -36,5 +36,5 @@ export function VerifyBanner(): ReactNode {
 
 const useStyles = themed(({ tones }) => ({
   strip: { paddingLeft: space.lg, backgroundColor: tones.warning.wash },
-  text: { flexGrow: 1, flexBasis: 150, minWidth: 0, paddingVertical: space.xs },
+  text: { flexGrow: 1, flexBasis: 180, minWidth: 0, paddingVertical: space.xs },
 }));

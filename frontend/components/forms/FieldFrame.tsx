@@ -46,6 +46,7 @@ interface FieldFrameProps extends FieldLook {
   focused?: boolean;
   /** Whether the label has moved up to make room for a value. */
   raised: boolean;
+  multiline?: boolean;
   trailing?: ReactNode;
   /** Covers the whole box: the control of a field that opens a picker. */
   cover?: ReactNode;
@@ -62,6 +63,7 @@ export function FieldFrame({
   noteId,
   focused,
   raised,
+  multiline,
   trailing,
   cover,
   children,
@@ -89,8 +91,8 @@ export function FieldFrame({
           </View>
           {children}
           {!raised && (
-            <View aria-hidden style={styles.resting}>
-              <Text tone="muted" numberOfLines={1}>
+            <View aria-hidden style={[styles.resting, multiline && styles.restingHigh]}>
+              <Text tone="muted" numberOfLines={2}>
                 {label}
               </Text>
             </View>
@@ -118,7 +120,16 @@ export const useFieldStyles = themed(({ colors, tones }) => ({
   wrongRing: { boxShadow: `0 0 0 1.5px ${tones.danger.text}` },
   // The control reaches up under the label, so that a tap anywhere in the box lands on it.
   label: { paddingTop: space.sm, marginBottom: -space.xl, pointerEvents: 'none' },
-  resting: { position: 'absolute', top: space.lg, left: 0, right: 0, pointerEvents: 'none' },
+  resting: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  restingHigh: { top: space.lg, justifyContent: 'flex-start' },
   value: {
     ...typography.body,
     color: colors.text,

@@ -67,6 +67,7 @@ export function Input({
       {...look}
       noteId={noteId}
       focused={focused}
+      multiline={rest.multiline}
       raised={focused || !!rest.value}
       trailing={reveal || trailing || (!!unit && <Text tone="muted">{unit}</Text>)}
     >

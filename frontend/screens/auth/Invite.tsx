@@ -8,6 +8,7 @@ import { Button, Card } from '@/components/common';
 import { Empty, Loaded, Notice, Page } from '@/components/shared';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useAcceptInvitation, useInvitation } from '@/hooks/invitations';
+import { useAccountUpkeep } from '@/hooks/session';
 import { ApiError } from '@/lib/api-error';
 import { goHome, openLink } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
@@ -16,6 +17,8 @@ import { useAccount } from '@/store/session';
 function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  // The address may be confirmed in another window or on another device while this one waits.
+  useAccountUpkeep(account?.emailVerified ? undefined : 3000);
   const accept = useAcceptInvitation();
   const resend = useResendButton();
   const otherAccount = useOtherAccountButton(links.invite(token));
