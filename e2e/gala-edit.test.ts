@@ -45,6 +45,25 @@ test('leaving with changes asks first, by the back button and by a tab', async (
   expect((await saved()).city).toBe('Amsterdam');
 });
 
+test("the browser's own back button and closing its tab ask too", async ({ page, site }) => {
+  const { promoter } = await openShop(site);
+  await signIn(page, promoter, '/promoter/galas');
+  await button(page, 'New gala').click();
+  const onSale = page.getByRole('switch', { name: 'Sell tickets online' });
+  await onSale.press('Space');
+  await expect(onSale).not.toBeChecked();
+
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(onSale).not.toBeChecked();
+  await expect(page).toHaveURL(/galas\/edit/);
+
+  const question = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await question).type()).toBe('beforeunload');
+  await (await question).accept();
+});
+
 test("a conflicting save loses nobody's typing", async ({ page, site }) => {
   const { promoter, gala, saved } = await openEditor(page, site);
   await field(page, 'Gala name').fill('Harbour Grand Prix');

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pollDelay } from '@/hooks/buying';
 import { signOut } from '@/hooks/session';
+import { queryClient } from '@/lib/query-cache';
 import { useSession } from '@/store/session';
 import { keepOrder, openWallet, useWallet } from '@/store/wallet';
 import { anAccount, signIn } from '@/test/accounts';
@@ -94,7 +95,8 @@ test('an order that timed out is sent again with the same key, also when it took
     lines: [{ ticketTypeId: 'standing', qty: 1 }],
   });
   expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
-  await waitFor(() => expect(server.callsTo('GET /orders/first')[0].headers['Order-Secret']).toBe('hush'));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(server.callsTo('GET /orders/first')[0].headers['Order-Secret']).toBe('hush');
 });
 
 test("signing out takes the account's tickets off the device, and leaves what was bought as a guest", async () => {
