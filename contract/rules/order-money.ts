@@ -16,6 +16,8 @@ export const openStatuses = ['pending', 'paid', 'partially_refunded'] as const s
 export const isOpen = ({ status }: Pick<Balance, 'status'>): boolean =>
   openStatuses.some((open) => open === status);
 
+export const seatsOf = (lines: { qty: number }[]): number => sum(lines.map((line) => line.qty));
+
 /** What the promoter has in hand for this order. */
 export const inHand = (order: Balance): number => order.receivedCents - order.repaidCents;
 

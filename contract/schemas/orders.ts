@@ -20,6 +20,7 @@
 import { z } from 'zod';
 
 import { foldCode } from '../rules/folding';
+import { seatsOf } from '../rules/order-money';
 import { orderStatuses } from './codes';
 import { cents, emailAddress, id, instant, line, optionalLine, pageQuery, says, venueTime } from './common';
 import { eventDetail, eventFacts } from './events';
@@ -27,6 +28,7 @@ import { MAX_TICKET_TYPES } from './galas';
 
 export const MAX_PER_TYPE = 10;
 export const MAX_PER_TYPE_AT_BOX_OFFICE = 100;
+const MAX_SEATS = MAX_TICKET_TYPES * MAX_PER_TYPE;
 export const MAX_SELECTED_ORDERS = 500;
 
 export const paymentMethods = ['transfer', 'cash', 'card', 'complimentary', 'simulated'] as const;
@@ -71,7 +73,10 @@ export const orderInput = z.object({
 export type OrderInput = z.infer<typeof orderInput>;
 
 export const saleInput = z.object({
-  lines: linesOfAtMost(MAX_PER_TYPE_AT_BOX_OFFICE),
+  lines: linesOfAtMost(MAX_PER_TYPE_AT_BOX_OFFICE).refine(
+    (lines) => seatsOf(lines) <= MAX_SEATS,
+    says('tooManySeats'),
+  ),
   method: z.enum(paymentMethods).extract(['cash', 'card', 'complimentary']),
   buyerName: optionalLine(120).optional(),
   buyerEmail: z.preprocess(blankAsAbsent, emailAddress.optional()),
@@ -89,7 +94,7 @@ export type PaymentInput = z.infer<typeof paymentInput>;
 export const refundInput = z.object({
   amountCents: amount,
   /** The tickets to void. A full refund voids all. */
-  ticketIds: z.array(id.toLowerCase()).max(5000).optional(),
+  ticketIds: z.array(id.toLowerCase()).max(MAX_SEATS).optional(),
 });
 export type RefundInput = z.infer<typeof refundInput>;
 

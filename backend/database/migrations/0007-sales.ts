@@ -38,7 +38,8 @@ create index on orders (promoter_id, status, created_at, id) where status <> 'pa
 create index on orders (promoter_id, created_at, id) where owed_cents > 0;
 create index on orders (user_id, created_at, id) where user_id is not null;
 create index on orders (buyer_email);
-create index on orders (network, event_id) where network is not null;
+create index on orders (buyer_email) where status = 'pending' or total_cents = 0;
+create index on orders (network) where network is not null;
 create index on orders (expires_at) where status = 'pending';
 -- Every search reads the whole list of entries that are not merged yet, so it is kept short.
 create index on orders using gin (search gin_trgm_ops) with (gin_pending_list_limit = 512);

@@ -1,5 +1,6 @@
 import { isShopOpen } from '@csm/contract/rules/gala-phase';
 import { deadlinesFor } from '@csm/contract/rules/order-deadlines';
+import { seatsOf } from '@csm/contract/rules/order-money';
 import type { Language } from '@csm/contract/schemas/codes';
 import type { OrderInput, PlacedOrder } from '@csm/contract/schemas/orders';
 
@@ -9,7 +10,7 @@ import { absent, conflict, Refusal } from '../../support/refusal';
 import { readAttempts, remember, repeatedOrder, type Attempt } from './attempts';
 import { issueTickets } from './issue-tickets';
 import { known, type Ledger } from './ledger';
-import { openOrder, priceLines, readCredits, seatsOf, totalOf } from './new-order';
+import { openOrder, priceLines, readCredits, totalOf } from './new-order';
 import { inLedger } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';

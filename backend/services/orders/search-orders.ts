@@ -2,7 +2,7 @@ import { fold, foldCode } from '@csm/contract/rules/folding';
 import { orderNumberIn } from '@csm/contract/rules/order-codes';
 import type { Page } from '@csm/contract/schemas/common';
 import type { OrdersQuery, OrderSummary, OwedOrder, OwedQuery } from '@csm/contract/schemas/orders';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
@@ -18,6 +18,14 @@ const NOTHING = { items: [], next: null };
 /** The index needs three characters in a row. With the space before it, a shorter word finds the start of one. */
 const patternFor = (word: string): string =>
   `%${word.length < 3 ? ' ' : ''}${word.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** Thousands of buyers share a mail domain, so the index is asked only for what comes before it. */
+function holds(word: string): RawBuilder<boolean> {
+  const at = word.indexOf('@');
+  return at < 3
+    ? sql`search like ${patternFor(word)}`
+    : sql`search like ${patternFor(word.slice(0, at + 1))} and strpos(search, ${word}) > 0`;
+}
 
 function wordsIn(q: string): string[] {
   const code = foldCode(q);
@@ -57,7 +65,7 @@ export async function searchOrders(
   const sold = await ordersSoldBy(ctx, actor, eventId);
   if (!sold) return NOTHING;
   const matching = wordsIn(q).reduce(
-    (query, word) => query.where('search', 'like', patternFor(word)),
+    (query, word) => query.where(holds(word)),
     status ? sold.query.where('orders.status', '=', status) : sold.query,
   );
   const { items, next } = await readPage(matching, NEWEST_FIRST, page);

@@ -27,7 +27,7 @@ export async function readCaps(
   const { rows } = await sql<{ ordered: number; seated: number }>`
     select
       (select count(*) filter (where event_id = ${eventId} and network is not null)
-       from orders where buyer_email = buyer.address) as ordered,
+       from orders where buyer_email = buyer.address and (status = 'pending' or total_cents = 0)) as ordered,
       (select coalesce(sum(seats) filter (where event_id = ${eventId}), 0)
        from orders where network = buyer.network) as seated
     from unnest(${buyers.map((buyer) => buyer.buyerEmail)}::text[], ${buyers.map((buyer) => buyer.network)}::text[])

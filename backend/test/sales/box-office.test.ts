@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { addHours } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 
@@ -43,6 +45,12 @@ describe('a box-office sale', () => {
     });
     expect(await shop.revenues()).toEqual([0, 0]);
     expect((await server.mail.waitFor(buyerEmail, /Your tickets/)).attachments).toHaveLength(2);
+  });
+
+  it('is for at most 500 seats', async () => {
+    const lines = Array.from({ length: 6 }, () => ({ ticketTypeId: randomUUID(), qty: 100 }));
+
+    expect((await sell({ lines })).body.fields).toEqual({ lines: 'Sell at most 500 tickets at once.' });
   });
 
   it('cannot take held seats', async () => {
