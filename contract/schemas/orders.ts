@@ -32,7 +32,7 @@ const MAX_SEATS = MAX_TICKET_TYPES * MAX_PER_TYPE;
 export const MAX_SELECTED_ORDERS = 500;
 
 export const paymentMethods = ['transfer', 'cash', 'card', 'complimentary', 'simulated'] as const;
-export type PaymentMethod = (typeof paymentMethods)[number];
+export type MeansOfPayment = (typeof paymentMethods)[number];
 
 export const failureReasons = ['expired', 'declined'] as const;
 export type FailureReason = (typeof failureReasons)[number];

@@ -4,7 +4,7 @@ import type {
   OrderFacts,
   OrderLine,
   OrderStep,
-  PaymentMethod,
+  MeansOfPayment,
 } from '@csm/contract/schemas/orders';
 import type { Generated, Selectable } from 'kysely';
 
@@ -81,7 +81,7 @@ export interface SalesTables {
     id: string;
     orderId: string;
     amountCents: number;
-    method: PaymentMethod;
+    method: MeansOfPayment;
     payerName: string | null;
     payerIban: string | null;
     createdAt: Moment;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { statusAt } from '@csm/contract/rules/gala-phase';
 import { dueOn, inHand } from '@csm/contract/rules/order-money';
-import type { PaymentInput, PaymentMethod } from '@csm/contract/schemas/orders';
+import type { PaymentInput, MeansOfPayment } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
@@ -15,7 +15,7 @@ import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledge
 
 interface Payment {
   amountCents: number;
-  method: PaymentMethod;
+  method: MeansOfPayment;
   payerName?: string | null;
   payerIban?: string | null;
 }
@@ -85,7 +85,7 @@ export const payOrder = (
   );
 
 /** Pays each pending order what is still due on it, and says how many there were. */
-export const payInFull = (ctx: Context, refs: OrderRef[], method: PaymentMethod): Promise<number> =>
+export const payInFull = (ctx: Context, refs: OrderRef[], method: MeansOfPayment): Promise<number> =>
   changeOrders(ctx, refs, isPending, (ledger, order) =>
     receive(ledger, order, { amountCents: dueOn(order), method }),
   );
