@@ -163,6 +163,16 @@ describe('linking a passport', () => {
     expect(await linked(fighter, { lastName: 'De Ruiter' })).toBe(true);
   });
 
+  it('passes a corrected birth date on to the profile', async () => {
+    const fighter = await makeFighter(server);
+    await savePassport(server, { licenceNumber: fighter.licenceNumber, birthDate: '2011-04-17' });
+    expect(await ok(fighter.get('/fighter'))).toMatchObject({
+      birthDate: '2011-04-17',
+      passportLinked: true,
+    });
+    expect(await refusal(fighter.put('/fighter', fighterFields))).toBe('422 differs_from_passport');
+  });
+
   it('makes an account wait after ten wrong guesses, even with the right one, but still saves other changes', async () => {
     const licenceNumber = await savePassport(server);
     const guesser = await newcomer();
@@ -247,6 +257,15 @@ describe('claiming a profile that a gym imported', () => {
     );
     expect((await ok(owner.put('/fighter', { ...fighterFields, licenceNumber }))).id).toBe(fighterId);
     expect((await ok(owner.get('/fighter/records'))).items).toEqual([]);
+  });
+
+  it('does not hand the gym another passport that the profile moved on to', async () => {
+    const { licenceNumber, fighterId } = await imported();
+    const [fighter, another] = [await newcomer(), await savePassport(server)];
+    await ok(fighter.put('/fighter', { ...fighterFields, licenceNumber }));
+    await ok(fighter.put('/fighter', { ...fighterFields, licenceNumber: another }));
+    await ok((await makeOperator(server)).delete(`/operator/passports/${another}/claim`));
+    expect(await ok(fighter.get('/fighter'))).toMatchObject({ id: fighterId, passportLinked: false });
   });
 
   it('undone on a profile that no gym imported, only frees the passport', async () => {

@@ -43,7 +43,9 @@ async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: Fighte
   const { passport, imported } = await claimPassport(tx, userId, fields, own);
   if (imported && own) await mergeInto(tx, imported, own);
 
-  const columns = { ...fields, userId, passport };
+  // The gym imported a passport, so the profile is no longer its import once it holds another.
+  const importedBy = imported?.importedBy ?? (own?.passport === passport ? own.importedBy : null);
+  const columns = { ...fields, userId, passport, importedBy };
   const { id } = await tx.db
     .insertInto('fighters')
     .values({ ...columns, id: (imported ?? own)?.id, createdAt: tx.clock.now() })

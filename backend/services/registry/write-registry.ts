@@ -29,6 +29,11 @@ export const savePassports = (ctx: Context, passports: PassportInput[]): Promise
       passports,
     );
     await linkWaitingProfiles(tx);
+    // Age decides who may be paired, so a corrected birth date does not wait for the fighter or their gym.
+    await sql`update fighters set birth_date = passports.birth_date from passports
+              where passports.licence_number = fighters.passport and passports.birth_date <> fighters.birth_date`.execute(
+      tx.db,
+    );
   });
 
 export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void> =>

@@ -3,16 +3,14 @@ import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context';
 
-/** Copies name, birth date and gender from the registry to the chosen profiles that no account looks after. */
+/** Copies name and gender from the registry to the chosen profiles that no account looks after. */
 export async function copyFromRegistry(ctx: Context, chosen: Expression<boolean>): Promise<RosterRefresh> {
-  const registered = sql`(passports.first_name, passports.last_name, passports.birth_date, passports.gender)`;
+  const registered = sql`(passports.first_name, passports.last_name, passports.gender)`;
   const { numAffectedRows } = await sql`
-    update fighters set (first_name, last_name, birth_date, gender) = ${registered}
+    update fighters set (first_name, last_name, gender) = ${registered}
     from passports
     where passports.licence_number = fighters.passport and fighters.user_id is null and ${chosen}
-      and (fighters.first_name, fighters.last_name, fighters.birth_date, fighters.gender) <> ${registered}`.execute(
-    ctx.db,
-  );
+      and (fighters.first_name, fighters.last_name, fighters.gender) <> ${registered}`.execute(ctx.db);
   return { updated: Number(numAffectedRows) };
 }
 

@@ -63,19 +63,13 @@ export function GymCard({ control, saved }: GymCardProps): ReactNode {
   }
 
   return (
-    <Card
-      icon="fitness-center"
-      title={saved?.name ?? t('fighter.gym.none')}
-      subtitle={t('fighter.gym.hint')}
-      trailing={
-        saved &&
+    <Card icon="fitness-center" title={saved?.name ?? t('fighter.gym.none')} subtitle={t('fighter.gym.hint')}>
+      {saved &&
         (saved.state === 'active' ? (
           <Badge tone="accent" icon="check-circle" label={t('fighter.gym.active')} />
         ) : (
           <Badge tone="warning" icon="schedule" label={t('fighter.gym.pending')} />
-        ))
-      }
-    >
+        ))}
       {change.length > 0 && (
         <Notice
           message={change.join(' ')}

@@ -42,9 +42,9 @@ export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
   const facts = [
     t('gym.roster.age', { count: member.age }),
     t(`codes.gender.${member.gender}`),
-    member.weightKg && weight(member.weightKg),
+    member.weightKg === null ? null : weight(member.weightKg),
     member.class && t(`codes.class.${member.class}`),
-  ];
+  ].filter((fact) => fact !== null);
   const named = (label: string) => ({ label, 'aria-label': `${label}: ${name}`, writes: true });
 
   async function askToRemove(): Promise<void> {
@@ -66,7 +66,7 @@ export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
     >
       <ListRow
         title={name}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={facts.map((fact) => fact.replaceAll(' ', '\u00A0')).join(' · ')}
         leading={<Photo url={member.photos[0]} size={48} />}
         trailing={
           !pending && (
