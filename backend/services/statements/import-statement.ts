@@ -17,14 +17,14 @@ type Known = Credit & { fingerprint: string };
  * A credit is known by what it says, since overlapping downloads give one booking different statement ids. Identical
  * credits in one file are different transfers, and are numbered.
  */
-function fingerprinter(): (credit: Credit) => Known {
+function fingerprinter(promoterId: string): (credit: Credit) => Known {
   const seen = new Map<string, number>();
   return (credit) => {
     const { iban, bookedOn, amountCents, currency, payerIban, description, bankReference, endToEndId } =
       credit;
     const takenBack = credit.doubt === 'taken_back';
     const facts = [iban, bookedOn, amountCents, currency, payerIban, description, bankReference, endToEndId];
-    const digest = digestOf(JSON.stringify([...facts, takenBack]));
+    const digest = digestOf(JSON.stringify([promoterId, ...facts, takenBack]));
     const copy = (seen.get(digest) ?? 0) + 1;
     seen.set(digest, copy);
     return { ...credit, fingerprint: `${digest} ${copy}` };
@@ -48,7 +48,6 @@ async function keepNew(tx: Context, promoterId: string, credits: Known[]): Promi
   const stored = await tx.db
     .selectFrom('bankCredits')
     .select('fingerprint')
-    .where('promoterId', '=', promoterId)
     .where('fingerprint', '=', sql<string>`any(${credits.map(({ fingerprint }) => fingerprint)})`)
     .execute();
   const repeated = new Set(stored.map(({ fingerprint }) => fingerprint));
@@ -84,7 +83,7 @@ export async function importStatement(
   await mustBeOwnAccounts(ctx, promoterId, ibans);
 
   const outcome = { matched: 0, unmatched: 0, repeated: 0, takenBack: 0 };
-  const withFingerprint = fingerprinter();
+  const withFingerprint = fingerprinter(promoterId);
   for (let start = 0; start < credits.length; start += CREDITS_PER_TRANSACTION) {
     const part = credits.slice(start, start + CREDITS_PER_TRANSACTION).map(withFingerprint);
     for (const { reason } of await atomically(ctx, (tx) => keepNew(tx, promoterId, part))) {
