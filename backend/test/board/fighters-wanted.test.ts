@@ -51,6 +51,8 @@ describe('fighters wanted', () => {
     ['class=youth', [57]],
     ['gender=m', [71, 71, 84]],
     ['minAge=25&maxAge=25', [71, 71]],
+    ['minAge=26', [84]],
+    ['maxAge=24', [57]],
     ['minWeightKg=71&maxWeightKg=71', [71, 71]],
     ['maxWeightKg=70.9', [57]],
     ['minWeightKg=71.1', [84]],

@@ -3,7 +3,8 @@ import type { Registration } from '@csm/contract/schemas/registrations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Fact, RecordCard, toast } from '@/components/shared';
+import { Row, Text } from '@/components/common';
+import { CopyButton, RecordCard, toast } from '@/components/shared';
 import { absoluteUrl } from '@/lib/api-address';
 import { shareLink } from '@/lib/share-link';
 
@@ -31,7 +32,14 @@ export function LinkCard({ entry }: { entry: Registration }): ReactNode {
           },
       ]}
     >
-      {forSale && <Fact label={t('board.link.address')} value={url} copy />}
+      {forSale && (
+        <Row>
+          <Text selectable variant="small" tone="muted" style={{ flex: 1 }}>
+            {url}
+          </Text>
+          <CopyButton label={t('board.link.address')} text={url} />
+        </Row>
+      )}
     </RecordCard>
   );
 }

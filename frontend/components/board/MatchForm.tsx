@@ -175,10 +175,6 @@ export function MatchForm({
           )}
         </Card>
         <Card>
-          <TermFields
-            control={control}
-            offered={[...event.categories, ...(red ? [(bout ?? red).category] : [])]}
-          />
           <Grid minWidth={136}>
             <NumberField
               control={control}
@@ -197,6 +193,10 @@ export function MatchForm({
             hint={t('board.match.maxWeightHint')}
           />
           {!!warnings && <Notice tone="warning" message={warnings} />}
+          <TermFields
+            control={control}
+            offered={[...event.categories, ...(red ? [(bout ?? red).category] : [])]}
+          />
         </Card>
       </Form>
     </Page>

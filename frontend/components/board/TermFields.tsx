@@ -30,7 +30,7 @@ export function TermFields<Values extends FieldValues, Output>({
   const { classes } = useFighterOptions();
   const field = (name: string) => ({ control, name: `${under}${name}` as FieldPath<Values> });
   return (
-    <Grid minWidth={136}>
+    <Grid minWidth={150}>
       <SelectField {...field('category')} label={t('board.category')} options={categories} />
       <SelectField {...field('class')} label={t('board.class')} options={classes} />
       {weight && <NumberField {...field('weightKg')} digits={1} unit="kg" label={t('board.weight')} />}
