@@ -1,4 +1,5 @@
-import { basename, dirname } from 'node:path';
+import { basename, dirname, extname } from 'node:path';
+import { Readable } from 'node:stream';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -18,3 +19,22 @@ export const fileOf = (request: FastifyRequest): Buffer =>
 
 export const sendStoredFile = (reply: FastifyReply, path: string): FastifyReply =>
   reply.sendFile(basename(path), dirname(path), { cacheControl: false });
+
+const documentTypes: Record<string, string> = {
+  '.csv': 'text/csv; charset=utf-8',
+  '.pdf': 'application/pdf',
+  '.zip': 'application/zip',
+};
+
+/** Streams a document at the pace of its reader. The name must be ours, never a user's text. */
+export const sendDocument = (
+  reply: FastifyReply,
+  name: string,
+  content: AsyncIterable<string | Uint8Array>,
+): FastifyReply =>
+  reply
+    .headers({
+      'content-type': documentTypes[extname(name)],
+      'content-disposition': `attachment; filename="${name}"`,
+    })
+    .send(Readable.from(content, { objectMode: false }));

@@ -1,24 +1,12 @@
 import escape from 'escape-html';
 import type { SendMailOptions } from 'nodemailer';
 
+import { palette } from '../support/palette';
 import type { Settings } from '../support/settings';
 import { textsIn } from '../support/texts';
 import type { Block, Letter } from './letter';
 
-// The app's light palette. Mail programs need it inline.
-const ink = {
-  page: '#F3F7F4',
-  card: '#FFFFFF',
-  inset: '#EFF6EE',
-  line: '#E2E9E4',
-  text: '#16201A',
-  faint: '#5B6960',
-  accent: '#10B981',
-  onAccent: '#07130D',
-  accentText: '#047857',
-};
-
-const buttonStyle = `display:inline-block;padding:12px 20px;border:0;border-radius:12px;background:${ink.accent};color:${ink.onAccent};font:inherit;font-weight:800;text-decoration:none`;
+const buttonStyle = `display:inline-block;padding:12px 20px;border:0;border-radius:12px;background:${palette.accent};color:${palette.onAccent};font:inherit;font-weight:800;text-decoration:none`;
 
 const lines = (text: string): string => escape(text).replace(/\n/g, '<br>');
 
@@ -33,19 +21,19 @@ function asText(block: Block, base: string): string {
 
 function asHtml(block: Block, base: string): string {
   if ('text' in block) return `<p>${lines(block.text)}</p>`;
-  if ('note' in block) return `<p style="font-size:14px;color:${ink.faint}">${lines(block.note)}</p>`;
+  if ('note' in block) return `<p style="font-size:14px;color:${palette.faint}">${lines(block.note)}</p>`;
   if ('button' in block) {
     return `<p><a href="${escape(base + block.path)}" style="${buttonStyle}">${escape(block.button)}</a></p>`;
   }
   if ('link' in block) {
-    return `<p style="margin:4px 0;font-size:14px"><a href="${escape(base + block.path)}" style="color:${ink.accentText}">${escape(block.link)}</a></p>`;
+    return `<p style="margin:4px 0;font-size:14px"><a href="${escape(base + block.path)}" style="color:${palette.accentText}">${escape(block.link)}</a></p>`;
   }
   if ('facts' in block) {
     const rows = block.facts.map(
       ([label, value]) =>
-        `<tr><td style="padding:4px 12px 4px 0;color:${ink.faint}">${escape(label)}</td><td style="font-weight:700">${lines(value)}</td></tr>`,
+        `<tr><td style="padding:4px 12px 4px 0;color:${palette.faint}">${escape(label)}</td><td style="font-weight:700">${lines(value)}</td></tr>`,
     );
-    return `<table role="presentation" style="width:100%;margin:16px 0;padding:12px 16px;border-radius:12px;background:${ink.inset}">${rows.join('')}</table>`;
+    return `<table role="presentation" style="width:100%;margin:16px 0;padding:12px 16px;border-radius:12px;background:${palette.inset}">${rows.join('')}</table>`;
   }
   return `<p style="text-align:center"><img src="cid:${escape(block.filename)}" width="${block.width}" alt=""><br>${lines(block.caption)}</p>`;
 }
@@ -54,9 +42,9 @@ type Heading = Pick<Letter, 'language' | 'subject'>;
 
 const framed = ({ language, subject }: Heading, content: string): string =>
   `<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>` +
-  `<body style="margin:0;padding:20px;background:${ink.page};color:${ink.text};font:16px/24px 'Plus Jakarta Sans',Arial,sans-serif">` +
-  `<div role="main" style="max-width:520px;margin:0 auto;padding:24px;border:1px solid ${ink.line};border-radius:16px;background:${ink.card};overflow-wrap:anywhere">` +
-  `<div style="font-weight:800;color:${ink.accentText}">${escape(textsIn(language)('codes.appName'))}</div>` +
+  `<body style="margin:0;padding:20px;background:${palette.page};color:${palette.text};font:16px/24px 'Plus Jakarta Sans',Arial,sans-serif">` +
+  `<div role="main" style="max-width:520px;margin:0 auto;padding:24px;border:1px solid ${palette.line};border-radius:16px;background:${palette.card};overflow-wrap:anywhere">` +
+  `<div style="font-weight:800;color:${palette.accentText}">${escape(textsIn(language)('codes.appName'))}</div>` +
   `<h1 style="font-size:22px;line-height:28px">${escape(subject)}</h1>${content}</div></body></html>`;
 
 /** A page in the look of the mail that led to it. `submit` labels a button that posts to the page's own address. */

@@ -13,5 +13,7 @@ function moneyFormat(language: Language, currency: string): Intl.NumberFormat {
 export const minorDigits = (currency: string): number =>
   moneyFormat('en', currency).resolvedOptions().maximumFractionDigits ?? 2;
 
+export const inMajorUnits = (cents: number, currency: string): number => cents / 10 ** minorDigits(currency);
+
 export const formatMoney = (cents: number, currency: string, language: Language): string =>
-  moneyFormat(language, currency).format(cents / 10 ** minorDigits(currency));
+  moneyFormat(language, currency).format(inMajorUnits(cents, currency));

@@ -8,6 +8,7 @@ import { sales } from './0007-sales';
 import { notifications } from './0008-notifications';
 import { statements } from './0009-statements';
 import { invitations } from './0010-invitations';
+import { invoices } from './0011-invoices';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '0008-notifications': notifications,
   '0009-statements': statements,
   '0010-invitations': invitations,
+  '0011-invoices': invoices,
 };

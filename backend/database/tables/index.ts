@@ -4,6 +4,7 @@ import type { FighterTables } from './fighters';
 import type { GalaTables } from './galas';
 import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
+import type { InvoiceTables } from './invoices';
 import type { NotificationTables } from './messages';
 import type { SalesTables } from './sales';
 import type { StatementTables } from './statements';
@@ -18,4 +19,5 @@ export interface Tables
     BoardTables,
     SalesTables,
     StatementTables,
+    InvoiceTables,
     NotificationTables {}

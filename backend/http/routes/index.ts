@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { buyingRoutes } from './buying';
 import { boxRoutes } from './boxes';
+import { documentRoutes } from './documents';
 import { doorRoutes } from './door';
 import { eventRoutes } from './events';
 import { fighterRoutes } from './fighters';
@@ -31,6 +32,7 @@ export const routes: Routes[] = [
   boardRoutes,
   buyingRoutes,
   boxRoutes,
+  documentRoutes,
   doorRoutes,
   eventRoutes,
   fighterRoutes,

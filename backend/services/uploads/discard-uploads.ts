@@ -10,6 +10,7 @@ export const inUse = sql<boolean>`exists (
   select from (
     select poster from events union all select ticket_logo from promoters union all select logo from gyms
     union all select upload from fighter_photos union all select song from registrations
+    union all select logo from invoices
   ) used (name) where used.name = uploads.name)`;
 
 async function discardWhere(ctx: Context, chosen: ReturnType<typeof sql<boolean>>): Promise<void> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, Panel } from '@/components/common';
 import { EventStrip } from '@/components/events/EventParts';
+import { InvoiceButtons } from '@/components/orders/InvoiceButtons';
 import { OrderBadge } from '@/components/orders/OrderBadge';
 import { Fact } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
@@ -36,6 +37,7 @@ export function Receipt({ order }: { order: Order }): ReactNode {
           <Fact tone="warning" label={t('checkout.owed')} value={money(order.owedCents)} />
         )}
       </Panel>
+      <InvoiceButtons order={order} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid, Panel, Stack } from '@/components/common';
+import { InvoiceButtons } from '@/components/orders/InvoiceButtons';
 import { MarkRepaid } from '@/components/sales/MarkRepaid';
 import { OrderFrame } from '@/components/sales/OrderFrame';
 import { OrderActions } from '@/components/sales/OrderActions';
@@ -40,6 +41,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
         </Panel>
       )}
       <OrderActions order={order} />
+      <InvoiceButtons order={order} />
     </OrderFrame>
   );
 }
