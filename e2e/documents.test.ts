@@ -38,7 +38,7 @@ test('a promoter downloads every list and archive of a gala', async ({ page, sit
 
   const { url } = await ok(fighter.post('/fighter/photos', await blankPicture(40, 40).jpeg().toBuffer()));
   await ok(fighter.put('/fighter', { ...fighter.fields, photos: [url] }));
-  await ok(fighter.put(`/registrations/${id}/song`, silentMp3()));
+  await ok(fighter.post(`/registrations/${id}/song`, silentMp3()));
   await page.reload();
   for (const [title, extension] of [
     ['Photos', 'jpg'],
@@ -59,13 +59,11 @@ test.describe('an order’s documents', () => {
       if (reader === 'promoter') await signIn(page, promoter, `/promoter/orders/${id}`);
       else await page.goto(`/orders/${id}#${secret}`);
       expect(await textOf(await save(page, 'Invoice PDF', `Invoice ${number}.pdf`))).toContain('€60.00');
-      await expect(button(page, 'Credit note PDF')).toBeHidden();
+      await expect(button(page, 'Credit note')).toBeHidden();
 
       await ok(promoter.post(`/orders/${id}/refund`, { amountCents: 2000 }));
       await page.reload();
-      expect(await textOf(await save(page, 'Credit note PDF', `Credit note ${number}.pdf`))).toContain(
-        '-€20.00',
-      );
+      expect(await textOf(await save(page, 'Credit note', `Credit note ${number}.pdf`))).toContain('-€20.00');
       await expectAccessible(page);
     });
   }

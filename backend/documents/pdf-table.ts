@@ -54,7 +54,7 @@ export async function* drawTable(pdf: Pdf, { columns, batches }: Table): Bytes {
       const texts = cells.map((cell, index) =>
         typeof cell === 'number'
           ? (slots[index]?.numbers.format(cell) ?? '')
-          : (cell ?? '').replace(/\s+/g, ' '),
+          : (cell ?? '').replace(/[,\s]*\n\s*/g, ', '),
       );
       const row = setRow(texts, 'body');
       if (!fits(pdf, row.height)) {

@@ -61,7 +61,7 @@ export function pen({ doc }: Pdf, style: Style): PDFKit.PDFDocument {
 
 export const fits = ({ doc }: Pdf, height: number): boolean => doc.y + height <= doc.page.height - FOOT;
 
-/** pdfkit keeps the shape of every word that it has set, and its only option for that is five times as slow. */
+/** pdfkit keeps the shape of every word that it has set. Its own option would keep none, not even for a page. */
 function forgetWords(doc: PDFKit.PDFDocument): void {
   Object.assign(Reflect.get(doc, '_font') as object, { layoutCache: Object.create(null) as object });
 }

@@ -10,6 +10,7 @@ import { ok, refusal } from '../support/client';
 import { filesOf, pagesOf, rowsOf, textOf } from '../support/documents';
 import { addBan, addPhoto, makeFighter, makeGym } from '../support/fighters';
 import { makeGala, makePromoter } from '../support/galas';
+import { placeOrder } from '../support/orders';
 import { useServer } from '../support/server';
 import { useShop } from '../support/shop';
 
@@ -60,12 +61,10 @@ describe('the attendance list', () => {
 
   it('stays whole and in order over many batches and pages', async () => {
     const gala = await makeGala(server, shop.promoter, {
-      ticketTypes: [{ name: 'Hall', priceCents: 100, capacity: 300 }],
+      ticketTypes: [{ name: 'Free', priceCents: 0, capacity: 300 }],
     });
     const names = Array.from({ length: 260 }, (_, index) => `Guest ${100 + ((index * 7) % 260)}`);
-    const lines = [{ ticketTypeId: gala.ticketTypes[0].id, qty: 1 }];
-    for (const buyerName of names)
-      await ok(shop.promoter.post(`/galas/${gala.id}/sales`, { lines, method: 'cash', buyerName }));
+    await Promise.all(names.map((buyerName) => placeOrder(server, gala, { buyerName, qty: 1 })));
 
     expect(rowsOf(await ok(get('attendance.csv', { ...shop, gala }))).map((row) => row.Name)).toEqual(
       names.toSorted(),
@@ -139,7 +138,7 @@ describe('the archives', () => {
     ];
     for (const { id, fighter } of entries) {
       await addPhoto(fighter);
-      await ok(fighter.put(`/registrations/${id}/song`, silentMp3()));
+      await ok(fighter.post(`/registrations/${id}/song`, silentMp3()));
     }
     await ok(entries[3].gym.post(`/registrations/${entries[3].id}/withdraw`));
 
