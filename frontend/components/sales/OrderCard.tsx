@@ -46,8 +46,10 @@ export function OrderCard({ order, selected, onSelect, onOpen, onPay }: OrderCar
         <Text variant="section" style={{ flexGrow: 1 }}>
           {money(order.totalCents, order.currency)}
         </Text>
-        <Button small variant="outline" {...named(t('orders.open'))} onPress={onOpen} />
-        {pending && <Button small writes {...named(t('orders.pay.action'))} onPress={onPay} />}
+        <Row wrap justify="end" style={{ flexShrink: 1 }}>
+          <Button small variant="outline" {...named(t('orders.open'))} onPress={onOpen} />
+          {pending && <Button small writes {...named(t('orders.pay.action'))} onPress={onPay} />}
+        </Row>
       </Row>
     </OrderFrame>
   );
