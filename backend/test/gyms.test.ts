@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { makeAccount, PASSWORD } from './support/accounts';
+import { makeEntry } from './support/board';
 import { ok, refusal } from './support/client';
 import { addBan, addPhoto, blankPicture, fighterFields, gymFields, inDays, makeFighter, makeGym, newLicence, person, savePassport, type TestGym } from './support/fighters';
+import { makeGala, makePromoter } from './support/galas';
 import { inboxOf } from './support/notifications';
+import { paidOrder } from './support/orders';
 import { useServer } from './support/server';
 
 const server = useServer();
@@ -60,6 +63,23 @@ describe('a gym', () => {
     await ok(gym.delete('/me', { password: PASSWORD }));
     expect((await ok(waiting.get('/fighter'))).gym).toBeNull();
     expect(await refusal(waiting.put('/fighter', { ...fighterFields, gymId: gym.gymId }))).toBe('422 gym_unknown');
+  });
+
+  it('lets its last manager go after it sold tickets for a fighter whom another gym has entered since', async () => {
+    const promoter = await makePromoter(server);
+    const gala = await makeGala(server, promoter);
+    const { id, gym, fighter, linkCode } = await makeEntry(server, gala);
+    await paidOrder(server, promoter, gala, { fighterLinkCode: linkCode });
+    await ok(gym.post(`/registrations/${id}/withdraw`));
+    const next = await makeGym(server);
+    await ok(fighter.put('/fighter', { ...fighter.fields, gymId: next.gymId }));
+    await ok(next.post(`/gyms/${next.gymId}/roster/${fighter.fighterId}/confirm`));
+    await makeEntry(server, gala, { gym: next, fighter });
+
+    await ok(gym.delete('/me', { password: PASSWORD }));
+    expect((await ok(promoter.get(`/galas/${gala.id}/report`))).gyms).toMatchObject([
+      { gymId: gym.gymId, commissionCents: 600 },
+    ]);
   });
 });
 

@@ -5,8 +5,8 @@ import { managedGymIds } from '../../policies/gyms';
 import { conflict } from '../../support/refusal';
 
 /**
- * Before an account is deleted. A gym that it runs alone must have no fighters, and goes with it unless past entries
- * refer to it. Call it after the account's own fighter profile is gone.
+ * Before an account is deleted. A gym that it runs alone must have no fighters, and goes with it unless entries or
+ * orders refer to it. Call it after the account's own fighter profile is gone.
  */
 export async function leaveGyms(tx: Context, userId: string): Promise<void> {
   const gymIds = await managedGymIds(tx, { id: userId });
@@ -31,5 +31,6 @@ export async function leaveGyms(tx: Context, userId: string): Promise<void> {
   const closing = alone.map(({ id }) => id);
   await sql`delete from gym_members where gym_id = any(${closing})`.execute(tx.db);
   await sql`delete from gyms where id = any(${closing})
-            and not exists (select from registrations where gym_id = gyms.id)`.execute(tx.db);
+            and not exists (select from registrations where gym_id = gyms.id)
+            and not exists (select from orders where gym_id = gyms.id)`.execute(tx.db);
 }
