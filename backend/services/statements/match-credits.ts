@@ -1,6 +1,6 @@
 import { referenceOf } from '@csm/contract/rules/order-codes';
 import type { BankCredit } from '@csm/contract/schemas/statements';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Credit } from './read-camt';
@@ -23,20 +23,42 @@ function numbersIn({ description, endToEndId }: Credit): string[] {
   );
 }
 
+const TRANSFERS = sql`select amount_cents from payments where order_id = orders.id and method = 'transfer'`;
+const SHOWN = sql`select amount_cents from bank_credits
+  where order_id = orders.id and (state = 'recorded' or reason = 'marked_paid')`;
+const totalOf = (rows: RawBuilder<unknown>) =>
+  sql`(select coalesce(sum(amount_cents), 0) from (${rows}) part)`;
+
+interface Marks {
+  /** The transfers that the promoter marked by hand, and whose amount no statement has shown yet. */
+  markedCents: number[];
+  /** How much of all marked money the statements have still to show. */
+  unshownCents: number;
+  missingCents: number;
+}
+
+/**
+ * Whether the credit is most likely money that was marked by hand, in one piece or several, and if so counts it as
+ * shown. Recording it again would make the promoter pay back what came only once.
+ */
+function settlesMark(order: Marks, cents: number): boolean {
+  const same = order.markedCents.indexOf(cents);
+  if (order.unshownCents <= 0 || (same < 0 && cents <= order.missingCents)) return false;
+  if (same >= 0) order.markedCents.splice(same, 1);
+  order.unshownCents -= cents;
+  return true;
+}
+
 const ordersNumbered = (ctx: Context, promoterId: string, numbers: string[]) =>
   ctx.db
     .selectFrom('orders')
     .innerJoin('events', 'events.id', 'orders.eventId')
     .select(['orders.id', 'number', 'currency'])
-    // The transfers that the promoter marked by hand, and that no statement has shown yet.
-    .select(
-      sql<number[]>`to_json(array(
-        select amount_cents from payments where order_id = orders.id and method = 'transfer'
-        except all
-        select amount_cents from bank_credits where order_id = orders.id
-          and (state = 'recorded' or reason = 'marked_paid')
-      ))`.as('markedCents'),
-    )
+    .select([
+      sql<number[]>`to_json(array(${TRANSFERS} except all ${SHOWN}))`.as('markedCents'),
+      sql<number>`(${totalOf(TRANSFERS)} - ${totalOf(SHOWN)})::bigint`.as('unshownCents'),
+      sql<number>`total_cents - received_cents`.as('missingCents'),
+    ])
     .where('number', '=', sql<string>`any(${numbers})`)
     .where('orders.promoterId', '=', promoterId)
     .execute();
@@ -63,11 +85,9 @@ export async function matchCredits<Row extends Credit>(
     const orderId = order.id;
     if (credit.doubt) return { orderId, reason: credit.doubt };
     if (credit.currency !== order.currency) return { orderId, reason: 'other_currency' };
-    // Most likely the very transfer that was marked. Counting it again would make the promoter pay it back.
-    const marked = order.markedCents.indexOf(credit.amountCents);
-    if (marked < 0) return { orderId, reason: null };
-    order.markedCents.splice(marked, 1);
-    return { orderId, reason: 'marked_paid' };
+    if (settlesMark(order, credit.amountCents)) return { orderId, reason: 'marked_paid' };
+    order.missingCents -= credit.amountCents;
+    return { orderId, reason: null };
   }
 
   return named.map(({ credit, numbers }) => ({ ...credit, ...match(credit, numbers) }));

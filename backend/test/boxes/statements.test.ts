@@ -136,6 +136,27 @@ describe('a bank statement', () => {
     expect((await read(id)).owedCents).toBe(3000);
   });
 
+  it.each([
+    ['in two parts', ['10.00', '20.00']],
+    ['rounded up', ['35.00']],
+  ])('owes nothing back for money that was marked as paid by hand and came %s', async (_, amounts) => {
+    const { promoter, gala, upload, read } = await scene();
+    const { id, paymentRef: reference } = await paidOrder(server, promoter, gala, { qty: 1 });
+    const outcome = await upload(amounts.map((amount) => ({ reference, amount })));
+    expect(outcome).toMatchObject({ matched: 0, unmatched: amounts.length });
+    expect((await read(id)).owedCents).toBe(0);
+    expect(await upload([{ reference, day: '2027-03-02' }])).toMatchObject({ matched: 1 });
+    expect((await read(id)).owedCents).toBe(3000);
+  });
+
+  it('pays the rest of an order whose first part was marked by hand', async () => {
+    const { promoter, order, reference, upload, read } = await scene();
+    await ok(promoter.post(`/orders/${order.id}/payments`, { amountCents: 1000 }));
+    const outcome = await upload(['20.00', '10.00'].map((amount) => ({ reference, amount })));
+    expect(outcome).toMatchObject({ matched: 1, unmatched: 1 });
+    expect(await read()).toMatchObject({ status: 'paid', owedCents: 0 });
+  });
+
   it('pays an order that was due and paid on Monday when it is uploaded on Tuesday', async () => {
     server.clock.set('2031-03-07T10:00:00Z');
     const { order, reference, upload, read } = await scene();
