@@ -16,6 +16,7 @@ export const agesMayMeet = (...pair: [{ age: number | null }, { age: number | nu
   new Set(pair.map(({ age }) => age !== null && age < ADULT_AGE)).size === 1;
 
 export const boutWarnings = [
+  'minor_against_adult',
   'red_over_weight',
   'blue_over_weight',
   'gender_differs',
@@ -27,6 +28,7 @@ export const boutWarnings = [
 export type BoutWarning = (typeof boutWarnings)[number];
 
 interface Contestant {
+  age: number | null;
   weightKg: number;
   gender: Gender | null;
   class: FightClass;
@@ -39,9 +41,11 @@ interface Bout extends Record<CornerName, Contestant> {
   matchWeightKg: number;
 }
 
-/** What a matchmaker should know about a bout. None of it stands in the way of saving. */
+/** What a matchmaker should know about a bout. */
 export function warningsFor({ red, blue, maxWeightOn, matchWeightKg }: Bout): BoutWarning[] {
   const applies: Record<BoutWarning, boolean> = {
+    // Refused at pairing, but a new date or a corrected birth date can bring it about afterwards.
+    minor_against_adult: red.age !== null && blue.age !== null && !agesMayMeet(red, blue),
     red_over_weight: maxWeightOn && red.weightKg > matchWeightKg,
     blue_over_weight: maxWeightOn && blue.weightKg > matchWeightKg,
     gender_differs: red.gender !== null && blue.gender !== null && red.gender !== blue.gender,

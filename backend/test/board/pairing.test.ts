@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { makeBout, makeEntry, makeMatchmaker, pair } from '../support/board';
 import { ok, refusal } from '../support/client';
-import { makeFighter, makeGym, type TestGym } from '../support/fighters';
+import { inDays, makeFighter, makeGym, savePassport, type TestGym } from '../support/fighters';
 import { makeGala, makePromoter } from '../support/galas';
 import { useServer } from '../support/server';
 
@@ -69,6 +69,13 @@ describe('a new match', () => {
       '422 minor_against_adult',
     );
     await ok(pair(promoter, adult, await enter({}, eighteenAfter(-2))));
+  });
+
+  it('warns once a corrected birth date makes it a minor against an adult', async () => {
+    const { id, red } = await makeBout(server, promoter, gala, { confirmed: true });
+    const birthDate = inDays(server, -16 * 365);
+    await savePassport(server, { licenceNumber: red.fighter.licenceNumber, birthDate });
+    expect((await ok(promoter.get(`/matches/${id}`))).warnings).toEqual(['minor_against_adult']);
   });
 });
 
