@@ -85,5 +85,6 @@ export const restoreEntry = (ctx: Context, { id, eventId }: RegistrationRow): Pr
     const entry = await registrationRow(tx, id);
     mustAllow(entry, 'restore');
     await mustBeFitToEnter(tx, gala, entry);
+    mustOffer(gala, entry.category);
     await moveRegistrations(tx, [id], 'restore');
   });

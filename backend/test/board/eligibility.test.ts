@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { makeBout, makeEntry, pair } from '../support/board';
 import { ok, refusal } from '../support/client';
 import { addBan, inDays, makeFighter, makeGym, savePassport, type TestGym } from '../support/fighters';
-import { makeGala, makePromoter } from '../support/galas';
+import { editGala, makeGala, makePromoter } from '../support/galas';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -61,6 +61,14 @@ describe('entering a fighter', () => {
     expect(await refusal(enter(outsider))).toBe('409 not_on_roster');
     expect(await refusal(enter(fighter, { eventId: draft.id }))).toBe('404 not_found');
     expect(await refusal(enter(fighter, { category: 'mma' }))).toBe('422 category_not_offered');
+  });
+
+  it('is not restored in a category that the gala has dropped', async () => {
+    const own = await makeGala(server, promoter);
+    const { id } = await makeEntry(server, own, { gym });
+    await ok(gym.post(`/registrations/${id}/withdraw`));
+    await ok(editGala(promoter, own.id, { categories: ['mma'] }));
+    expect(await refusal(gym.post(`/registrations/${id}/restore`))).toBe('422 category_not_offered');
   });
 
   it('makes one registration when two coaches do it at once', async () => {
