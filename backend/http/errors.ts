@@ -25,11 +25,16 @@ class BadInput extends Error {
   }
 }
 
+/** In an address, `?eventId=` means that no gala was chosen. */
+const withoutBlanks = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export const checkWithZod: FastifySchemaCompiler<ZodType> =
   ({ schema, httpPart }) =>
   (input) => {
     // A call whose fields are all optional may come without a body.
-    const parsed = schema.safeParse(input ?? {}, { reportInput: true });
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {});
+    const parsed = schema.safeParse(given, { reportInput: true });
     if (parsed.success) return { value: parsed.data };
     return { error: httpPart === 'params' ? absent() : new BadInput(parsed.error.issues) };
   };

@@ -48,6 +48,6 @@ export async function soldOrders(
     .where('id', '=', sql<string>`any(${orderIds})`)
     .execute();
   const [first, ...others] = found.filter((order) => order.own);
-  if (!first || others.length + 1 < new Set(orderIds.map((id) => id.toLowerCase())).size) throw absent();
+  if (!first || others.length + 1 < new Set(orderIds).size) throw absent();
   return [first, ...others];
 }

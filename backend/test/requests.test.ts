@@ -21,6 +21,20 @@ describe('every call', () => {
     expect(await message(await makeAccount(server, { language: 'nl' }), 'fr')).toBe('Dit is niet gevonden.');
   });
 
+  it('reads a blank query parameter as left out', async () => {
+    const person = await makeAccount(server, { roles: ['promoter', 'gym_manager'] });
+    const paths = ['/registrations?eventId=', '/fighters-wanted?category=&maxAge=', '/orders?status=&limit='];
+    for (const path of paths) expect(await ok(person.get(path))).toEqual({ items: [], next: null });
+  });
+
+  it('reads an id in capitals as the same id', async () => {
+    const promoter = await makePromoter(server);
+    const gala = await makeGala(server, promoter);
+    const ticketTypes = gala.ticketTypes.map((type) => ({ ...type, id: type.id.toUpperCase() }));
+    const saved = await ok(promoter.put(`/galas/${gala.id.toUpperCase()}`, { ...gala, ticketTypes }));
+    expect(saved.ticketTypes).toEqual(gala.ticketTypes);
+  });
+
   it('answers broken JSON with 422 and a body over 256 kB with 413', async () => {
     const promoter = await makePromoter(server);
     expect(

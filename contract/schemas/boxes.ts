@@ -58,7 +58,7 @@ export const boxesSnapshot = z.object({
 });
 export type BoxesSnapshot = z.infer<typeof boxesSnapshot>;
 
-export const boxParams = z.object({ id, ticketTypeId: id.toLowerCase() });
+export const boxParams = z.object({ id, ticketTypeId: id });
 
 /** A field that is left out keeps its value. */
 export const boxChange = z.object({ paused: z.boolean().optional(), capacity: capacity.optional() });

@@ -22,7 +22,8 @@ export const line = (max: number): z.ZodString => optionalLine(max).min(1);
 
 export const emailAddress = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
 
-export const id = z.uuid();
+/** The database ignores an id's case, and the code that compares ids does not. */
+export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 
 export const instant = z.iso.datetime({ offset: true });

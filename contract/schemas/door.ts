@@ -7,7 +7,7 @@ export const doorSignIn = z.object({ scannerCode: line(100).overwrite(foldCode) 
 export type DoorSignIn = z.infer<typeof doorSignIn>;
 
 export const scanInput = doorSignIn.extend({
-  eventId: id.toLowerCase(),
+  eventId: id,
   /** A ticket's code or short code. Any other QR code that the camera sees is `unknown`, not bad input. */
   ticketCode: optionalLine(8000).overwrite(foldCode),
   /** Made by the device for each scan, and sent again with a retry, which then gets the same answer. */

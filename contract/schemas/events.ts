@@ -4,7 +4,7 @@ import { categories, galaStatuses } from './codes';
 import { id, instant, pageQuery, venueTime } from './common';
 
 export const eventsQuery = pageQuery.extend({
-  category: z.preprocess((value) => value || undefined, z.enum(categories).optional()),
+  category: z.enum(categories).optional(),
 });
 export type EventsQuery = z.infer<typeof eventsQuery>;
 

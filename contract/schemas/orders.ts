@@ -55,7 +55,7 @@ const blankAsAbsent = (value: unknown): unknown =>
 
 const linesOfAtMost = (qty: number) =>
   z
-    .array(z.object({ ticketTypeId: id.toLowerCase(), qty: z.int().min(1).max(qty) }))
+    .array(z.object({ ticketTypeId: id, qty: z.int().min(1).max(qty) }))
     .min(1)
     .max(MAX_TICKET_TYPES)
     .refine(
@@ -64,7 +64,7 @@ const linesOfAtMost = (qty: number) =>
     );
 
 export const orderInput = z.object({
-  eventId: id.toLowerCase(),
+  eventId: id,
   buyerName: line(120),
   buyerEmail: emailAddress,
   lines: linesOfAtMost(MAX_PER_TYPE),
@@ -94,7 +94,7 @@ export type PaymentInput = z.infer<typeof paymentInput>;
 export const refundInput = z.object({
   amountCents: amount,
   /** The tickets to void. A full refund voids all. */
-  ticketIds: z.array(id.toLowerCase()).max(MAX_SEATS).optional(),
+  ticketIds: z.array(id).max(MAX_SEATS).optional(),
 });
 export type RefundInput = z.infer<typeof refundInput>;
 
@@ -113,12 +113,12 @@ export type OrderSelection = z.infer<typeof orderSelection>;
 export const bulkOutcome = z.object({ changed: z.int(), skipped: z.int() });
 export type BulkOutcome = z.infer<typeof bulkOutcome>;
 
-export const owedQuery = pageQuery.extend({ eventId: z.preprocess(blankAsAbsent, id.optional()) });
+export const owedQuery = pageQuery.extend({ eventId: id.optional() });
 export type OwedQuery = z.infer<typeof owedQuery>;
 
 export const ordersQuery = owedQuery.extend({
   q: optionalLine(254).optional(),
-  status: z.preprocess(blankAsAbsent, z.enum(orderStatuses).optional()),
+  status: z.enum(orderStatuses).optional(),
 });
 export type OrdersQuery = z.infer<typeof ordersQuery>;
 
