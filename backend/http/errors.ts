@@ -31,10 +31,10 @@ const withoutBlanks = (query: object): object =>
 
 export const checkWithZod: FastifySchemaCompiler<ZodType> =
   ({ schema, httpPart }) =>
-  (input) => {
+  (input: object | undefined) => {
+    const given = input && httpPart === 'querystring' ? withoutBlanks(input) : input;
     // A call whose fields are all optional may come without a body.
-    const given = httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {});
-    const parsed = schema.safeParse(given, { reportInput: true });
+    const parsed = schema.safeParse(given ?? {}, { reportInput: true });
     if (parsed.success) return { value: parsed.data };
     return { error: httpPart === 'params' ? absent() : new BadInput(parsed.error.issues) };
   };
