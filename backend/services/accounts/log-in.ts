@@ -1,11 +1,11 @@
 import type { LoginInput, SignedIn } from '@csm/contract/schemas/accounts';
 
-import { atomically, type Context } from '../../context';
+import type { Context } from '../../context';
 import { unauthenticated } from '../../support/refusal';
 import { asAccount } from './actor';
 import { lockAccount } from './lock-account';
 import { openSession, type Caller } from './open-session';
-import { passwordFits } from './passwords';
+import { ifPasswordFits } from './passwords';
 
 export async function logIn(
   ctx: Context,
@@ -21,13 +21,15 @@ export async function logIn(
     .where('email', '=', email)
     .executeTakeFirst();
   const guess = { email, source: caller.network, familiar: Boolean(found?.network) };
-  const fits = await passwordFits(ctx, guess, password, found?.passwordHash);
-  if (!fits || !found) throw unauthenticated('wrong_login');
-
-  return atomically(ctx, async (tx) => {
-    const user = await lockAccount(tx, found.id);
-    // A reset may have come between the check and the lock.
-    if (user.passwordHash !== found.passwordHash) throw unauthenticated('wrong_login');
-    return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
-  });
+  const signedIn = await ifPasswordFits(
+    ctx,
+    { ...guess, password, stored: found?.passwordHash },
+    async (tx) => {
+      const user = found && (await lockAccount(tx, found.id));
+      // A reset may have come between the check and the lock.
+      if (!user || user.passwordHash !== found?.passwordHash) throw unauthenticated('wrong_login');
+      return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+    },
+  );
+  return signedIn ?? Promise.reject(unauthenticated('wrong_login'));
 }

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { hash, verify } from '@node-rs/argon2';
 
-import type { Context } from '../../context';
+import { atomically, type Context } from '../../context';
 import { boundedQueue } from '../../support/bounded-queue';
 import { invalid, unauthenticated } from '../../support/refusal';
 import type { Actor } from './actor';
@@ -16,19 +16,26 @@ const inTurn = boundedQueue({ atOnce: availableParallelism() > 2 ? 2 : 1, waitin
 
 export const hashPassword = (password: string): Promise<string> => inTurn(() => hash(password, COST));
 
-/** A throttled check, which takes as long without a stored hash as with one. Call it outside a transaction. */
-export const passwordFits = (
+/**
+ * A throttled check, which takes as long without a stored hash as with one. If the password fits, answers what `admit`
+ * does in a transaction, and otherwise undefined. Call it outside a transaction.
+ */
+export const ifPasswordFits = <Result>(
   ctx: Context,
-  guess: Guess,
-  password: string,
-  stored?: string,
-): Promise<boolean> =>
-  // Counted inside the turn: right passwords that wait in line together must not use up the free guesses.
+  { password, stored, ...guess }: Guess & { password: string; stored: string | undefined },
+  admit: (tx: Context) => Promise<Result>,
+): Promise<Result | undefined> =>
+  // The writes are inside the turn too. Right passwords that wait in line together then do not use up the free
+  // guesses, and no line of logins forms at the embedded database's one connection.
   inTurn(async () => {
     await countGuess(ctx, guess);
     const fits = stored ? await verify(stored, password) : await hash(password, COST).then(() => false);
-    if (fits) await forgiveGuesses(ctx, guess.email, guess.source);
-    return fits;
+    if (!fits) return undefined;
+    return atomically(ctx, async (tx) => {
+      const result = await admit(tx);
+      await forgiveGuesses(tx, guess.email, guess.source);
+      return result;
+    });
   });
 
 /** For a change that needs the current password. Call it outside a transaction. */
@@ -39,7 +46,10 @@ export async function confirmPassword(ctx: Context, actor: Actor, password: stri
     .where('id', '=', actor.id)
     .executeTakeFirstOrThrow(() => unauthenticated());
   const guess = { email: actor.email, source: actor.sessionId, familiar: true };
-  if (!(await passwordFits(ctx, guess, password.normalize('NFC'), passwordHash))) {
-    throw invalid('wrong_password', { field: 'password' });
-  }
+  const fits = await ifPasswordFits(
+    ctx,
+    { ...guess, password: password.normalize('NFC'), stored: passwordHash },
+    async () => true,
+  );
+  if (!fits) throw invalid('wrong_password', { field: 'password' });
 }
