@@ -11,7 +11,7 @@ import { inLedger } from './open-ledger';
 import { receive } from './record-payments';
 
 const CLOSED = {
-  draft: 'gala_not_published',
+  draft: 'publish_before_selling',
   cancelled: 'gala_cancelled',
   finished: 'gala_finished',
 } as const;
