@@ -1,5 +1,6 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 
+import type { Database } from './connect';
 import type { Tables } from './tables';
 
 const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
@@ -19,4 +20,14 @@ export function rowsLike<Name extends keyof Tables>(
     return record;
   });
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(renamed)})`;
+}
+
+/** Saves round trips. The writes run in no set order, and none sees what another wrote. */
+export async function inOneStatement(
+  db: Database,
+  writes: RawBuilder<unknown>[],
+  last = sql`select`,
+): Promise<void> {
+  const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
+  await sql`with ${sql.join(parts)} ${last}`.execute(db);
 }

@@ -42,7 +42,7 @@ create index on orders (buyer_email) where status = 'pending' or total_cents = 0
 create index on orders (network) where network is not null;
 create index on orders (expires_at) where status = 'pending';
 -- Every search reads the whole list of entries that are not merged yet, so it is kept short.
-create index on orders using gin (search gin_trgm_ops) with (gin_pending_list_limit = 512);
+create index on orders using gin (search gin_trgm_ops) with (gin_pending_list_limit = 2048);
 
 create table tickets (
   id uuid primary key,

@@ -13,6 +13,8 @@ export interface Taking extends Pick<OrderRow, 'eventId' | 'fighterLinkId' | 'gy
   revenueCents: number;
 }
 
+type StockMove = Pick<TicketTypeRow, 'id' | 'sold' | 'held' | 'revenueCents' | 'refundedCents'>;
+
 /**
  * One transaction's changes to orders. They are decided in memory under the galas' locks and written together, so a
  * use case must refuse before it changes anything.
@@ -21,8 +23,9 @@ export interface Ledger {
   tx: Context;
   now: string;
   galas: Map<string, GalaRow>;
-  /** With the counts as they stand after the changes so far. */
+  /** As they were read. `moves` holds what has changed since. */
   types: Map<string, TicketTypeRow>;
+  moves: Map<string, StockMove>;
   orders: Set<OrderRow>;
   takings: Map<string, Taking>;
   tickets: TicketRow[];
@@ -45,7 +48,17 @@ export function known<Row>(rows: Map<string, Row>, id: string): Row {
   return row;
 }
 
-export const remainingOf = ({ capacity, sold, held }: TicketTypeRow): number => capacity - sold - held;
+export function remainingOf({ types, moves }: Ledger, ticketTypeId: string): number {
+  const { capacity, sold, held } = known(types, ticketTypeId);
+  const move = moves.get(ticketTypeId);
+  return capacity - sold - held - (move ? move.sold + move.held : 0);
+}
+
+function moveOf({ moves }: Ledger, id: string): StockMove {
+  const move = moves.get(id) ?? { id, sold: 0, held: 0, revenueCents: 0, refundedCents: 0 };
+  moves.set(id, move);
+  return move;
+}
 
 function takingOf({ takings }: Ledger, { eventId, fighterLinkId, gymId }: OrderRow, paidAt: string): Taking {
   const minute = `${paidAt.slice(0, 16)}:00Z`;
@@ -60,14 +73,13 @@ function count(ledger: Ledger, order: OrderRow, sign: 1 | -1): void {
   const taking = order.paidAt ? takingOf(ledger, order, order.paidAt) : undefined;
   if (taking) taking.revenueCents += sign * revenueOf(order);
   for (const { ticketTypeId, qty, priceCents, voided, refundedCents } of order.lines) {
-    const type = known(ledger.types, ticketTypeId);
-    type.ordered = true;
-    if (order.status === 'pending') type.held += sign * qty;
+    const move = moveOf(ledger, ticketTypeId);
+    if (order.status === 'pending') move.held += sign * qty;
     if (!taking) continue;
     taking.tickets += sign * (qty - voided);
-    type.sold += sign * (qty - voided);
-    type.revenueCents += sign * (qty * priceCents - refundedCents);
-    type.refundedCents += sign * refundedCents;
+    move.sold += sign * (qty - voided);
+    move.revenueCents += sign * (qty * priceCents - refundedCents);
+    move.refundedCents += sign * refundedCents;
   }
 }
 

@@ -51,7 +51,7 @@ export const priceLines = (
     if (!type || (online && type.hidden))
       throw invalid('unknown_ticket_type', { field: `lines.${index}.ticketTypeId` });
     const { name, priceCents } = type;
-    const remaining = remainingOf(type);
+    const remaining = remainingOf(ledger, ticketTypeId);
     if (online && type.paused) throw conflict('type_paused', { values: { name } });
     if (qty > remaining) throw conflict('sold_out', { values: { name, remaining } });
     return { ticketTypeId, name, qty, priceCents, voided: 0, refundedCents: 0 };

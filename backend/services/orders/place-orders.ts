@@ -29,7 +29,7 @@ export interface OrderRequest extends OrderInput {
 type Placed = PlacedOrder | { repeats: string };
 
 /** Decides each request in turn. A refusal is an outcome and not a failure, so it never spoils the batch. */
-export async function takeOrders(
+async function takeOrders(
   ledger: Ledger,
   eventId: string,
   requests: OrderRequest[],
@@ -108,7 +108,7 @@ async function answerAgain(ctx: Context, orderId: string, buyer: Viewer): Promis
 export function openOrderDesk(ctx: Context): (request: OrderRequest) => Promise<PlacedOrder> {
   const queue = groupCommit<OrderRequest, Placed>((eventId, requests) => {
     if (requests.length >= RUSH_BATCH) ctx.signals.emit('rush');
-    return inLedger(ctx, [eventId], (ledger) => takeOrders(ledger, eventId, requests));
+    return inLedger(ctx, [eventId], (ledger) => takeOrders(ledger, eventId, requests), 'stock');
   });
   return async (request) => {
     const placed = await queue(request.eventId, request);

@@ -25,7 +25,7 @@ const canGetTickets = (ledger: Ledger, order: OrderRow): boolean =>
   isPending(order) ||
   (order.status === 'failed' &&
     statusAt(known(ledger.galas, order.eventId), new Date(ledger.now)) === 'published' &&
-    order.lines.every((line) => line.qty <= remainingOf(known(ledger.types, line.ticketTypeId))));
+    order.lines.every((line) => line.qty <= remainingOf(ledger, line.ticketTypeId)));
 
 /** Money that arrived is always recorded. What does not buy tickets is owed back. */
 export function receive(ledger: Ledger, order: OrderRow, payment: Payment): void {

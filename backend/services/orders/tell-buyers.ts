@@ -16,14 +16,15 @@ function newsOf(order: OrderRow, cents = order.totalCents): OrderNews {
 const mailable = (orders: OrderRow[]): { orderId: string }[] =>
   orders.filter((order) => order.buyerEmail).map((order) => ({ orderId: order.id }));
 
-/** Tickets and instructions are always mailed. Of a failure or a refund, an account hears by its own switches. */
-export async function tellBuyers({
-  tx,
-  news: { due, paid, failed, cancelled, refunded },
-}: Ledger): Promise<void> {
+/** The mail that goes whatever an account's switches say. */
+export async function mailBuyers({ tx, news: { due, paid, cancelled } }: Ledger): Promise<void> {
   await queueMail(tx, 'paymentDue', mailable(due));
   await queueMail(tx, 'tickets', mailable(paid));
   await queueMail(tx, 'orderEnded', mailable(cancelled));
+}
+
+/** Needs the stock lock. Of a failure or a refund, an account hears by its own switches, and a guest by mail. */
+export async function notifyBuyers({ tx, news: { paid, failed, refunded } }: Ledger): Promise<void> {
   await notifyOrdersPaid(
     tx,
     paid.map((order) => newsOf(order)),

@@ -1,10 +1,10 @@
 import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { sql, type RawBuilder } from 'kysely';
 
-import { rowsLike } from '../../database/rows';
+import { inOneStatement, rowsLike } from '../../database/rows';
 import { onViolation } from '../../database/violations';
 import { conflict } from '../../support/refusal';
-import { figuresChanged } from '../galas/stock';
+import { figuresChanged, lockStock } from '../galas/stock';
 import { known, type Ledger } from './ledger';
 
 type Write = RawBuilder<unknown>;
@@ -16,11 +16,14 @@ const saveOrders = ({ orders }: Ledger): Write => sql`
   insert into orders select * from ${rowsLike('orders', [...orders])}
   on conflict (id) do update set (${sql.raw(CHANGING)}) = (${sql.raw(CHANGING.replace(/\w+/g, 'excluded.$&'))})`;
 
-const saveStock = ({ types }: Ledger): Write => sql`
-  update ticket_types
-  set (sold, held, revenue_cents, refunded_cents, ordered) = (new.sold, new.held, new.revenue_cents, new.refunded_cents, true)
-  from ${rowsLike('ticketTypes', [...types.values()])} new
-  where ticket_types.id = new.id and new.ordered`;
+function moveStock({ moves }: Ledger): Write {
+  return sql`
+    update ticket_types as type
+    set ordered = true, sold = type.sold + move.sold, held = type.held + move.held,
+      revenue_cents = type.revenue_cents + move.revenue_cents, refunded_cents = type.refunded_cents + move.refunded_cents
+    from ${rowsLike('ticketTypes', [...moves.values()])} move
+    where type.id = move.id`;
+}
 
 function addTakings({ takings, galas }: Ledger): Write[] {
   const rows = [...takings.values()].map((taking) => ({
@@ -60,9 +63,18 @@ const voidTickets = ({ voided: { ticketIds, orderIds } }: Ledger): Write[] =>
     ? [sql`update tickets set void = true where id = any(${ticketIds}) or order_id = any(${orderIds})`]
     : [];
 
-export async function writeLedger(ledger: Ledger): Promise<void> {
-  const writes = [saveOrders(ledger), saveStock(ledger), ...addRows(ledger), ...voidTickets(ledger), ...addTakings(ledger)];
-  await figuresChanged(ledger.tx, [...ledger.galas.keys()], writes).catch((error: unknown) => {
+/** Without the stock lock, the bulk is written first, so that new orders wait only for the figures. */
+export async function writeLedger(ledger: Ledger, stockLocked: boolean): Promise<void> {
+  const { tx } = ledger;
+  const eventIds = [...ledger.galas.keys()];
+  const rows = [saveOrders(ledger), ...addRows(ledger), ...voidTickets(ledger)];
+  const figures = [moveStock(ledger), ...addTakings(ledger)];
+  if (!stockLocked) {
+    await inOneStatement(tx.db, rows);
+    await lockStock(tx, eventIds);
+    return figuresChanged(tx, eventIds, figures);
+  }
+  await figuresChanged(tx, eventIds, [...rows, ...figures]).catch((error: unknown) => {
     // One key at once for two galas: no lock keeps those apart. A batch is halved until that order stands alone.
     if (ledger.keys.length > 1) throw error;
     return onViolation({ key_taken: () => conflict('key_reused') })(error);
