@@ -2,6 +2,7 @@ import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { lookup, readTogether, type Lookup } from '../../database/lookup';
 import type { KeyRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
@@ -18,19 +19,14 @@ export const attemptOf = (scope: string, key: string, input: unknown): Attempt =
 });
 
 /** Read under the gala's lock, so that a retry that overtakes its original waits for it. */
-export async function readAttempts(
-  { tx }: Ledger,
-  attempts: (Attempt | undefined)[],
-): Promise<EarlierAttempts> {
-  const keys = attempts.flatMap((attempt) => attempt?.key ?? []);
-  if (keys.length === 0) return new Map();
-  const rows = await tx.db
-    .selectFrom('idempotencyKeys')
-    .select(['key', 'fingerprint', 'orderId'])
-    .where('key', '=', sql<string>`any(${keys})`)
-    .execute();
-  return new Map(rows.map((row) => [row.key, row]));
-}
+export const earlierAttempts = (attempts: (Attempt | undefined)[]): Lookup<EarlierAttempts> =>
+  lookup(
+    // The limit makes it an index look-up each, whatever the statistics say at the start of a rush.
+    sql<Omit<KeyRow, 'createdAt'>>`
+      select earlier.* from unnest(${attempts.flatMap((attempt) => attempt?.key ?? [])}::text[]) wanted,
+        lateral (select key, fingerprint, order_id from idempotency_keys where key = wanted limit 1) earlier`,
+    (rows) => new Map(rows.map((row) => [row.key, row])),
+  );
 
 /** The order of the earlier call that this one repeats, if there is one. */
 export function repeatedOrder(earlier: EarlierAttempts, attempt: Attempt | undefined): string | undefined {
@@ -57,7 +53,7 @@ export async function once(
   attempt: Attempt | undefined,
   work: () => Promise<{ id: string }> | { id: string },
 ): Promise<string> {
-  const earlier = await readAttempts(ledger, [attempt]);
+  const [earlier] = await readTogether(ledger.tx.db, earlierAttempts([attempt]));
   const repeated = repeatedOrder(earlier, attempt);
   if (repeated) return repeated;
   const { id } = await work();

@@ -7,6 +7,7 @@ import { sum } from '@csm/contract/rules/split';
 import type { OrderInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
+import { lookup, type Lookup } from '../../database/lookup';
 import type { GalaRow } from '../../database/tables/galas';
 import type { OrderRow, StoredLine } from '../../database/tables/sales';
 import { conflict, invalid } from '../../support/refusal';
@@ -16,28 +17,18 @@ import { enter, remainingOf, type Ledger } from './ledger';
 type Credit = Pick<OrderRow, 'fighterLinkId' | 'gymId'>;
 type LinkCode = OrderInput['fighterLinkCode'];
 
-/** Answers a look-up of whom each of these link codes credits, which refuses a code that the gala does not have. */
-export async function readCredits(
-  { tx }: Ledger,
-  eventId: string,
-  linkCodes: LinkCode[],
-): Promise<(linkCode: LinkCode) => Credit> {
-  const given = linkCodes.filter(Boolean);
-  const entries =
-    given.length === 0
-      ? []
-      : await tx.db
-          .selectFrom('registrations')
-          .select(['linkCode', 'id', 'gymId'])
-          .where('eventId', '=', eventId)
-          .where('linkCode', '=', sql<string>`any(${given})`)
-          .execute();
-  return (linkCode) => {
-    const entry = entries.find((each) => each.linkCode === linkCode);
-    if (linkCode && !entry) throw invalid('unknown_link_code', { field: 'fighterLinkCode' });
-    return { fighterLinkId: entry?.id ?? null, gymId: entry?.gymId ?? null };
-  };
-}
+/** Gives a function that says whom one of these link codes credits, and refuses a code that the gala does not have. */
+export const linkCredits = (eventId: string, linkCodes: LinkCode[]): Lookup<(linkCode: LinkCode) => Credit> =>
+  lookup(
+    sql<{ linkCode: string; id: string; gymId: string }>`
+      select link_code, id, gym_id from registrations
+      where event_id = ${eventId} and link_code = any(${linkCodes.filter(Boolean)})`,
+    (entries) => (linkCode) => {
+      const entry = entries.find((each) => each.linkCode === linkCode);
+      if (linkCode && !entry) throw invalid('unknown_link_code', { field: 'fighterLinkCode' });
+      return { fighterLinkId: entry?.id ?? null, gymId: entry?.gymId ?? null };
+    },
+  );
 
 /** The wanted lines at today's prices, if their seats are free. The box office also sells hidden and paused types. */
 export const priceLines = (

@@ -3,18 +3,22 @@ import { deadlinesFor } from '@csm/contract/rules/order-deadlines';
 import { seatsOf } from '@csm/contract/rules/order-money';
 import type { Language } from '@csm/contract/schemas/codes';
 import type { OrderInput, PlacedOrder } from '@csm/contract/schemas/orders';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { groupCommit } from '../../database/group-commit';
+import { lookup, readTogether, type Lookup } from '../../database/lookup';
+import type { GalaRow, PromoterRow } from '../../database/tables/galas';
 import { absent, conflict, Refusal } from '../../support/refusal';
-import { readAttempts, remember, repeatedOrder, type Attempt } from './attempts';
+import { shopfrontColumns, type Shopfront } from '../promoters/shopfront';
+import { earlierAttempts, remember, repeatedOrder, type Attempt } from './attempts';
 import { issueTickets } from './issue-tickets';
 import { known, type Ledger } from './ledger';
-import { openOrder, priceLines, readCredits, totalOf } from './new-order';
+import { linkCredits, openOrder, priceLines, totalOf } from './new-order';
 import { inLedger } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';
-import { readCaps } from './unpaid-caps';
+import { unpaidCaps } from './unpaid-caps';
 
 /** From this many orders in one batch, ticket mail gives way. */
 const RUSH_BATCH = 8;
@@ -28,6 +32,16 @@ export interface OrderRequest extends OrderInput {
 
 type Placed = PlacedOrder | { repeats: string };
 
+const sellerOf = ({ promoterId }: GalaRow): Lookup<Shopfront & Pick<PromoterRow, 'iban'>> =>
+  lookup(
+    sql<Shopfront & Pick<PromoterRow, 'iban'>>`
+      select iban, ${sql.join(shopfrontColumns.map((column) => sql.ref(column)))} from promoters where id = ${promoterId}`,
+    ([promoter]) => {
+      if (!promoter) throw absent();
+      return promoter;
+    },
+  );
+
 /** Decides each request in turn. A refusal is an outcome and not a failure, so it never spoils the batch. */
 async function takeOrders(
   ledger: Ledger,
@@ -38,21 +52,16 @@ async function takeOrders(
   const gala = known(ledger.galas, eventId);
   if (gala.status === 'draft' || !gala.firstPublishedAt) throw absent();
 
-  const promoter = await tx.db
-    .selectFrom('promoters')
-    .selectAll()
-    .where('id', '=', gala.promoterId)
-    .executeTakeFirstOrThrow();
-  const earlier = await readAttempts(
-    ledger,
-    requests.map((request) => request.attempt),
+  const [promoter, earlier, creditFor, countAgainstCaps] = await readTogether(
+    tx.db,
+    sellerOf(gala),
+    earlierAttempts(requests.map((request) => request.attempt)),
+    linkCredits(
+      eventId,
+      requests.map((request) => request.fighterLinkCode),
+    ),
+    unpaidCaps(eventId, requests),
   );
-  const creditFor = await readCredits(
-    ledger,
-    eventId,
-    requests.map((request) => request.fighterLinkCode),
-  );
-  const countAgainstCaps = await readCaps(ledger, eventId, requests);
   const open = isShopOpen(gala, new Date(ledger.now)) && promoter.iban !== null;
   const deadlines = deadlinesFor(ledger.now, gala);
   const present = presenterFor(tx, gala, promoter);

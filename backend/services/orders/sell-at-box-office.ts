@@ -3,10 +3,11 @@ import type { Language } from '@csm/contract/schemas/codes';
 import type { SaleInput } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../../context';
+import { readTogether } from '../../database/lookup';
 import { conflict } from '../../support/refusal';
 import { once, type Attempt } from './attempts';
 import { known } from './ledger';
-import { openOrder, priceLines, readCredits } from './new-order';
+import { linkCredits, openOrder, priceLines } from './new-order';
 import { inLedger } from './open-ledger';
 import { receive } from './record-payments';
 
@@ -30,7 +31,7 @@ export const sellAtBoxOffice = (ctx: Context, sale: Sale, attempt?: Attempt): Pr
       const status = statusAt(gala, new Date(ledger.now));
       if (status !== 'published') throw conflict(CLOSED[status]);
 
-      const creditFor = await readCredits(ledger, eventId, [fighterLinkCode]);
+      const [creditFor] = await readTogether(ledger.tx.db, linkCredits(eventId, [fighterLinkCode]));
       const lines = priceLines(ledger, sale.lines, 'box_office');
       const order = openOrder(ledger, gala, {
         channel: 'box_office',

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
+import { lookup, type Lookup } from '../../database/lookup';
 import { throttled } from '../../support/refusal';
-import type { Ledger } from './ledger';
 
 const ORDERS_PER_ADDRESS = 5;
 const SEATS_PER_NETWORK = 100;
@@ -14,28 +14,12 @@ interface Buyer {
   network: string;
 }
 
-/**
- * Keeps one person from holding a hall without paying. Answers a function that counts an order against its buyer's
- * caps for this gala, or refuses it.
- */
-export async function readCaps(
-  { tx }: Ledger,
-  eventId: string,
-  buyers: Buyer[],
-): Promise<(buyer: Buyer, seats: number) => void> {
-  // A subquery per value makes the plan an index look-up each, whatever the statistics say at the start of a rush.
-  const { rows } = await sql<{ ordered: number; seated: number }>`
-    select
-      (select count(*) filter (where event_id = ${eventId} and network is not null)
-       from orders where buyer_email = buyer.address and (status = 'pending' or total_cents = 0)) as ordered,
-      (select coalesce(sum(seats) filter (where event_id = ${eventId}), 0)
-       from orders where network = buyer.network) as seated
-    from unnest(${buyers.map((buyer) => buyer.buyerEmail)}::text[], ${buyers.map((buyer) => buyer.network)}::text[])
-      with ordinality as buyer(address, network, place)
-    order by place`.execute(tx.db);
-  const ordersOf = new Map(buyers.map((buyer, index) => [buyer.buyerEmail, rows[index]?.ordered ?? 0]));
-  const seatsOf = new Map(buyers.map((buyer, index) => [buyer.network, rows[index]?.seated ?? 0]));
+/** Counts an order against its buyer's caps, or refuses it. */
+type Tally = (buyer: Buyer, seats: number) => void;
 
+function tallyFrom(rows: (Buyer & { ordered: number; seated: number })[]): Tally {
+  const ordersOf = new Map(rows.map((row) => [row.buyerEmail, row.ordered]));
+  const seatsOf = new Map(rows.map((row) => [row.network, row.seated]));
   return ({ buyerEmail, network }, seats) => {
     const ordered = (ordersOf.get(buyerEmail) ?? 0) + 1;
     const seated = (seatsOf.get(network) ?? 0) + seats;
@@ -45,3 +29,18 @@ export async function readCaps(
     seatsOf.set(network, seated);
   };
 }
+
+/** Keeps one person from holding a hall without paying. */
+export const unpaidCaps = (eventId: string, buyers: Buyer[]): Lookup<Tally> =>
+  lookup(
+    // A subquery per value makes the plan an index look-up each.
+    sql<Buyer & { ordered: number; seated: number }>`
+      select buyer.*,
+        (select count(*) filter (where event_id = ${eventId} and network is not null)
+         from orders where buyer_email = buyer.buyer_email and (status = 'pending' or total_cents = 0)) as ordered,
+        (select coalesce(sum(seats) filter (where event_id = ${eventId}), 0)
+         from orders where network = buyer.network) as seated
+      from unnest(${buyers.map((buyer) => buyer.buyerEmail)}::text[], ${buyers.map((buyer) => buyer.network)}::text[])
+        as buyer(buyer_email, network)`,
+    tallyFrom,
+  );

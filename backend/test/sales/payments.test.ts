@@ -97,6 +97,25 @@ describe('marking orders paid in bulk', () => {
     expect(await shop.read(short)).toMatchObject({ status: 'paid', receivedCents: 6000 });
   });
 
+  it('goes on beside new orders, free ones and saves of the gala', async () => {
+    const ticketTypes = [
+      shop.gala.ticketTypes[0],
+      { ...shop.gala.ticketTypes[1], priceCents: 0, capacity: 100 },
+    ];
+    await ok(editGala(shop.promoter, shop.gala.id, { ticketTypes }));
+    const thirty = (work: () => Promise<unknown>) => Promise.all(Array.from({ length: 30 }, work));
+    await Promise.all([
+      thirty(async () => ok(shop.promoter.post('/orders/payments', { orderIds: [(await shop.place()).id] }))),
+      thirty(async () => [await shop.place({ type: 1, qty: 1 }), await shop.place({ type: 1, qty: 1 })]),
+      ok(editGala(shop.promoter, shop.gala.id, { timeZone: 'Asia/Tokyo' })),
+    ]);
+
+    expect([await shop.stock(), await shop.stock(1)]).toEqual([
+      { sold: 60, held: 0 },
+      { sold: 60, held: 0 },
+    ]);
+  });
+
   it('changes nothing if one is another promoter’s', async () => {
     const foreign = await placeOrder(server, await makeGala(server, await makePromoter(server)));
     const orderIds = [(await shop.place()).id, foreign.id];

@@ -44,8 +44,8 @@ it.runIf(postgresUrl)(
     const answers = await Promise.all(
       Array.from({ length: 2000 }, async (_, buyer) => {
         const answer = await new Client(urls[buyer % 2]!).post('/orders', orderFields(gala, { qty: 1 }));
-        if (answer.status === 200 && buyer % 20 === 0) {
-          await ok(promoter.post(`/orders/${answer.body.id}/payments`, { amountCents: 3000 }));
+        if (answer.status === 200 && buyer % 21 === 0) {
+          await ok(promoter.post('/orders/payments', { orderIds: [answer.body.id] }));
         }
         return answer;
       }),
