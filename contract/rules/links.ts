@@ -20,5 +20,6 @@ export const links = {
   galas: (): string => '/promoter/galas',
   boxes: (eventId: string): string => `/promoter/galas/${eventId}/boxes`,
   board: (eventId: string): string => `/boards/${eventId}`,
+  door: (scannerCode: string): string => `/door#${scannerCode}`,
   operator: (): string => '/operator',
 };

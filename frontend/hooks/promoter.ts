@@ -2,7 +2,7 @@ import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promo
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/lib/query-cache';
-import { readPromoter, savePromoter } from '@/services/promoter';
+import { readPromoter, replaceScannerCode, savePromoter } from '@/services/promoter';
 
 import { useWrite, type Write } from './useWrite';
 
@@ -11,5 +11,10 @@ export const promoterKey = ['promoter'] as const;
 export const usePromoter = (): UseQueryResult<PromoterProfile> =>
   useQuery({ queryKey: promoterKey, queryFn: readPromoter });
 
+const onSuccess = (profile: PromoterProfile): unknown => queryClient.setQueryData(promoterKey, profile);
+
 export const useSavePromoter = (): Write<PromoterInput, PromoterProfile> =>
-  useWrite(savePromoter, { onSuccess: (profile) => queryClient.setQueryData(promoterKey, profile) });
+  useWrite(savePromoter, { onSuccess });
+
+export const useReplaceScannerCode = (): Write<void, PromoterProfile> =>
+  useWrite(replaceScannerCode, { onSuccess });

@@ -5,3 +5,5 @@ import { api } from '@/lib/http';
 export const readPromoter = (): Promise<PromoterProfile> => api.get('/promoter');
 
 export const savePromoter = (input: PromoterInput): Promise<PromoterProfile> => api.put('/promoter', input);
+
+export const replaceScannerCode = (): Promise<PromoterProfile> => api.post('/promoter/scanner-code');

@@ -1,1 +1,66 @@
-export const Reports = (): null => null;
+import type { GalaReport } from '@csm/contract/schemas/reports';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Grid } from '@/components/common';
+import { Credits } from '@/components/reports/Credits';
+import { DailySales } from '@/components/reports/DailySales';
+import { Empty, Figure, Loaded, Page } from '@/components/shared';
+import { useReport } from '@/hooks/reports';
+import { useFormat } from '@/hooks/useFormat';
+import type { ScreenProps } from '@/navigation/types';
+
+function Report({ report }: { report: GalaReport }): ReactNode {
+  const { t } = useTranslation();
+  const { money, number } = useFormat();
+  const amount = (cents: number): string => money(cents, report.currency);
+  const tickets = (count: number): string => t('reports.tickets', { count });
+
+  if (report.daily.length === 0)
+    return <Empty icon="show-chart" title={t('reports.none')} message={t('reports.noneHint')} />;
+  return (
+    <>
+      <Card>
+        <Grid minWidth={140} gap="lg">
+          <Figure tone="accent" caption={t('reports.revenue')} value={amount(report.revenueCents)} />
+          <Figure caption={t('reports.sold')} value={number(report.tickets)} />
+          <Figure caption={t('reports.gross')} value={amount(report.grossCents)} />
+          <Figure caption={t('reports.refunded')} value={amount(report.refundedCents)} />
+          <Figure caption={t('reports.gyms')} value={amount(report.commissionCents)} />
+        </Grid>
+      </Card>
+      <DailySales daily={report.daily} currency={report.currency} />
+      <Grid minWidth={320} gap="lg">
+        <Credits
+          icon="link"
+          title={t('reports.fighters')}
+          rows={report.fighters.map((row) => ({
+            name: row.name ?? t('reports.goneFighter'),
+            detail: tickets(row.tickets),
+            amount: amount(row.revenueCents),
+          }))}
+        />
+        <Credits
+          icon="fitness-center"
+          title={t('reports.gyms')}
+          subtitle={t('reports.rate', { percent: number(report.commissionPercent) })}
+          rows={report.gyms.map((row) => ({
+            name: row.name,
+            detail: `${tickets(row.tickets)} · ${amount(row.revenueCents)}`,
+            amount: amount(row.commissionCents),
+          }))}
+        />
+      </Grid>
+    </>
+  );
+}
+
+export function Reports({ route }: ScreenProps<'Reports'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useReport(route.params.eventId);
+  return (
+    <Page banner title={t('reports.title')} subtitle={query.data?.event.name} onRefresh={query.refetch}>
+      <Loaded query={query}>{(report) => <Report report={report} />}</Loaded>
+    </Page>
+  );
+}

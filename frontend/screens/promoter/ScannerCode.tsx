@@ -1,1 +1,54 @@
-export const ScannerCode = (): null => null;
+import { inFours } from '@csm/contract/rules/grouping';
+import { links } from '@csm/contract/rules/links';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Panel, QrCode, Row } from '@/components/common';
+import { confirm, Fact, Loaded, Page } from '@/components/shared';
+import { usePromoter, useReplaceScannerCode } from '@/hooks/promoter';
+import { absoluteUrl } from '@/lib/api-address';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNode {
+  const { t } = useTranslation();
+  const promoter = usePromoter();
+  const replace = useReplaceScannerCode();
+
+  async function askToReplace(): Promise<void> {
+    const question = { title: t('door.code.replaceTitle'), message: t('door.code.replaceMessage') };
+    if (await confirm({ ...question, confirmLabel: t('door.code.replaceConfirm'), danger: true }))
+      replace.mutate();
+  }
+
+  return (
+    <Page banner width="narrow" title={t('door.code.title')} onRefresh={promoter.refetch}>
+      <Loaded query={promoter}>
+        {({ scannerCode }) => (
+          <Card icon="qr-code-2" title={t('door.code.forStaff')} subtitle={t('door.code.hint')}>
+            <QrCode size={240} value={absoluteUrl(links.door(scannerCode))} label={t('door.code.qr')} />
+            <Panel>
+              <Fact copy={scannerCode} label={t('door.code.title')} value={inFours(scannerCode)} />
+            </Panel>
+            <Row wrap align="stretch">
+              <Button
+                grow
+                icon="qr-code-scanner"
+                label={t('door.code.scanHere')}
+                onPress={() => navigation.navigate('Door', { secret: scannerCode })}
+              />
+              <Button
+                grow
+                writes
+                variant="outline"
+                icon="autorenew"
+                label={t('door.code.replace')}
+                busy={replace.isPending}
+                onPress={askToReplace}
+              />
+            </Row>
+          </Card>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
