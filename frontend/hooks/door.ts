@@ -17,7 +17,7 @@ import type { Write } from './useWrite';
 /** After this, a green answer would vouch for the next visitor, whose code may not have been read. */
 const ADMISSION_SHOWN_MS = 5000;
 
-export const leaveDoor = (): void => useDoorPost.setState(unmanned);
+export const leaveDoor = (): void => void useDoorPost.setState(unmanned);
 
 /** Takes the code as typed, or the whole link that its QR code holds. Throws if the server does not know it. */
 export async function openDoor(codeOrLink: string): Promise<void> {
