@@ -52,12 +52,11 @@ test('acceptance check 10: Resend asks for confirmation once the event has passe
   await expect(shown(page, 'Mailed again')).toHaveCount(1);
 
   await ok(editGala(promoter, gala.id, { startsAt: new Date(Date.now() - 2 * 86_400_000).toISOString() }));
-  await page.reload();
-  await expect(page.getByRole('button', { name: 'Cancel order' })).toHaveCount(0);
   await press(page, 'Resend');
   await expect(topDialog(page)).toContainText('Resend after the event?');
   await press(topDialog(page), 'Cancel');
   expect(await resends()).toBe(1);
+  await expect(page.getByRole('button', { name: 'Cancel order' })).toHaveCount(0);
 
   await press(page, 'Resend');
   await press(topDialog(page), 'Resend');

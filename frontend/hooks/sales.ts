@@ -38,6 +38,13 @@ export const useOwed = (eventId?: string): Paged<OwedOrder> =>
 export const usePromoterOrder = (orderId: string): UseQueryResult<PromoterOrder> =>
   useQuery({ queryKey: orderKey(orderId), queryFn: () => sales.readOrder(orderId) });
 
+export const rereadOrder = (orderId: string): Promise<PromoterOrder> =>
+  queryClient.fetchQuery({
+    queryKey: orderKey(orderId),
+    queryFn: () => sales.readOrder(orderId),
+    networkMode: 'always',
+  });
+
 /** Never from an earlier look: the cashier takes money on the strength of it. */
 export const useOrderByNumber = (eventId: string, number: string): UseQueryResult<PromoterOrder> =>
   useQuery({

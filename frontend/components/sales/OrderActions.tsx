@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps, Row } from '@/components/common';
-import { confirm } from '@/components/shared';
+import { confirm, toast } from '@/components/shared';
 import { useCancelOrder, useResend } from '@/hooks/sales';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -52,7 +52,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
         label: t('orders.resend.action'),
         icon: 'forward-to-inbox',
         busy: resend.isPending,
-        onPress: async () => (await confirmResend(order)) && resend.mutate({}),
+        onPress: async () => (await confirmResend(order).catch(toast)) && resend.mutate({}),
       },
     (pending || paid) && {
       label: t('orders.resend.correct'),

@@ -1,17 +1,23 @@
 import type { Order } from '@csm/contract/schemas/orders';
 
 import { confirm } from '@/components/shared';
+import { rereadOrder } from '@/hooks/sales';
 import { i18n } from '@/lib/i18n';
 
 /** Tickets for a gala that has been are rarely what the buyer asked for, so that takes a second look. */
-export const confirmResend = async ({ event }: Order): Promise<boolean> =>
-  !event.past ||
-  confirm({
-    icon: 'history',
-    title: i18n.t('orders.resend.pastTitle'),
-    message: i18n.t('orders.resend.pastMessage', { gala: event.name }),
-    confirmLabel: i18n.t('orders.resend.action'),
-  });
+export async function confirmResend(order: Order): Promise<boolean> {
+  // The gala may have started or moved since the screen read the order.
+  const { event } = await rereadOrder(order.id);
+  return (
+    !event.past ||
+    confirm({
+      icon: 'history',
+      title: i18n.t('orders.resend.pastTitle'),
+      message: i18n.t('orders.resend.pastMessage', { gala: event.name }),
+      confirmLabel: i18n.t('orders.resend.action'),
+    })
+  );
+}
 
 export const confirmCancelling = (title: string): Promise<boolean> =>
   confirm({
