@@ -75,6 +75,13 @@ describe('saving a gala', () => {
     });
   });
 
+  it.each(['UK', 'EU', 'YU', 'QQ'])('refuses %s, which is no ISO country code', async (country) => {
+    const promoter = await makePromoter(server);
+    expect(await refusal(promoter.post('/galas', galaFields(new Date(), { country })))).toBe(
+      '422 unknown_country',
+    );
+  });
+
   it('takes 50 ticket types and refuses 51', async () => {
     const promoter = await makePromoter(server);
     const types = (length) =>

@@ -1,11 +1,12 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns/format';
+import { tzOffset } from '@date-fns/tz';
 
 import type { Language } from '../schemas/codes';
 
 /** The wall clock at the venue. Server only: Hermes converts time zones unreliably. */
-export const atVenue = (moment: string | Date, timeZone: string): string =>
-  format(new TZDate(new Date(moment), timeZone), "yyyy-MM-dd'T'HH:mm:ss");
+export function atVenue(moment: string | Date, timeZone: string): string {
+  const date = new Date(moment);
+  return new Date(date.getTime() + tzOffset(timeZone, date) * 60_000).toISOString().slice(0, 19);
+}
 
 export const dayAtVenue = (moment: string | Date, timeZone: string): string =>
   atVenue(moment, timeZone).slice(0, 10);

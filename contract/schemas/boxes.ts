@@ -39,7 +39,6 @@ export const latestOrder = z.object({
   totalCents: z.int(),
   createdAt: instant,
 });
-export type LatestOrder = z.infer<typeof latestOrder>;
 
 /** All of a gala's figures as they stood at one instant. */
 export const boxesSnapshot = z.object({

@@ -40,7 +40,6 @@ export const fighterFacts = z.object({
   vaNumber: z.string(),
   photos: z.array(z.string()),
 });
-export type FighterFacts = z.infer<typeof fighterFacts>;
 
 export const fighterProfile = fighterFacts.extend({
   id,

@@ -108,7 +108,6 @@ export type RepaymentInput = z.infer<typeof repaymentInput>;
 
 /** Only the pending ones change: each is paid what is still due, or cancelled. So a repeat does no harm. */
 export const orderSelection = z.object({ orderIds: z.array(id).min(1).max(MAX_SELECTED_ORDERS) });
-export type OrderSelection = z.infer<typeof orderSelection>;
 
 export const bulkOutcome = z.object({ changed: z.int(), skipped: z.int() });
 export type BulkOutcome = z.infer<typeof bulkOutcome>;

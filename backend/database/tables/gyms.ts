@@ -1,4 +1,4 @@
-import type { Generated, Selectable } from 'kysely';
+import type { Generated } from 'kysely';
 
 import type { Day, Moment } from './columns';
 
@@ -28,5 +28,3 @@ export interface GymTables {
     mailFightersWanted: Generated<boolean>;
   };
 }
-
-export type GymRow = Selectable<GymTables['gyms']>;

@@ -1,11 +1,14 @@
 import { idParams, pageOf } from '@csm/contract/schemas/common';
-import { eventDetail, eventsQuery, eventSummary } from '@csm/contract/schemas/events';
+import { eventDetail, eventsQuery, eventSummary, type EventsQuery } from '@csm/contract/schemas/events';
 
+import { sharedRead } from '../../database/shared-read';
 import { listEvents, readEvent } from '../../services/galas/browse-events';
 import type { Routes } from '../api';
 
 export const eventRoutes: Routes = (api, ctx) => {
   const config = { access: 'public' } as const;
+  const list = sharedRead((query: EventsQuery) => listEvents(ctx, query));
+  const detail = sharedRead((eventId: string) => readEvent(ctx, eventId));
 
   api.get(
     '/events',
@@ -17,7 +20,7 @@ export const eventRoutes: Routes = (api, ctx) => {
         response: { 200: pageOf(eventSummary) },
       },
     },
-    (request) => listEvents(ctx, request.query),
+    (request) => list(request.query),
   );
 
   api.get(
@@ -30,6 +33,6 @@ export const eventRoutes: Routes = (api, ctx) => {
         response: { 200: eventDetail },
       },
     },
-    (request) => readEvent(ctx, request.params.id),
+    (request) => detail(request.params.id),
   );
 };

@@ -16,36 +16,21 @@ import { readGala, ticketTypesOf } from './read-galas';
 import { saveTicketTypes } from './save-ticket-types';
 import { figuresChanged, lockGala } from './stock';
 
-async function columnsOf(tx: Context, input: GalaInput) {
-  const {
-    name,
-    timeZone,
-    venueName,
-    city,
-    country,
-    categories,
-    currency,
-    commissionPercent,
-    vatPercent,
-    ticketsOnSale,
-  } = input;
-  return {
-    ...{
-      name,
-      timeZone,
-      venueName,
-      city,
-      country,
-      categories,
-      currency,
-      commissionPercent,
-      vatPercent,
-      ticketsOnSale,
-    },
-    startsAt: checkVenue(input),
-    poster: await pictureNamedBy(tx, input.posterUrl, 'posterUrl'),
-  };
-}
+/** What a save writes as it was sent. The status and the ticket types have steps of their own. */
+const columnsOf = async (tx: Context, input: GalaInput) => ({
+  name: input.name,
+  poster: await pictureNamedBy(tx, input.posterUrl, 'posterUrl'),
+  startsAt: checkVenue(input),
+  timeZone: input.timeZone,
+  venueName: input.venueName,
+  city: input.city,
+  country: input.country,
+  categories: input.categories,
+  currency: input.currency,
+  commissionPercent: input.commissionPercent,
+  vatPercent: input.vatPercent,
+  ticketsOnSale: input.ticketsOnSale,
+});
 
 async function publish(tx: Context, actor: Actor, gala: GalaRow): Promise<GalaRow> {
   await mustBeFitToPublish(tx, actor);
