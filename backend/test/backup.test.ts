@@ -9,7 +9,7 @@ import { tableNames } from '../database/table-dump';
 import { backUpNightly } from '../services/backups/nightly-backup';
 import { createLog } from '../support/log';
 import { readStorageSettings } from '../support/settings';
-import { makeAccount } from './support/accounts';
+import { makeAccount, PASSWORD } from './support/accounts';
 import { Client, ok } from './support/client';
 import { OPERATOR } from './support/environment';
 import { eventually } from './support/eventually';
@@ -98,6 +98,39 @@ describe('a backup', () => {
     await server.start();
     expect((await server.mail.waitFor(OPERATOR)).text).toContain(promoter.email);
     await server.stop();
+  });
+
+  // Never write this file again: it stands for the backups that users hold.
+  it('of the first format opens whole', async () => {
+    const env = await emptyStorage();
+    await succeed(['restore', join(import.meta.dirname, 'formats/backup-1.tar.gz')], env);
+    const server = await new TestServer('serve', env).open();
+    onTestFinished(() => server.close());
+
+    const signIn = async (email: string) => {
+      const { accessToken } = await ok(server.guest().post('/auth/login', { email, password: PASSWORD }));
+      return server.guest({ authorization: `Bearer ${accessToken}` });
+    };
+    const promoter = await signIn('promoter@example.org');
+    const [gala] = (await ok(promoter.get('/galas'))).items;
+    expect(gala).toMatchObject({ name: 'Harbour Fight Night', sold: 2, revenueCents: 4000 });
+    expect((await server.guest().get(gala.posterUrl.replace('/api', ''))).headers.get('content-type')).toBe(
+      'image/jpeg',
+    );
+
+    const [order] = (await ok(promoter.get('/orders?q=cagri'))).items;
+    expect(order).toMatchObject({ buyerName: 'Çağrı Müller', status: 'partially_refunded' });
+    const { tickets } = await ok((await signIn('buyer@example.org')).get(`/orders/${order.id}`));
+    const { scannerCode } = await ok(promoter.get('/promoter'));
+    const scan = { scannerCode, eventId: gala.id, ticketCode: tickets[0].code, scanId: 'first' };
+    expect((await ok(server.guest().post('/door/scans', scan))).result).toBe('ok');
+    expect((await ok(promoter.get(`/galas/${gala.id}/report`))).gyms).toMatchObject([
+      { commissionCents: 400 },
+    ]);
+    expect((await ok(promoter.get(`/registrations?eventId=${gala.id}`))).items).toMatchObject([
+      { state: 'confirmed' },
+      { state: 'confirmed' },
+    ]);
   });
 
   it('is refused where there is no database', async () => {

@@ -59,6 +59,9 @@ create table fighters (
   imported_by uuid references gyms on delete set null,
   created_at timestamptz not null
 );
+-- A fighters-wanted filter that few people fit starts from them, and not from every entry.
+create index on fighters (gender, birth_date);
+create index on fighters (birth_date);
 create index on fighters (named_licence) where passport is null;
 create index on fighters (imported_by) where imported_by is not null;
 
