@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
-import { mailLanes, type MailLane } from '../database/job-queue';
+import { handBack, mailLanes, type MailLane } from '../database/job-queue';
 import { catalogue, type MailJob, type MailName } from '../mail/catalogue';
 import { layOut } from '../mail/layout';
 import type { MailKind, MassMailKind, Writer } from '../mail/letter';
@@ -11,6 +11,8 @@ import { repeat, type Stop } from '../support/repeat';
 
 const BATCH = 100;
 const PAUSE_MS = 250;
+/** A batch that outlasts its jobs' expiry would be sent again by another process, so a slow one is cut short. */
+const BATCH_MS = 5000;
 
 /** Buyers in a rush wait for their answer, not for their mail. It keeps trickling, and catches up afterwards. */
 const RUSH = { batch: 10, everyMs: 1000, lingersMs: 1000 };
@@ -36,11 +38,15 @@ async function sendBatch(
   send: Mailer['send'],
   lane: MailLane,
   batchSize: number,
+  stopping: () => boolean,
 ): Promise<number> {
   const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false });
   const writers: Partial<Record<MailName, Promise<Writer<unknown>>>> = {};
   const sent: string[] = [];
+  const untried: string[] = [];
+  const endsAt = ctx.clock.now().getTime() + BATCH_MS;
   await pLimit(AT_ONCE[lane]).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
+    if (stopping() || ctx.clock.now().getTime() > endsAt) return void untried.push(id);
     try {
       const write = await (writers[job.name] ??= writerFor(ctx, job.name, jobs));
       const letter = await write(job.data);
@@ -54,6 +60,7 @@ async function sendBatch(
     }
   });
   if (sent.length > 0) await ctx.queue.deleteJob(lane, sent);
+  await handBack(ctx.db, lane, untried);
   return jobs.length;
 }
 
@@ -75,7 +82,7 @@ export function startSendingMail(ctx: Context, send: Mailer['send']): Stop {
     repeat(ctx.log, PAUSE_MS, async () => {
       while (!stopping) {
         const size = batchSizeFor(lane);
-        if (size === 0 || (await sendBatch(ctx, send, lane, size)) < BATCH) return;
+        if (size === 0 || (await sendBatch(ctx, send, lane, size, () => stopping)) < BATCH) return;
       }
     }),
   );

@@ -149,3 +149,23 @@ test('tickets and resets go ahead of notification mail that is stuck', async () 
   await server.mailSent();
   expect(server.mail.to(coach.email)).toHaveLength(50);
 });
+
+test('with a slow mail server, what was sent leaves the queue before it can expire and be sent again', async () => {
+  const person = await makeAccount(server);
+  await server.mailSent();
+  const held: (() => void)[] = [];
+  server.mail.state.holdUp = () => new Promise<void>((release) => held.push(release));
+  await raise(server.ctx, person.id, numbered(20), 'new_match');
+  await eventually('four mails to be on their way', () => held.length === 4);
+
+  server.clock.advance({ seconds: 6 });
+  held.splice(0).forEach((release) => release());
+  await eventually('those four to leave the queue', async () => (await health()).waiting === 16);
+  const retried = await sql`select from pgboss.job where retry_count > 0`.execute(server.ctx.db);
+  expect(retried.rows).toEqual([]);
+
+  server.mail.state.holdUp = () => undefined;
+  held.forEach((release) => release());
+  await server.mailSent();
+  expect(server.mail.to(person.email)).toHaveLength(20);
+});
