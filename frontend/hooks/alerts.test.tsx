@@ -11,11 +11,11 @@ import { anAccount, signIn } from '@/test/accounts';
 import { serveInbox } from '@/test/inbox';
 import { phone } from '@/test/phone';
 import { renderPart } from '@/test/render';
-import { noNetwork, server } from '@/test/server';
+import { noNetwork, refusal, server } from '@/test/server';
 import { streams } from '@/test/streams';
 
 import { checkWhileClosed, useAlerts } from './alerts';
-import { signOut } from './session';
+import { restoreSession, signOut } from './session';
 
 function Header() {
   useAlerts();
@@ -157,6 +157,19 @@ describe('with the app closed', () => {
     inbox.reminders = [nextWeek];
     await phone.wakeApp();
     expect([...phone.scheduled.keys()]).toEqual(['a:13']);
+  });
+
+  test('a phone that was signed out from elsewhere drops its alerts, badge and reminders, and is woken no more', async () => {
+    const traces = () => [phone.shown.length, phone.badge, phone.scheduled.size, phone.registeredTasks.size];
+    await restoreSession();
+    inbox.reminders = [reminder('a:6')];
+    inbox.store();
+    await phone.wakeApp();
+    expect(traces()).toEqual([1, 1, 1, 1]);
+    for (const call of ['GET /notifications', 'POST /auth/refresh'])
+      server.on(call, refusal(401, 'not_signed_in'));
+    await phone.wakeApp();
+    await waitFor(() => expect(traces()).toEqual([0, 0, 0, 0]));
   });
 
   test('a reminder alerts once, whether the phone or the server is first', async () => {

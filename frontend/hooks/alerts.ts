@@ -16,7 +16,7 @@ import { fetchMissed, readInboxState } from '@/lib/push/server-channel';
 import { systemAlerts } from '@/lib/push/system-alerts';
 import { queryClient } from '@/lib/query-cache';
 import { readComingReminders } from '@/services/notifications';
-import { onAccountLeft, useAccount, useSession } from '@/store/session';
+import { useAccount, useSession } from '@/store/session';
 
 import { openMessage, refreshInbox, useUnread } from './inbox';
 import { remindersKey, usePermission } from './notification-prefs';
@@ -91,6 +91,11 @@ function leaveNoTrace(): void {
   void forgetAlertLog().then(systemAlerts.clear);
 }
 
+// Also when the server ended the sign-in, which the background task may be the first to learn.
+useSession.subscribe(({ account }, { account: before }) => {
+  if (before && before.id !== account?.id) leaveNoTrace();
+});
+
 function useClosedAppUpkeep(): void {
   const account = useAccount();
   const permission = usePermission();
@@ -119,7 +124,6 @@ export function useAlerts(): void {
 
   useEffect(() => (accountId ? alertWhileOpen(accountId) : undefined), [accountId]);
   useEffect(() => systemAlerts.onTap(openMessage), []);
-  useEffect(() => onAccountLeft(leaveNoTrace), []);
   useEffect(
     () =>
       useLiveFeed.subscribe((now, before) => now.inboxChanges !== before.inboxChanges && void refreshInbox()),
