@@ -5,6 +5,7 @@ import type { ApiError } from '@/lib/api-error';
 import { haptics } from '@/lib/haptics';
 import { queryClient } from '@/lib/query-cache';
 import { offlineError } from '@/lib/transport';
+import { useSession } from '@/store/session';
 
 export type Write<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
 
@@ -23,7 +24,10 @@ export function useWrite<Input = void, Reply = unknown>(
 ): Write<Input, Reply> {
   const mutation = useMutation({
     mutationFn: (input: Input) => (onlineManager.isOnline() ? send(input) : Promise.reject(offlineError())),
-    async onSuccess(reply, input) {
+    onMutate: () => useSession.getState().holderId,
+    async onSuccess(reply, input, holderId) {
+      // The account has left meanwhile, and its answer must not put a record back on the device.
+      if (holderId && holderId !== useSession.getState().holderId) return;
       haptics.success();
       if (done) toast(done);
       await onSuccess?.(reply, input);
