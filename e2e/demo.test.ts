@@ -39,8 +39,10 @@ test('a sample account signs in with one tap, also in place of another', async (
   await page.getByRole('link', { name: /^Demo:/ }).click();
   await page.getByRole('button', { name: 'Sign in: fighter@example.com' }).click();
   await expect(page).toHaveURL('/fighter/passport');
-  const read = page.waitForResponse((response) => response.url().endsWith('/api/me') && response.ok());
-  await page.reload();
+  // A new tab has only the cookie, and no request of the old page can be taken for its own.
+  const tab = await page.context().newPage();
+  const read = tab.waitForResponse((response) => response.url().endsWith('/api/me') && response.ok());
+  await tab.goto('/');
   expect(await (await read).json()).toMatchObject({ email: 'fighter@example.com' });
 });
 

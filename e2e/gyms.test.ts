@@ -38,6 +38,7 @@ test('a coach creates a gym, edits its profile, adds a second one and switches b
   await create('Southwind Boxing');
   await button(page, 'Switch gym').click();
   await button(page, 'Northwind Boxing').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(shown(page, 'Southwind Boxing')).toBeHidden();
   await expect(shown(page, 'Northwind Boxing')).toBeVisible();
 });

@@ -24,7 +24,12 @@ test('the report agrees with the ticket boxes and with the gym’s Commission sc
   await signIn(page, promoter, `/promoter/galas/${gala.id}/reports`);
   await expect(group(page, `Revenue: ${euros(totals.revenueCents)}`)).toBeVisible();
   await expect(group(page, `Tickets sold: ${totals.sold}`)).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Line chart/ }).locator('path[d*=L]').first()).toBeVisible();
+  await expect(
+    page
+      .getByRole('img', { name: /^Line chart/ })
+      .locator('path[d*=L]')
+      .first(),
+  ).toBeVisible();
   await expect(shown(page, report.fighters[0].name)).toBeVisible();
   await expect(shown(page, euros(commissionCents), { exact: true }).last()).toBeVisible();
   await expectAccessible(page);

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, menuLink, shown, signIn, smallPhone, test, wide } from './support';
+import { expect, expectAccessible, menuLink, ok, shown, signIn, smallPhone, test, wide } from './support';
 
 const heading = (page, name: string) => page.getByRole('heading', { level: 1, name });
 
@@ -159,4 +159,21 @@ test.describe('under csm serve', () => {
     await expect(heading(page, 'Page not found')).toBeVisible();
     await expect(page.getByRole('link', { name: /^Demo:/ })).toHaveCount(0);
   });
+});
+
+test('a tab that was left is out of the keyboard’s reach', async ({ page }) => {
+  await page.goto('/events');
+  await expect(shown(page, 'Upcoming events')).toBeVisible();
+  await menuLink(page, 'Settings').click();
+  await expect(shown(page, 'Upcoming events')).toHaveCount(0);
+});
+
+test('a language chosen on another device is followed, not undone', async ({ page, site }) => {
+  const person = await site.makeAccount();
+  await signIn(page, person, '/home');
+  await expect(menuLink(page, 'Events')).toBeVisible();
+  await ok(person.patch('/me', { language: 'fr' }));
+  await page.reload();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
+  expect((await ok(person.get('/me'))).language).toBe('fr');
 });

@@ -34,10 +34,7 @@ export async function buildApp(
     bodyLimit: JSON_BYTES,
     frameworkErrors: answerError,
   });
-  app
-    .setValidatorCompiler(checkWithZod)
-    .setSerializerCompiler(writeWithZod)
-    .setErrorHandler(answerError);
+  app.setValidatorCompiler(checkWithZod).setSerializerCompiler(writeWithZod).setErrorHandler(answerError);
   app.decorateRequest('actor', null);
 
   // Programs often label a call without a body as JSON.

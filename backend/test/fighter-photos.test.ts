@@ -17,7 +17,10 @@ const open = (caller: Client, url: string) => caller.get(url.replace('/api', '')
 const isStored = (url: string) => existsSync(uploadPath(server.ctx, basename(url)));
 
 it('stores a photo square and without its location', async () => {
-  const taken = await blankPicture(300, 200).withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 22/1 0/1' } }).jpeg().toBuffer();
+  const taken = await blankPicture(300, 200)
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '52/1 22/1 0/1' } })
+    .jpeg()
+    .toBuffer();
   expect((await sharp(taken).metadata()).exif).toBeDefined();
   const fighter = await makeFighter(server);
   const { url } = await ok(fighter.post('/fighter/photos', taken));
@@ -27,7 +30,8 @@ it('stores a photo square and without its location', async () => {
 
 it('refuses a file that is no picture, is cut short or is too large, whatever it claims', async () => {
   const fighter = await makeFighter(server);
-  const send = (file: Buffer) => refusal(fighter.post('/fighter/photos', file, { 'content-type': 'image/jpeg' }));
+  const send = (file: Buffer) =>
+    refusal(fighter.post('/fighter/photos', file, { 'content-type': 'image/jpeg' }));
   const whole = await blankPicture(600, 600).jpeg().toBuffer();
   expect(await send(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'))).toBe('422 not_a_picture');
   expect(await send(Buffer.alloc(0))).toBe('422 not_a_picture');
@@ -57,16 +61,27 @@ it('does not let a fighter put someone else’s photo on their profile', async (
 });
 
 it('shows a photo to the fighter, their gym and the galas that they entered, and to nobody else', async () => {
-  const [gym, promoter, otherPromoter] = await Promise.all([makeGym(server), makePromoter(server), makePromoter(server)]);
+  const [gym, promoter, otherPromoter] = await Promise.all([
+    makeGym(server),
+    makePromoter(server),
+    makePromoter(server),
+  ]);
   const [gala, otherGala] = [await makeGala(server, promoter), await makeGala(server, promoter)];
   const fighter = await makeFighter(server, { gym });
   const url = await addPhoto(fighter);
-  const statuses = (...callers: Client[]) => Promise.all(callers.map(async (caller) => (await open(caller, url)).status));
+  const statuses = (...callers: Client[]) =>
+    Promise.all(callers.map(async (caller) => (await open(caller, url)).status));
 
   expect(await statuses(fighter, gym, promoter)).toEqual([200, 200, 404]);
   await makeEntry(server, gala, { gym, fighter });
   expect(await statuses(promoter, await makeMatchmaker(server, gala))).toEqual([200, 200]);
-  const strangers = [otherPromoter, await makeMatchmaker(server, otherGala), await makeGym(server), await makeAccount(server), await makeOperator(server)];
+  const strangers = [
+    otherPromoter,
+    await makeMatchmaker(server, otherGala),
+    await makeGym(server),
+    await makeAccount(server),
+    await makeOperator(server),
+  ];
   expect(await statuses(server.guest(), ...strangers)).toEqual([401, 404, 404, 404, 404, 404]);
   expect((await server.guest().get(`/pictures/${basename(url)}`)).status).toBe(404);
 

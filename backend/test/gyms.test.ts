@@ -3,14 +3,28 @@ import { describe, expect, it } from 'vitest';
 import { makeAccount, PASSWORD } from './support/accounts';
 import { makeEntry } from './support/board';
 import { ok, refusal } from './support/client';
-import { addBan, addPhoto, blankPicture, fighterFields, gymFields, inDays, makeFighter, makeGym, newLicence, person, savePassport, type TestGym } from './support/fighters';
+import {
+  addBan,
+  addPhoto,
+  blankPicture,
+  fighterFields,
+  gymFields,
+  inDays,
+  makeFighter,
+  makeGym,
+  newLicence,
+  person,
+  savePassport,
+  type TestGym,
+} from './support/fighters';
 import { makeGala, makePromoter } from './support/galas';
 import { inboxOf } from './support/notifications';
 import { paidOrder } from './support/orders';
 import { useServer } from './support/server';
 
 const server = useServer();
-const rosterOf = async (gym: TestGym, query = '') => (await ok(gym.get(`/gyms/${gym.gymId}/roster${query}`))).items;
+const rosterOf = async (gym: TestGym, query = '') =>
+  (await ok(gym.get(`/gyms/${gym.gymId}/roster${query}`))).items;
 
 async function asker(gym: TestGym) {
   const fighter = await makeFighter(server);
@@ -22,7 +36,10 @@ describe('a gym', () => {
   it('is managed by the account that made it, which may have several', async () => {
     const manager = await makeGym(server, { name: 'Zenith' });
     await ok(manager.post('/gyms', { ...gymFields, name: 'Anvil' }));
-    expect((await ok(manager.get('/me/gyms'))).items).toMatchObject([{ name: 'Anvil', certificationState: null }, { name: 'Zenith' }]);
+    expect((await ok(manager.get('/me/gyms'))).items).toMatchObject([
+      { name: 'Anvil', certificationState: null },
+      { name: 'Zenith' },
+    ]);
   });
 
   it('saves its logo and contact details, but cannot certify itself', async () => {
@@ -31,7 +48,9 @@ describe('a gym', () => {
     const changes = { ...gymFields, logoUrl: url, contactPhone: '+31 (0)75 123-4567' };
     await ok(gym.put(`/gyms/${gym.gymId}`, { ...changes, certifiedUntil: '2099-01-01' }));
     expect(await ok(gym.get(`/gyms/${gym.gymId}`))).toMatchObject({ ...changes, certifiedUntil: null });
-    expect(await refusal(gym.put(`/gyms/${gym.gymId}`, { ...gymFields, contactPhone: 'ask' }))).toBe('422 bad_input');
+    expect(await refusal(gym.put(`/gyms/${gym.gymId}`, { ...gymFields, contactPhone: 'ask' }))).toBe(
+      '422 bad_input',
+    );
   });
 
   it.each([
@@ -42,14 +61,19 @@ describe('a gym', () => {
   ])('certified for %i more days is %s', async (days, certificationState) => {
     server.clock.set(`${inDays(server, 1)}T00:05:00Z`);
     const gym = await makeGym(server, { certifiedUntil: inDays(server, days) });
-    expect(await ok(gym.get(`/gyms/${gym.gymId}`))).toMatchObject({ certificationState, certificationDaysLeft: days });
+    expect(await ok(gym.get(`/gyms/${gym.gymId}`))).toMatchObject({
+      certificationState,
+      certificationDaysLeft: days,
+    });
   });
 
   it('is found by parts of its name, without its contact details', async () => {
     const { gymId } = await makeGym(server, { name: 'Kämpferhöhle 100% Süd' });
     const fighter = await makeAccount(server, { roles: ['fighter'] });
     const find = async (q: string) => (await ok(fighter.get(`/gyms?q=${encodeURIComponent(q)}`))).items;
-    expect(await find(' SUD  kampfer')).toEqual([{ id: gymId, name: 'Kämpferhöhle 100% Süd', address: gymFields.address, logoUrl: null }]);
+    expect(await find(' SUD  kampfer')).toEqual([
+      { id: gymId, name: 'Kämpferhöhle 100% Süd', address: gymFields.address, logoUrl: null },
+    ]);
     expect(await find('%')).toHaveLength(1);
   });
 
@@ -62,7 +86,9 @@ describe('a gym', () => {
     await ok(gym.delete(`/gyms/${gym.gymId}/roster/${member.fighterId}`));
     await ok(gym.delete('/me', { password: PASSWORD }));
     expect((await ok(waiting.get('/fighter'))).gym).toBeNull();
-    expect(await refusal(waiting.put('/fighter', { ...fighterFields, gymId: gym.gymId }))).toBe('422 gym_unknown');
+    expect(await refusal(waiting.put('/fighter', { ...fighterFields, gymId: gym.gymId }))).toBe(
+      '422 gym_unknown',
+    );
   });
 
   it('lets its last manager go after it sold tickets for a fighter whom another gym has entered since', async () => {
@@ -90,7 +116,9 @@ describe('the roster', () => {
     await ok(fighter.put('/fighter', { ...fighterFields, gymId: gym.gymId }));
     expect(await rosterOf(gym, '?state=active')).toEqual([]);
     await Promise.all([ok(gym.post(`${fighter.path}/confirm`)), ok(gym.post(`${fighter.path}/confirm`))]);
-    expect(await ok(fighter.put('/fighter', { ...fighterFields, gymId: gym.gymId }))).toMatchObject({ gym: { state: 'active' } });
+    expect(await ok(fighter.put('/fighter', { ...fighterFields, gymId: gym.gymId }))).toMatchObject({
+      gym: { state: 'active' },
+    });
     await expect.poll(() => inboxOf(fighter, 'fighter_joined'), { timeout: 30_000 }).toHaveLength(1);
     expect(await inboxOf(gym, 'fighter_joined')).toHaveLength(1);
   });
@@ -100,9 +128,13 @@ describe('the roster', () => {
     const fighter = await asker(gym);
     const photo = await addPhoto(fighter);
     await addBan(server, fighter);
-    expect(await rosterOf(gym)).toMatchObject([{ state: 'pending', photos: [], passport: null, blockedBy: null }]);
+    expect(await rosterOf(gym)).toMatchObject([
+      { state: 'pending', photos: [], passport: null, blockedBy: null },
+    ]);
     await ok(gym.post(`${fighter.path}/confirm`));
-    expect(await rosterOf(gym)).toMatchObject([{ photos: [photo], blockedBy: 'ban', passport: { bans: [{ reason: 'Knockout' }] } }]);
+    expect(await rosterOf(gym)).toMatchObject([
+      { photos: [photo], blockedBy: 'ban', passport: { bans: [{ reason: 'Knockout' }] } },
+    ]);
   });
 
   it('does not confirm a rejected fighter, reject an active one, or take one who never asked', async () => {
@@ -113,7 +145,9 @@ describe('the roster', () => {
     expect((await ok(rejected.get('/fighter'))).gymId).toBeNull();
     expect(await refusal(gym.post(`${rejected.path}/confirm`))).toBe('409 roster_changed');
     expect(await refusal(gym.post(`${active.path}/reject`))).toBe('409 roster_changed');
-    expect(await refusal(gym.post(`/gyms/${gym.gymId}/roster/${stranger.fighterId}/confirm`))).toBe('404 not_found');
+    expect(await refusal(gym.post(`/gyms/${gym.gymId}/roster/${stranger.fighterId}/confirm`))).toBe(
+      '404 not_found',
+    );
   });
 
   it('lets go of a fighter who asks another gym, or leaves', async () => {
@@ -129,29 +163,45 @@ describe('the roster', () => {
     const gym = await makeGym(server);
     for (const firstName of ['Cas', 'anouk', 'Bo']) await makeFighter(server, { gym, firstName });
     const { items, next } = await ok(gym.get(`/gyms/${gym.gymId}/roster?limit=2`));
-    expect([...items, ...(await rosterOf(gym, `?cursor=${next}`))].map(({ firstName }) => firstName)).toEqual(['anouk', 'Bo', 'Cas']);
+    expect([...items, ...(await rosterOf(gym, `?cursor=${next}`))].map(({ firstName }) => firstName)).toEqual(
+      ['anouk', 'Bo', 'Cas'],
+    );
   });
 });
 
 describe('importing from the registry', () => {
   const certified = () => makeGym(server, { certifiedUntil: inDays(server, 100) });
-  const search = (gym: TestGym, licenceNumber: string) => gym.get(`/gyms/${gym.gymId}/registry?licenceNumber=${licenceNumber}`);
-  const add = (gym: TestGym, licenceNumber: string, birthDate = person.birthDate) => gym.post(`/gyms/${gym.gymId}/roster/import`, { licenceNumber, birthDate });
+  const search = (gym: TestGym, licenceNumber: string) =>
+    gym.get(`/gyms/${gym.gymId}/registry?licenceNumber=${licenceNumber}`);
+  const add = (gym: TestGym, licenceNumber: string, birthDate = person.birthDate) =>
+    gym.post(`/gyms/${gym.gymId}/roster/import`, { licenceNumber, birthDate });
 
   it('is only for a certified gym', async () => {
     const licence = await savePassport(server);
-    for (const gym of [await makeGym(server), await makeGym(server, { certifiedUntil: inDays(server, -1) })]) {
-      expect([await refusal(search(gym, licence)), await refusal(add(gym, licence))]).toEqual(['403 not_certified', '403 not_certified']);
+    for (const gym of [
+      await makeGym(server),
+      await makeGym(server, { certifiedUntil: inDays(server, -1) }),
+    ]) {
+      expect([await refusal(search(gym, licence)), await refusal(add(gym, licence))]).toEqual([
+        '403 not_certified',
+        '403 not_certified',
+      ]);
     }
   });
 
   it('shows initials only, and adds on the right birth date', async () => {
     const [gym, licenceNumber] = [await certified(), await savePassport(server)];
-    expect(await ok(search(gym, licenceNumber))).toEqual({ licenceNumber, initials: 'Y. S.', importable: true });
+    expect(await ok(search(gym, licenceNumber))).toEqual({
+      licenceNumber,
+      initials: 'Y. S.',
+      importable: true,
+    });
     expect(await refusal(search(gym, newLicence()))).toBe('422 licence_unknown');
     expect(await refusal(add(gym, licenceNumber, '1999-04-18'))).toBe('422 wrong_birth_date');
     await ok(add(gym, licenceNumber.toLowerCase()));
-    expect(await rosterOf(gym)).toMatchObject([{ ...person, state: 'active', hasAccount: false, blockedBy: null }]);
+    expect(await rosterOf(gym)).toMatchObject([
+      { ...person, state: 'active', hasAccount: false, blockedBy: null },
+    ]);
   });
 
   it('leaves a fighter with an account or a gym alone, and gives a free one to one of two gyms', async () => {
@@ -173,13 +223,18 @@ describe('importing from the registry', () => {
     const gym = await certified();
     for (let count = 0; count < 12; count++) await ok(add(gym, await savePassport(server)));
     const licence = await savePassport(server);
-    for (let year = 1980; year < 1990; year++) expect((await add(gym, licence, `${year}-04-17`)).status).toBe(422);
+    for (let year = 1980; year < 1990; year++)
+      expect((await add(gym, licence, `${year}-04-17`)).status).toBe(422);
     expect(await refusal(add(gym, licence))).toBe('429 too_many_guesses');
   });
 
   it('updates imported profiles on a refresh, and not those of accounts or other gyms', async () => {
     const [gym, other] = [await certified(), await certified()];
-    const licences = [await savePassport(server), await savePassport(server), (await makeFighter(server, { gym })).licenceNumber];
+    const licences = [
+      await savePassport(server),
+      await savePassport(server),
+      (await makeFighter(server, { gym })).licenceNumber,
+    ];
     await ok(add(gym, licences[0]));
     await ok(add(other, licences[1]));
     for (const licenceNumber of licences) await savePassport(server, { licenceNumber, lastName: 'Aalders' });

@@ -81,10 +81,13 @@ export function useAccountUpkeep(refetchInterval?: number): void {
     refetchInterval,
     meta: { stored: false },
     async queryFn() {
+      const knownLanguage = useSession.getState().account?.language;
       const account = await readAccount();
       rememberAccount(account);
       // The server words its refusals in the account's language, which must be the one on screen.
-      if (account.language !== usePreferences.getState().language) tellAccount();
+      // A choice made on another device is followed; one made here that never arrived is sent again.
+      if (account.language !== knownLanguage) usePreferences.setState({ language: account.language });
+      else if (account.language !== usePreferences.getState().language) tellAccount();
       return account;
     },
   });

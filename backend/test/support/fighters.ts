@@ -100,6 +100,14 @@ export async function addPhoto(fighter: TestFighter): Promise<string> {
 }
 
 export const uploadRegistry = async (server: TestServer, kind: string, file: string | Buffer, headers = {}) =>
-  (await makeOperator(server)).post(`/operator/registry/${kind}`, Buffer.from(file), { 'content-type': 'text/csv', ...headers });
+  (await makeOperator(server)).post(`/operator/registry/${kind}`, Buffer.from(file), {
+    'content-type': 'text/csv',
+    ...headers,
+  });
 
-export const ownRecord = { date: '2020-02-02', opponentName: 'Ana Brink', eventName: 'Club night', result: 'win' };
+export const ownRecord = {
+  date: '2020-02-02',
+  opponentName: 'Ana Brink',
+  eventName: 'Club night',
+  result: 'win',
+};

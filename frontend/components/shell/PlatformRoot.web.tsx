@@ -1,7 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
 
 import { useTheme } from '@/components/theme';
+
+// Without this a browser only covers the tabs that were left, and the keyboard still walks through their controls.
+enableScreens();
 
 /** The page around the app follows its theme and language. */
 export function PlatformRoot({ children }: { children: ReactNode }): ReactNode {

@@ -64,7 +64,7 @@ describe('the ticket boxes', () => {
     expect(screen.getByText('Reconnecting')).toBeTruthy();
     await send(92);
     await expectSold(92);
-    expect(screen.getByText('Live')).toBeTruthy();
+    expect(await screen.findByText('Live')).toBeTruthy();
     expect(screen.getByText('Nearly sold out')).toBeTruthy();
     expect(activateKeepAwakeAsync).toHaveBeenCalled();
   });
