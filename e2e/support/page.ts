@@ -36,7 +36,7 @@ export const expectStored = (page: Page, text: string) =>
   expect.poll(() => page.evaluate(() => localStorage.getItem('records') ?? '')).toContain(text);
 
 /** Texts and controls that reach past the window's sides, other than in a row that scrolls sideways. */
-function stickingOut() {
+export function stickingOut() {
   const scrollsSideways = (element: Element | null): boolean =>
     element !== null &&
     (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));

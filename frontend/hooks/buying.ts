@@ -107,5 +107,7 @@ export function useOwnOrders(): Paged<Order> {
   const over = orders
     .filter((order) => !stillMatters(order))
     .sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-  return { ...query, items: [...coming, ...over] };
+  const dataUpdatedAt =
+    query.dataUpdatedAt || Math.max(0, ...Object.values(wallet).map(({ keptAt }) => keptAt));
+  return { ...query, dataUpdatedAt, items: [...coming, ...over] };
 }

@@ -3,7 +3,7 @@ import type { Registration } from '@csm/contract/schemas/registrations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row, Text } from '@/components/common';
+import { Row, Stack, Text } from '@/components/common';
 import { CopyButton, RecordCard, toast } from '@/components/shared';
 import { absoluteUrl } from '@/lib/api-address';
 import { shareLink } from '@/lib/share-link';
@@ -34,9 +34,11 @@ export function LinkCard({ entry }: { entry: Registration }): ReactNode {
     >
       {forSale && (
         <Row>
-          <Text selectable variant="small" tone="muted" style={{ flex: 1 }}>
-            {url}
-          </Text>
+          <Stack grow>
+            <Text selectable variant="small" tone="muted">
+              {url}
+            </Text>
+          </Stack>
           <CopyButton label={t('board.link.address')} text={url} />
         </Row>
       )}

@@ -175,7 +175,7 @@ export function MatchForm({
           )}
         </Card>
         <Card>
-          <Grid minWidth={136}>
+          <Grid minWidth={160}>
             <NumberField
               control={control}
               name="matchWeightKg"

@@ -42,6 +42,12 @@ function paint(
   }[variant];
 }
 
+/** A word cannot wrap, so a button with a long one asks for more of its row, or for a row of its own. */
+function leastWidth(label: string, hasIcon: boolean): number {
+  const letters = Math.max(...label.split(' ').map((word) => word.length));
+  return Math.max(130, 8 * letters + (hasIcon ? 52 : 24));
+}
+
 export function Button({
   label,
   onPress,
@@ -69,7 +75,7 @@ export function Button({
       style={[
         styles.button,
         small ? styles.small : styles.regular,
-        grow && { flexGrow: 1, flexBasis: 130 * fontScale },
+        grow && { flexGrow: 1, flexBasis: leastWidth(label, blocked || !!icon) * fontScale },
         { backgroundColor: fill, borderColor: border ?? 'transparent' },
       ]}
     >

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { radius, type Tone, useTheme } from '@/components/theme';
+import { useOnline } from '@/hooks/useOnline';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,6 +15,8 @@ interface IconButtonProps {
   variant?: 'plain' | 'washed' | 'card' | 'banner';
   tone?: Tone;
   disabled?: boolean;
+  /** As on `Button`: off while offline. */
+  writes?: boolean;
 }
 
 export function IconButton({
@@ -22,8 +26,12 @@ export function IconButton({
   variant = 'plain',
   tone,
   disabled,
+  writes = false,
 }: IconButtonProps): ReactNode {
   const { colors, tones } = useTheme();
+  const { t } = useTranslation();
+  const online = useOnline();
+  const blocked = writes && !online;
   const fills = {
     plain: undefined,
     washed: tones[tone ?? 'neutral'].wash,
@@ -32,8 +40,8 @@ export function IconButton({
   };
   return (
     <Touchable
-      aria-label={label}
-      disabled={disabled}
+      aria-label={blocked ? `${label}: ${t('common.offline')}` : label}
+      disabled={disabled || blocked}
       onPress={() => void onPress()}
       style={{
         alignItems: 'center',
@@ -42,7 +50,7 @@ export function IconButton({
         backgroundColor: fills[variant],
         borderWidth: variant === 'card' ? 1 : 0,
         borderColor: colors.hairline,
-        opacity: disabled ? 0.4 : 1,
+        opacity: disabled || blocked ? 0.4 : 1,
       }}
     >
       <Icon

@@ -3,7 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Picture, Text } from '@/components/common';
+import { Card, Divider, Picture, Text } from '@/components/common';
 import { ListRow, Sheet, toast } from '@/components/shared';
 
 /** A web address, without the punctuation of the sentence around it. */
@@ -41,12 +41,13 @@ export function PromoterCard({ promoter }: Pick<EventDetail, 'promoter'>): React
         leading={<Picture uri={promoter.ticketLogoUrl} icon="business" size={48} fit="contain" />}
         title={promoter.name}
         subtitle={[t('codes.role.promoter'), promoter.federation].filter(Boolean).join(' · ')}
-        trailing={
-          !!promoter.terms && (
-            <Button small variant="quiet" label={t('events.terms')} onPress={() => setReading(true)} />
-          )
-        }
       />
+      {!!promoter.terms && (
+        <>
+          <Divider />
+          <ListRow title={t('events.terms')} onPress={() => setReading(true)} />
+        </>
+      )}
       {reading && (
         <Sheet title={t('events.terms')} onClose={() => setReading(false)}>
           <Terms terms={promoter.terms} />

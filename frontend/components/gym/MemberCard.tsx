@@ -8,7 +8,6 @@ import { BanNotice, BlockBadge, standingLooks } from '@/components/fighter/Stand
 import { confirm, ListRow, RecordCard } from '@/components/shared';
 import { useMemberDecision } from '@/hooks/roster';
 import { useFormat } from '@/hooks/useFormat';
-import { useOnline } from '@/hooks/useOnline';
 
 function Standing({ member: { passport, blockedBy, hasAccount } }: { member: RosterFighter }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +30,6 @@ function Standing({ member: { passport, blockedBy, hasAccount } }: { member: Ros
 export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
   const { t } = useTranslation();
   const { weight } = useFormat();
-  const online = useOnline();
   const [accept, reject, remove] = [
     useMemberDecision('confirm'),
     useMemberDecision('reject'),
@@ -74,7 +72,7 @@ export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
               icon="person-remove"
               tone="neutral"
               label={`${t('common.remove')}: ${name}`}
-              disabled={!online}
+              writes
               onPress={askToRemove}
             />
           )

@@ -1,10 +1,10 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useContext, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { Stack } from '@/components/common';
 import { type ContentWidth, space, themed } from '@/components/theme';
 
-import { column, PageFrameContext, type Refresh } from './page-frame';
+import { column, PageFrameContext, PageNoticeContext, type Refresh } from './page-frame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { PullToRefresh } from './Refresh';
 import { useCramped } from './use-cramped';
@@ -41,6 +41,7 @@ export function Page({
   // The keyboard's height is measured from the window, so it must know what lies above this page.
   const [top, setTop] = useState(0);
   const [offered, offerRefresh] = useState<{ refresh: Refresh }>();
+  const notice = useContext(PageNoticeContext);
   const cramped = useCramped();
   useDocumentTitle(documentTitle ?? header.title);
 
@@ -62,6 +63,7 @@ export function Page({
               refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               contentContainerStyle={[column(width), styles.content]}
             >
+              {notice}
               {children}
             </ScrollView>
           ) : (

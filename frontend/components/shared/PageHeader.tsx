@@ -14,6 +14,7 @@ export interface PageAction {
   label: string;
   icon: IconName;
   onPress: () => unknown;
+  writes?: boolean;
 }
 
 export interface PageHeaderProps {

@@ -81,7 +81,7 @@ export function PagedList<Item>({
       ListHeaderComponent={
         <Stack style={{ paddingHorizontal: gutter, paddingTop: space.lg }}>
           {header}
-          {shown && !!query.data && <StaleNotice query={query} />}
+          {shown && query.dataUpdatedAt > 0 && <StaleNotice query={query} />}
           <View />
         </Stack>
       }

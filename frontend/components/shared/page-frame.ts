@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { type ContentWidth, space, widths } from '@/components/theme';
@@ -14,6 +14,9 @@ interface PageFrame {
 }
 
 export const PageFrameContext = createContext<PageFrame>({ width: 'office' });
+
+/** What a wrapper puts above the content of a page that its child draws. */
+export const PageNoticeContext = createContext<ReactNode>(null);
 
 /** The centred column that a page's header, content and foot bar share. */
 export const column = (width: ContentWidth): ViewStyle => ({

@@ -75,10 +75,8 @@ function ProfileForm({ profile }: { profile: Profile | null }): ReactNode {
           title={t('fighter.passport.title')}
           subtitle={t('fighter.profile.passportHint')}
           gap="lg"
-          trailing={
-            profile?.passportLinked && <Badge tone="accent" icon="link" label={t('fighter.profile.linked')} />
-          }
         >
+          {profile?.passportLinked && <Badge tone="accent" icon="link" label={t('fighter.profile.linked')} />}
           {isUnconfirmed(profile) && <Notice tone="warning" message={t('fighter.passport.unconfirmed')} />}
           <Grid gap="lg">
             <TextField {...field('licenceNumber')} kind="code" />

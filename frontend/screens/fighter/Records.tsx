@@ -73,7 +73,12 @@ export function Records({ navigation }: ScreenProps<'Records'>): ReactNode {
   const query = useRecords();
   const needsProfile = useFighter().data === null;
   const [open, setOpen] = useState<{ record?: FightRecord }>();
-  const add = { label: t('fighter.records.add'), icon: 'add', onPress: () => setOpen({}) } as const;
+  const add = {
+    label: t('fighter.records.add'),
+    icon: 'add',
+    writes: true,
+    onPress: () => setOpen({}),
+  } as const;
   return (
     <Page title={t('common.nav.records')} scroll={false} actions={[query.items.length > 0 && add]}>
       <PagedList
@@ -86,7 +91,7 @@ export function Records({ navigation }: ScreenProps<'Records'>): ReactNode {
           message: t(needsProfile ? 'fighter.records.needsProfile' : 'fighter.records.noneHint'),
           action: needsProfile
             ? { label: t('fighter.openProfile'), onPress: () => navigation.navigate('FighterProfile') }
-            : { ...add, writes: true },
+            : add,
         }}
       />
       {open && <RecordSheet record={open.record} onClose={() => setOpen(undefined)} />}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EnterForm } from '@/components/board/EnterForm';
 import { EventSelect } from '@/components/board/EventSelect';
 import { GymGate } from '@/components/gym/GymGate';
-import { Empty, NotLoaded, Page } from '@/components/shared';
+import { Empty, NotLoaded, Page, StaleNotice } from '@/components/shared';
 import { useEvents } from '@/hooks/events';
 import { useRoster } from '@/hooks/roster';
 import { useAllPages } from '@/hooks/usePaged';
@@ -18,7 +18,10 @@ function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { 
   const roster = useAllPages(useRoster(gym.id, 'active'));
   const page = { banner: true, title: t('board.entries.add'), subtitle: gym.name };
   const choice = (
-    <EventSelect value={event?.id} onChange={(chosen) => navigation.setParams({ eventId: chosen })} />
+    <>
+      {roster.data && <StaleNotice query={roster} />}
+      <EventSelect value={event?.id} onChange={(chosen) => navigation.setParams({ eventId: chosen })} />
+    </>
   );
 
   if (event && roster.items.length > 0) {

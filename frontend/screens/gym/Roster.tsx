@@ -43,10 +43,11 @@ function Members({ gym }: { gym: Gym }): ReactNode {
               value={tab}
               onChange={choose}
             />
-            <Row wrap>
+            <Row wrap align="stretch">
               <Button
                 small
                 writes
+                grow
                 variant="outline"
                 icon="person-add"
                 label={t('gym.import.open')}
@@ -55,7 +56,8 @@ function Members({ gym }: { gym: Gym }): ReactNode {
               <Button
                 small
                 writes
-                variant="quiet"
+                grow
+                variant="outline"
                 icon="sync"
                 label={t('gym.roster.refresh')}
                 busy={refresh.isPending}

@@ -33,7 +33,12 @@ export function Board({ route, navigation }: ScreenProps<'Board'>): ReactNode {
   const open = status === 'published';
   const mailGyms = open &&
     !board?.event.past &&
-    board && { label: t('board.mail.action'), icon: 'campaign' as const, onPress: () => askToMail(board) };
+    board && {
+      label: t('board.mail.action'),
+      icon: 'campaign' as const,
+      writes: true,
+      onPress: () => askToMail(board),
+    };
   const blocked = board?.matches.filter(({ red, blue }) => !red.eligible || !blue.eligible).length ?? 0;
 
   function empty(): EmptyProps {

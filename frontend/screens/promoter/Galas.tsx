@@ -21,6 +21,7 @@ export function Galas({ navigation }: ScreenProps<'Galas'>): ReactNode {
   const create = {
     label: t('boxes.galas.create'),
     icon: 'add',
+    writes: true,
     onPress: () => navigation.navigate('GalaEdit'),
   } as const;
 

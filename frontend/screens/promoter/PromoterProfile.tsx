@@ -51,12 +51,10 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
           title={t('promoter.section.payment')}
           subtitle={t('promoter.hint.payment')}
           gap="lg"
-          trailing={
-            profile.approved && (
-              <Badge tone="accent" icon="verified" label={t('promoter.approval.approved')} />
-            )
-          }
         >
+          {profile.approved && (
+            <Badge tone="accent" icon="verified" label={t('promoter.approval.approved')} />
+          )}
           <Grid minWidth={280} gap="lg">
             <TextField {...field('iban')} kind="code" />
             <TextField {...field('accountHolder')} hint={t('promoter.hint.accountHolder')} />

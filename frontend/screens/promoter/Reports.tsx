@@ -2,7 +2,7 @@ import type { GalaReport } from '@csm/contract/schemas/reports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Grid } from '@/components/common';
+import { Card, Grid, Panel } from '@/components/common';
 import { Credits } from '@/components/reports/Credits';
 import { DailySales } from '@/components/reports/DailySales';
 import { Empty, Figure, Loaded, Page } from '@/components/shared';
@@ -24,10 +24,14 @@ function Report({ report }: { report: GalaReport }): ReactNode {
         <Grid minWidth={140} gap="lg">
           <Figure tone="accent" caption={t('reports.revenue')} value={amount(report.revenueCents)} />
           <Figure caption={t('reports.sold')} value={number(report.tickets)} />
-          <Figure caption={t('reports.gross')} value={amount(report.grossCents)} />
-          <Figure caption={t('reports.refunded')} value={amount(report.refundedCents)} />
-          <Figure caption={t('reports.gyms')} value={amount(report.commissionCents)} />
         </Grid>
+        <Panel>
+          <Grid minWidth={120}>
+            <Figure size="card" caption={t('reports.gross')} value={amount(report.grossCents)} />
+            <Figure size="card" caption={t('reports.refunded')} value={amount(report.refundedCents)} />
+            <Figure size="card" caption={t('reports.gyms')} value={amount(report.commissionCents)} />
+          </Grid>
+        </Panel>
       </Card>
       <DailySales daily={report.daily} currency={report.currency} />
       <Grid minWidth={320} gap="lg">
