@@ -2,8 +2,13 @@ import { readdirSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { expect, ok, shown, signIn, smallPhone, stickingOut, test } from './support';
+import { expect, ok, shown, signIn, smallPhone, stickingOut, test as base } from './support';
 import { screenPaths, stopsOf, tours, visit } from './support/tour';
+
+// A worker fixture of its own gives this file its own server, whose sample no other test has changed or will see.
+const test = base.extend<object, { untouchedSample: void }>({
+  untouchedSample: [({}, provide) => provide(), { scope: 'worker', auto: true }],
+});
 
 // Tall, so that lists draw their rows without being scrolled.
 test.use({ viewport: { ...smallPhone, height: 1400 }, locale: 'de-DE' });
@@ -79,43 +84,35 @@ for (const who of Object.keys(tours) as (keyof typeof tours)[]) {
     const account = who === 'guest' ? undefined : await site.sample(who);
     const stops = await stopsOf(tours[who], account ?? site.guest());
     const start = '/start';
-    try {
-      if (account) await ok(account.patch('/me', { language: 'de' }));
-      await (account ? signIn(page, account, start) : page.goto(start));
+    if (account) await ok(account.patch('/me', { language: 'de' }));
+    await (account ? signIn(page, account, start) : page.goto(start));
 
-      const seen: Record<string, string[]> = {};
-      for (const { name, path } of stops) {
-        await visit(page, path);
-        await expectLegible(page, name);
-        seen[name] = await headings(page).allTextContents();
-      }
+    const seen: Record<string, string[]> = {};
+    for (const { name, path } of stops) {
+      await visit(page, path);
+      await expectLegible(page, name);
+      seen[name] = await headings(page).allTextContents();
+    }
 
-      await site.setFaults({ outage: true });
-      // The device's copy is written with a delay. A read that fails now makes the app write it once more.
-      const since = Date.now();
-      await visit(page, '/events');
-      await expect.poll(() => storedAt(page)).toBeGreaterThan(since);
-      await page.goto(start);
-      for (const { name, path, use } of stops) {
-        await visit(page, path);
-        if (use === 'reads' || use === 'both') {
-          const notice = shown(page, /^Offline — zuletzt aktualisiert .*\d\d:\d\d/);
-          await expect.soft(notice, `${name} says once how old it is`).toHaveCount(1);
-          await expect.soft(headings(page), `${name} shows what it showed`).toContainText(seen[name]);
-          expect
-            .soft(await shown(page, /^Das wird geladen, sobald/).count(), `${name} lacks nothing`)
-            .toBe(0);
-        }
-        if (use === 'writes' || use === 'both') {
-          const blocked = page.getByRole('button', { name: /: Du bist offline$/ });
-          await expect.soft(blocked.first(), `${name} blocks its writes`).toBeDisabled();
-        }
-        await expectLegible(page, `${name}, offline,`);
+    await site.setFaults({ outage: true });
+    // The device's copy is written with a delay. A read that fails now makes the app write it once more.
+    const since = Date.now();
+    await visit(page, '/events');
+    await expect.poll(() => storedAt(page)).toBeGreaterThan(since);
+    await page.goto(start);
+    for (const { name, path, use } of stops) {
+      await visit(page, path);
+      if (use === 'reads' || use === 'both') {
+        const notice = shown(page, /^Offline — zuletzt aktualisiert .*\d\d:\d\d/);
+        await expect.soft(notice, `${name} says once how old it is`).toHaveCount(1);
+        await expect.soft(headings(page), `${name} shows what it showed`).toContainText(seen[name]);
+        expect.soft(await shown(page, /^Das wird geladen, sobald/).count(), `${name} lacks nothing`).toBe(0);
       }
-    } finally {
-      // Other tests share the sample accounts.
-      await site.setFaults({ outage: false });
-      if (account) await ok(account.patch('/me', { language: 'en' }));
+      if (use === 'writes' || use === 'both') {
+        const blocked = page.getByRole('button', { name: /: Du bist offline$/ });
+        await expect.soft(blocked.first(), `${name} blocks its writes`).toBeDisabled();
+      }
+      await expectLegible(page, `${name}, offline,`);
     }
   });
 }
