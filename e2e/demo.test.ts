@@ -117,10 +117,12 @@ test('a 401 causes one refresh and then asks for sign-in, at the same address', 
   const read = page.waitForResponse((response) => response.url().endsWith('/api/me') && response.ok());
   await signIn(page, await site.makeAccount(), '/home');
   await read;
+  await menuLink(page, 'Events').click();
+  await expect(shown(page, await firstGala(site))).toBeVisible();
   let refreshes = 0;
   page.on('request', (request) => (refreshes += Number(request.url().endsWith('/auth/refresh'))));
   await site.setFaults({ refusal: 401 });
-  await menuLink(page, 'Events').click();
+  await page.getByRole('radio', { name: 'Kickboxing' }).click();
   await expect(page.getByRole('banner').getByRole('button', { name: 'Sign in' })).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('button', { name: 'Create free account' })).toBeVisible();
