@@ -30,21 +30,30 @@ function watch(context: BrowserContext, site: Site, faults: string[]) {
   });
 }
 
-export const test = base.extend<TestFixtures, { siteFor: (mode: Mode) => Promise<Site> }>({
+export const test = base.extend<TestFixtures, { siteFor: (mode: Mode, file: string) => Promise<Site> }>({
   mode: ['demo', { option: true }],
 
+  // Each file gets new servers, so that its tests see the same data whichever files ran before in this worker.
   siteFor: [
     async ({}, provide) => {
-      const sites: Partial<Record<Mode, Promise<Site>>> = {};
-      await provide((mode) => (sites[mode] ??= startSite(mode)));
-      await Promise.all(Object.values(sites).map(async (site) => (await site).close()));
+      let sites: Partial<Record<Mode, Promise<Site>>> = {};
+      let servedFile: string | undefined;
+      const closeAll = () => Promise.all(Object.values(sites).map(async (site) => (await site).close()));
+      await provide(async (mode, file) => {
+        if (file !== servedFile) {
+          await closeAll();
+          [sites, servedFile] = [{}, file];
+        }
+        return (sites[mode] ??= startSite(mode));
+      });
+      await closeAll();
     },
     { scope: 'worker' },
   ],
 
   site: [
-    async ({ siteFor, mode }, provide) => {
-      const site = await siteFor(mode);
+    async ({ siteFor, mode }, provide, { file }) => {
+      const site = await siteFor(mode, file);
       await provide(site);
       if (mode === 'demo') await site.setFaults({ delayMs: 0, outage: false, refusal: null });
     },
