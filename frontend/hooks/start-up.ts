@@ -2,18 +2,17 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { StorageValue } from 'zustand/middleware';
 import { AppState } from 'react-native';
 
-import { watchConnection } from '@/lib/connection';
+import { onceOnline, watchConnection } from '@/lib/connection';
 import { reportSignOut } from '@/lib/credentials';
 import { showLanguage } from '@/lib/i18n';
 import { reloadWhenStoredElsewhere } from '@/lib/other-tabs';
-import { usePreferences, type Preferences } from '@/store/preferences';
+import { usePreferences } from '@/store/preferences';
 import { sessionKey, useSession, type Session } from '@/store/session';
 import { openWallet } from '@/store/wallet';
 
 import { restoreSession } from './session';
 
-// When another language cannot be downloaded, the app goes on in the one that it has.
-const speak = ({ language }: Preferences): Promise<void> => showLanguage(language).catch(() => undefined);
+const speak = (): Promise<void> => showLanguage(usePreferences.getState().language);
 
 const isSomeoneElse = (stored: string | null): boolean =>
   (JSON.parse(stored ?? 'null') as StorageValue<Session> | null)?.state.account?.id !==
@@ -24,8 +23,9 @@ export async function startUp(): Promise<void> {
   watchConnection();
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   await Promise.all([restoreSession(), usePreferences.persist.rehydrate(), openWallet()]);
-  await showLanguage(usePreferences.getState().language);
-  usePreferences.subscribe((preferences) => void speak(preferences));
+  await speak();
+  // While another language cannot be downloaded, the app goes on in the one that it has.
+  usePreferences.subscribe(() => void onceOnline(speak).catch(() => undefined));
   reloadWhenStoredElsewhere(sessionKey, isSomeoneElse);
   void reportSignOut();
   onlineManager.subscribe((online) => online && void reportSignOut());

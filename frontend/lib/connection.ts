@@ -1,29 +1,36 @@
 import type { Health } from '@csm/contract/schemas/server';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
 
 import { apiAddress } from './api-address';
 
-/** "Online" means that our server answers: a hall's Wi-Fi can be connected and lead nowhere. */
-export function watchConnection(): void {
-  NetInfo.configure({
-    useNativeReachability: false,
-    reachabilityUrl: `${apiAddress}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityShortTimeout: 3000,
-    // A Wi-Fi's sign-in page also answers 200. It is no JSON, and NetInfo takes the throw as "unreachable".
-    async reachabilityTest(response) {
-      const online = ((await response.json()) as Health).status === 'ok';
-      onlineManager.setOnline(online);
-      return online;
-    },
-  });
-  // The listener repeats its last verdict, so only a fresh answer may say "online".
-  onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isInternetReachable }) => {
-      if (isInternetReachable === false) setOnline(false);
-    }),
+const ASK_AGAIN_MS = { online: 60_000, offline: 3000 };
+
+let asking: AbortController | undefined;
+let nextQuestion: ReturnType<typeof setTimeout> | undefined;
+
+async function askServer(): Promise<void> {
+  clearTimeout(nextQuestion);
+  asking?.abort();
+  const { signal } = (asking = new AbortController());
+  // A Wi-Fi's sign-in page also answers 200.
+  const online = await axios.get<Health | null>(`${apiAddress}/health`, { signal, timeout: 15_000 }).then(
+    ({ data }) => data?.status === 'ok',
+    () => false,
   );
+  if (signal.aborted) return;
+  onlineManager.setOnline(online);
+  nextQuestion = setTimeout(askServer, ASK_AGAIN_MS[online ? 'online' : 'offline']);
+}
+
+/**
+ * "Online" means that our server answers, and the system's word only says when to ask. A hall's Wi-Fi can be connected
+ * and lead nowhere, and a laptop without any network still reaches the server that runs on it.
+ */
+export function watchConnection(): void {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener(() => NetInfo.addEventListener(() => void askServer()));
 }
 
 export const noteAnswered = (): void => onlineManager.setOnline(true);
@@ -32,3 +39,16 @@ export function noteUnreachable(): void {
   onlineManager.setOnline(false);
   void NetInfo.refresh();
 }
+
+/** For a part of the app that a browser fetches late. After a failure it is fetched again once the server answers. */
+export const onceOnline = <Part>(fetchPart: () => Promise<Part>): Promise<Part> =>
+  fetchPart().catch(
+    () =>
+      new Promise((resolve) => {
+        noteUnreachable();
+        const stop = onlineManager.subscribe(() => {
+          stop();
+          resolve(fetchPart());
+        });
+      }),
+  );

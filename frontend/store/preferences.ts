@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { deviceLanguage } from '@/lib/i18n';
 
-export interface Preferences {
+interface Preferences {
   theme: 'system' | 'light' | 'dark';
   language: Language;
 }

@@ -9,20 +9,22 @@ import { isWithheld } from '@/lib/api-error';
 
 import { Empty } from './Empty';
 import { Notice } from './Notice';
+import { type Renewable, useRenewOnReturn } from './use-renew-on-return';
 
-export interface Reading extends Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'> {
-  refetch: () => Promise<unknown>;
+export type Reading = Renewable & Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'>;
+
+export function NotOnDevice(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Empty icon="cloud-off" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />
+  );
 }
 
 /** What stands in for data that has not come: a skeleton, the offline view, or the failure with a retry. */
 export function NotLoaded({ query, skeleton }: { query: Reading; skeleton?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
-  if (!online) {
-    return (
-      <Empty icon="cloud-off" tone="warning" title={t('common.offline')} message={t('common.offlineHint')} />
-    );
-  }
+  if (!online) return <NotOnDevice />;
   if (query.error && !query.isFetching) {
     return (
       <Empty
@@ -75,6 +77,7 @@ export function useShownData<Data>(query: LoadedProps<Data>['query'], fresh = fa
 
 export function Loaded<Data>({ query, skeleton, fresh, children }: LoadedProps<Data>): ReactNode {
   const data = useShownData(query, fresh);
+  useRenewOnReturn(query);
   if (data === undefined) return <NotLoaded query={query} skeleton={skeleton} />;
   return (
     <>

@@ -13,6 +13,7 @@ import { Empty, type EmptyProps } from './Empty';
 import { NotLoaded, type Reading, StaleNotice } from './Loaded';
 import { column, PageFrameContext } from './page-frame';
 import { PullToRefresh } from './Refresh';
+import { useRenewOnReturn } from './use-renew-on-return';
 
 export interface PagedQuery<Item>
   extends Reading, Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage'> {
@@ -60,6 +61,7 @@ export function PagedList<Item>({
     : (items ?? paged?.data?.pages.flatMap((page) => page.items));
   const gutter = space[gap] / 2;
 
+  useRenewOnReturn(query);
   useEffect(() => {
     offerRefresh?.({ refresh: refetch });
     return () => offerRefresh?.(undefined);

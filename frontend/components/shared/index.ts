@@ -5,7 +5,7 @@ export * from './Fact';
 export * from './Figure';
 export * from './FormPage';
 export * from './ListRow';
-export { Loaded, NotLoaded, StaleNotice } from './Loaded';
+export { Loaded, NotLoaded, NotOnDevice, StaleNotice } from './Loaded';
 export * from './Notice';
 export * from './Page';
 export * from './PagedList';

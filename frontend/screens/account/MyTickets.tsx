@@ -1,6 +1,5 @@
 import type { Order } from '@csm/contract/schemas/orders';
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, Icon, Row, Text } from '@/components/common';
@@ -33,8 +32,6 @@ export function MyTickets({ navigation }: ScreenProps<'MyTickets'>): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const orders = useOwnOrders();
-  const { refetch } = orders;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return (
     <Page
       width="narrow"
