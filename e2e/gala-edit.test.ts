@@ -113,6 +113,20 @@ test('a refusal shows under its field, and a new date is asked about', async ({ 
   expect((await saved()).startsAtLocal).toBe(`${startsAt}:00`);
 });
 
+test('Save scrolls to a wrong field that takes no typing', async ({ page, site }) => {
+  await openEditor(page, site);
+  await page.getByRole('checkbox', { name: 'Kickboxing' }).click();
+  await page.getByRole('switch', { name: 'Sell tickets online' }).scrollIntoViewIfNeeded();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Choose at least 1.')).toBeInViewport();
+
+  await page.getByRole('checkbox', { name: 'MMA' }).click();
+  await page.getByRole('combobox', { name: 'Country' }).selectOption('US');
+  await page.getByRole('switch', { name: 'Sell tickets online' }).scrollIntoViewIfNeeded();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('combobox', { name: 'Time zone' })).toBeInViewport();
+});
+
 test('ticket types can be reordered and removed', async ({ page, site }) => {
   const { gala, saved } = await openEditor(page, site);
   await button(page, 'Add ticket type').click();

@@ -5,11 +5,12 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card, Heading, Icon, Rise, Row, Stack, Text } from '@/components/common';
 import { Page } from '@/components/shared';
 import { radius, space, themed, useLayout, useTheme } from '@/components/theme';
+import { useKeyboardRoom } from '@/lib/keyboard';
 
 import { AuthBar } from './AuthBar';
 import { HeadlinePanel } from './HeadlinePanel';
-import { useCramped } from './use-cramped';
 
+const LOW_WINDOW = 480;
 const TALL_WINDOW = 760;
 
 interface AuthPageProps {
@@ -44,7 +45,8 @@ function Wordmark(): ReactNode {
 export function AuthPage({ title, subtitle, children, action, others }: AuthPageProps): ReactNode {
   const styles = useStyles();
   const { phone, desktop } = useLayout();
-  const cramped = useCramped();
+  const keyboardOpen = useKeyboardRoom(Number.isFinite);
+  const cramped = useWindowDimensions().height < LOW_WINDOW || keyboardOpen;
   return (
     <Page bare scroll={false} width="narrow" title={title} foot={cramped && action}>
       <Row gap="none" align="stretch" grow>

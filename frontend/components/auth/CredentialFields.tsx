@@ -28,6 +28,7 @@ export function CredentialFields({
         icon="mail-outline"
         label={t('auth.email')}
         enterKeyHint="next"
+        submitBehavior="submit"
         onChange={({ nativeEvent }) => useTypedEmail.setState({ email: nativeEvent.text })}
         onSubmitEditing={() => (form.getValues('password') ? void form.submit() : form.setFocus('password'))}
       />

@@ -93,7 +93,7 @@ export function ChipRow<Value>({
   );
 }
 
-const useStyles = themed(({ colors }) => ({
+const useStyles = themed(({ colors, dark }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -103,7 +103,8 @@ const useStyles = themed(({ colors }) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    // On a dark card a hairline does not show that there is a control.
+    borderColor: dark ? colors.inputBorder : colors.hairline,
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },

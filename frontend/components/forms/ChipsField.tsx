@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 
 import { Chip, ChipRow, type Option, Row, Stack, Text } from '@/components/common';
 
+import { FieldAnchor } from './FieldAnchor';
 import { FieldNote } from './FieldFrame';
 import type { Bound } from './use-form';
 
@@ -22,25 +23,30 @@ export function ChipsField<Values extends FieldValues, Output>({
   options,
   single,
 }: Bound<Values, Output> & ChipsFieldProps): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const chosen: string[] = field.value ?? [];
   const flip = (flipped: string): void =>
     field.onChange(
       options.map(({ value }) => value).filter((value) => chosen.includes(value) !== (value === flipped)),
     );
   return (
-    <Stack gap="sm">
-      <Text variant="label">{label}</Text>
-      {single ? (
-        <ChipRow wrap label={label} options={options} value={field.value} onChange={field.onChange} />
-      ) : (
-        <Row wrap role="group" aria-label={label}>
-          {options.map(({ value, ...option }) => (
-            <Chip key={value} {...option} selected={chosen.includes(value)} onPress={() => flip(value)} />
-          ))}
-        </Row>
-      )}
-      <FieldNote error={fieldState.error?.message} hint={hint} />
-    </Stack>
+    <FieldAnchor ref={ref}>
+      <Stack gap="sm">
+        <Text variant="label">{label}</Text>
+        {single ? (
+          <ChipRow wrap label={label} options={options} value={field.value} onChange={field.onChange} />
+        ) : (
+          <Row wrap role="group" aria-label={label}>
+            {options.map(({ value, ...option }) => (
+              <Chip key={value} {...option} selected={chosen.includes(value)} onPress={() => flip(value)} />
+            ))}
+          </Row>
+        )}
+        <FieldNote label={label} error={fieldState.error?.message} hint={hint} />
+      </Stack>
+    </FieldAnchor>
   );
 }

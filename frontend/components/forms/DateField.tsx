@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { DateInput } from './DateInput';
+import { FieldAnchor } from './FieldAnchor';
 import type { FieldLook } from './FieldFrame';
 import type { Bound } from './use-form';
 
@@ -11,13 +12,18 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   ...look
 }: Bound<Values, Output> & FieldLook & { time?: boolean }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <DateInput
-      value={field.value ?? ''}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-      {...look}
-    />
+    <FieldAnchor ref={ref}>
+      <DateInput
+        value={field.value ?? ''}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+        {...look}
+      />
+    </FieldAnchor>
   );
 }

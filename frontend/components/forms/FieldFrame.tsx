@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type TextStyle, View } from 'react-native';
 
 import { Icon, type IconName, Row, Stack, Text } from '@/components/common';
+import { useAnnouncement } from '@/components/shared/use-announcement';
 import { radius, space, themed, typography } from '@/components/theme';
 
 export interface FieldLook {
@@ -15,9 +16,11 @@ export interface FieldLook {
 /** The error under a field, or else its hint. */
 export function FieldNote({
   id,
+  label,
   error,
   hint,
-}: { id?: string } & Pick<FieldLook, 'error' | 'hint'>): ReactNode {
+}: { id?: string; label?: string } & Pick<FieldLook, 'error' | 'hint'>): ReactNode {
+  useAnnouncement(error && (label ? `${label}: ${error}` : error));
   if (error) {
     return (
       <Text key="error" id={id} role="alert" aria-live="polite" variant="small" tone="danger">
@@ -101,7 +104,7 @@ export function FieldFrame({
         {trailing}
         {cover}
       </Row>
-      <FieldNote id={noteId} error={error} hint={hint} />
+      <FieldNote id={noteId} label={label} error={error} hint={hint} />
     </Stack>
   );
 }

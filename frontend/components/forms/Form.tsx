@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps, Row, Stack } from '@/components/common';
 import { confirmDiscard, Notice, Sheet, useLeaveGuard } from '@/components/shared';
 import { PageFrameContext } from '@/components/shared/page-frame';
+import { useAnnouncement } from '@/components/shared/use-announcement';
 import { useLayout } from '@/components/theme';
 
 import { WHOLE_FORM } from './resolver';
@@ -47,7 +48,9 @@ export function SubmitButton<Input extends FieldValues, Output>({
   const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const fault = errors.root ?? (errors[WHOLE_FORM] as FieldError | undefined);
-  const failure = fault?.message ?? (Object.keys(errors).length > 0 && t('common.checkFields'));
+  const outOfSight = Object.keys(errors).some((name) => !form.alwaysShown.includes(name));
+  const failure = fault?.message ?? (outOfSight && t('common.checkFields'));
+  useAnnouncement(failure);
   const notice = !!failure && <Notice tone="danger" message={failure} />;
   const submit = <Button writes {...button} busy={isSubmitting} onPress={form.submit} />;
   const { width, inFoot } = use(PageFrameContext);

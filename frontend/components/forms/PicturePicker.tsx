@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Pressable } from 'react-native';
 
 import { Button, Picture, Row, Stack } from '@/components/common';
 import { confirm, toast } from '@/components/shared';
@@ -60,13 +60,17 @@ export function PicturePicker({
   const Frame = aspectRatio ? Stack : Row;
   return (
     <Frame gap="md">
-      <Picture
-        uri={uri}
-        label={uri ? label : undefined}
-        icon="add-photo-alternate"
-        fit={aspectRatio ? 'framed' : 'contain'}
-        {...(aspectRatio ? { aspectRatio } : { size: 96 })}
-      />
+      {/* The button beside it does the same for keyboards and screen readers. */}
+      <Pressable accessible={false} tabIndex={-1} disabled={busy} onPress={() => void pick()}>
+        {' '}
+        <Picture
+          uri={uri}
+          label={uri ? label : undefined}
+          icon="add-photo-alternate"
+          fit={aspectRatio ? 'framed' : 'contain'}
+          {...(aspectRatio ? { aspectRatio } : { size: 96 })}
+        />
+      </Pressable>
       <Stack gap="sm" grow={!aspectRatio}>
         <Row wrap>
           <Button

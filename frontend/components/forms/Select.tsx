@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 
 import { Icon, type Option, Text } from '@/components/common';
 
+import { FieldAnchor } from './FieldAnchor';
 import { describe, FieldFrame, type FieldLook, useFieldStyles } from './FieldFrame';
 import { SelectControl } from './SelectControl';
 import type { Bound } from './use-form';
@@ -65,10 +66,17 @@ export function SelectField<Values extends FieldValues, Output>({
   onPicked,
   ...look
 }: Bound<Values, Output> & SelectLook<string | number> & { onPicked?: () => void }): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const pick = (value: unknown): void => {
     field.onChange(value);
     onPicked?.();
   };
-  return <Select value={field.value} onChange={pick} error={fieldState.error?.message} {...look} />;
+  return (
+    <FieldAnchor ref={ref}>
+      <Select value={field.value} onChange={pick} error={fieldState.error?.message} {...look} />
+    </FieldAnchor>
+  );
 }

@@ -22,7 +22,7 @@ interface FormOptions<Input extends FieldValues, Output> {
   defaultValues: NoInfer<DefaultValues<Input>>;
   /** What it throws is shown on the form. Return `false` when nothing was saved, as after a declined question. */
   onSubmit: (values: Output) => unknown;
-  /** Fields that a short form keeps in view. A refusal under one of them is not repeated above the button. */
+  /** Fields that a short form keeps in view. An error under one of them is not repeated above the button. */
   alwaysShown?: NoInfer<FieldPath<Input>>[];
 }
 
@@ -33,6 +33,7 @@ export interface FormHandle<Input extends FieldValues, Output = Input> extends U
   Output
 > {
   submit: () => Promise<void>;
+  alwaysShown: string[];
 }
 
 /** Ties a field to its place in a form. */
@@ -76,5 +77,5 @@ export function useForm<Input extends FieldValues, Output>({
     running.current = false;
   }
 
-  return { ...form, submit };
+  return { ...form, submit, alwaysShown };
 }

@@ -1,14 +1,17 @@
 import { type ReactNode, useContext, useRef, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Stack } from '@/components/common';
 import { type ContentWidth, space, themed } from '@/components/theme';
+import { useKeyboardRoom } from '@/lib/keyboard';
 
-import { column, PageFrameContext, PageNoticeContext, type Refresh } from './page-frame';
+import { column, PageFrameContext, PageNoticeContext, type Refresh, ScrollToContext } from './page-frame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { PullToRefresh } from './Refresh';
-import { useCramped } from './use-cramped';
 import { useDocumentTitle } from './use-document-title';
+
+/** The least room above the keyboard in which the header, the foot bar and a field with its error all fit. */
+const ROOM_FOR_HEADER = 420;
 
 export interface PageProps extends PageHeaderProps {
   /** For the browser's tab, where the heading would not tell records apart. */
@@ -37,55 +40,57 @@ export function Page({
   ...header
 }: PageProps): ReactNode {
   const styles = useStyles();
-  const frame = useRef<View>(null);
-  // The keyboard's height is measured from the window, so it must know what lies above this page.
-  const [top, setTop] = useState(0);
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
   const [offered, offerRefresh] = useState<{ refresh: Refresh }>();
   const notice = useContext(PageNoticeContext);
-  const cramped = useCramped();
+  const cramped = useKeyboardRoom((room) => room < ROOM_FOR_HEADER);
   useDocumentTitle(documentTitle ?? header.title);
 
+  const scrollTo = (part: View): void => {
+    if (!content.current) return;
+    part.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y: y - space.lg }));
+  };
+
   return (
-    <View
-      ref={frame}
-      style={styles.page}
-      onLayout={() => frame.current?.measureInWindow((_, y) => setTop(y))}
-    >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.page}>
-        {!bare && !cramped && (
-          <PageHeader {...header} width={width} onRefresh={onRefresh ?? offered?.refresh} />
-        )}
-        <PageFrameContext value={{ width, offerRefresh }}>
-          {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-              contentContainerStyle={[column(width), styles.content]}
-            >
+    <View style={styles.page}>
+      {!bare && !cramped && (
+        <PageHeader {...header} width={width} onRefresh={onRefresh ?? offered?.refresh} />
+      )}
+      <PageFrameContext value={{ width, offerRefresh }}>
+        {scroll ? (
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+            contentContainerStyle={styles.scrolled}
+          >
+            <View ref={content} style={[column(width), styles.content]}>
               {notice}
-              {children}
-            </ScrollView>
-          ) : (
-            <Stack gap="none" grow>
-              {children}
-            </Stack>
-          )}
-        </PageFrameContext>
-        {!!foot && (
-          <View style={styles.foot}>
-            <Stack gap="sm" style={column(width)}>
-              <PageFrameContext value={{ width, inFoot: true }}>{foot}</PageFrameContext>
-            </Stack>
-          </View>
+              <ScrollToContext value={scrollTo}>{children}</ScrollToContext>
+            </View>
+          </ScrollView>
+        ) : (
+          <Stack gap="none" grow>
+            {children}
+          </Stack>
         )}
-      </KeyboardAvoidingView>
+      </PageFrameContext>
+      {!!foot && (
+        <View style={styles.foot}>
+          <Stack gap="sm" style={column(width)}>
+            <PageFrameContext value={{ width, inFoot: true }}>{foot}</PageFrameContext>
+          </Stack>
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = themed(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  scrolled: { flexGrow: 1 },
   content: { flexGrow: 1, gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
   foot: {
     paddingVertical: space.md,

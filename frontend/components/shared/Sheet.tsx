@@ -6,6 +6,7 @@ import { Dialog, Heading, IconButton, Row } from '@/components/common';
 import { space } from '@/components/theme';
 
 import { DialogHost } from './DialogHost';
+import { ScrollToContext } from './page-frame';
 import { ToastHost } from './ToastHost';
 
 interface SheetProps {
@@ -24,7 +25,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
+        {/* A sheet's fields are no part of the page beneath it. */}
+        <ScrollToContext value={undefined}>{children}</ScrollToContext>
       </ScrollView>
       <DialogHost />
     </Dialog>

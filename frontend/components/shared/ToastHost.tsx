@@ -1,43 +1,62 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Rise, Touchable } from '@/components/common';
-import { radius, sizes, space, themed } from '@/components/theme';
+import { IconButton, Rise, Row, Touchable } from '@/components/common';
+import { radius, space, themed, useTheme } from '@/components/theme';
 
 import { Notice } from './Notice';
 import { useShownToast } from './toast';
+import { useAnnouncement } from './use-announcement';
 import { useTopHost } from './use-top-host';
 
 const dismiss = (): void => useShownToast.setState({ shown: undefined });
 
 export function ToastHost(): ReactNode {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const onTop = useTopHost('toast');
   const shown = useShownToast((state) => (onTop ? state.shown : undefined));
+  const top = insets.top + useShownToast((state) => state.barsHeight) + space.sm;
+  useAnnouncement(shown?.message);
 
   useEffect(() => {
     if (!shown) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(shown.message);
     const timer = setTimeout(dismiss, shown.onPress || shown.tone === 'danger' ? 8000 : 4000);
     return () => clearTimeout(timer);
   }, [shown]);
 
-  const notice = shown && <Notice tone="accent" {...shown} />;
+  const tone = shown?.tone ?? 'accent';
+  const notice = shown && <Notice {...shown} tone={tone} />;
   const open = (): void => {
     dismiss();
     shown?.onPress?.();
   };
   return (
-    <View role="status" aria-live="polite" style={[styles.layer, { top: insets.top + sizes.tabBar }]}>
+    <View role="status" aria-live="polite" style={[styles.layer, { top }]}>
       {shown && (
-        <Rise key={shown.message} style={[styles.toast, !shown.onPress && styles.untouchable]}>
+        <Rise
+          key={shown.message}
+          style={[
+            styles.toast,
+            { backgroundColor: tones[tone].wash, borderColor: tones[tone].text },
+            !shown.onPress && styles.untouchable,
+          ]}
+        >
           {shown.onPress ? (
-            <Touchable aria-label={[shown.title, shown.message].join(' ').trim()} onPress={open}>
-              {notice}
-            </Touchable>
+            <Row gap="none">
+              <Touchable
+                aria-label={[shown.title, shown.message].join(' ').trim()}
+                onPress={open}
+                style={styles.opener}
+              >
+                {notice}
+              </Touchable>
+              <IconButton icon="close" tone={tone} label={t('common.dismiss')} onPress={dismiss} />
+            </Row>
           ) : (
             notice
           )}
@@ -55,6 +74,13 @@ const useStyles = themed(({ shadow }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { width: '100%', maxWidth: 440, borderRadius: radius.control, boxShadow: shadow.raised },
+  toast: {
+    width: '100%',
+    maxWidth: 440,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    boxShadow: shadow.raised,
+  },
+  opener: { flex: 1 },
   untouchable: { pointerEvents: 'none' },
 }));

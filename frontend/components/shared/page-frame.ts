@@ -1,5 +1,5 @@
 import { createContext, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { View, ViewStyle } from 'react-native';
 
 import { type ContentWidth, space, widths } from '@/components/theme';
 
@@ -17,6 +17,9 @@ export const PageFrameContext = createContext<PageFrame>({ width: 'office' });
 
 /** What a wrapper puts above the content of a page that its child draws. */
 export const PageNoticeContext = createContext<ReactNode>(null);
+
+/** Scrolls the page to one of its parts. */
+export const ScrollToContext = createContext<((part: View) => void) | undefined>(undefined);
 
 /** The centred column that a page's header, content and foot bar share. */
 export const column = (width: ContentWidth): ViewStyle => ({

@@ -6,7 +6,7 @@ import { Text } from '@/components/common';
 import { ApiError } from '@/lib/api-error';
 import { renderPart } from '@/test/render';
 
-import { confirm, Loaded, Page, Sheet } from '.';
+import { confirm, Loaded, Page, Sheet, toast } from '.';
 
 function renderRead(state: object) {
   const query = {
@@ -78,4 +78,13 @@ test('on a small phone the header gives way to the keyboard, and the foot bar st
   expect(screen.getByText('Total')).toBeOnTheScreen();
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
   expect(screen.getByRole('heading', { name: 'Checkout' })).toBeOnTheScreen();
+});
+
+test('a toast that opens something can be dismissed without opening it', () => {
+  renderPart(<Text>Screen</Text>);
+  const onPress = jest.fn();
+  act(() => toast({ message: 'New match', onPress }));
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+  expect(screen.queryByText('New match')).toBeNull();
+  expect(onPress).not.toHaveBeenCalled();
 });

@@ -7,7 +7,9 @@ export interface Toast extends Omit<NoticeProps, 'action'> {
   onPress?: () => void;
 }
 
-export const useShownToast = create<{ shown?: Toast }>(() => ({}));
+export const useShownToast = create<{ shown?: Toast; barsHeight: number }>(() => ({ barsHeight: 0 }));
+
+export const placeToastsBelow = (barsHeight: number): void => useShownToast.setState({ barsHeight });
 
 /** Shows a short message in place of the last one. A bare text reports success, and an error its message. */
 export function toast(content: string | Error | Toast): void {

@@ -1,9 +1,11 @@
 import { useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { VerifyBanner } from '@/components/account/VerifyBanner';
+import { placeToastsBelow } from '@/components/shared/toast';
 import { themed, useLayout } from '@/components/theme';
+import { useKeyboardRoom } from '@/lib/keyboard';
 import { MenuContext } from '@/navigation/menu-context';
 import type { ScreenName } from '@/navigation/types';
 import { useAccount, useRole } from '@/store/session';
@@ -20,9 +22,12 @@ interface FrameProps {
   children: ReactNode;
 }
 
+/** With less room above the keyboard, as on any phone, the bars give way to the form. */
+const ROOM_FOR_BARS = 640;
+
 const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** The bars around every screen. It takes the safe-area insets, so that screens need none. */
+/** The bars around every screen. It keeps clear of the safe-area insets and the keyboard, so that screens need not. */
 export function Frame({ active, bare, children }: FrameProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -31,38 +36,47 @@ export function Frame({ active, bare, children }: FrameProps): ReactNode {
   const account = useAccount();
   const backOffice = useRole() !== null || account?.operator === true;
   const menu = bare ? 'none' : !desktop ? 'tabs' : backOffice ? 'sidebar' : 'top';
+  const room = useKeyboardRoom();
+  const givesWay = room < ROOM_FOR_BARS && styles.hidden;
   return (
-    <View
-      style={[
-        styles.window,
-        bare && styles.bare,
-        {
-          paddingTop: insets.top,
-          paddingRight: insets.right,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-        },
-      ]}
-    >
-      <View role="banner">
-        <DemoStrip />
-        {!bare && <Header entries={menu === 'top' ? entries : []} active={active} />}
-        {!bare && <VerifyBanner />}
-      </View>
-      <View style={styles.body}>
-        {menu === 'sidebar' && <Sidebar active={active} />}
-        <View role="main" style={styles.main}>
-          <SafeAreaInsetsContext value={noInsets}>{children}</SafeAreaInsetsContext>
+    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <View
+        style={[
+          styles.window,
+          bare && styles.bare,
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: Number.isFinite(room) ? 0 : insets.bottom,
+            paddingLeft: insets.left,
+          },
+        ]}
+      >
+        <View
+          role="banner"
+          style={givesWay}
+          onLayout={({ nativeEvent }) => placeToastsBelow(nativeEvent.layout.height)}
+        >
+          <DemoStrip />
+          {!bare && <Header entries={menu === 'top' ? entries : []} active={active} />}
+          {!bare && <VerifyBanner />}
         </View>
+        <View style={styles.body}>
+          {menu === 'sidebar' && <Sidebar active={active} />}
+          <View role="main" style={styles.main}>
+            <SafeAreaInsetsContext value={noInsets}>{children}</SafeAreaInsetsContext>
+          </View>
+        </View>
+        <View style={givesWay}>{menu === 'tabs' && <TabBar active={active} />}</View>
       </View>
-      {menu === 'tabs' && <TabBar active={active} />}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themed(({ colors }) => ({
   window: { flex: 1, backgroundColor: colors.bar },
   bare: { backgroundColor: colors.page },
+  hidden: { display: 'none' },
   body: { flex: 1, flexDirection: 'row' },
   main: { flex: 1, minWidth: 0, backgroundColor: colors.page },
 }));

@@ -18,6 +18,7 @@ export function ForgotPassword({ navigation }: ScreenProps<'ForgotPassword'>): R
   const form = useForm({
     schema: resetRequest,
     defaultValues: { email: useAccount()?.email ?? typed },
+    alwaysShown: ['email'],
     onSubmit: ({ email }) => request.mutateAsync(email),
   });
   const back = <Button small variant="quiet" label={t('common.back')} onPress={() => navigation.goBack()} />;

@@ -20,6 +20,7 @@ export function Login({ navigation, route }: ScreenProps<'Login'>): ReactNode {
   const form = useForm({
     schema,
     defaultValues: { email, password: '' },
+    alwaysShown: ['email', 'password'],
     onSubmit: (values): Promise<unknown> =>
       logIn.mutateAsync(values, { onError: () => form.setFocus('password', { shouldSelect: true }) }),
   });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, ScrollView } from 'react-native';
 
 import { navigationRef } from '@/navigation/actions';
 import { anAccount } from '@/test/accounts';
@@ -37,6 +37,21 @@ test('advice on a guessable password is announced once, and what was typed stays
     value: PASSWORD,
     accessibilityHint: 'Too easy.',
   });
+});
+
+test('VoiceOver, which has no live regions, is told of a missing field and of a refused login', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  server.on('POST /auth/login', refusal(401, 'wrong_login', 'That does not match.'));
+  await renderApp('/login');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'lotte@example.com');
+  fireEvent.press(button('Sign in'));
+  await screen.findByText('Fill this in.');
+  typeCredentials();
+  fireEvent.press(button('Sign in'));
+  await screen.findByText('That does not match.');
+  expect(announce.mock.calls.map(([text]) => text)).toEqual(
+    Platform.OS === 'ios' ? ['Password: Fill this in.', 'That does not match.'] : [],
+  );
 });
 
 test('the fields tell the password manager what they are', async () => {

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Has VoiceOver read a text when it appears. Android and browsers have live regions for that, and iOS has none. */
+export function useAnnouncement(text: string | false | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
+}
