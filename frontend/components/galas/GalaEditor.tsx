@@ -32,7 +32,7 @@ export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
 
   async function agreesToDate({ startsAt, timeZone }: GalaInput): Promise<boolean> {
     const moved = startsAt !== base?.startsAtLocal || timeZone !== base.timeZone;
-    if (!moved || base?.status !== 'published') return true;
+    if (!moved || !base || base.status === 'draft') return true;
     return confirm({
       icon: 'edit-calendar',
       title: t('galas.move.question', { date: venueTime(startsAt) }),

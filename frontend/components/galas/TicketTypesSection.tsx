@@ -52,10 +52,10 @@ function TypeEditor({ form, place, saved, currency, onMoveUp, onRemove }: TypeEd
         </Grid>
       </Grid>
       {saved && (
-        <Grid minWidth={280}>
+        <Stack gap="none">
           <ToggleField {...field('paused')} />
           <ToggleField {...field('hidden')} />
-        </Grid>
+        </Stack>
       )}
     </Panel>
   );
