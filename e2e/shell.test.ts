@@ -1,4 +1,15 @@
-import { expect, expectAccessible, menuLink, ok, shown, signIn, smallPhone, test, wide } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  menuLink,
+  ok,
+  shown,
+  signIn,
+  smallPhone,
+  test,
+  wide,
+} from './support';
 
 const heading = (page, name: string) => page.getByRole('heading', { level: 1, name });
 
@@ -176,4 +187,38 @@ test('a language chosen on another device is followed, not undone', async ({ pag
   await page.reload();
   await expect(page.locator('html')).toHaveAttribute('lang', 'fr');
   expect((await ok(person.get('/me'))).language).toBe('fr');
+});
+
+test('offline, a screen and a language that were never downloaded wait for the network', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/login');
+  await button(page, 'Language: English').click();
+  await context.setOffline(true);
+  await button(page, 'Nederlands').click();
+  await button(page, 'Browse as a guest').click();
+  await menuLink(page, 'Settings').click();
+  await expect(page).toHaveURL('/settings');
+  await expect(shown(page, "You're offline")).toBeVisible();
+  await context.setOffline(false);
+  await expect(heading(page, 'Instellingen')).toBeVisible();
+});
+
+test('a computer without a network reaches the server that runs on it', async ({ page }) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.goto('/events');
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await expect(shown(page, /offline/i)).toHaveCount(0);
+});
+
+test('signing out does not ask about a form that was left in another tab', async ({ page, site }) => {
+  await page.setViewportSize(wide);
+  await signIn(page, await site.makeAccount({ role: 'promoter' }), '/promoter/profile');
+  await page.getByRole('textbox', { name: 'Federation' }).fill('Lowlands Ring League');
+  await menuLink(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page).toHaveURL('/events');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });

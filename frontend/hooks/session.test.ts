@@ -79,16 +79,17 @@ test.each([429, 500])('a refresh that gets %i does not sign out', async (status)
   expect(signedInAs()).toBe(anAccount().id);
 });
 
-test('a refused refresh ends the sign-in, and wipes no tickets', async () => {
+test('a refused refresh ends the sign-in and drops its records, but no tickets or events', async () => {
   const wipe = jest.fn();
   const stop = onAccountLeft(wipe);
-  queryClient.setQueryData(['tickets'], ['ringside']);
+  queryClient.setQueryData(['passport'], { medicalStatus: 'valid' });
+  queryClient.setQueryData(['events', 'harbour'], { name: 'Harbour Fight Night' });
   server.on('POST /auth/refresh', notSignedIn);
   await expect(api.get('/private')).rejects.toMatchObject({ status: 401 });
   stop();
   expect(signedInAs()).toBeUndefined();
   expect(await getItemAsync('tokens')).toBeNull();
-  expect(queryClient.getQueryData(['tickets'])).toEqual(['ringside']);
+  expect(queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['events', 'harbour']]);
   expect(wipe).not.toHaveBeenCalled();
 });
 
@@ -133,12 +134,14 @@ test('signing out while offline wipes the records at once, and tells the server 
   expect(await getItemAsync('tokens')).toBeNull();
 });
 
-test("someone else signs in after an expired sign-in: the first one's records go", async () => {
-  queryClient.setQueryData(['passport'], { medicalStatus: 'valid' });
+test("someone else signs in after an expired sign-in: the first one's tickets go", async () => {
+  const wipe = jest.fn();
+  const stop = onAccountLeft(wipe);
   server.on('POST /auth/refresh', notSignedIn);
   await api.get('/private').catch(() => undefined);
   await signIn(someoneElse);
-  expect(queryClient.getQueryData(['passport'])).toBeUndefined();
+  stop();
+  expect(wipe.mock.calls).toEqual([[anAccount().id]]);
 });
 
 test('a refresh that is answered after sign-out does not sign back in', async () => {

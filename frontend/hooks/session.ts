@@ -10,14 +10,24 @@ import { changeAccount, readAccount } from '@/services/session';
 import { usePreferences } from '@/store/preferences';
 import { useAccount, useSession } from '@/store/session';
 
+import { eventsKey } from './events';
+
 /** Invalidate this after a call that changes the account and does not answer with it. */
 export const accountKey = ['account'] as const;
 
 const becomeGuest = (): void => void useSession.setState({ account: null, role: null });
 
+/** The device may be lost or shared, so the account's records leave it. Tickets are in the wallet, and stay. */
+function endExpiredSession(): void {
+  becomeGuest();
+  // An open checkout would lose what was typed with its event.
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== eventsKey[0] });
+  deviceFiles.forget();
+}
+
 /** Brings back who was signed in, without waiting for the network. */
 export async function restoreSession(): Promise<void> {
-  onSignInExpired(becomeGuest);
+  onSignInExpired(endExpiredSession);
   const [signIn] = await Promise.all([currentSignIn(), useSession.persist.rehydrate()]);
   if (!signIn) becomeGuest();
   else if (!useSession.getState().account) await dropTokens();

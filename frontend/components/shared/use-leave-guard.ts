@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { i18n } from '@/lib/i18n';
 import { holdUnload } from '@/lib/unload';
+import { useSession } from '@/store/session';
 
 import { confirm } from './questions';
 
@@ -20,7 +21,9 @@ export const confirmDiscard = (): Promise<boolean> =>
 export function useLeaveGuard(unsaved: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({ data }) => {
-    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
+    // After a sign-out there is no form to go back to.
+    const answer = useSession.getState().account ? confirmDiscard() : Promise.resolve(true);
+    void answer.then((discard) => discard && navigation.dispatch(data.action));
   });
   useEffect(() => (unsaved ? holdUnload() : undefined), [unsaved]);
 }
