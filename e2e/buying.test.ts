@@ -1,6 +1,17 @@
 import { IBAN } from '../backend/test/support/galas';
-import { expect, expectAccessible, menuLink, newAddress, ok, shown, smallPhone, test } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  menuLink,
+  newAddress,
+  ok,
+  shown,
+  smallPhone,
+  test,
+} from './support';
 import { checkOut, openShop, ticketCodes } from './support/shop';
+import { field, sendCredentials } from './support/sign-in';
 
 test.use({ viewport: smallPhone });
 
@@ -28,6 +39,55 @@ test('the checkout names what is missing, and cannot be sent offline', async ({ 
   await expectAccessible(page);
   await context.setOffline(true);
   await expect(page.getByRole('button', { name: "Order and pay: You're offline" })).toBeDisabled();
+});
+
+test("Continue leads to the buyer's fields without an error, and the bars give way to the keyboard", async ({
+  page,
+  site,
+}) => {
+  const { gala } = await openShop(site);
+  await page.goto(`/events/${gala.id}/checkout`);
+  await expect(button(page, 'Continue')).toBeDisabled();
+  await button(page, 'More: Standing').click();
+  await button(page, 'Continue').click();
+  await expect(field(page, 'Full name')).toBeFocused();
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await page.setViewportSize({ ...smallPhone, height: 340 });
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await page.keyboard.type('Sanne Bakker\n');
+  await expect(field(page, 'E-mail address')).toBeFocused();
+  await expect(field(page, 'E-mail address')).toBeInViewport();
+  await expect(button(page, 'Order and pay')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Order and pay').click();
+  await expect(field(page, 'E-mail address')).toHaveAccessibleDescription('Fill this in.');
+  await page.setViewportSize(smallPhone);
+  await expect(page.getByRole('navigation')).toBeVisible();
+});
+
+test('a sign-in returns to a checkout with chosen tickets, and to the order that asked for it', async ({
+  page,
+  site,
+  newWindow,
+}) => {
+  const { gala } = await openShop(site);
+  const buyer = await site.makeAccount({ role: 'fighter' });
+  await page.goto(`/events/${gala.id}/checkout`);
+  await button(page, 'More: Standing').click();
+  await field(page, 'Full name').fill('Sanne Bakker');
+  await button(page, 'Sign in').click();
+  await expect(page).toHaveURL('/login');
+  await sendCredentials(page, buyer);
+  await expect(field(page, 'Full name')).toHaveValue('Sanne Bakker');
+  await expect(field(page, 'E-mail address')).toHaveValue(buyer.email);
+  await button(page, 'Order and pay').click();
+  await expect(ticketCodes(page)).toHaveCount(1);
+
+  const other = await newWindow();
+  await other.goto(page.url());
+  await button(other.getByRole('main'), 'Sign in').click();
+  await sendCredentials(other, buyer);
+  await expect(ticketCodes(other)).toHaveCount(1);
 });
 
 test('a payment that fails shows its reason, and leads to a new order', async ({ page, site }) => {

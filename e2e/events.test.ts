@@ -1,6 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, expectStored, ok, shown, smallPhone, test, wide } from './support';
+import { editGala } from '../backend/test/support/galas';
+import {
+  expect,
+  expectAccessible,
+  expectStored,
+  menuLink,
+  ok,
+  shown,
+  smallPhone,
+  test,
+  wide,
+} from './support';
 import { checkOut, openShop, ticketCodes } from './support/shop';
 
 const card = (page: Page, name: string) => page.getByRole('article', { name, exact: true });
@@ -56,6 +67,25 @@ test('check 2: a category chip shows only its events, and pulling down reloads t
   await expect(card(page, 'Late Addition')).toHaveCount(0);
   await pullDown(page);
   await expect(card(page, 'Late Addition')).toBeVisible();
+});
+
+test('a card is a link that Enter opens', async ({ page, site }) => {
+  const { gala } = await openShop(site, { name: 'Keyboard Cup', startsAt: soon(10) });
+  await page.goto('/events');
+  const link = card(page, gala.name).getByRole('link');
+  await expect(link).toHaveAttribute('href', `/events/${gala.id}`);
+  await link.press('Enter');
+  await expect(page).toHaveURL(`/events/${gala.id}`);
+});
+
+test('coming back to a tab shows what changed meanwhile', async ({ page, site }) => {
+  const { promoter, gala } = await openShop(site, { name: 'Working Title', startsAt: soon(8) });
+  await page.goto('/events');
+  await expect(card(page, 'Working Title')).toBeVisible();
+  await menuLink(page, 'My tickets').click();
+  await ok(editGala(promoter, gala.id, { name: 'Final Title' }));
+  await menuLink(page, 'Events').click();
+  await expect(card(page, 'Final Title')).toBeVisible();
 });
 
 test('offline, the cached list stays and says how old it is', async ({ page, site }) => {

@@ -32,7 +32,8 @@ test("a link in the promoter's terms opens in a window of its own", async ({ pag
   await button(page, 'Terms').click();
 
   const terms = page.getByRole('dialog', { name: 'Terms' });
-  const [opened] = await Promise.all([page.waitForEvent('popup'), terms.getByRole('link').click()]);
+  const [opened] = await Promise.all([page.waitForEvent('popup'), terms.getByRole('link').press('Enter')]);
   await expect(opened).toHaveURL(address);
   await expect(terms).toBeVisible();
+  expect(page.context().pages()).toHaveLength(2);
 });

@@ -24,15 +24,21 @@ const stillMatters = (order: Order): boolean =>
   isAhead(order) && ['pending', 'paid', 'partially_refunded'].includes(order.status);
 
 /** Call before asking the server, so that an answer which arrives after a sign-out is not kept. */
-function keeper(): (order: Order, secret?: string) => Promise<void> {
+function keeper(): (order: Order, secret?: string, code?: string) => Promise<void> {
   const accountId = useSession.getState().account?.id ?? null;
-  return async (order, secret) => {
+  return async (order, secret, code) => {
     if (accountId && useSession.getState().holderId !== accountId) return;
     const known = useWallet.getState()[order.id];
     if (!known && !secret && !order.mine) return;
     // What a guest bought stays a guest's, also when they sign in later.
     const ownerId = known ? known.ownerId : order.mine ? accountId : null;
-    await keepOrder({ order, secret: secret ?? known?.secret, ownerId, keptAt: Date.now() });
+    await keepOrder({
+      order,
+      secret: secret ?? known?.secret,
+      code: code ?? known?.code,
+      ownerId,
+      keptAt: Date.now(),
+    });
   };
 }
 
@@ -48,7 +54,7 @@ export const usePlaceOrder = (): Write<OrderInput, Order> =>
     async (input) => {
       const keep = keeper();
       const { secret, ...order } = await placeOrder(input);
-      await keep(order, secret);
+      await keep(order, secret, input.fighterLinkCode || undefined);
       return order;
     },
     { invalidates: [eventsKey] },

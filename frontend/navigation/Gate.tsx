@@ -10,17 +10,19 @@ import { useAccount, useSession } from '@/store/session';
 import { admits, needsAccount } from './access';
 import { goHome, navigationRef } from './actions';
 import { MenuContext } from './menu-context';
+import { shownScreen } from './shown-screen';
 import { screens } from './tables';
 import type { Access, ScreenName, ScreenProps } from './types';
+import { useAndroidBack } from './useAndroidBack';
 import { BackContext } from './useBack';
-import { shownScreen } from './shown-screen';
+import { asksForReturn } from './useSignInReturn';
 
 /** Returns to the screen that asked for sign-in, or else goes Home. */
 function leaveSignIn(): void {
   const routes = navigationRef.getRootState()?.routes ?? [];
   const index = routes.findLastIndex((route) => screens[shownScreen(route)].access !== 'guest');
   const asker = routes[index];
-  if (asker && needsAccount(screens[shownScreen(asker)].access)) {
+  if (asker && (needsAccount(screens[shownScreen(asker)].access) || asksForReturn(asker.key))) {
     navigationRef.dispatch(StackActions.pop(routes.length - 1 - index));
   } else {
     goHome();
@@ -46,6 +48,8 @@ export function Gate(props: ScreenProps<ScreenName>): ReactNode {
   const admitted = admits(access, account);
   const { overflow } = useContext(MenuContext);
   const { desktop } = useLayout();
+  const underMore = !desktop && overflow.some(({ name }) => name === route.name);
+  useAndroidBack(menu && route.name, underMore);
 
   useFocusEffect(
     useCallback(() => {
@@ -60,7 +64,6 @@ export function Gate(props: ScreenProps<ScreenName>): ReactNode {
   if (focused && !seen) setSeen(true);
   if (!seen || (!admitted && (!focused || access === 'guest'))) return null;
 
-  const underMore = !desktop && overflow.some(({ name }) => name === route.name);
   const back = underMore ? () => navigation.navigate('More') : menu ? undefined : () => navigation.goBack();
   const Screen = (admitted ? component : account ? NotAllowed : screens.Login.component) as ComponentType<
     typeof props

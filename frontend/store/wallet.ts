@@ -7,6 +7,8 @@ import { onAccountLeft } from './session';
 export interface KeptOrder {
   order: Order;
   secret?: string;
+  /** The fighter's code that it was placed with, for ordering again. */
+  code?: string;
   /** The account that takes it along at sign-out. A guest's order has none, and stays. */
   ownerId: string | null;
   keptAt: number;

@@ -8,12 +8,14 @@ import { Button, Heading, IconTile, Stack, Text } from '@/components/common';
 import { orderLooks } from '@/components/orders/OrderBadge';
 import { SuccessTick } from '@/components/shared';
 import { haptics } from '@/lib/haptics';
+import { useWallet } from '@/store/wallet';
 
 /** Where the order stands. A ticket that was paid earlier gets none, so that its code is on top at the door. */
 export function OrderOutcome({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, payment, event } = order;
+  const code = useWallet((wallet) => wallet[order.id]?.code);
   const [wasPending] = useState(status === 'pending');
   const justPaid = wasPending && status === 'paid';
 
@@ -48,7 +50,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
       {status === 'failed' && !event.past && (
         <Button
           label={t('checkout.outcome.again')}
-          onPress={() => navigation.navigate('Checkout', { eventId: event.id })}
+          onPress={() => navigation.navigate('Checkout', { eventId: event.id, code })}
         />
       )}
     </Stack>

@@ -1,4 +1,5 @@
 import type { EventSummary } from '@csm/contract/schemas/events';
+import { useLinkProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,15 +11,15 @@ import { CategoryBadges, FromPrice, isForSale, POSTER_RATIO, SaleBadge, WhenAndW
 
 interface EventCardProps {
   event: EventSummary;
-  onOpen: () => void;
   onBuy: () => void;
 }
 
-export function EventCard({ event, onOpen, onBuy }: EventCardProps): ReactNode {
+export function EventCard({ event, onBuy }: EventCardProps): ReactNode {
   const { t } = useTranslation();
+  const link = useLinkProps({ screen: 'EventDetail', params: { eventId: event.id } });
   return (
     <Card flush role="article" aria-label={event.name} style={styles.grow}>
-      <Touchable role="link" onPress={onOpen} style={styles.grow}>
+      <Touchable {...link} style={styles.grow}>
         <Picture
           uri={event.posterUrl}
           icon="sports-mma"

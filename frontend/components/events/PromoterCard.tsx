@@ -19,9 +19,14 @@ function Terms({ terms }: { terms: string }): ReactNode {
           <Text
             key={place}
             role="link"
+            // A browser answers Enter only on a link that has its address.
+            {...{ href: part }}
             tone="accent"
             style={{ textDecorationLine: 'underline' }}
-            onPress={() => void openBrowserAsync(part).catch(toast)}
+            onPress={(press) => {
+              press.preventDefault();
+              openBrowserAsync(part).catch(toast);
+            }}
           >
             {part}
           </Text>

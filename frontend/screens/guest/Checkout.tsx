@@ -3,16 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckoutForm } from '@/components/buying/CheckoutForm';
 import { FormPage } from '@/components/shared';
+import { useLayout } from '@/components/theme';
 import { useEvent } from '@/hooks/events';
 import type { ScreenProps } from '@/navigation/types';
 
 export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactNode {
   const { t } = useTranslation();
   const { eventId, code } = route.params;
+  const page = { title: t('checkout.title'), width: useLayout().desktop ? 'office' : 'narrow' } as const;
   return (
-    <FormPage width="narrow" title={t('checkout.title')} query={useEvent(eventId)}>
+    <FormPage {...page} query={useEvent(eventId)}>
       {(event) => (
         <CheckoutForm
+          page={page}
           event={event}
           code={code}
           onPlaced={(orderId) => navigation.replace('Order', { orderId })}

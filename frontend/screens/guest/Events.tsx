@@ -48,11 +48,7 @@ export function Events({ route, navigation }: ScreenProps<'Events'>): ReactNode 
         gap="lg"
         keyOf={(event) => event.id}
         renderItem={(event) => (
-          <EventCard
-            event={event}
-            onOpen={() => navigation.navigate('EventDetail', { eventId: event.id })}
-            onBuy={() => navigation.navigate('Checkout', { eventId: event.id })}
-          />
+          <EventCard event={event} onBuy={() => navigation.navigate('Checkout', { eventId: event.id })} />
         )}
         skeleton={[0, 1].map((row) => (
           <Row key={row} gap="lg">

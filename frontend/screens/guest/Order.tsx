@@ -9,7 +9,10 @@ import { Button, Grid } from '@/components/common';
 import { PromoterCard } from '@/components/events/PromoterCard';
 import { confirm, Empty, Loaded, Page } from '@/components/shared';
 import { useOwnOrder } from '@/hooks/buying';
+import { isWithheld } from '@/lib/api-error';
 import type { ScreenProps } from '@/navigation/types';
+import { useSignInReturn } from '@/navigation/useSignInReturn';
+import { useAccount } from '@/store/session';
 import { dropOrders, useWallet } from '@/store/wallet';
 
 export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
@@ -17,6 +20,11 @@ export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
   const { orderId, secret } = route.params;
   const query = useOwnOrder(orderId, secret);
   const keptForGuest = useWallet((wallet) => wallet[orderId]?.ownerId === null);
+  const signIn = useAccount()
+    ? undefined
+    : { label: t('checkout.signIn'), onPress: () => navigation.navigate('Login') };
+  const readable = !isWithheld(query.error) && (query.isEnabled || query.data);
+  useSignInReturn(!readable || !query.data);
 
   async function forget(): Promise<void> {
     const sure = await confirm({
@@ -37,7 +45,7 @@ export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
       title={t(query.data?.tickets.length ? 'checkout.yourTickets' : 'checkout.yourOrder')}
       onRefresh={query.isEnabled ? query.refetch : undefined}
     >
-      {query.isEnabled || query.data ? (
+      {readable ? (
         <Loaded query={query}>
           {(order) => (
             <>
@@ -62,7 +70,7 @@ export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
           icon="lock-outline"
           title={t('checkout.locked.title')}
           message={t('checkout.locked.message')}
-          action={{ label: t('checkout.signIn'), onPress: () => navigation.navigate('Login') }}
+          action={signIn}
         />
       )}
       {keptForGuest && <Button small variant="quiet" label={t('checkout.forget.action')} onPress={forget} />}

@@ -127,8 +127,22 @@ test('a link with a wrong secret does not replace the right one', async () => {
   await keepOrder({ order: paidOrder('guest'), secret: 'hush', ownerId: null, keptAt: 1 });
   server.on('GET /orders/guest', refusal(404, 'not_found', 'Not found.'));
   await renderApp('/orders/guest#hus');
-  await screen.findByText('Not found.');
+  await screen.findByText('This order is private');
   expect(useWallet.getState().guest.secret).toBe('hush');
+});
+
+test("ordering again after a failed payment keeps the fighter's code", async () => {
+  const failed = paidOrder('first', { status: 'failed', failureReason: 'declined', tickets: [] });
+  server.on('GET /events/harbour', event);
+  server.on('POST /orders', { ...failed, status: 'pending', secret: 'hush' });
+  server.on('GET /orders/first', failed);
+  await signIn();
+  await renderApp('/events/harbour/checkout?code=AB12');
+  await screen.findByText('Choose your tickets');
+  await press('More: Standing');
+  await press('Order and pay');
+  fireEvent.press(await screen.findByRole('button', { name: 'Order again' }));
+  expect(await screen.findByLabelText('Fighter code (optional)')).toHaveDisplayValue('AB12');
 });
 
 test('polling starts within a second and slows to 30 seconds', () => {

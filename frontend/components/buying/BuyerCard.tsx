@@ -1,0 +1,54 @@
+import type { OrderInput } from '@csm/contract/schemas/orders';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common';
+import { Form, type FormHandle, TextField } from '@/components/forms';
+import { useAccount } from '@/store/session';
+
+export type Buyer = Omit<OrderInput, 'eventId' | 'lines'>;
+
+export function BuyerCard({ form }: { form: FormHandle<Buyer> }): ReactNode {
+  const { t } = useTranslation();
+  const { control, getValues, setValue } = form;
+  const { displayName, email } = useAccount() ?? {};
+
+  // A buyer may also sign in halfway.
+  useEffect(() => {
+    if (displayName && !getValues('buyerName')) setValue('buyerName', displayName);
+    if (email && !getValues('buyerEmail')) setValue('buyerEmail', email);
+  }, [displayName, email, getValues, setValue]);
+
+  return (
+    <Card icon="person-outline" title={t('checkout.buyer')} gap="lg">
+      <Form form={form}>
+        <TextField
+          control={control}
+          name="buyerName"
+          kind="name"
+          icon="person-outline"
+          label={t('checkout.name')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('buyerEmail')}
+        />
+        <TextField
+          control={control}
+          name="buyerEmail"
+          kind="email"
+          icon="mail-outline"
+          label={t('checkout.email')}
+          hint={t('checkout.emailHint')}
+        />
+        <TextField
+          control={control}
+          name="fighterLinkCode"
+          kind="code"
+          icon="sports-mma"
+          label={t('checkout.code')}
+          hint={t('checkout.codeHint')}
+        />
+      </Form>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+
+import { anAccount, signIn } from '@/test/accounts';
+import { renderApp } from '@/test/render';
+
+import { navigationRef } from './actions';
+
+test('the header and the tabs give way to the keyboard', async () => {
+  await renderApp('/events');
+  const bars = () =>
+    [screen.queryByLabelText('Sign in'), screen.queryByLabelText('My tickets')].filter(Boolean);
+  const keyboard = { endCoordinates: { screenY: 500, height: 340 } };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboard));
+  expect(bars()).toHaveLength(0);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
+  expect(bars()).toHaveLength(2);
+});
+
+if (Platform.OS === 'android') {
+  test('the back button leads up to Home and then out, not through every tab that was opened', async () => {
+    const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+    await signIn(anAccount(['promoter']));
+    await renderApp('/');
+    for (const name of ['Events', 'ScannerCode', 'Events', 'Settings', 'Devices'] as const) {
+      await act(async () => navigationRef.navigate(name));
+    }
+    for (const name of ['Settings', 'More', 'Galas']) {
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+      expect(navigationRef.getCurrentRoute()?.name).toBe(name);
+    }
+    expect(exit).not.toHaveBeenCalled();
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(exit).toHaveBeenCalledTimes(1);
+  });
+}
