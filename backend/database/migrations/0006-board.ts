@@ -35,6 +35,9 @@ create table registrations (
 );
 create index on registrations (fighter_id);
 create index on registrations (gym_id, event_id);
+-- Answers the fighters-wanted filters without a visit to the table, over which a gala's entries lie scattered.
+create index on registrations (event_id, category, class, weight_tenths) include (fighter_id, gym_id, listing_key)
+  where state = 'entered';
 
 create table matches (
   id uuid primary key default gen_random_uuid(),

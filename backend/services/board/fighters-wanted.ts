@@ -1,4 +1,5 @@
 import { dayInUtc } from '@csm/contract/rules/expiry';
+import { toTenths } from '@csm/contract/rules/weight';
 import type { WantedFighter, WantedQuery } from '@csm/contract/schemas/board';
 import type { Page } from '@csm/contract/schemas/common';
 import { sql } from 'kysely';
@@ -22,34 +23,25 @@ export async function listFightersWanted(
   const today = sql`${dayInUtc(now)}::timestamp`;
   const age = sql<number>`date_part('year', age(${today}, birth_date::timestamp))::int`;
   const bornBy = (years: number) => sql<string>`(${today} - make_interval(years => ${years}))::date`;
-  const weightKg = sql<number>`(registrations.weight_tenths + 5) / 10`;
   const wanted = ctx.db
     .selectFrom('events')
-    .crossJoinLateral((eb) =>
-      eb
-        .selectFrom('registrations')
-        .innerJoin('fighters', 'fighters.id', 'registrations.fighterId')
-        .select(['category', 'registrations.class', 'gender', 'listingKey', age.as('age')])
-        .select(weightKg.as('weightKg'))
-        .whereRef('eventId', '=', 'events.id')
-        .where('state', '=', 'entered')
-        .where(eb.not(tiedTo(actor, ['gym'])))
-        .where((row) => row.and({ category, gender, 'registrations.class': fightClass }))
-        .where((row) => row.between(weightKg, Math.ceil(minWeightKg), Math.floor(maxWeightKg)))
-        .where('birthDate', '<=', bornBy(Math.ceil(minAge)))
-        .where('birthDate', '>', bornBy(Math.floor(maxAge) + 1))
-        // Makes the planner go gala by gala and stop at a full page, where it would sort every entry there is.
-        .offset(0)
-        .as('shown'),
-    )
-    .selectAll('shown')
-    .select('events.id as eventId')
+    .innerJoin('registrations', 'registrations.eventId', 'events.id')
+    .innerJoin('fighters', 'fighters.id', 'registrations.fighterId')
+    .select(['events.id as eventId', 'startsAt', 'category', 'registrations.class', 'gender', 'listingKey'])
+    .select([age.as('age'), sql<number>`(registrations.weight_tenths + 5) / 10`.as('weightKg')])
     .where('events.status', '=', 'published')
     .where('startsAt', '>', now.toISOString())
-    .where((eb) => eb.and({ 'events.id': eventId }));
+    .where('state', '=', 'entered')
+    .where((eb) => eb.not(tiedTo(actor, ['gym'])))
+    .where((eb) => eb.and({ eventId, category, gender, 'registrations.class': fightClass }))
+    // Bounds on the stored columns, unlike on the shown values, have statistics and indexes.
+    .where('registrations.weightTenths', '>=', toTenths(Math.ceil(minWeightKg) - 0.5))
+    .where('registrations.weightTenths', '<', toTenths(Math.floor(maxWeightKg) + 0.5))
+    .where('birthDate', '<=', bornBy(Math.ceil(minAge)))
+    .where('birthDate', '>', bornBy(Math.floor(maxAge) + 1));
   const { items, next } = await readPage(
-    wanted,
-    { by: ['startsAt', 'events.id', 'weightKg', 'listingKey'] },
+    ctx.db.selectFrom(wanted.as('wanted')).selectAll(),
+    { by: ['startsAt', 'eventId', 'weightKg', 'listingKey'] },
     query,
   );
   const eventOf = lookUp((await galasOf(ctx, items)).map((gala) => factsOf(gala, now)));

@@ -56,8 +56,16 @@ describe('fighters wanted', () => {
     ['minWeightKg=71&maxWeightKg=71', [71, 71]],
     ['maxWeightKg=70.9', [57]],
     ['minWeightKg=71.1', [84]],
+    ['minWeightKg=58', [71, 71, 84]],
+    ['category=mma&maxAge=30', []],
   ])('filters by %s on the shown values', async (query, expected) => {
     expect(await weights(query)).toEqual(expected);
+  });
+
+  it('filters by gala', async () => {
+    const other = await makeGala(server, promoter);
+    expect(await weights(`eventId=${gala.id}`)).toEqual([57, 71, 71, 84]);
+    expect(await weights(`eventId=${other.id}`)).toEqual([]);
   });
 
   it('pages with a cursor that holds no id of a person, gym or registration, nor an exact weight', async () => {
