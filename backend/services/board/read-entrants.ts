@@ -10,7 +10,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import { papersOf } from '../fighters/papers';
+import { openBans } from '../fighters/papers';
 
 export const withIds = (ids: string[]): Expression<SqlBool> => sql`registrations.id = any(${ids})`;
 
@@ -31,39 +31,41 @@ export const galasOf = (ctx: Context, rows: { eventId: string }[]): Promise<Gala
     .where('id', '=', sql<string>`any(${[...new Set(rows.map(({ eventId }) => eventId))]})`)
     .execute();
 
+const entrantRows = (ctx: Context, chosen: Expression<SqlBool>, bansSince: string) =>
+  ctx.db
+    .selectFrom('registrations')
+    .innerJoin('gyms', 'gyms.id', 'registrations.gymId')
+    .leftJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom('fighters')
+          .leftJoin('passports', 'passports.licenceNumber', 'fighters.passport')
+          .select(['fighters.gender', 'fighters.birthDate', 'licenceValidUntil', 'medicalStatus'])
+          .select([
+            sql<string>`fighters.first_name || ' ' || fighters.last_name`.as('name'),
+            openBans(bansSince).as('bans'),
+          ])
+          .whereRef('fighters.id', '=', 'registrations.fighterId')
+          // Makes the planner look each person up, where it would read every fighter and passport there is.
+          .offset(0)
+          .as('person'),
+      (join) => join.onTrue(),
+    )
+    .select(['registrations.id', 'eventId', 'fighterId', 'gymId', 'gyms.name as gymName'])
+    .select(['category', 'class', 'weightTenths', 'state', 'matchId'])
+    .selectAll('person')
+    .where(chosen)
+    .execute();
+
 /** Those chosen registrations that are at these galas, with their person, gym and fitness to fight. */
 export async function readEntrants(
   ctx: Context,
   galas: GalaRow[],
   chosen: Expression<SqlBool>,
 ): Promise<Entrant[]> {
-  const rows = await ctx.db
-    .selectFrom('registrations')
-    .innerJoin('gyms', 'gyms.id', 'registrations.gymId')
-    .leftJoin('fighters', 'fighters.id', 'registrations.fighterId')
-    .select(['registrations.id', 'registrations.class', 'registrations.weightTenths', 'gyms.name as gymName'])
-    .select([
-      'eventId',
-      'fighterId',
-      'gymId',
-      'category',
-      'state',
-      'matchId',
-      'gender',
-      'birthDate',
-      'passport',
-    ])
-    .select(sql<string | null>`first_name || ' ' || last_name`.as('name'))
-    .where(chosen)
-    .execute();
-
   const now = ctx.clock.now();
   // Yesterday in UTC is no later than today at any venue.
-  const papers = await papersOf(
-    ctx,
-    rows.map(({ passport }) => passport),
-    dayInUtc(subDays(now, 1)),
-  );
+  const rows = await entrantRows(ctx, chosen, dayInUtc(subDays(now, 1)));
   const days = new Map(
     galas.map((gala) => [
       gala.id,
@@ -74,16 +76,28 @@ export async function readEntrants(
       },
     ]),
   );
-  return rows.flatMap(({ birthDate, weightTenths, passport, ...row }) => {
+  return rows.flatMap((row) => {
     const at = days.get(row.eventId);
     if (!at) return [];
+    const { licenceValidUntil, medicalStatus, bans } = row;
+    const papers =
+      licenceValidUntil && medicalStatus && bans ? { licenceValidUntil, medicalStatus, bans } : null;
     // Today's papers say nothing about a gala that is over.
-    const fitness =
-      at.coming && row.fighterId ? eligibilityOf(papers.get(passport) ?? null, at.today, at.galaDay) : null;
+    const fitness = at.coming && row.fighterId ? eligibilityOf(papers, at.today, at.galaDay) : null;
+    // Field by field: spreading the rows of a full board takes longer than reading them.
     return {
-      ...row,
-      weightKg: toKg(weightTenths),
-      age: birthDate === null ? null : ageOn(birthDate, at.galaDay),
+      id: row.id,
+      fighterId: row.fighterId,
+      name: row.name,
+      gender: row.gender,
+      age: row.birthDate === null ? null : ageOn(row.birthDate, at.galaDay),
+      gymId: row.gymId,
+      gymName: row.gymName,
+      category: row.category,
+      class: row.class,
+      weightKg: toKg(row.weightTenths),
+      state: row.state,
+      matchId: row.matchId,
       eligible: !fitness?.blockedBy,
       licenceRunsOut: fitness?.licenceRunsOut ?? false,
     };

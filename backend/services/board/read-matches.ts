@@ -26,17 +26,23 @@ export const cornerIds = ({ redRegId, blueRegId }: Pick<MatchRow, 'redRegId' | '
 export function boutOf(row: MatchRow, entrantOf: (id: string) => Entrant): Bout {
   const over = row.status === 'cancelled';
   // Once a bout is off, the papers of a former opponent are nobody's business.
-  const corner = (id: string): Entrant => ({
-    ...entrantOf(id),
-    ...(over && { eligible: true, licenceRunsOut: false }),
-  });
+  const corner = (id: string): Entrant =>
+    over ? { ...entrantOf(id), eligible: true, licenceRunsOut: false } : entrantOf(id);
   const bout = {
-    ...row,
-    matchWeightKg: toKg(row.matchWeightTenths),
+    id: row.id,
+    eventId: row.eventId,
+    redRegId: row.redRegId,
+    blueRegId: row.blueRegId,
     red: corner(row.redRegId),
     blue: corner(row.blueRegId),
+    category: row.category,
+    class: row.class,
+    maxWeightOn: row.maxWeightOn,
+    matchWeightKg: toKg(row.matchWeightTenths),
+    rounds: row.rounds,
+    status: row.status,
   };
-  return { ...bout, warnings: over ? [] : warningsFor(bout) };
+  return { warnings: over ? [] : warningsFor(bout), ...bout };
 }
 
 async function describe(ctx: Context, rows: MatchRow[]): Promise<Match[]> {

@@ -1,16 +1,28 @@
 import { banCovers, type Papers } from '@csm/contract/rules/eligibility';
 import { daysLeft, licenceStateOn } from '@csm/contract/rules/expiry';
 import type { PassportStanding } from '@csm/contract/schemas/fighters';
-import { sql } from 'kysely';
+import { expressionBuilder, sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
+import type { Tables } from '../../database/tables';
 
 interface FullPapers extends Papers {
   bans: { from: string; to: string | null; reason: string }[];
 }
 
-/** What the registry holds on these licences, by licence. Bans that ended before `today` are left out. */
+/** The bans on the query's `passports` row, without those that ended before `today`. */
+export const openBans = (today: string): RawBuilder<FullPapers['bans']> =>
+  jsonArrayFrom(
+    expressionBuilder<Tables, 'passports'>()
+      .selectFrom('bans')
+      .select(['startsOn as from', 'endsOn as to', 'reason'])
+      .whereRef('bans.licenceNumber', '=', 'passports.licenceNumber')
+      .where((ban) => ban('endsOn', 'is', null).or('endsOn', '>=', today))
+      .orderBy('startsOn'),
+  );
+
+/** What the registry holds on these licences, by licence. */
 export async function papersOf(
   ctx: Context,
   licences: (string | null)[],
@@ -19,16 +31,7 @@ export async function papersOf(
   const rows = await ctx.db
     .selectFrom('passports')
     .select(['licenceNumber', 'licenceValidUntil', 'medicalStatus'])
-    .select((eb) =>
-      jsonArrayFrom(
-        eb
-          .selectFrom('bans')
-          .select(['startsOn as from', 'endsOn as to', 'reason'])
-          .whereRef('bans.licenceNumber', '=', 'passports.licenceNumber')
-          .where((ban) => ban('endsOn', 'is', null).or('endsOn', '>=', today))
-          .orderBy('startsOn'),
-      ).as('bans'),
-    )
+    .select(openBans(today).as('bans'))
     .where(sql<boolean>`licence_number = any(${licences})`)
     .execute();
   return new Map(rows.map(({ licenceNumber, ...papers }) => [licenceNumber, papers]));
