@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { weightKg } from '../schemas/weight';
-import { ageOn, isMinorOn } from './age';
+import { ageOn } from './age';
 import { eligibilityOf, type Papers } from './eligibility';
 import { certificationStateOn, licenceStateOn } from './expiry';
 import { licenceKey } from './folding';
@@ -15,7 +15,7 @@ it('keeps every allowed weight through tenths', () => {
 });
 
 it('counts age in whole years, from the birthday on', () => {
-  expect(['2027-03-05', '2027-03-06'].map((day) => isMinorOn('2009-03-06', day))).toEqual([true, false]);
+  expect(['2027-03-05', '2027-03-06'].map((day) => ageOn('2009-03-06', day))).toEqual([17, 18]);
   expect(['2027-02-28', '2027-03-01'].map((day) => ageOn('2008-02-29', day))).toEqual([18, 19]);
 });
 

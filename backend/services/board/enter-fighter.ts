@@ -22,12 +22,13 @@ async function mustBeFitToEnter(
 ): Promise<void> {
   const member = await tx.db
     .selectFrom('gymMembers')
-    .select(['fighterId', 'state'])
+    .innerJoin('fighters', 'fighters.id', 'gymMembers.fighterId')
+    .select(['state', 'firstName', 'lastName', 'passport'])
     .where('gymId', '=', gymId)
     .where('fighterId', '=', fighterId)
     .executeTakeFirstOrThrow(absent);
   if (member.state !== 'active') throw conflict('not_on_roster');
-  await mustBeEligible(tx, [member.fighterId], gala, 'gym');
+  await mustBeEligible(tx, member, gala);
 }
 
 async function freeLinkCode(tx: Context, eventId: string): Promise<string> {

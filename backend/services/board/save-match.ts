@@ -11,7 +11,6 @@ import type { MatchRow } from '../../database/tables/board';
 import type { GalaRow } from '../../database/tables/galas';
 import { notifyBoutsConfirmed, notifyBoutsProposed } from '../../notifications/bouts';
 import { absent, conflict, invalid } from '../../support/refusal';
-import { mustBeEligible } from '../fighters/eligibility';
 import { lockBoard, mustOffer } from './gala-guards';
 import { moveRegistrations } from './move-registrations';
 import { readEntrants, withIds } from './read-entrants';
@@ -26,14 +25,10 @@ async function pairAt(tx: Context, gala: GalaRow, bout: MatchTerms): Promise<Pai
   return [red, blue];
 }
 
-async function mustBeFitToMeet(tx: Context, gala: GalaRow, pair: Pair): Promise<void> {
+function mustBeFitToMeet(pair: Pair): void {
   if (!agesMayMeet(...pair)) throw invalid('minor_against_adult');
-  await mustBeEligible(
-    tx,
-    pair.flatMap(({ fighterId }) => fighterId ?? []),
-    gala,
-    'board',
-  );
+  const blocked = pair.find(({ eligible }) => !eligible);
+  if (blocked) throw invalid('blocked', { values: { name: blocked.name ?? '' } });
 }
 
 function mustBeFree({ name, state }: Entrant, field: string): void {
@@ -49,7 +44,7 @@ export const proposeMatch = (ctx: Context, input: MatchInput): Promise<string> =
     const [red, blue] = await pairAt(tx, gala, input);
     mustBeFree(red, 'redRegId');
     mustBeFree(blue, 'blueRegId');
-    await mustBeFitToMeet(tx, gala, [red, blue]);
+    mustBeFitToMeet([red, blue]);
     const category = input.category ?? red.category;
     if (category !== red.category) mustOffer(gala, category);
 
@@ -103,7 +98,7 @@ export const editMatch = (
 export const confirmMatch = (ctx: Context, match: MatchRow): Promise<void> =>
   atomically(ctx, async (tx) => {
     const [gala, bout] = await lockProposal(tx, match);
-    await mustBeFitToMeet(tx, gala, await pairAt(tx, gala, bout));
+    mustBeFitToMeet(await pairAt(tx, gala, bout));
     await tx.db.updateTable('matches').set({ status: 'confirmed' }).where('id', '=', bout.id).execute();
     await moveRegistrations(tx, cornerIds(bout), 'confirm', bout.id);
     await notifyBoutsConfirmed(tx, [bout.id]);

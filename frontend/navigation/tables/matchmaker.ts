@@ -5,7 +5,7 @@ export type MatchmakerParams = {
   Boards: undefined;
   Board: { eventId: string };
   RegistrationEdit: { eventId: string; registrationId: string };
-  MatchEdit: { eventId: string; matchId?: string; redRegId?: string; blueRegId?: string };
+  MatchEdit: { eventId: string; matchId?: string; redRegId?: string };
 };
 
 export const matchmakerTable: Table<MatchmakerParams> = {
