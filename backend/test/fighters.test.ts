@@ -227,6 +227,27 @@ describe('claiming a profile that a gym imported', () => {
     expect((await ok(fighter.get('/fighter/records'))).items).toMatchObject([ownRecord]);
   });
 
+  it('keeps the fighter at the gym that they had joined themselves', async () => {
+    const { gym: importer, licenceNumber, fighterId } = await imported();
+    const gym = await makeGym(server);
+    const fighter = await makeFighter(server, { gym, passport: null });
+    await ok(fighter.put('/fighter', { ...fighterFields, licenceNumber }));
+    expect((await ok(gym.get(`/gyms/${gym.gymId}/roster`))).items).toMatchObject([
+      { fighterId, state: 'active' },
+    ]);
+    expect((await ok(importer.get(`/gyms/${importer.gymId}/roster`))).items).toEqual([]);
+  });
+
+  it('settles a request to join the gym that imported it', async () => {
+    const { gym, licenceNumber, fighterId } = await imported();
+    const fighter = await newcomer();
+    await ok(fighter.put('/fighter', { ...fighterFields, gymId: gym.gymId }));
+    await ok(fighter.put('/fighter', { ...fighterFields, licenceNumber }));
+    expect((await ok(gym.get(`/gyms/${gym.gymId}/roster`))).items).toMatchObject([
+      { fighterId, state: 'active' },
+    ]);
+  });
+
   it('is undone by the operator, after which only someone else can claim it', async () => {
     const { gym, licenceNumber, fighterId } = await imported();
     const [impostor, owner, operator] = await Promise.all([newcomer(), newcomer(), makeOperator(server)]);

@@ -2,6 +2,7 @@ import type { Context } from '../../context';
 import type { FighterRow } from '../../database/tables/fighters';
 import { conflict, invalid } from '../../support/refusal';
 import { sameProof } from '../registry/proof';
+import { membershipOf, putOnRoster } from '../roster/membership';
 
 export type Claim = Pick<FighterRow, 'namedLicence' | 'lastName' | 'birthDate'>;
 
@@ -63,7 +64,7 @@ export async function moveBelongings(tx: Context, fromId: string, toId: string):
   }
 }
 
-/** The imported profile survives, since the gym's roster and entries point to it. */
+/** The imported profile survives, since entries point to it. Another gym that the fighter chose comes along. */
 export async function mergeInto(tx: Context, imported: FighterRow, own: FighterRow): Promise<void> {
   const entry = await tx.db
     .selectFrom('registrations')
@@ -73,5 +74,8 @@ export async function mergeInto(tx: Context, imported: FighterRow, own: FighterR
     .executeTakeFirst();
   if (entry) throw conflict('profile_has_entries', { field: 'licenceNumber' });
   await moveBelongings(tx, own.id, imported.id);
+  const chosen = await membershipOf(tx, own.id);
+  if (chosen && chosen.gymId !== (await membershipOf(tx, imported.id))?.gymId)
+    await putOnRoster(tx, chosen.gymId, imported.id, chosen.state);
   await tx.db.deleteFrom('fighters').where('id', '=', own.id).execute();
 }
