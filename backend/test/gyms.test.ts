@@ -53,6 +53,13 @@ describe('a gym', () => {
     );
   });
 
+  it('takes a phone number that was pasted from an address book', async () => {
+    const gym = await makeGym(server);
+    const contactPhone = '\u202D+31\u00A06 1234\u20115678\u202C';
+    const saved = await ok(gym.put(`/gyms/${gym.gymId}`, { ...gymFields, contactPhone }));
+    expect(saved.contactPhone).toBe('+31 6 1234-5678');
+  });
+
   it.each([
     [61, 'valid'],
     [60, 'expiring'],

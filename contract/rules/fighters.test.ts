@@ -74,6 +74,11 @@ it('knows a licence number however it is spelled', () => {
   );
 });
 
+it.each(['10230.00', '10230,00', '10,230', '10,230.00', '10.230,00', '10\u2013230', '10230\u200B'])(
+  'knows licence 10230 after a spreadsheet or word processor made it %j',
+  (written) => expect(licenceKey(written)).toBe('10230'),
+);
+
 describe('a date in a file', () => {
   it.each([
     ['1-12-2027', '2027-12-01'],

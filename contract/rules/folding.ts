@@ -19,13 +19,19 @@ export const fold = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** A code that people type, in which case, spaces and hyphens do not matter. */
-export const foldCode = (typed: string): string =>
-  typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase();
+/** Pasted text with plain hyphens, and without the invisible marks that address books and web pages add. */
+export const asTyped = (pasted: string): string =>
+  pasted
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-');
 
-/** A licence number without what spreadsheets add to a number or drop from it: `.0`, points and leading zeros. */
+/** A code that people type, in which case, spaces and hyphens do not matter. */
+export const foldCode = (typed: string): string => asTyped(typed).replace(/[\s-]/g, '').toUpperCase();
+
+/** A licence number without what spreadsheets add to a number or drop from it: `.00`, grouping and leading zeros. */
 export const licenceKey = (typed: string): string =>
   foldCode(typed)
-    .replace(/^(\d+)[.,]0$/, '$1')
-    .replace(/\./g, '')
+    .replace(/^(\d+(?:[.,]\d{3})*)[.,]00?$/, '$1')
+    .replace(/\.|,(?=\d{3}\b)/g, '')
     .replace(/^0+(?=\d)/, '');

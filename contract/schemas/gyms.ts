@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import { asTyped } from '../rules/folding';
 import { expiryStates } from './codes';
 import { day, emailAddress, id, line, optionalLine, pageQuery, paragraphs, says } from './common';
 import { pictureField } from './uploads';
 
-const phone = optionalLine(40).refine(
-  (typed) => /^$|^[\d\s+()./-]*\d[\d\s+()./-]*$/.test(typed),
-  says('phone'),
-);
+const phone = optionalLine(40)
+  .overwrite(asTyped)
+  .refine((typed) => /^$|^[\d\s+()./-]*\d[\d\s+()./-]*$/.test(typed), says('phone'));
 
 /** An optional field that is left out keeps its saved value. */
 export const gymInput = z.object({
