@@ -166,12 +166,13 @@ describe('the roster', () => {
     expect(await rosterOf(second)).toEqual([]);
   });
 
-  it('is read in pages, by name', async () => {
+  it('is read in pages, by name whatever its case and accents', async () => {
     const gym = await makeGym(server);
-    for (const firstName of ['Cas', 'anouk', 'Bo']) await makeFighter(server, { gym, firstName });
+    for (const firstName of ['Mo', 'Łukasz', 'Cas', 'anouk', 'Çağrı'])
+      await makeFighter(server, { gym, firstName });
     const { items, next } = await ok(gym.get(`/gyms/${gym.gymId}/roster?limit=2`));
     expect([...items, ...(await rosterOf(gym, `?cursor=${next}`))].map(({ firstName }) => firstName)).toEqual(
-      ['anouk', 'Bo', 'Cas'],
+      ['anouk', 'Çağrı', 'Cas', 'Łukasz', 'Mo'],
     );
   });
 });

@@ -11,6 +11,11 @@ import { papersOf, standingOf } from '../fighters/papers';
 import { photoUrls } from '../fighters/photos';
 import { weightOf } from '../fighters/read-profile';
 
+/** Without accents, which the embedded database sorts after Z. Cut short, since it travels in the cursor. */
+const sortName = sql`lower(left(translate(
+  regexp_replace(normalize(first_name || ' ' || last_name, nfd), '[\u0300-\u036F]', '', 'g'),
+  'ŁłØøĐđı', 'llooddi'), 60))`;
+
 export async function listRoster(
   ctx: Context,
   gymId: string,
@@ -21,7 +26,7 @@ export async function listRoster(
     .selectFrom('gymMembers')
     .innerJoin('fighters', 'fighters.id', 'gymMembers.fighterId')
     .selectAll()
-    .select([photoUrls.as('photos'), sql`lower(left(first_name || ' ' || last_name, 60))`.as('sortName')])
+    .select([photoUrls.as('photos'), sortName.as('sortName')])
     .where('gymId', '=', gymId)
     .where('state', 'in', state ? [state] : ['pending', 'active']);
   const { items, next } = await readPage(
