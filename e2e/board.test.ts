@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { button, expect, expectAccessible, ok, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
+import { dayFromNow } from './support/fighters';
 import { field } from './support/sign-in';
 import { group } from './support/sales';
 
@@ -52,6 +53,15 @@ test('check 8: pairing 70.2 and 71.1 kg has maximum weight on and suggests 70.5 
   await expect(group(page, 'Timo Vlietstra')).toContainText('vs Rayan Elbouri');
   const { matches } = await ok(promoter.get(`/galas/${gala.id}/board`));
   expect(matches).toMatchObject([{ maxWeightOn: true, matchWeightKg: 70.5, rounds: 3 }]);
+});
+
+test('pairing a minor on a board of adults says why there is nobody to choose', async ({ page, site }) => {
+  const { promoter, gala, enter } = await stageGala(site, 'Youth Gala');
+  await enter('Timo Vlietstra', 45, { birthDate: dayFromNow(-14 * 365), class: 'youth' });
+  await enter('Rayan Elbouri');
+  await signIn(page, promoter, `/boards/${gala.id}`);
+  await choose(page, 'Timo Vlietstra', 'Pair');
+  await expect(shown(page, 'Nobody can be paired with Timo Vlietstra yet.')).toBeVisible();
 });
 
 test('check 9: Remove asks first, and cancelling leaves the registration', async ({ page, site }) => {

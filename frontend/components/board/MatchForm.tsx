@@ -156,6 +156,9 @@ export function MatchForm({
               ))}
             </Grid>
           )}
+          {free && red && !blue && opponentsOf(red, free).length === 0 && (
+            <Notice message={t('board.match.noOpponent', { name: words.name(red) })} />
+          )}
           {red && blue && (
             <Stack gap="xs">
               <Grid minWidth={120} gap="sm">
