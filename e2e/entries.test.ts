@@ -46,6 +46,25 @@ test('an imported fighter is entered once their class and weight are filled in',
   await expect(button(page, 'Withdraw: Joep Steenhuis')).toBeVisible();
 });
 
+test('registering that broke off halfway is finished by a second try', async ({ page, site }) => {
+  const { coach, gala, addFighter } = await stageGala(site, 'Retry Gala');
+  const names = ['Bas Roodhart', 'Timo Vlietstra'];
+  for (const name of names) await addFighter(name);
+  await signIn(page, coach, `/gym/enter?eventId=${gala.id}`);
+  for (const name of names) await page.getByRole('checkbox', { name }).click();
+  let calls = 0;
+  await page.route('**/api/registrations', (route) =>
+    ++calls === 2
+      ? route.fulfill({ status: 500, json: { code: 'server_fault', message: 'Try again.' } })
+      : route.fallback(),
+  );
+  await button(page, 'Register 2 fighters').click();
+  await expect(group(page, 'Bas Roodhart')).toContainText('Entered');
+
+  await button(page, 'Register 2 fighters').click();
+  await expect(button(page, /^Withdraw:/)).toHaveCount(2);
+});
+
 test('check 6: Withdraw and Restore leave three entries in the history', async ({ page, site }) => {
   const { coach, gala, enter } = await stageGala(site, 'Restore Gala');
   await enter('Timo Vlietstra');
@@ -82,7 +101,7 @@ test('withdrawing a paired fighter asks first, and the opponent can be entered a
   site,
 }) => {
   const { coach, enter, pair } = await stageGala(site, 'Second Chance Gala');
-  await pair(await enter('Timo Vlietstra'), await enter('Rayan Elbouri'));
+  await pair(await enter('Timo Vlietstra'), await enter('Rayan Elbouri', 70, { category: 'mma' }));
   await signIn(page, coach, '/gym/entries');
   await button(page, 'Withdraw: Timo Vlietstra').click();
   await expect(shown(page, /This cancels the bout/)).toBeVisible();
@@ -90,6 +109,7 @@ test('withdrawing a paired fighter asks first, and the opponent can be entered a
 
   await button(page, 'Enter again: Rayan Elbouri').click();
   await page.getByRole('checkbox', { name: 'Rayan Elbouri' }).click();
+  await expect(page.getByRole('combobox', { name: 'Category' })).toHaveValue('mma');
   await button(page, 'Register 1 fighter').click();
   await expect(button(page, 'Withdraw: Rayan Elbouri')).toBeVisible();
 });

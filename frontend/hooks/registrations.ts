@@ -1,3 +1,4 @@
+import { openStates } from '@csm/contract/rules/registration-states';
 import {
   type EntryTerms,
   type Registration,
@@ -38,22 +39,25 @@ export const useRegistration = (id: string): UseQueryResult<Registration> =>
   useQuery({ queryKey: [...key, id], queryFn: () => readRegistration(id) });
 
 export interface EntryOutcome {
-  entered: Registration[];
+  entered: number;
   refused: { fighterId: string; reason: string }[];
 }
 
+const ALREADY_ENTERED = openStates.map((state) => `entry_${state}`);
+
 /** A refusal concerns one fighter and lets the others through. Any other failure stops, and can be tried again. */
 async function enterEach(inputs: RegistrationInput[]): Promise<EntryOutcome> {
-  const outcome: EntryOutcome = { entered: [], refused: [] };
+  const refused: EntryOutcome['refused'] = [];
   for (const input of inputs) {
     try {
-      outcome.entered.push(await enterFighter(input));
+      await enterFighter(input);
     } catch (error) {
       if (!(error instanceof ApiError) || ![404, 409, 422].includes(error.status)) throw error;
-      outcome.refused.push({ fighterId: input.fighterId, reason: error.message });
+      if (!ALREADY_ENTERED.includes(error.code))
+        refused.push({ fighterId: input.fighterId, reason: error.message });
     }
   }
-  return outcome;
+  return { entered: inputs.length - refused.length, refused };
 }
 
 export const useEnterFighters = (): Write<RegistrationInput[], EntryOutcome> =>

@@ -46,18 +46,21 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
       const outcome = await enter.mutateAsync(values.entries);
       setRefused(outcome.refused);
       form.reset({ entries: [] });
-      if (outcome.entered.length > 0) toast(t('board.entries.entered', { count: outcome.entered.length }));
+      if (outcome.entered > 0) toast(t('board.entries.entered', { count: outcome.entered }));
       if (outcome.refused.length === 0) onAllEntered();
     },
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'entries' });
 
-  /** From the profile. What that leaves open is asked for. */
-  const termsOf = ({ fighterId, style, weightKg, ...fighter }: RosterFighter): Selected =>
-    ({
-      ...{ eventId: event.id, gymId, fighterId, weightKg, class: fighter.class },
-      category: event.categories.find((category) => category === style) ?? event.categories[0],
-    }) as Selected;
+  /** From the fighter's earlier entry for this gala, else from the profile. What that leaves open is asked for. */
+  function termsOf(fighter: RosterFighter): Selected {
+    const { fighterId, style } = fighter;
+    const earlier = entries.find((entry) => entry.fighterId === fighterId);
+    const { weightKg, class: fightClass } = earlier ?? fighter;
+    const category =
+      event.categories.find((offered) => offered === (earlier?.category ?? style)) ?? event.categories[0];
+    return { eventId: event.id, gymId, fighterId, category, class: fightClass, weightKg } as Selected;
+  }
 
   const entered = new Map(
     entries.filter(({ state }) => isOpen(state)).map((entry) => [entry.fighterId, entry]),
