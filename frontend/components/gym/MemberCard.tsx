@@ -2,6 +2,7 @@ import type { RosterFighter } from '@csm/contract/schemas/roster';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWording } from '@/components/board/use-wording';
 import { Badge, IconButton, Row } from '@/components/common';
 import { Photo } from '@/components/fighter/Photo';
 import { BanNotice, BlockBadge, standingLooks } from '@/components/fighter/Standing';
@@ -29,7 +30,7 @@ function Standing({ member: { passport, blockedBy, hasAccount } }: { member: Ros
 
 export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
   const { t } = useTranslation();
-  const { weight } = useFormat();
+  const words = useWording();
   const [accept, reject, remove] = [
     useMemberDecision('confirm'),
     useMemberDecision('reject'),
@@ -37,12 +38,7 @@ export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
   ];
   const name = `${member.firstName} ${member.lastName}`;
   const pending = member.state === 'pending';
-  const facts = [
-    t('gym.roster.age', { count: member.age }),
-    t(`codes.gender.${member.gender}`),
-    member.weightKg === null ? null : weight(member.weightKg),
-    member.class && t(`codes.class.${member.class}`),
-  ].filter((fact) => fact !== null);
+  const facts = [words.build(member), member.class && t(`codes.class.${member.class}`)];
   const named = (label: string) => ({ label, 'aria-label': `${label}: ${name}`, writes: true });
 
   async function askToRemove(): Promise<void> {
@@ -64,7 +60,7 @@ export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
     >
       <ListRow
         title={name}
-        subtitle={facts.map((fact) => fact.replaceAll(' ', '\u00A0')).join(' · ')}
+        subtitle={facts.filter(Boolean).join('\n')}
         leading={<Photo url={member.photos[0]} size={48} />}
         trailing={
           !pending && (

@@ -2,7 +2,7 @@ import type { Gym } from '@csm/contract/schemas/gyms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Card, Divider, Picture, Row } from '@/components/common';
+import { Badge, Button, Card, Divider, Picture, Row, Text } from '@/components/common';
 import { ExpiryCard } from '@/components/fighter/ExpiryCard';
 import { standingLooks } from '@/components/fighter/Standing';
 import { GymGate, GymPage } from '@/components/gym/GymGate';
@@ -20,9 +20,12 @@ function Certification({ gym }: { gym: Gym }): ReactNode {
       <Card
         {...card}
         tone="neutral"
-        subtitle={t('gym.certification.noneHint')}
         trailing={<Badge tone="neutral" icon="help-outline" label={t('gym.certification.none')} />}
-      />
+      >
+        <Text variant="small" tone="muted">
+          {t('gym.certification.noneHint')}
+        </Text>
+      </Card>
     );
   }
   return (

@@ -47,7 +47,6 @@ function Members({ gym }: { gym: Gym }): ReactNode {
               <Button
                 small
                 writes
-                grow
                 variant="outline"
                 icon="person-add"
                 label={t('gym.import.open')}
