@@ -75,7 +75,7 @@ export function BanSheet({ licenceNumber, onClose }: SheetProps): ReactNode {
       submit={{ label: t('common.save') }}
       onClose={onClose}
     >
-      <DateField {...field('from')} />
+      <DateField {...field('from')} hint={t('operator.ban.fromHint')} />
       <DateField {...field('to')} hint={t('operator.ban.toHint')} />
       <TextField {...field('reason')} hint={t('operator.ban.reasonHint')} />
     </FormSheet>
