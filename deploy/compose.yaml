@@ -36,7 +36,7 @@ services:
     restart: unless-stopped
     ports: ['80:80', '443:443']
     volumes:
-      - ./nginx.conf:/etc/nginx/conf.d/default.conf:ro
+      - ./nginx.conf:/etc/nginx/nginx.conf:ro
       - ./tls:/etc/csm/tls:ro
     depends_on:
       api-1: { condition: service_healthy, restart: true }

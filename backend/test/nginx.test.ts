@@ -15,6 +15,7 @@ import { listen } from './support/live';
 import { orderFields, stockOf, withKey } from './support/orders';
 import { spawnServer } from './support/process';
 import { TestServer } from './support/server';
+import { linkIn } from './support/smtp-sink';
 import { postgresUrl } from './support/storage';
 
 /** The shipped settings with loopback addresses and a throwaway certificate, and a plain port beside the TLS one. */
@@ -28,6 +29,7 @@ async function startNginx(upstreams: string[]) {
   const [redirecting, secure, plain] = [await freePort(), await freePort(), await freePort()];
   const settings = (await readFile('deploy/nginx.conf', 'utf8'))
     .replace(/api-(\d):3000/g, (_name, number) => new URL(upstreams[number - 1]).host)
+    .replace('worker_processes auto', 'worker_processes 1')
     .replace('listen 80;', `listen 127.0.0.1:${redirecting};`)
     .replace('listen 443', `listen 127.0.0.1:${plain}; listen 127.0.0.1:${secure}`)
     .replace(/\/etc\/csm\/tls|\/var\/log\/nginx/g, folder);
@@ -36,7 +38,7 @@ async function startNginx(upstreams: string[]) {
   );
   await writeFile(
     join(folder, 'nginx.conf'),
-    `daemon off; pid ${folder}/pid; events {} http { ${scratch.join(' ')}\n${settings} }`,
+    `daemon off; pid ${folder}/pid;\n${settings.replace('http {', `http { ${scratch.join(' ')}`)}`,
   );
 
   const nginx = spawn('nginx', ['-c', join(folder, 'nginx.conf'), '-e', join(folder, 'error.log')]);
@@ -52,7 +54,7 @@ async function startNginx(upstreams: string[]) {
 }
 
 describe.runIf(postgresUrl)('nginx in front of two processes', () => {
-  it('passes the live feed on at once, and loses no order when one process stops', async () => {
+  it('passes 600 live feeds on at once, loses no order when one process stops, and logs no secret', async () => {
     const maker = await new TestServer().open();
     onTestFinished(() => maker.close());
     const owner = await makePromoter(maker);
@@ -72,11 +74,9 @@ describe.runIf(postgresUrl)('nginx in front of two processes', () => {
     expect(overTls.resume().statusCode).toBe(200);
     expect(await refusal(promoter.post('/pictures', Buffer.alloc(11 * 1024 * 1024)))).toBe('413 too_large');
 
-    // One listener on each process. A snapshot is far smaller than nginx's buffer, so it would never come if buffered.
-    const feeds = [
-      await listen(promoter, { query: `?gala=${gala.id}` }),
-      await listen(promoter, { query: `?gala=${gala.id}` }),
-    ];
+    // Half on each process. A snapshot is far smaller than nginx's buffer, so it would never come if buffered.
+    const feeds = [];
+    while (feeds.length < 600) feeds.push(await listen(promoter, { query: `?gala=${gala.id}` }));
     for (const feed of feeds) await feed.waitFor('boxes');
 
     // As the app does: the same key again, until there is an answer from the API.
@@ -106,13 +106,21 @@ describe.runIf(postgresUrl)('nginx in front of two processes', () => {
     await Promise.all(feeds.map((feed) => feed.close()));
 
     await ok(promoter.get('/orders?q=Duinhoven'));
+    await ok(promoter.post('/me/notification-prefs/payment/test'));
+    const { pathname: unsubscribe } = linkIn(
+      await maker.mail.waitFor(owner.email, /unsubscribe/),
+      '/api/unsubscribe',
+    );
+    expect((await fetch(nginx.url + unsubscribe)).status).toBe(200);
     await processes[1].stop();
-    const logs = [
-      await readFile(join(nginx.folder, 'access.log'), 'utf8'),
-      ...processes.map(({ printed }) => printed.output),
-    ];
+    expect((await fetch(nginx.url + unsubscribe)).status).toBe(502);
+
+    const nginxLog = (name: string) => readFile(join(nginx.folder, name), 'utf8');
+    expect(await nginxLog('error.log')).not.toContain(unsubscribe);
+    const logs = [await nginxLog('access.log'), ...processes.map(({ printed }) => printed.output)];
     for (const log of logs) expect(log).toContain('/api/orders');
     for (const secret of [
+      unsubscribe,
       owner.headers.authorization.slice(7),
       orders[0].secret,
       orders[0].buyerEmail,
