@@ -1,10 +1,13 @@
 import { links } from '@csm/contract/rules/links';
 import type { Language, Subject } from '@csm/contract/schemas/codes';
 import { unsubscribeParams } from '@csm/contract/schemas/notifications';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { layOutPage } from '../../mail/layout';
 import { checkUnsubscribeLink, unsubscribe } from '../../services/notifications/unsubscribe';
+import { Refusal } from '../../support/refusal';
 import { textsIn } from '../../support/texts';
+import { languageOf } from '../access';
 import type { Routes } from '../api';
 import { withFileBodies } from '../files';
 
@@ -27,6 +30,16 @@ function page(step: 'ask' | 'done', subject: Subject, language: Language): strin
   });
 }
 
+/** A person opens this address, so a link that was cut short gets a page with another way, and not JSON. */
+function answerDeadLink(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  if (!(error instanceof Refusal && error.kind === 'absent')) throw error;
+  const language = languageOf(request);
+  const t = textsIn(language);
+  const blocks = [{ button: t('mail.notifications.settings'), path: links.notificationSettings() }];
+  const subject = t('mail.notifications.unsubscribe.dead');
+  return reply.code(404).type(HTML).send(layOutPage({ language, subject, blocks }));
+}
+
 export const unsubscribeRoutes: Routes = (api, ctx) => {
   const config = { access: 'public' } as const;
 
@@ -36,6 +49,7 @@ export const unsubscribeRoutes: Routes = (api, ctx) => {
     {
       config,
       schema: { summary: 'The page that offers to stop a subject’s mail', params: unsubscribeParams },
+      errorHandler: answerDeadLink,
     },
     async ({ params }, reply) => {
       const language = await checkUnsubscribeLink(ctx, params);

@@ -76,6 +76,15 @@ describe('one-click unsubscribe', () => {
     }
     expect(await switches()).toEqual(untouched);
   });
+
+  test('a link that does not work opens a page that leads to the settings', async () => {
+    const { url } = await mailedLink();
+    for (const wrong of [url.replace('new_match', 'bout_cancelled'), url.slice(0, -1)]) {
+      const page = await fetch(wrong, { headers: { 'accept-language': 'nl' } });
+      expect(page.status).toBe(404);
+      expect(await page.text()).toMatch(/Deze link werkt niet<\/h1>.*href="\/settings\/notifications"/);
+    }
+  });
 });
 
 describe('when the mail server is down', () => {

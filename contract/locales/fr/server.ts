@@ -13,7 +13,6 @@ import registryErrors from './errors/registry.json';
 import gymsErrors from './errors/gyms.json';
 import boardErrors from './errors/board.json';
 import documentsErrors from './errors/documents.json';
-import layoutMail from './mail/layout.json';
 import accountsMail from './mail/accounts.json';
 import galasMail from './mail/galas.json';
 import ordersMail from './mail/orders.json';
@@ -40,7 +39,6 @@ export default {
     ...documentsErrors,
   },
   mail: {
-    layout: layoutMail,
     accounts: accountsMail,
     galas: galasMail,
     orders: ordersMail,
