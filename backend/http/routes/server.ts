@@ -1,9 +1,12 @@
-import { health } from '@csm/contract/schemas/server';
+import { health, type Health } from '@csm/contract/schemas/server';
 
+import { sharedRead } from '../../database/shared-read';
 import { readHealth } from '../../services/health';
 import type { Routes } from '../api';
 
 export const serverRoutes: Routes = (api, ctx) => {
+  const sharedHealth = sharedRead<void, Health>(() => readHealth(ctx));
+
   api.get(
     '/health',
     {
@@ -15,7 +18,7 @@ export const serverRoutes: Routes = (api, ctx) => {
       },
     },
     async (_request, reply) => {
-      const state = await readHealth(ctx);
+      const state = await sharedHealth();
       return reply.code(state.status === 'ok' ? 200 : 503).send(state);
     },
   );
