@@ -11,14 +11,16 @@ const USAGE = `Usage: csm COMMAND
   backup FILE    write all data and uploads to FILE
   restore FILE   read FILE into an empty database
 
-Settings are environment variables: see docs/server.md.`;
+Settings are environment variables, described in docs/server.md: HOST, PORT, PUBLIC_URL, DATA_DIR,
+DATABASE_URL, SMTP_URL, MAIL_FROM, OPERATOR_EMAILS, TRUST_PROXY, LOG_LEVEL and DEMO_PAY_MS.`;
 
-async function run([command, ...rest]: string[]): Promise<void> {
+async function run(words: string[]): Promise<void> {
+  const [command, ...rest] = words;
+  if (command === 'help' || words.includes('--help') || words.includes('-h')) return console.log(USAGE);
   if ((command === 'demo' || command === 'serve') && rest.length === 0) return runServer(command);
   if (command === 'backup' && rest[0] && rest.length === 1) return runBackup(rest[0]);
   if (command === 'restore' && rest[0] && rest.length === 1) return runRestore(rest[0]);
   if (command === '--version') return console.log(version);
-  if (command === '--help' || command === 'help') return console.log(USAGE);
   console.error(USAGE);
   process.exitCode = 2;
 }

@@ -1,4 +1,4 @@
-import { constants, existsSync } from 'node:fs';
+import { constants, existsSync, statSync } from 'node:fs';
 import { access } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
@@ -35,6 +35,9 @@ export async function runBackup(file: string): Promise<void> {
     constants.W_OK,
     `${file} cannot be written: its folder is missing or closed.`,
   );
+  // The finished backup takes the place of whatever has its name.
+  if (statSync(file, { throwIfNoEntry: false })?.isFile() === false)
+    throw new StartFault(`${file} is not a file. Name one, such as backup.tar.gz.`);
 
   await withDatabase(settings, async ({ db }) => {
     if (!(await madeBy(db))) throw nothing;

@@ -81,7 +81,7 @@ describe('a backup', () => {
     });
   }, 300_000);
 
-  it('keeps mail that was still waiting', async () => {
+  it('goes to a file and not a folder, and keeps mail that was still waiting', async () => {
     const server = await new TestServer().open();
     onTestFinished(() => server.close());
     server.ctx.log.level = 'silent';
@@ -90,6 +90,10 @@ describe('a backup', () => {
     await ok(promoter.put('/promoter', promoterFields));
     await server.stop();
 
+    expect(await runCsm(['backup', server.env.DATA_DIR], server.env).exited).toEqual({
+      code: 1,
+      output: `${server.env.DATA_DIR} is not a file. Name one, such as backup.tar.gz.\n`,
+    });
     const file = join(server.env.DATA_DIR, 'copy.tar.gz');
     await succeed(['backup', file], server.env);
     Object.assign(server.env, await emptyStorage());

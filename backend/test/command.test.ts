@@ -38,6 +38,13 @@ describe('csm', () => {
     });
   });
 
+  it('explains itself when asked, and takes --help for no file name', async () => {
+    expect(await runCsm(['backup', '--help'], {}).exited).toEqual({
+      code: 0,
+      output: expect.stringMatching(/^Usage: csm COMMAND[^]*DATABASE_URL/),
+    });
+  });
+
   it('serves none of the demo’s routes for real, ends on SIGTERM despite an idle connection, and keeps its database from the demo', async () => {
     const env = await freshEnvironment();
     const server = await started('serve', env);
