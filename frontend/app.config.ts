@@ -14,7 +14,8 @@ const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUB
 // Phones open a link in the app only for an https address.
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
 // Any other address, such as a mail's unsubscribe call, stays with the browser.
-const linkedAreas = 'events orders verify reset invite door settings fighter gym promoter boards'.split(' ');
+const linkedAreas =
+  'events orders verify reset forgot-password invite door settings inbox fighter gym promoter boards operator';
 
 const locales = Object.fromEntries(
   Object.entries({ en, nl, de, fr, it }).map(([language, { permissions }]) => [
@@ -64,7 +65,9 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: linkedAreas.map((area) => ({ scheme: 'https', host: linkHost, pathPrefix: `/${area}` })),
+            data: linkedAreas
+              .split(' ')
+              .map((area) => ({ scheme: 'https', host: linkHost, pathPrefix: `/${area}` })),
           },
         ]
       : undefined,
@@ -72,6 +75,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/brand/icon.png' },
   plugins: [
+    // First, because Expo applies the first plugin's changes last.
+    './without-push-vendors',
     ['expo-splash-screen', { image: emblem, imageWidth: 200, backgroundColor: brand.ground }],
     ['expo-localization', { supportedLocales: Object.keys(locales) }],
     ['expo-secure-store', { faceIDPermission: false }],

@@ -60,7 +60,10 @@ async function checkPrebuild(app, withFirebase) {
   const manifest = await read('android/app/src/main/AndroidManifest.xml');
   assert.match(manifest, /android:scheme="combatsports"/);
   assert.match(manifest, /android:host="galas.example.org"/);
-  assert.match(await read('ios/CombatSports/CombatSports.entitlements'), /applinks:galas.example.org/);
+  assert.match(manifest, /"firebase_messaging_auto_init_enabled" android:value="false"/);
+  const entitlements = await read('ios/CombatSports/CombatSports.entitlements');
+  assert.match(entitlements, /applinks:galas.example.org/);
+  assert.doesNotMatch(entitlements, /aps-environment/);
   assert.doesNotMatch(await read('ios/CombatSports/Info.plist'), /Microphone/);
   for (const language of ['en', 'nl', 'de', 'fr', 'it']) {
     const texts = await read(`ios/CombatSports/Supporting/${language}.lproj/InfoPlist.strings`);
