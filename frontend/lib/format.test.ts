@@ -1,5 +1,5 @@
 import { formatsFor } from './format';
-import { showLanguage } from './i18n';
+import { i18n, showLanguage } from './i18n';
 
 test.each([
   ['en', 'Sun 28 Mar 2027 · 02:30', '70.2 kg', 'Netherlands', '5 minutes ago'],
@@ -20,3 +20,11 @@ test.each([
     ]).toEqual(texts);
   },
 );
+
+test.each([
+  ['en', '0 tickets', '1 ticket', '2 tickets'],
+  ['fr', '0 billet', '1 billet', '2 billets'],
+] as const)('plurals follow the rules of %s', async (language, ...texts) => {
+  await showLanguage(language);
+  expect([0, 1, 2].map((count) => i18n.t('reports.tickets', { count }))).toEqual(texts);
+});

@@ -1,7 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
-// Node has all of Intl.
-jest.mock('@/lib/intl-polyfills', () => ({}));
+// What Node has and a phone's Hermes cannot be counted on for, so that using it fails here too.
+const notInHermes =
+  'Locale PluralRules DisplayNames ListFormat RelativeTimeFormat Segmenter supportedValuesOf';
+for (const name of notInHermes.split(' ')) Reflect.deleteProperty(Intl, name);
+Reflect.deleteProperty(Intl.NumberFormat.prototype, 'formatToParts');
+Reflect.deleteProperty(Array.prototype, 'toSorted');
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
