@@ -38,7 +38,7 @@ test('a download with an expired token is refreshed, and shared under a safe nam
   server.on('POST /auth/refresh', { accessToken: 'access-2', refreshToken: 'refresh-2' });
   answerDownload(401, JSON.stringify({ code: 'not_signed_in', message: 'Sign in.' }));
   answerDownload(200, 'name;gym');
-  await download('/galas/1/downloads/fighters.csv', 'Night 1/2.csv');
+  await download('/galas/1/downloads/fighters.csv', 'Night 1/2 [final].csv');
   expect(downloadAsync).toHaveBeenLastCalledWith(
     expect.stringMatching(/\/api\/galas\/1\/downloads\/fighters.csv$/),
     expect.any(String),
@@ -47,7 +47,7 @@ test('a download with an expired token is refreshed, and shared under a safe nam
     },
   );
   const [uri] = jest.mocked(shareAsync).mock.calls[0];
-  expect(uri).toMatch(/\/Night 1-2.csv$/);
+  expect(uri).toMatch(/\/Night 1-2 -final-.csv$/);
   expect(mockDisk.get(uri)).toBe('name;gym');
 });
 

@@ -22,6 +22,7 @@ export const fetchFile = (url: string, name: string, headers?: Headers): Promise
 
 /** Opens the share sheet for a file of the API on a phone, and saves it in a browser. */
 export async function download(url: string, name: string, headers?: Headers): Promise<void> {
-  const safeName = name.replace(/[\\/:*?"<>|#%]/g, '-');
+  // Besides what a disk refuses: on Android the path goes through Java's URI, which throws at [, ] and ^.
+  const safeName = name.replace(/[\\/:*?"<>|#%[\]^]/g, '-');
   await deviceFiles.handOver(await fetchFile(url, safeName, headers), safeName);
 }
