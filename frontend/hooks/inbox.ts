@@ -30,6 +30,8 @@ export function useUnread(): number | undefined {
   return signedIn ? data?.unread : undefined;
 }
 
+export const useMarkRead = (): Write<number> => useWrite(markRead, { invalidates: [inboxKey] });
+
 export const useMarkAllRead = (): Write<number> => useWrite(markAllRead, { invalidates: [inboxKey] });
 
 /** The screen opens at once, also offline. A message that could not be marked stays unread. */

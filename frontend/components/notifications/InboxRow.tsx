@@ -29,7 +29,9 @@ export function InboxRow({ message, now }: { message: Notification; now: number 
               <View role="img" aria-label={t('inbox.unread')} style={styles.dot} />
             )}
           </Row>
-          <Text variant="small">{body}</Text>
+          <Text variant="small" tone={readAt ? 'muted' : undefined}>
+            {body}
+          </Text>
           <Text variant="tiny" tone="muted">
             {age}
           </Text>

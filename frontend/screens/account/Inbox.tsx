@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row, Text } from '@/components/common';
 import { AlertsInvitation } from '@/components/notifications/AlertsInvitation';
 import { InboxRow } from '@/components/notifications/InboxRow';
+import { SwipeToRead } from '@/components/notifications/SwipeToRead';
 import { Page, PagedList } from '@/components/shared';
-import { useInbox, useMarkAllRead } from '@/hooks/inbox';
+import { useInbox, useMarkAllRead, useMarkRead } from '@/hooks/inbox';
 import { useTicking } from '@/hooks/useTicking';
 import type { ScreenProps } from '@/navigation/types';
 
 export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation();
   const inbox = useInbox();
+  const markRead = useMarkRead();
   const markAllRead = useMarkAllRead();
   const unread = inbox.data?.pages[0]?.unread ?? 0;
   const [newest] = inbox.items;
@@ -33,7 +35,11 @@ export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
         query={inbox}
         gap="sm"
         keyOf={({ seq }) => String(seq)}
-        renderItem={(message) => <InboxRow message={message} now={now} />}
+        renderItem={(message) => (
+          <SwipeToRead message={message} onRead={markRead.mutate}>
+            <InboxRow message={message} now={now} />
+          </SwipeToRead>
+        )}
         empty={{
           icon: 'notifications-none',
           title: t('inbox.empty.title'),
