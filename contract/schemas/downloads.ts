@@ -6,6 +6,7 @@ export const downloadLists = ['gyms', 'fighters', 'attendance'] as const;
 export type DownloadList = (typeof downloadLists)[number];
 
 export const listFormats = ['csv', 'pdf'] as const;
+export type ListFormat = (typeof listFormats)[number];
 
 export const downloadArchives = ['photos', 'songs'] as const;
 export type DownloadArchive = (typeof downloadArchives)[number];

@@ -1,5 +1,10 @@
 import type { Language } from '@csm/contract/schemas/codes';
-import type { DownloadArchive, DownloadList, DownloadName } from '@csm/contract/schemas/downloads';
+import type {
+  DownloadArchive,
+  DownloadList,
+  DownloadName,
+  ListFormat,
+} from '@csm/contract/schemas/downloads';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
@@ -20,9 +25,9 @@ export async function openDownload(
   name: DownloadName,
   language: Language,
 ): Promise<AsyncIterable<string | Uint8Array>> {
-  const [subject, format] = name.split('.') as [DownloadArchive, 'zip'] | [DownloadList, 'csv' | 'pdf'];
+  const [subject, format] = name.split('.') as [DownloadArchive, 'zip'] | [DownloadList, ListFormat];
   if (format === 'zip') return writeZip(await filesIn(ctx, gala.id, subject));
-  const table = await lists[subject](ctx, gala, language);
+  const table = await lists[subject](ctx, gala, language, format);
   if (format === 'csv') return writeCsv(table, language);
   const title = textsIn(language)(`documents.list.${subject}`);
   return writeListPdf(table, { title, gala, now: ctx.clock.now() }, language);

@@ -53,10 +53,21 @@ describe('the attendance list', () => {
       ['Zoë Vos', '2', 'Standing', 'No'],
       ['', '1', 'Ringside', 'No'],
     ]);
+    expect(rows[1]!['Scanned at']).toMatch(/^\d{4}-\d\d-\d\d \d\d:\d\d$/);
     expect(rows).toHaveLength((await ok(shop.promoter.get(`/galas/${shop.gala.id}/report`))).tickets);
     const printed = await textOf(await ok(get('attendance.pdf')));
-    expect(printed).toMatch(/bram Kok .*Çağrı Müller \S+ 1 Standing Yes \d{4}-\d\d-\d\d \d\d:\d\d Zoë Vos/);
+    expect(printed).toMatch(/bram Kok .*Çağrı Müller \S+ 1 Standing ☒ Zoë Vos \S+ 1 Standing ☐/);
     expect(printed + JSON.stringify(rows)).not.toMatch(new RegExp(`@|${cagri.tickets[0].shortCode}`));
+  });
+
+  it('prints an order’s tickets of one type in one row, with a box to tick for each', async () => {
+    const lines = [3, 1].map((qty, type) => ({ ticketTypeId: shop.gala.ticketTypes[type].id, qty }));
+    const order = await shop.sell({ buyerName: 'Ada Veen', lines });
+    await ok(shop.act(order, `tickets/${order.tickets[1].id}/admit`));
+
+    expect(await textOf(await ok(get('attendance.pdf')))).toContain(
+      `Ada Veen ${order.number} 3 Standing ☐ ☒ ☐ Ada Veen ${order.number} 1 Ringside ☐`,
+    );
   });
 
   it('stays whole and in order over many batches and pages', async () => {
@@ -160,7 +171,7 @@ describe('the archives', () => {
 it('a gala without entries or sales has lists with only their titles, and no other download exists', async () => {
   expect(await listOf('gyms')).toEqual([]);
   expect(await textOf(await ok(get('attendance.pdf')))).toMatch(
-    /Attendance list Harbour Fight Night .* Scanned at$/,
+    /Attendance list Harbour Fight Night .* Scanned$/,
   );
   expect(await refusal(get('photos.csv'))).toBe('404 not_found');
 });
