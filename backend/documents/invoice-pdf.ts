@@ -2,13 +2,13 @@ import { formatMoney, inMajorUnits } from '@csm/contract/rules/money';
 import { sum, sumOf } from '@csm/contract/rules/split';
 import { vatIn } from '@csm/contract/rules/vat';
 import type { Language } from '@csm/contract/schemas/codes';
-import sharp from 'sharp';
 
 import type { InvoiceRow } from '../database/tables/invoices';
 import type { RefundRow } from '../database/tables/sales';
 import { palette } from '../support/palette';
 import { textsIn } from '../support/texts';
 import { galaLine } from './list-pdf';
+import { drawLogo, LOGO_BOX } from './logo';
 import {
   closePdf,
   fits,
@@ -37,7 +37,6 @@ interface Bill {
   vatCents: number;
 }
 
-const LOGO: [number, number] = [150, 56];
 const COLUMN = 235;
 const TOTALS_HEIGHT = 76;
 
@@ -97,13 +96,7 @@ function drawTotals(pdf: Pdf, { facts: { gala } }: Invoice, { totalCents, vatCen
 }
 
 async function* writeBills(invoice: Invoice, bills: Bill[], language: Language): Bytes {
-  const logo =
-    invoice.logoPath &&
-    (await sharp(invoice.logoPath)
-      .resize(LOGO[0] * 4, LOGO[1] * 4, { fit: 'inside' })
-      .flatten({ background: palette.card })
-      .png()
-      .toBuffer());
+  const logo = invoice.logoPath && (await drawLogo(invoice.logoPath, 'left'));
   const pdf = await openPdf(bills.map(({ number }) => number).join(', '), language, 'portrait');
   const { doc } = pdf;
   for (const bill of bills) {
@@ -111,7 +104,7 @@ async function* writeBills(invoice: Invoice, bills: Bill[], language: Language):
     yield* startUnderBanner(pdf, `${bill.title} ${bill.number}`, galaLine(invoice.facts.gala, language));
     if (logo) {
       const top = doc.y;
-      doc.image(logo, MARGIN, top, { fit: LOGO, valign: 'center' }).y = top + LOGO[1] + 18;
+      doc.image(logo, MARGIN, top, { fit: LOGO_BOX }).y = top + LOGO_BOX[1] + 18;
     }
     drawParties(pdf, invoice, bill);
     yield* drawTable(pdf, bill.table);

@@ -1,3 +1,5 @@
+import { basename } from 'node:path';
+
 import { links } from '@csm/contract/rules/links';
 import { formatMoney } from '@csm/contract/rules/money';
 import { formatAtVenue } from '@csm/contract/rules/venue-time';
@@ -6,8 +8,10 @@ import type { Order } from '@csm/contract/schemas/orders';
 import type { Context } from '../context';
 import type { MailLane } from '../database/job-queue';
 import type { OrderRow } from '../database/tables/sales';
+import { drawLogo, LOGO_BOX } from '../documents/logo';
 import { ordersById, viewOf } from '../services/orders/read-orders';
 import { trySpendEach, type Allowance } from '../services/throttle/spend';
+import { uploadPath } from '../services/uploads/store-upload';
 import { textsIn, type Translate } from '../support/texts';
 import type { Block, Letter, MassMailKind } from './letter';
 
@@ -22,9 +26,11 @@ export interface Desk {
   time(moment: string): string;
   /** The link that opens the order. */
   button: Block;
+  /** The promoter's ticket logo, if they have one. */
+  logo(): Promise<Block[]>;
 }
 
-type Words = Pick<Letter, 'subject' | 'blocks'> | null;
+export type Words = Pick<Letter, 'subject' | 'blocks'> | null;
 
 interface OrderMail<Data> {
   lane: MailLane;
@@ -40,7 +46,21 @@ const allowanceOf = (address: string): Allowance => ({
   perSeconds: 3600,
 });
 
-function deskFor(ctx: Context, { id, language, secret }: OrderRow, order: Order): Desk {
+type LogoReader = (promoter: Order['promoter']) => Promise<Block[]>;
+
+/** Draws each logo once for a batch of mail. Tickets do not wait for a logo that cannot be read. */
+function logoReader(ctx: Context): LogoReader {
+  const drawn: Record<string, Promise<Buffer | void>> = {};
+  return async ({ name, ticketLogoUrl: url }) => {
+    if (!url) return [];
+    const picture = await (drawn[url] ??= drawLogo(uploadPath(ctx, basename(url)), 'centre').catch(
+      (err: unknown) => ctx.log.warn({ err }, 'ticket logo could not be read'),
+    ));
+    return picture ? [{ picture, filename: 'logo.jpg', caption: name, width: LOGO_BOX[0] }] : [];
+  };
+}
+
+function deskFor(ctx: Context, { id, language, secret }: OrderRow, order: Order, logoOf: LogoReader): Desk {
   const t = textsIn(language);
   return {
     ctx,
@@ -50,6 +70,7 @@ function deskFor(ctx: Context, { id, language, secret }: OrderRow, order: Order)
     money: (cents) => formatMoney(cents, order.currency, language),
     time: (moment) => formatAtVenue(moment, order.event.timeZone, language),
     button: { button: t('mail.orders.open'), path: links.order(id, secret) },
+    logo: () => logoOf(order.promoter),
   };
 }
 
@@ -82,12 +103,13 @@ export const orderMail = <Extra = object>({
           )
         : [];
     const jobs = new Map(wanted.map(({ data, row }, index) => [data, { row, putOffSeconds: waits[index] }]));
+    const logoOf = logoReader(ctx);
 
     return async (data) => {
       const { row, putOffSeconds } = jobs.get(data) ?? {};
       if (!row) return null;
       if (putOffSeconds) return { putOffSeconds };
-      const written = await words(deskFor(ctx, row, show(row)), data);
+      const written = await words(deskFor(ctx, row, show(row), logoOf), data);
       return written && { to: row.buyerEmail, language: row.language, ...written };
     };
   },

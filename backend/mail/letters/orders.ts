@@ -2,7 +2,7 @@ import { isOpen } from '@csm/contract/rules/order-money';
 import { friendlyFormatIBAN } from 'ibantools';
 
 import type { Block } from '../letter';
-import { orderMail, type Desk } from '../order-mail';
+import { orderMail, type Desk, type Words } from '../order-mail';
 import { qrPicture } from '../qr-picture';
 
 const QR_WIDTH = 220;
@@ -64,7 +64,7 @@ const paymentDue = orderMail({
 const tickets = orderMail({
   lane: 'tickets',
   applies: isOpen,
-  words(desk) {
+  async words(desk) {
     const { order, t, about, button } = desk;
     const valid = order.tickets.filter((ticket) => !ticket.void);
     if (valid.length === 0) return null;
@@ -73,10 +73,11 @@ const tickets = orderMail({
       blocks: [
         { text: t('mail.orders.tickets.text') },
         galaFacts(desk),
+        ...(await desk.logo()),
         ...valid.map(({ code, shortCode, typeName }, index) => ({
           picture: qrPicture(code),
           filename: `ticket-${index + 1}.png`,
-          caption: `${typeName} · ${shortCode}`,
+          caption: `${t('mail.orders.tickets.place', { place: index + 1, total: valid.length })}\n${typeName} · ${shortCode}`,
           width: QR_WIDTH,
         })),
         button,
@@ -86,33 +87,33 @@ const tickets = orderMail({
   },
 });
 
-const orderEnded = orderMail({
-  lane: 'tickets',
-  applies: (order) => !isOpen(order),
-  words(desk) {
-    const { order, t, about, button } = desk;
-    const why = order.failureReason ?? 'cancelled';
-    return {
-      subject: t(`mail.orders.${why}.subject`, about),
-      blocks: [{ text: t(`mail.orders.${why}.text`, about) }, ...owedBack(desk, order.owedCents), button],
-    };
-  },
-});
+function endedWords(desk: Desk): Words {
+  const { order, t, about, button } = desk;
+  const why = order.failureReason ?? 'cancelled';
+  const text = t(order.paidAt ? 'mail.orders.cancelled.paid' : `mail.orders.${why}.text`, about);
+  return {
+    subject: t(`mail.orders.${why}.subject`, about),
+    blocks: [{ text }, ...owedBack(desk, order.owedCents), button],
+  };
+}
+
+const orderEnded = orderMail({ lane: 'tickets', applies: (order) => !isOpen(order), words: endedWords });
 
 const orderRefunded = orderMail<{ cents: number }>({
   lane: 'tickets',
-  words: ({ order, t, about, money, button }, { cents }) => ({
-    subject: t('mail.orders.refund.subject', about),
-    blocks: [
-      { text: t('mail.orders.refund.text', { ...about, amount: money(cents) }) },
-      {
-        facts: [
-          [t('mail.orders.refund.valid'), String(order.tickets.filter((ticket) => !ticket.void).length)],
-        ],
-      },
-      button,
-    ],
-  }),
+  words(desk, { cents }) {
+    const { order, t, about, money, button } = desk;
+    if (order.status === 'cancelled') return endedWords(desk);
+    const valid = order.tickets.filter((ticket) => !ticket.void);
+    return {
+      subject: t('mail.orders.refund.subject', about),
+      blocks: [
+        { text: t('mail.orders.refund.text', { ...about, amount: money(cents) }) },
+        { facts: [[t('mail.orders.refund.valid'), String(valid.length)]] },
+        button,
+      ],
+    };
+  },
 });
 
 const galaCancelled = orderMail({

@@ -1,10 +1,15 @@
+import { rm } from 'node:fs/promises';
+import { basename } from 'node:path';
+
 import { sql } from 'kysely';
 import { toBuffer } from 'qrcode';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
+import { uploadPath } from '../../services/uploads/store-upload';
 import { makeAccount, newAddress } from '../support/accounts';
 import { ok, refusal } from '../support/client';
+import { promoterFields } from '../support/galas';
 import { openOrder, orderFields, paidOrder, placeOrder, withKey } from '../support/orders';
 import { useServer } from '../support/server';
 import { useShop } from '../support/shop';
@@ -28,8 +33,28 @@ describe('the ticket mail', () => {
     for (const [index, { code, shortCode }] of order.tickets.entries()) {
       const expected = await pixelsOf(await toBuffer(code, { scale: 8 }));
       expect((await pixelsOf(mail.attachments[index]!.content)).equals(expected)).toBe(true);
-      expect(mail.text).toContain(`Standing · ${shortCode}`);
+      expect(mail.text).toContain(`Ticket ${index + 1} of 2\nStanding · ${shortCode}`);
     }
+  });
+
+  it('carries the promoter’s logo and terms, and still leaves when the logo’s file is gone', async () => {
+    const red = await sharp({ create: { width: 900, height: 336, channels: 3, background: '#f00' } })
+      .png()
+      .toBuffer();
+    const { url } = await ok(shop.promoter.post('/pictures', red, { 'content-type': 'image/png' }));
+    await ok(
+      shop.promoter.put('/promoter', { ...promoterFields, ticketLogoUrl: url, terms: 'Bring your ID.' }),
+    );
+    const nextMail = async () =>
+      server.mail.waitFor((await shop.sell({ qty: 1 })).buyerEmail, /Your tickets/);
+
+    const { text, attachments } = await nextMail();
+    expect(text).toContain('Bring your ID.');
+    expect(attachments.map(({ filename }) => filename)).toEqual(['logo.jpg', 'ticket-1.png']);
+    expect((await sharp(attachments[0]!.content).stats()).dominant).toEqual({ r: 248, g: 8, b: 8 });
+
+    await rm(uploadPath(server.ctx, basename(url)));
+    expect((await nextMail()).attachments.map(({ filename }) => filename)).toEqual(['ticket-1.png']);
   });
 
   it('is in the buyer’s language', async () => {
@@ -54,6 +79,15 @@ describe('the ticket mail', () => {
     await server.mailSent();
     expect(new Set(ticketMails(buyerEmail).map(({ text }) => text)).size).toBe(12);
   });
+});
+
+it('a guest whose paid order is cancelled hears that, and what they get back', async () => {
+  const order = await shop.sell();
+  await ok(shop.act(order, 'cancel'));
+
+  expect((await server.mail.waitFor(order.buyerEmail, /was cancelled/)).text).toMatch(
+    /tickets are no longer valid\.\s+Brandvoort Events will pay you back €60\.00/,
+  );
 });
 
 it('a buyer with an account hears of a refund once', async () => {
