@@ -104,6 +104,7 @@ export async function readCamt(file: Buffer): Promise<Statements> {
   const read: Statements = { ibans: new Set(), credits: [] };
   let iban = '';
   let entries = 0;
+  let earlierEntries = 0;
   let entry: Fields = new Map();
   let detail: Fields = new Map();
   let details: Fields[] = [];
@@ -113,13 +114,17 @@ export async function readCamt(file: Buffer): Promise<Statements> {
       details.push(detail);
       detail = new Map();
     } else if (path === ENTRY) {
-      for (const credit of creditsIn(entry, details, iban, ++entries)) read.credits.push(credit);
+      entries++;
+      // Some banks only count a statement's entries here, so another download gives this booking another number.
+      if (Number(first(entry, 'NtryRef')) === entries - earlierEntries) entry.delete('NtryRef');
+      for (const credit of creditsIn(entry, details, iban, entries)) read.credits.push(credit);
       entry = new Map();
       details = [];
     } else if (path === STATEMENT) {
       if (!iban) throw invalid('statement_without_account');
       read.ibans.add(iban);
       iban = '';
+      earlierEntries = entries;
     } else if (ACCOUNT.includes(path)) {
       iban = foldCode(text).slice(0, 34);
     } else if (path.startsWith(ENTRY) && text.trim()) {

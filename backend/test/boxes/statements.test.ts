@@ -63,6 +63,18 @@ describe('a bank statement', () => {
     expect(await read()).toMatchObject({ status: 'paid', owedCents: 0 });
   });
 
+  it('knows a booking again when the bank numbers the entries of each download from one', async () => {
+    const { reference, upload, read } = await scene();
+    await upload([
+      { direction: 'DBIT', entryReference: '1' },
+      { reference, entryReference: '2' },
+    ]);
+
+    expect(await upload([{ reference, entryReference: '1' }])).toMatchObject({ matched: 0, repeated: 1 });
+    expect(await read()).toMatchObject({ status: 'paid', owedCents: 0 });
+    expect(await upload([{ reference, entryReference: '7700412' }])).toMatchObject({ matched: 1 });
+  });
+
   it('matches `tickets rf18 5390 0754 7034`, and leaves the same ending in 5 for review', async () => {
     const { order, upload, read, toReview } = await scene();
     await server.ctx.db

@@ -17,6 +17,7 @@ interface Entry extends Transfer {
   reversal?: boolean;
   day?: string;
   bankReference?: string;
+  entryReference?: string;
   batch?: Transfer[];
 }
 
@@ -47,7 +48,8 @@ export function camt(entries: Entry[], { version = 2, iban = IBAN, id = 'S1' } =
   const entry = (booked: Entry) =>
     tag(
       'Ntry',
-      amountOf({ amount: '30.00', ...booked }) +
+      tag('NtryRef', booked.entryReference) +
+        amountOf({ amount: '30.00', ...booked }) +
         tag('CdtDbtInd', booked.direction ?? 'CRDT') +
         tag('RvslInd', booked.reversal && 'true') +
         tag(version >= 7 ? 'Sts/Cd' : 'Sts', booked.status ?? 'BOOK') +
