@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { editGala } from '../backend/test/support/galas';
 import { paidOrder, placeOrder } from '../backend/test/support/orders';
-import { camt } from '../backend/test/support/statements';
+import { camt, uploadStatement } from '../backend/test/support/statements';
 import {
   button,
   pickFile,
@@ -152,6 +152,33 @@ test('orders are found whatever the case or accents, and paid or cancelled singl
   await press(topDialog(page), 'Cancel orders');
   await expect(shown(page, 'No orders found')).toBeVisible();
   expect((await ok(promoter.get(`/galas/${gala.id}/boxes`))).totals).toMatchObject({ sold: 6, held: 0 });
+});
+
+test('a payment that is short, too much or made already is pointed out before it is recorded', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala } = await openShop(site);
+  const order = await placeOrder(site, gala);
+  await signIn(page, promoter, '/promoter/orders');
+  await expect(group(page, order.number)).toBeVisible();
+  await ok(promoter.post(`/orders/${order.id}/payments`, { amountCents: 4500 }));
+
+  await press(page, `Mark paid: ${order.number}`);
+  await page.getByLabel('Amount received').fill('60');
+  await expect(topDialog(page)).toContainText('€45.00 more than this order still needs');
+  await page.getByLabel('Amount received').fill('10');
+  await expect(topDialog(page)).toContainText('€5.00 too little');
+  await page.getByLabel('Amount received').fill('15');
+  await expect(topDialog(page)).not.toContainText('That is');
+  await press(page, 'Record payment');
+  await expect(group(page, order.number)).toContainText('Paid');
+
+  await ok(uploadStatement(promoter, camt([{ amount: '45', reference: order.payment.reference }])));
+  await page.goto('/promoter/statements');
+  await press(page, 'Assign');
+  await press(topDialog(page), new RegExp(order.number));
+  await expect(topDialog(page)).toContainText('€45.00 more than this order still needs');
 });
 
 test('a statement pays what it names, and the rest is assigned or dismissed', async ({ page, site }) => {

@@ -1,4 +1,5 @@
 import type { OrderStatus } from '../schemas/codes';
+import type { OrderFacts } from '../schemas/orders';
 import { splitInProportion, sum } from './split';
 
 interface Balance {
@@ -23,6 +24,11 @@ export const inHand = (order: Balance): number => order.receivedCents - order.re
 
 export const dueOn = (order: Balance): number =>
   order.status === 'pending' ? order.totalCents - inHand(order) : 0;
+
+/** What must still come in for tickets. What an expired order is owed back counts again once the rest is paid. */
+export const missingOn = (
+  order: Pick<OrderFacts, 'status' | 'totalCents' | 'dueCents' | 'owedCents'>,
+): number => (order.status === 'failed' ? Math.max(0, order.totalCents - order.owedCents) : order.dueCents);
 
 /** Paid minus refunded, which is also the most that can still be refunded. */
 export const revenueOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refundedCents'>): number =>

@@ -3,11 +3,17 @@ import { describe, expect, it } from 'vitest';
 
 import { orderNumberIn, referenceOf } from './order-codes';
 import { deadlinesFor, needsInstantTransfer } from './order-deadlines';
-import { splitRefund } from './order-money';
+import { missingOn, splitRefund } from './order-money';
 import { splitInProportion, sum } from './split';
 import { vatIn } from './vat';
 
 const seeded = { seed: 20270306, numRuns: 500 };
+
+it('an expired order misses its total less what had come in for it', () => {
+  const missing = (owedCents: number) =>
+    missingOn({ status: 'failed', totalCents: 6000, dueCents: 0, owedCents });
+  expect([0, 1000, 7000].map(missing)).toEqual([6000, 5000, 0]);
+});
 
 describe('a bank reference', () => {
   it('has the check digits of ISO 11649', () => {

@@ -1,3 +1,4 @@
+import { missingOn } from '@csm/contract/rules/order-money';
 import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -23,8 +24,7 @@ export function TakePayment({
   const { money } = useFormat();
   const navigation = useNavigation();
   const take = useTakePayment(order.id);
-  // What came in for an order that expired is owed back, and counts again once the rest is paid.
-  const amountCents = order.status === 'failed' ? order.totalCents - order.owedCents : order.dueCents;
+  const amountCents = missingOn(order);
 
   return (
     <OrderFrame order={order}>

@@ -1,4 +1,4 @@
-import { minorDigits } from '@csm/contract/rules/money';
+import { inMajorUnits } from '@csm/contract/rules/money';
 import type { GalaReport } from '@csm/contract/schemas/reports';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -77,7 +77,7 @@ export function DailySales({ daily, currency }: Pick<GalaReport, 'daily' | 'curr
         {width > 0 && (
           <Curve
             width={width}
-            values={daily.map(({ revenueCents }) => revenueCents / 10 ** minorDigits(currency))}
+            values={daily.map(({ revenueCents }) => inMajorUnits(revenueCents, currency))}
           />
         )}
         <Row justify="between" style={{ paddingLeft: AXIS_WIDTH }}>

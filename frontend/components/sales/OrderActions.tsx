@@ -1,3 +1,4 @@
+import { revenueOf } from '@csm/contract/rules/order-money';
 import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,10 +24,10 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
 
   const pending = order.status === 'pending';
   const paid = order.status === 'paid' || order.status === 'partially_refunded';
-  const refundable = paid ? order.totalCents - order.refundedCents : 0;
+  const refundable = revenueOf(order);
 
   async function askToCancel(): Promise<void> {
-    const owed = paid ? refundable : order.receivedCents;
+    const owed = paid ? refundable + order.owedCents : order.receivedCents;
     const agreed = await confirm({
       danger: true,
       title: t('orders.cancel.title', { number: order.number }),

@@ -1,3 +1,4 @@
+import { revenueOf } from '@csm/contract/rules/order-money';
 import { sumOf } from '@csm/contract/rules/split';
 import { refundInput, type PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
@@ -16,7 +17,7 @@ export function RefundSheet({ order, onClose }: { order: PromoterOrder; onClose:
   const { t } = useTranslation();
   const { money } = useFormat();
   const refund = useRefund(order.id);
-  const refundable = order.totalCents - order.refundedCents;
+  const refundable = revenueOf(order);
   const valid = order.tickets.filter((ticket) => !ticket.void);
   const [extent, setExtent] = useState<(typeof extents)[number]>('full');
   const form = useForm({
@@ -72,7 +73,7 @@ export function RefundSheet({ order, onClose }: { order: PromoterOrder; onClose:
             currency={order.currency}
             label={t('orders.refund.amount')}
           />
-          <Stack gap="none">
+          <Stack gap="sm">
             {valid.length > 0 && <Text variant="label">{t('orders.refund.tickets')}</Text>}
             {valid.map((ticket) => (
               <Checkbox

@@ -1,6 +1,8 @@
+import { formatMoney } from '@csm/contract/rules/money';
+import { missingOn } from '@csm/contract/rules/order-money';
 import type { OrderFacts } from '@csm/contract/schemas/orders';
 
-import { i18n } from '@/lib/i18n';
+import { currentLanguage, i18n } from '@/lib/i18n';
 
 /** A box-office sale needs no name. */
 export const buyerOf = (order: Pick<OrderFacts, 'buyerName'>): string =>
@@ -10,3 +12,11 @@ export const orderTitle = (order: OrderFacts): string => `${order.number} · ${b
 
 export const linesOf = (order: OrderFacts): string =>
   order.lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
+
+/** A payment cannot be taken back, so one that does not fit its order is pointed out beforehand. */
+export function paymentWarning(order: OrderFacts, cents: number): string | undefined {
+  const surplus = cents - missingOn(order);
+  if (!cents || !surplus) return undefined;
+  const amount = formatMoney(Math.abs(surplus), order.currency, currentLanguage());
+  return i18n.t(surplus > 0 ? 'orders.pay.surplus' : 'orders.pay.short', { amount });
+}

@@ -1,4 +1,4 @@
-import type { OrderFacts } from '@csm/contract/schemas/orders';
+import type { OrderSummary } from '@csm/contract/schemas/orders';
 import type { BankCredit } from '@csm/contract/schemas/statements';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +6,35 @@ import { useTranslation } from 'react-i18next';
 import { Panel, Text } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { OrderBadge } from '@/components/orders/OrderBadge';
-import { orderTitle } from '@/components/sales/order-words';
+import { orderTitle, paymentWarning } from '@/components/sales/order-words';
 import { confirm, ListRow, Sheet, ShortList } from '@/components/shared';
-import { useOrders } from '@/hooks/sales';
+import { useOrders, usePromoterOrder } from '@/hooks/sales';
 import { useAssignCredit } from '@/hooks/statements';
 import { useFormat } from '@/hooks/useFormat';
 
-/** Offers the unpaid orders, and any order once something is typed. */
+interface Choosing {
+  onChoose: (order: OrderSummary) => Promise<void>;
+}
+
+function Choice({ order, onChoose }: Choosing & { order: OrderSummary }): ReactNode {
+  const { money } = useFormat();
+  return (
+    <ListRow
+      title={orderTitle(order)}
+      subtitle={`${money(order.totalCents, order.currency)} · ${order.eventName}`}
+      onPress={() => void onChoose(order)}
+    >
+      <OrderBadge status={order.status} />
+    </ListRow>
+  );
+}
+
+function NamedChoice({ orderId, onChoose }: Choosing & { orderId: string }): ReactNode {
+  const order = usePromoterOrder(orderId).data;
+  return order && <Choice order={{ ...order, eventName: order.event.name }} onChoose={onChoose} />;
+}
+
+/** Offers the order that the credit names and the unpaid ones, and any order once something is typed. */
 export function AssignSheet({ credit, onClose }: { credit: BankCredit; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
@@ -20,9 +42,12 @@ export function AssignSheet({ credit, onClose }: { credit: BankCredit; onClose: 
   const orders = useOrders(q ? { q } : { status: 'pending' });
   const assign = useAssignCredit(credit.id);
   const amount = money(credit.amountCents, credit.currency);
+  const namedId = q ? null : credit.orderId;
 
-  async function ask(order: OrderFacts): Promise<void> {
-    const question = { title: t('statements.assignQuestion', { amount }), message: orderTitle(order) };
+  async function ask(order: OrderSummary): Promise<void> {
+    const warning = credit.currency === order.currency && paymentWarning(order, credit.amountCents);
+    const message = [orderTitle(order), warning].filter(Boolean).join('\n');
+    const question = { title: t('statements.assignQuestion', { amount }), message };
     if (await confirm({ ...question, icon: 'link', confirmLabel: t('statements.assign') }))
       assign.mutate(order.id, { onSuccess: onClose });
   }
@@ -36,20 +61,16 @@ export function AssignSheet({ credit, onClose }: { credit: BankCredit; onClose: 
         </Text>
       </Panel>
       <SearchBox label={t('orders.search')} onSearch={setQ} />
-      <ShortList
-        query={orders}
-        empty={{ icon: 'search', title: t('orders.noMatch'), message: t('orders.noMatchHint') }}
-        renderItem={(order) => (
-          <ListRow
-            key={order.id}
-            title={orderTitle(order)}
-            subtitle={`${money(order.totalCents, order.currency)} · ${order.eventName}`}
-            onPress={() => void ask(order)}
-          >
-            <OrderBadge status={order.status} />
-          </ListRow>
-        )}
-      />
+      {!!namedId && <NamedChoice orderId={namedId} onChoose={ask} />}
+      {(!namedId || orders.items.length > 0) && (
+        <ShortList
+          query={orders}
+          empty={{ icon: 'search', title: t('orders.noMatch'), message: t('orders.noMatchHint') }}
+          renderItem={(order) =>
+            order.id !== namedId && <Choice key={order.id} order={order} onChoose={ask} />
+          }
+        />
+      )}
     </Sheet>
   );
 }
