@@ -1,15 +1,29 @@
 import type { Page } from '@playwright/test';
+import { addHours } from 'date-fns';
 
 import { placeOrder } from '../backend/test/support/orders';
-import { expect, expectAccessible, newAddress, ok, shown, signIn, test, wide, type Site } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  newAddress,
+  ok,
+  shown,
+  signIn,
+  test,
+  wide,
+  type Site,
+} from './support';
 import { press, topDialog } from './support/sales';
 import { openShop, ticketCodes } from './support/shop';
 import { showToCamera } from './support/camera';
 
 test.use({ mode: 'serve' });
 
-async function openTill(page: Page, site: Site) {
-  const { promoter, gala } = await openShop(site);
+async function openTill(page: Page, site: Site, hoursToGo = 2) {
+  const { promoter, gala } = await openShop(site, {
+    startsAt: addHours(new Date(), hoursToGo).toISOString(),
+  });
   await signIn(page, promoter, `/promoter/galas/${gala.id}/box-office`);
   return { promoter, gala, totals: async () => (await ok(promoter.get(`/galas/${gala.id}/boxes`))).totals };
 }
@@ -35,7 +49,7 @@ test('complimentary tickets cost nothing, and are mailed when an address is give
   site,
 }) => {
   await page.setViewportSize(wide);
-  const { totals } = await openTill(page, site);
+  const { totals } = await openTill(page, site, 48);
   const email = newAddress();
   for (let tap = 0; tap < 3; tap++) await press(page, /^More: Standing/);
   await press(page, 'Fewer: Standing');
@@ -45,10 +59,40 @@ test('complimentary tickets cost nothing, and are mailed when an address is give
   await expectAccessible(page);
   await press(page, 'Sell 2 tickets · €0.00');
   await expect(ticketCodes(page)).toHaveCount(2);
+  await expect(button(page, 'Admit now'), 'two days before the gala').toBeHidden();
   await press(page, 'Next sale');
   await expect(page.getByRole('textbox', { name: 'E-mail address' })).toHaveValue('');
   await site.mail.waitFor(email, /Harbour Fight Night/);
   expect(await totals()).toMatchObject({ sold: 2, revenueCents: 0 });
+});
+
+test('a sale whose answer was lost counts once and says so, and a broken admission is finished', async ({
+  page,
+  site,
+}) => {
+  const { totals } = await openTill(page, site);
+  const fault = { status: 500, json: { code: 'server_fault', message: 'No answer came' } };
+  const ringUp = () => button(page, /^More: Standing/).click({ clickCount: 2 });
+  await page.route('**/sales', (route) => route.fetch().then(() => route.fulfill(fault)), { times: 1 });
+  await ringUp();
+  await press(page, /^Sell 2/);
+  await expect(shown(page, 'No answer came')).toBeVisible();
+  await expect(shown(page, '98 left')).toBeVisible();
+  await press(page, /^Sell 2/);
+  await expect(shown(page, /already recorded/)).toBeVisible();
+
+  let admissions = 0;
+  await page.route('**/admit', (route) => (++admissions === 2 ? route.fulfill(fault) : route.continue()));
+  await press(page, 'Admit now');
+  await expect(shown(page, /^Scanned/)).toHaveCount(1);
+  await press(page, 'Admit now');
+  await expect.poll(totals).toMatchObject({ sold: 2, scanned: 2 });
+
+  await ringUp();
+  await press(page, /^Sell 2/);
+  await expect(ticketCodes(page)).toHaveCount(2);
+  await expect(shown(page, /already recorded/)).toBeHidden();
+  expect(await totals()).toMatchObject({ sold: 4, revenueCents: 12_000 });
 });
 
 test('a pending order is found by its number and paid what is still due, once', async ({ page, site }) => {

@@ -1,19 +1,28 @@
-import type { PromoterOrder } from '@csm/contract/schemas/orders';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TicketCard } from '@/components/buying/TicketCard';
 import { Button, Panel, Row, Stack, Text } from '@/components/common';
 import { linesOf } from '@/components/sales/order-words';
-import { Sheet, SuccessTick } from '@/components/shared';
-import { useAdmit } from '@/hooks/sales';
+import { Notice, Sheet, SuccessTick } from '@/components/shared';
+import { useAdmit, usePromoterOrder } from '@/hooks/sales';
 import { useFormat } from '@/hooks/useFormat';
 
+import type { Sold } from './use-sale';
+
+/** An admission cannot be undone, so it is not offered for tickets that are sold in advance. */
+const ADMITS_FROM_HOURS = 24;
+
 /** The tickets of the sale that was just made, to photograph or to let in at once. */
-export function SoldSheet({ order, onClose }: { order: PromoterOrder; onClose: () => void }): ReactNode {
+export function SoldSheet({ order: sold, repeated, onClose }: Sold & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { clock, money } = useFormat();
+  const order = usePromoterOrder(sold.id).data ?? sold;
   const admit = useAdmit(order.id);
+  const unused = order.tickets.filter((ticket) => !ticket.void && !ticket.scannedAt).map(({ id }) => id);
+  const tonight =
+    differenceInHours(order.event.startsAt, order.paidAt ?? order.createdAt) < ADMITS_FROM_HOURS;
   return (
     <Sheet title={t('checkout.order', { number: order.number })} onClose={onClose}>
       <Row gap="md">
@@ -23,20 +32,20 @@ export function SoldSheet({ order, onClose }: { order: PromoterOrder; onClose: (
           <Text tone="muted">{linesOf(order)}</Text>
         </Stack>
       </Row>
+      {repeated && (
+        <Notice tone="warning" message={t('boxes.till.repeated', { time: clock(order.createdAt) })} />
+      )}
       <Row wrap align="stretch">
-        <Button
-          grow
-          writes
-          variant="outline"
-          label={t('boxes.till.admit')}
-          busy={admit.isPending}
-          onPress={() =>
-            admit.mutate(
-              order.tickets.map(({ id }) => id),
-              { onSuccess: onClose },
-            )
-          }
-        />
+        {tonight && unused.length > 0 && (
+          <Button
+            grow
+            writes
+            variant="outline"
+            label={t('boxes.till.admit')}
+            busy={admit.isPending}
+            onPress={() => admit.mutate(unused, { onSuccess: onClose })}
+          />
+        )}
         <Button grow label={t('boxes.till.next')} onPress={onClose} />
       </Row>
       <Panel gap="md">

@@ -1,5 +1,4 @@
 import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
-import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +12,7 @@ import { PendingOrder } from './PendingOrder';
 import { SaleButton } from './SaleButton';
 import { SaleChoices } from './SaleChoices';
 import { SoldSheet } from './SoldSheet';
-import { useSale } from './use-sale';
+import { type Sold, useSale } from './use-sale';
 
 const tasks = ['sale', 'pending'] as const;
 const RECENT_ORDERS = 4;
@@ -23,7 +22,7 @@ export function Till({ snapshot, notice }: { snapshot: BoxesSnapshot; notice: Re
   const { t } = useTranslation();
   const { phone } = useLayout();
   const [task, setTask] = useState<(typeof tasks)[number]>('sale');
-  const [sold, setSold] = useState<PromoterOrder>();
+  const [sold, setSold] = useState<Sold>();
   const sale = useSale(snapshot, setSold);
   const { eventId, currency, latestOrders } = snapshot;
   const button = task === 'sale' && <SaleButton sale={sale} currency={currency} />;
@@ -48,7 +47,7 @@ export function Till({ snapshot, notice }: { snapshot: BoxesSnapshot; notice: Re
           {task === 'sale' ? (
             <SaleChoices snapshot={snapshot} sale={sale} />
           ) : (
-            <PendingOrder eventId={eventId} onPaid={setSold} />
+            <PendingOrder eventId={eventId} onPaid={(order) => setSold({ order })} />
           )}
         </Stack>
         {!phone && (
@@ -63,7 +62,7 @@ export function Till({ snapshot, notice }: { snapshot: BoxesSnapshot; notice: Re
           </Stack>
         )}
       </Row>
-      {sold && <SoldSheet order={sold} onClose={() => setSold(undefined)} />}
+      {sold && <SoldSheet {...sold} onClose={() => setSold(undefined)} />}
     </Page>
   );
 }

@@ -25,7 +25,7 @@ export function TypeTile({ box, currency, qty, onChange }: TypeTileProps): React
   const left =
     box.remaining > 0
       ? t('events.left', { count: box.remaining, seats: number(box.remaining) })
-      : t('events.soldOut');
+      : t(box.held > 0 ? 'boxes.state.allHeld' : 'events.soldOut');
   return (
     <Row gap="none" style={[styles.tile, qty > 0 && styles.chosen]}>
       <Touchable

@@ -19,8 +19,14 @@ export interface Sale {
   setQty: (ticketTypeId: string, qty: number) => void;
 }
 
+export interface Sold {
+  order: PromoterOrder;
+  /** The server answered with an identical sale that it had made before, whose answer was lost. */
+  repeated?: boolean;
+}
+
 /** The sale that is being rung up. It empties itself once it is made. */
-export function useSale({ eventId, boxes }: BoxesSnapshot, onSold: (order: PromoterOrder) => void): Sale {
+export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold: Sold) => void): Sale {
   const sell = useSell(eventId);
   const [counts, setCounts] = useState<Record<string, number>>({});
   const [method, setMethod] = useState<SaleInput['method']>('cash');
@@ -35,7 +41,8 @@ export function useSale({ eventId, boxes }: BoxesSnapshot, onSold: (order: Promo
     async onSubmit(details) {
       if (lines.length === 0) return false;
       const wanted = lines.map(({ ticketTypeId, qty }) => ({ ticketTypeId, qty }));
-      onSold(await sell.mutateAsync({ ...details, method, lines: wanted }));
+      const order = await sell.mutateAsync({ ...details, method, lines: wanted });
+      onSold({ order, repeated: order.createdAt < readAt });
       setCounts({});
       setMethod('cash');
       form.reset(nobody);
