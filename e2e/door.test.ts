@@ -70,7 +70,7 @@ test('the door tells used, void, foreign and unknown tickets apart, and says wha
   await expectAccessible(page);
   await page.reload();
   for (const [code, verdict] of [
-    [good.code, /Already used.*Standing, came in on .* \d\d:\d\d/],
+    [good.code, /Already used.*Standing\sCame in on .* \d\d:\d\d/],
     [voided.code, /Void/],
     [foreign.code, /Wrong event/],
     ['NOT A TICKET', /Unknown code/],

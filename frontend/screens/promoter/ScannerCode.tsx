@@ -3,7 +3,7 @@ import { links } from '@csm/contract/rules/links';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Panel, QrCode, Row } from '@/components/common';
+import { Button, Card, Grid, Panel, QrCode } from '@/components/common';
 import { confirm, Fact, Loaded, Page } from '@/components/shared';
 import { usePromoter, useReplaceScannerCode } from '@/hooks/promoter';
 import { absoluteUrl } from '@/lib/api-address';
@@ -29,15 +29,13 @@ export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNo
             <Panel>
               <Fact copy={scannerCode} label={t('door.code.title')} value={inFours(scannerCode)} />
             </Panel>
-            <Row wrap align="stretch">
+            <Grid gap="sm">
               <Button
-                grow
                 icon="qr-code-scanner"
                 label={t('door.code.scanHere')}
                 onPress={() => navigation.navigate('Door', { secret: scannerCode })}
               />
               <Button
-                grow
                 writes
                 variant="outline"
                 icon="autorenew"
@@ -45,7 +43,7 @@ export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNo
                 busy={replace.isPending}
                 onPress={askToReplace}
               />
-            </Row>
+            </Grid>
           </Card>
         )}
       </Loaded>
