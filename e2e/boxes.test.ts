@@ -72,6 +72,16 @@ test.describe('under csm serve', () => {
     await expectAccessible(page);
   });
 
+  test('a laptop shows the totals and four boxes without scrolling', async ({ page, site }) => {
+    await page.setViewportSize({ width: 1440, height: 900 });
+    const names = ['Standing', 'Grandstand', 'Ringside', 'VIP table seat'];
+    const ticketTypes = names.map((name) => ({ name, priceCents: 3950, capacity: 2400 }));
+    const { promoter, gala } = await openShop(site, { ticketTypes });
+    await signIn(page, promoter, `/promoter/galas/${gala.id}/boxes`);
+    for (const name of ['All tickets', ...names])
+      await expect(group(page, name)).toBeInViewport({ ratio: 1 });
+  });
+
   test('a type is paused, resumed and given more seats from its box', async ({ page, site }) => {
     const { gala } = await watchBoxes(page, site);
     await placeOrder(site, gala, { qty: 4 });
@@ -101,6 +111,9 @@ test.describe('under csm serve', () => {
     await context.setOffline(true);
     await expect(connection(page)).toContainText(/Offline — last updated .*\d\d:\d\d/);
     await expect(page.getByRole('button', { name: /^Pause: Standing/ })).toBeDisabled();
+    await group(page, 'Latest orders').scrollIntoViewIfNeeded();
+    await expect(connection(page)).not.toBeInViewport();
+    await expect(shown(page, /^Offline/).first()).toBeInViewport();
     await paidOrder(site, promoter, gala);
     await context.setOffline(false);
     await expect(connection(page)).toContainText('Live');

@@ -14,14 +14,16 @@ export const availabilityLooks: Record<Exclude<Availability, 'available'>, Badge
 /** Nothing while plenty of seats are left. */
 export function AvailabilityBadge({
   stock,
+  large,
 }: {
   stock: Pick<Stock, 'capacity' | 'held' | 'remaining'>;
+  large?: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const availability = availabilityOf(stock);
   return (
     availability !== 'available' && (
-      <Badge {...availabilityLooks[availability]} label={t(`boxes.state.${availability}`)} />
+      <Badge large={large} {...availabilityLooks[availability]} label={t(`boxes.state.${availability}`)} />
     )
   );
 }

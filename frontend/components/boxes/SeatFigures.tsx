@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FillBar, Row, Stack } from '@/components/common';
+import type { FigureProps } from '@/components/shared';
 
 import { LiveFigure } from './LiveFigure';
 import { useFigureScale } from './use-figure-scale';
@@ -22,21 +23,20 @@ function SeatBar({ stock: { sold, held, capacity } }: { stock: Stock }): ReactNo
 }
 
 /** The fill bar, and under it where the unsold seats are and how many guests came in. */
-export function SeatFigures({ stock }: { stock: Stock }): ReactNode {
+export function SeatFigures({ stock, size }: { stock: Stock; size: FigureProps['size'] }): ReactNode {
   const { t } = useTranslation();
-  const { side } = useFigureScale();
   return (
     <Stack>
       <SeatBar stock={stock} />
       <Row wrap justify="between" align="start">
         <LiveFigure
-          size={side}
+          size={size}
           caption={t('boxes.held')}
           value={stock.held}
           tone={stock.held > 0 ? 'warning' : undefined}
         />
-        <LiveFigure size={side} caption={t('boxes.remaining')} value={stock.remaining} />
-        <LiveFigure size={side} caption={t('boxes.scanned')} value={stock.scanned} />
+        <LiveFigure size={size} caption={t('boxes.remaining')} value={stock.remaining} />
+        <LiveFigure size={size} caption={t('boxes.scanned')} value={stock.scanned} />
       </Row>
     </Stack>
   );

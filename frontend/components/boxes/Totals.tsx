@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Row, Stack, Text } from '@/components/common';
-import { radius, space, useTheme } from '@/components/theme';
+import { radius, space, useLayout, useTheme } from '@/components/theme';
 import { useFormat } from '@/hooks/useFormat';
 
 import { LiveFigure } from './LiveFigure';
@@ -77,7 +77,8 @@ export function Totals({
   snapshot: BoxesSnapshot;
 }): ReactNode {
   const { t } = useTranslation();
-  const { lead, second } = useFigureScale();
+  const { lead, second, period, side } = useFigureScale();
+  const { phone } = useLayout();
   return (
     <Row wrap align="stretch" gap="md">
       <Card role="group" aria-label={t('boxes.totals')} style={styles.whole}>
@@ -91,7 +92,7 @@ export function Totals({
           />
           <SoldFigure size={second} stock={totals} />
         </Row>
-        <SeatFigures stock={totals} />
+        <SeatFigures size={phone ? side : period} stock={totals} />
       </Card>
       <Card style={styles.recent}>
         <Row wrap align="start" gap="md">

@@ -17,10 +17,10 @@ const scales = {
     lead: 'display',
     second: 'hero',
     period: 'banner',
-    side: 'banner',
-    name: 'banner',
+    side: 'card',
+    name: 'section',
     bar: 14,
-    boxWidth: 350,
+    boxWidth: 255,
     far: false,
   },
   wall: {

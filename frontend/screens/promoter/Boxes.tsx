@@ -23,7 +23,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function Boxes({ route, navigation }: ScreenProps<'Boxes'>): ReactNode {
   const { eventId } = route.params;
   const { t } = useTranslation();
-  const { venueTime } = useFormat();
+  const { clock, venueTime } = useFormat();
   const { phone } = useLayout();
   const { boxWidth } = useFigureScale();
   const { query, status } = useBoxes(eventId);
@@ -47,7 +47,12 @@ export function Boxes({ route, navigation }: ScreenProps<'Boxes'>): ReactNode {
       banner
       width="wall"
       title={gala.name}
-      subtitle={venueTime(gala.startsAtLocal)}
+      // The header stays in view when the badge has scrolled away.
+      subtitle={
+        status === 'offline'
+          ? t('common.offlineSince', { time: clock(query.dataUpdatedAt) })
+          : venueTime(gala.startsAtLocal)
+      }
       actions={[
         selling && {
           label: t('boxes.boxOffice'),
