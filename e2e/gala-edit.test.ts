@@ -113,6 +113,17 @@ test('a refusal shows under its field, and a new date is asked about', async ({ 
   expect((await saved()).startsAtLocal).toBe(`${startsAt}:00`);
 });
 
+test('a new date for a finished gala is asked about too, since its buyers are mailed', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala } = await openShop(site, { startsAt: '2020-03-07T19:00:00' });
+  await signIn(page, promoter, `/promoter/galas/edit/${gala.id}`);
+  await page.getByLabel('Date and time').fill('2099-03-07T19:00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog', { name: /^Move the gala to/ })).toBeVisible();
+});
+
 test('Save scrolls to a wrong field that takes no typing', async ({ page, site }) => {
   await openEditor(page, site);
   await page.getByRole('checkbox', { name: 'Kickboxing' }).click();
