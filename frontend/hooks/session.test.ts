@@ -83,6 +83,7 @@ test('a refused refresh ends the sign-in and drops its records, but no tickets o
   const wipe = jest.fn();
   const stop = onAccountLeft(wipe);
   queryClient.setQueryData(['passport'], { medicalStatus: 'valid' });
+  await AsyncStorage.setItem('records', '{}');
   queryClient.setQueryData(['events', 'harbour'], { name: 'Harbour Fight Night' });
   server.on('POST /auth/refresh', notSignedIn);
   await expect(api.get('/private')).rejects.toMatchObject({ status: 401 });
@@ -90,6 +91,7 @@ test('a refused refresh ends the sign-in and drops its records, but no tickets o
   expect(signedInAs()).toBeUndefined();
   expect(await getItemAsync('tokens')).toBeNull();
   expect(queryClient.getQueriesData({}).map(([key]) => key)).toEqual([['events', 'harbour']]);
+  expect(await AsyncStorage.getItem('records')).toBeNull();
   expect(wipe).not.toHaveBeenCalled();
 });
 

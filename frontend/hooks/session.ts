@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { currentSignIn, dropTokens, keepTokens, onSignInExpired } from '@/lib/credentials';
 import { deviceFiles } from '@/lib/device-files';
 import { forgetUnansweredCalls } from '@/lib/idempotency';
-import { queryClient, wipeCache } from '@/lib/query-cache';
+import { persistOptions, queryClient, wipeCache } from '@/lib/query-cache';
 import { changeAccount, readAccount } from '@/services/session';
 import { usePreferences } from '@/store/preferences';
 import { useAccount, useSession } from '@/store/session';
@@ -22,6 +22,8 @@ function endExpiredSession(): void {
   becomeGuest();
   // An open checkout would lose what was typed with its event.
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== eventsKey[0] });
+  // A background check finds this out with no screen open, when nothing else writes the device's copy.
+  void persistOptions.persister.removeClient();
   deviceFiles.forget();
 }
 
