@@ -178,7 +178,7 @@ test('what came while offline shows as one alert, and not again after a reload',
 
   await Promise.all([page.waitForResponse('**/api/live'), page.reload()]);
   await sendTest(person, 'suspension');
-  await expect(toast(page, /./)).toHaveText(/Suspension/);
+  await expect(toast(page, /^Suspension/)).toBeVisible();
   await expect(button(page, 'Notifications, 3 unread')).toBeVisible();
 });
 
