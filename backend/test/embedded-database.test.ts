@@ -1,12 +1,16 @@
+import { once } from 'node:events';
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
 
+import pg from 'pg';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { connect } from '../database/connect';
 import { startPglite } from '../database/embedded/start-pglite';
 import { createUpkeep } from '../database/embedded/upkeep';
+import { WorkerSocket } from '../database/embedded/worker-socket';
 import { createLog } from '../support/log';
 import { newStorage } from './support/storage';
 
@@ -48,6 +52,23 @@ describe('the embedded database', () => {
     await pool.query('select count(*) from generate_series(1, 3000000)');
     clearInterval(counting);
     expect(turns).toBeGreaterThan(5);
+  });
+
+  it('keeps no row that it has answered with', async () => {
+    const worker = new Worker('./dist/pglite-worker.js', {
+      workerData: join(await newFolder(), 'database'),
+      resourceLimits: { maxOldGenerationSizeMb: 64 },
+    });
+    onTestFinished(async () => void (await worker.terminate()));
+    await once(worker, 'message');
+    const client = new pg.Client({ stream: () => new WorkerSocket(worker), user: 'postgres', ssl: false });
+    await client.connect();
+
+    const outOfMemory = new Promise<never>((_, reject) => worker.once('error', reject));
+    for (let megabytes = 0; megabytes < 150; megabytes++) {
+      const read = client.query("select repeat('x', 10000) from generate_series(1, 100)");
+      expect((await Promise.race([read, outOfMemory])).rowCount).toBe(100);
+    }
   });
 
   it('vacuums, analyses and checkpoints in its upkeep', async () => {
