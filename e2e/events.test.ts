@@ -13,6 +13,7 @@ import {
   wide,
 } from './support';
 import { checkOut, openShop, ticketCodes } from './support/shop';
+import { tabTo } from './support/sign-in';
 
 const card = (page: Page, name: string) => page.getByRole('article', { name, exact: true });
 
@@ -76,6 +77,18 @@ test('a card is a link that Enter opens', async ({ page, site }) => {
   await expect(link).toHaveAttribute('href', `/events/${gala.id}`);
   await link.press('Enter');
   await expect(page).toHaveURL(`/events/${gala.id}`);
+});
+
+test('Tab goes through every card in turn, however long the list', async ({ page, site }) => {
+  const [first, ...others] = (await ok(site.guest().get('/events'))).items;
+  await page.goto('/events');
+  await tabTo(card(page, first.name).getByRole('link'));
+  for (const { name } of others) {
+    await expect(card(page, name)).toBeAttached();
+    await page.keyboard.press('Tab');
+    if (await page.locator('button:focus').count()) await page.keyboard.press('Tab');
+    await expect(card(page, name).getByRole('link')).toBeFocused();
+  }
 });
 
 test('coming back to a tab shows what changed meanwhile', async ({ page, site }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@csm/contract/schemas/common';
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactNode, use, useEffect } from 'react';
+import { type KeyboardEvent, type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +14,8 @@ import { NotLoaded, type Reading, StaleNotice } from './Loaded';
 import { column, PageFrameContext } from './page-frame';
 import { PullToRefresh } from './Refresh';
 import { useRenewOnReturn } from './use-renew-on-return';
+
+const WHOLE_LIST = 1_000_000;
 
 export interface PagedQuery<Item>
   extends Reading, Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage'> {
@@ -60,6 +62,9 @@ export function PagedList<Item>({
     ? undefined
     : (items ?? paged?.data?.pages.flatMap((page) => page.items));
   const gutter = space[gap] / 2;
+  // A recycled row keeps its old place in a browser's page, where Tab would pass it by. So Tab ends the recycling.
+  const [tabbed, setTabbed] = useState(false);
+  const keys = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Tab' && setTabbed(true) };
 
   useRenewOnReturn(query);
   useEffect(() => {
@@ -71,6 +76,8 @@ export function PagedList<Item>({
     <FlashList
       key={columns}
       tabIndex={0}
+      {...keys}
+      drawDistance={tabbed ? WHOLE_LIST : undefined}
       data={shown}
       numColumns={columns}
       keyExtractor={keyOf}
