@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import pg from 'pg';
 
 const LARGEST_BATCH = 256;
@@ -9,6 +11,18 @@ interface Waiting<Item, Result> {
   item: Item;
   resolve(result: Result): void;
   reject(error: unknown): void;
+}
+
+/** One answer per turn of the event loop, so that writing them fills the next batch's waits and does not delay it. */
+async function answer<Item, Result>(
+  batch: Waiting<Item, Result>[],
+  outcomes: (Result | Error)[],
+): Promise<void> {
+  for (const [index, outcome] of outcomes.entries()) {
+    if (outcome instanceof Error) batch[index]?.reject(outcome);
+    else batch[index]?.resolve(outcome);
+    await nextTurn();
+  }
 }
 
 /**
@@ -26,9 +40,7 @@ export function groupCommit<Item, Result>(
         lane,
         batch.map(({ item }) => item),
       );
-      outcomes.forEach((outcome, index) =>
-        outcome instanceof Error ? batch[index]?.reject(outcome) : batch[index]?.resolve(outcome),
-      );
+      void answer(batch, outcomes);
     } catch (error) {
       if (batch.length > 1 && error instanceof pg.DatabaseError && ITEM_FAULT.test(error.code ?? '')) {
         await settle(lane, batch.slice(0, batch.length >> 1));
