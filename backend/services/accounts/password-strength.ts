@@ -23,7 +23,10 @@ let worker: Worker | undefined;
 
 /** zxcvbn and its dictionaries live in a thread that starts with the first new password. */
 async function estimate(question: StrengthQuestion): Promise<StrengthAnswer> {
-  const thread = (worker ??= new Worker(new URL(import.meta.resolve('#dist/strength-worker.js'))));
+  const thread = (worker ??= new Worker(new URL(import.meta.resolve('#dist/strength-worker.js')), {
+    // Loading the dictionaries would otherwise leave it 30 MB that it never needs again.
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+  }));
   thread.postMessage(question);
   try {
     const [answer] = (await once(thread, 'message')) as [StrengthAnswer];
