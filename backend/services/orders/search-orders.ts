@@ -19,12 +19,15 @@ const NOTHING = { items: [], next: null };
 const patternFor = (word: string): string =>
   `%${word.length < 3 ? ' ' : ''}${word.replace(/[\\%_]/g, '\\$&')}%`;
 
-/** Thousands of buyers share a mail domain, so the index is asked only for what comes before it. */
+/**
+ * The index reads a list of orders for every three characters in a row, and thousands of buyers share a mail domain or
+ * the end of a name. So it is asked only for the start of those, and the orders that it finds are checked for the rest.
+ */
 function holds(word: string): RawBuilder<boolean> {
-  const at = word.indexOf('@');
-  return at < 3
-    ? sql`search like ${patternFor(word)}`
-    : sql`search like ${patternFor(word.slice(0, at + 1))} and strpos(search, ${word}) > 0`;
+  const start = /^[^@]{3,}@|^\p{L}{6}(?=\p{L}+$)/u.exec(word)?.[0];
+  return start
+    ? sql`search like ${patternFor(start)} and strpos(search, ${word}) <> 0`
+    : sql`search like ${patternFor(word)}`;
 }
 
 function wordsIn(q: string): string[] {
