@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 import type { Database } from './connect';
+import { PREPARED } from './prepared';
 
 export type JobQueue = PgBoss;
 
@@ -10,12 +11,22 @@ export type JobQueue = PgBoss;
 export const mailLanes = ['account', 'tickets', 'bulk'] as const;
 export type MailLane = (typeof mailLanes)[number];
 
+export const MAIL_BUNDLES = 'bundles';
+export const queues = [...mailLanes, MAIL_BUNDLES] as const;
+
 const DAY_SECONDS = 86_400;
 
 /** Lets pg-boss write through this handle, and so inside its transaction. */
 export const through = (db: Database): PgBoss.Db => ({
   executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)),
 });
+
+/** Inside a transaction, the jobs commit or vanish with it. */
+export async function addJobs(queue: JobQueue, db: Database, jobs: PgBoss.JobInsert[]): Promise<void> {
+  await queue.insert(jobs, {
+    db: { executeSql: (text, values) => through(db).executeSql(PREPARED + text, values) },
+  });
+}
 
 /** Puts jobs that were fetched but never tried back in their place in line. Unlike a failure, it uses up no retry. */
 export async function handBack(db: Database, lane: MailLane, ids: string[]): Promise<void> {
@@ -36,7 +47,7 @@ export async function startJobQueue(db: Database, log: Logger): Promise<JobQueue
   });
   queue.on('error', (err) => log.error({ err }, 'job queue failed'));
   await queue.start();
-  for (const name of mailLanes) {
+  for (const name of queues) {
     // The first retry comes within 20 s, and the doubling waits add up to about two days. A job that a killed
     // process left active is taken again once it expires.
     await queue.createQueue(name, {

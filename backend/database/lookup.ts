@@ -1,6 +1,7 @@
 import { sql, type Expression } from 'kysely';
 
 import type { Database } from './connect';
+import { PREPARED } from './prepared';
 
 /** A query with what to make of its rows. They arrive as JSON, so it should select no moments. */
 export interface Lookup<Result> {
@@ -22,7 +23,7 @@ export async function readTogether<const All extends Lookup<unknown>[]>(
     ({ query }) => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`,
   );
   const { rows } = await sql<{ lists: { rows: never[] }[] }>`
-    select json_build_array(${sql.join(lists.map((list) => sql`json_build_object('rows', ${list})`))}) as lists`.execute(
+    ${sql.raw(PREPARED)} select json_build_array(${sql.join(lists.map((list) => sql`json_build_object('rows', ${list})`))}) as lists`.execute(
     db,
   );
   return lookups.map(({ read }, index) => read(rows[0]?.lists[index]?.rows ?? [])) as never;

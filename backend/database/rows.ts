@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 
 import type { Database } from './connect';
+import { PREPARED } from './prepared';
 import type { Tables } from './tables';
 
 const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
@@ -29,5 +30,5 @@ export async function inOneStatement(
   last = sql`select`,
 ): Promise<void> {
   const parts = writes.map((write, index) => sql`${sql.raw(`write${index}`)} as (${write})`);
-  await sql`with ${sql.join(parts)} ${last}`.execute(db);
+  await sql`${sql.raw(PREPARED)} with ${sql.join(parts)} ${last}`.execute(db);
 }

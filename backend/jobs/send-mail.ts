@@ -3,6 +3,7 @@ import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
 import { handBack, mailLanes, type MailLane } from '../database/job-queue';
+import { unpackBundle } from '../mail/bundles';
 import { catalogue, type MailJob, type MailName } from '../mail/catalogue';
 import { layOut } from '../mail/layout';
 import type { MailKind, MassMailKind, Writer } from '../mail/letter';
@@ -67,25 +68,31 @@ async function sendBatch(
 export function startSendingMail(ctx: Context, send: Mailer['send']): Stop {
   let stopping = false;
   let rushEndsAt = 0;
-  const nextTrickleAt = { tickets: 0, bulk: 0 };
   ctx.signals.on('rush', () => (rushEndsAt = performance.now() + RUSH.lingersMs));
 
-  function batchSizeFor(lane: MailLane): number {
-    const now = performance.now();
-    if (lane === 'account' || now >= rushEndsAt) return BATCH;
-    if (now < nextTrickleAt[lane]) return 0;
-    nextTrickleAt[lane] = now + RUSH.everyMs;
-    return RUSH.batch;
+  /** Repeats `step` while it says that more may wait. */
+  function keepAt(givesWay: boolean, step: (batchSize: number) => Promise<boolean>): Stop {
+    let nextTrickleAt = 0;
+    return repeat(ctx.log, PAUSE_MS, async () => {
+      while (!stopping) {
+        const now = performance.now();
+        const trickles = givesWay && now < rushEndsAt;
+        if (trickles && now < nextTrickleAt) return;
+        if (trickles) nextTrickleAt = now + RUSH.everyMs;
+        if (!(await step(trickles ? RUSH.batch : BATCH))) return;
+      }
+    });
   }
 
-  const stops = mailLanes.map((lane) =>
-    repeat(ctx.log, PAUSE_MS, async () => {
-      while (!stopping) {
-        const size = batchSizeFor(lane);
-        if (size === 0 || (await sendBatch(ctx, send, lane, size, () => stopping)) < BATCH) return;
-      }
-    }),
-  );
+  const stops = [
+    keepAt(true, () => unpackBundle(ctx)),
+    ...mailLanes.map((lane) =>
+      keepAt(
+        lane !== 'account',
+        async (size) => (await sendBatch(ctx, send, lane, size, () => stopping)) === BATCH,
+      ),
+    ),
+  ];
   return async () => {
     stopping = true;
     await Promise.all(stops.map((stop) => stop()));

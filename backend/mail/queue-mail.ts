@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { through } from '../database/job-queue';
+import { addJobs } from '../database/job-queue';
 import { catalogue, type MailData, type MailJob, type MailName } from './catalogue';
 
 /** Queues one mail per item. Inside a transaction, they commit or vanish with the change that caused them. */
@@ -9,8 +9,9 @@ export async function queueMail<Name extends MailName>(
   items: MailData<Name>[],
 ): Promise<void> {
   if (items.length === 0) return;
-  await ctx.queue.insert(
+  await addJobs(
+    ctx.queue,
+    ctx.db,
     items.map((data) => ({ name: catalogue[name].lane, data: { name, data } satisfies MailJob })),
-    { db: through(ctx.db) },
   );
 }

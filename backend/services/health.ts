@@ -11,7 +11,8 @@ export async function readHealth(ctx: Context): Promise<Health> {
   const { mode } = ctx.settings;
   try {
     const { rows } = await sql<{ waiting: number; failed: number }>`
-      select count(*) filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now()))
+      select coalesce(sum(coalesce(jsonb_array_length(data -> 'items'), 1))
+               filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now())), 0)
                + (select count(*) from outbox) as waiting,
              count(*) filter (where state in ('retry', 'failed')) as failed
       from pgboss.job`.execute(ctx.db);

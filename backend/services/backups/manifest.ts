@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { mailLanes } from '../../database/job-queue';
+import { queues } from '../../database/job-queue';
 
 /**
  * A backup is a gzipped tar of `manifest.json`, `tables/NAME.jsonl` and `uploads/`. It names the migration that its
@@ -14,6 +14,6 @@ export const manifest = z.object({
   tables: z.record(z.string(), z.int()),
   sequences: z.array(z.object({ name: z.string(), value: z.int() })),
   /** Mail that was still waiting. */
-  jobs: z.array(z.object({ name: z.enum(mailLanes), data: z.looseObject({}), startAfter: z.string() })),
+  jobs: z.array(z.object({ name: z.enum(queues), data: z.looseObject({}), startAfter: z.string() })),
 });
 export type Manifest = z.infer<typeof manifest>;

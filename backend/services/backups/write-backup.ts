@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { create } from 'tar';
 
 import type { Database } from '../../database/connect';
-import { mailLanes } from '../../database/job-queue';
+import { queues } from '../../database/job-queue';
 import { lastMigration } from '../../database/migrate';
 import { dumpTable, tableNames } from '../../database/table-dump';
 import type { StorageSettings } from '../../support/settings';
@@ -46,7 +46,7 @@ async function gather(tx: Database, settings: StorageSettings, folder: string): 
     where schemaname = 'public' and last_value is not null`.execute(tx);
   const jobs = await sql<Manifest['jobs'][number]>`
     select name, data, start_after as "startAfter" from pgboss.job
-    where state < 'completed' and name = any(${[...mailLanes]}) order by created_on`.execute(tx);
+    where state < 'completed' and name = any(${[...queues]}) order by created_on`.execute(tx);
 
   const contents: Manifest = {
     format: 1,

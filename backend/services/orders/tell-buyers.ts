@@ -1,4 +1,5 @@
 import type { OrderRow } from '../../database/tables/sales';
+import { bundleMail } from '../../mail/bundles';
 import { queueMail } from '../../mail/queue-mail';
 import {
   notifyOrdersFailed,
@@ -18,8 +19,8 @@ const mailable = (orders: OrderRow[]): { orderId: string }[] =>
 
 /** The mail that goes whatever an account's switches say. */
 export async function mailBuyers({ tx, news: { due, paid, cancelled } }: Ledger): Promise<void> {
-  await queueMail(tx, 'paymentDue', mailable(due));
-  await queueMail(tx, 'tickets', mailable(paid));
+  await bundleMail(tx, 'paymentDue', mailable(due));
+  await bundleMail(tx, 'tickets', mailable(paid));
   await queueMail(tx, 'orderEnded', mailable(cancelled));
 }
 

@@ -5,7 +5,7 @@ import { afterEach, beforeEach, expect, it } from 'vitest';
 import { Client, ok } from '../support/client';
 import { eventually } from '../support/eventually';
 import { makeGala, makePromoter } from '../support/galas';
-import { orderFields, stockOf, withKey } from '../support/orders';
+import { orderFields, placeOrder, stockOf, withKey } from '../support/orders';
 import { spawnServer } from '../support/process';
 import { expectFiguresToMatchOrders } from '../support/recount';
 import { TestServer } from '../support/server';
@@ -36,6 +36,9 @@ async function openHall(capacity: number) {
   return { promoter, gala: await makeGala(server, promoter, { ticketTypes }) };
 }
 
+const ticketMailsTo = (address: string) =>
+  server.mail.to(address).filter(({ subject }) => subject?.startsWith('Your tickets')).length;
+
 it.runIf(postgresUrl)(
   '2,000 parallel buyers for 1,500 seats, over two processes, end with exactly 1,500 held or sold',
   async () => {
@@ -59,6 +62,22 @@ it.runIf(postgresUrl)(
   },
   LONG_MS,
 );
+
+it('the mail of a rush is counted as waiting, and each buyer gets their tickets once', async () => {
+  const { promoter, gala } = await openHall(100);
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await server.mailSent();
+  server.mail.state.holdUp = () => held;
+  const orders = await Promise.all(Array.from({ length: 40 }, () => placeOrder(server, gala)));
+
+  expect((await ok(server.guest().get('/health'))).mail.waiting).toBe(40);
+
+  await ok(promoter.post('/orders/payments', { orderIds: orders.map(({ id }) => id) }));
+  release();
+  await server.mailSent();
+  expect(orders.map(({ buyerEmail }) => ticketMailsTo(buyerEmail))).toEqual(orders.map(() => 1));
+});
 
 it(
   'kill -9 during a rush, ten times, loses no acknowledged order and no ticket mail',
@@ -118,11 +137,7 @@ it(
       },
       LONG_MS,
     );
-    const withoutTickets = sold.filter(
-      ({ buyerEmail }) =>
-        !server.mail.to(buyerEmail).some(({ subject }) => subject?.startsWith('Your tickets')),
-    );
-    expect(withoutTickets).toEqual([]);
+    expect(sold.filter(({ buyerEmail }) => ticketMailsTo(buyerEmail) === 0)).toEqual([]);
   },
   LONG_MS,
 );
