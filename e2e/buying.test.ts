@@ -31,6 +31,36 @@ test('tickets stay on the device and open without a network', async ({ page, sit
   await expect(ticketCodes(page)).toHaveCount(2);
 });
 
+test('a browser that has shown a ticket starts without the server and shows it again', async ({
+  page,
+  site,
+}) => {
+  const { gala } = await openShop(site);
+  await page.goto(`/events/${gala.id}/checkout`);
+  await checkOut(page);
+  await expect(ticketCodes(page)).toHaveCount(2);
+  const kept = () =>
+    page.evaluate(async () => {
+      const lists = await Promise.all(
+        (await caches.keys()).map(async (name) => (await caches.open(name)).keys()),
+      );
+      return lists.flat().map(({ url }) => new URL(url).pathname);
+    });
+  const loaded = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => new URL(name).pathname),
+  );
+  const needed = ['/', ...loaded.filter((path) => /\.(js|ttf)$/.test(path))];
+  await expect.poll(kept).toEqual(expect.arrayContaining(needed));
+  expect((await kept()).join()).not.toMatch(/\/api\/|\/orders/);
+
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await site.restart(async () => {
+    await page.goto('/tickets');
+    await page.getByRole('button', { name: gala.name }).click();
+    await expect(ticketCodes(page)).toHaveCount(2);
+  });
+});
+
 test('the checkout names what is missing, and cannot be sent offline', async ({ page, site, context }) => {
   const { gala } = await openShop(site);
   await page.goto(`/events/${gala.id}/checkout`);

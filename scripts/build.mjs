@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { build } from 'esbuild';
+
 import { buildServer } from './build-server.mjs';
 import { expoOffline, root, run } from './run.mjs';
 import { unlessDone } from './stamps.mjs';
@@ -21,6 +23,12 @@ async function buildWeb() {
   run('npm run export:web --workspace frontend', expoOffline);
   await rm(web, { recursive: true, force: true });
   await cp(join(root, 'frontend/dist'), web, { recursive: true });
+  await build({
+    entryPoints: [join(root, 'frontend/service-worker.ts')],
+    outdir: web,
+    bundle: true,
+    minify: true,
+  });
   const files = await readdir(web, { recursive: true });
   await Promise.all(
     files

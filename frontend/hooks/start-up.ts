@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { onceOnline, watchConnection } from '@/lib/connection';
 import { reportSignOut } from '@/lib/credentials';
 import { showLanguage } from '@/lib/i18n';
+import { keepAppOnDevice } from '@/lib/keep-app';
 import { reloadWhenStoredElsewhere } from '@/lib/other-tabs';
 import { usePreferences } from '@/store/preferences';
 import { sessionKey, useSession, type Session } from '@/store/session';
@@ -27,6 +28,8 @@ export async function startUp(): Promise<void> {
   // While another language cannot be downloaded, the app goes on in the one that it has.
   usePreferences.subscribe(() => void onceOnline(speak).catch(() => undefined));
   reloadWhenStoredElsewhere(sessionKey, isSomeoneElse);
+  // A browser that refuses to store anything still runs the app.
+  void keepAppOnDevice().catch(() => undefined);
   void reportSignOut();
   onlineManager.subscribe((online) => online && void reportSignOut());
 }
