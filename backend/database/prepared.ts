@@ -28,7 +28,7 @@ export function preparing(pool: pg.Pool): PostgresPool {
     async connect() {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => send(client, text, values);
-      return { query, release: client.release } as PostgresPoolClient;
+      return { query, release: client.release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };
