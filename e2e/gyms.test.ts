@@ -43,13 +43,14 @@ test('a coach creates a gym, edits its profile, adds a second one and switches b
   await expect(shown(page, 'Northwind Boxing')).toBeVisible();
 });
 
-test('a link opens the roster of the gym that it names', async ({ page, site }) => {
+test('a link opens the roster of the gym that it names, on its tab', async ({ page, site }) => {
   const gym = await makeGym(site);
   const { id } = await ok(
     gym.post('/gyms', { name: 'Zulu Annex', address: 'Kade 6', contactEmail: gym.email }),
   );
-  await signIn(page, gym, `/gym/roster?gymId=${id}`);
+  await signIn(page, gym, `/gym/roster?gymId=${id}&tab=pending`);
   await expect(shown(page, 'Zulu Annex')).toBeVisible();
+  await expect(page.getByRole('tab', { name: /^Pending/, selected: true })).toBeVisible();
   await menuLink(page, 'Gym').click();
   await expect(shown(page, 'Kade 6')).toBeVisible();
 });

@@ -14,7 +14,7 @@ const aboutJoining =
       from fighters joiner, gyms,
         lateral ${asked ? fightersAndManagers('null', 'gyms.id') : fightersAndManagers('joiner.id', 'null')} hearer
       where joiner.id = ${fighterId} and gyms.id = ${gymId}`.execute(tx.db);
-    const link = asked ? links.roster(gymId) : links.fighterProfile();
+    const link = asked ? links.roster(gymId, 'pending') : links.fighterProfile();
     await notify(
       tx,
       'fighter_joined',

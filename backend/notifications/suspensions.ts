@@ -15,7 +15,11 @@ interface BanHearer extends Hearer {
 const noticeFor = ({ userId, role, fighter, gymId, banned }: BanHearer): Notice =>
   role === 'fighter'
     ? { userId, message: { kind: banned ? 'ownBan' : 'ownBanLifted', fighter }, link: links.passport() }
-    : { userId, message: { kind: banned ? 'banned' : 'banLifted', fighter }, link: links.roster(gymId) };
+    : {
+        userId,
+        message: { kind: banned ? 'banned' : 'banLifted', fighter },
+        link: links.roster(gymId, 'active'),
+      };
 
 /** For licences whose bans were really added, changed or lifted, once they are written. The reason is never read. */
 export async function notifyBansChanged(tx: Context, licenceNumbers: string[]): Promise<void> {

@@ -14,7 +14,7 @@ export const links = {
     `/${role === 'fighter' ? 'fighter' : 'gym'}/matches/${matchId}`,
   passport: (): string => '/fighter/passport',
   fighterProfile: (): string => '/fighter/profile',
-  roster: (gymId: string): string => `/gym/roster?gymId=${gymId}`,
+  roster: (gymId: string, tab: 'pending' | 'active'): string => `/gym/roster?gymId=${gymId}&tab=${tab}`,
   entries: (eventId: string): string => `/gym/entries?eventId=${eventId}`,
   fightersWanted: (eventId: string): string => `/gym/wanted?eventId=${eventId}`,
   galas: (): string => '/promoter/galas',

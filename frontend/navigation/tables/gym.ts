@@ -3,7 +3,7 @@ import type { Table } from '../types';
 
 export type GymParams = {
   GymHome: { gymId?: string } | undefined;
-  Roster: { gymId?: string } | undefined;
+  Roster: { gymId?: string; tab?: string } | undefined;
   Entries: { gymId?: string; eventId?: string } | undefined;
   EnterFighters: { gymId?: string; eventId?: string } | undefined;
   EntryDetail: { registrationId: string };

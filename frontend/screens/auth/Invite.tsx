@@ -35,7 +35,7 @@ function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: s
   if (!account.emailVerified)
     return <Notice tone="warning" message={t('auth.invite.confirmFirst')} action={resend} />;
   const onSuccess = (): void =>
-    openLink(role === 'gym_manager' ? links.roster(placeId) : links.board(placeId));
+    openLink(role === 'gym_manager' ? links.roster(placeId, 'active') : links.board(placeId));
   return (
     <Button
       writes

@@ -9,12 +9,14 @@ import { MemberCard } from '@/components/gym/MemberCard';
 import { PagedList } from '@/components/shared';
 import { useMyGyms } from '@/hooks/gyms';
 import { useRefreshRoster, useRoster } from '@/hooks/roster';
+import type { ScreenProps } from '@/navigation/types';
 
 const tabs = ['pending', 'active'] as const;
 
-function Members({ gym }: { gym: Gym }): ReactNode {
+function Members({ gym, route, navigation }: ScreenProps<'Roster'> & { gym: Gym }): ReactNode {
   const { t } = useTranslation();
-  const [chosen, choose] = useState<(typeof tabs)[number]>();
+  const chosen = tabs.find((name) => name === route.params?.tab);
+  const choose = (name: (typeof tabs)[number]): void => navigation.setParams({ tab: name });
   const [importing, setImporting] = useState(false);
   const tab = chosen ?? (gym.pendingFighters > 0 ? 'pending' : 'active');
   const roster = useRoster(gym.id, tab);
@@ -80,7 +82,7 @@ function Members({ gym }: { gym: Gym }): ReactNode {
   );
 }
 
-export function Roster(): ReactNode {
+export function Roster(props: ScreenProps<'Roster'>): ReactNode {
   const { t } = useTranslation();
-  return <GymGate title={t('common.nav.roster')}>{(gym) => <Members gym={gym} />}</GymGate>;
+  return <GymGate title={t('common.nav.roster')}>{(gym) => <Members {...props} gym={gym} />}</GymGate>;
 }
