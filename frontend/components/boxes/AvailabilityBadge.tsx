@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeLook } from '@/components/common';
 
-export const availabilityLooks: Record<Exclude<Availability, 'available'>, BadgeLook> = {
+const availabilityLooks: Record<Exclude<Availability, 'available'>, BadgeLook> = {
   nearlySoldOut: { tone: 'warning', icon: 'local-fire-department' },
   allHeld: { tone: 'warning', icon: 'hourglass-top' },
   soldOut: { tone: 'danger', icon: 'do-not-disturb-on' },

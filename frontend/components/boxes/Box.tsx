@@ -7,7 +7,7 @@ import { Badge, Card, Divider, Heading, Row, Stack, Text } from '@/components/co
 import { space, useLayout, useTheme } from '@/components/theme';
 import { useFormat } from '@/hooks/useFormat';
 
-import { AvailabilityBadge, availabilityLooks } from './AvailabilityBadge';
+import { AvailabilityBadge } from './AvailabilityBadge';
 import { BoxControls } from './BoxControls';
 import { LiveFigure } from './LiveFigure';
 import { SeatFigures } from './SeatFigures';
@@ -20,12 +20,13 @@ const NARROW = 440;
 export function Box({ box, gala }: { box: TicketBox; gala: BoxesSnapshot['gala'] }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const { desktop } = useLayout();
   const scale = useFigureScale();
   const availability = availabilityOf(box);
   // A ring is seen from further away than a badge.
-  const ring = availability !== 'available' && tones[availabilityLooks[availability].tone].text;
+  const ring =
+    availability !== 'available' && (availability === 'soldOut' ? tones.danger.text : colors.amber);
   const [width, setWidth] = useState(0);
   const tall = desktop && (scale.far || width < NARROW);
   const large = scale.far;

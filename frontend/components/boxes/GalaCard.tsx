@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, FillBar, Icon, Picture, Row, Stack, Text } from '@/components/common';
+import { Card, FillBar, Picture, Row, Stack, Text } from '@/components/common';
 import { Figure } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -31,7 +31,6 @@ export function GalaCard({ gala, onPress }: { gala: GalaSummary; onPress: () => 
             )}
           </Row>
         </Stack>
-        <Icon name="chevron-right" />
       </Row>
       <Stack gap="sm">
         <Row wrap justify="between">

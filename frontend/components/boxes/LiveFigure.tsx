@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Figure, type FigureProps } from '@/components/shared';
 import { useFormat } from '@/hooks/useFormat';
 
+import { useFigureScale } from './use-figure-scale';
 import { useGlide } from './use-glide';
 
 interface LiveFigureProps extends Omit<FigureProps, 'value'> {
@@ -13,6 +14,7 @@ interface LiveFigureProps extends Omit<FigureProps, 'value'> {
 
 export function LiveFigure({ value, currency, ...figure }: LiveFigureProps): ReactNode {
   const { money, number } = useFormat();
+  const { far } = useFigureScale();
   const shown = useGlide(value);
-  return <Figure {...figure} value={currency ? money(shown, currency) : number(shown)} />;
+  return <Figure {...figure} far={far} value={currency ? money(shown, currency) : number(shown)} />;
 }

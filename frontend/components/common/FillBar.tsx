@@ -31,7 +31,7 @@ export function FillBar({ label, value, pending = 0, max, height = 8 }: FillBarP
   );
 }
 
-const useStyles = themed(({ colors, tones }) => ({
+const useStyles = themed(({ colors }) => ({
   track: {
     flexDirection: 'row',
     borderRadius: radius.pill,
@@ -39,5 +39,5 @@ const useStyles = themed(({ colors, tones }) => ({
     backgroundColor: colors.hairline,
   },
   filled: { backgroundColor: colors.accent },
-  pending: { backgroundColor: tones.warning.text },
+  pending: { backgroundColor: colors.amber },
 }));

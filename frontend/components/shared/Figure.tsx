@@ -13,10 +13,12 @@ export interface FigureProps {
   hint?: string;
   tone?: Tone;
   size?: keyof typeof wholeSizes;
+  /** To be read across a room. */
+  far?: boolean;
 }
 
 /** A caption in capitals over a value. */
-export function Figure({ caption, value, outOf, hint, tone, size = 'banner' }: FigureProps): ReactNode {
+export function Figure({ caption, value, outOf, hint, tone, size = 'banner', far }: FigureProps): ReactNode {
   const whole = outOf ? ` / ${outOf}` : '';
   return (
     <Stack
@@ -26,7 +28,7 @@ export function Figure({ caption, value, outOf, hint, tone, size = 'banner' }: F
       accessibilityHint={hint}
       gap="xs"
     >
-      <Text variant="caption" tone="muted">
+      <Text variant={far ? 'farCaption' : 'caption'} tone="muted">
         {caption}
       </Text>
       <Text variant={size} tone={tone} style={{ fontVariant: ['tabular-nums'] }}>
@@ -38,7 +40,7 @@ export function Figure({ caption, value, outOf, hint, tone, size = 'banner' }: F
         )}
       </Text>
       {!!hint && (
-        <Text variant="tiny" tone="muted">
+        <Text variant={far ? 'body' : 'tiny'} tone="muted">
           {hint}
         </Text>
       )}

@@ -12,6 +12,8 @@ const light = {
   accent: '#10B981',
   onAccent: '#07130D',
   onDanger: '#FFFFFF',
+  /** A fill, for which the warning's text colour is too close to red. */
+  amber: '#F59E0B',
   banner: '#10B981',
   onBanner: '#07130D',
   /** The banner's circles and round buttons. */
@@ -36,6 +38,7 @@ const dark: Palette = {
   accent: '#34D981',
   onAccent: '#07130D',
   onDanger: '#07130D',
+  amber: '#FBBF24',
   banner: '#0F2A1A',
   onBanner: '#F4F7F5',
   bannerVeil: 'rgba(52, 217, 129, 0.12)',

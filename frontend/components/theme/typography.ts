@@ -39,6 +39,7 @@ export const typography = {
   tinyLabel: type('JakartaBold', 12, 16),
   button: type('JakartaHeavy', 16, 20),
   caption: { ...type('JakartaBold', 12, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
+  farCaption: { ...type('JakartaBold', 16, 22), letterSpacing: 1, textTransform: 'uppercase' },
   code: { ...type('JakartaHeavy', 22, 28), letterSpacing: 2 },
 } satisfies Record<string, TextStyle>;
 
