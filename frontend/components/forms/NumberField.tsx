@@ -34,9 +34,16 @@ export function NumberField<Values extends FieldValues, Output>({
   const digits = currency ? minorDigits(currency) : allowedDigits;
   const value: number | null = held ?? null;
 
+  /** The field's own unit may be typed along, and so may its currency's sign. */
+  function unitsIn(text: string): ReturnType<typeof parseDecimal> {
+    const sign = (currency && /\p{Sc}/u.exec(money(0, currency))?.[0]) ?? '';
+    const unit = (currency ?? input.unit ?? '').toLowerCase();
+    return parseDecimal(text.toLowerCase().replace(unit, '').replace(sign, ''), digits);
+  }
+
   function read(text: string): number | null {
     if (!text.trim()) return null;
-    const units = parseDecimal(text, digits);
+    const units = unitsIn(text);
     return typeof units === 'number' ? units / (currency ? 1 : 10 ** digits) : NaN;
   }
 
@@ -54,7 +61,7 @@ export function NumberField<Values extends FieldValues, Output>({
 
   function explain(): string | undefined {
     if (error && Number.isNaN(value)) {
-      if (parseDecimal(text, digits) === 'ambiguous') return t('fields.ambiguousNumber');
+      if (unitsIn(text) === 'ambiguous') return t('fields.ambiguousNumber');
       return digits ? t('common.decimals', { count: digits }) : t('common.wholeNumber');
     }
     if (currency && (error?.type === 'too_small' || error?.type === 'too_big')) {

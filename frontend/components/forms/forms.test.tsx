@@ -34,7 +34,7 @@ function Sample({ onSubmit }) {
       <TextField control={control} name="name" label="Name" />
       <TextField control={control} name="email" kind="email" label="E-mail" />
       <NumberField control={control} name="priceCents" currency="EUR" label="Price" />
-      <NumberField control={control} name="weightKg" digits={1} label="Weight" />
+      <NumberField control={control} name="weightKg" digits={1} unit="kg" label="Weight" />
       <DateField control={control} name="startsAt" time label="Start" />
       <SubmitButton form={form} label="Save" />
     </Form>
@@ -48,16 +48,17 @@ async function submit(typed: Record<string, string>, onSubmit = jest.fn()) {
   return onSubmit;
 }
 
-test.each(['19,99', '19.99', ' 19,99 '])(
+test.each(['19,99', '19.99', ' 19,99 ', '€ 19,99', '19.99 eur'])(
   'a price typed as "%s" is 1999 cents, and a weight of 70,2 is 70.2',
   async (Price) => {
-    const onSubmit = await submit({ Price, Weight: '70,2' });
+    const onSubmit = await submit({ Price, Weight: Price.includes('€') ? '70,2 KG' : '70,2' });
     expect(onSubmit).toHaveBeenCalledWith(expect.objectContaining({ priceCents: 1999, weightKg: 70.2 }));
   },
 );
 
 test.each([
   ['1.500', /can be read in two ways/],
+  ['$20', /at most 2 decimals/],
   ['cheap', /at most 2 decimals/],
   ['', /Fill this in/],
   ['0,10', /lowest allowed is €0.50/],
