@@ -16,7 +16,7 @@ export function CodeScanner({ onCode }: { onCode: (code: string) => void }): Rea
   const { t } = useTranslation();
   const [permission, askPermission] = useCameraPermissions({ get: false });
   const [state, setState] = useState<'preparing' | 'ready' | 'broken'>('preparing');
-  const lastSeen = useRef({ code: '', at: 0 });
+  const lastSeen = useRef(new Map<string, number>());
   // In a browser the camera keeps the first handler that it was given.
   const report = useRef(onCode);
 
@@ -31,9 +31,9 @@ export function CodeScanner({ onCode }: { onCode: (code: string) => void }): Rea
   }, [askPermission]);
 
   function see({ data: code }: { data: string }): void {
-    const before = lastSeen.current;
-    lastSeen.current = { code, at: Date.now() };
-    if (code !== before.code || lastSeen.current.at - before.at > SAME_CODE_MS) report.current(code);
+    const before = lastSeen.current.get(code) ?? 0;
+    lastSeen.current.set(code, Date.now());
+    if (Date.now() - before > SAME_CODE_MS) report.current(code);
   }
 
   if (state === 'broken')
