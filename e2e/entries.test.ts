@@ -46,6 +46,19 @@ test('an imported fighter is entered once their class and weight are filled in',
   await expect(button(page, 'Withdraw: Joep Steenhuis')).toBeVisible();
 });
 
+test('choosing another event asks before the selection is dropped', async ({ page, site }) => {
+  const { coach, gala, addFighter } = await stageGala(site, 'First Choice Gala');
+  const other = await stageGala(site, 'Second Choice Gala');
+  await addFighter('Bas Roodhart');
+  await signIn(page, coach, `/gym/enter?eventId=${gala.id}`);
+  await page.getByRole('checkbox', { name: 'Bas Roodhart' }).click();
+  await page.getByRole('combobox', { name: 'Event' }).selectOption(other.gala.id);
+  await button(page, 'Keep editing').click();
+
+  await expect(page.getByRole('combobox', { name: 'Event' })).toHaveValue(gala.id);
+  await expect(page.getByRole('checkbox', { name: 'Bas Roodhart' })).toBeChecked();
+});
+
 test('registering that broke off halfway is finished by a second try', async ({ page, site }) => {
   const { coach, gala, addFighter } = await stageGala(site, 'Retry Gala');
   const names = ['Bas Roodhart', 'Timo Vlietstra'];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { categories, fightClasses, genders } from './codes';
-import { id, instant, pageQuery } from './common';
+import { id, instant, pageQuery, says } from './common';
 import { eventFacts } from './events';
 import { bout } from './matches';
 import { entrant } from './registrations';
@@ -31,19 +31,25 @@ const bound = z
   .optional();
 
 /** Bounds include their own value. */
-export const wantedFilters = z.object({
-  eventId: id.optional(),
-  category: z.enum(categories).optional(),
-  class: z.enum(fightClasses).optional(),
-  gender: z.enum(genders).optional(),
-  minWeightKg: bound,
-  maxWeightKg: bound,
-  minAge: bound,
-  maxAge: bound,
-});
+export const wantedFilters = z
+  .object({
+    eventId: id.optional(),
+    category: z.enum(categories).optional(),
+    class: z.enum(fightClasses).optional(),
+    gender: z.enum(genders).optional(),
+    minWeightKg: bound,
+    maxWeightKg: bound,
+    minAge: bound,
+    maxAge: bound,
+  })
+  .refine(
+    ({ minWeightKg = 0, maxWeightKg = Infinity }) => minWeightKg <= maxWeightKg,
+    says('belowLowest', ['maxWeightKg']),
+  )
+  .refine(({ minAge = 0, maxAge = Infinity }) => minAge <= maxAge, says('belowLowest', ['maxAge']));
 export type WantedFilters = z.infer<typeof wantedFilters>;
 
-export const wantedQuery = wantedFilters.extend(pageQuery.shape);
+export const wantedQuery = wantedFilters.safeExtend(pageQuery.shape);
 export type WantedQuery = z.infer<typeof wantedQuery>;
 
 /** Holds nothing that leads to a person or a gym. */

@@ -31,10 +31,10 @@ function mustBeFitToMeet(pair: Pair): void {
   if (blocked) throw invalid('blocked', { values: { name: blocked.name ?? '' } });
 }
 
-function mustBeFree({ name, state }: Entrant, field: string): void {
-  if (mayMove(state, 'pair')) return;
+function mustBeFree({ fighterId, name, state }: Entrant, field: string): void {
+  if (fighterId && mayMove(state, 'pair')) return;
   const details = { field, values: { name: name ?? '' } };
-  throw conflict(isOpen(state) ? 'already_paired' : 'off_the_board', details);
+  throw conflict(fighterId && isOpen(state) ? 'already_paired' : 'off_the_board', details);
 }
 
 /** Answers the new bout's id. */

@@ -62,6 +62,13 @@ describe('fighters wanted', () => {
     expect(await weights(query)).toEqual(expected);
   });
 
+  it('names a range that runs backwards', async () => {
+    expect(await reader.get('/fighters-wanted?minAge=30&maxAge=20')).toMatchObject({
+      status: 422,
+      body: { fields: { maxAge: 'The upper limit is below the lower one.' } },
+    });
+  });
+
   it('filters by gala', async () => {
     const other = await makeGala(server, promoter);
     expect(await weights(`eventId=${gala.id}`)).toEqual([57, 71, 71, 84]);

@@ -30,7 +30,7 @@ interface EnterFormProps {
   gymId: string;
   onAllEntered: () => void;
   /** Above the roster. */
-  children: ReactNode;
+  children: (unsaved: boolean) => ReactNode;
 }
 
 export function EnterForm({ page, event, roster, gymId, onAllEntered, children }: EnterFormProps): ReactNode {
@@ -91,7 +91,7 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
 
   return (
     <Page {...page} foot={foot}>
-      {children}
+      {children(fields.length > 0)}
       <Form form={form} guard>
         <Stack gap="sm">
           {stillToEnterFirst.map((fighter) => {

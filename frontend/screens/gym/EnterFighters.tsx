@@ -6,6 +6,7 @@ import { EnterForm } from '@/components/board/EnterForm';
 import { EventSelect } from '@/components/board/EventSelect';
 import { GymGate } from '@/components/gym/GymGate';
 import { Empty, NotLoaded, Page, StaleNotice } from '@/components/shared';
+import { confirmDiscard } from '@/components/shared/use-leave-guard';
 import { useEvents } from '@/hooks/events';
 import { useRoster } from '@/hooks/roster';
 import { useAllPages } from '@/hooks/usePaged';
@@ -17,10 +18,13 @@ function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { 
   const event = useEvents().items.find(({ id, past }) => id === eventId && !past);
   const roster = useAllPages(useRoster(gym.id, 'active'));
   const page = { banner: true, title: t('board.entries.add'), subtitle: gym.name };
-  const choice = (
+  async function choose(chosen: string | undefined, unsaved: boolean): Promise<void> {
+    if (!unsaved || (await confirmDiscard())) navigation.setParams({ eventId: chosen });
+  }
+  const choice = (unsaved: boolean): ReactNode => (
     <>
       {roster.data && <StaleNotice query={roster} />}
-      <EventSelect value={event?.id} onChange={(chosen) => navigation.setParams({ eventId: chosen })} />
+      <EventSelect value={event?.id} onChange={(chosen) => void choose(chosen, unsaved)} />
     </>
   );
 
@@ -39,7 +43,7 @@ function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { 
   }
   return (
     <Page {...page}>
-      {choice}
+      {choice(false)}
       {!roster.data ? (
         <NotLoaded query={roster} />
       ) : roster.items.length > 0 ? (
