@@ -16,7 +16,6 @@ const STATUS: Record<RefusalKind, number> = {
   tooLarge: 413,
   invalid: 422,
   throttled: 429,
-  unavailable: 503,
 };
 
 class BadInput extends Error {

@@ -31,7 +31,7 @@ function asHtml(block: Block, base: string): string {
   if ('facts' in block) {
     const rows = block.facts.map(
       ([label, value]) =>
-        `<tr><td style="padding:4px 12px 4px 0;color:${palette.faint}">${escape(label)}</td><td style="font-weight:700">${lines(value)}</td></tr>`,
+        `<tr><td style="width:42%;padding:4px 12px 4px 0;color:${palette.faint}">${escape(label)}</td><td style="font-weight:700">${lines(value)}</td></tr>`,
     );
     return `<table role="presentation" style="width:100%;margin:16px 0;padding:12px 16px;border-radius:12px;background:${palette.inset}">${rows.join('')}</table>`;
   }

@@ -6,14 +6,7 @@ import type { Language } from '@csm/contract/schemas/codes';
 export type RefusalCode = TextKey<typeof en.errors>;
 
 export type RefusalKind =
-  | 'unauthenticated'
-  | 'forbidden'
-  | 'absent'
-  | 'conflict'
-  | 'tooLarge'
-  | 'invalid'
-  | 'throttled'
-  | 'unavailable';
+  'unauthenticated' | 'forbidden' | 'absent' | 'conflict' | 'tooLarge' | 'invalid' | 'throttled';
 
 interface Details {
   /** Values for the text; a function where they need the reader's language, as money and dates do. */

@@ -7,7 +7,7 @@ export function usePrivatePicture(path: string | null | undefined): string | und
   return useQuery({
     queryKey: ['private-picture', path],
     queryFn: path ? () => fetchFile(path.replace(/^\/api\//, '/'), 'picture') : skipToken,
-    staleTime: Infinity,
+    staleTime: 'static',
     meta: { stored: false },
   }).data;
 }
