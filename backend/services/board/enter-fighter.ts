@@ -1,3 +1,4 @@
+import { mayMove } from '@csm/contract/rules/registration-states';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { RegistrationInput } from '@csm/contract/schemas/registrations';
 
@@ -54,11 +55,13 @@ export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationI
     const columns = { ...input, weightTenths: toTenths(weightKg) };
     const earlier = await tx.db
       .selectFrom('registrations')
-      .select(['id', 'state'])
+      .select(['id', 'state', 'gymId'])
       .where('eventId', '=', gala.id)
       .where('fighterId', '=', input.fighterId)
       .executeTakeFirst();
     if (earlier) {
+      if (earlier.gymId !== input.gymId && !mayMove(earlier.state, 'reenter'))
+        throw conflict('entered_by_other_gym');
       mustAllow(earlier, 'reenter');
       await tx.db.updateTable('registrations').set(columns).where('id', '=', earlier.id).execute();
       await moveRegistrations(tx, [earlier.id], 'reenter');
