@@ -177,4 +177,13 @@ describe('a promoter’s profile', () => {
     expect((await ok(change(PASSWORD))).iban).toBe('DE89370400440532013000');
     await server.mail.waitFor(promoter.email, /ends in 3000/);
   });
+
+  it('changes its IBAN ten times a day at most, since each change is mailed', async () => {
+    const promoter = await makePromoter(server);
+    const ibans = ['DE89370400440532013000', promoterFields.iban];
+    const change = (count: number) =>
+      promoter.put('/promoter', { ...promoterFields, iban: ibans[count % 2], password: PASSWORD });
+    for (let count = 0; count < 10; count++) await ok(change(count));
+    expect((await change(10)).status).toBe(429);
+  });
 });

@@ -4,7 +4,9 @@ import { atomically, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
+import { mayBeMailed } from '../accounts/may-be-mailed';
 import { confirmPassword } from '../accounts/passwords';
+import { spend } from '../throttle/spend';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { asProfile, ensurePromoter } from './promoter-profile';
 
@@ -18,6 +20,8 @@ export async function savePromoter(
   if (newIban) {
     if (!password) throw invalid('password_needed', { field: 'password' });
     await confirmPassword(ctx, actor, password);
+    // Each change mails a notice.
+    await spend(ctx, { key: `iban changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
   }
 
   return atomically(ctx, async (tx) => {
@@ -35,7 +39,7 @@ export async function savePromoter(
       .onConflict((known) => known.doNothing())
       .execute();
 
-    if (newIban) {
+    if (newIban && (await mayBeMailed(tx, actor))) {
       await queueMail(tx, 'ibanChanged', [
         { to: actor.email, language: actor.language, lastDigits: fields.iban.slice(-4) },
       ]);
