@@ -84,7 +84,7 @@ test('the door tells used, void, foreign and unknown tickets apart, and says wha
   await expect(answer(page)).toContainText(/You're offline.*attendance list/);
 });
 
-test('a scan whose answer was lost still lets that ticket in', async ({ page, site }) => {
+async function loseAnswer(page: Page, site: Site) {
   const { gala, scannerCode, ticketsFor } = await soldOutFront(site);
   const [ticket] = await ticketsFor(gala);
   await page.goto(`/door#${scannerCode}`);
@@ -98,8 +98,20 @@ test('a scan whose answer was lost still lets that ticket in', async ({ page, si
   );
   await type(page, ticket.code);
   await expect(answer(page)).toContainText('Not checked');
+  return ticket;
+}
+
+test('a scan whose answer was lost still lets that ticket in', async ({ page, site }) => {
+  const ticket = await loseAnswer(page, site);
   await type(page, ticket.code);
   await expect(answer(page)).toContainText('Let in');
+});
+
+test('a ticket that comes back minutes after its lost answer is already used', async ({ page, site }) => {
+  const ticket = await loseAnswer(page, site);
+  await page.clock.setSystemTime(Date.now() + 3 * 60_000);
+  await type(page, ticket.code);
+  await expect(answer(page)).toContainText('Already used');
 });
 
 test('the promoter copies and replaces the scanner code, which signs the door out', async ({
@@ -127,4 +139,17 @@ test('the promoter copies and replaces the scanner code, which signs the door ou
 
   await press(page, 'Scan on this device');
   await expect(answer(page)).toContainText('Next ticket');
+});
+
+test('signing out takes the promoter’s scanner code off the device', async ({ page, site }) => {
+  const { promoter } = await soldOutFront(site);
+  await signIn(page, promoter, '/promoter/scanner');
+  await press(page, 'Scan on this device');
+  await expect(answer(page)).toContainText('Next ticket');
+  await page.goto('/settings');
+  await press(page, 'Sign out');
+  await press(topDialog(page), 'Sign out');
+  await expect(page).toHaveURL('/events');
+  await page.goto('/door');
+  await expect(page.getByRole('textbox', { name: 'Scanner code' })).toBeVisible();
 });

@@ -9,15 +9,13 @@ import { ApiError } from '@/lib/api-error';
 import { haptics } from '@/lib/haptics';
 import { newUuid } from '@/lib/uuid';
 import { readDoorGalas, sendScan } from '@/services/door';
-import { unmanned, useDoorPost, type DoorPost } from '@/store/door';
+import { leaveDoor, useDoorPost, type DoorPost } from '@/store/door';
 
 import { usePaged, type Paged } from './usePaged';
 import type { Write } from './useWrite';
 
 /** After this, a green answer would vouch for the next visitor, whose code may not have been read. */
 const ADMISSION_SHOWN_MS = 5000;
-
-export const leaveDoor = (): void => void useDoorPost.setState(unmanned);
 
 /** Takes the code as typed, or the whole link that its QR code holds. Throws if the server does not know it. */
 export async function openDoor(codeOrLink: string): Promise<void> {
@@ -55,14 +53,18 @@ export const useDoorGalas = (scannerCode: string): Paged<EventFacts> =>
   });
 
 /** A scan that got no answer may have counted. Scanning that ticket again repeats it, and does not call it used. */
-const unanswered = new Map<string, string>();
+const unanswered = new Map<string, { scanId: string; at: number }>();
+/** After this, the ticket may be in someone else's hand. */
+const REPEATS_FOR_MS = 120_000;
 
 export function useScan(scannerCode: string, eventId: string): Write<string, ScanOutcome> {
   const scan = useMutation<ScanOutcome, ApiError, string>({
     async mutationFn(code) {
       const ticketCode = foldCode(code);
-      const scanId = unanswered.get(ticketCode) ?? newUuid();
-      unanswered.set(ticketCode, scanId);
+      const earlier = unanswered.get(ticketCode);
+      const { scanId, at } =
+        earlier && Date.now() - earlier.at < REPEATS_FOR_MS ? earlier : { scanId: newUuid(), at: Date.now() };
+      unanswered.set(ticketCode, { scanId, at });
       const outcome = await sendScan({ scannerCode, eventId, ticketCode, scanId }).catch(leaveIfReplaced);
       unanswered.delete(ticketCode);
       return outcome;

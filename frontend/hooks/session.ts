@@ -7,6 +7,7 @@ import { deviceFiles } from '@/lib/device-files';
 import { forgetUnansweredCalls } from '@/lib/idempotency';
 import { persistOptions, queryClient, wipeCache } from '@/lib/query-cache';
 import { changeAccount, readAccount } from '@/services/session';
+import { leaveDoor } from '@/store/door';
 import { usePreferences } from '@/store/preferences';
 import { useAccount, useSession } from '@/store/session';
 
@@ -44,6 +45,7 @@ export function rememberAccount(account: Account): void {
 }
 
 async function wipeRecords(): Promise<void> {
+  leaveDoor();
   deviceFiles.forget();
   await Promise.all([wipeCache(), forgetUnansweredCalls()]);
 }

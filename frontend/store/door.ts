@@ -7,7 +7,7 @@ export interface DoorPost {
   gala: { id: string; name: string } | null;
 }
 
-export const unmanned: DoorPost = { scannerCode: null, gala: null };
+const unmanned: DoorPost = { scannerCode: null, gala: null };
 
 /** The door that this device serves. It lasts through a restart, in the middle of a queue. */
 export const useDoorPost = create<DoorPost>()(
@@ -17,3 +17,5 @@ export const useDoorPost = create<DoorPost>()(
     skipHydration: true,
   }),
 );
+
+export const leaveDoor = (): void => void useDoorPost.setState(unmanned);

@@ -5,8 +5,9 @@ import { DoorEntry } from '@/components/door/DoorEntry';
 import { DoorGalas } from '@/components/door/DoorGalas';
 import { Turnstile } from '@/components/door/Turnstile';
 import { confirm, Page } from '@/components/shared';
-import { leaveDoor, useDoor } from '@/hooks/door';
+import { useDoor } from '@/hooks/door';
 import type { ScreenProps } from '@/navigation/types';
+import { leaveDoor } from '@/store/door';
 import { useDoorPost } from '@/store/door';
 
 export function Door({ route }: ScreenProps<'Door'>): ReactNode {
