@@ -78,6 +78,44 @@ test('acceptance check 11: €20 of a €60 order is refunded, and €50 more is
   expect(await read()).toMatchObject({ status: 'partially_refunded', refundedCents: 2000 });
 });
 
+test('a refund in full voids every ticket', async ({ page, site }) => {
+  const { card } = await openPaidOrder(page, site);
+  await press(page, 'Refund');
+  await press(topDialog(page), 'Refund €60.00');
+  await expect(card).toContainText('Refunded');
+  await expect(shown(page, 'No longer valid')).toHaveCount(2);
+});
+
+test('a refund whose answer was lost counts once, and the promoter is told so', async ({ page, site }) => {
+  const { card, read } = await openPaidOrder(page, site);
+  await page.route('**/refund', (route) => route.fetch().then(() => route.fulfill({ status: 500 })), {
+    times: 1,
+  });
+  await refundPart(page, '20');
+  await expect(card).toContainText('Partly refunded');
+  await press(topDialog(page), /^Refund €/);
+  await expect(shown(page, 'This was already recorded')).toHaveCount(1);
+  expect((await read()).refundedCents).toBe(2000);
+
+  await refundPart(page, '20');
+  await expect(shown(page, 'Refund recorded')).toHaveCount(1);
+  expect((await read()).refundedCents).toBe(4000);
+});
+
+test('cancelling all unpaid orders of a gala frees their seats and leaves the paid ones', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala } = await openPaidOrder(page, site);
+  await Promise.all([placeOrder(site, gala), placeOrder(site, gala)]);
+  await page.goto(`/promoter/orders?eventId=${gala.id}`);
+  await page.getByRole('radio', { name: 'Awaiting payment' }).click();
+  await press(page, 'Cancel all unpaid');
+  await press(topDialog(page), 'Cancel orders');
+  await expect(shown(page, '2 orders updated')).toHaveCount(1);
+  expect((await ok(promoter.get(`/galas/${gala.id}/boxes`))).totals).toMatchObject({ sold: 2, held: 0 });
+});
+
 test('a refund voids the chosen ticket, and is owed until it is marked as sent', async ({ page, site }) => {
   const { order, read } = await openPaidOrder(page, site);
   await press(page, `Admit: ${order.tickets[0].shortCode}`);

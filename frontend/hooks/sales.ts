@@ -64,18 +64,32 @@ const useOrderWrite = <Input = void>(
     onSuccess: (order) => queryClient.setQueryData(orderKey(order.id), order),
   });
 
+/** A call whose answer was lost counts once. If the screen already showed it, the promoter may have meant another. */
+const useMoneyWrite = <Input>(
+  orderId: string,
+  send: (orderId: string, input: Input) => Promise<PromoterOrder>,
+  done: string,
+): Write<Input, PromoterOrder> =>
+  useOrderWrite(async (input: Input) => {
+    const shown = queryClient.getQueryData<PromoterOrder>(orderKey(orderId));
+    const order = await send(orderId, input);
+    const repeated = order.history.length === shown?.history.length;
+    toast(repeated ? { tone: 'warning', message: i18n.t('orders.repeated') } : done);
+    return order;
+  });
+
 export const useSell = (eventId: string): Write<SaleInput, PromoterOrder> =>
   useOrderWrite((sale) => sales.sell(eventId, sale));
 
 export const useRecordPayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
-  useOrderWrite((payment) => sales.recordPayment(orderId, payment), i18n.t('orders.pay.done'));
+  useMoneyWrite(orderId, sales.recordPayment, i18n.t('orders.pay.done'));
 
 /** At the box office, where the tickets that appear say that it worked. */
 export const useTakePayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
   useOrderWrite((payment) => sales.recordPayment(orderId, payment));
 
 export const useRefund = (orderId: string): Write<RefundInput, PromoterOrder> =>
-  useOrderWrite((input) => sales.refund(orderId, input), i18n.t('orders.refund.done'));
+  useMoneyWrite(orderId, sales.refund, i18n.t('orders.refund.done'));
 
 export const useResend = (orderId: string): Write<ResendInput, PromoterOrder> =>
   useOrderWrite((input) => sales.resend(orderId, input), i18n.t('orders.resend.done'));
@@ -84,7 +98,7 @@ export const useCancelOrder = (orderId: string): Write<void, PromoterOrder> =>
   useOrderWrite(() => sales.cancelOrder(orderId), i18n.t('orders.cancel.done'));
 
 export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOrder> =>
-  useOrderWrite((input) => sales.markRepaid(orderId, input), i18n.t('orders.owed.done'));
+  useMoneyWrite(orderId, sales.markRepaid, i18n.t('orders.owed.done'));
 
 export const useAdmit = (orderId: string): Write<string[]> =>
   useWrite(
