@@ -104,6 +104,13 @@ test('the button stays in view when a keyboard shortens the window', async ({ pa
   await expect(button(page, 'Create account')).toBeInViewport({ ratio: 1 });
 });
 
+test('a field that the browser brings into view does not push the page aside', async ({ page }) => {
+  await page.goto('/signup');
+  const { x } = (await field(page, 'Password').boundingBox())!;
+  await field(page, 'Password').evaluate((input) => input.scrollIntoView({ inline: 'start' }));
+  expect(await field(page, 'Password').boundingBox()).toMatchObject({ x });
+});
+
 test('a language chosen before sign-in becomes the account’s, and a guest can go back to browsing', async ({
   page,
   site,

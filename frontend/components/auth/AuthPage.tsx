@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Card, Heading, Icon, Rise, Row, Stack, Text } from '@/components/common';
+import { Card, Circles, Heading, Icon, Rise, Row, Stack, Text } from '@/components/common';
 import { Page } from '@/components/shared';
 import { radius, space, themed, useLayout, useTheme } from '@/components/theme';
 import { useKeyboardRoom } from '@/lib/keyboard';
@@ -12,6 +12,11 @@ import { HeadlinePanel } from './HeadlinePanel';
 
 const LOW_WINDOW = 480;
 const TALL_WINDOW = 760;
+
+const circles = [
+  { size: 340, top: -130, right: -110 },
+  { size: 420, bottom: -190, left: -170 },
+];
 
 interface AuthPageProps {
   title: string;
@@ -52,8 +57,7 @@ export function AuthPage({ title, subtitle, children, action, others }: AuthPage
       <Row gap="none" align="stretch" grow>
         {desktop && <HeadlinePanel />}
         <View style={styles.side}>
-          <View style={[styles.circle, styles.highCircle]} />
-          <View style={[styles.circle, styles.lowCircle]} />
+          <Circles look={styles.circle} places={circles} />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
             {!cramped && <AuthBar />}
             <Stack gap="page" justify="center" style={styles.column}>
@@ -83,10 +87,8 @@ export function AuthPage({ title, subtitle, children, action, others }: AuthPage
 }
 
 const useStyles = themed(({ colors, shadow }) => ({
-  side: { flex: 1, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radius.pill, backgroundColor: colors.glow },
-  highCircle: { width: 340, height: 340, top: -130, right: -110 },
-  lowCircle: { width: 420, height: 420, bottom: -190, left: -170 },
+  side: { flex: 1 },
+  circle: { backgroundColor: colors.glow },
   scrolled: { flexGrow: 1, padding: space.sm },
   column: {
     flexGrow: 1,

@@ -2,6 +2,7 @@ export * from './Badge';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export { Circles } from './Circles';
 export * from './Dialog';
 export * from './Divider';
 export * from './FillBar';

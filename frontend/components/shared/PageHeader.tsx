@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Heading, IconButton, type IconName, Row, Stack, Text } from '@/components/common';
-import { type ContentWidth, radius, space, themed, useLayout, useTheme } from '@/components/theme';
+import { Button, Circles, Heading, IconButton, type IconName, Row, Stack, Text } from '@/components/common';
+import { type ContentWidth, space, themed, useLayout, useTheme } from '@/components/theme';
 import { useBack } from '@/navigation/useBack';
 
 import { column, type Refresh } from './page-frame';
 import { RefreshButton } from './Refresh';
+
+const circles = [
+  { size: 140, left: -48, top: -76 },
+  { size: 200, right: -56, bottom: -132 },
+];
 
 /** A round button on a phone, and a labelled one on wider screens. */
 export interface PageAction {
@@ -41,8 +46,7 @@ export function PageHeader({
   const round = banner ? 'banner' : 'card';
   return (
     <View style={banner ? styles.banner : styles.plain}>
-      {banner && <View style={[styles.circle, styles.leftCircle]} />}
-      {banner && <View style={[styles.circle, styles.rightCircle]} />}
+      {banner && <Circles look={styles.circle} places={circles} />}
       <Row style={[column(width), styles.row, !phone && styles.roomy]}>
         {back && <IconButton icon="arrow-back" label={t('common.back')} variant={round} onPress={back} />}
         <Stack gap="none" grow style={back && styles.afterBack}>
@@ -82,15 +86,8 @@ export function PageHeader({
 
 const useStyles = themed(({ colors }) => ({
   plain: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  banner: { backgroundColor: colors.banner, overflow: 'hidden' },
-  circle: {
-    position: 'absolute',
-    borderRadius: radius.pill,
-    backgroundColor: colors.bannerVeil,
-    opacity: 0.6,
-  },
-  leftCircle: { width: 140, height: 140, left: -48, top: -76 },
-  rightCircle: { width: 200, height: 200, right: -56, bottom: -132 },
+  banner: { backgroundColor: colors.banner },
+  circle: { backgroundColor: colors.bannerVeil, opacity: 0.6 },
   row: { minHeight: 68, paddingVertical: space.md },
   roomy: { paddingVertical: space.lg },
   afterBack: { marginLeft: space.xs },
