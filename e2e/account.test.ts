@@ -171,4 +171,5 @@ test('an invited matchmaker gets the role and lands on the board', async ({ page
   await button(matchmaker, 'Accept invitation').click();
   await expect(matchmaker).toHaveURL(`/boards/${gala.id}`);
   await expect(button(matchmaker, 'Switch role: Matchmaker')).toBeVisible();
+  await expect(menuLink(matchmaker, 'Boards')).toHaveAttribute('aria-current', 'page');
 });

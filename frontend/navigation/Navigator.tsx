@@ -9,7 +9,7 @@ import { useReducedMotion, useTheme } from '@/components/theme';
 import { onAccountLeft, useAccount, useRole, useSession } from '@/store/session';
 
 import { needsAccount } from './access';
-import { currentHome, navigationRef, useWaitingLink } from './actions';
+import { currentHome, homeOf, navigationRef, useWaitingLink } from './actions';
 import { Gate } from './Gate';
 import { actionFor, linking, stateOf, tabsRoute, targetOf } from './linking';
 import { menuFor } from './menu';
@@ -44,9 +44,11 @@ function Framed({ state, children }: { state: NavigationState; children: ReactNo
   const role = useRole();
   const shown = state.routes.map(shownScreen);
   const { access, bare = false, parent } = screens[shown[state.index] ?? 'Events'];
+  // A screen that several roles share, such as the board, belongs under the Home of the active one.
+  const active = parent ?? (Array.isArray(access) && state.index > 0 ? homeOf(account, role) : shown[0]);
   return (
     <MenuContext value={menuFor(account, role)}>
-      <Frame active={parent ?? shown[0]} bare={bare || (!account && needsAccount(access))}>
+      <Frame active={active} bare={bare || (!account && needsAccount(access))}>
         {children}
       </Frame>
     </MenuContext>
