@@ -28,14 +28,6 @@ export async function addJobs(queue: JobQueue, db: Database, jobs: PgBoss.JobIns
   });
 }
 
-/** Puts jobs that were fetched but never tried back in their place in line. Unlike a failure, it uses up no retry. */
-export async function handBack(db: Database, lane: MailLane, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  await sql`
-    update pgboss.job set state = 'created', started_on = null
-    where name = ${lane} and id = any (${ids}::uuid[]) and state = 'active'`.execute(db);
-}
-
 export async function startJobQueue(db: Database, log: Logger): Promise<JobQueue> {
   const queue = new PgBoss({
     db: through(db),

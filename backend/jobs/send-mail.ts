@@ -2,7 +2,8 @@ import pLimit from 'p-limit';
 import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
-import { handBack, mailLanes, type MailLane } from '../database/job-queue';
+import { mailLanes, type MailLane } from '../database/job-queue';
+import { handBack } from '../database/job-table';
 import { unpackBundle } from '../mail/bundles';
 import { catalogue, type MailJob, type MailName } from '../mail/catalogue';
 import { layOut } from '../mail/layout';
@@ -26,7 +27,7 @@ async function writerFor(
   jobs: PgBoss.Job<MailJob>[],
 ): Promise<Writer<unknown>> {
   const kind = catalogue[name] as MailKind<unknown> | MassMailKind<unknown>;
-  if ('write' in kind) return (data) => kind.write(ctx, data);
+  if ('write' in kind) return { write: (data) => kind.write(ctx, data) };
   return kind.read(
     ctx,
     jobs.filter((job) => job.data.name === name).map((job) => job.data.data),
@@ -46,17 +47,23 @@ async function sendBatch(
   const sent: string[] = [];
   const untried: string[] = [];
   const endsAt = ctx.clock.now().getTime() + BATCH_MS;
+  const release = async ({ name, data }: MailJob): Promise<void> =>
+    (await writers[name]?.catch(() => undefined))?.release?.(data);
   await pLimit(AT_ONCE[lane]).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
-    if (stopping() || ctx.clock.now().getTime() > endsAt) return void untried.push(id);
+    if (stopping() || ctx.clock.now().getTime() > endsAt) {
+      untried.push(id);
+      return release(job);
+    }
     try {
-      const write = await (writers[job.name] ??= writerFor(ctx, job.name, jobs));
-      const letter = await write(job.data);
+      const writer = await (writers[job.name] ??= writerFor(ctx, job.name, jobs));
+      const letter = await writer.write(job.data);
       if (letter && 'putOffSeconds' in letter)
         await ctx.queue.send(lane, job, { startAfter: letter.putOffSeconds });
       else if (letter) await send(layOut(letter, ctx.settings));
       sent.push(id);
     } catch (err) {
       ctx.log.warn({ err, mail: job.name }, 'mail not sent, will retry');
+      await release(job);
       await ctx.queue.fail(lane, id);
     }
   });

@@ -31,11 +31,15 @@ export interface MailKind<Data> {
 }
 
 /** The mail goes back into the queue for so long. */
-export interface PutOff {
+interface PutOff {
   putOffSeconds: number;
 }
 
-export type Writer<Data> = (data: Data) => Promise<Letter | PutOff | null>;
+export interface Writer<Data> {
+  write(data: Data): Promise<Letter | PutOff | null>;
+  /** Gives back what was set aside for a mail that did not leave. */
+  release?(data: Data): Promise<void>;
+}
 
 /** For mail that leaves by the thousand: `read` loads at once what all jobs of this kind in a batch need. */
 export interface MassMailKind<Data> {

@@ -10,7 +10,7 @@ import type { MailLane } from '../database/job-queue';
 import type { OrderRow } from '../database/tables/sales';
 import { drawLogo, LOGO_BOX } from '../documents/logo';
 import { ordersById, viewOf } from '../services/orders/read-orders';
-import { trySpendEach, type Allowance } from '../services/throttle/spend';
+import { giveBack, trySpendEach, type Allowance } from '../services/throttle/spend';
 import { uploadPath } from '../services/uploads/store-upload';
 import { textsIn, type Translate } from '../support/texts';
 import type { Block, Letter, MassMailKind } from './letter';
@@ -95,22 +95,28 @@ export const orderMail = <Extra = object>({
       wanted.map(({ row }) => row),
       null,
     );
-    const waits =
-      lane === 'tickets'
-        ? await trySpendEach(
-            ctx,
-            wanted.map(({ row }) => allowanceOf(row.buyerEmail)),
-          )
-        : [];
+    const isLimited = lane === 'tickets';
+    const waits = isLimited
+      ? await trySpendEach(
+          ctx,
+          wanted.map(({ row }) => allowanceOf(row.buyerEmail)),
+        )
+      : [];
     const jobs = new Map(wanted.map(({ data, row }, index) => [data, { row, putOffSeconds: waits[index] }]));
     const logoOf = logoReader(ctx);
 
-    return async (data) => {
-      const { row, putOffSeconds } = jobs.get(data) ?? {};
-      if (!row) return null;
-      if (putOffSeconds) return { putOffSeconds };
-      const written = await words(deskFor(ctx, row, show(row), logoOf), data);
-      return written && { to: row.buyerEmail, language: row.language, ...written };
+    return {
+      async write(data) {
+        const { row, putOffSeconds } = jobs.get(data) ?? {};
+        if (!row) return null;
+        if (putOffSeconds) return { putOffSeconds };
+        const written = await words(deskFor(ctx, row, show(row), logoOf), data);
+        return written && { to: row.buyerEmail, language: row.language, ...written };
+      },
+      async release(data) {
+        const row = jobs.get(data)?.row;
+        if (row && isLimited) await giveBack(ctx, allowanceOf(row.buyerEmail));
+      },
     };
   },
 });

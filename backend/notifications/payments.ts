@@ -5,10 +5,10 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { announce } from '../database/signals';
 import type { OrderKind } from '../database/tables/messages';
-import { notify } from './notify';
+import { notify, type Notice } from './notify';
 
 /** What the order path already has in hand, so that the orders need no second read. */
-export interface OrderNews {
+export interface OrderNews extends Pick<Notice, 'onlyBy'> {
   id: string;
   number: string;
   eventId: string;
@@ -68,8 +68,9 @@ async function aboutOrders(tx: Context, kind: OrderKind, orders: OrderNews[]): P
   await notify(
     tx,
     'payment',
-    told.map(({ id, userId, number, cents, gala, currency }) => ({
+    told.map(({ id, userId, number, cents, gala, currency, onlyBy }) => ({
       userId,
+      onlyBy,
       message: { kind, gala, number, cents, currency },
       link: links.order(id),
     })),

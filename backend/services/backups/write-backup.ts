@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import { create } from 'tar';
 
 import type { Database } from '../../database/connect';
-import { queues } from '../../database/job-queue';
+import { openJobs } from '../../database/job-table';
 import { lastMigration } from '../../database/migrate';
 import { dumpTable, tableNames } from '../../database/table-dump';
 import type { StorageSettings } from '../../support/settings';
@@ -44,9 +44,6 @@ async function gather(tx: Database, settings: StorageSettings, folder: string): 
   const sequences = await sql<Manifest['sequences'][number]>`
     select sequencename as name, last_value as value from pg_sequences
     where schemaname = 'public' and last_value is not null`.execute(tx);
-  const jobs = await sql<Manifest['jobs'][number]>`
-    select name, data, start_after as "startAfter" from pgboss.job
-    where state < 'completed' and name = any(${[...queues]}) order by created_on`.execute(tx);
 
   const contents: Manifest = {
     format: 1,
@@ -54,7 +51,7 @@ async function gather(tx: Database, settings: StorageSettings, folder: string): 
     migration: await lastMigration(tx),
     tables,
     sequences: sequences.rows,
-    jobs: jobs.rows,
+    jobs: await openJobs(tx),
   };
   await writeFile(join(folder, 'manifest.json'), JSON.stringify(contents));
 }

@@ -8,16 +8,23 @@ import { amend, known, type Ledger } from './ledger';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
 import { bookRefund } from './refund-order';
 
-/** Frees the seats and refunds what is left, without a word to the buyer. */
-export function callOff(ledger: Ledger, order: OrderRow): void {
-  if (order.paidAt) bookRefund(ledger, order, revenueOf(order), 'all');
+/** Frees the seats, and answers what was left to refund. */
+function callOff(ledger: Ledger, order: OrderRow): number {
+  const cents = revenueOf(order);
+  if (order.paidAt) bookRefund(ledger, order, cents, 'all');
   amend(ledger, order, { status: 'cancelled' }, { step: 'cancelled' });
+  return cents;
+}
+
+/** The buyer is mailed about the gala, and not again about each order. */
+export function cancelWithGala(ledger: Ledger, order: OrderRow): void {
+  const cents = callOff(ledger, order);
+  if (cents > 0) ledger.news.refunded.push({ order, cents, onlyBy: 'push' });
 }
 
 function cancel(ledger: Ledger, order: OrderRow): void {
   if (isPast(known(ledger.galas, order.eventId), new Date(ledger.now))) throw conflict('cancel_too_late');
-  const cents = revenueOf(order);
-  callOff(ledger, order);
+  const cents = callOff(ledger, order);
   if (cents > 0) ledger.news.refunded.push({ order, cents });
   else ledger.news.cancelled.push(order);
 }

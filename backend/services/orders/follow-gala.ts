@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { rowsLike } from '../../database/rows';
 import type { GalaRow } from '../../database/tables/galas';
 import { queueMail } from '../../mail/queue-mail';
-import { callOff } from './cancel-orders';
+import { cancelWithGala } from './cancel-orders';
 import { amend } from './ledger';
 import { changeOrders, isPending } from './open-ledger';
 import { ordersOfGala } from './read-orders';
@@ -28,7 +28,7 @@ const oneOrderPerBuyer = (tx: Context, eventId: string): Promise<{ orderId: stri
 /** Call it under the gala's lock. */
 export async function cancelOrdersOf(tx: Context, eventId: string): Promise<void> {
   await queueMail(tx, 'galaCancelled', await oneOrderPerBuyer(tx, eventId));
-  await changeOrders(tx, await ordersOfGala(tx, eventId, openStatuses), isOpen, callOff);
+  await changeOrders(tx, await ordersOfGala(tx, eventId, openStatuses), isOpen, cancelWithGala);
 }
 
 async function recountDays({ db }: Context, { id, timeZone }: GalaRow): Promise<void> {

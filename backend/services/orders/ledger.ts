@@ -7,7 +7,7 @@ import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../d
 import { absent } from '../../support/refusal';
 
 /** A change in what was sold in one minute through one link code, or through none. */
-export interface Taking extends Pick<OrderRow, 'eventId' | 'fighterLinkId' | 'gymId'> {
+interface Taking extends Pick<OrderRow, 'eventId' | 'fighterLinkId' | 'gymId'> {
   minute: string;
   tickets: number;
   revenueCents: number;
@@ -35,7 +35,8 @@ export interface Ledger {
   keys: KeyRow[];
   /** What buyers must hear of. */
   news: Record<'due' | 'paid' | 'failed' | 'cancelled', OrderRow[]> & {
-    refunded: { order: OrderRow; cents: number }[];
+    /** Only by push when another mail tells of it. */
+    refunded: { order: OrderRow; cents: number; onlyBy?: 'push' }[];
   };
 }
 

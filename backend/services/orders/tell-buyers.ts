@@ -39,13 +39,13 @@ export async function notifyBuyers({ tx, news: { paid, failed, refunded } }: Led
 
   const toldOfRefund = await notifyOrdersRefunded(
     tx,
-    refunded.map(({ order, cents }) => newsOf(order, cents)),
+    refunded.map(({ order, cents, onlyBy }) => ({ ...newsOf(order, cents), onlyBy })),
   );
   await queueMail(
     tx,
     'orderRefunded',
     refunded
-      .filter(({ order }) => order.buyerEmail && !toldOfRefund.has(order.id))
+      .filter(({ order, onlyBy }) => order.buyerEmail && !onlyBy && !toldOfRefund.has(order.id))
       .map(({ order, cents }) => ({ orderId: order.id, cents })),
   );
 }

@@ -1,6 +1,8 @@
 import { rm } from 'node:fs/promises';
 import { basename } from 'node:path';
 
+import { subjects } from '@csm/contract/schemas/codes';
+import { addDays } from 'date-fns';
 import { sql } from 'kysely';
 import { toBuffer } from 'qrcode';
 import sharp from 'sharp';
@@ -9,7 +11,9 @@ import { describe, expect, it } from 'vitest';
 import { uploadPath } from '../../services/uploads/store-upload';
 import { makeAccount, newAddress } from '../support/accounts';
 import { ok, refusal } from '../support/client';
-import { promoterFields } from '../support/galas';
+import { eventually } from '../support/eventually';
+import { editGala, promoterFields } from '../support/galas';
+import { inboxOf, setSwitches } from '../support/notifications';
 import { openOrder, orderFields, paidOrder, placeOrder, withKey } from '../support/orders';
 import { useServer } from '../support/server';
 import { useShop } from '../support/shop';
@@ -79,6 +83,24 @@ describe('the ticket mail', () => {
     await server.mailSent();
     expect(new Set(ticketMails(buyerEmail).map(({ text }) => text)).size).toBe(12);
   });
+
+  it('leaves right after an outage, whose failed tries do not count against those ten', async () => {
+    await server.mailSent();
+    server.mail.state.refusing = true;
+    const { buyerEmail } = await shop.sell();
+    let tries = 0;
+    const retryNow = async () => {
+      const { rows } = await sql`
+        update pgboss.job set start_after = now() where state = 'retry' and start_after > now() returning id`.execute(
+        server.ctx.db,
+      );
+      tries += rows.length;
+    };
+    await eventually('twelve failed tries', () => retryNow().then(() => tries >= 12));
+    server.mail.state.refusing = false;
+    await eventually('the tickets', () => retryNow().then(() => ticketMails(buyerEmail).length));
+    expect(ticketMails(buyerEmail)).toHaveLength(1);
+  });
 });
 
 it('a guest whose paid order is cancelled hears that, and what they get back', async () => {
@@ -98,6 +120,34 @@ it('a buyer with an account hears of a refund once', async () => {
   await server.mailSent();
 
   expect(server.mail.to(buyer.email).filter(({ text }) => text?.includes('€12.34'))).toHaveLength(1);
+});
+
+it('a buyer with an account gets one mail about a cancelled gala, and a push about its refund', async () => {
+  const buyer = await makeAccount(server);
+  await paidOrder(buyer, shop.promoter, shop.gala, { buyerEmail: buyer.email });
+  await server.mailSent();
+  const before = server.mail.to(buyer.email).length;
+  await ok(shop.promoter.post(`/galas/${shop.gala.id}/cancel`));
+  await server.mailSent();
+
+  expect(server.mail.to(buyer.email).slice(before)).toMatchObject([
+    { subject: `${shop.gala.name} has been cancelled` },
+  ]);
+  expect((await inboxOf(buyer, 'payment')).at(-1).body).toMatch(/€60\.00.*refund|refund.*€60\.00/i);
+});
+
+it('payment instructions, tickets, a new date and a cancellation are mailed with every switch off', async () => {
+  const buyer = await makeAccount(server);
+  for (const subject of subjects) await setSwitches(buyer, subject, false, false);
+  const order = await placeOrder(buyer, shop.gala, { buyerEmail: buyer.email });
+  await server.mail.waitFor(buyer.email, /How to pay/);
+  await shop.pay(order, 6000);
+  await server.mail.waitFor(buyer.email, /Your tickets for/);
+  await ok(editGala(shop.promoter, shop.gala.id, { startsAt: addDays(shop.gala.startsAt, 1) }));
+  await server.mail.waitFor(buyer.email, /new date/);
+  await ok(shop.promoter.post(`/galas/${shop.gala.id}/cancel`));
+  await server.mail.waitFor(buyer.email, /has been cancelled/);
+  expect(await inboxOf(buyer)).toEqual([]);
 });
 
 describe('resending', () => {

@@ -1,0 +1,44 @@
+// What pg-boss has no call for, on the job table that its documentation describes.
+import { sql } from 'kysely';
+
+import type { Database } from './connect';
+import { queues, type MailLane } from './job-queue';
+
+/** Puts jobs that were fetched but never tried back in their place in line. Unlike a failure, it uses up no retry. */
+export async function handBack(db: Database, lane: MailLane, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await sql`
+    update pgboss.job set state = 'created', started_on = null
+    where name = ${lane} and id = any (${ids}::uuid[]) and state = 'active'`.execute(db);
+}
+
+type MailCount = Record<'waiting' | 'failed', number>;
+
+/**
+ * `failed` counts mail whose last try failed, whether or not it will be tried again. Mail that a recipient's hourly
+ * limit put off is not `waiting`; a notification that has yet to be sorted into push and mail is.
+ */
+export async function countMail(db: Database): Promise<MailCount | undefined> {
+  const { rows } = await sql<MailCount>`
+    select coalesce(sum(coalesce(jsonb_array_length(data -> 'items'), 1))
+             filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now())), 0)
+             + (select count(*) from outbox) as waiting,
+           count(*) filter (where state in ('retry', 'failed')) as failed
+    from pgboss.job`.execute(db);
+  return rows[0];
+}
+
+interface OpenJob {
+  name: (typeof queues)[number];
+  data: Record<string, unknown>;
+  startAfter: string;
+}
+
+export async function openJobs(db: Database): Promise<OpenJob[]> {
+  const { rows } = await sql<OpenJob>`
+    select name, data, start_after as "startAfter" from pgboss.job
+    where state < 'completed' and name = any(${[...queues]}) order by created_on`.execute(db);
+  return rows;
+}
+
+export const dropJobs = (db: Database): Promise<unknown> => sql`delete from pgboss.job`.execute(db);
