@@ -5,6 +5,9 @@ const shippedAsModules = [
   'country-to-currency',
   '@formatjs',
   '@shopify/flash-list',
+  'p-limit',
+  'yocto-queue',
+  'uuid',
 ].join('|');
 
 const project = (platform) => ({

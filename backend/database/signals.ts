@@ -9,7 +9,7 @@ import type { Engine } from './engine';
  * `figures`: ids of galas whose ticket boxes changed. `outbox`: subjects with messages to deliver. `inbox`: ids of users
  * with a new notification. `read`: ids of users who read one. `sessions`: ids of sessions that ended.
  */
-export type Topic = 'figures' | 'outbox' | 'inbox' | 'read' | 'sessions';
+type Topic = 'figures' | 'outbox' | 'inbox' | 'read' | 'sessions';
 
 /**
  * Hears what any process announced. Two stay within this one: `resumed` follows a lost connection, when anything may

@@ -1,5 +1,6 @@
 import { formatMoney, inMajorUnits } from '@csm/contract/rules/money';
-import { sum, sumOf } from '@csm/contract/rules/split';
+import { totalOf } from '@csm/contract/rules/order-money';
+import { sumOf } from '@csm/contract/rules/split';
 import { vatIn } from '@csm/contract/rules/vat';
 import type { Language } from '@csm/contract/schemas/codes';
 
@@ -119,7 +120,7 @@ export function writeInvoice(invoice: Invoice, language: Language): Bytes {
   const t = textsIn(language);
   const { lines, gala, paidAt } = invoice.facts;
   const { currency } = gala;
-  const totalCents = sum(lines.map(({ qty, priceCents }) => qty * priceCents));
+  const totalCents = totalOf(lines);
   const columns = [
     { title: t('documents.column.ticketType'), share: 5 },
     { title: t('documents.column.quantity'), share: 1.5, digits: 0 },

@@ -8,7 +8,7 @@ const HEARTBEAT_MS = 10_000;
 /** The listener then reconnects, and so shows that its token is still good. */
 const LIFETIME_MS = 30 * 60_000;
 
-export interface EventStream extends Outlet {
+interface EventStream extends Outlet {
   /** For a snapshot: while the listener is behind, only the newest one is kept for it. */
   sendLatest(frame: string | Buffer): void;
 }

@@ -12,6 +12,3 @@ export const fightersAndManagers = (fighterIds: string, gymIds: string): RawBuil
     union all
     select user_id, 'gym_manager' from gym_managers where gym_id in (${sql.raw(gymIds)}) and state = 'accepted'
   ) everyone group by user_id)`;
-
-export const nameOf = (fighter: string): RawBuilder<string> =>
-  sql`${sql.ref(`${fighter}.first_name`)} || ' ' || ${sql.ref(`${fighter}.last_name`)}`;

@@ -3,8 +3,9 @@ import type { Subject } from '@csm/contract/schemas/codes';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
+import { nameOf } from '../database/full-name';
 import type { BoutKind, GalaFacts } from '../database/tables/messages';
-import { fightersAndManagers, nameOf, type Hearer } from './audience';
+import { fightersAndManagers, type Hearer } from './audience';
 import { notify } from './notify';
 
 interface BoutHearer extends Hearer, GalaFacts {

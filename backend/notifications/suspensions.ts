@@ -3,7 +3,8 @@ import { links } from '@csm/contract/rules/links';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import { fightersAndManagers, nameOf, type Hearer } from './audience';
+import { nameOf } from '../database/full-name';
+import { fightersAndManagers, type Hearer } from './audience';
 import { notify, type Notice } from './notify';
 
 interface BanHearer extends Hearer {

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 export type Stop = () => Promise<void>;
 
 /** `wake` skips the pause. However often it is called during one turn, one more follows. */
-export type Repeating = Stop & { wake(): void };
+type Repeating = Stop & { wake(): void };
 
 /** Runs `work` now and again after each pause, never overlapping. A failure is logged and the next turn still comes. */
 export function repeat(log: Logger, pauseMs: number, work: () => Promise<unknown>): Repeating {

@@ -27,7 +27,7 @@ export interface Settings extends StorageSettings {
   logLevel: string;
 }
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const wholeUpTo = (max: number): z.ZodType<number> =>
   z.string().regex(/^\d+$/).transform(Number).pipe(z.int().max(max));

@@ -7,7 +7,7 @@ import type { TextKey, TextValues } from '@csm/contract/locales/text-key';
 import type { Language } from '@csm/contract/schemas/codes';
 import { createInstance } from 'i18next';
 
-export type ServerText = TextKey<typeof en>;
+type ServerText = TextKey<typeof en>;
 export type Translate = (key: ServerText, values?: TextValues) => string;
 
 const i18n = createInstance();

@@ -4,7 +4,7 @@ import type fields from './en/fields.json';
 
 export type FieldText = keyof typeof fields;
 
-export interface FieldFault {
+interface FieldFault {
   key: `fields.${FieldText}`;
   values?: Record<string, string | number>;
 }

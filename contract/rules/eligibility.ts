@@ -12,7 +12,7 @@ export interface Papers {
   bans: BanPeriod[];
 }
 
-export interface Eligibility {
+interface Eligibility {
   /** The gravest reason, or null for a fighter who may fight. */
   blockedBy: BlockReason | null;
   /** A warning: the licence holds today but not on the gala's day. */

@@ -4,10 +4,8 @@ export const links = {
   reset: (token: string): string => `/reset#${token}`,
   forgotPassword: (): string => '/forgot-password',
   invite: (token: string): string => `/invite#${token}`,
-  settings: (): string => '/settings',
   inbox: (): string => '/inbox',
   notificationSettings: (): string => '/settings/notifications',
-  event: (eventId: string): string => `/events/${eventId}`,
   fighterLink: (eventId: string, code: string): string => `/events/${eventId}?code=${code}`,
   order: (orderId: string, secret?: string): string => `/orders/${orderId}${secret ? `#${secret}` : ''}`,
   bout: (matchId: string, role: 'fighter' | 'gym_manager'): string =>

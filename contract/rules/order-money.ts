@@ -19,6 +19,9 @@ export const isOpen = ({ status }: Pick<Balance, 'status'>): boolean =>
 
 export const seatsOf = (lines: { qty: number }[]): number => sum(lines.map((line) => line.qty));
 
+export const totalOf = (lines: { qty: number; priceCents: number }[]): number =>
+  sum(lines.map((line) => line.qty * line.priceCents));
+
 /** What the promoter has in hand for this order. */
 export const inHand = (order: Balance): number => order.receivedCents - order.repaidCents;
 

@@ -21,7 +21,7 @@ const stock = z.object({
 });
 export type Stock = z.infer<typeof stock>;
 
-export const ticketBox = stock.extend({
+const ticketBox = stock.extend({
   ticketTypeId: id,
   name: z.string(),
   priceCents: z.int(),
@@ -30,7 +30,7 @@ export const ticketBox = stock.extend({
 });
 export type TicketBox = z.infer<typeof ticketBox>;
 
-export const latestOrder = z.object({
+const latestOrder = z.object({
   id,
   number: z.string(),
   buyerName: z.string(),

@@ -35,7 +35,7 @@ export const eventSummary = eventFacts.extend({
 });
 export type EventSummary = z.infer<typeof eventSummary>;
 
-export const shopTicketType = z.object({
+const shopTicketType = z.object({
   id,
   name: z.string(),
   priceCents: z.int(),

@@ -17,7 +17,7 @@ const letters = (count: number): z.ZodString =>
     .min(1)
     .regex(new RegExp(`^[A-Z]{${count}}$`));
 
-export const ticketTypeInput = z.object({
+const ticketTypeInput = z.object({
   id: id.optional(),
   name: line(60),
   priceCents: cents.max(100_000_000),

@@ -7,7 +7,7 @@ import { eventFacts } from './events';
 import { weightKg } from './weight';
 import { entrant } from './registrations';
 
-export const MAX_ROUNDS = 12;
+const MAX_ROUNDS = 12;
 
 export const matchTerms = z
   .object({

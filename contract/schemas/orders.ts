@@ -31,13 +31,13 @@ export const MAX_PER_TYPE_AT_BOX_OFFICE = 100;
 const MAX_SEATS = MAX_TICKET_TYPES * MAX_PER_TYPE;
 export const MAX_SELECTED_ORDERS = 500;
 
-export const paymentMethods = ['transfer', 'cash', 'card', 'complimentary', 'simulated'] as const;
+const paymentMethods = ['transfer', 'cash', 'card', 'complimentary', 'simulated'] as const;
 export type MeansOfPayment = (typeof paymentMethods)[number];
 
-export const failureReasons = ['expired', 'declined'] as const;
+const failureReasons = ['expired', 'declined'] as const;
 export type FailureReason = (typeof failureReasons)[number];
 
-export const orderSteps = [
+const orderSteps = [
   'placed',
   'payment',
   'paid',
@@ -127,7 +127,7 @@ export const orderNumberParams = z.object({ id, number: line(40).overwrite(foldC
 export const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });
 export const secretHeader = z.object({ 'order-secret': z.string().optional() });
 
-export const orderLine = z.object({ ticketTypeId: id, name: z.string(), qty: z.int(), priceCents: z.int() });
+const orderLine = z.object({ ticketTypeId: id, name: z.string(), qty: z.int(), priceCents: z.int() });
 export type OrderLine = z.infer<typeof orderLine>;
 
 export const ticket = z.object({
@@ -144,7 +144,7 @@ export const ticket = z.object({
 });
 export type Ticket = z.infer<typeof ticket>;
 
-export const paymentInstructions = z.object({
+const paymentInstructions = z.object({
   iban: z.string(),
   accountHolder: z.string(),
   reference: z.string(),
@@ -212,7 +212,7 @@ export type Order = z.infer<typeof order>;
 export const placedOrder = order.extend({ secret: z.string() });
 export type PlacedOrder = z.infer<typeof placedOrder>;
 
-export const orderStep = z.object({ step: z.enum(orderSteps), at: instant, amountCents: z.int().optional() });
+const orderStep = z.object({ step: z.enum(orderSteps), at: instant, amountCents: z.int().optional() });
 export type OrderStep = z.infer<typeof orderStep>;
 
 export const promoterOrder = order.extend({

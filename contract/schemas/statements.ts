@@ -13,7 +13,7 @@ export const importOutcome = z.object({
 });
 export type ImportOutcome = z.infer<typeof importOutcome>;
 
-export const reviewReasons = [
+const reviewReasons = [
   'no_reference',
   'several_orders',
   'other_currency',

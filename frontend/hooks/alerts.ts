@@ -19,7 +19,8 @@ import { readComingReminders } from '@/services/notifications';
 import { useAccount, useSession } from '@/store/session';
 
 import { openMessage, refreshInbox, useUnread } from './inbox';
-import { remindersKey, usePermission } from './notification-prefs';
+import { usePermission } from './notification-permission';
+import { remindersKey } from './notification-prefs';
 
 const remindersFreshMs = 15 * 60_000;
 

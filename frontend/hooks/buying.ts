@@ -1,4 +1,5 @@
 import { finishesAt } from '@csm/contract/rules/gala-phase';
+import { isOpen } from '@csm/contract/rules/order-money';
 import type { Page } from '@csm/contract/schemas/common';
 import type { Order, OrderInput } from '@csm/contract/schemas/orders';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -20,8 +21,7 @@ export const pollDelay = (answers: number): number => Math.min(1000 * 1.4 ** ans
 
 const isAhead = ({ event }: Order): boolean => finishesAt(event) > new Date();
 
-const stillMatters = (order: Order): boolean =>
-  isAhead(order) && ['pending', 'paid', 'partially_refunded'].includes(order.status);
+const stillMatters = (order: Order): boolean => isAhead(order) && isOpen(order);
 
 /** Call before asking the server, so that an answer which arrives after a sign-out is not kept. */
 function keeper(): (order: Order, secret?: string, code?: string) => Promise<void> {

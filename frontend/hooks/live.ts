@@ -2,7 +2,7 @@ import { useLiveFeed } from '@/lib/live-feed';
 
 import { useOnline } from './useOnline';
 
-export type LiveStatus = 'live' | 'reconnecting' | 'offline';
+type LiveStatus = 'live' | 'reconnecting' | 'offline';
 
 /** A stream that opens but stays silent is `reconnecting`, so poll whenever this is not `live`. */
 export function useLiveStatus(): LiveStatus {

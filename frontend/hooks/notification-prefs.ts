@@ -5,15 +5,12 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { toast } from '@/components/shared/toast';
 import { i18n } from '@/lib/i18n';
 import { pushChannel } from '@/lib/push/chosen-channel';
-import { readPermission, type Permission } from '@/lib/push/permission';
-import { systemAlerts } from '@/lib/push/system-alerts';
 import { queryClient } from '@/lib/query-cache';
 import { readPrefs, sendTest } from '@/services/notifications';
 
 import { useWrite, type Write } from './useWrite';
 
 const prefsKey = ['notification-prefs'] as const;
-const permissionKey = ['notification-permission'] as const;
 export const remindersKey = ['reminders'] as const;
 
 export const usePrefs = (): UseQueryResult<NotificationPref[]> =>
@@ -54,19 +51,3 @@ export const useSendTest = (): Write<Subject, Switches> =>
       push ||
       toast(email ? i18n.t('inbox.test.mailed') : { tone: 'warning', message: i18n.t('inbox.test.nothing') }),
   });
-
-/** Read again on every return to the app, which is how a change in the system's settings is noticed. */
-export const usePermission = (): Permission | undefined =>
-  useQuery({
-    queryKey: permissionKey,
-    queryFn: readPermission,
-    networkMode: 'always',
-    meta: { stored: false },
-  }).data;
-
-export async function askPermission(): Promise<void> {
-  await pushChannel.register();
-  await queryClient.invalidateQueries({ queryKey: permissionKey });
-}
-
-export const { openSettings: openSystemSettings } = systemAlerts;

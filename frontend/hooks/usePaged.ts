@@ -11,7 +11,6 @@ import { useEffect } from 'react';
 export type Paged<Item, Reply = Page<Item>> = UseInfiniteQueryResult<InfiniteData<Reply>> & { items: Item[] };
 
 interface Options {
-  enabled?: boolean;
   refetchInterval?: number;
   /** Leaves the previous list on screen while the one for a new key loads, as a search does. */
   keepPrevious?: boolean;

@@ -66,8 +66,8 @@ test('a download that breaks off means offline', async () => {
 
 test("an upload's body is the file itself", async () => {
   mockDisk.set('file:///song.mp3', 'walk-out');
-  server.on('PUT /song', {});
-  await upload('PUT', '/song', { uri: 'file:///song.mp3', type: 'audio/mpeg' });
+  server.on('POST /song', {});
+  await upload('/song', { uri: 'file:///song.mp3', type: 'audio/mpeg' });
   expect(server.calls[0].headers['Content-Type']).toBe('audio/mpeg');
   expect(server.calls[0].body.byteLength).toBe(8);
 });

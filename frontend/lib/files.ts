@@ -5,13 +5,9 @@ import { send } from './http';
 const timeout = 10 * 60 * 1000;
 
 /** Sends a picked file as the raw body of a call. */
-export async function upload<Reply = void>(
-  method: 'POST' | 'PUT',
-  url: string,
-  file: { uri: string; type: string },
-): Promise<Reply> {
+export async function upload<Reply = void>(url: string, file: { uri: string; type: string }): Promise<Reply> {
   const data = await deviceFiles.read(file.uri);
-  return send({ method, url, data, timeout, headers: { 'Content-Type': file.type } });
+  return send({ method: 'POST', url, data, timeout, headers: { 'Content-Type': file.type } });
 }
 
 type Headers = Record<string, string | undefined>;

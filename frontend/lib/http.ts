@@ -45,7 +45,6 @@ interface Options {
   /** The query string. Undefined values are left out. */
   params?: object;
   headers?: Record<string, string | undefined>;
-  signal?: AbortSignal;
   /** Adds an `Idempotency-Key`, so that a retry after a time-out counts once. */
   once?: boolean;
 }

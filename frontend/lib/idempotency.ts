@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 
 import { ApiError } from './api-error';
 import { newUuid } from './uuid';
@@ -12,18 +13,16 @@ interface Unanswered {
   at: number;
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Changes run one after another, so that a double tap finds the key of the first tap. */
 function change(edit: (calls: Unanswered[]) => Unanswered[]): Promise<Unanswered[]> {
-  const changed = lastChange.then(async () => {
+  return inTurn(async () => {
     const stored = JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '[]') as Unanswered[];
     const calls = edit(stored.filter(({ at }) => Date.now() - at < keptByServerMs));
     await AsyncStorage.setItem(storageKey, JSON.stringify(calls));
     return calls;
   });
-  lastChange = changed.catch(() => undefined);
-  return changed;
 }
 
 /** Sends a call with the same key until the server has answered it, also after a restart. */

@@ -32,7 +32,7 @@ export const queryClient = new QueryClient({
 });
 
 /** The most recently read records that fit, each as a plain success. */
-export function packCache({ clientState, ...rest }: PersistedClient): string {
+function packCache({ clientState, ...rest }: PersistedClient): string {
   let room = storedCharacters;
   const queries = clientState.queries
     .map((query) => ({

@@ -16,7 +16,7 @@ const homes = {
   matchmaker: 'Boards',
 } as const;
 
-export type HomeName = (typeof homes)[Role] | 'Home' | 'Events';
+type HomeName = (typeof homes)[Role] | 'Home' | 'Events';
 
 export const homeOf = (account: Account | null, role: Role | null): HomeName =>
   account ? (role ? homes[role] : 'Home') : 'Events';

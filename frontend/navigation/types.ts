@@ -40,7 +40,7 @@ declare global {
 /** `guest` screens make way once someone is signed in. A list of roles admits each of them. */
 export type Access = 'public' | 'guest' | 'account' | 'operator' | readonly Role[];
 
-export interface ScreenRow<Name extends ScreenName> {
+interface ScreenRow<Name extends ScreenName> {
   path: string;
   component: ComponentType<ScreenProps<Name>>;
   access: Access;

@@ -11,8 +11,7 @@ export const readFighter = (): Promise<FighterProfile | null> => api.get('/fight
 
 export const saveFighter = (input: FighterInput): Promise<FighterProfile> => api.put('/fighter', input);
 
-export const uploadPhoto = (file: PickedFile): Promise<StoredPicture> =>
-  upload('POST', '/fighter/photos', file);
+export const uploadPhoto = (file: PickedFile): Promise<StoredPicture> => upload('/fighter/photos', file);
 
 export const readPassport = (): Promise<PassportStatus> => api.get('/fighter/passport');
 

@@ -30,7 +30,7 @@ export const certifyGym = (id: string, certifiedUntil: string | null): Promise<G
 export const readRegistryStatus = (): Promise<RegistryStatus> => api.get('/operator/registry');
 
 export const importRegistry = (kind: RegistryKind, { uri }: PickedFile): Promise<RegistryImport> =>
-  upload('POST', `/operator/registry/${kind}`, { uri, type: 'text/csv' });
+  upload(`/operator/registry/${kind}`, { uri, type: 'text/csv' });
 
 const passportPath = (licenceNumber: string): string =>
   `/operator/passports/${encodeURIComponent(licenceNumber)}`;

@@ -25,7 +25,7 @@ export const actOnRegistration = (id: string, action: RegistrationAction): Promi
   api.post(`/registrations/${id}/${action}`);
 
 export const uploadSong = (id: string, file: PickedFile): Promise<Registration> =>
-  upload('POST', `/registrations/${id}/song`, file);
+  upload(`/registrations/${id}/song`, file);
 
 export const removeSong = (id: string): Promise<Registration> => api.delete(`/registrations/${id}/song`);
 

@@ -5,7 +5,7 @@ import { upload } from '@/lib/files';
 import { api } from '@/lib/http';
 
 export const uploadStatement = (uri: string): Promise<ImportOutcome> =>
-  upload('POST', '/promoter/statements', { uri, type: 'application/xml' });
+  upload('/promoter/statements', { uri, type: 'application/xml' });
 
 export const readOpenCredits = (cursor?: string): Promise<Page<BankCredit>> =>
   api.get('/promoter/credits', { params: { cursor } });

@@ -3,4 +3,4 @@ import type { StoredPicture } from '@csm/contract/schemas/uploads';
 import { upload } from '@/lib/files';
 import type { PickedFile } from '@/lib/pick-file';
 
-export const uploadPicture = (file: PickedFile): Promise<StoredPicture> => upload('POST', '/pictures', file);
+export const uploadPicture = (file: PickedFile): Promise<StoredPicture> => upload('/pictures', file);

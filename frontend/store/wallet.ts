@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { onAccountLeft } from './session';
 
-export interface KeptOrder {
+interface KeptOrder {
   order: Order;
   secret?: string;
   /** The fighter's code that it was placed with, for ordering again. */

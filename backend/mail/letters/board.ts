@@ -1,6 +1,6 @@
 import { links } from '@csm/contract/rules/links';
-import { sql } from 'kysely';
 
+import { nameOf } from '../../database/full-name';
 import { textsIn } from '../../support/texts';
 import type { Letter, MailKind } from '../letter';
 
@@ -15,7 +15,7 @@ const fighterBlocked: MailKind<{ matchId: string; registrationId: string }> = {
       .innerJoin('promoters', 'promoters.id', 'events.promoterId')
       .innerJoin('users', 'users.id', 'promoters.userId')
       .select(['email', 'language', 'eventId', 'events.name as gala'])
-      .select(sql<string>`first_name || ' ' || last_name`.as('name'))
+      .select(nameOf('fighters').as('name'))
       .where('registrations.id', '=', registrationId)
       .where('matchId', '=', matchId)
       .executeTakeFirst();

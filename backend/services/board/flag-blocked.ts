@@ -1,9 +1,9 @@
-import { RUNNING_HOURS } from '@csm/contract/rules/gala-phase';
-import { subHours } from 'date-fns/subHours';
+import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
 import { sql } from 'kysely';
 
 import { atomically, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
+import { trySpendEach } from '../throttle/spend';
 import { galasOf, readEntrants, withIds } from './read-entrants';
 
 /**
@@ -18,7 +18,7 @@ export const flagBlockedFighters = (ctx: Context, fighterIds?: string[]): Promis
       .select(['registrations.id', 'eventId'])
       .where('matchId', 'is not', null)
       .where('events.status', '=', 'published')
-      .where('startsAt', '>', subHours(tx.clock.now(), RUNNING_HOURS).toISOString())
+      .where('startsAt', '>', lastFinishedStart(tx.clock.now()))
       .$if(fighterIds !== undefined, (query) =>
         query.where('fighterId', '=', sql<string>`any(${fighterIds})`),
       )
@@ -46,5 +46,14 @@ export const flagBlockedFighters = (ctx: Context, fighterIds?: string[]): Promis
       .onConflict((told) => told.doNothing())
       .returning(['matchId', 'registrationId'])
       .execute();
-    await queueMail(tx, 'fighterBlocked', news);
+    // A fighter can block and clear themselves at will, by changing their licence number.
+    const waits = await trySpendEach(
+      tx,
+      news.map(({ registrationId }) => ({ key: `blocked ${registrationId}`, limit: 3, perSeconds: 86_400 })),
+    );
+    await queueMail(
+      tx,
+      'fighterBlocked',
+      news.filter((_, index) => waits[index] === 0),
+    );
   });

@@ -9,6 +9,7 @@ import { subDays } from 'date-fns/subDays';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Context } from '../../context';
+import { nameOf } from '../../database/full-name';
 import type { GalaRow } from '../../database/tables/galas';
 import { openBans } from '../fighters/papers';
 
@@ -41,10 +42,7 @@ const entrantRows = (ctx: Context, chosen: Expression<SqlBool>, bansSince: strin
           .selectFrom('fighters')
           .leftJoin('passports', 'passports.licenceNumber', 'fighters.passport')
           .select(['fighters.gender', 'fighters.birthDate', 'licenceValidUntil', 'medicalStatus'])
-          .select([
-            sql<string>`fighters.first_name || ' ' || fighters.last_name`.as('name'),
-            openBans(bansSince).as('bans'),
-          ])
+          .select([nameOf('fighters').as('name'), openBans(bansSince).as('bans')])
           .whereRef('fighters.id', '=', 'registrations.fighterId')
           // Makes the planner look each person up, where it would read every fighter and passport there is.
           .offset(0)

@@ -24,7 +24,7 @@ interface Watched {
   ticking?: Promise<void>;
 }
 
-export interface BoxFeed {
+interface BoxFeed {
   /** Sends the gala's snapshot now and after each change, until `until` aborts. */
   watch(eventId: string, listener: Listener, until: AbortSignal): void;
   stop: Stop;

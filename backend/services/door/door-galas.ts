@@ -1,7 +1,6 @@
-import { RUNNING_HOURS } from '@csm/contract/rules/gala-phase';
+import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
 import type { Page, PageQuery } from '@csm/contract/schemas/common';
 import type { EventFacts } from '@csm/contract/schemas/events';
-import { subHours } from 'date-fns/subHours';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
@@ -19,7 +18,7 @@ export async function listDoorGalas(
     .selectAll()
     .where('promoterId', '=', promoterId)
     .where('status', '=', 'published')
-    .where('startsAt', '>', subHours(now, RUNNING_HOURS).toISOString());
+    .where('startsAt', '>', lastFinishedStart(now));
   const { items, next } = await readPage(open, { by: ['startsAt', 'id'] }, page);
   return { items: items.map((gala) => factsOf(gala, now)), next };
 }

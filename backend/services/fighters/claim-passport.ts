@@ -4,7 +4,7 @@ import { conflict, invalid } from '../../support/refusal';
 import { sameProof } from '../registry/proof';
 import { membershipOf, putOnRoster } from '../roster/membership';
 
-export type Claim = Pick<FighterRow, 'namedLicence' | 'lastName' | 'birthDate'>;
+type Claim = Pick<FighterRow, 'namedLicence' | 'lastName' | 'birthDate'>;
 
 export const sameClaim = (one: Claim, other: Claim | undefined): boolean =>
   one.namedLicence === other?.namedLicence && sameProof(one, other);

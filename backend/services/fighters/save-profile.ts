@@ -9,7 +9,7 @@ import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { flagBlockedFighters } from '../board/flag-blocked';
 import { chooseGym } from '../roster/choose-gym';
-import { countGuess } from '../registry/proof';
+import { countGuess } from '../registry/count-guess';
 import { holdRegistry } from '../registry/registry-lock';
 import { discardUploads } from '../uploads/discard-uploads';
 import { claimPassport, mergeInto, sameClaim } from './claim-passport';

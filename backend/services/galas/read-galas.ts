@@ -1,8 +1,7 @@
-import { RUNNING_HOURS } from '@csm/contract/rules/gala-phase';
+import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
 import type { Page } from '@csm/contract/schemas/common';
 import type { EventFacts } from '@csm/contract/schemas/events';
 import type { Gala, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
-import { subHours } from 'date-fns/subHours';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../../context';
@@ -27,7 +26,7 @@ export async function pageOfGalas<DB, From extends keyof DB, Row extends GalaRow
   { when, ...page }: GalasQuery,
 ): Promise<Page<Row & EventFacts>> {
   const now = ctx.clock.now();
-  const running = sql<boolean>`events.starts_at > ${subHours(now, RUNNING_HOURS)}`;
+  const running = sql<boolean>`events.starts_at > ${lastFinishedStart(now)}`;
   const { items, next } = await readPage(
     when ? galas.where(when === 'coming' ? running : sql<boolean>`not ${running}`) : galas,
     { by: ['events.startsAt', 'events.id'], direction: when === 'coming' ? 'asc' : 'desc' },

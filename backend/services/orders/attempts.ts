@@ -11,7 +11,7 @@ import type { Ledger } from './ledger';
 /** A call that came with an `Idempotency-Key`. */
 export type Attempt = Pick<KeyRow, 'key' | 'fingerprint'>;
 
-export type EarlierAttempts = Map<string, Pick<KeyRow, 'fingerprint' | 'orderId'>>;
+type EarlierAttempts = Map<string, Pick<KeyRow, 'fingerprint' | 'orderId'>>;
 
 export const attemptOf = (scope: string, key: string, input: unknown): Attempt => ({
   key: digestOf(`${scope} ${key}`),

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fold } from '@csm/contract/rules/folding';
 import { ORDER_NUMBER_LENGTH } from '@csm/contract/rules/order-codes';
-import { seatsOf } from '@csm/contract/rules/order-money';
-import { sum } from '@csm/contract/rules/split';
+import { seatsOf, totalOf } from '@csm/contract/rules/order-money';
 import type { OrderInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
@@ -47,8 +46,6 @@ export const priceLines = (
     if (qty > remaining) throw conflict('sold_out', { values: { name, remaining } });
     return { ticketTypeId, name, qty, priceCents, voided: 0, refundedCents: 0 };
   });
-
-export const totalOf = (lines: StoredLine[]): number => sum(lines.map((line) => line.qty * line.priceCents));
 
 /** The leading space lets a search ask for the start of any word. */
 export const searchTextOf = (order: Pick<OrderRow, 'number' | 'buyerName' | 'buyerEmail'>): string =>

@@ -1,6 +1,6 @@
 import { isShopOpen } from '@csm/contract/rules/gala-phase';
 import { deadlinesFor } from '@csm/contract/rules/order-deadlines';
-import { seatsOf } from '@csm/contract/rules/order-money';
+import { seatsOf, totalOf } from '@csm/contract/rules/order-money';
 import type { Language } from '@csm/contract/schemas/codes';
 import type { OrderInput, PlacedOrder } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
@@ -14,7 +14,7 @@ import { shopfrontColumns, type Shopfront } from '../promoters/shopfront';
 import { earlierAttempts, remember, repeatedOrder, type Attempt } from './attempts';
 import { issueTickets } from './issue-tickets';
 import { known, type Ledger } from './ledger';
-import { linkCredits, openOrder, priceLines, totalOf } from './new-order';
+import { linkCredits, openOrder, priceLines } from './new-order';
 import { inLedger } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';

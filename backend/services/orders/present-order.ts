@@ -46,7 +46,7 @@ const ticketsIn = ({ lines }: OrderRow, tickets: TicketRow[]): Ticket[] =>
       .map((ticket) => ({ ...ticket, typeName: name, priceCents })),
   );
 
-export type Presenter = (order: OrderRow, tickets: TicketRow[], viewer: Viewer) => Order;
+type Presenter = (order: OrderRow, tickets: TicketRow[], viewer: Viewer) => Order;
 
 /** Shows the orders of one gala. Converting a time to the venue's is dear, so they share that work. */
 export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller: Shopfront): Presenter {

@@ -1,8 +1,7 @@
-import { fold, foldCode } from '@csm/contract/rules/folding';
 import { orderNumberIn } from '@csm/contract/rules/order-codes';
 import type { Page } from '@csm/contract/schemas/common';
 import type { OrdersQuery, OrderSummary, OwedOrder, OwedQuery } from '@csm/contract/schemas/orders';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
@@ -12,31 +11,9 @@ import { absent } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { orderFactsOf } from './present-order';
 import { NEWEST_FIRST } from './read-orders';
+import { searchConditions } from './search-words';
 
 const NOTHING = { items: [], next: null };
-
-/** The index needs three characters in a row. With the space before it, a shorter word finds the start of one. */
-const patternFor = (word: string): string =>
-  `%${word.length < 3 ? ' ' : ''}${word.replace(/[\\%_]/g, '\\$&')}%`;
-
-/**
- * The index reads a list of orders for every three characters in a row, and thousands of buyers share a mail domain or
- * the end of a name. So it is asked only for the start of those, and the orders that it finds are checked for the rest.
- */
-function holds(word: string): RawBuilder<boolean> {
-  const start = /^[^@]{3,}@|^\p{L}{6}(?=\p{L}+$)/u.exec(word)?.[0];
-  return start
-    ? sql`search like ${patternFor(start)} and strpos(search, ${word}) <> 0`
-    : sql`search like ${patternFor(word)}`;
-}
-
-function wordsIn(q: string): string[] {
-  const code = foldCode(q);
-  const number = orderNumberIn(code);
-  return fold(number === code ? q.replace(/^#/, '') : number)
-    .split(' ')
-    .filter(Boolean);
-}
 
 /** Null for an account that has no promoter profile yet. */
 async function ordersSoldBy(ctx: Context, actor: Actor, eventId: string | undefined) {
@@ -67,8 +44,8 @@ export async function searchOrders(
 ): Promise<Page<OrderSummary>> {
   const sold = await ordersSoldBy(ctx, actor, eventId);
   if (!sold) return NOTHING;
-  const matching = wordsIn(q).reduce(
-    (query, word) => query.where(holds(word)),
+  const matching = searchConditions(q).reduce(
+    (query, condition) => query.where(condition),
     status ? sold.query.where('orders.status', '=', status) : sold.query,
   );
   const { items, next } = await readPage(matching, NEWEST_FIRST, page);

@@ -1,6 +1,5 @@
-import { RUNNING_HOURS } from '@csm/contract/rules/gala-phase';
+import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
 import { openStatuses } from '@csm/contract/rules/order-money';
-import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
@@ -16,7 +15,7 @@ export async function mustHaveSettledSales({ db, clock }: Context, promoterId: s
   const paid = await orders
     .innerJoin('events', 'events.id', 'orders.eventId')
     .select('events.name')
-    .where('startsAt', '>', subHours(clock.now(), RUNNING_HOURS).toISOString())
+    .where('startsAt', '>', lastFinishedStart(clock.now()))
     .where('orders.status', 'in', openStatuses)
     .where((eb) => eb('paidAt', 'is not', null).or('receivedCents', '>', 0))
     .executeTakeFirst();

@@ -20,7 +20,7 @@ const LENIENT: Options = {
   max_record_size: 64 * 1024,
 };
 
-export interface SheetRow {
+interface SheetRow {
   /** As a spreadsheet numbers it. */
   row: number;
   /** Trimmed, in the order of the wanted columns. */

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { notifyBansChanged } from '../../notifications/suspensions';
 import { absent } from '../../support/refusal';
-import { linkWaitingProfiles } from './proof';
+import { linkWaitingProfiles } from './link-profiles';
 import { changeRegistry } from './registry-lock';
 import { upsertRows } from './upsert-rows';
 

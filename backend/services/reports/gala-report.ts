@@ -3,10 +3,10 @@ import { sumOf } from '@csm/contract/rules/split';
 import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import type { GalaReport } from '@csm/contract/schemas/reports';
 import { min } from 'date-fns/min';
-import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
+import { nameOf } from '../../database/full-name';
 import { absent } from '../../support/refusal';
 import { factsOf } from '../galas/event-facts';
 import { summedTakings } from './summed-takings';
@@ -48,7 +48,7 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
         linked
           .innerJoin('registrations', 'registrations.id', 'fighterLinkId')
           .leftJoin('fighters', 'fighters.id', 'registrations.fighterId')
-          .select(['fighters.id as fighterId', sql<string | null>`first_name || ' ' || last_name`.as('name')])
+          .select(['fighters.id as fighterId', nameOf('fighters').$castTo<string | null>().as('name')])
           .select(summedTakings)
           .groupBy(['registrations.id', 'fighters.id'])
           .orderBy('revenueCents', 'desc')

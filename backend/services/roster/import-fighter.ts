@@ -4,7 +4,7 @@ import type { Membership, RegistryHit, RosterImport } from '@csm/contract/schema
 import { atomically, type Context } from '../../context';
 import { conflict, forbidden, invalid } from '../../support/refusal';
 import { readGym } from '../gyms/read-gyms';
-import { countGuess } from '../registry/proof';
+import { countGuess } from '../registry/count-guess';
 import { holdRegistry } from '../registry/registry-lock';
 import { spend } from '../throttle/spend';
 import { membershipOf, putOnRoster } from './membership';

@@ -8,7 +8,7 @@ const SLICE_LENGTH = 32 * 1024;
 const MAX_DEPTH = 40;
 const MAX_PATH = 1000;
 
-export interface XmlElement {
+interface XmlElement {
   /** Names from the root down, without namespace prefixes: `Document/BkToCstmrStmt/Stmt`. */
   path: string;
   text: string;

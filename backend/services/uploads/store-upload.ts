@@ -9,7 +9,7 @@ export const uploadsFolder = ({ dataDir }: StorageSettings): string => join(data
 
 export const uploadPath = (ctx: Context, name: string): string => join(uploadsFolder(ctx.settings), name);
 
-export interface NewUpload {
+interface NewUpload {
   bytes: Buffer;
   extension: string;
   ownerId: string;

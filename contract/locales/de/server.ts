@@ -7,6 +7,7 @@ import accountsErrors from './errors/accounts.json';
 import galasErrors from './errors/galas.json';
 import salesErrors from './errors/sales.json';
 import statementsErrors from './errors/statements.json';
+import doorErrors from './errors/door.json';
 import notificationsErrors from './errors/notifications.json';
 import fightersErrors from './errors/fighters.json';
 import registryErrors from './errors/registry.json';
@@ -31,6 +32,7 @@ export default {
     ...galasErrors,
     ...salesErrors,
     ...statementsErrors,
+    ...doorErrors,
     ...notificationsErrors,
     ...fightersErrors,
     ...registryErrors,

@@ -1,4 +1,4 @@
-import { sum } from '@csm/contract/rules/split';
+import { totalOf } from '@csm/contract/rules/order-money';
 import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
 import { saleInput, type OrderLine, type PromoterOrder, type SaleInput } from '@csm/contract/schemas/orders';
 import { useState } from 'react';
@@ -53,7 +53,7 @@ export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold
   return {
     form,
     lines,
-    totalCents: sum(lines.map((line) => line.qty * line.priceCents)),
+    totalCents: totalOf(lines),
     method,
     setMethod,
     setQty: (ticketTypeId, qty) => setCounts((before) => ({ ...before, [ticketTypeId]: qty })),

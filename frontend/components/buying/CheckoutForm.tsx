@@ -1,3 +1,4 @@
+import { seatsOf, totalOf } from '@csm/contract/rules/order-money';
 import type { EventDetail } from '@csm/contract/schemas/events';
 import { MAX_PER_TYPE, orderInput } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
@@ -42,10 +43,10 @@ export function CheckoutForm({ page, event, code, onPlaced }: CheckoutFormProps)
 
   // A choice is never trimmed to the stock: after a time-out the missing seats may be this very order's.
   const chosen = event.ticketTypes
-    .map((type) => ({ type, qty: quantities[type.id] ?? 0 }))
+    .map((type) => ({ type, priceCents: type.priceCents, qty: quantities[type.id] ?? 0 }))
     .filter(({ qty }) => qty > 0);
-  const count = chosen.reduce((sum, { qty }) => sum + qty, 0);
-  const total = chosen.reduce((sum, { type, qty }) => sum + qty * type.priceCents, 0);
+  const count = seatsOf(chosen);
+  const total = totalOf(chosen);
   useSignInReturn(count > 0);
 
   async function place(buyer: Buyer): Promise<void> {

@@ -1,5 +1,5 @@
 import { inFours } from '@csm/contract/rules/grouping';
-import { minorDigits } from '@csm/contract/rules/money';
+import { inMajorUnits, minorDigits } from '@csm/contract/rules/money';
 import type { Order, PaymentInstructions } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,10 @@ import { useFormat } from '@/hooks/useFormat';
 export function PaymentSteps({ order, payment }: { order: Order; payment: PaymentInstructions }): ReactNode {
   const { t, i18n } = useTranslation();
   const { money, venueTime } = useFormat();
-  const digits = minorDigits(order.currency);
   // A banking app's amount field takes no currency sign.
-  const bareAmount = (order.dueCents / 10 ** digits).toLocaleString(i18n.language, {
+  const bareAmount = inMajorUnits(order.dueCents, order.currency).toLocaleString(i18n.language, {
     useGrouping: false,
-    minimumFractionDigits: digits,
+    minimumFractionDigits: minorDigits(order.currency),
   });
   return (
     <>

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { maxScale, type TextVariant, type Tone, typography, useTheme } from '@/components/theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone | 'muted';
   /** A colour from the theme, for text on a fill. */

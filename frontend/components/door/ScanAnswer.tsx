@@ -6,7 +6,7 @@ import { Icon, type IconName, Stack, Text } from '@/components/common';
 import { radius, space, type Tone, useTheme } from '@/components/theme';
 import { useFormat } from '@/hooks/useFormat';
 
-export type Verdict = ScanOutcome['result'] | 'ready' | 'checking' | 'failed' | 'offline';
+type Verdict = ScanOutcome['result'] | 'ready' | 'checking' | 'failed' | 'offline';
 
 const looks: Record<Verdict, [Tone, IconName]> = {
   ready: ['neutral', 'qr-code-scanner'],

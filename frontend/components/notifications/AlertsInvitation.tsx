@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared';
-import { askPermission, usePermission } from '@/hooks/notification-prefs';
+import { askPermission, usePermission } from '@/hooks/notification-permission';
 
 /** Says what the permission is for, and only then lets the system ask. */
 export function AlertsInvitation(): ReactNode {

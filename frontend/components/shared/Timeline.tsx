@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type BadgeLook, IconTile, Row, Stack, Text } from '@/components/common';
 import { space, useTheme } from '@/components/theme';
 
-export interface TimelineStep extends BadgeLook {
+interface TimelineStep extends BadgeLook {
   title: string;
   /** When it happened, and anything else worth a line. */
   detail?: string;

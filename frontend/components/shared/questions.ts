@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { ButtonProps, IconName } from '@/components/common';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message?: string;
   /** Names the deed, such as "Remove", never "Yes". */
@@ -12,7 +12,7 @@ export interface Confirmation {
   danger?: boolean;
 }
 
-export interface Question extends Omit<Confirmation, 'confirmLabel'> {
+interface Question extends Omit<Confirmation, 'confirmLabel'> {
   choices: Omit<ButtonProps, 'onPress'>[];
   /** With the place of the choice, or nothing when the question was waved away. */
   answer: (place?: number) => void;

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { NoticeProps } from './Notice';
 
-export interface Toast extends Omit<NoticeProps, 'action'> {
+interface Toast extends Omit<NoticeProps, 'action'> {
   /** Makes the toast a button, which also keeps it longer. */
   onPress?: () => void;
 }

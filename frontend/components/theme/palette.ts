@@ -24,7 +24,7 @@ const light = {
   scrim: 'rgba(7, 19, 13, 0.55)',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 
 const dark: Palette = {
   page: '#0B1118',

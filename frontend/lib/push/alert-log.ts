@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 
 /** What this device has already told its owner. It outlives the app, and the background task and other tabs share it. */
 export interface AlertLog {
@@ -10,13 +11,7 @@ export interface AlertLog {
 }
 
 const key = 'alert-log';
-let queue: Promise<unknown> = Promise.resolve();
-
-function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(work);
-  queue = result.catch(() => undefined);
-  return result;
-}
+const inTurn = pLimit(1);
 
 /** Lends the log to one piece of work at a time, and stores what it changed. */
 export const withAlertLog = <Result>(work: (log: AlertLog) => Result | Promise<Result>): Promise<Result> =>

@@ -7,7 +7,7 @@ import { withAlertLog, type AlertLog } from './alert-log';
 import { systemAlerts } from './system-alerts';
 
 /** What a phone does for the app while it is closed. A browser does none of it. */
-export interface ClosedApp {
+interface ClosedApp {
   /** Must be called as the bundle loads: the system may start the app for this alone. */
   whenWoken(work: () => Promise<void>): void;
   startWaking(): Promise<void>;

@@ -9,7 +9,7 @@ import { sharedSource, type PushChannel } from './push-channel';
 
 export const scriptPauseMs = 20_000;
 
-export interface LocalChannel extends PushChannel {
+interface LocalChannel extends PushChannel {
   prefs(): NotificationPref[];
 }
 

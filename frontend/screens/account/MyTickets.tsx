@@ -1,3 +1,4 @@
+import { seatsOf } from '@csm/contract/rules/order-money';
 import type { Order } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { useAccount } from '@/store/session';
 
 function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const count = order.lines.reduce((sum, line) => sum + line.qty, 0);
+  const count = seatsOf(order.lines);
   return (
     <Card onPress={onPress}>
       <EventStrip event={order.event} />

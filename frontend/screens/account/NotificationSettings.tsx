@@ -8,7 +8,8 @@ import { Select } from '@/components/forms';
 import { AlertsInvitation } from '@/components/notifications/AlertsInvitation';
 import { SwitchMatrix } from '@/components/notifications/SwitchMatrix';
 import { Loaded, Notice, Page } from '@/components/shared';
-import { openSystemSettings, usePermission, usePrefs, useSendTest } from '@/hooks/notification-prefs';
+import { openSystemSettings, usePermission } from '@/hooks/notification-permission';
+import { usePrefs, useSendTest } from '@/hooks/notification-prefs';
 import { useAccount } from '@/store/session';
 
 function TestCard(): ReactNode {
