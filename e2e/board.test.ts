@@ -31,7 +31,7 @@ test('a new matchmaker is told how to get a board, and the demo’s opens one', 
   await expect(button(other, /^Actions/)).toHaveAccessibleName('Actions: Maël Derouvray');
 });
 
-test('check 8: pairing 70.2 and 71.1 kg has maximum weight on and suggests 70.5 kg', async ({
+test('acceptance check 8: pairing 70.2 and 71.1 kg has maximum weight on and suggests 70.5 kg', async ({
   page,
   site,
 }) => {
@@ -64,7 +64,10 @@ test('pairing a minor on a board of adults says why there is nobody to choose', 
   await expect(shown(page, 'Nobody can be paired with Timo Vlietstra yet.')).toBeVisible();
 });
 
-test('check 9: Remove asks first, and cancelling leaves the registration', async ({ page, site }) => {
+test('acceptance check 9: Remove asks first, and cancelling leaves the registration', async ({
+  page,
+  site,
+}) => {
   const { promoter, gala, enter } = await stageGala(site, 'Removal Gala');
   const { id } = await enter('Timo Vlietstra');
   await signIn(page, promoter, `/boards/${gala.id}`);

@@ -8,7 +8,7 @@ import { group } from './support/sales';
 const uploadSong = (page: Page, buffer: Buffer) =>
   pickFile(page, button(page, 'Upload song'), 'song.mp3', 'audio/mpeg', buffer);
 
-test('check 5: a banned fighter is blocked with the ban message, and the others go through', async ({
+test('acceptance check 5: a banned fighter is blocked with the ban message, and the others go through', async ({
   page,
   site,
 }) => {
@@ -78,7 +78,10 @@ test('registering that broke off halfway is finished by a second try', async ({ 
   await expect(button(page, /^Withdraw:/)).toHaveCount(2);
 });
 
-test('check 6: Withdraw and Restore leave three entries in the history', async ({ page, site }) => {
+test('acceptance check 6: Withdraw and Restore leave three entries in the history', async ({
+  page,
+  site,
+}) => {
   const { coach, gala, enter } = await stageGala(site, 'Restore Gala');
   await enter('Timo Vlietstra');
   await signIn(page, coach, `/gym/entries?eventId=${gala.id}`);
@@ -94,9 +97,13 @@ test('check 6: Withdraw and Restore leave three entries in the history', async (
   await expect(page.getByRole('main').getByRole('listitem')).toHaveText([/Entered/, /Withdrawn/, /Entered/]);
   await uploadSong(page, silentMp3());
   await expect(shown(page, 'The promoter has the song.')).toBeVisible();
+  await expectAccessible(page);
 });
 
-test('check 7: two fighters of one gym make one bout with both corners', async ({ page, site }) => {
+test('acceptance check 7: two fighters of one gym make one bout with both corners', async ({
+  page,
+  site,
+}) => {
   const { coach, enter, pair } = await stageGala(site, 'Derby Gala');
   await pair(await enter('Timo Vlietstra'), await enter('Rayan Elbouri'));
   await signIn(page, coach, '/gym/matches');
@@ -158,7 +165,9 @@ test('a fighter follows a registration to its bout, adds a song and sees what th
 
   await button(page, 'Open bout').click();
   await expect(shown(page, 'This bout is on the card.')).toBeVisible();
+  await expectAccessible(page);
   await page.goto('/fighter/matches');
+  await expect(button(page, /Walk-out Gala/)).toContainText('Confirmed');
   await expect(button(page, /Walk-out Gala/)).toContainText(
     /Rayan Elbouri.*Kickboxing · B class · Max\. 70 kg/,
   );

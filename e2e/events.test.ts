@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { editGala } from '../backend/test/support/galas';
+import { placeOrder } from '../backend/test/support/orders';
 import {
   expect,
   expectAccessible,
@@ -31,7 +32,7 @@ const soon = (minutes: number) => new Date(Date.now() + minutes * 60_000).toISOS
 
 test.use({ hasTouch: true });
 
-test('check 1: without signing in, published events are listed and tickets can be bought', async ({
+test('acceptance check 1: without signing in, published events are listed and tickets can be bought', async ({
   page,
   site,
 }) => {
@@ -49,7 +50,7 @@ test('check 1: without signing in, published events are listed and tickets can b
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
-test('check 2: a category chip shows only its events, and pulling down reloads the list', async ({
+test('acceptance check 2: a category chip shows only its events, and pulling down reloads the list', async ({
   page,
   site,
 }) => {
@@ -68,6 +69,23 @@ test('check 2: a category chip shows only its events, and pulling down reloads t
   await expect(card(page, 'Late Addition')).toHaveCount(0);
   await pullDown(page);
   await expect(card(page, 'Late Addition')).toBeVisible();
+});
+
+test('an event shows its time at the venue, its place, categories, prices and the seats that are left', async ({
+  page,
+  site,
+}) => {
+  const { gala } = await openShop(site, {
+    name: 'Far Ahead',
+    startsAt: '2041-03-09T19:00:00Z',
+    categories: ['mma'],
+  });
+  await placeOrder(site, gala);
+  await page.goto(`/events/${gala.id}`);
+  await expect(page.getByRole('main')).toContainText(
+    /MMA.*Sat 9 Mar 2041 · 20:00.*Dokhal.*Amsterdam, Netherlands.*Standing.*98 left.*Ringside.*10 left/,
+  );
+  await expect(page.getByRole('main')).toContainText(/Standing.*€30\.00.*Ringside.*€75\.00/);
 });
 
 test('a card is a link that Enter opens', async ({ page, site }) => {

@@ -13,7 +13,7 @@ import {
 } from './support';
 import { dayFromNow, makeFighter, makeGym, makePassport, yara } from './support/fighters';
 
-test('check 4: a licence that expires in 10 days shows amber, as expiring, with its date', async ({
+test('acceptance check 4: a licence that expires in 10 days shows amber, as expiring, with its date', async ({
   page,
   site,
 }) => {
@@ -62,6 +62,7 @@ test('a new fighter fills in a profile, adds a photo, asks a gym and gets their 
   await page.getByLabel('Class').selectOption('b');
   await page.getByLabel('Style').selectOption('muay_thai');
   await page.getByLabel('Licence number').fill(licenceNumber.toLowerCase());
+  await page.getByLabel('VA number').fill('VA-5512');
   await page.getByLabel('Weight').fill('29,9');
   await button(page, 'Save').click();
   await expect(shown(page, 'The lowest allowed is 30.')).toBeVisible();
@@ -91,6 +92,7 @@ test('a new fighter fills in a profile, adds a photo, asks a gym and gets their 
   expect(await ok(fighter.get('/fighter'))).toMatchObject({
     weightKg: 70.2,
     style: 'muay_thai',
+    vaNumber: 'VA-5512',
     gymId: gym.gymId,
     photos: [expect.any(String)],
   });

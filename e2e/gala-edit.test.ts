@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { editGala } from '../backend/test/support/galas';
 import { placeOrder } from '../backend/test/support/orders';
 import {
+  button,
   expect,
   expectAccessible,
   menuLink,
@@ -14,9 +15,8 @@ import {
   test,
 } from './support';
 import { openShop } from './support/shop';
+import { field } from './support/sign-in';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const typeField = (page: Page, place: number, name: string) =>
   page.getByRole('group', { name: `Ticket type ${place}` }).getByRole('textbox', { name });
 

@@ -1,13 +1,32 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { expect, menuLink, newAddress, ok, PASSWORD, shown, signIn, type Site, test } from './support';
+import {
+  button,
+  expect,
+  menuLink,
+  newAddress,
+  ok,
+  PASSWORD,
+  pickFile,
+  shown,
+  signIn,
+  type Site,
+  test,
+} from './support';
 import { checkOut, ticketCodes } from './support/shop';
+import { field } from './support/sign-in';
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).first().click();
 const figure = (page: Page, name: string) =>
   page.getByRole('group', { name: 'Standing', exact: true }).getByRole('group', { name });
+
+async function choosePicture(page: Page, name: string) {
+  const picture = sharp({ create: { width: 900, height: 1200, channels: 3, background: 'crimson' } });
+  const opener = button(page, `Choose picture: ${name}`);
+  await pickFile(page, opener, 'picture.jpg', 'image/jpeg', await picture.jpeg().toBuffer());
+  await expect(page.getByRole('img', { name })).toBeVisible();
+}
 
 async function becomePromoter(page: Page, site: Site, holder: string) {
   const email = newAddress();
@@ -30,6 +49,9 @@ async function becomePromoter(page: Page, site: Site, holder: string) {
     .click();
   await field(page, 'IBAN').fill('nl91 abna 0417 1643 00');
   await field(page, 'Account holder').fill(holder);
+  await field(page, 'Federation').fill('Pacific Ring League');
+  await field(page, 'Terms').fill('Bring your ID.');
+  await choosePicture(page, 'Ticket logo');
   await press(page, 'Save');
   await expect(page.getByRole('status')).toContainText('Saved');
 }
@@ -37,7 +59,6 @@ async function becomePromoter(page: Page, site: Site, holder: string) {
 /** Publishes a gala that starts within the hour, and opens its ticket boxes. Answers its id. */
 async function publishGala(page: Page, name: string) {
   const start = new Date(Date.now() + 30 * 60_000).toLocaleString('sv', { timeZone: 'Asia/Tokyo' });
-  const poster = sharp({ create: { width: 900, height: 1200, channels: 3, background: 'crimson' } });
 
   await menuLink(page, 'Galas').click();
   await press(page, 'New gala');
@@ -51,12 +72,7 @@ async function publishGala(page: Page, name: string) {
   await expect(page.getByRole('combobox', { name: 'Currency' })).toHaveValue('JPY');
   await page.getByRole('combobox', { name: 'Currency' }).selectOption('EUR');
 
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose picture: Poster');
-  await (
-    await chooser
-  ).setFiles({ name: 'poster.jpg', mimeType: 'image/jpeg', buffer: await poster.jpeg().toBuffer() });
-  await expect(page.getByRole('img', { name: 'Poster' })).toBeVisible();
+  await choosePicture(page, 'Poster');
 
   await press(page, 'Add ticket type');
   await field(page, 'Name').fill('Standing');
@@ -80,6 +96,10 @@ async function buyTwo(guest: Page, gala: string) {
       .last(),
   ).toHaveJSProperty('naturalHeight', 1200);
   await press(guest, 'Buy tickets');
+  await expect(shown(guest, 'Pacific Ring League')).toBeVisible();
+  await press(guest, 'Terms');
+  await expect(guest.getByRole('dialog')).toContainText('Bring your ID.');
+  await press(guest, 'Close');
   return checkOut(guest);
 }
 
@@ -96,6 +116,7 @@ test('a new promoter publishes a gala, a guest buys, and the ticket box changes 
   const email = await buyTwo(guest, 'Minato Clash');
   await expect(ticketCodes(guest)).toHaveCount(2);
   await expect(figure(page, 'Sold: 2')).toBeVisible();
+  await expect(guest.getByRole('article').getByRole('img', { name: 'Minato Promotions' })).toHaveCount(2);
   await expect(figure(page, 'Revenue: €39.98')).toBeVisible();
   await site.mail.waitFor(email, /Minato Clash/);
 });

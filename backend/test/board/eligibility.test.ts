@@ -71,6 +71,16 @@ describe('entering a fighter', () => {
     expect(await refusal(gym.post(`/registrations/${id}/restore`))).toBe('422 category_not_offered');
   });
 
+  it('is refused while the entry of their former gym stands', async () => {
+    const former = await makeEntry(server, gala);
+    const { fighter } = former;
+    await ok(fighter.put('/fighter', { ...fighter.fields, gymId: gym.gymId }));
+    await ok(gym.post(`/gyms/${gym.gymId}/roster/${fighter.fighterId}/confirm`));
+    expect(await refusal(enter(fighter))).toBe('409 entered_by_other_gym');
+    await ok(former.gym.post(`/registrations/${former.id}/withdraw`));
+    expect(await ok(enter(fighter))).toMatchObject({ gymId: gym.gymId, state: 'entered' });
+  });
+
   it('makes one registration when two coaches do it at once', async () => {
     const fighter = await makeFighter(server, { gym });
     const answers = await Promise.all([enter(fighter), enter(fighter)]);
@@ -128,6 +138,15 @@ describe('the promoter of a paired fighter who becomes blocked', () => {
     const mail = await server.mail.waitFor(owner.email, /Daan Stokvis is not eligible/);
     expect(mail.text).not.toMatch(/concussion|\bban/i);
     expect(await warnings()).toHaveLength(1);
+  });
+
+  it('is mailed three times a day at most, however often the fighter drops their passport', async () => {
+    const { fighter, warnings } = await ownBout();
+    for (let round = 0; round < 5; round++) {
+      for (const licenceNumber of ['', fighter.licenceNumber])
+        await ok(fighter.put('/fighter', { ...fighter.fields, licenceNumber }));
+    }
+    expect(await warnings()).toHaveLength(3);
   });
 
   it('is mailed when a licence simply runs out, and again only after it was renewed', async () => {

@@ -65,6 +65,15 @@ describe('registrations', () => {
   });
 });
 
+it('a gala’s matchmaker sees none of its orders or money, even with the promoter role', async () => {
+  const curious = await makeMatchmaker(server, gala);
+  await ok(curious.post('/me/roles', { role: 'promoter' }));
+  const order = await paidOrder(server, promoter, gala);
+  const ofGala = ['', '/boxes', '/report', '/downloads/gyms.csv'].map((part) => `/galas/${gala.id}${part}`);
+  for (const path of [...ofGala, `/orders?eventId=${gala.id}`, `/orders/${order.id}`])
+    expect(await refusal(curious.get(path)), path).toBe('404 not_found');
+});
+
 describe('a bout', () => {
   it('opens to both corners and the board, and to no other gym at the gala', async () => {
     const { id, red, blue } = bout;

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
+import { PASSWORD } from '../support/accounts';
 import { ok, refusal } from '../support/client';
-import { makeGala, makePromoter } from '../support/galas';
+import { makeGala, makePromoter, promoterFields } from '../support/galas';
 import { paidOrder, placeOrder } from '../support/orders';
 import { useServer } from '../support/server';
 import { camt, PAYER_IBAN, uploadStatement } from '../support/statements';
@@ -197,6 +198,12 @@ describe('a bank statement', () => {
     expect(await upload(entries)).toMatchObject({ matched: 250 });
     expect(await upload(entries)).toMatchObject({ matched: 0, repeated: 250 });
     expect(await read()).toMatchObject({ status: 'paid', owedCents: 0 });
+  });
+
+  it('of the promoter’s former account still pays the orders that were made with it', async () => {
+    const { promoter, reference, upload } = await scene();
+    await ok(promoter.put('/promoter', { ...promoterFields, iban: 'BE68539007547034', password: PASSWORD }));
+    expect(await upload([{ reference }])).toMatchObject({ matched: 1 });
   });
 
   it('changes nothing when it is for another account, has a bad entry or is too large', async () => {

@@ -282,3 +282,15 @@ describe('an order opens', () => {
     expect((await poll(neighbour)).status).toBe(200);
   });
 });
+
+it('the database itself refuses more seats than the capacity', async () => {
+  const { ticketTypes } = await makeGala(server, promoter);
+  const oversell = server.ctx.db.updateTable('ticketTypes').set({ sold: 60, held: 41 });
+  await expect(oversell.where('id', '=', ticketTypes[0].id).execute()).rejects.toThrow('within_capacity');
+});
+
+it('an order’s secret and a scanner code are long enough for 128 random bits', async () => {
+  const { secret } = await placeOrder(server, await makeGala(server, promoter));
+  expect(secret.length * 6).toBeGreaterThanOrEqual(128);
+  expect(promoter.scannerCode.length * Math.log2(31)).toBeGreaterThanOrEqual(128);
+});
