@@ -10,24 +10,26 @@ const PADDING = 5;
 export async function* drawTable(pdf: Pdf, { columns, batches }: Table): Bytes {
   const { doc } = pdf;
   const unit = pdf.width / sumOf(columns, 'share');
-  const slots = columns.map(({ share, digits }, index) => ({
+  const slots = columns.map(({ share, digits, distinct }, index) => ({
     x: MARGIN + unit * sumOf(columns.slice(0, index), 'share') + PADDING,
     width: unit * share - 2 * PADDING,
     align: digits === undefined ? ('left' as const) : ('right' as const),
+    // pdfkit keeps the shape of every word that it sets, unless it is given font features.
+    features: distinct ? [] : undefined,
     numbers: new Intl.NumberFormat(pdf.language, { minimumFractionDigits: digits }),
   }));
 
   /** Most cells are one line, and pdfkit's line breaking is the dear part. */
   function setRow(texts: string[], style: Style): { height: number; draw: () => void } {
     pen(pdf, style);
-    const cells = slots.map(({ x, width, align }, index) => {
+    const cells = slots.map(({ x, width, align, features }, index) => {
       const text = texts[index] ?? '';
-      const room = width - doc.widthOfString(text);
+      const room = width - doc.widthOfString(text, { features });
       return room >= 0
         ? {
             text,
             x: align === 'right' ? x + room : x,
-            options: { lineBreak: false },
+            options: { lineBreak: false, features },
             height: doc.currentLineHeight(),
           }
         : { text, x, options: { width, align }, height: doc.heightOfString(text, { width }) };

@@ -61,11 +61,6 @@ export function pen({ doc }: Pdf, style: Style): PDFKit.PDFDocument {
 
 export const fits = ({ doc }: Pdf, height: number): boolean => doc.y + height <= doc.page.height - FOOT;
 
-/** pdfkit keeps the shape of every word that it has set. Its own option would keep none, not even for a page. */
-function forgetWords(doc: PDFKit.PDFDocument): void {
-  Object.assign(Reflect.get(doc, '_font') as object, { layoutCache: Object.create(null) as object });
-}
-
 /** Starts a page, hands on the finished ones, and gives other requests a turn. */
 export async function* turnPage(pdf: Pdf): Bytes {
   const { doc, width } = pdf;
@@ -75,7 +70,6 @@ export async function* turnPage(pdf: Pdf): Bytes {
     .text(pdf.foot, MARGIN, y, { width: width - 80, height: 10, ellipsis: true })
     .text(number, MARGIN, y, { width, align: 'right' });
   doc.y = MARGIN;
-  forgetWords(doc);
   if (doc.readableLength > 0) yield doc.read() as Uint8Array;
   await nextTurn();
 }

@@ -9,6 +9,8 @@ export interface Column {
   share: number;
   /** Set for a column of numbers: how many decimals they have. */
   digits?: number;
+  /** Set where the rows of a long list seldom share a text. */
+  distinct?: boolean;
 }
 
 export interface Table {

@@ -66,8 +66,8 @@ function rowPerTicket(t: Translate, timeZone: string): Layout {
 /** For paper: an order's tickets of one type share a row, each as a box to tick. */
 const rowPerParty = (t: Translate): Layout => ({
   columns: [
-    { title: t('documents.column.name'), share: 33 },
-    { title: t('documents.column.order'), share: 14 },
+    { title: t('documents.column.name'), share: 33, distinct: true },
+    { title: t('documents.column.order'), share: 14, distinct: true },
     { title: t('documents.column.tickets'), share: 10, digits: 0 },
     { title: t('documents.column.ticketType'), share: 20 },
     { title: t('documents.column.scanned'), share: 23 },
