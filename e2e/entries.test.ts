@@ -127,6 +127,8 @@ test('withdrawing a paired fighter asks first, and the opponent can be entered a
   await expect(shown(page, /This cancels the bout/)).toBeVisible();
   await button(page, 'Withdraw').click();
 
+  // The roster arrives before the earlier entries do.
+  await page.route('**/api/registrations?*', (route) => setTimeout(() => route.fallback(), 1000));
   await button(page, 'Enter again: Rayan Elbouri').click();
   await page.getByRole('checkbox', { name: 'Rayan Elbouri' }).click();
   await expect(page.getByRole('combobox', { name: 'Category' })).toHaveValue('mma');

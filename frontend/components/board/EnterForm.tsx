@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { Card, Checkbox, Row, Stack } from '@/components/common';
 import { BlockBadge } from '@/components/fighter/Standing';
 import { Form, SubmitButton, useForm } from '@/components/forms';
-import { Notice, Page, type PageProps, toast } from '@/components/shared';
+import { Notice, NotLoaded, Page, type PageProps, toast } from '@/components/shared';
 import { type EntryOutcome, useEnterFighters, useEntries } from '@/hooks/registrations';
 import { useAllPages } from '@/hooks/usePaged';
 
@@ -36,7 +36,8 @@ interface EnterFormProps {
 export function EnterForm({ page, event, roster, gymId, onAllEntered, children }: EnterFormProps): ReactNode {
   const { t } = useTranslation();
   const words = useWording();
-  const entries = useAllPages(useEntries(gymId, event.id)).items;
+  const entriesQuery = useAllPages(useEntries(gymId, event.id));
+  const entries = entriesQuery.items;
   const enter = useEnterFighters();
   const [refused, setRefused] = useState<EntryOutcome['refused']>([]);
   const form = useForm({
@@ -94,42 +95,44 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
       {children(fields.length > 0)}
       <Form form={form} guard>
         <Stack gap="sm">
-          {stillToEnterFirst.map((fighter) => {
-            const { fighterId, blockedBy } = fighter;
-            const name = nameOf(fighter);
-            const entry = entered.get(fighterId);
-            const place = fields.findIndex((field) => field.fighterId === fighterId);
-            const reason = refused.find((refusal) => refusal.fighterId === fighterId)?.reason;
-            return (
-              <Card key={fighterId} role="group" aria-label={name} gap="sm">
-                <Row>
-                  <Stack grow>
-                    <Checkbox
-                      label={name}
-                      hint={words.build(entry ?? fighter)}
-                      value={place >= 0 || !!entry}
-                      disabled={!!entry && place < 0}
-                      onChange={(on) =>
-                        on ? append(termsOf(fighter), { shouldFocus: false }) : remove(place)
-                      }
+          {!entriesQuery.data && <NotLoaded query={entriesQuery} />}
+          {entriesQuery.data &&
+            stillToEnterFirst.map((fighter) => {
+              const { fighterId, blockedBy } = fighter;
+              const name = nameOf(fighter);
+              const entry = entered.get(fighterId);
+              const place = fields.findIndex((field) => field.fighterId === fighterId);
+              const reason = refused.find((refusal) => refusal.fighterId === fighterId)?.reason;
+              return (
+                <Card key={fighterId} role="group" aria-label={name} gap="sm">
+                  <Row>
+                    <Stack grow>
+                      <Checkbox
+                        label={name}
+                        hint={words.build(entry ?? fighter)}
+                        value={place >= 0 || !!entry}
+                        disabled={!!entry && place < 0}
+                        onChange={(on) =>
+                          on ? append(termsOf(fighter), { shouldFocus: false }) : remove(place)
+                        }
+                      />
+                    </Stack>
+                    {entry && <StateBadge state={entry.state} />}
+                  </Row>
+                  {blockedBy && !reason && <BlockBadge reason={blockedBy} />}
+                  {!!reason && <Notice tone="danger" message={reason} />}
+                  {place >= 0 && (
+                    <TermFields
+                      weight
+                      key={fields[place]?.id}
+                      control={form.control}
+                      under={`entries.${place}.`}
+                      offered={event.categories}
                     />
-                  </Stack>
-                  {entry && <StateBadge state={entry.state} />}
-                </Row>
-                {blockedBy && !reason && <BlockBadge reason={blockedBy} />}
-                {!!reason && <Notice tone="danger" message={reason} />}
-                {place >= 0 && (
-                  <TermFields
-                    weight
-                    key={fields[place]?.id}
-                    control={form.control}
-                    under={`entries.${place}.`}
-                    offered={event.categories}
-                  />
-                )}
-              </Card>
-            );
-          })}
+                  )}
+                </Card>
+              );
+            })}
         </Stack>
       </Form>
     </Page>

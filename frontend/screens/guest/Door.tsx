@@ -7,8 +7,7 @@ import { Turnstile } from '@/components/door/Turnstile';
 import { confirm, Page } from '@/components/shared';
 import { useDoor } from '@/hooks/door';
 import type { ScreenProps } from '@/navigation/types';
-import { leaveDoor } from '@/store/door';
-import { useDoorPost } from '@/store/door';
+import { leaveDoor, useDoorPost } from '@/store/door';
 
 export function Door({ route }: ScreenProps<'Door'>): ReactNode {
   const { t } = useTranslation();
