@@ -109,11 +109,11 @@ test.describe('under csm serve', () => {
   }) => {
     const { promoter, gala } = await watchBoxes(page, site);
     await context.setOffline(true);
-    await expect(connection(page)).toContainText(/Offline — last updated .*\d\d:\d\d/);
+    await expect(connection(page)).toContainText('Offline');
     await expect(page.getByRole('button', { name: /^Pause: Standing/ })).toBeDisabled();
     await group(page, 'Latest orders').scrollIntoViewIfNeeded();
     await expect(connection(page)).not.toBeInViewport();
-    await expect(shown(page, /^Offline/).first()).toBeInViewport();
+    await expect(shown(page, /^Offline — last updated .*\d\d:\d\d/)).toBeInViewport();
     await paidOrder(site, promoter, gala);
     await context.setOffline(false);
     await expect(connection(page)).toContainText('Live');
@@ -128,7 +128,7 @@ test.describe('under csm serve', () => {
     await paidOrder(site, promoter, gala);
     await expect(figure(page, 'Standing', 'Sold: 2 / 100')).toBeVisible();
     await site.restart(async () => {
-      await expect(connection(page)).toContainText('Offline — last updated');
+      await expect(shown(page, 'Offline — last updated')).toBeVisible();
       await expect(figure(page, 'Standing', 'Sold: 2 / 100')).toBeVisible();
     });
     await expect(connection(page)).toContainText('Live', { timeout: 60_000 });

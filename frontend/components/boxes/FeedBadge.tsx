@@ -13,17 +13,13 @@ const looks: Record<FeedStatus, BadgeLook> = {
   offline: { tone: 'danger', icon: 'cloud-off' },
 };
 
-/** Says whether the figures are live and, if not, how old they are. */
+/** Says whether the figures are live. Offline, the page's header gives their time. */
 export function FeedBadge({ status, updatedAt }: { status: FeedStatus; updatedAt: number }): ReactNode {
   const { t } = useTranslation();
   const time = useFormat().clock(updatedAt);
   return (
     <Row wrap role="status" aria-label={t('boxes.feed.label')} style={{ flexShrink: 1 }}>
-      <Badge
-        large={useFigureScale().far}
-        {...looks[status]}
-        label={status === 'offline' ? t('common.offlineSince', { time }) : t(`boxes.feed.${status}`)}
-      />
+      <Badge large={useFigureScale().far} {...looks[status]} label={t(`boxes.feed.${status}`)} />
       {status === 'reconnecting' && (
         <Text variant="small" tone="muted">
           {t('common.lastUpdated', { time })}
