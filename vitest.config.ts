@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{backend,contract}/**/*.test.ts'],
+    include: ['{backend,contract,scripts}/**/*.test.ts'],
     globalSetup: 'backend/test/support/global-setup.ts',
     // Limits for a hung test, not for a slow one: a busy two-core machine must pass.
     testTimeout: 120_000,

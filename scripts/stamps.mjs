@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 import { root } from './run.mjs';
 
-const NOT_SOURCE = /^(node_modules|dist|test|ios|android|\..*)$|\.test\.|\.tsbuildinfo$|\.generated\./;
+const NOT_SOURCE = /^(node_modules|dist|generated|test|ios|android|\..*)$|\.test\.|\.tsbuildinfo$/;
 
-function filesOf(path) {
+export function filesOf(path) {
   if (!statSync(join(root, path)).isDirectory()) return [path];
   const names = readdirSync(join(root, path)).filter((name) => !NOT_SOURCE.test(name));
   return names.sort().flatMap((name) => filesOf(join(path, name)));

@@ -6,7 +6,7 @@ const path = require('node:path');
  * quarter of the first load. Development keeps the whole font, so that a new icon shows without a restart.
  */
 module.exports = function subsetIcons(config) {
-  const folder = path.join(config.projectRoot, 'assets/icons');
+  const folder = path.join(config.projectRoot, 'assets/generated');
   execFileSync(process.execPath, [require.resolve('../../scripts/subset-icons.js'), folder]);
 
   const resolveOthers = config.resolver.resolveRequest;
