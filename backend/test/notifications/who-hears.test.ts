@@ -268,7 +268,10 @@ test.each(languages)(
     const seen = new Set<string>();
     for (const reader of readers) {
       const mails = server.mail.to(reader.email);
-      for (const { subject, title, body } of (await inboxOf(reader)).filter(({ readAt }) => !readAt)) {
+      const unread = (await inboxOf(reader)).filter(({ readAt }) => !readAt);
+      // The refund for the cancelled gala is only pushed, since the mail about the gala tells of it.
+      if (reader === buyer) expect(unread.pop().body).toMatch(/40[.,]00/);
+      for (const { subject, title, body } of unread) {
         seen.add(subject);
         expect(title).toBe(textsIn(language)(`codes.subject.${subject as Subject}`));
         const mail = mails.find(({ text }) => text?.startsWith(body));
