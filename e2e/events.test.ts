@@ -152,6 +152,7 @@ for (const [size, viewport] of Object.entries({ smallPhone, wide })) {
     await expectAccessible(page);
     await page.goto(`/events/${first.id}`);
     await expect(page).toHaveTitle(`${first.name} · Combat Sports`);
+    await expect(page.getByRole('button', { name: 'Buy tickets' })).toBeInViewport();
     await expectAccessible(page);
     await page.getByRole('button', { name: 'Terms' }).click();
     await expect(page.getByRole('dialog', { name: 'Terms' })).toBeVisible();

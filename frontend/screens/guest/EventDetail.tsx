@@ -86,6 +86,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
                 ) : (
                   <Card title={t('events.tickets')} icon="confirmation-number">
                     {!!code && <Notice icon="sports-mma" message={t('events.linked', { code })} />}
+                    {desktop && offer && <Panel>{offer}</Panel>}
                     <TicketTypes types={event.ticketTypes} />
                     {!isForSale(event) && (
                       <Text variant="small" tone="muted">
@@ -98,7 +99,6 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
                         )}
                       </Text>
                     )}
-                    {desktop && offer && <Panel>{offer}</Panel>}
                   </Card>
                 )}
                 {!desktop && <PromoterCard promoter={event.promoter} />}
