@@ -198,6 +198,7 @@ it('a promoter cannot delete their account with paid orders on a coming gala, no
   const leave = () => shop.promoter.delete('/me', { password: PASSWORD });
   const order = await shop.sell();
   expect(await refusal(leave())).toBe('409 has_paid_orders');
+  expect((await ok(shop.promoter.get(`/galas/${shop.gala.id}`))).status).toBe('published');
 
   await ok(shop.act(order, 'cancel'));
   expect(await refusal(leave())).toBe('409 owes_refunds');
