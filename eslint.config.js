@@ -53,5 +53,8 @@ export default defineConfig(
   layer(['frontend/{screens,components}/**'], ['services', 'backend']),
   layer(['frontend/{hooks,store}/**'], ['screens', 'backend']),
   layer(['frontend/services/**'], ['screens', 'components', 'hooks', 'store', 'backend']),
-  layer(['frontend/lib/**'], ['screens', 'components', 'hooks', 'services', 'store', 'backend']),
+  layer(
+    ['frontend/{api,session,platform,push,i18n}/**'],
+    ['screens', 'components', 'hooks', 'services', 'store', 'backend'],
+  ),
 );

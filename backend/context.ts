@@ -23,5 +23,8 @@ export interface Context {
  * Runs `work` in a transaction, or in the one that is already open. Use only the context that it receives, and no
  * network: the embedded database has one connection, so a query through the outer context would wait for ever.
  */
-export const atomically = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> =>
+export const inTransaction = <Result>(
+  ctx: Context,
+  work: (tx: Context) => Promise<Result>,
+): Promise<Result> =>
   ctx.db.isTransaction ? work(ctx) : ctx.db.transaction().execute((db) => work({ ...ctx, db }));

@@ -10,8 +10,8 @@ import { Upkeep } from '@/components/shell/Upkeep';
 import { useAppFonts } from '@/components/theme';
 import { checkWhileClosed } from '@/hooks/alerts';
 import { startUp } from '@/hooks/start-up';
-import { closedApp } from '@/lib/push/closed-app';
-import { persistOptions, queryClient } from '@/lib/query-cache';
+import { closedApp } from './push/closed-app';
+import { persistOptions, queryClient } from './api/query-cache';
 import { Navigator } from '@/navigation/Navigator';
 
 void preventAutoHideAsync();

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { version } from '../../package.json';
-import { StartFault } from '../support/start-fault';
+import { StartupError } from '../support/startup-error';
 import { runBackup, runRestore } from './run-backup';
 import { runServer } from './run-server';
 
@@ -26,6 +26,6 @@ async function run(words: string[]): Promise<void> {
 }
 
 await run(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof StartFault ? error.message : error);
+  console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);
 });

@@ -10,7 +10,7 @@ import { restoreBackup } from '../services/backups/restore-backup';
 import { writeBackup } from '../services/backups/write-backup';
 import { createLog } from '../support/log';
 import { readStorageSettings, type StorageSettings } from '../support/settings';
-import { StartFault } from '../support/start-fault';
+import { StartupError } from '../support/startup-error';
 
 async function withDatabase(
   settings: StorageSettings,
@@ -22,11 +22,11 @@ async function withDatabase(
 }
 
 const mustAllow = (path: string, mode: number, fault: string): Promise<void> =>
-  access(path, mode).catch(() => Promise.reject(new StartFault(fault)));
+  access(path, mode).catch(() => Promise.reject(new StartupError(fault)));
 
 export async function runBackup(file: string): Promise<void> {
   const settings = readStorageSettings('serve', process.env);
-  const nothing = new StartFault(
+  const nothing = new StartupError(
     `There is nothing to back up in ${settings.databaseUrl ? 'DATABASE_URL' : `DATA_DIR ${settings.dataDir}`}.`,
   );
   if (!settings.databaseUrl && !existsSync(join(settings.dataDir, 'database'))) throw nothing;
@@ -37,7 +37,7 @@ export async function runBackup(file: string): Promise<void> {
   );
   // The finished backup takes the place of whatever has its name.
   if (statSync(file, { throwIfNoEntry: false })?.isFile() === false)
-    throw new StartFault(`${file} is not a file. Name one, such as backup.tar.gz.`);
+    throw new StartupError(`${file} is not a file. Name one, such as backup.tar.gz.`);
 
   await withDatabase(settings, async ({ db }) => {
     if (!(await madeBy(db))) throw nothing;

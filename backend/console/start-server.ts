@@ -5,7 +5,7 @@ import type { Clock, Context } from '../context';
 import { connect } from '../database/connect';
 import { startJobQueue } from '../database/job-queue';
 import { migrateFor } from '../database/migrate';
-import { hearSignals } from '../database/signals';
+import { listenForSignals } from '../database/signals';
 import { createDemo, type Demo } from '../demo';
 import { buildApp } from '../http/build-app';
 import { routes } from '../http/routes';
@@ -17,7 +17,7 @@ import { backUpNightly } from '../services/backups/nightly-backup';
 import { createLog } from '../support/log';
 import { repeat, type Stop } from '../support/repeat';
 import type { Settings } from '../support/settings';
-import { openFrontDoor } from './front-door';
+import { startListener } from './listener';
 
 export interface RunningServer {
   ctx: Context;
@@ -37,15 +37,15 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
   };
 
   try {
-    const door = await openFrontDoor(asked);
-    stops.push(door.close);
-    const { port } = door.server.address() as AddressInfo;
+    const listener = await startListener(asked);
+    stops.push(listener.close);
+    const { port } = listener.server.address() as AddressInfo;
     const settings = { ...asked, port, publicUrl: asked.publicUrl.replace(/:0$/, `:${port}`) };
     const log = createLog(settings.logLevel);
 
     const { db, engine } = await connect(settings, log);
     stops.push(() => engine.close());
-    const signals = await hearSignals(engine);
+    const signals = await listenForSignals(engine);
 
     const { ctx, demo } = await engine.exclusively(async () => {
       await migrateFor(db, settings.mode);
@@ -74,8 +74,8 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
       webRoot: fileURLToPath(import.meta.resolve('#dist/web')),
     });
     await app.ready();
-    door.admitTo(app);
-    stops.push(async () => void (await Promise.all([door.close(), app.close()])));
+    listener.routeTo(app);
+    stops.push(async () => void (await Promise.all([listener.close(), app.close()])));
     return { ctx, demo, stop };
   } catch (error) {
     await stop();

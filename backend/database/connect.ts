@@ -4,7 +4,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import type { Logger } from 'pino';
 
 import type { StorageSettings } from '../support/settings';
-import { StartFault } from '../support/start-fault';
+import { StartupError } from '../support/startup-error';
 import { openEmbedded } from './embedded/open-embedded';
 import type { Engine } from './engine';
 import { openPostgres } from './postgres';
@@ -21,7 +21,7 @@ export interface Connection {
 
 export async function connect({ dataDir, databaseUrl }: StorageSettings, log: Logger): Promise<Connection> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error: NodeJS.ErrnoException) => {
-    throw new StartFault(`DATA_DIR ${dataDir} cannot be used as a folder (${error.code}).`);
+    throw new StartupError(`DATA_DIR ${dataDir} cannot be used as a folder (${error.code}).`);
   });
   const engine = await (databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir, log));
   const db = new Kysely<Tables>({

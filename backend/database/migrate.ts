@@ -1,7 +1,7 @@
 import { Migrator, sql } from 'kysely';
 
 import type { Mode } from '../support/settings';
-import { StartFault } from '../support/start-fault';
+import { StartupError } from '../support/startup-error';
 import type { Database } from './connect';
 import { migrations } from './migrations';
 
@@ -13,7 +13,7 @@ export async function migrate(db: Database, target?: string): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => Object.fromEntries(steps) } });
   const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
   if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
-    throw new StartFault('This database was made by a newer version of csm. Upgrade csm to open it.');
+    throw new StartupError('This database was made by a newer version of csm. Upgrade csm to open it.');
   }
   if (error) throw error;
 }
@@ -36,7 +36,7 @@ export async function madeBy(db: Database): Promise<Mode | undefined> {
 export async function migrateFor(db: Database, mode: Mode): Promise<void> {
   const maker = await madeBy(db);
   if (maker && maker !== mode) {
-    throw new StartFault(
+    throw new StartupError(
       `This database belongs to csm ${maker}. Give csm ${mode} another DATA_DIR or DATABASE_URL.`,
     );
   }

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { repeat, type Stop } from '../support/repeat';
-import { StartFault } from '../support/start-fault';
+import { StartupError } from '../support/startup-error';
 import type { Engine } from './engine';
 import { valueParsers } from './value-parsers';
 
@@ -15,7 +15,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
   // Without these listeners, a connection that drops would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', lost));
   await pool.query('select 1').catch((error: Error & { code?: string }) => {
-    throw new StartFault(`DATABASE_URL could not be opened: ${error.message || error.code}.`);
+    throw new StartupError(`DATABASE_URL could not be opened: ${error.message || error.code}.`);
   });
 
   let listener: pg.Client | undefined;

@@ -35,7 +35,7 @@ export async function announce(db: Database, topic: Topic, ids: readonly string[
   if (ids.length > 0) await announcement(topic, ids).execute(db);
 }
 
-export async function hearSignals(engine: Engine): Promise<Signals> {
+export async function listenForSignals(engine: Engine): Promise<Signals> {
   const signals: Signals = new EventEmitter();
   await engine.listen(
     CHANNEL,

@@ -4,14 +4,14 @@ import type { ErrorReply } from '@csm/contract/schemas/common';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import type { core, ZodType } from 'zod';
 
-import { absent, invalid, Refusal, tooLarge, type RefusalKind } from '../support/refusal';
+import { notFound, invalid, Refusal, tooLarge, type RefusalKind } from '../support/refusal';
 import { textsIn } from '../support/texts';
 import { languageOf } from './access';
 
 const STATUS: Record<RefusalKind, number> = {
   unauthenticated: 401,
   forbidden: 403,
-  absent: 404,
+  notFound: 404,
   conflict: 409,
   tooLarge: 413,
   invalid: 422,
@@ -35,7 +35,7 @@ export const checkWithZod: FastifySchemaCompiler<ZodType> =
     // A call whose fields are all optional may come without a body.
     const parsed = schema.safeParse(given ?? {}, { reportInput: true });
     if (parsed.success) return { value: parsed.data };
-    return { error: httpPart === 'params' ? absent() : new BadInput(parsed.error.issues) };
+    return { error: httpPart === 'params' ? notFound() : new BadInput(parsed.error.issues) };
   };
 
 function describeInput({ issues }: BadInput, language: Language): ErrorReply {
@@ -64,7 +64,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal | und
     const kB = request.routeOptions.bodyLimit / 1024;
     return tooLarge(kB < 1024 ? `${kB} kB` : `${kB / 1024} MB`);
   }
-  if (error.statusCode === 403 || error.statusCode === 404) return absent();
+  if (error.statusCode === 403 || error.statusCode === 404) return notFound();
   return error.statusCode && error.statusCode < 500 ? invalid('unreadable_request') : undefined;
 }
 

@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { absent } from '../support/refusal';
+import { notFound } from '../support/refusal';
 
 const FINGERPRINTED = /[.-][0-9a-f]{32}\./;
 
@@ -23,7 +23,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   });
   app.setNotFoundHandler((request, reply) => {
     const page = ['GET', 'HEAD'].includes(request.method) && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
-    if (!page) throw absent();
+    if (!page) throw notFound();
     return reply.sendFile('index.html');
   });
 }

@@ -5,9 +5,9 @@ import type { Context } from '../context';
 import { mailLanes, type MailLane } from '../database/job-queue';
 import { handBack } from '../database/job-table';
 import { unpackBundle } from '../mail/bundles';
-import { catalogue, type MailJob, type MailName } from '../mail/catalogue';
+import { templates, type MailJob, type MailName } from '../mail/all-templates';
 import { layOut } from '../mail/layout';
-import type { MailKind, MassMailKind, Writer } from '../mail/letter';
+import type { MailTemplate, BatchMailTemplate, Writer } from '../mail/template';
 import type { Mailer } from '../mail/smtp';
 import { repeat, type Stop } from '../support/repeat';
 
@@ -26,7 +26,7 @@ async function writerFor(
   name: MailName,
   jobs: PgBoss.Job<MailJob>[],
 ): Promise<Writer<unknown>> {
-  const kind = catalogue[name] as MailKind<unknown> | MassMailKind<unknown>;
+  const kind = templates[name] as MailTemplate<unknown> | BatchMailTemplate<unknown>;
   if ('write' in kind) return { write: (data) => kind.write(ctx, data) };
   return kind.read(
     ctx,
@@ -56,10 +56,10 @@ async function sendBatch(
     }
     try {
       const writer = await (writers[job.name] ??= writerFor(ctx, job.name, jobs));
-      const letter = await writer.write(job.data);
-      if (letter && 'putOffSeconds' in letter)
-        await ctx.queue.send(lane, job, { startAfter: letter.putOffSeconds });
-      else if (letter) await send(layOut(letter, ctx.settings));
+      const content = await writer.write(job.data);
+      if (content && 'putOffSeconds' in content)
+        await ctx.queue.send(lane, job, { startAfter: content.putOffSeconds });
+      else if (content) await send(layOut(content, ctx.settings));
       sent.push(id);
     } catch (err) {
       ctx.log.warn({ err, mail: job.name }, 'mail not sent, will retry');

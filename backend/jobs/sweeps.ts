@@ -1,11 +1,11 @@
 import type { Context } from '../context';
 import { flagBlockedFighters } from '../services/board/flag-blocked';
 import { sendReminders } from '../notifications/reminders';
-import { forgetOldNotifications } from '../services/notifications/forget-old';
-import { forgetExpiredSecrets } from '../services/accounts/forget-expired';
-import { forgetOldAttempts } from '../services/orders/attempts';
+import { purgeNotifications } from '../services/notifications/purge-notifications';
+import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
+import { purgeIdempotencyKeys } from '../services/orders/idempotency';
 import { expireOrders } from '../services/orders/fail-orders';
-import { forgetOldThrottles } from '../services/throttle/spend';
+import { purgeRateLimits } from '../services/rate-limits/rate-limit';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
 import { repeat, type Stop } from '../support/repeat';
 
@@ -13,11 +13,11 @@ import { repeat, type Stop } from '../support/repeat';
 export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unknown> }[] = [
   { everySeconds: 600, run: flagBlockedFighters },
   { everySeconds: 10, run: sendReminders },
-  { everySeconds: 3600, run: forgetOldNotifications },
-  { everySeconds: 600, run: forgetExpiredSecrets },
+  { everySeconds: 3600, run: purgeNotifications },
+  { everySeconds: 600, run: purgeExpiredSecrets },
   { everySeconds: 10, run: expireOrders },
-  { everySeconds: 600, run: forgetOldAttempts },
-  { everySeconds: 600, run: forgetOldThrottles },
+  { everySeconds: 600, run: purgeIdempotencyKeys },
+  { everySeconds: 600, run: purgeRateLimits },
   { everySeconds: 3600, run: discardUnusedUploads },
 ];
 

@@ -1,6 +1,6 @@
-import { atomically, type Context } from '../context';
+import { inTransaction, type Context } from '../context';
 import { addJobs, MAIL_BUNDLES, through } from '../database/job-queue';
-import type { MailData, MailName } from './catalogue';
+import type { MailData, MailName } from './all-templates';
 import { queueMail } from './queue-mail';
 
 const SMALLEST_BUNDLE = 8;
@@ -23,7 +23,7 @@ export async function bundleMail<Name extends MailName>(
 
 /** Turns the oldest bundle into a job per mail, so that each is retried alone. Says if there was one. */
 export const unpackBundle = (ctx: Context): Promise<boolean> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const db = through(tx.db);
     const [job] = await tx.queue.fetch<Bundle<MailName>>(MAIL_BUNDLES, { db, priority: false });
     if (!job) return false;

@@ -4,7 +4,7 @@ import type { SendMailOptions } from 'nodemailer';
 import { palette } from '../support/palette';
 import type { Settings } from '../support/settings';
 import { textsIn } from '../support/texts';
-import type { Block, Letter } from './letter';
+import type { Block, MailContent } from './template';
 
 const buttonStyle = `display:inline-block;padding:12px 20px;border:0;border-radius:12px;background:${palette.accent};color:${palette.onAccent};font:inherit;font-weight:800;text-decoration:none`;
 
@@ -38,7 +38,7 @@ function asHtml(block: Block, base: string): string {
   return `<p style="text-align:center"><img src="cid:${escape(block.filename)}" width="${block.width}" alt=""><br>${lines(block.caption)}</p>`;
 }
 
-type Heading = Pick<Letter, 'language' | 'subject'>;
+type Heading = Pick<MailContent, 'language' | 'subject'>;
 
 const framed = ({ language, subject }: Heading, content: string): string =>
   `<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>` +
@@ -60,19 +60,19 @@ export const layOutPage = (page: Heading & { blocks: Block[]; submit?: string })
 export type Mail = SendMailOptions & { to: { name: string; address: string }; subject: string; text: string };
 
 /** The letter as text and as HTML in the app's look. */
-export function layOut(letter: Letter, { publicUrl, mailFrom }: Settings): Mail {
-  const appName = textsIn(letter.language)('codes.appName');
+export function layOut(content: MailContent, { publicUrl, mailFrom }: Settings): Mail {
+  const appName = textsIn(content.language)('codes.appName');
   return {
     from: mailFrom.includes('<') ? mailFrom : { name: appName, address: mailFrom },
-    to: { name: '', address: letter.to },
-    subject: letter.subject,
-    headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': letter.language, ...letter.headers },
-    text: `${letter.blocks
+    to: { name: '', address: content.to },
+    subject: content.subject,
+    headers: { 'Auto-Submitted': 'auto-generated', 'Content-Language': content.language, ...content.headers },
+    text: `${content.blocks
       .map((block) => asText(block, publicUrl))
       .filter(Boolean)
       .join('\n\n')}\n`,
-    html: framed(letter, letter.blocks.map((block) => asHtml(block, publicUrl)).join('')),
-    attachments: letter.blocks.flatMap((block) =>
+    html: framed(content, content.blocks.map((block) => asHtml(block, publicUrl)).join('')),
+    attachments: content.blocks.flatMap((block) =>
       'picture' in block ? [{ filename: block.filename, cid: block.filename, content: block.picture }] : [],
     ),
   };

@@ -10,10 +10,10 @@ import type { MailLane } from '../database/job-queue';
 import type { OrderRow } from '../database/tables/sales';
 import { drawLogo, LOGO_BOX } from '../documents/logo';
 import { ordersById, viewOf } from '../services/orders/read-orders';
-import { giveBack, trySpendEach, type Allowance } from '../services/throttle/spend';
+import { undoRateLimitHit, hitRateLimits, type RateLimit } from '../services/rate-limits/rate-limit';
 import { uploadPath } from '../services/uploads/store-upload';
 import { textsIn, type Translate } from '../support/texts';
-import type { Block, Letter, MassMailKind } from './letter';
+import type { Block, MailContent, BatchMailTemplate } from './template';
 
 /** An order with the means to write about it in its buyer's language. */
 export interface Desk {
@@ -30,7 +30,7 @@ export interface Desk {
   logo(): Promise<Block[]>;
 }
 
-export type Words = Pick<Letter, 'subject' | 'blocks'> | null;
+export type Words = Pick<MailContent, 'subject' | 'blocks'> | null;
 
 interface OrderMail<Data> {
   lane: MailLane;
@@ -40,7 +40,7 @@ interface OrderMail<Data> {
 }
 
 /** Anyone can order for any address. Past this limit a mail waits for the next hour, so no ticket is lost. */
-const allowanceOf = (address: string): Allowance => ({
+const allowanceOf = (address: string): RateLimit => ({
   key: `order mail ${address}`,
   limit: 10,
   perSeconds: 3600,
@@ -79,7 +79,7 @@ export const orderMail = <Extra = object>({
   lane,
   applies = () => true,
   words,
-}: OrderMail<Extra>): MassMailKind<Extra & { orderId: string }> => ({
+}: OrderMail<Extra>): BatchMailTemplate<Extra & { orderId: string }> => ({
   lane,
   async read(ctx, batch) {
     const rows = await ordersById(
@@ -97,7 +97,7 @@ export const orderMail = <Extra = object>({
     );
     const isLimited = lane === 'tickets';
     const waits = isLimited
-      ? await trySpendEach(
+      ? await hitRateLimits(
           ctx,
           wanted.map(({ row }) => allowanceOf(row.buyerEmail)),
         )
@@ -115,7 +115,7 @@ export const orderMail = <Extra = object>({
       },
       async release(data) {
         const row = jobs.get(data)?.row;
-        if (row && isLimited) await giveBack(ctx, allowanceOf(row.buyerEmail));
+        if (row && isLimited) await undoRateLimitHit(ctx, allowanceOf(row.buyerEmail));
       },
     };
   },

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { addJobs } from '../database/job-queue';
-import { catalogue, type MailData, type MailJob, type MailName } from './catalogue';
+import { templates, type MailData, type MailJob, type MailName } from './all-templates';
 
 /** Queues one mail per item. Inside a transaction, they commit or vanish with the change that caused them. */
 export async function queueMail<Name extends MailName>(
@@ -12,6 +12,6 @@ export async function queueMail<Name extends MailName>(
   await addJobs(
     ctx.queue,
     ctx.db,
-    items.map((data) => ({ name: catalogue[name].lane, data: { name, data } satisfies MailJob })),
+    items.map((data) => ({ name: templates[name].lane, data: { name, data } satisfies MailJob })),
   );
 }

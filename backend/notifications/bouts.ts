@@ -5,10 +5,10 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { nameOf } from '../database/full-name';
 import type { BoutKind, GalaFacts } from '../database/tables/messages';
-import { fightersAndManagers, type Hearer } from './audience';
+import { fightersAndManagers, type Recipient } from './recipients';
 import { notify } from './notify';
 
-interface BoutHearer extends Hearer, GalaFacts {
+interface BoutHearer extends Recipient, GalaFacts {
   matchId: string;
   galaOff: boolean;
   red: string | null;

@@ -2,10 +2,10 @@ import { defaultPref } from '@csm/contract/rules/notification-defaults';
 import { subjects } from '@csm/contract/schemas/codes';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../context';
+import { inTransaction, type Context } from '../context';
 import { announce } from '../database/signals';
 import { queueMail } from '../mail/queue-mail';
-import type { MailedNotice } from '../mail/letters/notifications';
+import type { MailedNotice } from '../mail/templates/notifications';
 import { dueTallies, foldPayments } from './fold-payments';
 
 /** Small enough that the embedded database soon serves a sale again. */
@@ -15,7 +15,7 @@ const DEFAULTS = JSON.stringify(subjects.map(defaultPref));
 
 /** One delivery at a time over all processes, so a user's `seq` is committed in the order in which it is given. */
 const inTurn = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await sql`select pg_advisory_xact_lock(${DELIVERY_LOCK})`.execute(tx.db);
     return work(tx);
   });

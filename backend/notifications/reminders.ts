@@ -4,7 +4,7 @@ import type { ComingReminder } from '@csm/contract/schemas/notifications';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../context';
+import { inTransaction, type Context } from '../context';
 import type { GalaRow } from '../database/tables/galas';
 import type { Message } from '../database/tables/messages';
 import type { Actor } from '../services/accounts/actor';
@@ -65,7 +65,7 @@ const reminderOf = ({ id, name, startsAt, timeZone, venueName, city }: GalaRow):
 
 /** Only those whose row in `reminded` this call adds are told, however many processes try. */
 const remind = (ctx: Context, gala: GalaRow, galaDay: string, people: Attendee[]): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const { rows } = await sql<{ userId: string }>`
       insert into reminded (event_id, gala_day, user_id)
       select ${gala.id}, ${galaDay}, unnest(${people.map((person) => person.userId)}::uuid[])

@@ -3,14 +3,14 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { nameOf } from '../database/full-name';
-import { fightersAndManagers, type Hearer } from './audience';
+import { fightersAndManagers, type Recipient } from './recipients';
 import { notify } from './notify';
 
 const aboutJoining =
   (kind: 'joinRequested' | 'joinConfirmed') =>
   async (tx: Context, gymId: string, fighterId: string): Promise<void> => {
     const asked = kind === 'joinRequested';
-    const { rows } = await sql<Hearer & { fighter: string; gym: string }>`
+    const { rows } = await sql<Recipient & { fighter: string; gym: string }>`
       select hearer.user_id, ${nameOf('joiner')} as fighter, gyms.name as gym
       from fighters joiner, gyms,
         lateral ${asked ? fightersAndManagers('null', 'gyms.id') : fightersAndManagers('joiner.id', 'null')} hearer

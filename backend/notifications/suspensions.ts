@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { nameOf } from '../database/full-name';
-import { fightersAndManagers, type Hearer } from './audience';
+import { fightersAndManagers, type Recipient } from './recipients';
 import { notify, type Notice } from './notify';
 
-interface BanHearer extends Hearer {
+interface BanHearer extends Recipient {
   fighter: string;
   gymId: string;
   banned: boolean;

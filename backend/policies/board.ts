@@ -6,7 +6,7 @@ import type { Tables } from '../database/tables';
 import type { MatchRow, RegistrationRow } from '../database/tables/board';
 import type { GalaRow } from '../database/tables/galas';
 import type { Actor } from '../services/accounts/actor';
-import { absent } from '../support/refusal';
+import { notFound } from '../support/refusal';
 
 /** A promoter needs no matchmaker role for their own board. */
 export const BOARD_ROLES: Role[] = ['matchmaker', 'promoter'];
@@ -66,7 +66,7 @@ export const openBoard = (ctx: Context, actor: Actor, eventId: string): Promise<
     .selectAll()
     .where('events.id', '=', eventId)
     .where(boardIsOpenTo(actor))
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
 export const ownRegistration = (
   ctx: Context,
@@ -79,7 +79,7 @@ export const ownRegistration = (
     .selectAll()
     .where('registrations.id', '=', id)
     .where(tiedTo(actor, as))
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
 /** A bout belongs to whoever has such a tie to either corner. */
 export const ownMatch = (ctx: Context, actor: Actor, id: string, as: Tie[]): Promise<MatchRow> =>
@@ -91,4 +91,4 @@ export const ownMatch = (ctx: Context, actor: Actor, id: string, as: Tie[]): Pro
     .selectAll('matches')
     .where('matches.id', '=', id)
     .where(tiedTo(actor, as))
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);

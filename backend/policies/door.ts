@@ -1,6 +1,6 @@
 import type { Context } from '../context';
-import { spend } from '../services/throttle/spend';
-import { absent, unauthenticated } from '../support/refusal';
+import { enforceRateLimit } from '../services/rate-limits/rate-limit';
+import { notFound, unauthenticated } from '../support/refusal';
 
 /**
  * The id of the promoter whose door this code opens. Only wrong codes are counted, so a guesser on the hall's Wi-Fi
@@ -14,7 +14,7 @@ export async function doorOwner(ctx: Context, scannerCode: string, network: stri
     .where('userId', 'is not', null)
     .executeTakeFirst();
   if (promoter) return promoter.id;
-  await spend(ctx, { key: `scanner codes ${network}`, limit: 10, perSeconds: 300 });
+  await enforceRateLimit(ctx, { key: `scanner codes ${network}`, limit: 10, perSeconds: 300 });
   throw unauthenticated('wrong_scanner_code');
 }
 
@@ -24,5 +24,5 @@ export async function mustBeDoorOf(ctx: Context, promoterId: string, eventId: st
     .select('id')
     .where('id', '=', eventId)
     .where('promoterId', '=', promoterId)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 }

@@ -3,13 +3,13 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { FighterRow } from '../database/tables/fighters';
 import type { Actor } from '../services/accounts/actor';
-import { absent } from '../support/refusal';
+import { notFound } from '../support/refusal';
 
 export const fighterOf = (ctx: Context, actor: Pick<Actor, 'id'>): Promise<FighterRow | undefined> =>
   ctx.db.selectFrom('fighters').selectAll().where('userId', '=', actor.id).executeTakeFirst();
 
 export const ownFighter = async (ctx: Context, actor: Actor): Promise<FighterRow> =>
-  (await fighterOf(ctx, actor)) ?? Promise.reject(absent());
+  (await fighterOf(ctx, actor)) ?? Promise.reject(notFound());
 
 /** A photo opens to the fighter, their gym, and the promoter and matchmakers of the galas that they entered. */
 export async function mustSeePhoto(ctx: Context, actor: Actor, name: string): Promise<void> {
@@ -31,5 +31,5 @@ export async function mustSeePhoto(ctx: Context, actor: Actor, name: string): Pr
                      where event_id = events.id and user_id = ${actor.id} and state = 'accepted'))))`.execute(
     ctx.db,
   );
-  if (rows.length === 0) throw absent();
+  if (rows.length === 0) throw notFound();
 }

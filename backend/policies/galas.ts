@@ -1,14 +1,14 @@
 import type { Context } from '../context';
 import type { GalaRow, PromoterRow } from '../database/tables/galas';
 import type { Actor } from '../services/accounts/actor';
-import { absent, forbidden } from '../support/refusal';
+import { notFound, forbidden } from '../support/refusal';
 import { mustBeVerified } from './accounts';
 
 export const promoterOf = (ctx: Context, actor: Actor): Promise<PromoterRow | undefined> =>
   ctx.db.selectFrom('promoters').selectAll().where('userId', '=', actor.id).executeTakeFirst();
 
 export const ownPromoter = async (ctx: Context, actor: Actor): Promise<PromoterRow> =>
-  (await promoterOf(ctx, actor)) ?? Promise.reject(absent());
+  (await promoterOf(ctx, actor)) ?? Promise.reject(notFound());
 
 export const ownGala = (ctx: Context, actor: Actor, eventId: string): Promise<GalaRow> =>
   ctx.db
@@ -17,7 +17,7 @@ export const ownGala = (ctx: Context, actor: Actor, eventId: string): Promise<Ga
     .selectAll('events')
     .where('events.id', '=', eventId)
     .where('promoters.userId', '=', actor.id)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
 /** Buyers pay straight to the promoter's IBAN, so an operator must have looked at it first. */
 export async function mustBeFitToPublish(ctx: Context, actor: Actor): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { Actor } from '../services/accounts/actor';
-import { absent } from '../support/refusal';
+import { notFound } from '../support/refusal';
 
 export async function managedGymIds(ctx: Context, actor: Pick<Actor, 'id'>): Promise<string[]> {
   const rows = await ctx.db
@@ -13,5 +13,5 @@ export async function managedGymIds(ctx: Context, actor: Pick<Actor, 'id'>): Pro
 }
 
 export async function mustManageGym(ctx: Context, actor: Actor, gymId: string): Promise<void> {
-  if (!(await managedGymIds(ctx, actor)).includes(gymId)) throw absent();
+  if (!(await managedGymIds(ctx, actor)).includes(gymId)) throw notFound();
 }

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { OrderRow } from '../database/tables/sales';
 import type { Actor } from '../services/accounts/actor';
 import type { OrderRef } from '../services/orders/open-ledger';
-import { absent } from '../support/refusal';
+import { notFound } from '../support/refusal';
 import { digestOf } from '../support/secrets';
 
 /** A guest order belongs to the account that has proved its address. */
@@ -25,12 +25,12 @@ export async function visibleOrder(
     .selectAll('orders')
     .select('promoters.userId as sellerId')
     .where('orders.id', '=', orderId)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
   if (actor?.id === order.sellerId) return { order, promoter: actor };
   // Comparing digests keeps the time of the answer from telling how much of a guess was right.
   if (isBuyerOf(actor, order) || digestOf(secret) === digestOf(order.secret))
     return { order, promoter: null };
-  throw absent();
+  throw notFound();
 }
 
 /** Refuses them all if one is not this promoter's. */
@@ -48,6 +48,6 @@ export async function soldOrders(
     .where('id', '=', sql<string>`any(${orderIds})`)
     .execute();
   const [first, ...others] = found.filter((order) => order.own);
-  if (!first || others.length + 1 < new Set(orderIds).size) throw absent();
+  if (!first || others.length + 1 < new Set(orderIds).size) throw notFound();
   return [first, ...others];
 }

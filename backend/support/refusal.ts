@@ -6,7 +6,7 @@ import type { Language } from '@csm/contract/schemas/codes';
 export type RefusalCode = TextKey<typeof en.errors>;
 
 export type RefusalKind =
-  'unauthenticated' | 'forbidden' | 'absent' | 'conflict' | 'tooLarge' | 'invalid' | 'throttled';
+  'unauthenticated' | 'forbidden' | 'notFound' | 'conflict' | 'tooLarge' | 'invalid' | 'throttled';
 
 interface Details {
   /** Values for the text; a function where they need the reader's language, as money and dates do. */
@@ -31,7 +31,7 @@ export const unauthenticated = (code: RefusalCode = 'not_signed_in'): Refusal =>
   new Refusal('unauthenticated', code);
 export const forbidden = (code: RefusalCode): Refusal => new Refusal('forbidden', code);
 /** Also the answer for a record that belongs to someone else. */
-export const absent = (): Refusal => new Refusal('absent', 'not_found');
+export const notFound = (): Refusal => new Refusal('notFound', 'not_found');
 export const conflict = (code: RefusalCode, details?: Details): Refusal =>
   new Refusal('conflict', code, details);
 export const invalid = (code: RefusalCode, details?: Details): Refusal =>

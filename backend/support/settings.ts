@@ -4,7 +4,7 @@ import { emailAddress } from '@csm/contract/schemas/common';
 import { z } from 'zod';
 
 import { isLoopback } from './network-address';
-import { StartFault } from './start-fault';
+import { StartupError } from './startup-error';
 
 export type Mode = 'demo' | 'serve';
 
@@ -51,7 +51,7 @@ function read<Value>(
   if (!text) return undefined;
   const parsed = shape.safeParse(text);
   // The value stays out of the message, since it may hold a password.
-  if (!parsed.success) throw new StartFault(`${name} must be ${expected}.`);
+  if (!parsed.success) throw new StartupError(`${name} must be ${expected}.`);
   return parsed.data;
 }
 
@@ -64,7 +64,8 @@ export function readStorageSettings(mode: Mode, env: Environment): StorageSettin
 
 export function readSettings(mode: Mode, env: Environment): Settings {
   const missing = ['PUBLIC_URL', 'SMTP_URL', 'OPERATOR_EMAILS'].filter((name) => !env[name]?.trim());
-  if (mode === 'serve' && missing.length > 0) throw new StartFault(`csm serve needs ${missing.join(', ')}.`);
+  if (mode === 'serve' && missing.length > 0)
+    throw new StartupError(`csm serve needs ${missing.join(', ')}.`);
 
   const host =
     read(env, 'HOST', z.union([z.ipv6(), z.hostname()]), 'an IP address or a host name') ?? '127.0.0.1';
@@ -81,10 +82,10 @@ export function readSettings(mode: Mode, env: Environment): Settings {
   const trustProxy = read(env, 'TRUST_PROXY', wholeUpTo(10), 'the number of proxies in front, from 0 to 10');
 
   if (mode === 'demo' && smtpUrl && !isLoopback(new URL(smtpUrl).hostname)) {
-    throw new StartFault('SMTP_URL must be a loopback address under csm demo, which mails nobody outside.');
+    throw new StartupError('SMTP_URL must be a loopback address under csm demo, which mails nobody outside.');
   }
   if (url.protocol === 'https:' && trustProxy === undefined) {
-    throw new StartFault(
+    throw new StartupError(
       'TRUST_PROXY must be set to the number of proxies in front, since PUBLIC_URL is https.',
     );
   }

@@ -110,13 +110,13 @@ describe('a passports file', () => {
   });
 
   it('updates the rows that it names, across statements, and leaves the others', async () => {
-    const absent = await savePassport(server);
+    const notFound = await savePassport(server);
     const rows = Array.from({ length: 5003 }, (_, index) => row(`MANY${index}`)).join('\n');
     await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows}`));
     expect(
       await ok(uploadRegistry(server, 'passports', `${HEADER}\n${rows.replace(/valid$/, 'expired')}`)),
     ).toEqual({ imported: 5003 });
-    const entries = await Promise.all(['MANY0', 'MANY5002', absent].map((licence) => ok(entry(licence))));
+    const entries = await Promise.all(['MANY0', 'MANY5002', notFound].map((licence) => ok(entry(licence))));
     expect(entries.map(({ medicalStatus }) => medicalStatus)).toEqual(['valid', 'expired', 'valid']);
   });
 
@@ -176,11 +176,11 @@ describe('bans', () => {
       (await makeOperator(server)).delete(`/operator/passports/${fighter.licenceNumber}/bans/${from}`);
     expect((await ok(lift())).bans).toEqual([]);
     expect(await refusal(lift())).toBe('404 not_found');
-    for (const hearer of [fighter, gym]) {
+    for (const recipient of [fighter, gym]) {
       await expect
-        .poll(async () => (await inboxOf(hearer, 'suspension')).at(-1)?.body, { timeout: 30_000 })
+        .poll(async () => (await inboxOf(recipient, 'suspension')).at(-1)?.body, { timeout: 30_000 })
         .toMatch(/None is in force/);
-      expect(await inboxOf(hearer, 'suspension')).toHaveLength(3);
+      expect(await inboxOf(recipient, 'suspension')).toHaveLength(3);
     }
   });
 

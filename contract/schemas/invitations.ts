@@ -14,10 +14,10 @@ export interface Team {
 
 export const invitationInput = z.object({ email: emailAddress });
 
-export const seatParams = idParams.extend({ seatId: id });
+export const membershipParams = idParams.extend({ seatId: id });
 
 /** One person's place among a gym's managers or a gala's matchmakers. */
-export const seat = z.object({
+export const membership = z.object({
   id,
   userId: id.nullable(),
   inviteEmail: z.string(),
@@ -25,7 +25,7 @@ export const seat = z.object({
   state: z.enum(['invited', 'accepted', 'revoked']),
   createdAt: instant,
 });
-export type Seat = z.infer<typeof seat>;
+export type Membership = z.infer<typeof membership>;
 
 export const invitation = z.object({
   role: z.enum(invitedRoles),

@@ -11,7 +11,7 @@ import type {
 } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
 
-import { currentLanguage, i18n } from '@/lib/i18n';
+import { currentLanguage, i18n } from '@/i18n/i18n';
 import * as accounts from '@/services/accounts';
 import { changeAccount } from '@/services/session';
 import { useTypedEmail } from '@/store/typed-email';

@@ -4,8 +4,8 @@ import { AppState, Platform } from 'react-native';
 
 import { Bell } from '@/components/notifications/Bell';
 import { useShownToast } from '@/components/shared/toast';
-import { closedApp } from '@/lib/push/closed-app';
-import { queryClient } from '@/lib/query-cache';
+import { closedApp } from '@/push/closed-app';
+import { queryClient } from '@/api/query-cache';
 import { useWaitingLink } from '@/navigation/actions';
 import { anAccount, signIn } from '@/test/accounts';
 import { serveInbox } from '@/test/inbox';

@@ -5,16 +5,16 @@ import { AppState } from 'react-native';
 
 import { subjectLooks } from '@/components/notifications/subject-looks';
 import { toast, useShownToast } from '@/components/shared/toast';
-import { i18n } from '@/lib/i18n';
-import { useLiveFeed } from '@/lib/live-feed';
-import { forgetAlertLog, withAlertLog } from '@/lib/push/alert-log';
-import { localChannel, pushChannel } from '@/lib/push/chosen-channel';
-import { closedApp } from '@/lib/push/closed-app';
-import { readPermission } from '@/lib/push/permission';
-import type { PushMessage } from '@/lib/push/push-channel';
-import { fetchMissed, readInboxState } from '@/lib/push/server-channel';
-import { systemAlerts } from '@/lib/push/system-alerts';
-import { queryClient } from '@/lib/query-cache';
+import { i18n } from '@/i18n/i18n';
+import { useLiveFeed } from '@/api/live-feed';
+import { forgetAlertLog, withAlertLog } from '@/push/alert-log';
+import { localChannel, pushChannel } from '@/push/chosen-channel';
+import { closedApp } from '@/push/closed-app';
+import { readPermission } from '@/push/permission';
+import type { PushMessage } from '@/push/push-channel';
+import { fetchMissed, readInboxState } from '@/push/server-channel';
+import { systemAlerts } from '@/push/system-alerts';
+import { queryClient } from '@/api/query-cache';
 import { readComingReminders } from '@/services/notifications';
 import { useAccount, useSession } from '@/store/session';
 

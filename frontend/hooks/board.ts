@@ -10,7 +10,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { toast } from '@/components/shared/toast';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/i18n/i18n';
 import { listBoards, listFightersWanted, mailFightersWanted, readBoard } from '@/services/board';
 
 import { type Paged, usePaged } from './usePaged';

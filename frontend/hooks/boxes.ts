@@ -4,9 +4,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { isWithheld } from '@/lib/api-error';
-import { watchGala } from '@/lib/live-feed';
-import { queryClient } from '@/lib/query-cache';
+import { isWithheld } from '@/api/api-error';
+import { watchGala } from '@/api/live-feed';
+import { queryClient } from '@/api/query-cache';
 import { changeBox, readBoxes } from '@/services/boxes';
 
 import { galasKey } from './galas';

@@ -5,9 +5,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { toast } from '@/components/shared/toast';
-import { ApiError } from '@/lib/api-error';
-import { haptics } from '@/lib/haptics';
-import { newUuid } from '@/lib/uuid';
+import { ApiError } from '@/api/api-error';
+import { haptics } from '@/platform/haptics';
+import { newUuid } from '@/platform/uuid';
 import { readDoorGalas, sendScan } from '@/services/door';
 import { leaveDoor, useDoorPost, type DoorPost } from '@/store/door';
 

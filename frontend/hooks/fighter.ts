@@ -2,7 +2,7 @@ import type { FighterInput, FighterProfile, PassportStatus } from '@csm/contract
 import type { FightRecord, RecordInput } from '@csm/contract/schemas/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import {
   deleteRecord,
   readFighter,

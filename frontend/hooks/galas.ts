@@ -1,7 +1,7 @@
 import type { Gala, GalaInput, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/api/api-error';
 import { cancelGala, createGala, readGala, readGalas, updateGala } from '@/services/galas';
 
 import { eventsKey } from './events';

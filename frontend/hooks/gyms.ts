@@ -1,7 +1,7 @@
 import type { Gym, GymInput, GymListing } from '@csm/contract/schemas/gyms';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { createGym, editGym, readGym, readMyGyms, searchGyms } from '@/services/gyms';
 import { useChosenGym } from '@/store/current-gym';
 

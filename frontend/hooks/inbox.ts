@@ -1,9 +1,9 @@
 import type { InboxPage, Notification } from '@csm/contract/schemas/notifications';
 import { useQuery } from '@tanstack/react-query';
 
-import { readInboxState } from '@/lib/push/server-channel';
-import type { Tap } from '@/lib/push/system-alerts';
-import { queryClient } from '@/lib/query-cache';
+import { readInboxState } from '@/push/server-channel';
+import type { Tap } from '@/push/system-alerts';
+import { queryClient } from '@/api/query-cache';
 import { openLink } from '@/navigation/actions';
 import { markAllRead, markRead, readInbox } from '@/services/notifications';
 import { useAccount, useSession } from '@/store/session';

@@ -1,9 +1,9 @@
 import type { Account } from '@csm/contract/schemas/accounts';
-import type { Invitation, ManagerEmailPrefs, Seat, Team } from '@csm/contract/schemas/invitations';
+import type { Invitation, ManagerEmailPrefs, Membership, Team } from '@csm/contract/schemas/invitations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { i18n } from '@/lib/i18n';
-import { queryClient } from '@/lib/query-cache';
+import { i18n } from '@/i18n/i18n';
+import { queryClient } from '@/api/query-cache';
 import * as invitations from '@/services/invitations';
 
 import { boardKey } from './board';
@@ -12,21 +12,23 @@ import { rememberAccount } from './session';
 import { usePaged, type Paged } from './usePaged';
 import { useWrite, type Write } from './useWrite';
 
-const seatsKey = ['seats'] as const;
+const membershipsKey = ['seats'] as const;
 const prefsKey = (gymId: string): string[] => ['manager-mail', gymId];
 
-export const useSeats = (team: Team): Paged<Seat> =>
-  usePaged([...seatsKey, team.placeId], (cursor) => invitations.listSeats(team, cursor));
+export const useMemberships = (team: Team): Paged<Membership> =>
+  usePaged([...membershipsKey, team.placeId], (cursor) => invitations.listMemberships(team, cursor));
 
-export const useInvite = (team: Team): Write<string, Seat> =>
+export const useInvite = (team: Team): Write<string, Membership> =>
   useWrite((email) => invitations.invite(team, email), {
-    invalidates: [seatsKey],
+    invalidates: [membershipsKey],
     done: i18n.t('account.team.sent'),
   });
 
 // A manager can give up their own seat, and with it the gym.
-export const useRevokeSeat = (team: Team): Write<string, Seat> =>
-  useWrite((seatId) => invitations.revokeSeat(team, seatId), { invalidates: [seatsKey, gymsKey] });
+export const useRevokeMembership = (team: Team): Write<string, Membership> =>
+  useWrite((seatId) => invitations.revokeMembership(team, seatId), {
+    invalidates: [membershipsKey, gymsKey],
+  });
 
 export const useInvitation = (token: string): UseQueryResult<Invitation> =>
   useQuery({

@@ -1,4 +1,4 @@
-import { useLiveFeed } from '@/lib/live-feed';
+import { useLiveFeed } from '@/api/live-feed';
 
 import { useOnline } from './useOnline';
 

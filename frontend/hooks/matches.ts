@@ -1,7 +1,7 @@
 import type { Match, MatchTerms } from '@csm/contract/schemas/matches';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/i18n/i18n';
 import {
   cancelMatch,
   confirmMatch,

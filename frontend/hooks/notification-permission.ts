@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { pushChannel } from '@/lib/push/chosen-channel';
-import { readPermission, type Permission } from '@/lib/push/permission';
-import { systemAlerts } from '@/lib/push/system-alerts';
-import { queryClient } from '@/lib/query-cache';
+import { pushChannel } from '@/push/chosen-channel';
+import { readPermission, type Permission } from '@/push/permission';
+import { systemAlerts } from '@/push/system-alerts';
+import { queryClient } from '@/api/query-cache';
 
 const permissionKey = ['notification-permission'] as const;
 

@@ -3,9 +3,9 @@ import type { NotificationPref, Switches } from '@csm/contract/schemas/notificat
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { toast } from '@/components/shared/toast';
-import { i18n } from '@/lib/i18n';
-import { pushChannel } from '@/lib/push/chosen-channel';
-import { queryClient } from '@/lib/query-cache';
+import { i18n } from '@/i18n/i18n';
+import { pushChannel } from '@/push/chosen-channel';
+import { queryClient } from '@/api/query-cache';
 import { readPrefs, sendTest } from '@/services/notifications';
 
 import { useWrite, type Write } from './useWrite';

@@ -10,9 +10,9 @@ import type {
 } from '@csm/contract/schemas/registry';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { i18n } from '@/lib/i18n';
-import type { PickedFile } from '@/lib/pick-file';
-import { queryClient } from '@/lib/query-cache';
+import { i18n } from '@/i18n/i18n';
+import type { PickedFile } from '@/platform/pick-file';
+import { queryClient } from '@/api/query-cache';
 import * as calls from '@/services/operator';
 
 import { fighterKey } from './fighter';

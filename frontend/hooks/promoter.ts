@@ -1,7 +1,7 @@
 import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { readPromoter, replaceScannerCode, savePromoter } from '@/services/promoter';
 
 import { useWrite, type Write } from './useWrite';

@@ -8,9 +8,9 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { toast } from '@/components/shared/toast';
-import { ApiError } from '@/lib/api-error';
-import { i18n } from '@/lib/i18n';
-import { pickFile } from '@/lib/pick-file';
+import { ApiError } from '@/api/api-error';
+import { i18n } from '@/i18n/i18n';
+import { pickFile } from '@/platform/pick-file';
 import {
   actOnRegistration,
   downloadSong,

@@ -8,7 +8,7 @@ import type {
 import { useMutation } from '@tanstack/react-query';
 
 import { toast } from '@/components/shared/toast';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/i18n/i18n';
 import { decideOnMember, importFighter, readRoster, refreshRoster, searchRegistry } from '@/services/roster';
 
 import { fighterKey } from './fighter';

@@ -12,8 +12,8 @@ import type {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { toast } from '@/components/shared';
-import { i18n } from '@/lib/i18n';
-import { queryClient } from '@/lib/query-cache';
+import { i18n } from '@/i18n/i18n';
+import { queryClient } from '@/api/query-cache';
 import * as sales from '@/services/sales';
 
 import { galasKey } from './galas';

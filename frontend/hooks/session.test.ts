@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { getItemAsync } from 'expo-secure-store';
 
-import { reportSignOut, signOutSettled } from '@/lib/credentials';
-import { api } from '@/lib/http';
-import { queryClient } from '@/lib/query-cache';
+import { reportSignOut, signOutSettled } from '@/session/credentials';
+import { api } from '@/api/http';
+import { queryClient } from '@/api/query-cache';
 import { onAccountLeft, useSession } from '@/store/session';
 import { anAccount, signIn } from '@/test/accounts';
 import { noNetwork, refusal, server, type Call } from '@/test/server';

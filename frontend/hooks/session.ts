@@ -2,10 +2,10 @@ import type { Account, SignedIn } from '@csm/contract/schemas/accounts';
 import type { Language, Role } from '@csm/contract/schemas/codes';
 import { useQuery } from '@tanstack/react-query';
 
-import { currentSignIn, dropTokens, keepTokens, onSignInExpired } from '@/lib/credentials';
-import { deviceFiles } from '@/lib/device-files';
-import { forgetUnansweredCalls } from '@/lib/idempotency';
-import { persistOptions, queryClient, wipeCache } from '@/lib/query-cache';
+import { currentSignIn, dropTokens, keepTokens, onSignInExpired } from '@/session/credentials';
+import { deviceFiles } from '@/platform/device-files';
+import { forgetUnansweredCalls } from '@/api/idempotency';
+import { persistOptions, queryClient, wipeCache } from '@/api/query-cache';
 import { changeAccount, readAccount } from '@/services/session';
 import { leaveDoor } from '@/store/door';
 import { usePreferences } from '@/store/preferences';

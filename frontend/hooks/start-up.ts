@@ -2,11 +2,11 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { StorageValue } from 'zustand/middleware';
 import { AppState } from 'react-native';
 
-import { onceOnline, watchConnection } from '@/lib/connection';
-import { reportSignOut } from '@/lib/credentials';
-import { showLanguage } from '@/lib/i18n';
-import { keepAppOnDevice } from '@/lib/keep-app';
-import { reloadWhenStoredElsewhere } from '@/lib/other-tabs';
+import { onceOnline, watchConnection } from '@/api/connection';
+import { reportSignOut } from '@/session/credentials';
+import { showLanguage } from '@/i18n/i18n';
+import { keepAppOnDevice } from '@/platform/keep-app';
+import { reloadWhenStoredElsewhere } from '@/platform/other-tabs';
 import { usePreferences } from '@/store/preferences';
 import { sessionKey, useSession, type Session } from '@/store/session';
 import { openWallet } from '@/store/wallet';

@@ -1,8 +1,8 @@
 import { STATEMENT_MEGABYTES, type BankCredit, type ImportOutcome } from '@csm/contract/schemas/statements';
 
 import { toast } from '@/components/shared';
-import { i18n } from '@/lib/i18n';
-import { pickFile } from '@/lib/pick-file';
+import { i18n } from '@/i18n/i18n';
+import { pickFile } from '@/platform/pick-file';
 import { assignCredit, dismissCredit, readOpenCredits, uploadStatement } from '@/services/statements';
 
 import { salesKeys } from './sales';

@@ -1,9 +1,9 @@
 import type { StoredPicture } from '@csm/contract/schemas/uploads';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import type { ApiError } from '@/lib/api-error';
-import type { PickedFile } from '@/lib/pick-file';
-import { queryClient } from '@/lib/query-cache';
+import type { ApiError } from '@/api/api-error';
+import type { PickedFile } from '@/platform/pick-file';
+import { queryClient } from '@/api/query-cache';
 import { uploadPicture } from '@/services/uploads';
 
 const mutationKey = ['picture'];

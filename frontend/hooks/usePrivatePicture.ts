@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { fetchFile } from '@/lib/files';
+import { fetchFile } from '@/api/files';
 
 /** A URI to show for a picture that needs the bearer token, once it has arrived. */
 export function usePrivatePicture(path: string | null | undefined): string | undefined {

@@ -3,7 +3,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import type { PropsWithChildren } from 'react';
 
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { signIn } from '@/test/accounts';
 import { server } from '@/test/server';
 

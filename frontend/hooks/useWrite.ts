@@ -1,10 +1,10 @@
 import { onlineManager, useMutation, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 
 import { toast } from '@/components/shared/toast';
-import type { ApiError } from '@/lib/api-error';
-import { haptics } from '@/lib/haptics';
-import { queryClient } from '@/lib/query-cache';
-import { offlineError } from '@/lib/transport';
+import type { ApiError } from '@/api/api-error';
+import { haptics } from '@/platform/haptics';
+import { queryClient } from '@/api/query-cache';
+import { offlineError } from '@/api/transport';
 import { useSession } from '@/store/session';
 
 export type Write<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;

@@ -10,8 +10,8 @@ import {
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 
-import { withFragment } from '@/lib/address-bar';
-import { serverOrigin } from '@/lib/server-origin';
+import { withFragment } from '@/platform/address-bar';
+import { serverOrigin } from '@/platform/server-origin';
 
 import { currentHome } from './actions';
 import { isTab, screenNames, screens } from './tables';

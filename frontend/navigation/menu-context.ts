@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
 import type { IconName } from '@/components/common';
-import type { AppText } from '@/lib/i18n';
+import type { AppText } from '@/i18n/i18n';
 
 import type { ScreenName } from './types';
 

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/common';
-import type { AppText } from '@/lib/i18n';
+import type { AppText } from '@/i18n/i18n';
 
 import type { AccountParams } from './tables/account';
 import type { AuthParams } from './tables/auth';

@@ -11,7 +11,7 @@ import type {
 import type { Role } from '@csm/contract/schemas/codes';
 import type { Page } from '@csm/contract/schemas/common';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const logIn = (input: LoginInput): Promise<SignedIn> => api.signIn('/auth/login', input);
 

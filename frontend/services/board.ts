@@ -8,7 +8,7 @@ import type {
 import type { Page } from '@csm/contract/schemas/common';
 import type { GalasQuery } from '@csm/contract/schemas/galas';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const listBoards = (when: GalasQuery['when'], cursor?: string): Promise<Page<BoardSummary>> =>
   api.get('/boards', { params: { when, cursor } });

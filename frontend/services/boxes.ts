@@ -1,6 +1,6 @@
 import type { BoxChange, BoxesSnapshot } from '@csm/contract/schemas/boxes';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readBoxes = (eventId: string): Promise<BoxesSnapshot> => api.get(`/galas/${eventId}/boxes`);
 

@@ -1,7 +1,7 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { Order, OrderInput, PlacedOrder } from '@csm/contract/schemas/orders';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const placeOrder = (input: OrderInput): Promise<PlacedOrder> =>
   api.post('/orders', input, { once: true });

@@ -1,7 +1,7 @@
 import type { ArchiveSizes, DownloadName } from '@csm/contract/schemas/downloads';
 
-import { download } from '@/lib/files';
-import { api } from '@/lib/http';
+import { download } from '@/api/files';
+import { api } from '@/api/http';
 
 export type OrderDocument = 'invoice' | 'credit-note';
 

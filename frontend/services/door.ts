@@ -2,7 +2,7 @@ import type { Page } from '@csm/contract/schemas/common';
 import type { ScanInput, ScanOutcome } from '@csm/contract/schemas/door';
 import type { EventFacts } from '@csm/contract/schemas/events';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readDoorGalas = (scannerCode: string, cursor?: string): Promise<Page<EventFacts>> =>
   api.post('/door/galas', { scannerCode }, { params: { cursor } });

@@ -3,9 +3,9 @@ import type { FighterInput, FighterProfile, PassportStatus } from '@csm/contract
 import type { FightRecord, RecordInput } from '@csm/contract/schemas/records';
 import type { StoredPicture } from '@csm/contract/schemas/uploads';
 
-import { upload } from '@/lib/files';
-import { api } from '@/lib/http';
-import type { PickedFile } from '@/lib/pick-file';
+import { upload } from '@/api/files';
+import { api } from '@/api/http';
+import type { PickedFile } from '@/platform/pick-file';
 
 export const readFighter = (): Promise<FighterProfile | null> => api.get('/fighter');
 

@@ -1,7 +1,7 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { Gala, GalaInput, GalasQuery, GalaSummary, GalaUpdate } from '@csm/contract/schemas/galas';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readGalas = (when: GalasQuery['when'], cursor?: string): Promise<Page<GalaSummary>> =>
   api.get('/galas', { params: { when, cursor } });

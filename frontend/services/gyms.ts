@@ -1,7 +1,7 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { Gym, GymInput, GymListing } from '@csm/contract/schemas/gyms';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readMyGyms = async (): Promise<Gym[]> =>
   (await api.get<Page<Gym>>('/me/gyms', { params: { limit: 200 } })).items;

@@ -1,18 +1,18 @@
 import type { Account } from '@csm/contract/schemas/accounts';
 import type { Page } from '@csm/contract/schemas/common';
-import type { Invitation, ManagerEmailPrefs, Seat, Team } from '@csm/contract/schemas/invitations';
+import type { Invitation, ManagerEmailPrefs, Membership, Team } from '@csm/contract/schemas/invitations';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 const pathOf = ({ role, placeId }: Team): string =>
   role === 'gym_manager' ? `/gyms/${placeId}/managers` : `/galas/${placeId}/matchmakers`;
 
-export const listSeats = (team: Team, cursor?: string): Promise<Page<Seat>> =>
+export const listMemberships = (team: Team, cursor?: string): Promise<Page<Membership>> =>
   api.get(pathOf(team), { params: { cursor } });
 
-export const invite = (team: Team, email: string): Promise<Seat> => api.post(pathOf(team), { email });
+export const invite = (team: Team, email: string): Promise<Membership> => api.post(pathOf(team), { email });
 
-export const revokeSeat = (team: Team, seatId: string): Promise<Seat> =>
+export const revokeMembership = (team: Team, seatId: string): Promise<Membership> =>
   api.delete(`${pathOf(team)}/${seatId}`);
 
 export const previewInvitation = (token: string): Promise<Invitation> =>

@@ -1,7 +1,7 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { Match, MatchInput, MatchTerms } from '@csm/contract/schemas/matches';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const listOwnMatches = (cursor?: string): Promise<Page<Match>> =>
   api.get('/fighter/matches', { params: { cursor } });

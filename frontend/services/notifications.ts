@@ -8,8 +8,8 @@ import type {
   Switches,
 } from '@csm/contract/schemas/notifications';
 
-import { api } from '@/lib/http';
-import { localChannel } from '@/lib/push/chosen-channel';
+import { api } from '@/api/http';
+import { localChannel } from '@/push/chosen-channel';
 
 export const readInbox = (cursor?: string): Promise<InboxPage> =>
   api.get('/notifications', { params: { cursor } });

@@ -10,10 +10,10 @@ import type {
   RegistryStatus,
 } from '@csm/contract/schemas/registry';
 
-import { ApiError } from '@/lib/api-error';
-import { upload } from '@/lib/files';
-import { api } from '@/lib/http';
-import type { PickedFile } from '@/lib/pick-file';
+import { ApiError } from '@/api/api-error';
+import { upload } from '@/api/files';
+import { api } from '@/api/http';
+import type { PickedFile } from '@/platform/pick-file';
 
 export const readWaitingPromoters = (cursor?: string): Promise<Page<PromoterForReview>> =>
   api.get('/operator/promoters', { params: { cursor } });

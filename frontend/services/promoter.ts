@@ -1,6 +1,6 @@
 import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readPromoter = (): Promise<PromoterProfile> => api.get('/promoter');
 

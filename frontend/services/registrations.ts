@@ -1,9 +1,9 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { EntryTerms, Registration, RegistrationInput } from '@csm/contract/schemas/registrations';
 
-import { download, upload } from '@/lib/files';
-import { api } from '@/lib/http';
-import type { PickedFile } from '@/lib/pick-file';
+import { download, upload } from '@/api/files';
+import { api } from '@/api/http';
+import type { PickedFile } from '@/platform/pick-file';
 
 export const listOwnRegistrations = (cursor?: string): Promise<Page<Registration>> =>
   api.get('/fighter/registrations', { params: { cursor } });

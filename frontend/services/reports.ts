@@ -1,7 +1,7 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { GalaReport, GymCommission } from '@csm/contract/schemas/reports';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readReport = (eventId: string): Promise<GalaReport> => api.get(`/galas/${eventId}/report`);
 

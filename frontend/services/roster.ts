@@ -7,7 +7,7 @@ import type {
   RosterRefresh,
 } from '@csm/contract/schemas/roster';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readRoster = (
   gymId: string,

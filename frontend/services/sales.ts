@@ -12,7 +12,7 @@ import type {
   SaleInput,
 } from '@csm/contract/schemas/orders';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export type OrderFilter = Pick<OrdersQuery, 'q' | 'eventId' | 'status'>;
 

@@ -1,6 +1,6 @@
 import type { Account, AccountChanges } from '@csm/contract/schemas/accounts';
 
-import { api } from '@/lib/http';
+import { api } from '@/api/http';
 
 export const readAccount = (): Promise<Account> => api.get('/me');
 

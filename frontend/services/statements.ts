@@ -1,8 +1,8 @@
 import type { Page } from '@csm/contract/schemas/common';
 import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
 
-import { upload } from '@/lib/files';
-import { api } from '@/lib/http';
+import { upload } from '@/api/files';
+import { api } from '@/api/http';
 
 export const uploadStatement = (uri: string): Promise<ImportOutcome> =>
   upload('/promoter/statements', { uri, type: 'application/xml' });

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { deviceLanguage } from '@/lib/i18n';
+import { deviceLanguage } from '@/i18n/i18n';
 
 interface Preferences {
   theme: 'system' | 'light' | 'dark';

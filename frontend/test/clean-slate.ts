@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
-import { dropTokens, signOutSettled } from '@/lib/credentials';
-import { queryClient } from '@/lib/query-cache';
+import { dropTokens, signOutSettled } from '@/session/credentials';
+import { queryClient } from '@/api/query-cache';
 import { useSession } from '@/store/session';
 
 import { phone } from './phone';

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { DialogHost, ToastHost } from '@/components/shared';
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { navigationRef } from '@/navigation/actions';
 
 const Stack = createNativeStackNavigator();

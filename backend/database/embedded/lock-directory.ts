@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { lock } from 'proper-lockfile';
 
-import { StartFault } from '../../support/start-fault';
+import { StartupError } from '../../support/startup-error';
 
 const STALE_MS = 5000;
 
@@ -18,7 +18,7 @@ export const lockDirectory = (dataDir: string): Promise<() => Promise<void>> =>
     retries: { retries: (STALE_MS + 1500) / 250, factor: 1, minTimeout: 250 },
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ELOCKED'
-      ? new StartFault(
+      ? new StartupError(
           `DATA_DIR ${dataDir} is in use by another csm process. Stop it first; its nightly backups are in ${join(dataDir, 'backups')}.`,
         )
       : error;

@@ -10,12 +10,12 @@ import {
 import type { FastifyRequest } from 'fastify';
 
 import { visibleOrder } from '../../policies/orders';
-import { openOrderDesk } from '../../services/orders/place-orders';
+import { createOrderQueue } from '../../services/orders/place-orders';
 import { listOwnOrders, readOrder, readPromoterOrder } from '../../services/orders/read-orders';
 import { digestOf } from '../../support/secrets';
 import { actorOf, languageOf, networkAddressOf } from '../access';
 import type { Routes } from '../api';
-import { attemptIn } from '../attempt';
+import { idempotencyKeyOf } from '../idempotency';
 
 /** A hall shares one Wi-Fi, so this counts per order. A stranger who knows its id cannot use up the buyer's share. */
 const polling = {
@@ -25,7 +25,7 @@ const polling = {
 };
 
 export const buyingRoutes: Routes = (api, ctx) => {
-  const placeOrder = openOrderDesk(ctx);
+  const placeOrder = createOrderQueue(ctx);
 
   api.post(
     '/orders',
@@ -43,7 +43,7 @@ export const buyingRoutes: Routes = (api, ctx) => {
         buyer: request.actor,
         language: languageOf(request),
         network: networkAddressOf(request),
-        attempt: attemptIn(request),
+        idempotencyKey: idempotencyKeyOf(request),
         ...request.body,
       }),
   );

@@ -5,8 +5,8 @@ import {
   invitation,
   invitationInput,
   managerEmailPrefs,
-  seat,
-  seatParams,
+  membership,
+  membershipParams,
   type InvitedRole,
   type Team,
 } from '@csm/contract/schemas/invitations';
@@ -20,7 +20,7 @@ import { acceptInvitation } from '../../services/invitations/accept-invitation';
 import { readEmailPrefs, saveEmailPrefs } from '../../services/invitations/email-prefs';
 import { invite } from '../../services/invitations/invite';
 import { readInvitation } from '../../services/invitations/read-invitation';
-import { listSeats, revokeSeat } from '../../services/invitations/seats';
+import { listMemberships, revokeMembership } from '../../services/invitations/memberships';
 import { actorOf } from '../access';
 import type { Api, Routes } from '../api';
 
@@ -34,7 +34,7 @@ interface TeamKind {
 
 function addTeamRoutes(api: Api, ctx: Context, { path, noun, role, runBy, policy }: TeamKind): void {
   const config = { access: [runBy] };
-  const response = { 200: seat };
+  const response = { 200: membership };
 
   async function teamOf(request: FastifyRequest<{ Params: { id: string } }>): Promise<Team> {
     await policy(ctx, actorOf(request), request.params.id);
@@ -49,10 +49,10 @@ function addTeamRoutes(api: Api, ctx: Context, { path, noun, role, runBy, policy
         summary: `The invited and accepted ${noun}s`,
         params: idParams,
         querystring: pageQuery,
-        response: { 200: pageOf(seat) },
+        response: { 200: pageOf(membership) },
       },
     },
-    async (request) => listSeats(ctx, await teamOf(request), request.query),
+    async (request) => listMemberships(ctx, await teamOf(request), request.query),
   );
 
   api.post(
@@ -66,8 +66,11 @@ function addTeamRoutes(api: Api, ctx: Context, { path, noun, role, runBy, policy
 
   api.delete(
     `${path}/:seatId`,
-    { config, schema: { summary: `Revoke a ${noun} or their invitation`, params: seatParams, response } },
-    async (request) => revokeSeat(ctx, await teamOf(request), request.params.seatId),
+    {
+      config,
+      schema: { summary: `Revoke a ${noun} or their invitation`, params: membershipParams, response },
+    },
+    async (request) => revokeMembership(ctx, await teamOf(request), request.params.seatId),
   );
 }
 

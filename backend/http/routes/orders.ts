@@ -32,7 +32,7 @@ import { listOwed, orderByNumber, searchOrders } from '../../services/orders/sea
 import { sellAtBoxOffice } from '../../services/orders/sell-at-box-office';
 import { actorOf, languageOf } from '../access';
 import type { Routes } from '../api';
-import { attemptIn } from '../attempt';
+import { idempotencyKeyOf } from '../idempotency';
 
 const config = { access: ['promoter'] } as const;
 const oneOrder = { params: idParams, response: { 200: promoterOrder } };
@@ -85,19 +85,19 @@ export const orderRoutes: Routes = (api, ctx) => {
   api.post(
     '/orders/:id/payments',
     { config, schema: { summary: 'Record a payment', body: paymentInput, ...repeatable } },
-    (request) => change(request, (ref) => payOrder(ctx, ref, request.body, attemptIn(request))),
+    (request) => change(request, (ref) => payOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
   api.post(
     '/orders/:id/refund',
     { config, schema: { summary: 'Refund all or a part', body: refundInput, ...repeatable } },
-    (request) => change(request, (ref) => refundOrder(ctx, ref, request.body, attemptIn(request))),
+    (request) => change(request, (ref) => refundOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
   api.post(
     '/orders/:id/repayments',
     { config, schema: { summary: 'Mark what is owed as sent back', body: repaymentInput, ...repeatable } },
-    (request) => change(request, (ref) => repayOrder(ctx, ref, request.body, attemptIn(request))),
+    (request) => change(request, (ref) => repayOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
   api.post(
@@ -156,7 +156,7 @@ export const orderRoutes: Routes = (api, ctx) => {
     async (request) => {
       const { id } = await ownGala(ctx, actorOf(request), request.params.id);
       const sale = { ...request.body, eventId: id, language: languageOf(request) };
-      return show(request, await sellAtBoxOffice(ctx, sale, attemptIn(request)));
+      return show(request, await sellAtBoxOffice(ctx, sale, idempotencyKeyOf(request)));
     },
   );
 

@@ -1,6 +1,6 @@
 import { storedPicture, uploadParams } from '@csm/contract/schemas/uploads';
 
-import { spend } from '../../services/throttle/spend';
+import { enforceRateLimit } from '../../services/rate-limits/rate-limit';
 import { pictureUrl, publicPicturePath } from '../../services/uploads/public-pictures';
 import { PICTURE_BYTES, storePicture } from '../../services/uploads/store-picture';
 import { actorOf } from '../access';
@@ -21,7 +21,7 @@ export const pictureRoutes: Routes = (api, ctx) => {
       },
       async (request) => {
         const ownerId = actorOf(request).id;
-        await spend(ctx, { key: `pictures ${ownerId}`, limit: 100, perSeconds: 86_400 });
+        await enforceRateLimit(ctx, { key: `pictures ${ownerId}`, limit: 100, perSeconds: 86_400 });
         return { url: pictureUrl(await storePicture(ctx, fileOf(request), { ownerId, public: true })) };
       },
     ),

@@ -21,7 +21,7 @@ import { listRegistrations, readRegistration } from '../../services/board/read-r
 import { removeEntry, withdrawEntry } from '../../services/board/take-off-board';
 import { removeSong, saveSong } from '../../services/board/walk-out-song';
 import { uploadPath } from '../../services/uploads/store-upload';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
 import { fileOf, sendStoredFile, withFileBodies } from '../files';
@@ -132,7 +132,7 @@ export const registrationRoutes: Routes = (api, ctx) => {
     { config: { access: roles }, schema: { summary: 'The walk-out song', params: idParams } },
     async (request, reply) => {
       const { song } = await ownRegistration(ctx, actorOf(request), request.params.id, ANY_TIE);
-      if (!song) throw absent();
+      if (!song) throw notFound();
       reply.header('content-disposition', `attachment; filename="walk-out${extname(song)}"`);
       return sendStoredFile(reply, uploadPath(ctx, song));
     },

@@ -32,7 +32,7 @@ function page(step: 'ask' | 'done', subject: Subject, language: Language): strin
 
 /** A person opens this address, so a link that was cut short gets a page with another way, and not JSON. */
 function answerDeadLink(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  if (!(error instanceof Refusal && error.kind === 'absent')) throw error;
+  if (!(error instanceof Refusal && error.kind === 'notFound')) throw error;
   const language = languageOf(request);
   const t = textsIn(language);
   const blocks = [{ button: t('mail.notifications.settings'), path: links.notificationSettings() }];

@@ -1,9 +1,9 @@
 import type { Account, EmailChange } from '@csm/contract/schemas/accounts';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { invalid } from '../../support/refusal';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { asAccount, type Actor } from './actor';
 import { lockOwnAccount } from './lock-account';
 import { mayBeMailed } from './may-be-mailed';
@@ -19,9 +19,9 @@ export async function changeEmail(
 ): Promise<Account> {
   if (email === actor.email) throw invalid('same_email', { field: 'email' });
   await confirmPassword(ctx, actor, password);
-  await spend(ctx, { key: `address changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
+  await enforceRateLimit(ctx, { key: `address changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
 
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const user = await lockOwnAccount(tx, actor);
     if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
       throw emailTaken();

@@ -1,9 +1,9 @@
 import type { PasswordChange } from '@csm/contract/schemas/accounts';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { UserRow } from '../../database/tables/accounts';
 import { queueMail } from '../../mail/queue-mail';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import type { Actor } from './actor';
 import { endSessions } from './end-sessions';
 import { forgiveGuesses } from './guesses';
@@ -43,9 +43,9 @@ export async function changePassword(
   await confirmPassword(ctx, actor, password);
   await mustBeHardToGuess(newPassword, actor, 'newPassword');
   // Each change mails a notice.
-  await spend(ctx, { key: `password changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
+  await enforceRateLimit(ctx, { key: `password changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
   const passwordHash = await hashPassword(newPassword);
-  await atomically(ctx, async (tx) =>
+  await inTransaction(ctx, async (tx) =>
     replacePassword(tx, await lockOwnAccount(tx, actor), passwordHash, actor.sessionId),
   );
 }

@@ -1,4 +1,4 @@
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { fighterOf } from '../../policies/fighters';
 import { withdrawFighter } from '../board/take-off-board';
@@ -15,7 +15,7 @@ import { confirmPassword } from './passwords';
 /** All or nothing: a refusal by any subject leaves the account as it was. Orders and invoices stay, detached. */
 export async function deleteAccount(ctx: Context, actor: Actor, password: string): Promise<void> {
   await confirmPassword(ctx, actor, password);
-  const files = await atomically(ctx, async (tx) => {
+  const files = await inTransaction(ctx, async (tx) => {
     const user = await lockOwnAccount(tx, actor);
     const { id, email, language } = user;
     await retirePromoter(tx, actor);

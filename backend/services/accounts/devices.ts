@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@csm/contract/schemas/common';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from './actor';
 import { endSessions } from './end-sessions';
 import { idleLimit } from './refresh-session';
@@ -21,5 +21,5 @@ export const listDevices = (ctx: Context, actor: Actor, query: PageQuery): Promi
   );
 
 export async function signOutDevice(ctx: Context, actor: Actor, sessionId: string): Promise<void> {
-  if ((await endSessions(ctx, actor.id, { only: sessionId })) === 0) throw absent();
+  if ((await endSessions(ctx, actor.id, { only: sessionId })) === 0) throw notFound();
 }

@@ -1,4 +1,4 @@
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { announce } from '../../database/signals';
 
 interface Choice {
@@ -8,7 +8,7 @@ interface Choice {
 
 /** Ends an account's sessions, and with them their live feeds in every process. Answers how many there were. */
 export const endSessions = (ctx: Context, userId: string, { only, except }: Choice = {}): Promise<number> =>
-  atomically(ctx, async ({ db }) => {
+  inTransaction(ctx, async ({ db }) => {
     let sessions = db.deleteFrom('sessions').where('userId', '=', userId);
     if (only) sessions = sessions.where('id', '=', only);
     if (except) sessions = sessions.where('id', '<>', except);

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import type { UserRow } from '../../database/tables/accounts';
 import { digestOf } from '../../support/secrets';
-import { trySpend } from '../throttle/spend';
+import { hitRateLimit } from '../rate-limits/rate-limit';
 
 /** An unconfirmed address may be a stranger's, whom signing up and deleting over and over must not flood. */
 export const mayBeMailed = async (
@@ -9,4 +9,4 @@ export const mayBeMailed = async (
   { email, emailVerified }: Pick<UserRow, 'email' | 'emailVerified'>,
 ): Promise<boolean> =>
   emailVerified ||
-  (await trySpend(tx, { key: `unconfirmed ${digestOf(email)}`, limit: 10, perSeconds: 86_400 })) === 0;
+  (await hitRateLimit(tx, { key: `unconfirmed ${digestOf(email)}`, limit: 10, perSeconds: 86_400 })) === 0;

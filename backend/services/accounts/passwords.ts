@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { hash, verify } from '@node-rs/argon2';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { boundedQueue } from '../../support/bounded-queue';
 import { invalid, unauthenticated } from '../../support/refusal';
 import type { Actor } from './actor';
@@ -31,7 +31,7 @@ export const ifPasswordFits = <Result>(
     await countGuess(ctx, guess);
     const fits = stored ? await verify(stored, password) : await hash(password, COST).then(() => false);
     if (!fits) return undefined;
-    return atomically(ctx, async (tx) => {
+    return inTransaction(ctx, async (tx) => {
       const result = await admit(tx);
       await forgiveGuesses(tx, guess.email, guess.source);
       return result;

@@ -4,7 +4,7 @@ import type { TokenPair } from '@csm/contract/schemas/accounts';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subSeconds } from 'date-fns/subSeconds';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { unauthenticated } from '../../support/refusal';
 import { digestOf, newSecret } from '../../support/secrets';
 import { endSessions } from './end-sessions';
@@ -67,7 +67,7 @@ async function rotate(tx: Context, token: string): Promise<Required<TokenPair> |
 
 export async function refreshSession(ctx: Context, token: string): Promise<Required<TokenPair>> {
   // Refused after the commit, which a throw inside would undo.
-  const tokens = await atomically(ctx, (tx) => rotate(tx, token));
+  const tokens = await inTransaction(ctx, (tx) => rotate(tx, token));
   if (!tokens) throw unauthenticated();
   return tokens;
 }

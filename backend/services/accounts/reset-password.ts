@@ -1,10 +1,10 @@
 import type { ResetInput, SignedIn } from '@csm/contract/schemas/accounts';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { digestOf } from '../../support/secrets';
 import { clearPayoutDetails } from '../promoters/clear-payout-details';
-import { restoreAllowance, trySpend } from '../throttle/spend';
+import { resetRateLimit, hitRateLimit } from '../rate-limits/rate-limit';
 import { asAccount } from './actor';
 import { replacePassword } from './change-password';
 import { lockAccount } from './lock-account';
@@ -17,9 +17,9 @@ const allowanceKey = (email: string): string => `resets ${digestOf(email)}`;
 
 /** Does the same work for every address. Only the letter, later, looks whether it has an account. */
 export const requestReset = (ctx: Context, email: string): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     // Shorter than a link's life: while a stranger has used the allowance up, the owner holds a link that works.
-    const wait = await trySpend(tx, { key: allowanceKey(email), limit: 3, perSeconds: 20 * 60 });
+    const wait = await hitRateLimit(tx, { key: allowanceKey(email), limit: 3, perSeconds: 20 * 60 });
     if (wait === 0) await queueMail(tx, 'resetPassword', [{ to: email }]);
   });
 
@@ -32,7 +32,7 @@ export async function resetPassword(
   await mustBeHardToGuess(password, owner);
   const passwordHash = await hashPassword(password);
 
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const before = await lockAccount(tx, owner.id);
     // Again under the lock, so that the link works once.
     await readMailedToken(tx, token, ['reset']);
@@ -42,7 +42,7 @@ export async function resetPassword(
       await tx.db.updateTable('users').set({ emailVerified: true }).where('id', '=', owner.id).execute();
     }
     const user = await replacePassword(tx, { ...before, emailVerified: true }, passwordHash);
-    await restoreAllowance(tx, allowanceKey(user.email));
+    await resetRateLimit(tx, allowanceKey(user.email));
     return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
   });
 }

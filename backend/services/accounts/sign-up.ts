@@ -1,11 +1,11 @@
 import type { SignedIn, SignUpInput } from '@csm/contract/schemas/accounts';
 import type { Language } from '@csm/contract/schemas/codes';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { onViolation } from '../../database/violations';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, type Refusal } from '../../support/refusal';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { asAccount } from './actor';
 import { mayBeMailed } from './may-be-mailed';
 import { openSession, type Caller } from './open-session';
@@ -21,10 +21,10 @@ export async function signUp(
 ): Promise<SignedIn> {
   await mustBeHardToGuess(password, { email, displayName });
   // A whole gym may share the address. A taken e-mail address counts too, which limits asking who has an account.
-  await spend(ctx, { key: `sign-ups ${caller.network}`, limit: 60, perSeconds: 3600 });
+  await enforceRateLimit(ctx, { key: `sign-ups ${caller.network}`, limit: 60, perSeconds: 3600 });
   const passwordHash = await hashPassword(password);
 
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const user = await tx.db
       .insertInto('users')
       .values({

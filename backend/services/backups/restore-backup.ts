@@ -14,7 +14,7 @@ import { madeBy, migrate } from '../../database/migrate';
 import { migrations } from '../../database/migrations';
 import { loadTable, withoutForeignKeys } from '../../database/table-dump';
 import type { StorageSettings } from '../../support/settings';
-import { StartFault } from '../../support/start-fault';
+import { StartupError } from '../../support/startup-error';
 import { uploadsFolder } from '../uploads/store-upload';
 import { manifest, type Manifest } from './manifest';
 import { withScratchFolder } from './scratch-folder';
@@ -30,7 +30,7 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
     await pipeline(createReadStream(file), createGunzip(), plainFiles);
     return manifest.parse(JSON.parse(await readFile(join(folder, 'manifest.json'), 'utf8')));
   } catch (error) {
-    throw new StartFault(`${file} is not a whole csm backup: ${(error as Error).message.split('\n')[0]}`);
+    throw new StartupError(`${file} is not a whole csm backup: ${(error as Error).message.split('\n')[0]}`);
   }
 }
 
@@ -48,10 +48,10 @@ export const restoreBackup = (
 ): Promise<void> =>
   withScratchFolder(settings, async (folder) => {
     if (await madeBy(db))
-      throw new StartFault('This database is not empty. Restore into a new DATA_DIR or DATABASE_URL.');
+      throw new StartupError('This database is not empty. Restore into a new DATA_DIR or DATABASE_URL.');
     const { migration, tables, sequences, jobs } = await unpack(file, folder);
     if (!(migration in migrations))
-      throw new StartFault(`${file} was made by a newer version of csm. Upgrade csm to restore it.`);
+      throw new StartupError(`${file} was made by a newer version of csm. Upgrade csm to restore it.`);
 
     await migrate(db, migration);
     const queue = await startJobQueue(db, log);

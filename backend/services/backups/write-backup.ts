@@ -13,7 +13,7 @@ import { openJobs } from '../../database/job-table';
 import { lastMigration } from '../../database/migrate';
 import { dumpTable, tableNames } from '../../database/table-dump';
 import type { StorageSettings } from '../../support/settings';
-import { StartFault } from '../../support/start-fault';
+import { StartupError } from '../../support/startup-error';
 import { inUse } from '../uploads/discard-uploads';
 import { uploadsFolder } from '../uploads/store-upload';
 import type { Manifest } from './manifest';
@@ -27,7 +27,7 @@ async function gatherUploads(tx: Database, from: string, to: string): Promise<vo
     .execute()) {
     if (!used) continue;
     await link(join(from, name), join(to, name)).catch((error: NodeJS.ErrnoException) => {
-      throw new StartFault(
+      throw new StartupError(
         `The upload ${join(from, name)} cannot be read (${error.code}). Check DATA_DIR, and try again.`,
       );
     });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { MatchRow } from '../../database/tables/board';
 import { notifyBoutsCancelled } from '../../notifications/bouts';
 import { lockBoard } from './gala-guards';
@@ -30,7 +30,7 @@ export async function cancelBouts(tx: Context, matchIds: string[], withdrawn: st
 
 /** Cancelling twice changes nothing, so nobody is told twice. */
 export const cancelMatch = (ctx: Context, { id, eventId }: MatchRow): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
     await cancelBouts(tx, [id]);
   });

@@ -2,7 +2,7 @@ import { isOpen } from '@csm/contract/rules/registration-states';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { EntryTerms } from '@csm/contract/schemas/registrations';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import { conflict } from '../../support/refusal';
 import { lockBoard, mustOffer } from './gala-guards';
@@ -14,7 +14,7 @@ export const editEntry = (
   { id, eventId }: RegistrationRow,
   { weightKg, ...terms }: EntryTerms,
 ): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const gala = await lockBoard(tx, eventId);
     const entry = await registrationRow(tx, id);
     if (!isOpen(entry.state)) throw conflict(`entry_${entry.state}`);

@@ -2,10 +2,10 @@ import { mayMove } from '@csm/contract/rules/registration-states';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { RegistrationInput } from '@csm/contract/schemas/registrations';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import type { GalaRow } from '../../database/tables/galas';
-import { absent, conflict } from '../../support/refusal';
+import { notFound, conflict } from '../../support/refusal';
 import { newShortCode } from '../../support/secrets';
 import { mustBeEligible } from '../fighters/eligibility';
 import { lockForEntries, mustOffer } from './gala-guards';
@@ -27,7 +27,7 @@ async function mustBeFitToEnter(
     .select(['state', 'firstName', 'lastName', 'passport'])
     .where('gymId', '=', gymId)
     .where('fighterId', '=', fighterId)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
   if (member.state !== 'active') throw conflict('not_on_roster');
   await mustBeEligible(tx, member, gala);
 }
@@ -47,7 +47,7 @@ async function freeLinkCode(tx: Context, eventId: string): Promise<string> {
 
 /** Answers the registration's id. A fighter who was withdrawn or cancelled keeps their history and link code. */
 export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationInput): Promise<string> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const gala = await lockForEntries(tx, input.eventId);
     await mustBeFitToEnter(tx, gala, input);
     mustOffer(gala, input.category);
@@ -84,7 +84,7 @@ export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationI
   });
 
 export const restoreEntry = (ctx: Context, { id, eventId }: RegistrationRow): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const gala = await lockForEntries(tx, eventId);
     const entry = await registrationRow(tx, id);
     mustAllow(entry, 'restore');

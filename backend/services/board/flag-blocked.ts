@@ -1,9 +1,9 @@
 import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
-import { trySpendEach } from '../throttle/spend';
+import { hitRateLimits } from '../rate-limits/rate-limit';
 import { galasOf, readEntrants, withIds } from './read-entrants';
 
 /**
@@ -11,7 +11,7 @@ import { galasOf, readEntrants, withIds } from './read-entrants';
  * with the fighters whose papers changed; without them it looks at everyone, for what the calendar changed.
  */
 export const flagBlockedFighters = (ctx: Context, fighterIds?: string[]): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const paired = await tx.db
       .selectFrom('registrations')
       .innerJoin('events', 'events.id', 'registrations.eventId')
@@ -47,7 +47,7 @@ export const flagBlockedFighters = (ctx: Context, fighterIds?: string[]): Promis
       .returning(['matchId', 'registrationId'])
       .execute();
     // A fighter can block and clear themselves at will, by changing their licence number.
-    const waits = await trySpendEach(
+    const waits = await hitRateLimits(
       tx,
       news.map(({ registrationId }) => ({ key: `blocked ${registrationId}`, limit: 3, perSeconds: 86_400 })),
     );

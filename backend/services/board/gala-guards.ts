@@ -3,7 +3,7 @@ import type { Category } from '@csm/contract/schemas/codes';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import { absent, conflict, invalid } from '../../support/refusal';
+import { notFound, conflict, invalid } from '../../support/refusal';
 import { lockGala } from '../galas/stock';
 
 /** The board works until the gala is finished, because cards still change on the night. */
@@ -16,7 +16,7 @@ export async function lockBoard(tx: Context, eventId: string): Promise<GalaRow> 
 }
 
 /** To a gym a draft does not exist. Its own board is told why with `ifDraft`. */
-export async function lockForEntries(tx: Context, eventId: string, ifDraft = absent): Promise<GalaRow> {
+export async function lockForEntries(tx: Context, eventId: string, ifDraft = notFound): Promise<GalaRow> {
   const gala = await lockBoard(tx, eventId);
   if (gala.status === 'draft') throw ifDraft();
   if (isPast(gala, tx.clock.now())) throw conflict('entries_closed');

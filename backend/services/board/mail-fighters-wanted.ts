@@ -1,12 +1,12 @@
 import type { WantedMailReceipt } from '@csm/contract/schemas/board';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { inviteGymsToGala } from '../invitations/invite-gyms';
-import { returnsAt, spend, type Allowance } from '../throttle/spend';
+import { rateLimitResetsAt, enforceRateLimit, type RateLimit } from '../rate-limits/rate-limit';
 import { lockForEntries } from './gala-guards';
 
-const onceAWeek = (eventId: string): Allowance => ({
+const onceAWeek = (eventId: string): RateLimit => ({
   key: `fighters wanted ${eventId}`,
   limit: 1,
   perSeconds: 7 * 86_400,
@@ -14,11 +14,11 @@ const onceAWeek = (eventId: string): Allowance => ({
 });
 
 export const nextWantedMailAt = (ctx: Context, eventId: string): Promise<string | null> =>
-  returnsAt(ctx, onceAWeek(eventId));
+  rateLimitResetsAt(ctx, onceAWeek(eventId));
 
 export const mailFightersWanted = (ctx: Context, eventId: string): Promise<WantedMailReceipt> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await lockForEntries(tx, eventId, () => conflict('gala_not_published'));
-    await spend(tx, onceAWeek(eventId));
+    await enforceRateLimit(tx, onceAWeek(eventId));
     return { recipients: await inviteGymsToGala(tx, 'fightersWanted', eventId) };
   });

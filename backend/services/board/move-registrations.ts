@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
-import { absent, conflict } from '../../support/refusal';
+import { notFound, conflict } from '../../support/refusal';
 
 /** Read it under the gala's lock: what a policy loaded before may have changed since. */
 export const registrationRow = (tx: Context, id: string): Promise<RegistrationRow> =>
-  tx.db.selectFrom('registrations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(absent);
+  tx.db.selectFrom('registrations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 export function mustAllow({ state }: Pick<RegistrationRow, 'state'>, move: RegistrationMove): void {
   if (!mayMove(state, move)) throw conflict(`entry_${state}`);

@@ -9,14 +9,14 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { MatchRow } from '../../database/tables/board';
 import { tiedTo } from '../../policies/board';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
 import { galaOrder } from './gala-order';
 import { galasOf, lookUp, readEntrants, withIds } from './read-entrants';
 
 export const matchRow = (tx: Context, id: string): Promise<MatchRow> =>
-  tx.db.selectFrom('matches').selectAll().where('id', '=', id).executeTakeFirstOrThrow(absent);
+  tx.db.selectFrom('matches').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
 export const cornerIds = ({ redRegId, blueRegId }: Pick<MatchRow, 'redRegId' | 'blueRegId'>): string[] => [
   redRegId,

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import { ANY_TIE, tiedTo, type Tie } from '../../policies/board';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
 import { galaOrder } from './gala-order';
@@ -53,4 +53,4 @@ export async function listRegistrations(
 }
 
 export const readRegistration = async (ctx: Context, actor: Actor, id: string): Promise<Registration> =>
-  (await listRegistrations(ctx, actor, { id, limit: 1 })).items[0] ?? Promise.reject(absent());
+  (await listRegistrations(ctx, actor, { id, limit: 1 })).items[0] ?? Promise.reject(notFound());

@@ -6,11 +6,11 @@ import { toTenths } from '@csm/contract/rules/weight';
 import type { MatchInput, MatchTerms } from '@csm/contract/schemas/matches';
 import type { Entrant } from '@csm/contract/schemas/registrations';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { MatchRow } from '../../database/tables/board';
 import type { GalaRow } from '../../database/tables/galas';
 import { notifyBoutsConfirmed, notifyBoutsProposed } from '../../notifications/bouts';
-import { absent, conflict, invalid } from '../../support/refusal';
+import { notFound, conflict, invalid } from '../../support/refusal';
 import { lockBoard, mustOffer } from './gala-guards';
 import { moveRegistrations } from './move-registrations';
 import { readEntrants, withIds } from './read-entrants';
@@ -21,7 +21,7 @@ type Pair = [red: Entrant, blue: Entrant];
 async function pairAt(tx: Context, gala: GalaRow, bout: MatchTerms): Promise<Pair> {
   const found = await readEntrants(tx, [gala], withIds(cornerIds(bout)));
   const [red, blue] = cornerIds(bout).map((regId) => found.find(({ id }) => id === regId));
-  if (!red || !blue) throw absent();
+  if (!red || !blue) throw notFound();
   return [red, blue];
 }
 
@@ -39,7 +39,7 @@ function mustBeFree({ fighterId, name, state }: Entrant, field: string): void {
 
 /** Answers the new bout's id. */
 export const proposeMatch = (ctx: Context, input: MatchInput): Promise<string> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const gala = await lockBoard(tx, input.eventId);
     const [red, blue] = await pairAt(tx, gala, input);
     mustBeFree(red, 'redRegId');
@@ -84,7 +84,7 @@ export const editMatch = (
   match: MatchRow,
   { matchWeightKg, ...terms }: MatchTerms,
 ): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const [gala, bout] = await lockProposal(tx, match);
     if (cornerIds(terms).some((id) => !cornerIds(bout).includes(id))) throw conflict('opponent_fixed');
     if (terms.category && terms.category !== bout.category) mustOffer(gala, terms.category);
@@ -96,7 +96,7 @@ export const editMatch = (
   });
 
 export const confirmMatch = (ctx: Context, match: MatchRow): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const [gala, bout] = await lockProposal(tx, match);
     mustBeFitToMeet(await pairAt(tx, gala, bout));
     await tx.db.updateTable('matches').set({ status: 'confirmed' }).where('id', '=', bout.id).execute();

@@ -1,6 +1,6 @@
 import { statusAt } from '@csm/contract/rules/gala-phase';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import { lockGalas } from '../galas/stock';
 import { cancelBouts } from './cancel-bouts';
@@ -9,7 +9,7 @@ import { moveRegistrations, mustAllow, registrationRow } from './move-registrati
 
 /** By the gym. A proposed bout falls with it. */
 export const withdrawEntry = (ctx: Context, { id, eventId }: RegistrationRow): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
     const entry = await registrationRow(tx, id);
     mustAllow(entry, 'withdraw');
@@ -18,7 +18,7 @@ export const withdrawEntry = (ctx: Context, { id, eventId }: RegistrationRow): P
 
 /** By the board. A proposed or confirmed bout falls with it. */
 export const removeEntry = (ctx: Context, { id, eventId }: RegistrationRow): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
     const entry = await registrationRow(tx, id);
     mustAllow(entry, 'cancel');

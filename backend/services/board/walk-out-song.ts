@@ -1,11 +1,11 @@
 import { isOpen } from '@csm/contract/rules/registration-states';
 import { fileTypeFromBuffer } from 'file-type';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { discardUploads } from '../uploads/discard-uploads';
 import { storeUpload } from '../uploads/store-upload';
 import { lockBoard } from './gala-guards';
@@ -34,7 +34,7 @@ async function extensionOf(file: Buffer): Promise<string> {
 }
 
 async function setSong(ctx: Context, { id, eventId }: RegistrationRow, song: string | null): Promise<void> {
-  const replaced = await atomically(ctx, async (tx) => {
+  const replaced = await inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
     const entry = await registrationRow(tx, id);
     if (song && !isOpen(entry.state)) throw conflict(`entry_${entry.state}`);
@@ -51,7 +51,7 @@ export async function saveSong(
   bytes: Buffer,
 ): Promise<void> {
   const extension = await extensionOf(bytes);
-  await spend(ctx, { key: `songs ${actor.id}`, limit: 100, perSeconds: 86_400 });
+  await enforceRateLimit(ctx, { key: `songs ${actor.id}`, limit: 100, perSeconds: 86_400 });
   await setSong(ctx, entry, await storeUpload(ctx, { bytes, extension, ownerId: actor.id, public: false }));
 }
 

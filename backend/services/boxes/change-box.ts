@@ -1,7 +1,7 @@
 import type { BoxChange, BoxesSnapshot } from '@csm/contract/schemas/boxes';
 
-import { atomically, type Context } from '../../context';
-import { absent, conflict } from '../../support/refusal';
+import { inTransaction, type Context } from '../../context';
+import { notFound, conflict } from '../../support/refusal';
 import { ticketTypesOf } from '../galas/read-galas';
 import { mustFitTakenSeats } from '../galas/save-ticket-types';
 import { figuresChanged, lockGala } from '../galas/stock';
@@ -14,11 +14,11 @@ export const changeBox = (
   ticketTypeId: string,
   change: BoxChange,
 ): Promise<BoxesSnapshot> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const gala = await lockGala(tx, eventId);
     if (gala.status === 'cancelled') throw conflict('gala_cancelled');
     const type = (await ticketTypesOf(tx, eventId)).find(({ id }) => id === ticketTypeId);
-    if (!type) throw absent();
+    if (!type) throw notFound();
 
     const { paused = type.paused, capacity = type.capacity } = change;
     if (paused !== type.paused || capacity !== type.capacity) {

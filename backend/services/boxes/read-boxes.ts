@@ -8,7 +8,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { factsOf } from '../galas/event-facts';
 
 const LATEST_ORDERS = 8;
@@ -54,7 +54,7 @@ const readFigures = (ctx: Context, eventId: string, hourStart: Date) =>
       ).as('orders'),
     ])
     .where('id', '=', eventId)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
 export async function readBoxes(ctx: Context, eventId: string): Promise<BoxesSnapshot> {
   const now = ctx.clock.now();

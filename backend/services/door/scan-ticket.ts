@@ -4,7 +4,7 @@ import { atVenue } from '@csm/contract/rules/venue-time';
 import type { ScanInput, ScanOutcome } from '@csm/contract/schemas/door';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { figuresChanged, lockGala } from '../galas/stock';
 
@@ -13,7 +13,7 @@ export const scanTicket = (
   ctx: Context,
   { eventId, ticketCode, scanId }: Omit<ScanInput, 'scannerCode'>,
 ): Promise<ScanOutcome> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const gala = await lockGala(tx, eventId);
     const now = tx.clock.now();
     if (statusAt(gala, now) === 'finished') throw conflict('door_closed');

@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import type { FighterRow } from '../../database/tables/fighters';
 import { conflict, invalid } from '../../support/refusal';
 import { sameProof } from '../registry/proof';
-import { membershipOf, putOnRoster } from '../roster/membership';
+import { gymMemberOf, putOnRoster } from '../roster/gym-members';
 
 type Claim = Pick<FighterRow, 'namedLicence' | 'lastName' | 'birthDate'>;
 
@@ -74,8 +74,8 @@ export async function mergeInto(tx: Context, imported: FighterRow, own: FighterR
     .executeTakeFirst();
   if (entry) throw conflict('profile_has_entries', { field: 'licenceNumber' });
   await moveBelongings(tx, own.id, imported.id);
-  const chosen = await membershipOf(tx, own.id);
-  if (chosen && chosen.gymId !== (await membershipOf(tx, imported.id))?.gymId)
+  const chosen = await gymMemberOf(tx, own.id);
+  if (chosen && chosen.gymId !== (await gymMemberOf(tx, imported.id))?.gymId)
     await putOnRoster(tx, chosen.gymId, imported.id, chosen.state);
   await tx.db.deleteFrom('fighters').where('id', '=', own.id).execute();
 }

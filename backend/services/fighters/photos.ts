@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { invalid } from '../../support/refusal';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { storePicture } from '../uploads/store-picture';
 
 const PREFIX = '/api/photos/';
@@ -13,7 +13,7 @@ export const photoUrls = sql<string[]>`array(
 
 /** The photo belongs to the profile once a save names the address that this answers. */
 export async function uploadPhoto(ctx: Context, ownerId: string, file: Buffer): Promise<string> {
-  await spend(ctx, { key: `photos ${ownerId}`, limit: 60, perSeconds: 86_400 });
+  await enforceRateLimit(ctx, { key: `photos ${ownerId}`, limit: 60, perSeconds: 86_400 });
   return PREFIX + (await storePicture(ctx, file, { ownerId, public: false, square: true }));
 }
 

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { FighterRow } from '../../database/tables/fighters';
-import { absent, conflict } from '../../support/refusal';
+import { notFound, conflict } from '../../support/refusal';
 
 const FIGHT = ['id', 'date', 'opponentName', 'eventName', 'result', 'method'] as const;
 const sourced = (source: FightRecord['source']) => sql.lit(source).as('source');
@@ -59,7 +59,7 @@ export const editRecord = (
     .where('fighterId', '=', fighterId)
     .returningAll()
     .returning(sourced('self'))
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
 export const deleteRecord = (ctx: Context, fighterId: string, id: string): Promise<FightRecord> =>
   ctx.db
@@ -68,4 +68,4 @@ export const deleteRecord = (ctx: Context, fighterId: string, id: string): Promi
     .where('fighterId', '=', fighterId)
     .returningAll()
     .returning(sourced('self'))
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);

@@ -2,10 +2,10 @@ import { licenceKey } from '@csm/contract/rules/folding';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { FighterInput, FighterProfile } from '@csm/contract/schemas/fighters';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { FighterRow } from '../../database/tables/fighters';
 import { fighterOf } from '../../policies/fighters';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { flagBlockedFighters } from '../board/flag-blocked';
 import { chooseGym } from '../roster/choose-gym';
@@ -37,7 +37,7 @@ async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: Fighte
     .select('id')
     .where('id', '=', userId)
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
   const own = await fighterOf(tx, actor);
   const fields = columnsOf(input, own);
   const { passport, imported } = await claimPassport(tx, userId, fields, own);
@@ -69,10 +69,10 @@ export async function saveProfile(
   const isGuess = claim.namedLicence !== '' && !sameClaim(claim, before);
   const forgiveGuess = isGuess ? await countGuess(ctx, actor.id, claim.namedLicence) : undefined;
 
-  const formerPhotos = await atomically(ctx, (tx) => writeProfile(tx, actor, input));
+  const formerPhotos = await inTransaction(ctx, (tx) => writeProfile(tx, actor, input));
   if (formerPhotos.length > 0) await discardUploads(ctx, formerPhotos);
   const profile = await readProfile(ctx, actor.id);
-  if (!profile) throw absent();
+  if (!profile) throw notFound();
   if (profile.passportLinked) await forgiveGuess?.();
   return profile;
 }

@@ -8,7 +8,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { GalaRow } from '../../database/tables/galas';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { shopfrontColumns, shopfrontOf } from '../promoters/shopfront';
 import { factsOf } from './event-facts';
 
@@ -61,7 +61,7 @@ export async function readEvent(ctx: Context, eventId: string): Promise<EventDet
     .where('events.id', '=', eventId)
     .where('status', '!=', 'draft')
     .where('firstPublishedAt', 'is not', null)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
   return {
     ...summaryOf(gala, ctx.clock.now()),
     ticketTypes: gala.ticketTypes,

@@ -1,7 +1,7 @@
 import { statusAt } from '@csm/contract/rules/gala-phase';
 import type { Gala } from '@csm/contract/schemas/galas';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { clearBoard } from '../board/cancel-bouts';
 import { cancelOrdersOf } from '../orders/follow-gala';
@@ -10,7 +10,7 @@ import { figuresChanged, lockGala } from './stock';
 
 /** Cancelling twice changes nothing, so nobody is told twice. */
 export const cancelGala = (ctx: Context, eventId: string): Promise<Gala> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const before = await lockGala(tx, eventId);
     if (before.status === 'cancelled') return readGala(tx, before);
     if (statusAt(before, tx.clock.now()) === 'finished') throw conflict('gala_finished');

@@ -1,7 +1,7 @@
 import { statusAt } from '@csm/contract/rules/gala-phase';
 import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import { mustBeFitToPublish } from '../../policies/galas';
 import { conflict, invalid } from '../../support/refusal';
@@ -60,7 +60,7 @@ async function unpublish(tx: Context, gala: GalaRow, types: TicketTypeRow[]): Pr
 }
 
 export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promise<Gala> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     if (input.status !== 'draft' && input.status !== 'published')
       throw invalid('status_not_allowed', { field: 'status' });
     const promoter = await ensurePromoter(tx, actor);
@@ -80,7 +80,7 @@ export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promis
   });
 
 export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: GalaUpdate): Promise<Gala> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const before = await lockGala(tx, eventId);
     if (before.status === 'cancelled') throw conflict('gala_cancelled');
     if (before.version !== input.version) throw conflict('saved_meanwhile');

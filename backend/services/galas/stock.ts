@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { inOneStatement } from '../../database/rows';
 import { announcement } from '../../database/signals';
 import type { GalaRow } from '../../database/tables/galas';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 
 const galasIn = ({ db }: Context, eventIds: string[]) =>
   db
@@ -40,7 +40,7 @@ export async function lockGalas(tx: Context, eventIds: string[]): Promise<GalaRo
 }
 
 export const lockGala = async (tx: Context, eventId: string): Promise<GalaRow> =>
-  (await lockGalas(tx, [eventId]))[0] ?? Promise.reject(absent());
+  (await lockGalas(tx, [eventId]))[0] ?? Promise.reject(notFound());
 
 /**
  * Raises the ticket boxes' version, and wakes the live feed in every process at the commit. `writes` run in the same

@@ -7,7 +7,7 @@ import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { pictureUrl } from '../uploads/public-pictures';
 
 /** A gym whose last manager has left stays only for its past entries: nobody could confirm a fighter there. */
@@ -41,7 +41,7 @@ async function readGyms(ctx: Context, chosen: Expression<boolean>, page: PageQue
 
 export async function readGym(ctx: Context, gymId: string): Promise<Gym> {
   const { items } = await readGyms(ctx, sql`id = ${gymId}`, { limit: 1 });
-  return items[0] ?? Promise.reject(absent());
+  return items[0] ?? Promise.reject(notFound());
 }
 
 export const listGyms = (ctx: Context, gymIds: string[], page: PageQuery): Promise<Page<Gym>> =>

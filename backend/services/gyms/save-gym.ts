@@ -1,9 +1,9 @@
 import { fold } from '@csm/contract/rules/folding';
 import type { Gym, GymInput } from '@csm/contract/schemas/gyms';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { Actor } from '../accounts/actor';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { readGym } from './read-gyms';
 
@@ -15,8 +15,8 @@ const columnsOf = async (ctx: Context, { logoUrl, ...fields }: GymInput) => ({
 });
 
 export const createGym = (ctx: Context, actor: Pick<Actor, 'id' | 'email'>, input: GymInput): Promise<Gym> =>
-  atomically(ctx, async (tx) => {
-    await spend(tx, { key: `new gyms ${actor.id}`, limit: 20, perSeconds: 86_400 });
+  inTransaction(ctx, async (tx) => {
+    await enforceRateLimit(tx, { key: `new gyms ${actor.id}`, limit: 20, perSeconds: 86_400 });
     const createdAt = tx.clock.now();
     const { id } = await tx.db
       .insertInto('gyms')

@@ -1,29 +1,29 @@
 import type { Account } from '@csm/contract/schemas/accounts';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { onViolation } from '../../database/violations';
 import { mustBeVerified } from '../../policies/accounts';
 import { conflict, invalid, type Refusal } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { takeRole } from '../accounts/update-account';
 import { readInvitation } from './read-invitation';
-import { seatTables } from './seats';
+import { membershipTables } from './memberships';
 
-const alreadySeated = (): Refusal => conflict('already_seated');
+const alreadyMember = (): Refusal => conflict('already_seated');
 
 export const acceptInvitation = (ctx: Context, actor: Actor, token: string): Promise<Account> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const { role, seatId, inviteEmail } = await readInvitation(tx, token);
     if (inviteEmail !== actor.email) throw invalid('link_for_other_account');
     mustBeVerified(actor);
     const account = await takeRole(tx, actor.id, role);
     await tx.db
-      .updateTable(seatTables[role].table)
+      .updateTable(membershipTables[role].table)
       .set({ state: 'accepted', userId: actor.id })
       .where('id', '=', seatId)
       .where('state', '=', 'invited')
       .returning('id')
       .executeTakeFirstOrThrow(() => invalid('link_dead'))
-      .catch(onViolation({ one_manager_seat: alreadySeated, one_matchmaker_seat: alreadySeated }));
+      .catch(onViolation({ one_manager_seat: alreadyMember, one_matchmaker_seat: alreadyMember }));
     return account;
   });

@@ -2,7 +2,7 @@ import type { Language } from '@csm/contract/schemas/codes';
 import type { ManagerEmailPrefs } from '@csm/contract/schemas/invitations';
 
 import type { Context } from '../../context';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 
 export type GymMail = keyof ManagerEmailPrefs;
 
@@ -13,7 +13,7 @@ export const readEmailPrefs = (ctx: Context, userId: string, gymId: string): Pro
     .selectFrom('gymManagers')
     .select(['mailNewGala as newGala', 'mailFightersWanted as fightersWanted'])
     .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
 export async function saveEmailPrefs(
   ctx: Context,

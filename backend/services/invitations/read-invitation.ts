@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { invalid } from '../../support/refusal';
 import { digestOf, newSecret } from '../../support/secrets';
-import { seatsOf, seatTables } from './seats';
+import { membershipsOf, membershipTables } from './memberships';
 
 const DAYS = 14;
 
@@ -17,8 +17,8 @@ export async function openInvitation(
   role: InvitedRole,
   seatId: string,
 ): Promise<OpenInvitation | undefined> {
-  const { column, places } = seatTables[role];
-  const found = await seatsOf(ctx, role)
+  const { column, places } = membershipTables[role];
+  const found = await membershipsOf(ctx, role)
     .select([
       'inviteEmail',
       sql.ref<string>(column).as('placeId'),

@@ -1,7 +1,7 @@
 import { sumOf } from '@csm/contract/rules/split';
 import { vatIn } from '@csm/contract/rules/vat';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import type { CreditNote, Invoice } from '../../documents/invoice-pdf';
 import { conflict } from '../../support/refusal';
@@ -46,5 +46,5 @@ export async function issueCreditNotes(
 ): Promise<{ invoice: Invoice; notes: CreditNote[] }> {
   if (order.refundedCents === 0) throw conflict('nothing_refunded');
   const invoice = await issueInvoice(ctx, order);
-  return { invoice, notes: await atomically(ctx, (tx) => creditRefunds(tx, invoice)) };
+  return { invoice, notes: await inTransaction(ctx, (tx) => creditRefunds(tx, invoice)) };
 }

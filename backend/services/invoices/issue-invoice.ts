@@ -1,4 +1,4 @@
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { InvoiceFacts, InvoiceRow } from '../../database/tables/invoices';
 import type { OrderRow } from '../../database/tables/sales';
 import type { Invoice } from '../../documents/invoice-pdf';
@@ -69,6 +69,6 @@ async function findOrIssue(tx: Context, order: OrderRow, paidAt: string): Promis
 export async function issueInvoice(ctx: Context, order: OrderRow): Promise<Invoice> {
   const { paidAt } = order;
   if (!paidAt) throw conflict('no_invoice_yet');
-  const invoice = await atomically(ctx, (tx) => findOrIssue(tx, order, paidAt));
+  const invoice = await inTransaction(ctx, (tx) => findOrIssue(tx, order, paidAt));
   return { ...invoice, logoPath: invoice.logo && uploadPath(ctx, invoice.logo) };
 }

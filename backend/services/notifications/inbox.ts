@@ -1,12 +1,12 @@
 import type { InboxPage, InboxState, NotificationsQuery } from '@csm/contract/schemas/notifications';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { readPage } from '../../database/paging';
 import { announce } from '../../database/signals';
 import { deliverAll } from '../../notifications/deliver';
 import { newReader } from '../../notifications/words';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 
 export async function inboxStateOf(ctx: Context, userId: string): Promise<InboxState> {
@@ -39,7 +39,7 @@ export async function readInbox(ctx: Context, actor: Actor, query: Notifications
 }
 
 const markRead = (ctx: Context, userId: string, which: '=' | '<=', seq: number): Promise<InboxState> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const { numUpdatedRows } = await tx.db
       .updateTable('notifications')
       .set({ readAt: tx.clock.now() })
@@ -53,7 +53,7 @@ const markRead = (ctx: Context, userId: string, which: '=' | '<=', seq: number):
 
 export async function markOneRead(ctx: Context, actor: Actor, seq: number): Promise<InboxState> {
   const state = await markRead(ctx, actor.id, '=', seq);
-  if (seq > state.lastSeq) throw absent();
+  if (seq > state.lastSeq) throw notFound();
   return state;
 }
 

@@ -2,16 +2,16 @@ import { links } from '@csm/contract/rules/links';
 import type { Subject } from '@csm/contract/schemas/codes';
 import type { Switches } from '@csm/contract/schemas/notifications';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { notify } from '../../notifications/notify';
 import type { Actor } from '../accounts/actor';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { prefFor } from './prefs';
 
 /** Takes the way of a real message of this subject, and answers by which channels it goes. */
 export const sendTest = (ctx: Context, actor: Actor, subject: Subject): Promise<Switches> =>
-  atomically(ctx, async (tx) => {
-    await spend(tx, { key: `notification-test ${actor.id}`, limit: 20, perSeconds: 3600 });
+  inTransaction(ctx, async (tx) => {
+    await enforceRateLimit(tx, { key: `notification-test ${actor.id}`, limit: 20, perSeconds: 3600 });
     await notify(tx, subject, [
       { userId: actor.id, message: { kind: 'test' }, link: links.notificationSettings() },
     ]);

@@ -4,7 +4,7 @@ import type { Language, Subject } from '@csm/contract/schemas/codes';
 import type { UnsubscribeParams } from '@csm/contract/schemas/notifications';
 
 import type { Context } from '../../context';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { savePref } from './prefs';
 
 async function signatureFor(ctx: Context, userId: string, subject: Subject): Promise<string> {
@@ -19,9 +19,9 @@ export const unsubscribePath = async (ctx: Context, userId: string, subject: Sub
 /** The language of the account that this link was mailed to. */
 export async function checkUnsubscribeLink(ctx: Context, link: UnsubscribeParams): Promise<Language> {
   const signature = await signatureFor(ctx, link.userId, link.subject);
-  if (!timingSafeEqual(Buffer.from(signature), Buffer.from(link.signature))) throw absent();
+  if (!timingSafeEqual(Buffer.from(signature), Buffer.from(link.signature))) throw notFound();
   const account = ctx.db.selectFrom('users').select('language').where('id', '=', link.userId);
-  return (await account.executeTakeFirstOrThrow(absent)).language;
+  return (await account.executeTakeFirstOrThrow(notFound)).language;
 }
 
 export async function unsubscribe(ctx: Context, link: UnsubscribeParams): Promise<Language> {

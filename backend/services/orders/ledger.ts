@@ -4,7 +4,7 @@ import type { OrderStep } from '@csm/contract/schemas/orders';
 import type { Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../database/tables/sales';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 
 /** A change in what was sold in one minute through one link code, or through none. */
 interface Taking extends Pick<OrderRow, 'eventId' | 'fighterLinkId' | 'gymId'> {
@@ -45,7 +45,7 @@ export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> 
 
 export function known<Row>(rows: Map<string, Row>, id: string): Row {
   const row = rows.get(id);
-  if (!row) throw absent();
+  if (!row) throw notFound();
   return row;
 }
 

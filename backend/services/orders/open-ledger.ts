@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { lockAllButStock, lockGalas, lockStock } from '../galas/stock';
 import { byId, type Ledger } from './ledger';
@@ -20,7 +20,7 @@ export const inLedger = <Result>(
   decide: (ledger: Ledger) => Result | Promise<Result>,
   lock: keyof typeof LOCKS = 'all',
 ): Promise<Result> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const galas = await LOCKS[lock](tx, eventIds);
     const types = await tx.db
       .selectFrom('ticketTypes')

@@ -9,9 +9,9 @@ import type { Context } from '../../context';
 import { groupCommit } from '../../database/group-commit';
 import { lookup, readTogether, type Lookup } from '../../database/lookup';
 import type { GalaRow, PromoterRow } from '../../database/tables/galas';
-import { absent, conflict, Refusal } from '../../support/refusal';
+import { notFound, conflict, Refusal } from '../../support/refusal';
 import { shopfrontColumns, type Shopfront } from '../promoters/shopfront';
-import { earlierAttempts, remember, repeatedOrder, type Attempt } from './attempts';
+import { usedKeys, storeKey, repeatedOrder, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { known, type Ledger } from './ledger';
 import { linkCredits, openOrder, priceLines } from './new-order';
@@ -27,7 +27,7 @@ export interface OrderRequest extends OrderInput {
   buyer: Viewer;
   language: Language;
   network: string;
-  attempt?: Attempt;
+  idempotencyKey?: IdempotencyKey;
 }
 
 type Placed = PlacedOrder | { repeats: string };
@@ -37,7 +37,7 @@ const sellerOf = ({ promoterId }: GalaRow): Lookup<Shopfront & Pick<PromoterRow,
     sql<Shopfront & Pick<PromoterRow, 'iban'>>`
       select iban, ${sql.join(shopfrontColumns.map((column) => sql.ref(column)))} from promoters where id = ${promoterId}`,
     ([promoter]) => {
-      if (!promoter) throw absent();
+      if (!promoter) throw notFound();
       return promoter;
     },
   );
@@ -50,12 +50,12 @@ async function takeOrders(
 ): Promise<(Placed | Refusal)[]> {
   const { tx } = ledger;
   const gala = known(ledger.galas, eventId);
-  if (gala.status === 'draft' || !gala.firstPublishedAt) throw absent();
+  if (gala.status === 'draft' || !gala.firstPublishedAt) throw notFound();
 
   const [promoter, earlier, creditFor, countAgainstCaps] = await readTogether(
     tx.db,
     sellerOf(gala),
-    earlierAttempts(requests.map((request) => request.attempt)),
+    usedKeys(requests.map((request) => request.idempotencyKey)),
     linkCredits(
       eventId,
       requests.map((request) => request.fighterLinkCode),
@@ -67,8 +67,8 @@ async function takeOrders(
   const present = presenterFor(tx, gala, promoter);
 
   function take(request: OrderRequest): Placed {
-    const { buyer, buyerName, buyerEmail, language, network, attempt } = request;
-    const repeats = repeatedOrder(earlier, attempt);
+    const { buyer, buyerName, buyerEmail, language, network, idempotencyKey } = request;
+    const repeats = repeatedOrder(earlier, idempotencyKey);
     if (repeats) return { repeats };
     if (!open) throw conflict(gala.status === 'cancelled' ? 'gala_cancelled' : 'sales_closed');
     const credit = creditFor(request.fighterLinkCode);
@@ -89,7 +89,7 @@ async function takeOrders(
       ...credit,
       ...deadlines,
     });
-    remember(ledger, earlier, attempt, order.id);
+    storeKey(ledger, earlier, idempotencyKey, order.id);
     if (!free && tx.settings.mode === 'serve') ledger.news.due.push(order);
     return Object.assign(present(order, free ? issueTickets(ledger, order) : [], buyer), {
       secret: order.secret,
@@ -114,7 +114,7 @@ async function answerAgain(ctx: Context, orderId: string, buyer: Viewer): Promis
 }
 
 /** Answers the function that places an order. Each gala's orders commit in batches, and none is answered before. */
-export function openOrderDesk(ctx: Context): (request: OrderRequest) => Promise<PlacedOrder> {
+export function createOrderQueue(ctx: Context): (request: OrderRequest) => Promise<PlacedOrder> {
   const queue = groupCommit<OrderRequest, Placed>((eventId, requests) => {
     if (requests.length >= RUSH_BATCH) ctx.signals.emit('rush');
     return inLedger(ctx, [eventId], (ledger) => takeOrders(ledger, eventId, requests), 'stock');

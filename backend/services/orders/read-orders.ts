@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { OrderRow, TicketRow } from '../../database/tables/sales';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { shopfrontColumns } from '../promoters/shopfront';
 import { byId, known } from './ledger';
@@ -16,7 +16,7 @@ import { presenterFor, type Viewer } from './present-order';
 export const NEWEST_FIRST = { by: ['orders.createdAt', 'orders.id'], direction: 'desc' as const };
 
 export const orderById = ({ db }: Context, orderId: string): Promise<OrderRow> =>
-  db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirstOrThrow(absent);
+  db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirstOrThrow(notFound);
 
 export const ordersById = async ({ db }: Context, ids: string[]): Promise<Map<string, OrderRow>> =>
   byId(

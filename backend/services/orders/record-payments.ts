@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
-import { once, type Attempt } from './attempts';
+import { idempotently, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { amend, known, remainingOf, type Ledger } from './ledger';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
@@ -70,10 +70,10 @@ export const payOrder = (
   ctx: Context,
   ref: OrderRef,
   { amountCents, method = 'transfer' }: PaymentInput,
-  attempt?: Attempt,
+  idempotencyKey?: IdempotencyKey,
 ): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) =>
-    once(ledger, attempt, () => {
+    idempotently(ledger, idempotencyKey, () => {
       const order = known(orders, ref.id);
       // At the box office the money is still in the buyer's hand.
       if (method !== 'transfer' && !canGetTickets(ledger, order)) {

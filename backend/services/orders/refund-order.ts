@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { OrderRow, TicketRow } from '../../database/tables/sales';
 import { conflict, invalid } from '../../support/refusal';
-import { once, type Attempt } from './attempts';
+import { idempotently, type IdempotencyKey } from './idempotency';
 import { amend, known, type Ledger } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
 
@@ -75,10 +75,10 @@ export const refundOrder = (
   ctx: Context,
   ref: OrderRef,
   { amountCents, ticketIds = [] }: RefundInput,
-  attempt?: Attempt,
+  idempotencyKey?: IdempotencyKey,
 ): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) =>
-    once(ledger, attempt, async () => {
+    idempotently(ledger, idempotencyKey, async () => {
       const order = known(orders, ref.id);
       const limit = revenueOf(order);
       if (!order.paidAt) throw conflict('not_paid');

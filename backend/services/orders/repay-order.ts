@@ -3,7 +3,7 @@ import type { RepaymentInput } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../../context';
 import { conflict } from '../../support/refusal';
-import { once, type Attempt } from './attempts';
+import { idempotently, type IdempotencyKey } from './idempotency';
 import { amend, known } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
 
@@ -12,10 +12,10 @@ export const repayOrder = (
   ctx: Context,
   ref: OrderRef,
   { amountCents }: RepaymentInput,
-  attempt?: Attempt,
+  idempotencyKey?: IdempotencyKey,
 ): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) =>
-    once(ledger, attempt, async () => {
+    idempotently(ledger, idempotencyKey, async () => {
       const order = known(orders, ref.id);
       if (amountCents !== order.owedCents) {
         const { currency } = known(ledger.galas, order.eventId);

@@ -8,7 +8,7 @@ import type { OrderRow } from '../../database/tables/sales';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import { newSecret } from '../../support/secrets';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { newTicketCodes } from './issue-tickets';
 import { amend, known, type Ledger } from './ledger';
 import { searchTextOf } from './new-order';
@@ -33,7 +33,7 @@ export const resendOrder = (ctx: Context, ref: OrderRef, input: ResendInput): Pr
     const address = input.buyerEmail ?? order.buyerEmail;
     if (!isOpen(order)) throw conflict('order_closed');
     if (!address) throw invalid('address_needed', { field: 'buyerEmail' });
-    await spend(ledger.tx, {
+    await enforceRateLimit(ledger.tx, {
       key: `resend ${order.id}`,
       limit: 5,
       perSeconds: 86_400,

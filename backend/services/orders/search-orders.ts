@@ -7,7 +7,7 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { OrderRow } from '../../database/tables/sales';
 import { ownGala, promoterOf } from '../../policies/galas';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { orderFactsOf } from './present-order';
 import { NEWEST_FIRST } from './read-orders';
@@ -87,4 +87,4 @@ export const orderByNumber = ({ db }: Context, eventId: string, typed: string): 
     .selectAll()
     .where('number', '=', orderNumberIn(typed))
     .where('eventId', '=', eventId)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);

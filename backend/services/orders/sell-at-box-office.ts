@@ -5,7 +5,7 @@ import type { SaleInput } from '@csm/contract/schemas/orders';
 import type { Context } from '../../context';
 import { readTogether } from '../../database/lookup';
 import { conflict } from '../../support/refusal';
-import { once, type Attempt } from './attempts';
+import { idempotently, type IdempotencyKey } from './idempotency';
 import { known } from './ledger';
 import { linkCredits, openOrder, priceLines } from './new-order';
 import { inLedger } from './open-ledger';
@@ -23,9 +23,9 @@ interface Sale extends SaleInput {
 }
 
 /** Works until the gala is finished, also while the shop is closed. Answers the paid order's id. */
-export const sellAtBoxOffice = (ctx: Context, sale: Sale, attempt?: Attempt): Promise<string> =>
+export const sellAtBoxOffice = (ctx: Context, sale: Sale, idempotencyKey?: IdempotencyKey): Promise<string> =>
   inLedger(ctx, [sale.eventId], (ledger) =>
-    once(ledger, attempt, async () => {
+    idempotently(ledger, idempotencyKey, async () => {
       const { eventId, method, fighterLinkCode, language, buyerName = '', buyerEmail = '' } = sale;
       const gala = known(ledger.galas, eventId);
       const status = statusAt(gala, new Date(ledger.now));

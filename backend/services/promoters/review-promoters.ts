@@ -2,10 +2,10 @@ import type { Page, PageQuery } from '@csm/contract/schemas/common';
 import type { PromoterForReview } from '@csm/contract/schemas/promoters';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { readPage } from '../../database/paging';
 import { queueMail } from '../../mail/queue-mail';
-import { absent, conflict } from '../../support/refusal';
+import { notFound, conflict } from '../../support/refusal';
 
 const forReview = ({ db }: Context) =>
   db
@@ -22,11 +22,11 @@ export const listWaitingPromoters = (ctx: Context, page: PageQuery): Promise<Pag
   );
 
 export const approvePromoter = (ctx: Context, promoterId: string): Promise<PromoterForReview> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const promoter = await forReview(tx)
       .where('promoters.id', '=', promoterId)
       .forNoKeyUpdate('promoters')
-      .executeTakeFirstOrThrow(absent);
+      .executeTakeFirstOrThrow(notFound);
     if (promoter.approved) return promoter;
     if (!promoter.iban) throw conflict('profile_incomplete');
     await tx.db

@@ -1,12 +1,12 @@
 import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { mayBeMailed } from '../accounts/may-be-mailed';
 import { confirmPassword } from '../accounts/passwords';
-import { spend } from '../throttle/spend';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { asProfile, ensurePromoter } from './promoter-profile';
 
@@ -21,10 +21,10 @@ export async function savePromoter(
     if (!password) throw invalid('password_needed', { field: 'password' });
     await confirmPassword(ctx, actor, password);
     // Each change mails a notice.
-    await spend(ctx, { key: `iban changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
+    await enforceRateLimit(ctx, { key: `iban changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
   }
 
-  return atomically(ctx, async (tx) => {
+  return inTransaction(ctx, async (tx) => {
     const saved = await tx.db
       .updateTable('promoters')
       .set({ ...fields, ticketLogo: await pictureNamedBy(tx, ticketLogoUrl, 'ticketLogoUrl') })

@@ -2,7 +2,7 @@ import { dayInUtc } from '@csm/contract/rules/expiry';
 import type { RegistryEntry } from '@csm/contract/schemas/registry';
 
 import type { Context } from '../../context';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { papersOf, standingOf } from '../fighters/papers';
 
 export async function readEntry(ctx: Context, licence: string): Promise<RegistryEntry> {
@@ -14,7 +14,7 @@ export async function readEntry(ctx: Context, licence: string): Promise<Registry
     .selectAll('passports')
     .select('users.email as claimedBy')
     .where('passports.licenceNumber', '=', licence)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
   const papers = await papersOf(ctx, [licence], today);
   return { ...passport, bans: standingOf(papers.get(licence), today).bans };
 }

@@ -1,7 +1,7 @@
 import type { RegistryStatus } from '@csm/contract/schemas/registry';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { flagBlockedFighters } from '../board/flag-blocked';
 
 const REGISTRY_LOCK = 0x726567;
@@ -13,7 +13,7 @@ export async function holdRegistry(tx: Context): Promise<void> {
 
 /** One change to the registry at a time, all or nothing, after which the boards learn who is now blocked. */
 export const changeRegistry = (ctx: Context, change: (tx: Context) => Promise<unknown>): Promise<void> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await sql`select pg_advisory_xact_lock(${REGISTRY_LOCK})`.execute(tx.db);
     await change(tx);
     const updatedAt = tx.clock.now();

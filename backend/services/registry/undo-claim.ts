@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { moveBelongings } from '../fighters/claim-passport';
-import { putOnRoster } from '../roster/membership';
+import { putOnRoster } from '../roster/gym-members';
 import { copyFromRegistry } from '../roster/refresh-roster';
 import { changeRegistry } from './registry-lock';
 

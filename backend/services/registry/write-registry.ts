@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { notifyBansChanged } from '../../notifications/suspensions';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { linkWaitingProfiles } from './link-profiles';
 import { changeRegistry } from './registry-lock';
 import { upsertRows } from './upsert-rows';
@@ -103,5 +103,5 @@ export const liftBan = (ctx: Context, licence: string, from: string): Promise<vo
       .where('licenceNumber', '=', licence)
       .where('startsOn', '=', from)
       .returning('startsOn')
-      .executeTakeFirstOrThrow(absent),
+      .executeTakeFirstOrThrow(notFound),
   );

@@ -7,7 +7,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
 import { nameOf } from '../../database/full-name';
-import { absent } from '../../support/refusal';
+import { notFound } from '../../support/refusal';
 import { factsOf } from '../galas/event-facts';
 import { summedTakings } from './summed-takings';
 
@@ -65,7 +65,7 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
       ).as('gyms'),
     ])
     .where('id', '=', eventId)
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
 
   const revenueCents = sumOf(types, 'revenueCents');
   const refundedCents = sumOf(types, 'refundedCents');

@@ -2,13 +2,13 @@ import type { Context } from '../../context';
 import { notifyJoinRequested } from '../../notifications/roster';
 import { invalid } from '../../support/refusal';
 import { isManaged } from '../gyms/read-gyms';
-import { spend } from '../throttle/spend';
-import { leaveRoster, membershipOf, putOnRoster } from './membership';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
+import { leaveRoster, gymMemberOf, putOnRoster } from './gym-members';
 
 /** The fighter's side of the roster: ask to join a gym, or with null leave it. */
 export async function chooseGym(tx: Context, fighterId: string, gymId: string | null): Promise<void> {
   if (gymId === null) return leaveRoster(tx, fighterId);
-  if ((await membershipOf(tx, fighterId))?.gymId === gymId) return;
+  if ((await gymMemberOf(tx, fighterId))?.gymId === gymId) return;
 
   await tx.db
     .selectFrom('gyms')
@@ -17,7 +17,7 @@ export async function chooseGym(tx: Context, fighterId: string, gymId: string | 
     .where(isManaged)
     .executeTakeFirstOrThrow(() => invalid('gym_unknown', { field: 'gymId' }));
   // Each request alerts the gym's managers.
-  await spend(tx, { key: `join requests ${fighterId}`, limit: 10, perSeconds: 86_400 });
+  await enforceRateLimit(tx, { key: `join requests ${fighterId}`, limit: 10, perSeconds: 86_400 });
   await putOnRoster(tx, gymId, fighterId, 'pending');
   await notifyJoinRequested(tx, gymId, fighterId);
 }

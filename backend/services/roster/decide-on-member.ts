@@ -1,9 +1,9 @@
 import type { MemberState } from '@csm/contract/schemas/codes';
 import type { Membership } from '@csm/contract/schemas/roster';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { notifyJoinConfirmed } from '../../notifications/roster';
-import { absent, conflict } from '../../support/refusal';
+import { notFound, conflict } from '../../support/refusal';
 
 const decisions = {
   confirm: { from: 'pending', to: 'active' },
@@ -18,7 +18,7 @@ export const decideOnMember = (
   fighterId: string,
   decision: keyof typeof decisions,
 ): Promise<Membership> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const { from, to } = decisions[decision];
     const key = { gymId, fighterId };
     const member = await tx.db
@@ -26,7 +26,7 @@ export const decideOnMember = (
       .selectAll()
       .where((eb) => eb.and(key))
       .forUpdate()
-      .executeTakeFirstOrThrow(absent);
+      .executeTakeFirstOrThrow(notFound);
     if (member.state === to) return member;
     if (member.state !== from) throw conflict('roster_changed');
 

@@ -1,13 +1,13 @@
 import { licenceKey } from '@csm/contract/rules/folding';
 import type { Membership, RegistryHit, RosterImport } from '@csm/contract/schemas/roster';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { conflict, forbidden, invalid } from '../../support/refusal';
 import { readGym } from '../gyms/read-gyms';
 import { countGuess } from '../registry/count-guess';
 import { holdRegistry } from '../registry/registry-lock';
-import { spend } from '../throttle/spend';
-import { membershipOf, putOnRoster } from './membership';
+import { enforceRateLimit } from '../rate-limits/rate-limit';
+import { gymMemberOf, putOnRoster } from './gym-members';
 
 async function mustBeCertified(ctx: Context, gymId: string): Promise<void> {
   const { certificationState } = await readGym(ctx, gymId);
@@ -27,7 +27,7 @@ async function lookUp(ctx: Context, typed: string) {
     .select(['id', 'userId'])
     .where('passport', '=', licence)
     .executeTakeFirst();
-  return { passport, importable: !holder || (!holder.userId && !(await membershipOf(ctx, holder.id))) };
+  return { passport, importable: !holder || (!holder.userId && !(await gymMemberOf(ctx, holder.id))) };
 }
 
 export async function searchRegistry(
@@ -36,7 +36,7 @@ export async function searchRegistry(
   licenceNumber: string,
 ): Promise<RegistryHit> {
   await mustBeCertified(ctx, gymId);
-  await spend(ctx, { key: `registry searches ${gymId}`, limit: 300, perSeconds: 86_400 });
+  await enforceRateLimit(ctx, { key: `registry searches ${gymId}`, limit: 300, perSeconds: 86_400 });
   const { passport, importable } = await lookUp(ctx, licenceNumber);
   const initials = [passport.firstName, passport.lastName]
     .map(([letter = '']) => `${letter.toUpperCase()}.`)
@@ -46,7 +46,7 @@ export async function searchRegistry(
 
 /** Makes a profile without an account, or takes on one that another gym made and let go. */
 export const addToRoster = (ctx: Context, gymId: string, input: RosterImport): Promise<Membership> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     await holdRegistry(tx);
     const { passport, importable } = await lookUp(tx, input.licenceNumber);
     if (!importable) throw conflict('not_importable');

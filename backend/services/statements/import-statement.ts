@@ -1,7 +1,7 @@
 import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
 import { sql } from 'kysely';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { invalid } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
 import { matchCredits } from './match-credits';
@@ -86,7 +86,7 @@ export async function importStatement(
   const withFingerprint = fingerprinter(promoterId);
   for (let start = 0; start < credits.length; start += CREDITS_PER_TRANSACTION) {
     const part = credits.slice(start, start + CREDITS_PER_TRANSACTION).map(withFingerprint);
-    for (const { reason } of await atomically(ctx, (tx) => keepNew(tx, promoterId, part))) {
+    for (const { reason } of await inTransaction(ctx, (tx) => keepNew(tx, promoterId, part))) {
       outcome[reason === 'taken_back' ? 'takenBack' : reason ? 'unmatched' : 'matched'] += 1;
     }
   }

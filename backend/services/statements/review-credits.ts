@@ -1,9 +1,9 @@
 import type { Page, PageQuery } from '@csm/contract/schemas/common';
 import type { BankCredit } from '@csm/contract/schemas/statements';
 
-import { atomically, type Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { readPage } from '../../database/paging';
-import { absent, conflict } from '../../support/refusal';
+import { notFound, conflict } from '../../support/refusal';
 import { recordCredits } from './record-credits';
 
 export const listOpenCredits = (
@@ -33,14 +33,14 @@ async function settle(
     .where('id', '=', creditId)
     .where('promoterId', '=', promoterId)
     .forUpdate()
-    .executeTakeFirstOrThrow(absent);
+    .executeTakeFirstOrThrow(notFound);
   if (credit.state !== 'open') throw conflict('credit_settled');
   await tx.db.updateTable('bankCredits').set(change).where('id', '=', creditId).execute();
   return { ...credit, ...change };
 }
 
 export const dismissCredit = (ctx: Context, promoterId: string, creditId: string): Promise<BankCredit> =>
-  atomically(ctx, (tx) => settle(tx, promoterId, creditId, { state: 'dismissed' }));
+  inTransaction(ctx, (tx) => settle(tx, promoterId, creditId, { state: 'dismissed' }));
 
 export const assignCredit = (
   ctx: Context,
@@ -48,14 +48,14 @@ export const assignCredit = (
   creditId: string,
   orderId: string,
 ): Promise<BankCredit> =>
-  atomically(ctx, async (tx) => {
+  inTransaction(ctx, async (tx) => {
     const order = await tx.db
       .selectFrom('orders')
       .innerJoin('events', 'events.id', 'orders.eventId')
       .select(['orders.id', 'currency'])
       .where('orders.id', '=', orderId)
       .where('orders.promoterId', '=', promoterId)
-      .executeTakeFirstOrThrow(absent);
+      .executeTakeFirstOrThrow(notFound);
     const credit = await settle(tx, promoterId, creditId, { state: 'recorded', orderId: order.id });
     if (credit.reason === 'taken_back') throw conflict('credit_taken_back');
     if (credit.currency !== order.currency) {

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { absent, invalid } from '../../support/refusal';
+import { notFound, invalid } from '../../support/refusal';
 import { uploadPath } from './store-upload';
 
 const PREFIX = '/api/pictures/';
@@ -28,6 +28,6 @@ export async function pictureNamedBy(
 }
 
 export async function publicPicturePath(ctx: Context, name: string): Promise<string> {
-  if (!(await findPublic(ctx, name))) throw absent();
+  if (!(await findPublic(ctx, name))) throw notFound();
   return uploadPath(ctx, name);
 }

@@ -3,7 +3,7 @@ import { get, type IncomingMessage } from 'node:http';
 
 import { describe, expect, test } from 'vitest';
 
-import { atomically } from '../../context';
+import { inTransaction } from '../../context';
 import { makeAccount } from '../support/accounts';
 import { ok, refusal } from '../support/client';
 import { eventually } from '../support/eventually';
@@ -51,7 +51,7 @@ describe('the live feed', () => {
 
   test('a change that is rolled back notifies nobody', async () => {
     const coach = await makeAccount(server);
-    const failing = atomically(server.ctx, async (tx) => {
+    const failing = inTransaction(server.ctx, async (tx) => {
       await raise(tx, coach.id, ['/undone'], 'new_match');
       throw new Error('refused');
     });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { atomically } from '../../context';
+import { inTransaction } from '../../context';
 import { makeAccount } from '../support/accounts';
 import { Client, ok } from '../support/client';
 import { makeGala, makePromoter } from '../support/galas';
@@ -64,9 +64,9 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
   test('a message whose transaction began first and commits last is not skipped, and the two do not wait for each other', async () => {
     const [coach, fighter] = [await makeAccount(server), await makeAccount(server)];
     const stream = await listen(coach);
-    await atomically(server.ctx, async (slow) => {
+    await inTransaction(server.ctx, async (slow) => {
       await raise(slow, coach.id, ['/slow']);
-      await atomically(server.ctx, async (quick) => {
+      await inTransaction(server.ctx, async (quick) => {
         for (const { id } of [fighter, coach]) await raise(quick, id, ['/quick']);
       });
       await raise(slow, fighter.id, ['/slow']);

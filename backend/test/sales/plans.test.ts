@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
-import { atomically } from '../../context';
-import { openOrderDesk } from '../../services/orders/place-orders';
+import { inTransaction } from '../../context';
+import { createOrderQueue } from '../../services/orders/place-orders';
 import { payInFull } from '../../services/orders/record-payments';
 import { makeGala, makePromoter } from '../support/galas';
 import { orderFields, paidOrder, placeOrder } from '../support/orders';
@@ -22,10 +22,10 @@ it('a sale stops reading the whole table of orders once that has outgrown its st
 
   const scans = sql<{ count: number }>`select pg_stat_get_xact_numscans('orders'::regclass) as count`;
   const scansOfSale = () =>
-    atomically(server.ctx, async (tx) => {
+    inTransaction(server.ctx, async (tx) => {
       const before = await scans.execute(tx.db);
       const fields = orderFields(gala);
-      const order = await openOrderDesk(tx)({
+      const order = await createOrderQueue(tx)({
         ...fields,
         buyer: null,
         language: 'en',

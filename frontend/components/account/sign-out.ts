@@ -1,6 +1,6 @@
 import { confirm } from '@/components/shared';
 import { signOut } from '@/hooks/session';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/i18n/i18n';
 
 /** Asks first, because the account's tickets leave the device with it. */
 export async function askToSignOut(): Promise<void> {

@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card, Circles, Heading, Icon, Rise, Row, Stack, Text } from '@/components/common';
 import { Page } from '@/components/shared';
 import { radius, space, themed, useLayout, useTheme } from '@/components/theme';
-import { useKeyboardRoom } from '@/lib/keyboard';
+import { useKeyboardRoom } from '@/platform/keyboard';
 
 import { AuthBar } from './AuthBar';
 import { HeadlinePanel } from './HeadlinePanel';

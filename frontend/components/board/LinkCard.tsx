@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@/components/common';
 import { CopyButton, RecordCard, toast } from '@/components/shared';
-import { absoluteUrl } from '@/lib/api-address';
-import { shareLink } from '@/lib/share-link';
+import { absoluteUrl } from '@/api/api-address';
+import { shareLink } from '@/platform/share-link';
 
 export function LinkCard({ entry }: { entry: Registration }): ReactNode {
   const { t } = useTranslation();

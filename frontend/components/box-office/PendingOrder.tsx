@@ -8,7 +8,7 @@ import { Input } from '@/components/forms';
 import { Loaded, Notice } from '@/components/shared';
 import { CodeScanner } from '@/components/shared/CodeScanner';
 import { useOrderByNumber } from '@/hooks/sales';
-import { isWithheld } from '@/lib/api-error';
+import { isWithheld } from '@/api/api-error';
 
 import { TakePayment } from './TakePayment';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components/common';
 import { radius, space, themed } from '@/components/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/platform/haptics';
 
 interface TypeTileProps {
   box: TicketBox;

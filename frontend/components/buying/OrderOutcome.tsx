@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button, Heading, IconTile, Stack, Text } from '@/components/common';
 import { orderLooks } from '@/components/orders/OrderBadge';
 import { SuccessTick } from '@/components/shared';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/platform/haptics';
 import { useWallet } from '@/store/wallet';
 
 /** Where the order stands. A ticket that was paid earlier gets none, so that its code is on top at the door. */

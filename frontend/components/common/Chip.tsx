@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { radius, space, themed, useTheme } from '@/components/theme';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/platform/haptics';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';

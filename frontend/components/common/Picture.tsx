@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { fixedColors, radius, useTheme } from '@/components/theme';
-import { absoluteUrl } from '@/lib/api-address';
+import { absoluteUrl } from '@/api/api-address';
 
 import { Icon, type IconName } from './Icon';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { radius, space, themed, useTheme } from '@/components/theme';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/platform/haptics';
 
 import type { ChoiceProps } from './Chip';
 import { Row } from './Stack';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/platform/haptics';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';

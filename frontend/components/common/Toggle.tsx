@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fixedColors, radius, space, themed, useTheme } from '@/components/theme';
-import { haptics } from '@/lib/haptics';
+import { haptics } from '@/platform/haptics';
 
 import { Icon } from './Icon';
 import { Stack } from './Stack';

@@ -4,9 +4,9 @@ import { Linking, Pressable } from 'react-native';
 
 import { Button, Picture, Row, Stack } from '@/components/common';
 import { confirm, toast } from '@/components/shared';
-import { i18n } from '@/lib/i18n';
-import type { PickedFile } from '@/lib/pick-file';
-import { pickPicture } from '@/lib/pick-picture';
+import { i18n } from '@/i18n/i18n';
+import type { PickedFile } from '@/platform/pick-file';
+import { pickPicture } from '@/platform/pick-picture';
 
 import { FieldNote } from './FieldFrame';
 

@@ -6,7 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/api/api-error';
 import { renderPart } from '@/test/render';
 
 import { DateField, Form, NumberField, PicturePicker, SubmitButton, TextField, useForm } from '.';

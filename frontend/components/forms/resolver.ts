@@ -3,7 +3,7 @@ import { toNestErrors } from '@hookform/resolvers';
 import { type FieldError, type FieldValues, get, type Resolver } from 'react-hook-form';
 import type { core, ZodType } from 'zod';
 
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/i18n/i18n';
 
 /** Where a fault of no single field goes. Not `root`, which the library clears before it submits. */
 export const WHOLE_FORM = 'wholeForm';

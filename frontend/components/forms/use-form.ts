@@ -11,9 +11,9 @@ import {
 import type { ZodType } from 'zod';
 
 import { isUploadingPicture } from '@/hooks/uploads';
-import { ApiError } from '@/lib/api-error';
-import { haptics } from '@/lib/haptics';
-import { i18n } from '@/lib/i18n';
+import { ApiError } from '@/api/api-error';
+import { haptics } from '@/platform/haptics';
+import { i18n } from '@/i18n/i18n';
 
 import { schemaResolver } from './resolver';
 

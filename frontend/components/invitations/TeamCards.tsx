@@ -1,25 +1,25 @@
-import { invitationInput, type Seat, type Team } from '@csm/contract/schemas/invitations';
+import { invitationInput, type Membership, type Team } from '@csm/contract/schemas/invitations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, IconButton } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { chooseAction, confirm, ListRow, ShortList } from '@/components/shared';
-import { useInvite, useRevokeSeat, useSeats } from '@/hooks/invitations';
+import { useInvite, useRevokeMembership, useMemberships } from '@/hooks/invitations';
 import { useAccount } from '@/store/session';
 
-function SeatRow({ team, seat }: { team: Team; seat: Seat }): ReactNode {
+function MembershipRow({ team, membership }: { team: Team; membership: Membership }): ReactNode {
   const { t } = useTranslation();
-  const own = useAccount()?.id === seat.userId;
+  const own = useAccount()?.id === membership.userId;
   const invite = useInvite(team);
-  const revoke = useRevokeSeat(team);
-  const name = seat.displayName ?? seat.inviteEmail;
-  const waiting = seat.state === 'invited';
+  const revoke = useRevokeMembership(team);
+  const name = membership.displayName ?? membership.inviteEmail;
+  const waiting = membership.state === 'invited';
 
   async function askToRevoke(): Promise<void> {
     const message = t(`account.team.${waiting ? 'revokeInvited' : own ? 'revokeOwn' : 'revokeAccepted'}`);
     if (await confirm({ title: name, message, confirmLabel: t('account.team.revoke'), danger: true }))
-      revoke.mutate(seat.id);
+      revoke.mutate(membership.id);
   }
 
   const offer = (): Promise<void> =>
@@ -29,7 +29,7 @@ function SeatRow({ team, seat }: { team: Team; seat: Seat }): ReactNode {
           label: t('auth.verify.resend'),
           icon: 'send',
           writes: true,
-          onPress: () => invite.mutate(seat.inviteEmail),
+          onPress: () => invite.mutate(membership.inviteEmail),
         },
         {
           label: t('account.team.revoke'),
@@ -47,7 +47,7 @@ function SeatRow({ team, seat }: { team: Team; seat: Seat }): ReactNode {
       icon={waiting ? 'mail-outline' : 'person'}
       tone={waiting ? 'neutral' : 'accent'}
       title={name}
-      subtitle={seat.displayName ? seat.inviteEmail : undefined}
+      subtitle={membership.displayName ? membership.inviteEmail : undefined}
       trailing={<IconButton icon="more-horiz" label={t('common.more', { label: name })} onPress={offer} />}
     >
       {waiting ? (
@@ -96,8 +96,10 @@ export function TeamCards(team: Team): ReactNode {
     <>
       <Card title={t('account.team.title')} gap="lg">
         <ShortList
-          query={useSeats(team)}
-          renderItem={(seat) => <SeatRow key={seat.id} team={team} seat={seat} />}
+          query={useMemberships(team)}
+          renderItem={(membership) => (
+            <MembershipRow key={membership.id} team={team} membership={membership} />
+          )}
           empty={{ icon: 'group', title: t('account.team.empty') }}
         />
       </Card>

@@ -11,7 +11,7 @@ import { Button, Card, Divider } from '@/components/common';
 import { ListRow, Notice, type NoticeProps } from '@/components/shared';
 import { useImportRegistry, useRegistryStatus } from '@/hooks/operator';
 import { useFormat } from '@/hooks/useFormat';
-import { pickFile } from '@/lib/pick-file';
+import { pickFile } from '@/platform/pick-file';
 
 // Windows calls a CSV file an Excel sheet, and Android comma-separated values.
 const CSV_TYPES = [

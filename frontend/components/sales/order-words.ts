@@ -2,7 +2,7 @@ import { formatMoney } from '@csm/contract/rules/money';
 import { missingOn } from '@csm/contract/rules/order-money';
 import type { OrderFacts } from '@csm/contract/schemas/orders';
 
-import { currentLanguage, i18n } from '@/lib/i18n';
+import { currentLanguage, i18n } from '@/i18n/i18n';
 
 /** A box-office sale needs no name. */
 export const buyerOf = (order: Pick<OrderFacts, 'buyerName'>): string =>

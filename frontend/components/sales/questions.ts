@@ -2,7 +2,7 @@ import type { Order } from '@csm/contract/schemas/orders';
 
 import { confirm } from '@/components/shared';
 import { rereadOrder } from '@/hooks/sales';
-import { i18n } from '@/lib/i18n';
+import { i18n } from '@/i18n/i18n';
 
 /** Tickets for a gala that has been are rarely what the buyer asked for, so that takes a second look. */
 export async function confirmResend(order: Order): Promise<boolean> {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 
 import { fixedColors, radius } from '@/components/theme';
-import { prepareQrDecoder } from '@/lib/qr-decoder';
+import { prepareQrDecoder } from '@/platform/qr-decoder';
 
 import { Notice } from './Notice';
 

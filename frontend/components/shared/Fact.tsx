@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, Row, Stack, Text } from '@/components/common';
 import type { Tone } from '@/components/theme';
-import { copyText } from '@/lib/clipboard';
-import { haptics } from '@/lib/haptics';
+import { copyText } from '@/platform/clipboard';
+import { haptics } from '@/platform/haptics';
 
 import { toast } from './toast';
 

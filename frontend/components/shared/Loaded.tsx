@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardSkeleton, Stack } from '@/components/common';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
-import { isWithheld } from '@/lib/api-error';
+import { isWithheld } from '@/api/api-error';
 
 import { Empty } from './Empty';
 import { Notice } from './Notice';

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Stack } from '@/components/common';
 import { type ContentWidth, space, themed } from '@/components/theme';
-import { useKeyboardRoom } from '@/lib/keyboard';
+import { useKeyboardRoom } from '@/platform/keyboard';
 
 import { column, PageFrameContext, PageNoticeContext, type Refresh, ScrollToContext } from './page-frame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { Button, Stack } from '@/components/common';
 import { type Space, space } from '@/components/theme';
-import { isWithheld } from '@/lib/api-error';
+import { isWithheld } from '@/api/api-error';
 
 import { Empty, type EmptyProps } from './Empty';
 import { NotLoaded, type Reading, StaleNotice } from './Loaded';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { Text } from '@/components/common';
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/api/api-error';
 import { renderPart } from '@/test/render';
 
 import { confirm, Loaded, Page, Sheet, toast } from '.';

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { i18n } from '@/lib/i18n';
-import { holdUnload } from '@/lib/unload';
+import { i18n } from '@/i18n/i18n';
+import { holdUnload } from '@/platform/unload';
 import { useSession } from '@/store/session';
 
 import { confirm } from './questions';

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 
-import { crashReports } from '@/lib/crash-reports';
+import { crashReports } from '@/platform/crash-reports';
 
 import { CrashGuard } from './CrashGuard';
 

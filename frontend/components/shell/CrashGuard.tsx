@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/common';
 import { Empty } from '@/components/shared';
 import { useTheme } from '@/components/theme';
-import { crashReports } from '@/lib/crash-reports';
-import { persistOptions } from '@/lib/query-cache';
+import { crashReports } from '@/platform/crash-reports';
+import { persistOptions } from '@/api/query-cache';
 
 /** A stored record may be what cannot be drawn, so the records go if they can be read again. */
 async function restart(): Promise<void> {

@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { VerifyBanner } from '@/components/account/VerifyBanner';
 import { placeToastsBelow } from '@/components/shared/toast';
 import { themed, useLayout } from '@/components/theme';
-import { useKeyboardRoom } from '@/lib/keyboard';
+import { useKeyboardRoom } from '@/platform/keyboard';
 import { MenuContext } from '@/navigation/menu-context';
 import type { ScreenName } from '@/navigation/types';
 import { useAccount, useRole } from '@/store/session';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useAlerts } from '@/hooks/alerts';
 import { useAccountUpkeep } from '@/hooks/session';
-import { crashReports } from '@/lib/crash-reports';
+import { crashReports } from '@/platform/crash-reports';
 import { useAccount } from '@/store/session';
 
 /** Work that goes on whichever screen is open. */

@@ -1,6 +1,6 @@
 import { MyTickets } from '@/screens/account/MyTickets';
 
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type AccountParams = {
@@ -24,39 +24,44 @@ export const accountTable: Table<AccountParams> = {
   },
   Home: {
     path: 'home',
-    component: later('Home'),
+    component: lazyScreen('Home'),
     access: 'account',
     menu: { icon: 'account-circle', label: 'common.nav.account' },
   },
   Settings: {
     path: 'settings',
-    component: later('Settings'),
+    component: lazyScreen('Settings'),
     access: 'public',
     menu: { icon: 'settings', label: 'common.nav.settings' },
   },
   NotificationSettings: {
     path: 'settings/notifications',
-    component: later('NotificationSettings'),
+    component: lazyScreen('NotificationSettings'),
     access: 'account',
     parent: 'Settings',
   },
-  Inbox: { path: 'inbox', component: later('Inbox'), access: 'account' },
-  Devices: { path: 'settings/devices', component: later('Devices'), access: 'account', parent: 'Settings' },
+  Inbox: { path: 'inbox', component: lazyScreen('Inbox'), access: 'account' },
+  Devices: {
+    path: 'settings/devices',
+    component: lazyScreen('Devices'),
+    access: 'account',
+    parent: 'Settings',
+  },
   ChangePassword: {
     path: 'settings/password',
-    component: later('ChangePassword'),
+    component: lazyScreen('ChangePassword'),
     access: 'account',
     parent: 'Settings',
   },
   ChangeEmail: {
     path: 'settings/email',
-    component: later('ChangeEmail'),
+    component: lazyScreen('ChangeEmail'),
     access: 'account',
     parent: 'Settings',
   },
   DeleteAccount: {
     path: 'settings/delete',
-    component: later('DeleteAccount'),
+    component: lazyScreen('DeleteAccount'),
     access: 'account',
     parent: 'Settings',
   },

@@ -3,7 +3,7 @@ import { SignUp } from '@/screens/auth/SignUp';
 import { ForgotPassword } from '@/screens/auth/ForgotPassword';
 import { ResetPassword } from '@/screens/auth/ResetPassword';
 
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type AuthParams = {
@@ -20,6 +20,6 @@ export const authTable: Table<AuthParams> = {
   SignUp: { path: 'signup', component: SignUp, access: 'guest', bare: true },
   ForgotPassword: { path: 'forgot-password', component: ForgotPassword, access: 'public', bare: true },
   ResetPassword: { path: 'reset', component: ResetPassword, access: 'public', bare: true },
-  Verify: { path: 'verify', component: later('Verify'), access: 'account' },
-  Invite: { path: 'invite', component: later('Invite'), access: 'account' },
+  Verify: { path: 'verify', component: lazyScreen('Verify'), access: 'account' },
+  Invite: { path: 'invite', component: lazyScreen('Invite'), access: 'account' },
 };

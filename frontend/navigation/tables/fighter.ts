@@ -1,4 +1,4 @@
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type FighterParams = {
@@ -14,43 +14,43 @@ export type FighterParams = {
 export const fighterTable: Table<FighterParams> = {
   Passport: {
     path: 'fighter/passport',
-    component: later('Passport'),
+    component: lazyScreen('Passport'),
     access: ['fighter'],
     menu: { icon: 'badge', label: 'common.nav.passport' },
   },
   Registrations: {
     path: 'fighter/registrations',
-    component: later('Registrations'),
+    component: lazyScreen('Registrations'),
     access: ['fighter'],
     menu: { icon: 'assignment', label: 'common.nav.registrations' },
   },
   RegistrationDetail: {
     path: 'fighter/registrations/:registrationId',
-    component: later('RegistrationDetail'),
+    component: lazyScreen('RegistrationDetail'),
     access: ['fighter'],
     parent: 'Registrations',
   },
   FighterMatches: {
     path: 'fighter/matches',
-    component: later('FighterMatches'),
+    component: lazyScreen('FighterMatches'),
     access: ['fighter'],
     menu: { icon: 'sports-mma', label: 'common.nav.matches' },
   },
   FighterBout: {
     path: 'fighter/matches/:matchId',
-    component: later('FighterBout'),
+    component: lazyScreen('FighterBout'),
     access: ['fighter'],
     parent: 'FighterMatches',
   },
   Records: {
     path: 'fighter/records',
-    component: later('Records'),
+    component: lazyScreen('Records'),
     access: ['fighter'],
     menu: { icon: 'emoji-events', label: 'common.nav.records' },
   },
   FighterProfile: {
     path: 'fighter/profile',
-    component: later('FighterProfile'),
+    component: lazyScreen('FighterProfile'),
     access: ['fighter'],
     menu: { icon: 'person', label: 'common.nav.profile' },
   },

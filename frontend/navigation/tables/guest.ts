@@ -5,7 +5,7 @@ import { EventDetail } from '@/screens/guest/EventDetail';
 import { Checkout } from '@/screens/guest/Checkout';
 import { Order } from '@/screens/guest/Order';
 
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type GuestParams = {
@@ -27,6 +27,6 @@ export const guestTable: Table<GuestParams> = {
   EventDetail: { path: 'events/:eventId', component: EventDetail, access: 'public', parent: 'Events' },
   Checkout: { path: 'events/:eventId/checkout', component: Checkout, access: 'public', parent: 'Events' },
   Order: { path: 'orders/:orderId', component: Order, access: 'public', parent: 'MyTickets' },
-  Door: { path: 'door', component: later('Door'), access: 'public' },
-  Demo: { path: 'demo', component: later('Demo'), access: 'public' },
+  Door: { path: 'door', component: lazyScreen('Door'), access: 'public' },
+  Demo: { path: 'demo', component: lazyScreen('Demo'), access: 'public' },
 };

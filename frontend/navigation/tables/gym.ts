@@ -1,4 +1,4 @@
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type GymParams = {
@@ -18,67 +18,67 @@ export type GymParams = {
 export const gymTable: Table<GymParams> = {
   GymHome: {
     path: 'gym',
-    component: later('GymHome'),
+    component: lazyScreen('GymHome'),
     access: ['gym_manager'],
     menu: { icon: 'fitness-center', label: 'common.nav.gym' },
   },
   Roster: {
     path: 'gym/roster',
-    component: later('Roster'),
+    component: lazyScreen('Roster'),
     access: ['gym_manager'],
     menu: { icon: 'groups', label: 'common.nav.roster' },
   },
   Entries: {
     path: 'gym/entries',
-    component: later('Entries'),
+    component: lazyScreen('Entries'),
     access: ['gym_manager'],
     menu: { icon: 'assignment', label: 'common.nav.entries' },
   },
   EnterFighters: {
     path: 'gym/enter',
-    component: later('EnterFighters'),
+    component: lazyScreen('EnterFighters'),
     access: ['gym_manager'],
     parent: 'Entries',
   },
   EntryDetail: {
     path: 'gym/entries/:registrationId',
-    component: later('EntryDetail'),
+    component: lazyScreen('EntryDetail'),
     access: ['gym_manager'],
     parent: 'Entries',
   },
   GymMatches: {
     path: 'gym/matches',
-    component: later('GymMatches'),
+    component: lazyScreen('GymMatches'),
     access: ['gym_manager'],
     menu: { icon: 'sports-mma', label: 'common.nav.matches' },
   },
   GymBout: {
     path: 'gym/matches/:matchId',
-    component: later('GymBout'),
+    component: lazyScreen('GymBout'),
     access: ['gym_manager'],
     parent: 'GymMatches',
   },
   FightersWanted: {
     path: 'gym/wanted',
-    component: later('FightersWanted'),
+    component: lazyScreen('FightersWanted'),
     access: ['gym_manager'],
     menu: { icon: 'person-search', label: 'common.nav.wanted' },
   },
   Commission: {
     path: 'gym/commission',
-    component: later('Commission'),
+    component: lazyScreen('Commission'),
     access: ['gym_manager'],
     menu: { icon: 'payments', label: 'common.nav.commission' },
   },
   Managers: {
     path: 'gym/managers',
-    component: later('Managers'),
+    component: lazyScreen('Managers'),
     access: ['gym_manager'],
     menu: { icon: 'manage-accounts', label: 'common.nav.managers' },
   },
   GymProfile: {
     path: 'gym/profile',
-    component: later('GymProfile'),
+    component: lazyScreen('GymProfile'),
     access: ['gym_manager'],
     menu: { icon: 'storefront', label: 'common.nav.gymProfile' },
   },

@@ -1,4 +1,4 @@
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type MatchmakerParams = {
@@ -11,19 +11,19 @@ export type MatchmakerParams = {
 export const matchmakerTable: Table<MatchmakerParams> = {
   Boards: {
     path: 'boards',
-    component: later('Boards'),
+    component: lazyScreen('Boards'),
     access: ['matchmaker'],
     menu: { icon: 'view-kanban', label: 'common.nav.boards' },
   },
-  Board: { path: 'boards/:eventId', component: later('Board'), access: ['matchmaker', 'promoter'] },
+  Board: { path: 'boards/:eventId', component: lazyScreen('Board'), access: ['matchmaker', 'promoter'] },
   RegistrationEdit: {
     path: 'boards/:eventId/registrations/:registrationId',
-    component: later('RegistrationEdit'),
+    component: lazyScreen('RegistrationEdit'),
     access: ['matchmaker', 'promoter'],
   },
   MatchEdit: {
     path: 'boards/:eventId/match/:matchId?',
-    component: later('MatchEdit'),
+    component: lazyScreen('MatchEdit'),
     access: ['matchmaker', 'promoter'],
   },
 };

@@ -1,4 +1,4 @@
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type OperatorParams = {
@@ -8,7 +8,7 @@ export type OperatorParams = {
 export const operatorTable: Table<OperatorParams> = {
   Operator: {
     path: 'operator',
-    component: later('Operator'),
+    component: lazyScreen('Operator'),
     access: 'operator',
     menu: { icon: 'admin-panel-settings', label: 'common.nav.operator' },
   },

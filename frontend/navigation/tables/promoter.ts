@@ -1,4 +1,4 @@
-import { later } from '../later';
+import { lazyScreen } from '../lazy-screen';
 import type { Table } from '../types';
 
 export type PromoterParams = {
@@ -20,79 +20,79 @@ export type PromoterParams = {
 export const promoterTable: Table<PromoterParams> = {
   Galas: {
     path: 'promoter/galas',
-    component: later('Galas'),
+    component: lazyScreen('Galas'),
     access: ['promoter'],
     menu: { icon: 'stadium', label: 'common.nav.galas' },
   },
   GalaEdit: {
     path: 'promoter/galas/edit/:eventId?',
-    component: later('GalaEdit'),
+    component: lazyScreen('GalaEdit'),
     access: ['promoter'],
     parent: 'Galas',
   },
   Boxes: {
     path: 'promoter/galas/:eventId/boxes',
-    component: later('Boxes'),
+    component: lazyScreen('Boxes'),
     access: ['promoter'],
     parent: 'Galas',
   },
   BoxOffice: {
     path: 'promoter/galas/:eventId/box-office',
-    component: later('BoxOffice'),
+    component: lazyScreen('BoxOffice'),
     access: ['promoter'],
     parent: 'Galas',
   },
   Reports: {
     path: 'promoter/galas/:eventId/reports',
-    component: later('Reports'),
+    component: lazyScreen('Reports'),
     access: ['promoter'],
     parent: 'Galas',
   },
   Downloads: {
     path: 'promoter/galas/:eventId/downloads',
-    component: later('Downloads'),
+    component: lazyScreen('Downloads'),
     access: ['promoter'],
     parent: 'Galas',
   },
   Matchmakers: {
     path: 'promoter/galas/:eventId/matchmakers',
-    component: later('Matchmakers'),
+    component: lazyScreen('Matchmakers'),
     access: ['promoter'],
     parent: 'Galas',
   },
   Orders: {
     path: 'promoter/orders',
-    component: later('Orders'),
+    component: lazyScreen('Orders'),
     access: ['promoter'],
     menu: { icon: 'receipt-long', label: 'common.nav.orders' },
   },
   OrderDetail: {
     path: 'promoter/orders/:orderId',
-    component: later('OrderDetail'),
+    component: lazyScreen('OrderDetail'),
     access: ['promoter'],
     parent: 'Orders',
   },
   ScannerCode: {
     path: 'promoter/scanner',
-    component: later('ScannerCode'),
+    component: lazyScreen('ScannerCode'),
     access: ['promoter'],
     menu: { icon: 'qr-code-2', label: 'common.nav.scanner' },
   },
   Statements: {
     path: 'promoter/statements',
-    component: later('Statements'),
+    component: lazyScreen('Statements'),
     access: ['promoter'],
     menu: { icon: 'account-balance', label: 'common.nav.statements' },
   },
   Owed: {
     path: 'promoter/owed',
-    component: later('Owed'),
+    component: lazyScreen('Owed'),
     access: ['promoter'],
     menu: { icon: 'currency-exchange', label: 'common.nav.owed' },
   },
   PromoterProfile: {
     path: 'promoter/profile',
-    component: later('PromoterProfile'),
+    component: lazyScreen('PromoterProfile'),
     access: ['promoter'],
     menu: { icon: 'business', label: 'common.nav.promoterProfile' },
   },

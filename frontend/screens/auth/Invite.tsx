@@ -9,7 +9,7 @@ import { Empty, Loaded, Notice, Page } from '@/components/shared';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useAcceptInvitation, useInvitation } from '@/hooks/invitations';
 import { useAccountUpkeep } from '@/hooks/session';
-import { ApiError } from '@/lib/api-error';
+import { ApiError } from '@/api/api-error';
 import { goHome, openLink } from '@/navigation/actions';
 import type { ScreenProps } from '@/navigation/types';
 import { useAccount } from '@/store/session';

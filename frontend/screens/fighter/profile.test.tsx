@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderPart } from '@/test/render';
 import { server } from '@/test/server';

@@ -9,7 +9,7 @@ import { Button, Grid } from '@/components/common';
 import { PromoterCard } from '@/components/events/PromoterCard';
 import { confirm, Empty, Loaded, Page } from '@/components/shared';
 import { useOwnOrder } from '@/hooks/buying';
-import { isWithheld } from '@/lib/api-error';
+import { isWithheld } from '@/api/api-error';
 import type { ScreenProps } from '@/navigation/types';
 import { useSignInReturn } from '@/navigation/useSignInReturn';
 import { useAccount } from '@/store/session';

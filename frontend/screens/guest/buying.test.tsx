@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pollDelay } from '@/hooks/buying';
 import { signOut } from '@/hooks/session';
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { useSession } from '@/store/session';
 import { keepOrder, openWallet, useWallet } from '@/store/wallet';
 import { anAccount, signIn } from '@/test/accounts';

@@ -5,7 +5,7 @@ import { Till } from '@/components/box-office/Till';
 import { Empty, Loaded, Page, StaleNotice } from '@/components/shared';
 import { useBoxes } from '@/hooks/boxes';
 import { useStayAwake } from '@/hooks/useStayAwake';
-import { isWithheld } from '@/lib/api-error';
+import { isWithheld } from '@/api/api-error';
 import type { ScreenProps } from '@/navigation/types';
 
 export function BoxOffice({ route }: ScreenProps<'BoxOffice'>): ReactNode {

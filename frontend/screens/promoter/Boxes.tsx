@@ -17,7 +17,7 @@ import { useBoxes } from '@/hooks/boxes';
 import { useIsDemo } from '@/hooks/server';
 import { useFormat } from '@/hooks/useFormat';
 import { useStayAwake } from '@/hooks/useStayAwake';
-import { isWithheld } from '@/lib/api-error';
+import { isWithheld } from '@/api/api-error';
 import type { ScreenProps } from '@/navigation/types';
 
 export function Boxes({ route, navigation }: ScreenProps<'Boxes'>): ReactNode {

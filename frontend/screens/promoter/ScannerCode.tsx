@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Grid, Panel, QrCode } from '@/components/common';
 import { confirm, Fact, Loaded, Page } from '@/components/shared';
 import { usePromoter, useReplaceScannerCode } from '@/hooks/promoter';
-import { absoluteUrl } from '@/lib/api-address';
+import { absoluteUrl } from '@/api/api-address';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNode {

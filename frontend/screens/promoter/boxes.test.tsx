@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 
-import { queryClient } from '@/lib/query-cache';
+import { queryClient } from '@/api/query-cache';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderApp } from '@/test/render';
 import { refusal, server, timedOut } from '@/test/server';

@@ -1,0 +1,48 @@
+import type { Language } from '@csm/contract/schemas/codes';
+
+import type { Context } from '../context';
+import type { MailLane } from '../database/job-queue';
+
+/** Every string is plain text. The layout escapes it. */
+export type Block =
+  | { text: string }
+  | { note: string }
+  /** `path` is an address in the app, from `links`. */
+  | { button: string; path: string }
+  | { link: string; path: string }
+  | { facts: [label: string, value: string][] }
+  | { picture: Buffer; filename: string; caption: string; width: number };
+
+export interface MailContent {
+  to: string;
+  language: Language;
+  subject: string;
+  blocks: Block[];
+  headers?: Record<string, string>;
+}
+
+/**
+ * A letter is written when it leaves, from the ids in its job. So it tells the facts of that moment, a mailed token
+ * never sits in the queue, and `write` can answer null when the mail is no longer wanted.
+ */
+export interface MailTemplate<Data> {
+  lane: MailLane;
+  write(ctx: Context, data: Data): Promise<MailContent | null>;
+}
+
+/** The mail goes back into the queue for so long. */
+interface PutOff {
+  putOffSeconds: number;
+}
+
+export interface Writer<Data> {
+  write(data: Data): Promise<MailContent | PutOff | null>;
+  /** Gives back what was set aside for a mail that did not leave. */
+  release?(data: Data): Promise<void>;
+}
+
+/** For mail that leaves by the thousand: `read` loads at once what all jobs of this kind in a batch need. */
+export interface BatchMailTemplate<Data> {
+  lane: MailLane;
+  read(ctx: Context, batch: Data[]): Promise<Writer<Data>>;
+}

@@ -1,0 +1,102 @@
+import { links } from '@csm/contract/rules/links';
+import type { Language } from '@csm/contract/schemas/codes';
+
+import { issueMailedToken } from '../../services/accounts/mailed-tokens';
+import { textsIn } from '../../support/texts';
+import type { MailContent, MailTemplate } from '../template';
+
+type LinkMail = 'verify' | 'move' | 'reset';
+
+/** Holds no name or other typed text: anyone can have it sent to any address. */
+function letterWithLink(kind: LinkMail, to: string, language: Language, path: string): MailContent {
+  const t = textsIn(language);
+  return {
+    to,
+    language,
+    subject: t(`mail.accounts.${kind}.subject`),
+    blocks: [
+      { text: t(`mail.accounts.${kind}.text`) },
+      { button: t(`mail.accounts.${kind}.button`), path },
+      { note: t(`mail.accounts.${kind}.note`) },
+    ],
+  };
+}
+
+const verifyEmail: MailTemplate<{ userId: string; to: string }> = {
+  lane: 'account',
+  async write(ctx, { userId, to }): Promise<MailContent | null> {
+    const user = await ctx.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+    const purpose = user?.pendingEmail === to ? 'move' : 'verify';
+    if (!user || (purpose === 'verify' && (user.email !== to || user.emailVerified))) return null;
+    return letterWithLink(
+      purpose,
+      to,
+      user.language,
+      links.verify(await issueMailedToken(ctx, purpose, userId, to)),
+    );
+  },
+};
+
+const resetPassword: MailTemplate<{ to: string }> = {
+  lane: 'account',
+  async write(ctx, { to }): Promise<MailContent | null> {
+    const user = await ctx.db
+      .selectFrom('users')
+      .select(['id', 'language'])
+      .where('email', '=', to)
+      .executeTakeFirst();
+    if (!user) return null;
+    return letterWithLink(
+      'reset',
+      to,
+      user.language,
+      links.reset(await issueMailedToken(ctx, 'reset', user.id, to)),
+    );
+  },
+};
+
+/** Addressed when the change is made, so that changing the address next does not divert it. */
+interface Notice {
+  to: string;
+  language: Language;
+}
+
+const securityNotice = <Data extends Notice>(
+  kind: 'passwordChanged' | 'emailChanging',
+): MailTemplate<Data> => ({
+  lane: 'account',
+  async write(_ctx, { to, language, ...values }): Promise<MailContent> {
+    const t = textsIn(language);
+    return {
+      to,
+      language,
+      subject: t(`mail.accounts.${kind}.subject`),
+      blocks: [
+        { text: t(`mail.accounts.${kind}.text`, values as Record<string, string>) },
+        { text: t('mail.accounts.notYou') },
+        { button: t('mail.accounts.reset.button'), path: links.forgotPassword() },
+      ],
+    };
+  },
+});
+
+const accountDeleted: MailTemplate<Notice> = {
+  lane: 'account',
+  async write(_ctx, { to, language }): Promise<MailContent> {
+    const t = textsIn(language);
+    return {
+      to,
+      language,
+      subject: t('mail.accounts.deleted.subject'),
+      blocks: [{ text: t('mail.accounts.deleted.text') }],
+    };
+  },
+};
+
+export const accountMails = {
+  accountDeleted,
+  verifyEmail,
+  resetPassword,
+  passwordChanged: securityNotice<Notice>('passwordChanged'),
+  emailChanging: securityNotice<Notice & { newEmail: string }>('emailChanging'),
+};

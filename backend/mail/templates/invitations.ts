@@ -1,0 +1,74 @@
+import { isPast } from '@csm/contract/rules/gala-phase';
+import { links } from '@csm/contract/rules/links';
+import { formatAtVenue } from '@csm/contract/rules/venue-time';
+import type { Language } from '@csm/contract/schemas/codes';
+import type { InvitedRole } from '@csm/contract/schemas/invitations';
+
+import { managersWhoWant, type GymMail } from '../../services/invitations/email-prefs';
+import { issueInvitationToken, openInvitation } from '../../services/invitations/read-invitation';
+import { textsIn } from '../../support/texts';
+import type { MailContent, MailTemplate } from '../template';
+
+/** In the sender's language, unless the address has an account. */
+const invitation: MailTemplate<{ role: InvitedRole; seatId: string; sender: string; language: Language }> = {
+  lane: 'account',
+  async write(ctx, { role, seatId, sender, language: sendersLanguage }): Promise<MailContent | null> {
+    const open = await openInvitation(ctx, role, seatId);
+    if (!open) return null;
+    const reader = await ctx.db
+      .selectFrom('users')
+      .select('language')
+      .where('email', '=', open.inviteEmail)
+      .executeTakeFirst();
+    const language = reader?.language ?? sendersLanguage;
+    const t = textsIn(language);
+    const values = { sender, place: open.placeName };
+    return {
+      to: open.inviteEmail,
+      language,
+      subject: t(`mail.accounts.invitation.${role}.subject`, values),
+      blocks: [
+        { text: t(`mail.accounts.invitation.${role}.text`, values) },
+        {
+          button: t('mail.accounts.invitation.button'),
+          path: links.invite(await issueInvitationToken(ctx, open)),
+        },
+        { note: t('mail.accounts.invitation.note') },
+      ],
+    };
+  },
+};
+
+const callToGyms = (
+  mail: GymMail,
+  pathOf: (eventId: string) => string,
+): MailTemplate<{ userId: string; eventId: string }> => ({
+  lane: 'bulk',
+  async write(ctx, { userId, eventId }): Promise<MailContent | null> {
+    const [reader] = await managersWhoWant(ctx, mail, userId);
+    const gala = await ctx.db.selectFrom('events').selectAll().where('id', '=', eventId).executeTakeFirst();
+    if (!reader || gala?.status !== 'published' || isPast(gala, ctx.clock.now())) return null;
+    const t = textsIn(reader.language);
+    const values = {
+      gala: gala.name,
+      city: gala.city,
+      when: formatAtVenue(gala.startsAt, gala.timeZone, reader.language),
+    };
+    return {
+      to: reader.email,
+      language: reader.language,
+      subject: t(`mail.gyms.${mail}.subject`, values),
+      blocks: [
+        { text: t(`mail.gyms.${mail}.text`, values) },
+        { button: t(`mail.gyms.${mail}.button`), path: pathOf(eventId) },
+        { note: t('mail.gyms.switchOff') },
+      ],
+    };
+  },
+});
+
+export const invitationMails = {
+  invitation,
+  newGala: callToGyms('newGala', links.entries),
+  fightersWanted: callToGyms('fightersWanted', links.fightersWanted),
+};

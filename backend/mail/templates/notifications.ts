@@ -1,0 +1,53 @@
+import { links } from '@csm/contract/rules/links';
+import type { Subject } from '@csm/contract/schemas/codes';
+
+import type { Message } from '../../database/tables/messages';
+import { wordsFor } from '../../notifications/words';
+import { prefFor } from '../../services/notifications/prefs';
+import { unsubscribePath } from '../../services/notifications/unsubscribe';
+import { textsIn } from '../../support/texts';
+import type { MailContent, MailTemplate } from '../template';
+
+export interface MailedNotice {
+  userId: string;
+  subject: Subject;
+  message: Message;
+  link: string;
+}
+
+/** The switch, the address and the language are read as the mail leaves. */
+const notification: MailTemplate<MailedNotice> = {
+  lane: 'bulk',
+  async write(ctx, { userId, subject, message, link }): Promise<MailContent | null> {
+    const account = await ctx.db
+      .selectFrom('users')
+      .select(['email', 'language'])
+      .where('id', '=', userId)
+      .where('emailVerified', '=', true)
+      .executeTakeFirst();
+    if (!account || !(await prefFor(ctx, userId, subject)).email) return null;
+
+    const t = textsIn(account.language);
+    const { title, body } = wordsFor(subject, message, account.language);
+    const about = 'gala' in message ? message.gala : 'fighter' in message ? message.fighter : undefined;
+    const unsubscribe = await unsubscribePath(ctx, userId, subject);
+    return {
+      to: account.email,
+      language: account.language,
+      subject: about ? `${title} · ${about}` : title,
+      blocks: [
+        { text: body },
+        { button: t('mail.notifications.open'), path: link },
+        { note: t('mail.notifications.why', { subject: title }) },
+        { link: t('mail.notifications.stop'), path: unsubscribe },
+        { link: t('mail.notifications.settings'), path: links.notificationSettings() },
+      ],
+      headers: {
+        'List-Unsubscribe': `<${ctx.settings.publicUrl}${unsubscribe}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      },
+    };
+  },
+};
+
+export const notificationMails = { notification };

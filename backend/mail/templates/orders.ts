@@ -1,0 +1,152 @@
+import { isOpen } from '@csm/contract/rules/order-money';
+import { friendlyFormatIBAN } from 'ibantools';
+
+import type { Block } from '../template';
+import { orderMail, type Desk, type Words } from '../order-mail';
+import { qrPicture } from '../qr-picture';
+
+const QR_WIDTH = 220;
+
+const galaFacts = ({ order: { event, number, lines }, t, time, money }: Desk): Block => ({
+  facts: [
+    [t('mail.orders.when'), time(event.startsAt)],
+    [t('mail.orders.where'), `${event.venueName}, ${event.city}`],
+    [t('mail.orders.number'), number],
+    ...lines.map(({ qty, name, priceCents }): [string, string] => [
+      `${qty} × ${name}`,
+      money(qty * priceCents),
+    ]),
+  ],
+});
+
+const owedBack = ({ t, about, money }: Desk, cents: number): Block[] =>
+  cents > 0 ? [{ text: t('mail.orders.owed', { ...about, amount: money(cents) }) }] : [];
+
+const paymentDue = orderMail({
+  lane: 'tickets',
+  applies: (order) => order.status === 'pending',
+  words(desk) {
+    const { order, t, about, money, time, button } = desk;
+    if (!order.payment) return null;
+    const { iban, accountHolder, reference, dueAt, epcQr, instantTransfer } = order.payment;
+    const intro = order.receivedCents > 0 ? 'mail.orders.due.short' : 'mail.orders.due.text';
+    return {
+      subject: t('mail.orders.due.subject', about),
+      blocks: [
+        { text: t(intro, { received: money(order.receivedCents) }) },
+        ...(instantTransfer ? [{ text: t('mail.orders.due.instant') }] : []),
+        {
+          facts: [
+            [t('mail.orders.due.amount'), money(order.dueCents)],
+            ['IBAN', friendlyFormatIBAN(iban) ?? iban],
+            [t('mail.orders.due.holder'), accountHolder],
+            [t('mail.orders.due.reference'), reference],
+            [t('mail.orders.due.before'), time(dueAt)],
+          ],
+        },
+        ...(epcQr
+          ? [
+              {
+                picture: qrPicture(epcQr),
+                filename: 'transfer.png',
+                caption: t('mail.orders.due.scan'),
+                width: QR_WIDTH,
+              },
+            ]
+          : []),
+        galaFacts(desk),
+        button,
+      ],
+    };
+  },
+});
+
+const tickets = orderMail({
+  lane: 'tickets',
+  applies: isOpen,
+  async words(desk) {
+    const { order, t, about, button } = desk;
+    const valid = order.tickets.filter((ticket) => !ticket.void);
+    if (valid.length === 0) return null;
+    return {
+      subject: t('mail.orders.tickets.subject', about),
+      blocks: [
+        { text: t('mail.orders.tickets.text') },
+        galaFacts(desk),
+        ...(await desk.logo()),
+        ...valid.map(({ code, shortCode, typeName }, index) => ({
+          picture: qrPicture(code),
+          filename: `ticket-${index + 1}.png`,
+          caption: `${t('mail.orders.tickets.place', { place: index + 1, total: valid.length })}\n${typeName} · ${shortCode}`,
+          width: QR_WIDTH,
+        })),
+        button,
+        ...(order.promoter.terms ? [{ note: order.promoter.terms }] : []),
+      ],
+    };
+  },
+});
+
+function endedWords(desk: Desk): Words {
+  const { order, t, about, button } = desk;
+  const why = order.failureReason ?? 'cancelled';
+  const text = t(order.paidAt ? 'mail.orders.cancelled.paid' : `mail.orders.${why}.text`, about);
+  return {
+    subject: t(`mail.orders.${why}.subject`, about),
+    blocks: [{ text }, ...owedBack(desk, order.owedCents), button],
+  };
+}
+
+const orderEnded = orderMail({ lane: 'tickets', applies: (order) => !isOpen(order), words: endedWords });
+
+const orderRefunded = orderMail<{ cents: number }>({
+  lane: 'tickets',
+  words(desk, { cents }) {
+    const { order, t, about, money, button } = desk;
+    if (order.status === 'cancelled') return endedWords(desk);
+    const valid = order.tickets.filter((ticket) => !ticket.void);
+    return {
+      subject: t('mail.orders.refund.subject', about),
+      blocks: [
+        { text: t('mail.orders.refund.text', { ...about, amount: money(cents) }) },
+        { facts: [[t('mail.orders.refund.valid'), String(valid.length)]] },
+        button,
+      ],
+    };
+  },
+});
+
+const galaCancelled = orderMail({
+  lane: 'bulk',
+  async words(desk) {
+    const { ctx, order, t, about, time, button } = desk;
+    const { owed } = await ctx.db
+      .selectFrom('orders')
+      .select(({ fn }) => fn.sum<number>('owedCents').as('owed'))
+      .where('buyerEmail', '=', order.buyerEmail)
+      .where('eventId', '=', order.eventId)
+      .executeTakeFirstOrThrow();
+    return {
+      subject: t('mail.orders.galaCancelled.subject', about),
+      blocks: [
+        { text: t('mail.orders.galaCancelled.text', { ...about, when: time(order.event.startsAt) }) },
+        ...owedBack(desk, owed),
+        button,
+      ],
+    };
+  },
+});
+
+/** Dropped if the date has changed again, since a mail for that one follows. */
+const galaMoved = orderMail<{ startsAt: string }>({
+  lane: 'bulk',
+  words({ order: { event }, t, about, time, button }, { startsAt }) {
+    if (event.startsAt !== startsAt || event.status === 'cancelled') return null;
+    return {
+      subject: t('mail.orders.galaMoved.subject', about),
+      blocks: [{ text: t('mail.orders.galaMoved.text', { ...about, when: time(startsAt) }) }, button],
+    };
+  },
+});
+
+export const orderMails = { paymentDue, tickets, orderEnded, orderRefunded, galaCancelled, galaMoved };

@@ -1,0 +1,85 @@
+import { links } from '@csm/contract/rules/links';
+import type { Language } from '@csm/contract/schemas/codes';
+
+import type { Context } from '../../context';
+import { textsIn } from '../../support/texts';
+import type { MailContent, MailTemplate } from '../template';
+
+const promoterWithAccount = (
+  ctx: Context,
+  promoterId: string,
+): Promise<
+  { email: string; language: Language; federation: string; approvedAt: string | null } | undefined
+> =>
+  ctx.db
+    .selectFrom('promoters')
+    .innerJoin('users', 'users.id', 'promoters.userId')
+    .select(['email', 'language', 'federation', 'approvedAt'])
+    .where('promoters.id', '=', promoterId)
+    .executeTakeFirst();
+
+const promoterWaiting: MailTemplate<{ promoterId: string; operator: string }> = {
+  lane: 'bulk',
+  async write(ctx, { promoterId, operator }): Promise<MailContent | null> {
+    const promoter = await promoterWithAccount(ctx, promoterId);
+    if (!promoter || promoter.approvedAt) return null;
+    const reader = await ctx.db
+      .selectFrom('users')
+      .select('language')
+      .where('email', '=', operator)
+      .executeTakeFirst();
+    const language = reader?.language ?? 'en';
+    const t = textsIn(language);
+    return {
+      to: operator,
+      language,
+      subject: t('mail.galas.promoterWaiting.subject'),
+      blocks: [
+        {
+          text: t('mail.galas.promoterWaiting.text', {
+            email: promoter.email,
+            federation: promoter.federation,
+          }),
+        },
+        { button: t('mail.galas.promoterWaiting.button'), path: links.operator() },
+      ],
+    };
+  },
+};
+
+const promoterApproved: MailTemplate<{ promoterId: string }> = {
+  lane: 'account',
+  async write(ctx, { promoterId }): Promise<MailContent | null> {
+    const promoter = await promoterWithAccount(ctx, promoterId);
+    if (!promoter) return null;
+    const t = textsIn(promoter.language);
+    return {
+      to: promoter.email,
+      language: promoter.language,
+      subject: t('mail.galas.promoterApproved.subject'),
+      blocks: [
+        { text: t('mail.galas.promoterApproved.text') },
+        { button: t('mail.galas.promoterApproved.button'), path: links.galas() },
+      ],
+    };
+  },
+};
+
+/** Addressed when the change is made, so that changing the address next does not divert it. */
+const ibanChanged: MailTemplate<{ to: string; language: Language; lastDigits: string }> = {
+  lane: 'account',
+  async write(_ctx, { to, language, lastDigits }): Promise<MailContent> {
+    const t = textsIn(language);
+    return {
+      to,
+      language,
+      subject: t('mail.galas.ibanChanged.subject'),
+      blocks: [
+        { text: t('mail.galas.ibanChanged.text', { lastDigits }) },
+        { note: t('mail.galas.ibanChanged.note') },
+      ],
+    };
+  },
+};
+
+export const promoterMails = { promoterWaiting, promoterApproved, ibanChanged };

@@ -1,2 +1,0 @@
-/** A reason why a command cannot go on. The operator sees its message as one line, without a stack. */
-export class StartFault extends Error {}

@@ -1,0 +1,74 @@
+import type { ErrorReply } from '@csm/contract/schemas/common';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+
+import { accessToken, currentSignIn, signOutSettled } from '@/session/credentials';
+import { withIdempotencyKey } from './idempotency';
+import { vault } from '@/platform/token-vault';
+import { createTransport, refusalOf } from './transport';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Which sign-in made the request, so that it is never repeated as someone else. */
+    sentBy?: object | null;
+    /** The token that the server refused for this request, on its second try. */
+    refusedToken?: string;
+  }
+}
+
+const client = createTransport();
+
+client.interceptors.request.use(async (request) => {
+  const token = await accessToken(request.refusedToken);
+  request.sentBy = await currentSignIn();
+  request.headers.set('Authorization', token ? `Bearer ${token}` : false, true);
+  return request;
+});
+
+client.interceptors.response.use(async (response: AxiosResponse<Partial<ErrorReply> | null>) => {
+  if (response.status < 300) return response;
+  const { config } = response;
+  // A wrong password or scanner code is a 401 too, and has nothing to do with the token.
+  const expired = response.status === 401 && response.data?.code === 'not_signed_in';
+  if (!expired || !config.sentBy || config.refusedToken || config.sentBy !== (await currentSignIn())) {
+    throw refusalOf(response);
+  }
+  return client.request({
+    ...config,
+    refusedToken: String(config.headers.Authorization).slice('Bearer '.length),
+  });
+});
+
+export const send = async <Reply>(request: AxiosRequestConfig): Promise<Reply> =>
+  (await client.request<Reply>(request)).data;
+
+interface Options {
+  /** The query string. Undefined values are left out. */
+  params?: object;
+  headers?: Record<string, string | undefined>;
+  /** Adds an `Idempotency-Key`, so that a retry after a time-out counts once. */
+  once?: boolean;
+}
+
+const writer =
+  (method: string) =>
+  <Reply = void>(url: string, data?: unknown, { once, ...options }: Options = {}): Promise<Reply> => {
+    const request = { ...options, method, url, data };
+    if (!once) return send(request);
+    return withIdempotencyKey(JSON.stringify([method, url, data]), (key) =>
+      send({ ...request, headers: { ...options.headers, 'Idempotency-Key': key } }),
+    );
+  };
+
+/** Calls to our API, by their path under `/api`. Each resolves with the reply's body or throws an `ApiError`. */
+export const api = {
+  get: <Reply>(url: string, options?: Options): Promise<Reply> => send({ ...options, url }),
+  post: writer('POST'),
+  put: writer('PUT'),
+  patch: writer('PATCH'),
+  delete: writer('DELETE'),
+  /** A POST whose reply holds tokens: login, sign-up and the like. */
+  async signIn<Reply>(url: string, data: object): Promise<Reply> {
+    await signOutSettled();
+    return send({ method: 'POST', url, data: { ...data, client: vault.client } });
+  },
+};
