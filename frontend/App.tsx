@@ -6,9 +6,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogHost, ToastHost } from '@/components/shared';
 import { CrashGuard } from '@/components/shell/CrashGuard';
 import { PlatformRoot } from '@/components/shell/PlatformRoot';
-import { Upkeep } from '@/components/shell/Upkeep';
+import { BackgroundWork } from './background/BackgroundWork';
 import { useAppFonts } from '@/components/theme';
-import { checkWhileClosed } from '@/hooks/alerts';
+import { checkWhileClosed } from './background/alerts';
 import { startUp } from '@/hooks/start-up';
 import { closedApp } from './push/closed-app';
 import { persistOptions, queryClient } from './api/query-cache';
@@ -23,7 +23,7 @@ function Started(): ReactNode {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <Navigator onReady={hideSplash} />
-      <Upkeep />
+      <BackgroundWork />
       <DialogHost />
       <ToastHost />
     </PersistQueryClientProvider>

@@ -11,14 +11,14 @@ import type {
 } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
 
-import { currentLanguage, i18n } from '@/i18n/i18n';
+import { currentLanguage } from '@/i18n/i18n';
 import * as accounts from '@/services/accounts';
 import { changeAccount } from '@/services/session';
 import { useTypedEmail } from '@/store/typed-email';
 
 import { accountKey, beginSession, rememberAccount, signOut } from './session';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const devicesKey = ['devices'] as const;
 
@@ -35,31 +35,31 @@ export const useSignUp = (): Write<SignUpInput, SignedIn> =>
 export const useRequestReset = (): Write<string> => useWrite(accounts.requestReset);
 
 export const useResetPassword = (): Write<ResetInput, SignedIn> =>
-  useWrite(accounts.resetPassword, { onSuccess: enter, done: i18n.t('account.password.changed') });
+  useWrite(accounts.resetPassword, { onSuccess: enter, done: 'account.password.changed' });
 
 export const useVerifyEmail = (): Write<string, Account> =>
   useWrite(accounts.verifyEmail, { onSuccess: rememberAccount, invalidates: [accountKey] });
 
 export const useResendVerification = (): Write =>
-  useWrite(accounts.resendVerification, { invalidates: [accountKey], done: i18n.t('auth.verify.resent') });
+  useWrite(accounts.resendVerification, { invalidates: [accountKey], done: 'auth.verify.resent' });
 
 export const useTakeRole = (): Write<Role, Account> =>
   useWrite(accounts.takeRole, { onSuccess: rememberAccount });
 
 export const useChangeAccount = (): Write<AccountChanges, Account> =>
-  useWrite(changeAccount, { onSuccess: rememberAccount, done: i18n.t('common.saved') });
+  useWrite(changeAccount, { onSuccess: rememberAccount, done: 'common.saved' });
 
 export const useChangePassword = (): Write<PasswordChange> =>
   useWrite(accounts.changePassword, {
     invalidates: [devicesKey, accountKey],
-    done: i18n.t('account.password.changed'),
+    done: 'account.password.changed',
   });
 
 export const useChangeEmail = (): Write<EmailChange, Account> =>
   useWrite(accounts.changeEmail, { onSuccess: rememberAccount });
 
 export const useDeleteAccount = (): Write<string> =>
-  useWrite(accounts.deleteAccount, { onSuccess: signOut, done: i18n.t('account.delete.done') });
+  useWrite(accounts.deleteAccount, { onSuccess: signOut, done: 'account.delete.done' });
 
 export const useDevices = (): Paged<Device> => usePaged(devicesKey, accounts.listDevices);
 
@@ -67,5 +67,5 @@ export const useDevices = (): Paged<Device> => usePaged(devicesKey, accounts.lis
 export const useSignOutDevices = (): Write<string | undefined> =>
   useWrite((id) => (id ? accounts.signOutDevice(id) : accounts.signOutOtherDevices()), {
     invalidates: [devicesKey],
-    done: i18n.t('account.devices.signedOut'),
+    done: 'account.devices.signedOut',
   });

@@ -9,12 +9,12 @@ import type { GalasQuery } from '@csm/contract/schemas/galas';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { toast } from '@/components/shared/toast';
+import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
 import { listBoards, listFightersWanted, mailFightersWanted, readBoard } from '@/services/board';
 
-import { type Paged, usePaged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { type Paged, usePaged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 /** Boards, registrations and bouts share one key, because a change to any of them shows in the others. */
 export const boardKey = ['board'] as const;

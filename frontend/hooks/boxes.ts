@@ -10,8 +10,8 @@ import { queryClient } from '@/api/query-cache';
 import { changeBox, readBoxes } from '@/services/boxes';
 
 import { galasKey } from './galas';
-import { useLiveStatus } from './live';
-import { useWrite, type Write } from './useWrite';
+import { useLiveStatus } from '@/api/use-live-status';
+import { useWrite, type Write } from './shared/use-write';
 
 export type FeedStatus = ReturnType<typeof useLiveStatus>;
 

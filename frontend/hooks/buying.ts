@@ -9,8 +9,8 @@ import { useAccount, useSession } from '@/store/session';
 import { keepOrder, useWallet } from '@/store/wallet';
 
 import { eventsKey } from './events';
-import { type Paged, usePaged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { type Paged, usePaged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const buyingKey = ['buying'] as const;
 /** The wallet is their copy on the device. */

@@ -9,7 +9,7 @@ import {
 } from '@/services/documents';
 import { useWallet } from '@/store/wallet';
 
-import { useWrite, type Write } from './useWrite';
+import { useWrite, type Write } from './shared/use-write';
 
 export type { OrderDocument };
 

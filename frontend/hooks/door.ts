@@ -4,15 +4,15 @@ import type { EventFacts } from '@csm/contract/schemas/events';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { toast } from '@/components/shared/toast';
+import { toast } from '@/store/toast';
 import { ApiError } from '@/api/api-error';
 import { haptics } from '@/platform/haptics';
 import { newUuid } from '@/platform/uuid';
 import { readDoorGalas, sendScan } from '@/services/door';
 import { leaveDoor, useDoorPost, type DoorPost } from '@/store/door';
 
-import { usePaged, type Paged } from './usePaged';
-import type { Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import type { Write } from './shared/use-write';
 
 /** After this, a green answer would vouch for the next visitor, whose code may not have been read. */
 const ADMISSION_SHOWN_MS = 5000;

@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listEvents, readEvent } from '@/services/events';
 
-import { type Paged, usePaged } from './usePaged';
+import { type Paged, usePaged } from './shared/use-paged';
 
 export const eventsKey = ['events'] as const;
 

@@ -14,9 +14,9 @@ import {
 } from '@/services/fighter';
 
 import { gymsKey } from './gyms';
-import { usePictureUpload } from './uploads';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePictureUpload } from './pictures';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 export const fighterKey = ['fighter'] as const;
 const profileKey = [...fighterKey, 'profile'];

@@ -5,8 +5,8 @@ import { ApiError } from '@/api/api-error';
 import { cancelGala, createGala, readGala, readGalas, updateGala } from '@/services/galas';
 
 import { eventsKey } from './events';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 export const galasKey = ['galas'] as const;
 

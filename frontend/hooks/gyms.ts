@@ -5,8 +5,8 @@ import { queryClient } from '@/api/query-cache';
 import { createGym, editGym, readGym, readMyGyms, searchGyms } from '@/services/gyms';
 import { useChosenGym } from '@/store/current-gym';
 
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 export const gymsKey = ['gyms'] as const;
 const mineKey = [...gymsKey, 'mine'];

@@ -4,12 +4,12 @@ import { useQuery } from '@tanstack/react-query';
 import { readInboxState } from '@/push/server-channel';
 import type { Tap } from '@/push/system-alerts';
 import { queryClient } from '@/api/query-cache';
-import { openLink } from '@/navigation/actions';
+import { openLink } from '@/routing/actions';
 import { markAllRead, markRead, readInbox } from '@/services/notifications';
 import { useAccount, useSession } from '@/store/session';
 
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const inboxKey = ['inbox'] as const;
 

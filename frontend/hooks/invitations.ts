@@ -2,15 +2,14 @@ import type { Account } from '@csm/contract/schemas/accounts';
 import type { Invitation, ManagerEmailPrefs, Membership, Team } from '@csm/contract/schemas/invitations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { i18n } from '@/i18n/i18n';
 import { queryClient } from '@/api/query-cache';
 import * as invitations from '@/services/invitations';
 
 import { boardKey } from './board';
 import { gymsKey } from './gyms';
 import { rememberAccount } from './session';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const membershipsKey = ['seats'] as const;
 const prefsKey = (gymId: string): string[] => ['manager-mail', gymId];
@@ -21,7 +20,7 @@ export const useMemberships = (team: Team): Paged<Membership> =>
 export const useInvite = (team: Team): Write<string, Membership> =>
   useWrite((email) => invitations.invite(team, email), {
     invalidates: [membershipsKey],
-    done: i18n.t('account.team.sent'),
+    done: 'account.team.sent',
   });
 
 // A manager can give up their own seat, and with it the gym.

@@ -1,7 +1,6 @@
 import type { Match, MatchTerms } from '@csm/contract/schemas/matches';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { i18n } from '@/i18n/i18n';
 import {
   cancelMatch,
   confirmMatch,
@@ -13,8 +12,8 @@ import {
 } from '@/services/matches';
 
 import { boardKey, changesBoard } from './board';
-import { type Paged, usePaged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { type Paged, usePaged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const key = [...boardKey, 'matches'];
 
@@ -34,7 +33,7 @@ export const useSaveMatch = (eventId: string, matchId?: string): Write<MatchTerm
   );
 
 export const useConfirmMatch = (): Write<string, Match> =>
-  useWrite(confirmMatch, { ...changesBoard, done: i18n.t('board.confirm.done') });
+  useWrite(confirmMatch, { ...changesBoard, done: 'board.confirm.done' });
 
 export const useCancelMatch = (): Write<string, Match> =>
-  useWrite(cancelMatch, { ...changesBoard, done: i18n.t('board.cancel.done') });
+  useWrite(cancelMatch, { ...changesBoard, done: 'board.cancel.done' });

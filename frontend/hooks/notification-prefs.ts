@@ -2,13 +2,13 @@ import type { Subject } from '@csm/contract/schemas/codes';
 import type { NotificationPref, Switches } from '@csm/contract/schemas/notifications';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { toast } from '@/components/shared/toast';
+import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
 import { pushChannel } from '@/push/chosen-channel';
 import { queryClient } from '@/api/query-cache';
 import { readPrefs, sendTest } from '@/services/notifications';
 
-import { useWrite, type Write } from './useWrite';
+import { useWrite, type Write } from './shared/use-write';
 
 const prefsKey = ['notification-prefs'] as const;
 export const remindersKey = ['reminders'] as const;

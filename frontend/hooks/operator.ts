@@ -10,7 +10,6 @@ import type {
 } from '@csm/contract/schemas/registry';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { i18n } from '@/i18n/i18n';
 import type { PickedFile } from '@/platform/pick-file';
 import { queryClient } from '@/api/query-cache';
 import * as calls from '@/services/operator';
@@ -18,8 +17,8 @@ import * as calls from '@/services/operator';
 import { fighterKey } from './fighter';
 import { gymsKey } from './gyms';
 import { promoterKey } from './promoter';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const operatorKey = ['operator'] as const;
 
@@ -30,7 +29,7 @@ const meta = { stored: false };
 const invalidates = [operatorKey, fighterKey, gymsKey, promoterKey];
 
 const useChange = <Input, Reply>(send: (input: Input) => Promise<Reply>): Write<Input, Reply> =>
-  useWrite(send, { invalidates, done: i18n.t('common.saved') });
+  useWrite(send, { invalidates, done: 'common.saved' });
 
 export const useWaitingPromoters = (): Paged<PromoterForReview> =>
   usePaged([...operatorKey, 'promoters'], calls.readWaitingPromoters, { meta });

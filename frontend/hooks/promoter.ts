@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { queryClient } from '@/api/query-cache';
 import { readPromoter, replaceScannerCode, savePromoter } from '@/services/promoter';
 
-import { useWrite, type Write } from './useWrite';
+import { useWrite, type Write } from './shared/use-write';
 
 export const promoterKey = ['promoter'] as const;
 

@@ -7,7 +7,7 @@ import {
 } from '@csm/contract/schemas/registrations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { toast } from '@/components/shared/toast';
+import { toast } from '@/store/toast';
 import { ApiError } from '@/api/api-error';
 import { i18n } from '@/i18n/i18n';
 import { pickFile } from '@/platform/pick-file';
@@ -25,8 +25,8 @@ import {
 } from '@/services/registrations';
 
 import { boardKey, changesBoard } from './board';
-import { type Paged, usePaged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { type Paged, usePaged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const key = [...boardKey, 'registrations'];
 
@@ -64,10 +64,10 @@ export const useEnterFighters = (): Write<RegistrationInput[], EntryOutcome> =>
   useWrite(enterEach, changesBoard);
 
 export const useEditRegistration = (id: string): Write<EntryTerms, Registration> =>
-  useWrite((terms) => editRegistration(id, terms), { ...changesBoard, done: i18n.t('common.saved') });
+  useWrite((terms) => editRegistration(id, terms), { ...changesBoard, done: 'common.saved' });
 
 export const useRegistrationAction = (action: RegistrationAction): Write<string, Registration> =>
-  useWrite((id) => actOnRegistration(id, action), { ...changesBoard, done: i18n.t(`board.${action}.done`) });
+  useWrite((id) => actOnRegistration(id, action), { ...changesBoard, done: `board.${action}.done` });
 
 const SONG_TYPES = ['audio/mpeg', 'audio/mp4', 'audio/x-m4a'];
 

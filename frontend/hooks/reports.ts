@@ -4,7 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readCommission, readReport } from '@/services/reports';
 
 import { galasKey } from './galas';
-import { usePaged, type Paged } from './usePaged';
+import { usePaged, type Paged } from './shared/use-paged';
 
 /** Under the galas' key, so that a sale, a refund or a save reads it again. */
 export const useReport = (eventId: string): UseQueryResult<GalaReport> =>

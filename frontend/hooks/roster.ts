@@ -7,14 +7,14 @@ import type {
 } from '@csm/contract/schemas/roster';
 import { useMutation } from '@tanstack/react-query';
 
-import { toast } from '@/components/shared/toast';
+import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
 import { decideOnMember, importFighter, readRoster, refreshRoster, searchRegistry } from '@/services/roster';
 
 import { fighterKey } from './fighter';
 import { gymsKey } from './gyms';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 // A coach may be on their own roster.
 const invalidates = [gymsKey, fighterKey];
@@ -36,7 +36,7 @@ export const useRegistrySearch = (gymId: string): Write<string, RegistryHit> =>
   useMutation({ mutationFn: (licenceNumber) => searchRegistry(gymId, licenceNumber) });
 
 export const useImportFighter = (gymId: string): Write<RosterImport, Membership> =>
-  useWrite((input) => importFighter(gymId, input), { invalidates, done: i18n.t('gym.import.done') });
+  useWrite((input) => importFighter(gymId, input), { invalidates, done: 'gym.import.done' });
 
 export const useRefreshRoster = (gymId: string): Write<void, RosterRefresh> =>
   useWrite(() => refreshRoster(gymId), {

@@ -1,16 +1,15 @@
 import { STATEMENT_MEGABYTES, type BankCredit, type ImportOutcome } from '@csm/contract/schemas/statements';
 
-import { toast } from '@/components/shared';
-import { i18n } from '@/i18n/i18n';
+import { toast } from '@/store/toast';
 import { pickFile } from '@/platform/pick-file';
 import { assignCredit, dismissCredit, readOpenCredits, uploadStatement } from '@/services/statements';
 
-import { salesKeys } from './sales';
-import { usePaged, type Paged } from './usePaged';
-import { useWrite, type Write } from './useWrite';
+import { ordersAndGalasKeys } from './orders';
+import { usePaged, type Paged } from './shared/use-paged';
+import { useWrite, type Write } from './shared/use-write';
 
 const creditsKey = ['credits'];
-const invalidates = [creditsKey, ...salesKeys];
+const invalidates = [creditsKey, ...ordersAndGalasKeys];
 
 export const useOpenCredits = (): Paged<BankCredit> => usePaged(creditsKey, readOpenCredits);
 
@@ -25,7 +24,7 @@ export function useStatementUpload(): Write<string, ImportOutcome> & { choose: (
 }
 
 export const useAssignCredit = (creditId: string): Write<string, BankCredit> =>
-  useWrite((orderId) => assignCredit(creditId, orderId), { invalidates, done: i18n.t('orders.pay.done') });
+  useWrite((orderId) => assignCredit(creditId, orderId), { invalidates, done: 'orders.pay.done' });
 
 export const useDismissCredit = (): Write<string, BankCredit> =>
   useWrite(dismissCredit, { invalidates: [creditsKey] });

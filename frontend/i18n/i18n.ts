@@ -1,4 +1,4 @@
-import '@/platform/intl-polyfills';
+import './intl-polyfills';
 
 import type { TextKey } from '@csm/contract/locales/text-key';
 import { languages, type Language } from '@csm/contract/schemas/codes';
@@ -8,7 +8,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { firstTexts } from '@/platform/first-texts';
+import { firstTexts } from './first-texts';
 
 /** The key of any text of the app, for tables that name a text before it is translated. */
 export type AppText = TextKey<typeof firstTexts>;

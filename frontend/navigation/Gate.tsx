@@ -8,14 +8,15 @@ import { switchRole } from '@/hooks/session';
 import { useAccount, useSession } from '@/store/session';
 
 import { admits, needsAccount } from './access';
-import { goHome, navigationRef } from './actions';
-import { MenuContext } from './menu-context';
+import { goHome, navigationRef } from '@/routing/actions';
+import { MenuContext } from '@/components/shell/menu-context';
 import { shownScreen } from './shown-screen';
 import { screens } from './tables';
-import type { Access, ScreenName, ScreenProps } from './types';
-import { useAndroidBack } from './useAndroidBack';
-import { BackContext } from './useBack';
-import { asksForReturn } from './useSignInReturn';
+import type { ScreenName, ScreenProps } from '@/routing/types';
+import type { Access } from './types';
+import { useAndroidBack } from './use-android-back';
+import { BackContext } from '@/routing/use-back';
+import { asksForReturn } from '@/routing/use-sign-in-return';
 
 /** Returns to the screen that asked for sign-in, or else goes Home. */
 function leaveSignIn(): void {

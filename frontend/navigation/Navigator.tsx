@@ -9,11 +9,11 @@ import { useReducedMotion, useTheme } from '@/components/theme';
 import { onAccountLeft, useAccount, useRole, useSession } from '@/store/session';
 
 import { needsAccount } from './access';
-import { currentHome, homeOf, navigationRef, useWaitingLink } from './actions';
+import { currentHome, homeOf, navigationRef, useWaitingLink } from '@/routing/actions';
 import { Gate } from './Gate';
 import { actionFor, linking, stateOf, tabsRoute, targetOf } from './linking';
 import { menuFor } from './menu';
-import { MenuContext } from './menu-context';
+import { MenuContext } from '@/components/shell/menu-context';
 import { shownScreen } from './shown-screen';
 import { openTabsByName } from './stack-router';
 import { isTab, screenNames, screens } from './tables';

@@ -13,9 +13,9 @@ import { createURL } from 'expo-linking';
 import { withFragment } from '@/platform/address-bar';
 import { serverOrigin } from '@/platform/server-origin';
 
-import { currentHome } from './actions';
+import { currentHome } from '@/routing/actions';
 import { isTab, screenNames, screens } from './tables';
-import type { ScreenName, Screens } from './types';
+import type { ScreenName, Screens } from '@/routing/types';
 
 /** The stack's first route, which holds every screen that has a menu entry. */
 export const tabsRoute = 'Tabs';

@@ -6,7 +6,7 @@ import { useSession } from '@/store/session';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderApp } from '@/test/render';
 
-import { navigationRef, openLink } from './actions';
+import { navigationRef, openLink } from '@/routing/actions';
 import { linking, stateOf, targetOf } from './linking';
 
 const expectOpen = (route: object) =>

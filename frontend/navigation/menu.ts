@@ -2,10 +2,10 @@ import type { Account } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
 
 import { admits } from './access';
-import { homeOf } from './actions';
-import type { Menu, MenuEntry } from './menu-context';
+import { homeOf } from '@/routing/actions';
+import type { Menu, MenuEntry } from '@/components/shell/menu-context';
 import { screenNames, screens } from './tables';
-import type { ScreenName } from './types';
+import type { ScreenName } from '@/routing/types';
 
 const mostTabs = 5;
 

@@ -4,7 +4,7 @@ import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderApp } from '@/test/render';
 
-import { navigationRef } from './actions';
+import { navigationRef } from '@/routing/actions';
 
 test('the header and the tabs give way to the keyboard', async () => {
   await renderApp('/events');

@@ -1,9 +1,9 @@
 import type { Role } from '@csm/contract/schemas/codes';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/components/common';
 import type { AppText } from '@/i18n/i18n';
+import type { ScreenName, ScreenProps } from '@/routing/types';
 
 import type { AccountParams } from './tables/account';
 import type { AuthParams } from './tables/auth';
@@ -15,8 +15,7 @@ import type { OperatorParams } from './tables/operator';
 import type { PromoterParams } from './tables/promoter';
 import type { ShellParams } from './tables/shell';
 
-/** Every screen with its params. The param `secret` is the part of a link after `#`. */
-export type Screens = GuestParams &
+type AllParams = GuestParams &
   AuthParams &
   AccountParams &
   FighterParams &
@@ -26,14 +25,10 @@ export type Screens = GuestParams &
   OperatorParams &
   ShellParams;
 
-export type ScreenName = keyof Screens;
-
-export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<Screens, Name>;
-
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- the library reads its types from this interface
-    interface RootParamList extends Screens {}
+    interface RootParamList extends AllParams {}
   }
 }
 

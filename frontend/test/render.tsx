@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 
 import { DialogHost, ToastHost } from '@/components/shared';
 import { queryClient } from '@/api/query-cache';
-import { navigationRef } from '@/navigation/actions';
+import { navigationRef } from '@/routing/actions';
 
 const Stack = createNativeStackNavigator();
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/common';
 import { useResendVerification } from '@/hooks/accounts';
 import { signOut } from '@/hooks/session';
-import { openLink } from '@/navigation/actions';
+import { openLink } from '@/routing/actions';
 
 export function useResendButton(): ButtonProps {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid, Panel, Text } from '@/components/common';
 import { Notice, RecordCard } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { BoutBadge, FitnessBadge } from './badges';
 import { useWording } from './use-wording';

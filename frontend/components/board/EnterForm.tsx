@@ -10,9 +10,10 @@ import { z } from 'zod';
 import { Card, Checkbox, Row, Stack } from '@/components/common';
 import { BlockBadge } from '@/components/fighter/Standing';
 import { Form, SubmitButton, useForm } from '@/components/forms';
-import { Notice, NotLoaded, Page, type PageProps, toast } from '@/components/shared';
+import { Notice, NotLoaded, Page, type PageProps } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { type EntryOutcome, useEnterFighters, useEntries } from '@/hooks/registrations';
-import { useAllPages } from '@/hooks/usePaged';
+import { useAllPages } from '@/hooks/shared/use-paged';
 
 import { StateBadge } from './badges';
 import { TermFields } from './TermFields';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Select } from '@/components/forms';
 import { useEvents } from '@/hooks/events';
-import { useFormat } from '@/hooks/useFormat';
-import { useAllPages } from '@/hooks/usePaged';
+import { useFormat } from '@/i18n/use-format';
+import { useAllPages } from '@/hooks/shared/use-paged';
 
 interface EventSelectProps {
   value: string | undefined;

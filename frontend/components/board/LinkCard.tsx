@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, Stack, Text } from '@/components/common';
-import { CopyButton, RecordCard, toast } from '@/components/shared';
+import { CopyButton, RecordCard } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { absoluteUrl } from '@/api/api-address';
 import { shareLink } from '@/platform/share-link';
 

@@ -15,9 +15,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps, Card, Grid, Row, Stack } from '@/components/common';
 import { Form, NumberField, Select, SubmitButton, ToggleField, useForm } from '@/components/forms';
-import { Notice, Page, type PageProps, toast } from '@/components/shared';
+import { Notice, Page, type PageProps } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { useSaveMatch } from '@/hooks/matches';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { Corner } from './BoutCard';
 import { TermFields } from './TermFields';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { type ButtonProps, Card } from '@/components/common';
 import { Loaded, Page, Timeline } from '@/components/shared';
 import { useRegistration } from '@/hooks/registrations';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { stateLooks } from './badges';
 import { GalaCard } from './GalaCard';

@@ -5,11 +5,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/common';
-import { chooseAction, confirm, toast } from '@/components/shared';
+import { chooseAction, confirm } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { useMailFightersWanted } from '@/hooks/board';
 import { useCancelMatch, useConfirmMatch } from '@/hooks/matches';
 import { useRegistrationAction } from '@/hooks/registrations';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { useWording } from './use-wording';
 

@@ -2,7 +2,7 @@ import type { BoutWarning, CornerName } from '@csm/contract/rules/pairing';
 import type { Entrant } from '@csm/contract/schemas/registrations';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 interface Wording {
   name: (entrant: Entrant) => string;

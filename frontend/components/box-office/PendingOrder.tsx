@@ -7,7 +7,7 @@ import { Button, Card, Row } from '@/components/common';
 import { Input } from '@/components/forms';
 import { Loaded, Notice } from '@/components/shared';
 import { CodeScanner } from '@/components/shared/CodeScanner';
-import { useOrderByNumber } from '@/hooks/sales';
+import { useOrderByNumber } from '@/hooks/orders';
 import { isWithheld } from '@/api/api-error';
 
 import { TakePayment } from './TakePayment';

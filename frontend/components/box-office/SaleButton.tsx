@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Segments } from '@/components/common';
 import { SubmitButton } from '@/components/forms';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import type { Sale } from './use-sale';
 

@@ -2,12 +2,12 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TicketCard } from '@/components/buying/TicketCard';
+import { TicketCard } from '@/components/orders/TicketCard';
 import { Button, Panel, Row, Stack, Text } from '@/components/common';
-import { linesOf } from '@/components/sales/order-words';
+import { linesOf } from '@/components/orders/order-words';
 import { Notice, Sheet, SuccessTick } from '@/components/shared';
-import { useAdmit, usePromoterOrder } from '@/hooks/sales';
-import { useFormat } from '@/hooks/useFormat';
+import { useAdmit, usePromoterOrder } from '@/hooks/orders';
+import { useFormat } from '@/i18n/use-format';
 
 import type { Sold } from './use-sale';
 

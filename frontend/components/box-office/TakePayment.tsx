@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/common';
-import { OrderFrame } from '@/components/sales/OrderFrame';
-import { OrderSum } from '@/components/sales/OrderSum';
+import { OrderFrame } from '@/components/orders/OrderFrame';
+import { OrderSum } from '@/components/orders/OrderSum';
 import { Fact, Notice } from '@/components/shared';
-import { useTakePayment } from '@/hooks/sales';
-import { useFormat } from '@/hooks/useFormat';
+import { useTakePayment } from '@/hooks/orders';
+import { useFormat } from '@/i18n/use-format';
 
 const icons = { cash: 'payments', card: 'credit-card' } as const;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LatestOrders } from '@/components/boxes/LatestOrders';
 import { Card, Row, Segments, Stack } from '@/components/common';
-import { OrderSum } from '@/components/sales/OrderSum';
+import { OrderSum } from '@/components/orders/OrderSum';
 import { Page } from '@/components/shared';
 import { useLayout } from '@/components/theme';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, IconButton, Row, Stack, Text, Touchable } from '@/components/common';
 import { radius, space, themed } from '@/components/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 
 interface TypeTileProps {

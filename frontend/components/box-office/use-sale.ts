@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { z } from 'zod';
 
 import { type FormHandle, useForm } from '@/components/forms';
-import { useSell } from '@/hooks/sales';
+import { useSell } from '@/hooks/orders';
 
 const buyer = saleInput.omit({ lines: true, method: true });
 const nobody = { buyerName: '', buyerEmail: '', fighterLinkCode: '' };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Divider, Heading, Row, Stack, Text } from '@/components/common';
 import { space, useLayout, useTheme } from '@/components/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { BoxControls } from './BoxControls';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeLook, Row, Text } from '@/components/common';
 import type { FeedStatus } from '@/hooks/boxes';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { useFigureScale } from './use-figure-scale';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Card, FillBar, Picture, Row, Stack, Text } from '@/components/common';
 import { Figure } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { AvailabilityBadge } from './AvailabilityBadge';
 import { ShopBadge } from './ShopBadge';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Panel, Rise, Row, Text, Touchable } from '@/components/common';
 import { OrderBadge } from '@/components/orders/OrderBadge';
-import { buyerOf } from '@/components/sales/order-words';
-import { useFormat } from '@/hooks/useFormat';
+import { buyerOf } from '@/components/orders/order-words';
+import { useFormat } from '@/i18n/use-format';
 
 import { EvenColumns } from './EvenColumns';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Figure, type FigureProps } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { useFigureScale } from './use-figure-scale';
 import { useGlide } from './use-glide';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Row, Stack, Text } from '@/components/common';
 import { radius, space, useLayout, useTheme } from '@/components/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { LiveFigure } from './LiveFigure';
 import { SeatFigures } from './SeatFigures';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { radius, sizes, space, type Theme, useTheme } from '@/components/theme';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/api/use-online';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { radius, type Tone, useTheme } from '@/components/theme';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/api/use-online';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
-import { toast } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { CodeScanner } from '@/components/shared/CodeScanner';
 import { openDoor } from '@/hooks/door';
 

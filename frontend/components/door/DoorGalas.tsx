@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common';
 import { ListRow, ShortList } from '@/components/shared';
 import { useDoorGalas } from '@/hooks/door';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 import { useDoorPost } from '@/store/door';
 
 export function DoorGalas({ scannerCode }: { scannerCode: string }): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon, type IconName, Stack, Text } from '@/components/common';
 import { radius, space, type Tone, useTheme } from '@/components/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 type Verdict = ScanOutcome['result'] | 'ready' | 'checking' | 'failed' | 'offline';
 

@@ -5,8 +5,8 @@ import { Button, Card } from '@/components/common';
 import { Input } from '@/components/forms';
 import { CodeScanner } from '@/components/shared/CodeScanner';
 import { useScan } from '@/hooks/door';
-import { useOnline } from '@/hooks/useOnline';
-import { useStayAwake } from '@/hooks/useStayAwake';
+import { useOnline } from '@/api/use-online';
+import { useStayAwake } from '@/platform/use-stay-awake';
 
 import { ScanAnswer } from './ScanAnswer';
 

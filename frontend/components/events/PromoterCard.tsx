@@ -4,7 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, Picture, Text } from '@/components/common';
-import { ListRow, Sheet, toast } from '@/components/shared';
+import { ListRow, Sheet } from '@/components/shared';
+import { toast } from '@/store/toast';
 
 /** A web address, without the punctuation of the sentence around it. */
 const WEB_ADDRESS = /(https?:\/\/\S*[^\s.,;:!?)'"])/;

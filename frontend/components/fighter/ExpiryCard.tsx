@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Panel, type CardProps } from '@/components/common';
 import { Figure } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { ExpiryBadge, standingLooks } from './Standing';
 

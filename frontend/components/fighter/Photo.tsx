@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Picture } from '@/components/common';
-import { usePrivatePicture } from '@/hooks/usePrivatePicture';
+import { usePrivatePicture } from '@/hooks/pictures';
 
 export function Photo({
   url,

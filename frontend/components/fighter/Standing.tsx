@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeLook, type ButtonProps } from '@/components/common';
 import { Notice } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 export const standingLooks: Record<ExpiryState | MedicalStatus, BadgeLook> = {
   valid: { tone: 'accent', icon: 'check-circle' },

@@ -6,7 +6,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/common';
 import { useTheme } from '@/components/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { FieldFrame, type FieldLook, useFieldStyles } from './FieldFrame';
 import { WheelSheet } from './WheelSheet';

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { Input, type InputProps } from './Input';
 import type { Bound } from './use-form';

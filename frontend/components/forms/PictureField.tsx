@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { Stack } from '@/components/common';
-import { usePictureUpload } from '@/hooks/uploads';
+import { usePictureUpload } from '@/hooks/pictures';
 
 import { FieldNote } from './FieldFrame';
 import { PicturePicker, type PicturePickerProps } from './PicturePicker';

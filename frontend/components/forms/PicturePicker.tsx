@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Pressable } from 'react-native';
 
 import { Button, Picture, Row, Stack } from '@/components/common';
-import { confirm, toast } from '@/components/shared';
+import { confirm } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
 import type { PickedFile } from '@/platform/pick-file';
 import { pickPicture } from '@/platform/pick-picture';

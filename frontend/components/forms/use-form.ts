@@ -10,7 +10,7 @@ import {
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
-import { isUploadingPicture } from '@/hooks/uploads';
+import { isUploadingPicture } from '@/hooks/pictures';
 import { ApiError } from '@/api/api-error';
 import { haptics } from '@/platform/haptics';
 import { i18n } from '@/i18n/i18n';

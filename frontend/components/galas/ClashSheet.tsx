@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipRow, Panel, Text } from '@/components/common';
 import type { FormHandle } from '@/components/forms';
 import { Sheet } from '@/components/shared';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import type { Clash } from './merge-gala';
 

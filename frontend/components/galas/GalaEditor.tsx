@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/common';
 import { Form, SubmitButton, useForm } from '@/components/forms';
-import { confirm, Page, toast } from '@/components/shared';
+import { confirm, Page } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { useSaveGala } from '@/hooks/galas';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { CancelSection } from './CancelSection';
 import { ClashSheet } from './ClashSheet';

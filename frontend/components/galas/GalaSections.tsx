@@ -17,7 +17,7 @@ import {
   ToggleField,
 } from '@/components/forms';
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 import { usePromoter } from '@/hooks/promoter';
 
 import type { GalaField } from './merge-gala';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { chooseAction, Empty, Loaded, Page, type PageProps } from '@/components/shared';
 import { useCurrentGym, useMyGyms } from '@/hooks/gyms';
-import type { ScreenProps, Screens } from '@/navigation/types';
+import type { ScreenProps, Screens } from '@/routing/types';
 import { useChosenGym } from '@/store/current-gym';
 
 import { NewGymSheet } from './NewGymSheet';

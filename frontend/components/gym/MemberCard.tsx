@@ -8,7 +8,7 @@ import { Photo } from '@/components/fighter/Photo';
 import { BanNotice, BlockBadge, standingLooks } from '@/components/fighter/Standing';
 import { confirm, ListRow, RecordCard } from '@/components/shared';
 import { useMemberDecision } from '@/hooks/roster';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 function Standing({ member: { passport, blockedBy, hasAccount } }: { member: RosterFighter }): ReactNode {
   const { t } = useTranslation();

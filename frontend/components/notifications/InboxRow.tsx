@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card, Icon, IconTile, Row, Stack, Text } from '@/components/common';
 import { radius, space, themed } from '@/components/theme';
 import { openMessage } from '@/hooks/inbox';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { subjectLooks } from './subject-looks';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Divider, IconTile, Row, Stack, Text, Toggle } from '@/components/common';
 import { useLayout } from '@/components/theme';
 import { useSetPref } from '@/hooks/notification-prefs';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/api/use-online';
 
 import { subjectLooks } from './subject-looks';
 

@@ -7,7 +7,7 @@ import { standingLooks } from '@/components/fighter/Standing';
 import { DateField, FormSheet, SearchBox, useForm } from '@/components/forms';
 import { ListRow, ShortList } from '@/components/shared';
 import { useAllGyms, useCertifyGym } from '@/hooks/operator';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { BanNotice } from '@/components/fighter/Standing';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { confirm, Loaded, Notice, RecordCard } from '@/components/shared';
 import { useLiftBan, useRegistryEntry, useUndoClaim } from '@/hooks/operator';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 import { BanSheet, PassportSheet } from './RegistrySheets';
 

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Divider } from '@/components/common';
 import { ListRow, Notice, type NoticeProps } from '@/components/shared';
 import { useImportRegistry, useRegistryStatus } from '@/hooks/operator';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 import { pickFile } from '@/platform/pick-file';
 
 // Windows calls a CSV file an Excel sheet, and Android comma-separated values.

@@ -8,7 +8,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { Button, Card, Row, Text } from '@/components/common';
 import { Fact } from '@/components/shared';
 import { typography, useTheme } from '@/components/theme';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 const SECTIONS = 4;
 const AXIS_WIDTH = 56;

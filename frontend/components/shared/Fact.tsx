@@ -6,7 +6,7 @@ import type { Tone } from '@/components/theme';
 import { copyText } from '@/platform/clipboard';
 import { haptics } from '@/platform/haptics';
 
-import { toast } from './toast';
+import { toast } from '@/store/toast';
 
 /** Named "Copy label". */
 export function CopyButton({ label, text }: { label: string; text: string }): ReactNode {

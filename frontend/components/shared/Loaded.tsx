@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardSkeleton, Stack } from '@/components/common';
-import { useFormat } from '@/hooks/useFormat';
-import { useOnline } from '@/hooks/useOnline';
+import { useFormat } from '@/i18n/use-format';
+import { useOnline } from '@/api/use-online';
 import { isWithheld } from '@/api/api-error';
 
 import { Empty } from './Empty';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button, Circles, Heading, IconButton, type IconName, Row, Stack, Text } from '@/components/common';
 import { type ContentWidth, space, themed, useLayout, useTheme } from '@/components/theme';
-import { useBack } from '@/navigation/useBack';
+import { useBack } from '@/routing/use-back';
 
 import { column, type Refresh } from './page-frame';
 import { RefreshButton } from './Refresh';

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Rise, Row, Touchable } from '@/components/common';
+import { subjectLooks } from '@/components/notifications/subject-looks';
 import { radius, space, themed, useTheme } from '@/components/theme';
 
 import { Notice } from './Notice';
-import { useShownToast } from './toast';
+import { useShownToast } from '@/store/toast';
 import { useAnnouncement } from './use-announcement';
 import { useTopHost } from './use-top-host';
 
@@ -29,8 +30,9 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  const tone = shown?.tone ?? 'accent';
-  const notice = shown && <Notice {...shown} tone={tone} />;
+  const look = shown?.subject && subjectLooks[shown.subject];
+  const tone = look?.tone ?? shown?.tone ?? 'accent';
+  const notice = shown && <Notice title={shown.title} message={shown.message} icon={look?.icon} tone={tone} />;
   const open = (): void => {
     dismiss();
     shown?.onPress?.();

@@ -17,6 +17,5 @@ export * from './Sheet';
 export * from './ShortList';
 export * from './SuccessTick';
 export * from './Timeline';
-export { toast } from './toast';
 export * from './ToastHost';
 export * from './use-leave-guard';

@@ -6,7 +6,8 @@ import { Text } from '@/components/common';
 import { ApiError } from '@/api/api-error';
 import { renderPart } from '@/test/render';
 
-import { confirm, Loaded, Page, Sheet, toast } from '.';
+import { confirm, Loaded, Page, Sheet } from '.';
+import { toast } from '@/store/toast';
 
 function renderRead(state: object) {
   const query = {

@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 import { Stack } from '@/components/common';
 import { NotOnDevice } from '@/components/shared';
 import { useTheme } from '@/components/theme';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/api/use-online';
 
 /** Shown while a browser fetches a screen's code. */
 export function Arriving(): ReactNode {

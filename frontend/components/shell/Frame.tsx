@@ -3,11 +3,11 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { VerifyBanner } from '@/components/account/VerifyBanner';
-import { placeToastsBelow } from '@/components/shared/toast';
+import { placeToastsBelow } from '@/store/toast';
 import { themed, useLayout } from '@/components/theme';
 import { useKeyboardRoom } from '@/platform/keyboard';
-import { MenuContext } from '@/navigation/menu-context';
-import type { ScreenName } from '@/navigation/types';
+import { MenuContext } from './menu-context';
+import type { ScreenName } from '@/routing/types';
 import { useAccount, useRole } from '@/store/session';
 
 import { DemoStrip } from './DemoStrip';

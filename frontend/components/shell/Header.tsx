@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
 import { Bell } from '@/components/notifications/Bell';
 import { sizes, space, themed, useLayout } from '@/components/theme';
-import { goHome } from '@/navigation/actions';
-import type { MenuEntry } from '@/navigation/menu-context';
-import type { ScreenName } from '@/navigation/types';
+import { goHome } from '@/routing/actions';
+import type { MenuEntry } from './menu-context';
+import type { ScreenName } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 import { MenuLink } from './MenuLink';

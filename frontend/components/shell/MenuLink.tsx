@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/common';
 import { radius, sizes, space, themed } from '@/components/theme';
 import { haptics } from '@/platform/haptics';
-import type { MenuEntry } from '@/navigation/menu-context';
+import type { MenuEntry } from './menu-context';
 
 interface MenuLinkProps {
   entry: MenuEntry;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable } from '@/components/common';
 import { chooseAction } from '@/components/shared';
 import { radius, space, themed } from '@/components/theme';
-import { goHome } from '@/navigation/actions';
+import { goHome } from '@/routing/actions';
 import { useAccount, useRole } from '@/store/session';
 
 import { roleIcons } from './role-icons';

@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 
 import { Divider } from '@/components/common';
 import { sizes, space, themed } from '@/components/theme';
-import { MenuContext } from '@/navigation/menu-context';
-import type { ScreenName } from '@/navigation/types';
+import { MenuContext } from './menu-context';
+import type { ScreenName } from '@/routing/types';
 
 import { MenuLink } from './MenuLink';
 

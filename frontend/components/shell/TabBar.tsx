@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { space, themed } from '@/components/theme';
-import { MenuContext } from '@/navigation/menu-context';
-import type { ScreenName } from '@/navigation/types';
+import { MenuContext } from './menu-context';
+import type { ScreenName } from '@/routing/types';
 
 import { MenuLink } from './MenuLink';
 

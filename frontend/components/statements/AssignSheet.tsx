@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Panel, Text } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { OrderBadge } from '@/components/orders/OrderBadge';
-import { orderTitle, paymentWarning } from '@/components/sales/order-words';
+import { orderTitle, paymentWarning } from '@/components/orders/order-words';
 import { confirm, ListRow, Sheet, ShortList } from '@/components/shared';
-import { useOrders, usePromoterOrder } from '@/hooks/sales';
+import { useOrders, usePromoterOrder } from '@/hooks/orders';
 import { useAssignCredit } from '@/hooks/statements';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 interface Choosing {
   onChoose: (order: OrderSummary) => Promise<void>;

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Panel, Text } from '@/components/common';
 import { confirm, Notice, RecordCard } from '@/components/shared';
 import { useDismissCredit } from '@/hooks/statements';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 export function CreditCard({ credit, onAssign }: { credit: BankCredit; onAssign: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Grid, Panel } from '@/components/common';
 import { Figure, Notice } from '@/components/shared';
 import { useStatementUpload } from '@/hooks/statements';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 export function StatementUpload(): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
-import type { ScreenName, Screens, Table } from '../types';
+import type { ScreenName, Screens } from '@/routing/types';
+import type { Table } from '../types';
 import { accountTable } from './account';
 import { authTable } from './auth';
 import { fighterTable } from './fighter';

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { Card, Text } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
-import { Page, toast } from '@/components/shared';
+import { Page } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { useChangeEmail } from '@/hooks/accounts';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 export function ChangeEmail({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {

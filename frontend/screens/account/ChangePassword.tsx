@@ -7,7 +7,7 @@ import { Button, Card, Text } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { Page } from '@/components/shared';
 import { useChangePassword } from '@/hooks/accounts';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { askToSignOut } from '@/components/account/sign-out';
 import { Badge, Button } from '@/components/common';
 import { confirm, Page, PagedList, RecordCard } from '@/components/shared';
 import { useDevices, useSignOutDevices } from '@/hooks/accounts';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 function DeviceCard({ device, onSignOut }: { device: Device; onSignOut: () => void }): ReactNode {
   const { t } = useTranslation();

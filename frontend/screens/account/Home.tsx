@@ -6,8 +6,8 @@ import { Button, Card, Divider, Grid, Heading, Stack, Text } from '@/components/
 import { ListRow, Page } from '@/components/shared';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useTakeRole } from '@/hooks/accounts';
-import { goHome } from '@/navigation/actions';
-import type { ScreenProps } from '@/navigation/types';
+import { goHome } from '@/routing/actions';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 function RoleCard({ role, held }: { role: Role; held: boolean }): ReactNode {

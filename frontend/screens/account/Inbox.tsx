@@ -7,8 +7,8 @@ import { InboxRow } from '@/components/notifications/InboxRow';
 import { SwipeToRead } from '@/components/notifications/SwipeToRead';
 import { Page, PagedList } from '@/components/shared';
 import { useInbox, useMarkAllRead, useMarkRead } from '@/hooks/inbox';
-import { useTicking } from '@/hooks/useTicking';
-import type { ScreenProps } from '@/navigation/types';
+import { useNow } from '@/components/shared/use-now';
+import type { ScreenProps } from '@/routing/types';
 
 export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const markAllRead = useMarkAllRead();
   const unread = inbox.data?.pages[0]?.unread ?? 0;
   const [newest] = inbox.items;
-  const now = useTicking(60_000);
+  const now = useNow(60_000);
   return (
     <Page
       title={t('common.shell.inbox')}

@@ -8,7 +8,7 @@ import { EventStrip } from '@/components/events/EventParts';
 import { OrderBadge } from '@/components/orders/OrderBadge';
 import { Page, PagedList } from '@/components/shared';
 import { useOwnOrders } from '@/hooks/buying';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {

@@ -7,7 +7,7 @@ import { askToSignOut } from '@/components/account/sign-out';
 import { Button, Card, ChipRow } from '@/components/common';
 import { ListRow, Page } from '@/components/shared';
 import { switchLanguage } from '@/hooks/session';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { usePreferences } from '@/store/preferences';
 import { useAccount } from '@/store/session';
 

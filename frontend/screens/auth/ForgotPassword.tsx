@@ -7,7 +7,7 @@ import { Button } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { SuccessTick } from '@/components/shared';
 import { useRequestReset } from '@/hooks/accounts';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 import { useTypedEmail } from '@/store/typed-email';
 

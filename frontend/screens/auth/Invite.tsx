@@ -10,8 +10,8 @@ import { roleIcons } from '@/components/shell/role-icons';
 import { useAcceptInvitation, useInvitation } from '@/hooks/invitations';
 import { useAccountUpkeep } from '@/hooks/session';
 import { ApiError } from '@/api/api-error';
-import { goHome, openLink } from '@/navigation/actions';
-import type { ScreenProps } from '@/navigation/types';
+import { goHome, openLink } from '@/routing/actions';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: string }): ReactNode {

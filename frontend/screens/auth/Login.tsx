@@ -7,7 +7,7 @@ import { CredentialFields } from '@/components/auth/CredentialFields';
 import { Button, Divider, Stack } from '@/components/common';
 import { SubmitButton, useForm } from '@/components/forms';
 import { useLogIn } from '@/hooks/accounts';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { useTypedEmail } from '@/store/typed-email';
 
 const schema = loginInput.pick({ email: true, password: true });

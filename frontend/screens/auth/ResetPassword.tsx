@@ -6,8 +6,8 @@ import { AuthPage } from '@/components/auth/AuthPage';
 import { Button } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { useResetPassword } from '@/hooks/accounts';
-import { goHome } from '@/navigation/actions';
-import type { ScreenProps } from '@/navigation/types';
+import { goHome } from '@/routing/actions';
+import type { ScreenProps } from '@/routing/types';
 
 const schema = resetInput.pick({ password: true });
 

@@ -9,7 +9,7 @@ import { Button, Chip, Grid, Stack, Text } from '@/components/common';
 import { SubmitButton, useForm } from '@/components/forms';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useSignUp } from '@/hooks/accounts';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { useTypedEmail } from '@/store/typed-email';
 
 const schema = signUpInput.pick({ email: true, password: true });

@@ -6,8 +6,8 @@ import { useOtherAccountButton, useResendButton } from '@/components/account/lin
 import { Card, type ButtonProps } from '@/components/common';
 import { Empty, Page, type EmptyProps } from '@/components/shared';
 import { useVerifyEmail } from '@/hooks/accounts';
-import { goHome } from '@/navigation/actions';
-import type { ScreenProps } from '@/navigation/types';
+import { goHome } from '@/routing/actions';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 export function Verify({ route }: ScreenProps<'Verify'>): ReactNode {

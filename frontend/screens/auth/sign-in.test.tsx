@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform, ScrollView } from 'react-native';
 
-import { navigationRef } from '@/navigation/actions';
+import { navigationRef } from '@/routing/actions';
 import { anAccount } from '@/test/accounts';
 import { renderApp } from '@/test/render';
 import { refusal, server } from '@/test/server';

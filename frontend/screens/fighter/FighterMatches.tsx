@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MatchList } from '@/components/board/MatchList';
 import { Page } from '@/components/shared';
 import { useOwnMatches } from '@/hooks/matches';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function FighterMatches({ navigation }: ScreenProps<'FighterMatches'>): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,8 @@ import { useFighterOptions } from '@/components/fighter/options';
 import { PersonFields } from '@/components/fighter/PersonFields';
 import { PhotosCard } from '@/components/fighter/PhotosCard';
 import { Form, NumberField, SelectField, SubmitButton, TextField, useForm } from '@/components/forms';
-import { FormPage, Notice, Page, toast } from '@/components/shared';
+import { FormPage, Notice, Page } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { useFighter, useSaveFighter } from '@/hooks/fighter';
 
 const draftOf = (profile: Profile | null): Partial<FighterInput> => ({

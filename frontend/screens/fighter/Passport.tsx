@@ -7,8 +7,8 @@ import { ExpiryCard } from '@/components/fighter/ExpiryCard';
 import { BanNotice, standingLooks } from '@/components/fighter/Standing';
 import { Empty, Loaded, Page } from '@/components/shared';
 import { usePassport } from '@/hooks/fighter';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 function Papers({ passport, openProfile }: { passport: PassportStatus; openProfile: () => void }): ReactNode {
   const { t } = useTranslation();

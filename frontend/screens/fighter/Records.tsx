@@ -7,8 +7,8 @@ import { Badge, type BadgeLook } from '@/components/common';
 import { RecordSheet } from '@/components/fighter/RecordSheet';
 import { confirm, Page, PagedList, RecordCard } from '@/components/shared';
 import { useDeleteRecord, useFighter, useRecords } from '@/hooks/fighter';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 const resultLooks: Record<FightResult, BadgeLook> = {
   win: { tone: 'accent', icon: 'emoji-events' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RegistrationPage } from '@/components/board/RegistrationPage';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export const RegistrationDetail = ({ route, navigation }: ScreenProps<'RegistrationDetail'>): ReactNode => (
   <RegistrationPage

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RegistrationCard } from '@/components/board/RegistrationCard';
 import { Page, PagedList } from '@/components/shared';
 import { useOwnRegistrations } from '@/hooks/registrations';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 export function Registrations({ navigation }: ScreenProps<'Registrations'>): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CheckoutForm } from '@/components/buying/CheckoutForm';
+import { CheckoutForm } from '@/components/orders/CheckoutForm';
 import { FormPage } from '@/components/shared';
 import { useLayout } from '@/components/theme';
 import { useEvent } from '@/hooks/events';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function Checkout({ route, navigation }: ScreenProps<'Checkout'>): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { DoorGalas } from '@/components/door/DoorGalas';
 import { Turnstile } from '@/components/door/Turnstile';
 import { confirm, Page } from '@/components/shared';
 import { useDoor } from '@/hooks/door';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { leaveDoor, useDoorPost } from '@/store/door';
 
 export function Door({ route }: ScreenProps<'Door'>): ReactNode {

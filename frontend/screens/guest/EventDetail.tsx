@@ -16,8 +16,8 @@ import { TicketTypes } from '@/components/events/TicketTypes';
 import { ListRow, Loaded, Notice, Page } from '@/components/shared';
 import { radius, useLayout } from '@/components/theme';
 import { useEvent } from '@/hooks/events';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 function Facts({ event }: { event: Detail }): ReactNode {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { EventCard, EventSkeleton } from '@/components/events/EventCard';
 import { Page, PagedList, RefreshButton } from '@/components/shared';
 import { space, useLayout } from '@/components/theme';
 import { useEvents } from '@/hooks/events';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function Events({ route, navigation }: ScreenProps<'Events'>): ReactNode {
   const { t } = useTranslation();

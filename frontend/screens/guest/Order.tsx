@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OrderOutcome } from '@/components/buying/OrderOutcome';
-import { PaymentSteps } from '@/components/buying/PaymentSteps';
-import { Receipt } from '@/components/buying/Receipt';
-import { TicketCard } from '@/components/buying/TicketCard';
+import { OrderOutcome } from '@/components/orders/OrderOutcome';
+import { PaymentSteps } from '@/components/orders/PaymentSteps';
+import { Receipt } from '@/components/orders/Receipt';
+import { TicketCard } from '@/components/orders/TicketCard';
 import { Button, Grid } from '@/components/common';
 import { PromoterCard } from '@/components/events/PromoterCard';
 import { confirm, Empty, Loaded, Page } from '@/components/shared';
 import { useOwnOrder } from '@/hooks/buying';
 import { isWithheld } from '@/api/api-error';
-import type { ScreenProps } from '@/navigation/types';
-import { useSignInReturn } from '@/navigation/useSignInReturn';
+import type { ScreenProps } from '@/routing/types';
+import { useSignInReturn } from '@/routing/use-sign-in-return';
 import { useAccount } from '@/store/session';
 import { dropOrders, useWallet } from '@/store/wallet';
 

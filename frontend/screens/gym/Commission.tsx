@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GymGate, GymPage } from '@/components/gym/GymGate';
 import { PagedList, RecordCard } from '@/components/shared';
 import { useCommission } from '@/hooks/reports';
-import { useFormat } from '@/hooks/useFormat';
+import { useFormat } from '@/i18n/use-format';
 
 function PerGala({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation();

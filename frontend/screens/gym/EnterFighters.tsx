@@ -9,8 +9,8 @@ import { Empty, NotLoaded, Page, StaleNotice } from '@/components/shared';
 import { confirmDiscard } from '@/components/shared/use-leave-guard';
 import { useEvents } from '@/hooks/events';
 import { useRoster } from '@/hooks/roster';
-import { useAllPages } from '@/hooks/usePaged';
-import type { ScreenProps } from '@/navigation/types';
+import { useAllPages } from '@/hooks/shared/use-paged';
+import type { ScreenProps } from '@/routing/types';
 
 function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { gym: Gym }): ReactNode {
   const { t } = useTranslation();

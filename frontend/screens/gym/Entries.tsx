@@ -8,7 +8,7 @@ import { Button } from '@/components/common';
 import { GymGate, GymPage } from '@/components/gym/GymGate';
 import { PagedList } from '@/components/shared';
 import { useEntries } from '@/hooks/registrations';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 function GymEntries({ gymId, route, navigation }: ScreenProps<'Entries'> & { gymId: string }): ReactNode {
   const { t } = useTranslation();

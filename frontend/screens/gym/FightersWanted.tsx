@@ -10,8 +10,8 @@ import { Button, ChipRow, Row, Text } from '@/components/common';
 import { categoryIcons, useCategoryOptions } from '@/components/events/categories';
 import { Page, PagedList, RecordCard } from '@/components/shared';
 import { useFightersWanted } from '@/hooks/board';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 export function FightersWanted({ route, navigation }: ScreenProps<'FightersWanted'>): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { GymGate, GymPage } from '@/components/gym/GymGate';
 import { NewGymSheet } from '@/components/gym/NewGymSheet';
 import { ListRow, Notice, StaleNotice } from '@/components/shared';
 import { useMyGyms } from '@/hooks/gyms';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 function Certification({ gym }: { gym: Gym }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MatchList } from '@/components/board/MatchList';
 import { GymGate, GymPage } from '@/components/gym/GymGate';
 import { useGymMatches } from '@/hooks/matches';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 function Bouts({
   gymId,

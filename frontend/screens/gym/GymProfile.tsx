@@ -6,7 +6,8 @@ import { Card } from '@/components/common';
 import { Form, PictureField, SubmitButton, useForm } from '@/components/forms';
 import { GymFields } from '@/components/gym/GymFields';
 import { GymGate } from '@/components/gym/GymGate';
-import { FormPage, Page, toast } from '@/components/shared';
+import { FormPage, Page } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { useEditGym, useGym } from '@/hooks/gyms';
 
 // A plain page: switching gyms here would drop what was typed.

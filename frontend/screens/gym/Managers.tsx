@@ -5,7 +5,7 @@ import { Card, Toggle } from '@/components/common';
 import { GymGate, GymPage } from '@/components/gym/GymGate';
 import { TeamCards } from '@/components/invitations/TeamCards';
 import { useEmailPrefs, useSaveEmailPrefs } from '@/hooks/invitations';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/api/use-online';
 
 function MailSwitches({ gymId }: { gymId: string }): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { MemberCard } from '@/components/gym/MemberCard';
 import { PagedList } from '@/components/shared';
 import { useMyGyms } from '@/hooks/gyms';
 import { useRefreshRoster, useRoster } from '@/hooks/roster';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 const tabs = ['pending', 'active'] as const;
 

@@ -11,8 +11,8 @@ import { SearchBox } from '@/components/forms';
 import { type EmptyProps, Notice, Page, PagedList } from '@/components/shared';
 import { space } from '@/components/theme';
 import { useBoard } from '@/hooks/board';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 const views: BoardView[] = ['fighters', 'unpaired', 'bouts'];
 

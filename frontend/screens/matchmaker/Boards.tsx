@@ -5,7 +5,7 @@ import { Badge, Card, Row, Segments } from '@/components/common';
 import { EventStrip } from '@/components/events/EventParts';
 import { Page, PagedList } from '@/components/shared';
 import { useBoards } from '@/hooks/board';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/store/session';
 
 const periods = ['coming', 'finished'] as const;

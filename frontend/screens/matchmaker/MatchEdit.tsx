@@ -7,7 +7,7 @@ import { useBoutActions } from '@/components/board/use-board-actions';
 import { FormPage, Page } from '@/components/shared';
 import { useBoard } from '@/hooks/board';
 import { useMatch } from '@/hooks/matches';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 const frame = { banner: true, width: 'narrow' } as const;
 

@@ -9,7 +9,7 @@ import { Card } from '@/components/common';
 import { Form, SubmitButton, useForm } from '@/components/forms';
 import { Loaded, Notice, Page } from '@/components/shared';
 import { useEditRegistration, useRegistration } from '@/hooks/registrations';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 function TermsForm({ entry, onSaved }: { entry: Registration; onSaved: () => void }): ReactNode {
   const { t } = useTranslation();

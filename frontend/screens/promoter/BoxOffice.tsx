@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Till } from '@/components/box-office/Till';
 import { Empty, Loaded, Page, StaleNotice } from '@/components/shared';
 import { useBoxes } from '@/hooks/boxes';
-import { useStayAwake } from '@/hooks/useStayAwake';
+import { useStayAwake } from '@/platform/use-stay-awake';
 import { isWithheld } from '@/api/api-error';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function BoxOffice({ route }: ScreenProps<'BoxOffice'>): ReactNode {
   const { t } = useTranslation();

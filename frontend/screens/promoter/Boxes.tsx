@@ -15,10 +15,10 @@ import { chooseAction, Empty, NotLoaded, Page } from '@/components/shared';
 import { useLayout } from '@/components/theme';
 import { useBoxes } from '@/hooks/boxes';
 import { useIsDemo } from '@/hooks/server';
-import { useFormat } from '@/hooks/useFormat';
-import { useStayAwake } from '@/hooks/useStayAwake';
+import { useFormat } from '@/i18n/use-format';
+import { useStayAwake } from '@/platform/use-stay-awake';
 import { isWithheld } from '@/api/api-error';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function Boxes({ route, navigation }: ScreenProps<'Boxes'>): ReactNode {
   const { eventId } = route.params;

@@ -12,7 +12,7 @@ import { Button, Card, type IconName, Row } from '@/components/common';
 import { ListRow, Loaded, Page } from '@/components/shared';
 import { useArchiveSizes, useGalaFile } from '@/hooks/documents';
 import { useGala } from '@/hooks/galas';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 const icons = {
   gyms: 'fitness-center',

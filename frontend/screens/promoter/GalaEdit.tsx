@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GalaEditor } from '@/components/galas/GalaEditor';
 import { Empty, FormPage, Page } from '@/components/shared';
 import { useGala } from '@/hooks/galas';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 function SavedGala({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();

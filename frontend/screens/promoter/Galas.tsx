@@ -8,7 +8,7 @@ import { Notice, Page, PagedList } from '@/components/shared';
 import { useLayout } from '@/components/theme';
 import { useGalas } from '@/hooks/galas';
 import { usePromoter } from '@/hooks/promoter';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 const periods = ['coming', 'finished'] as const;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TeamCards } from '@/components/invitations/TeamCards';
 import { Page } from '@/components/shared';
 import { useGala } from '@/hooks/galas';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function Matchmakers({ route }: ScreenProps<'Matchmakers'>): ReactNode {
   const { t } = useTranslation();

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid, Panel, Stack } from '@/components/common';
 import { InvoiceButtons } from '@/components/orders/InvoiceButtons';
-import { MarkRepaid } from '@/components/sales/MarkRepaid';
-import { OrderFrame } from '@/components/sales/OrderFrame';
-import { OrderActions } from '@/components/sales/OrderActions';
-import { OrderHistory } from '@/components/sales/OrderHistory';
-import { OrderSum } from '@/components/sales/OrderSum';
-import { OrderTickets } from '@/components/sales/OrderTickets';
+import { MarkRepaid } from '@/components/orders/MarkRepaid';
+import { OrderFrame } from '@/components/orders/OrderFrame';
+import { OrderActions } from '@/components/orders/OrderActions';
+import { OrderHistory } from '@/components/orders/OrderHistory';
+import { OrderSum } from '@/components/orders/OrderSum';
+import { OrderTickets } from '@/components/orders/OrderTickets';
 import { Fact, Loaded, Page } from '@/components/shared';
-import { usePromoterOrder } from '@/hooks/sales';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { usePromoterOrder } from '@/hooks/orders';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 import { NotFound } from '@/screens/shell/NotFound';
 
 function Summary({ order }: { order: PromoterOrder }): ReactNode {

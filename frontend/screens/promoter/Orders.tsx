@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ChipRow, Grid, Row } from '@/components/common';
 import { SearchBox } from '@/components/forms';
-import { GalaFilter } from '@/components/sales/GalaFilter';
-import { OrderCard } from '@/components/sales/OrderCard';
-import { PaymentSheet } from '@/components/sales/PaymentSheet';
-import { confirmCancelling } from '@/components/sales/questions';
-import { SelectionBar } from '@/components/sales/SelectionBar';
+import { GalaFilter } from '@/components/orders/GalaFilter';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { PaymentSheet } from '@/components/orders/PaymentSheet';
+import { confirmCancelling } from '@/components/orders/questions';
+import { SelectionBar } from '@/components/orders/SelectionBar';
 import { Page, PagedList } from '@/components/shared';
 import { useLayout } from '@/components/theme';
-import { useCancelUnpaid, useOrders } from '@/hooks/sales';
-import type { ScreenProps } from '@/navigation/types';
+import { useCancelUnpaid, useOrders } from '@/hooks/orders';
+import type { ScreenProps } from '@/routing/types';
 
 export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode {
   const eventId = route.params?.eventId;

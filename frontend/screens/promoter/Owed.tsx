@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Panel, Row, Text } from '@/components/common';
-import { GalaFilter } from '@/components/sales/GalaFilter';
-import { MarkRepaid } from '@/components/sales/MarkRepaid';
-import { OrderFrame } from '@/components/sales/OrderFrame';
+import { GalaFilter } from '@/components/orders/GalaFilter';
+import { MarkRepaid } from '@/components/orders/MarkRepaid';
+import { OrderFrame } from '@/components/orders/OrderFrame';
 import { Fact, Page, PagedList } from '@/components/shared';
-import { useOwed } from '@/hooks/sales';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useOwed } from '@/hooks/orders';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 function Debt({ order, onOpen }: { order: OwedOrder; onOpen: () => void }): ReactNode {
   const { t } = useTranslation();

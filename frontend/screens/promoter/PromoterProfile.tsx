@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Grid } from '@/components/common';
 import { Form, PictureField, SubmitButton, TextField, useForm } from '@/components/forms';
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
-import { FormPage, Page, toast } from '@/components/shared';
+import { FormPage, Page } from '@/components/shared';
+import { toast } from '@/store/toast';
 import { usePromoter, useSavePromoter } from '@/hooks/promoter';
 
 const draftOf = (profile: Profile): PromoterInput => ({

@@ -7,8 +7,8 @@ import { Credits } from '@/components/reports/Credits';
 import { DailySales } from '@/components/reports/DailySales';
 import { Empty, Figure, Loaded, Page } from '@/components/shared';
 import { useReport } from '@/hooks/reports';
-import { useFormat } from '@/hooks/useFormat';
-import type { ScreenProps } from '@/navigation/types';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/routing/types';
 
 function Report({ report }: { report: GalaReport }): ReactNode {
   const { t } = useTranslation();

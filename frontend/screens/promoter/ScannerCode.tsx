@@ -7,7 +7,7 @@ import { Button, Card, Grid, Panel, QrCode } from '@/components/common';
 import { confirm, Fact, Loaded, Page } from '@/components/shared';
 import { usePromoter, useReplaceScannerCode } from '@/hooks/promoter';
 import { absoluteUrl } from '@/api/api-address';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/routing/types';
 
 export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNode {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common';
 import { ListRow, Page } from '@/components/shared';
-import { MenuContext } from '@/navigation/menu-context';
-import type { ScreenProps } from '@/navigation/types';
+import { MenuContext } from '@/components/shell/menu-context';
+import type { ScreenProps } from '@/routing/types';
 
 export function More({ navigation }: ScreenProps<'More'>): ReactNode {
   const { t } = useTranslation();

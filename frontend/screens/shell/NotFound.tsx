@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Empty, Page } from '@/components/shared';
-import { goHome } from '@/navigation/actions';
+import { goHome } from '@/routing/actions';
 
 export function NotFound(): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,37 @@
+import type { OrderFacts } from '@csm/contract/schemas/orders';
+import type { ReactNode } from 'react';
+
+import { Card, type CardProps, Stack, Text } from '@/components/common';
+import { OrderBadge, orderLooks } from '@/components/orders/OrderBadge';
+import { useFormat } from '@/i18n/use-format';
+
+import { buyerOf } from './order-words';
+
+/** A card that starts with an order's number, state and buyer. */
+export function OrderFrame({ order, children, ...card }: CardProps & { order: OrderFacts }): ReactNode {
+  const { clock } = useFormat();
+  return (
+    <Card
+      role="group"
+      aria-label={order.number}
+      icon="receipt-long"
+      tone={orderLooks[order.status].tone}
+      title={order.number}
+      subtitle={clock(order.createdAt)}
+      trailing={<OrderBadge status={order.status} />}
+      {...card}
+    >
+      <Stack gap="none" style={{ flexGrow: 1 }}>
+        <Text selectable variant="card">
+          {buyerOf(order)}
+        </Text>
+        {order.buyerEmail !== '' && (
+          <Text selectable variant="small" tone="muted">
+            {order.buyerEmail}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Card>
+  );
+}

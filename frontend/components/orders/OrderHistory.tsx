@@ -1,0 +1,48 @@
+import type { OrderStep, PromoterOrder } from '@csm/contract/schemas/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type BadgeLook, Card } from '@/components/common';
+import { orderLooks } from '@/components/orders/OrderBadge';
+import { Timeline } from '@/components/shared';
+import { useFormat } from '@/i18n/use-format';
+
+const looks: Record<OrderStep['step'], BadgeLook> = {
+  placed: { tone: 'neutral', icon: 'shopping-cart' },
+  payment: { tone: 'accent', icon: 'payments' },
+  paid: orderLooks.paid,
+  expired: orderLooks.failed,
+  declined: orderLooks.failed,
+  cancelled: orderLooks.cancelled,
+  refund: orderLooks.refunded,
+  repaid: { tone: 'info', icon: 'currency-exchange' },
+  resent: { tone: 'neutral', icon: 'forward-to-inbox' },
+  address_corrected: { tone: 'neutral', icon: 'alternate-email' },
+};
+
+export function OrderHistory({
+  order: { history, payments, currency },
+}: {
+  order: PromoterOrder;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { deviceTime, money } = useFormat();
+  const steps = history.map(({ step, at, amountCents }) => {
+    const payment =
+      step === 'payment' &&
+      payments.find((each) => each.createdAt === at && each.amountCents === amountCents);
+    const paidBy = payment ? [t(`orders.method.${payment.method}`), payment.payerName] : [];
+    return {
+      ...looks[step],
+      title: [t(`orders.step.${step}`), amountCents && money(amountCents, currency)]
+        .filter(Boolean)
+        .join(' · '),
+      detail: [deviceTime(at), ...paidBy].filter(Boolean).join(' · '),
+    };
+  });
+  return (
+    <Card title={t('orders.history')}>
+      <Timeline steps={steps} />
+    </Card>
+  );
+}
