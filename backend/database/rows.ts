@@ -4,7 +4,8 @@ import type { Database } from './connect';
 import { PREPARED } from './prepared';
 import type { Tables } from './tables';
 
-const snakeCase = (name: string): string => name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
+export const snakeCase = (name: string): string =>
+  name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 
 /**
  * Any number of rows as one parameter, to select from as if they were in that table. Building and planning a `values`

@@ -1,5 +1,6 @@
 import type { OrderStatus } from '../schemas/codes';
 import type { OrderFacts } from '../schemas/orders';
+import { mayMoveOrder, orderMoves } from './order-states';
 import { splitInProportion, sum } from './split';
 
 interface Balance {
@@ -12,10 +13,9 @@ interface Balance {
 }
 
 /** An order in one of these holds seats or has tickets, and can be cancelled or resent. */
-export const openStatuses = ['pending', 'paid', 'partially_refunded'] as const satisfies OrderStatus[];
+export const openStatuses = orderMoves.cancel.from;
 
-export const isOpen = ({ status }: Pick<Balance, 'status'>): boolean =>
-  openStatuses.some((open) => open === status);
+export const isOpen = (order: Pick<Balance, 'status'>): boolean => mayMoveOrder(order, 'cancel');
 
 export const seatsOf = (lines: { qty: number }[]): number => sum(lines.map((line) => line.qty));
 

@@ -102,7 +102,8 @@ export interface SalesTables {
   salesByLink: Takings & { fighterLinkId: string; gymId: string };
 }
 
-export type OrderRow = Selectable<SalesTables['orders']>;
+/** Read-only, because an order changes only through the ledger, which keeps the figures right and saves it. */
+export type OrderRow = Readonly<Selectable<SalesTables['orders']>>;
 export type TicketRow = Selectable<SalesTables['tickets']>;
 export type PaymentRow = Selectable<SalesTables['payments']>;
 export type RefundRow = Selectable<SalesTables['refunds']>;

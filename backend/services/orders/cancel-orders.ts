@@ -4,7 +4,7 @@ import { isOpen, revenueOf } from '@csm/contract/rules/order-money';
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
-import { amend, known, type Ledger } from './ledger';
+import { known, moveOrder, type Ledger } from './ledger';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
 import { bookRefund } from './refund-order';
 
@@ -12,7 +12,7 @@ import { bookRefund } from './refund-order';
 function callOff(ledger: Ledger, order: OrderRow): number {
   const cents = revenueOf(order);
   if (order.paidAt) bookRefund(ledger, order, cents, 'all');
-  amend(ledger, order, { status: 'cancelled' }, { step: 'cancelled' });
+  moveOrder(ledger, order, 'cancel', {}, { step: 'cancelled' });
   return cents;
 }
 

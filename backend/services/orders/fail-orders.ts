@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
-import { amend, type Ledger } from './ledger';
+import { moveOrder, type Ledger } from './ledger';
 import { changeOrders, isPending } from './open-ledger';
 
 export function fail(ledger: Ledger, order: OrderRow, failureReason: FailureReason): void {
-  amend(ledger, order, { status: 'failed', failureReason }, { step: failureReason });
+  moveOrder(ledger, order, 'fail', { failureReason }, { step: failureReason });
   ledger.news.failed.push(order);
 }
 

@@ -4,7 +4,7 @@ import { SHORT_CODE_LENGTH, TICKET_CODE_LENGTH } from '@csm/contract/rules/order
 
 import type { OrderRow, TicketRow } from '../../database/tables/sales';
 import { newShortCode } from '../../support/secrets';
-import { amend, type Ledger } from './ledger';
+import { moveOrder, type Ledger } from './ledger';
 
 export function newTicketCodes(): Pick<TicketRow, 'code' | 'shortCode'> {
   const code = newShortCode(TICKET_CODE_LENGTH);
@@ -13,7 +13,7 @@ export function newTicketCodes(): Pick<TicketRow, 'code' | 'shortCode'> {
 
 /** Makes the order paid, and its seats sold. */
 export function issueTickets(ledger: Ledger, order: OrderRow): TicketRow[] {
-  amend(ledger, order, { status: 'paid', failureReason: null, paidAt: ledger.now }, { step: 'paid' });
+  moveOrder(ledger, order, 'pay', { failureReason: null, paidAt: ledger.now }, { step: 'paid' });
   const tickets = order.lines
     .flatMap((line) => Array<string>(line.qty).fill(line.ticketTypeId))
     .map((ticketTypeId, position) => ({

@@ -1,10 +1,30 @@
 import { owedOn, revenueOf } from '@csm/contract/rules/order-money';
+import { mayMoveOrder, orderMoves, type OrderMove } from '@csm/contract/rules/order-states';
 import type { OrderStep } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../database/tables/sales';
 import { notFound } from '../../support/refusal';
+
+/** The fields of an order that can change. The ledger saves these, and `amend` and `moveOrder` accept no others. */
+export const SAVED_FIELDS = [
+  'status',
+  'failureReason',
+  'buyerEmail',
+  'secret',
+  'search',
+  'network',
+  'lines',
+  'receivedCents',
+  'refundedCents',
+  'repaidCents',
+  'owedCents',
+  'dueAt',
+  'expiresAt',
+  'history',
+  'paidAt',
+] as const satisfies (keyof OrderRow)[];
 
 /** A change in what was sold in one minute through one link code, or through none. */
 interface Taking extends Pick<OrderRow, 'eventId' | 'fighterLinkId' | 'gymId'> {
@@ -89,18 +109,34 @@ export function enter(ledger: Ledger, order: OrderRow): void {
   ledger.orders.add(order);
 }
 
-/** The only way in which an order changes. */
-export function amend(
+type Step = Omit<OrderStep, 'at'>;
+type SavedField = (typeof SAVED_FIELDS)[number];
+type AmendableField = Exclude<SavedField, 'status' | 'owedCents' | 'history'>;
+
+/** `never` also refuses a field that comes in through a spread or a variable, which `Pick` would let pass. */
+type Amendment = { [Field in keyof OrderRow]?: Field extends AmendableField ? OrderRow[Field] : never };
+
+function apply(ledger: Ledger, order: OrderRow, changes: Partial<OrderRow>, step?: Step): void {
+  const set = (fields: Partial<Pick<OrderRow, SavedField>>): OrderRow => Object.assign(order, fields);
+  count(ledger, order, -1);
+  set(changes);
+  const capped = order.status === 'pending' || (order.status === 'paid' && order.totalCents === 0);
+  set({ owedCents: owedOn(order), network: capped ? order.network : null });
+  if (step) order.history.push({ ...step, at: ledger.now });
+  enter(ledger, order);
+}
+
+/** The only way in which an order changes while its status stays. */
+export const amend: (ledger: Ledger, order: OrderRow, changes: Amendment, step?: Step) => void = apply;
+
+/** The only way in which an order's status changes. A use case refuses first, so a move that is not allowed is a bug. */
+export function moveOrder(
   ledger: Ledger,
   order: OrderRow,
-  changes: Partial<OrderRow>,
-  step?: Omit<OrderStep, 'at'>,
+  move: OrderMove,
+  changes: Amendment,
+  step?: Step,
 ): void {
-  count(ledger, order, -1);
-  Object.assign(order, changes);
-  order.owedCents = owedOn(order);
-  if (step) order.history.push({ ...step, at: ledger.now });
-  const capped = order.status === 'pending' || (order.status === 'paid' && order.totalCents === 0);
-  if (!capped) order.network = null;
-  enter(ledger, order);
+  if (!mayMoveOrder(order, move)) throw new Error(`Order ${order.id} is ${order.status} and cannot ${move}`);
+  apply(ledger, order, { ...changes, status: orderMoves[move].to }, step);
 }

@@ -9,12 +9,12 @@ import type { Context } from '../../context';
 import type { OrderRow, TicketRow } from '../../database/tables/sales';
 import { conflict, invalid } from '../../support/refusal';
 import { idempotently, type IdempotencyKey } from './idempotency';
-import { amend, known, type Ledger } from './ledger';
+import { amend, known, moveOrder, type Ledger } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
 
 type Chosen = Pick<TicketRow, 'id' | 'ticketTypeId'>[];
 
-/** Books a refund, which is owed from now on, and frees the seats of the tickets that it voids. */
+/** Books a refund, which is owed from now on, and frees the seats of the tickets that it voids. The caller moves the status. */
 export function bookRefund(
   ledger: Ledger,
   order: OrderRow,
@@ -36,11 +36,10 @@ export function bookRefund(
     refundedCents: line.refundedCents + (shares[index] ?? 0),
   }));
   const refundedCents = order.refundedCents + amountCents;
-  const status = voids === 'all' ? 'refunded' : 'partially_refunded';
   amend(
     ledger,
     order,
-    { status, lines, refundedCents },
+    { lines, refundedCents },
     amountCents > 0 ? { step: 'refund', amountCents } : undefined,
   );
 
@@ -90,7 +89,9 @@ export const refundOrder = (
         });
       }
       const chosen = await chosenTickets(ledger, order.id, ticketIds);
-      bookRefund(ledger, order, amountCents, amountCents === limit ? 'all' : chosen);
+      const full = amountCents === limit;
+      bookRefund(ledger, order, amountCents, full ? 'all' : chosen);
+      moveOrder(ledger, order, full ? 'refundAll' : 'refundPart', {});
       ledger.news.refunded.push({ order, cents: amountCents });
       return order;
     }),

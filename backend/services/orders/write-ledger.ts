@@ -1,20 +1,23 @@
 import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { sql, type RawBuilder } from 'kysely';
 
-import { inOneStatement, rowsLike } from '../../database/rows';
+import { inOneStatement, rowsLike, snakeCase } from '../../database/rows';
 import { onViolation } from '../../database/violations';
 import { conflict } from '../../support/refusal';
 import { figuresChanged, lockStock } from '../galas/stock';
-import { known, type Ledger } from './ledger';
+import { known, SAVED_FIELDS, type Ledger } from './ledger';
 
 type Write = RawBuilder<unknown>;
 
-const CHANGING = `status, failure_reason, buyer_email, secret, search, network, lines, received_cents, refunded_cents,
-  repaid_cents, owed_cents, due_at, expires_at, history, paid_at`;
+const OVERWRITE = sql.raw(
+  SAVED_FIELDS.map(snakeCase)
+    .map((column) => `${column} = excluded.${column}`)
+    .join(', '),
+);
 
 const saveOrders = ({ orders }: Ledger): Write => sql`
   insert into orders select * from ${rowsLike('orders', [...orders])}
-  on conflict (id) do update set (${sql.raw(CHANGING)}) = (${sql.raw(CHANGING.replace(/\w+/g, 'excluded.$&'))})`;
+  on conflict (id) do update set ${OVERWRITE}`;
 
 function moveStock({ moves }: Ledger): Write {
   return sql`
