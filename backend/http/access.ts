@@ -1,4 +1,5 @@
-import { languages, type Language, type Role } from '@csm/contract/schemas/codes';
+import type { Access } from '@csm/contract/endpoints/endpoint';
+import { languages, type Language } from '@csm/contract/schemas/codes';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
@@ -7,12 +8,6 @@ import { actorFor, type Actor } from '../services/accounts/actor';
 import { networkOf } from '../support/network-address';
 import { forbidden, unauthenticated } from '../support/refusal';
 import type { Api } from './api';
-
-/**
- * Who may make a call; policies then decide on the record. `public` works the same with a dead token. `optional` is
- * open to guests but answers 401 to a dead token, so that the app refreshes it and the account is credited.
- */
-export type Access = 'public' | 'optional' | 'account' | 'operator' | readonly Role[];
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -47,7 +42,7 @@ export function enforce(request: FastifyRequest, access: Access): void {
 export function guardAccess(api: Api, ctx: Context): void {
   api.addHook('onRoute', (route) => {
     const access = route.config?.access;
-    if (!access) throw new Error(`${String(route.method)} ${route.url} does not state its access`);
+    if (!access) throw new Error(`${String(route.method)} ${route.url} is not in the contract’s endpoints`);
     const security = access === 'public' ? [] : [{ bearer: [] }, ...(access === 'optional' ? [{}] : [])];
     route.schema = Object.assign({ security, 'x-access': access }, route.schema);
   });

@@ -55,8 +55,8 @@ export async function buildApp(
       api.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) =>
         ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }),
       );
-      intercept?.(api as Api);
-      guardAccess(api as Api, ctx);
+      intercept?.(api);
+      guardAccess(api, ctx);
       await api.register(cookie, { hook: false });
       await api.register(rateLimit, {
         max: REQUESTS_A_MINUTE,
@@ -65,7 +65,7 @@ export async function buildApp(
         keyGenerator: (request) => request.actor?.id ?? networkAddressOf(request),
         errorResponseBuilder: (_request, { ttl }) => throttled(ttl / 1000),
       });
-      for (const addRoutes of routes) await api.register(async (scope) => addRoutes(scope as Api, ctx));
+      for (const addRoutes of routes) await api.register(async (scope) => addRoutes(scope, ctx));
     },
     { prefix: '/api' },
   );

@@ -5,12 +5,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Api } from './api';
 
-/** Registers routes whose request body is a file, whatever its content type. Give each its `bodyLimit`. */
+/** Registers routes whose request body is a file, whatever its content type. */
 export function withFileBodies(api: Api, addRoutes: (files: Api) => void): void {
   void api.register(async (files) => {
     files.removeAllContentTypeParsers();
     files.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-    addRoutes(files as Api);
+    addRoutes(files);
   });
 }
 

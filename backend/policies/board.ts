@@ -1,4 +1,3 @@
-import type { Role } from '@csm/contract/schemas/codes';
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import type { Context } from '../context';
@@ -7,9 +6,6 @@ import type { MatchRow, RegistrationRow } from '../database/tables/board';
 import type { GalaRow } from '../database/tables/galas';
 import type { Actor } from '../services/accounts/actor';
 import { notFound } from '../support/refusal';
-
-/** A promoter needs no matchmaker role for their own board. */
-export const BOARD_ROLES: Role[] = ['matchmaker', 'promoter'];
 
 const eb = expressionBuilder<Tables, 'events' | 'registrations'>();
 

@@ -4,6 +4,9 @@ export type Language = (typeof languages)[number];
 export const roles = ['fighter', 'gym_manager', 'promoter', 'matchmaker'] as const;
 export type Role = (typeof roles)[number];
 
+/** A promoter needs no matchmaker role for their own board. */
+export const BOARD_ROLES = ['matchmaker', 'promoter'] as const;
+
 export const categories = ['kickboxing', 'muay_thai', 'mma', 'boxing', 'grappling'] as const;
 export type Category = (typeof categories)[number];
 

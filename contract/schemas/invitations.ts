@@ -14,7 +14,7 @@ export interface Team {
 
 export const invitationInput = z.object({ email: emailAddress });
 
-export const membershipParams = idParams.extend({ seatId: id });
+export const membershipParams = idParams.extend({ membershipId: id });
 
 /** One person's place among a gym's managers or a gala's matchmakers. */
 export const membership = z.object({

@@ -1,22 +1,3 @@
-/*
- * POST /orders                       orderInput      → placedOrder
- * GET  /orders/:id                   Order-Secret    → order; its promoter gets promoterOrder
- * GET  /me/orders                    pageQuery       → page of order, newest first
- *
- * For the promoter:
- * GET  /orders                       ordersQuery     → page of orderSummary, newest first
- * POST /orders/:id/payments          paymentInput    → promoterOrder
- * POST /orders/:id/refund            refundInput     → promoterOrder
- * POST /orders/:id/cancel                            → promoterOrder
- * POST /orders/:id/resend            resendInput     → promoterOrder
- * POST /orders/:id/repayments        repaymentInput  → promoterOrder
- * POST /orders/payments              orderSelection  → bulkOutcome
- * POST /orders/cancellations         orderSelection  → bulkOutcome
- * POST /galas/:id/cancel-unpaid                      → bulkOutcome
- * GET  /promoter/owed                owedQuery       → page of owedOrder, oldest first
- * POST /galas/:id/sales              saleInput       → promoterOrder
- * GET  /galas/:id/orders/:number                     → promoterOrder
- */
 import { z } from 'zod';
 
 import { foldCode } from '../rules/folding';

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { optionalLine } from './common';
 
+export const PICTURE_BYTES = 10 * 1024 * 1024;
+
 export const uploadParams = z.object({ name: z.string().regex(/^[0-9a-f-]{36}\.[a-z0-9]{3}$/) });
 
 /** `url` is relative to the server. */

@@ -1,12 +1,3 @@
-import { idParams, pageOf, pageQuery } from '@csm/contract/schemas/common';
-import {
-  idempotencyHeader,
-  order,
-  orderForCaller,
-  orderInput,
-  placedOrder,
-  secretHeader,
-} from '@csm/contract/schemas/orders';
 import type { FastifyRequest } from 'fastify';
 
 import { visibleOrder } from '../../policies/orders';
@@ -15,6 +6,7 @@ import { listOwnOrders, readOrder, readPromoterOrder } from '../../services/orde
 import { digestOf } from '../../support/secrets';
 import { actorOf, languageOf, networkAddressOf } from '../access';
 import type { Routes } from '../api';
+import { route } from '../route';
 import { idempotencyKeyOf } from '../idempotency';
 
 /** A hall shares one Wi-Fi, so this counts per order. A stranger who knows its id cannot use up the buyer's share. */
@@ -27,54 +19,25 @@ const polling = {
 export const buyingRoutes: Routes = (api, ctx) => {
   const placeOrder = createOrderQueue(ctx);
 
-  api.post(
-    '/orders',
-    {
-      config: { access: 'optional' },
-      schema: {
-        summary: 'Order tickets, which holds their seats until the order is paid or expires',
-        headers: idempotencyHeader,
-        body: orderInput,
-        response: { 200: placedOrder },
-      },
-    },
-    (request) =>
-      placeOrder({
-        buyer: request.actor,
-        language: languageOf(request),
-        network: networkAddressOf(request),
-        idempotencyKey: idempotencyKeyOf(request),
-        ...request.body,
-      }),
+  route(api, 'POST /orders', (request) =>
+    placeOrder({
+      buyer: request.actor,
+      language: languageOf(request),
+      network: networkAddressOf(request),
+      idempotencyKey: idempotencyKeyOf(request),
+      ...request.body,
+    }),
   );
 
-  api.get(
-    '/orders/:id',
-    {
-      config: { access: 'optional', rateLimit: polling },
-      schema: {
-        summary: 'An order, with its history, payments and refunds for its promoter',
-        params: idParams,
-        headers: secretHeader,
-        response: { 200: orderForCaller },
-      },
-    },
+  route(
+    api,
+    'GET /orders/:id',
     async ({ actor, params, headers }) => {
       const { order, promoter } = await visibleOrder(ctx, actor, params.id, headers['order-secret']);
       return promoter ? readPromoterOrder(ctx, order, promoter) : readOrder(ctx, order, actor);
     },
+    { rateLimit: polling },
   );
 
-  api.get(
-    '/me/orders',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: 'The account’s orders, and guest orders made with its verified address',
-        querystring: pageQuery,
-        response: { 200: pageOf(order) },
-      },
-    },
-    (request) => listOwnOrders(ctx, actorOf(request), request.query),
-  );
+  route(api, 'GET /me/orders', (request) => listOwnOrders(ctx, actorOf(request), request.query));
 };

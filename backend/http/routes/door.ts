@@ -1,14 +1,5 @@
-import { pageOf, pageQuery } from '@csm/contract/schemas/common';
-import {
-  doorSignIn,
-  orderTicketParams,
-  scanInput,
-  scanOutcome,
-  type DoorSignIn,
-} from '@csm/contract/schemas/door';
-import { eventFacts } from '@csm/contract/schemas/events';
-import { promoterProfile } from '@csm/contract/schemas/promoters';
-import type { FastifyContextConfig } from 'fastify';
+import type { DoorSignIn } from '@csm/contract/schemas/door';
+import type { RateLimitOptions } from '@fastify/rate-limit';
 
 import { doorOwner, mustBeDoorOf } from '../../policies/door';
 import { soldOrders } from '../../policies/orders';
@@ -19,72 +10,45 @@ import { scanTicket } from '../../services/door/scan-ticket';
 import { ensurePromoter } from '../../services/promoters/promoter-profile';
 import { actorOf, networkAddressOf } from '../access';
 import type { Routes } from '../api';
+import { route } from '../route';
 
 /** Counted per scanner code, because all doors and guests of a hall share one network address. */
-const perScannerCode = (aMinute: number): FastifyContextConfig => ({
-  access: 'public',
-  rateLimit: {
-    max: aMinute,
-    hook: 'preHandler',
-    keyGenerator: ({ body }) => (body as DoorSignIn).scannerCode,
-  },
+const perScannerCode = (aMinute: number): RateLimitOptions => ({
+  max: aMinute,
+  hook: 'preHandler',
+  keyGenerator: ({ body }) => (body as DoorSignIn).scannerCode,
 });
 
 export const doorRoutes: Routes = (api, ctx) => {
-  api.post(
-    '/door/galas',
-    {
-      config: perScannerCode(300),
-      schema: {
-        summary: 'The running and coming galas that a scanner code opens',
-        querystring: pageQuery,
-        body: doorSignIn,
-        response: { 200: pageOf(eventFacts) },
-      },
-    },
+  route(
+    api,
+    'POST /door/galas',
     async (request) =>
       listDoorGalas(
         ctx,
         await doorOwner(ctx, request.body.scannerCode, networkAddressOf(request)),
         request.query,
       ),
+    { rateLimit: perScannerCode(300) },
   );
 
-  api.post(
-    '/door/scans',
-    {
-      config: perScannerCode(3000),
-      schema: { summary: 'Scan a ticket at the door', body: scanInput, response: { 200: scanOutcome } },
-    },
+  route(
+    api,
+    'POST /door/scans',
     async (request) => {
       const { scannerCode, eventId } = request.body;
       await mustBeDoorOf(ctx, await doorOwner(ctx, scannerCode, networkAddressOf(request)), eventId);
       return scanTicket(ctx, request.body);
     },
+    { rateLimit: perScannerCode(3000) },
   );
 
-  api.post(
-    '/orders/:id/tickets/:ticketId/admit',
-    {
-      config: { access: ['promoter'] },
-      schema: {
-        summary: 'Let a ticket in without its code',
-        params: orderTicketParams,
-        response: { 200: scanOutcome },
-      },
-    },
-    async (request) => {
-      const [{ id }] = await soldOrders(ctx, actorOf(request), [request.params.id]);
-      return admitTicket(ctx, id, request.params.ticketId);
-    },
-  );
+  route(api, 'POST /orders/:id/tickets/:ticketId/admit', async (request) => {
+    const [{ id }] = await soldOrders(ctx, actorOf(request), [request.params.id]);
+    return admitTicket(ctx, id, request.params.ticketId);
+  });
 
-  api.post(
-    '/promoter/scanner-code',
-    {
-      config: { access: ['promoter'] },
-      schema: { summary: 'Replace the scanner code', response: { 200: promoterProfile } },
-    },
-    async (request) => replaceScannerCode(ctx, (await ensurePromoter(ctx, actorOf(request))).id),
+  route(api, 'POST /promoter/scanner-code', async (request) =>
+    replaceScannerCode(ctx, (await ensurePromoter(ctx, actorOf(request))).id),
   );
 };

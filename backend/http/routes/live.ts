@@ -1,12 +1,10 @@
-import { liveQuery } from '@csm/contract/schemas/boxes';
-import { liveHeaders } from '@csm/contract/schemas/notifications';
-
 import { startLiveInboxes } from '../../notifications/live-inboxes';
 import { ownGala } from '../../policies/galas';
 import { startBoxFeed } from '../../services/boxes/box-feed';
 import { inboxStateOf } from '../../services/notifications/inbox';
 import { actorOf, enforce } from '../access';
 import type { Routes } from '../api';
+import { route } from '../route';
 import { openEventStream } from '../event-stream';
 
 export const liveRoutes: Routes = (api, ctx) => {
@@ -14,27 +12,14 @@ export const liveRoutes: Routes = (api, ctx) => {
   const boxes = startBoxFeed(ctx);
   api.addHook('preClose', async () => void (await Promise.all([inboxes.stop(), boxes.stop()])));
 
-  api.get(
-    '/live',
-    {
-      config: { access: 'account' },
-      exposeHeadRoute: false,
-      schema: {
-        summary:
-          'Server-sent events: `notification`, whose id is its seq, `read` when any device read one, and with `gala` its `boxes`',
-        querystring: liveQuery,
-        headers: liveHeaders,
-      },
-    },
-    async (request, reply) => {
-      const actor = actorOf(request);
-      if (request.query.gala) enforce(request, ['promoter']);
-      const gala = request.query.gala && (await ownGala(ctx, actor, request.query.gala));
-      const { lastSeq } = await inboxStateOf(ctx, actor.id);
-      // A cursor from before a restored backup may lie ahead of the inbox.
-      const cursor = Math.min(request.headers['last-event-id'] ?? lastSeq, lastSeq);
-      const stream = inboxes.listen(actor, cursor, () => openEventStream(reply));
-      if (gala) boxes.watch(gala.id, stream.sendLatest, stream.closed);
-    },
-  );
+  route(api, 'GET /live', async (request, reply) => {
+    const actor = actorOf(request);
+    if (request.query.gala) enforce(request, ['promoter']);
+    const gala = request.query.gala && (await ownGala(ctx, actor, request.query.gala));
+    const { lastSeq } = await inboxStateOf(ctx, actor.id);
+    // A cursor from before a restored backup may lie ahead of the inbox.
+    const cursor = Math.min(request.headers['last-event-id'] ?? lastSeq, lastSeq);
+    const stream = inboxes.listen(actor, cursor, () => openEventStream(reply));
+    if (gala) boxes.watch(gala.id, stream.sendLatest, stream.closed);
+  });
 };

@@ -1,22 +1,4 @@
-import { idParams, pageOf } from '@csm/contract/schemas/common';
-import {
-  bulkOutcome,
-  idempotencyHeader,
-  orderNumberParams,
-  orderSelection,
-  ordersQuery,
-  orderSummary,
-  owedOrder,
-  owedQuery,
-  paymentInput,
-  promoterOrder,
-  refundInput,
-  repaymentInput,
-  resendInput,
-  saleInput,
-  type BulkOutcome,
-  type PromoterOrder,
-} from '@csm/contract/schemas/orders';
+import type { BulkOutcome, PromoterOrder } from '@csm/contract/schemas/orders';
 import type { FastifyRequest } from 'fastify';
 
 import { ownGala } from '../../policies/galas';
@@ -32,12 +14,8 @@ import { listOwed, orderByNumber, searchOrders } from '../../services/orders/sea
 import { sellAtBoxOffice } from '../../services/orders/sell-at-box-office';
 import { actorOf, languageOf } from '../access';
 import type { Routes } from '../api';
+import { route } from '../route';
 import { idempotencyKeyOf } from '../idempotency';
-
-const config = { access: ['promoter'] } as const;
-const oneOrder = { params: idParams, response: { 200: promoterOrder } };
-const repeatable = { ...oneOrder, headers: idempotencyHeader };
-const manyOrders = { body: orderSelection, response: { 200: bulkOutcome } };
 
 const outcomeOf = (refs: OrderRef[], changed: number): BulkOutcome => ({
   changed,
@@ -56,119 +34,52 @@ export const orderRoutes: Routes = (api, ctx) => {
     return show(request, await service(ref));
   }
 
-  api.get(
-    '/orders',
-    {
-      config,
-      schema: {
-        summary: 'Search the promoter’s orders by number, name or address',
-        querystring: ordersQuery,
-        response: { 200: pageOf(orderSummary) },
-      },
-    },
-    (request) => searchOrders(ctx, actorOf(request), request.query),
+  route(api, 'GET /orders', (request) => searchOrders(ctx, actorOf(request), request.query));
+
+  route(api, 'GET /promoter/owed', (request) => listOwed(ctx, actorOf(request), request.query));
+
+  route(api, 'POST /orders/:id/payments', (request) =>
+    change(request, (ref) => payOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
-  api.get(
-    '/promoter/owed',
-    {
-      config,
-      schema: {
-        summary: 'Orders with money to pay back',
-        querystring: owedQuery,
-        response: { 200: pageOf(owedOrder) },
-      },
-    },
-    (request) => listOwed(ctx, actorOf(request), request.query),
+  route(api, 'POST /orders/:id/refund', (request) =>
+    change(request, (ref) => refundOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
-  api.post(
-    '/orders/:id/payments',
-    { config, schema: { summary: 'Record a payment', body: paymentInput, ...repeatable } },
-    (request) => change(request, (ref) => payOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
+  route(api, 'POST /orders/:id/repayments', (request) =>
+    change(request, (ref) => repayOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
-  api.post(
-    '/orders/:id/refund',
-    { config, schema: { summary: 'Refund all or a part', body: refundInput, ...repeatable } },
-    (request) => change(request, (ref) => refundOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
+  route(api, 'POST /orders/:id/cancel', (request) => change(request, (ref) => cancelOrder(ctx, ref)));
+
+  route(api, 'POST /orders/:id/resend', (request) =>
+    change(request, (ref) => resendOrder(ctx, ref, request.body)),
   );
 
-  api.post(
-    '/orders/:id/repayments',
-    { config, schema: { summary: 'Mark what is owed as sent back', body: repaymentInput, ...repeatable } },
-    (request) => change(request, (ref) => repayOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
-  );
+  route(api, 'POST /orders/payments', async (request) => {
+    const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
+    return outcomeOf(refs, await payInFull(ctx, refs, 'transfer'));
+  });
 
-  api.post(
-    '/orders/:id/cancel',
-    { config, schema: { summary: 'Cancel an order and refund the rest', ...oneOrder } },
-    (request) => change(request, (ref) => cancelOrder(ctx, ref)),
-  );
+  route(api, 'POST /orders/cancellations', async (request) => {
+    const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
+    return outcomeOf(refs, await cancelUnpaid(ctx, refs));
+  });
 
-  api.post(
-    '/orders/:id/resend',
-    {
-      config,
-      schema: { summary: 'Mail an order again, also to a corrected address', body: resendInput, ...oneOrder },
-    },
-    (request) => change(request, (ref) => resendOrder(ctx, ref, request.body)),
-  );
+  route(api, 'POST /galas/:id/cancel-unpaid', async (request) => {
+    const { id } = await ownGala(ctx, actorOf(request), request.params.id);
+    const refs = await ordersOfGala(ctx, id, ['pending']);
+    return outcomeOf(refs, await cancelUnpaid(ctx, refs));
+  });
 
-  api.post(
-    '/orders/payments',
-    { config, schema: { summary: 'Mark the chosen pending orders as paid by transfer', ...manyOrders } },
-    async (request) => {
-      const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
-      return outcomeOf(refs, await payInFull(ctx, refs, 'transfer'));
-    },
-  );
+  route(api, 'POST /galas/:id/sales', async (request) => {
+    const { id } = await ownGala(ctx, actorOf(request), request.params.id);
+    const sale = { ...request.body, eventId: id, language: languageOf(request) };
+    return show(request, await sellAtBoxOffice(ctx, sale, idempotencyKeyOf(request)));
+  });
 
-  api.post(
-    '/orders/cancellations',
-    { config, schema: { summary: 'Cancel the chosen pending orders', ...manyOrders } },
-    async (request) => {
-      const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
-      return outcomeOf(refs, await cancelUnpaid(ctx, refs));
-    },
-  );
-
-  api.post(
-    '/galas/:id/cancel-unpaid',
-    {
-      config,
-      schema: {
-        summary: 'Cancel all pending orders of a gala',
-        params: idParams,
-        response: { 200: bulkOutcome },
-      },
-    },
-    async (request) => {
-      const { id } = await ownGala(ctx, actorOf(request), request.params.id);
-      const refs = await ordersOfGala(ctx, id, ['pending']);
-      return outcomeOf(refs, await cancelUnpaid(ctx, refs));
-    },
-  );
-
-  api.post(
-    '/galas/:id/sales',
-    { config, schema: { summary: 'Sell at the box office', body: saleInput, ...repeatable } },
-    async (request) => {
-      const { id } = await ownGala(ctx, actorOf(request), request.params.id);
-      const sale = { ...request.body, eventId: id, language: languageOf(request) };
-      return show(request, await sellAtBoxOffice(ctx, sale, idempotencyKeyOf(request)));
-    },
-  );
-
-  api.get(
-    '/galas/:id/orders/:number',
-    {
-      config,
-      schema: { summary: 'An order by its number or reference', ...oneOrder, params: orderNumberParams },
-    },
-    async (request) => {
-      const { id } = await ownGala(ctx, actorOf(request), request.params.id);
-      return readPromoterOrder(ctx, await orderByNumber(ctx, id, request.params.number), actorOf(request));
-    },
-  );
+  route(api, 'GET /galas/:id/orders/:number', async (request) => {
+    const { id } = await ownGala(ctx, actorOf(request), request.params.id);
+    return readPromoterOrder(ctx, await orderByNumber(ctx, id, request.params.number), actorOf(request));
+  });
 };

@@ -1,29 +1,24 @@
-import { health, type Health } from '@csm/contract/schemas/server';
+import type { Health } from '@csm/contract/schemas/server';
 
 import { sharedRead } from '../../database/shared-read';
 import { readHealth } from '../../services/health';
 import type { Routes } from '../api';
+import { route } from '../route';
 
 export const serverRoutes: Routes = (api, ctx) => {
   const sharedHealth = sharedRead<void, Health>(() => readHealth(ctx));
 
-  api.get(
-    '/health',
-    {
-      // A whole hall asks this from one Wi-Fi to learn whether it is online.
-      config: { access: 'public', rateLimit: false },
-      schema: {
-        summary: 'Whether the server is ready, and how much mail waits',
-        response: { 200: health, 503: health },
-      },
-    },
+  // No rate limit: a whole hall asks this from one Wi-Fi to learn whether it is online.
+  route(
+    api,
+    'GET /health',
     async (_request, reply) => {
       const state = await sharedHealth();
-      return reply.code(state.status === 'ok' ? 200 : 503).send(state);
+      reply.code(state.status === 'ok' ? 200 : 503);
+      return state;
     },
+    { rateLimit: false },
   );
 
-  api.get('/openapi.json', { config: { access: 'public' }, schema: { summary: 'This document' } }, async () =>
-    api.swagger(),
-  );
+  route(api, 'GET /openapi.json', async () => api.swagger());
 };

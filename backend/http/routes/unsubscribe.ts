@@ -1,6 +1,5 @@
 import { links } from '@csm/contract/rules/links';
 import type { Language, Subject } from '@csm/contract/schemas/codes';
-import { unsubscribeParams } from '@csm/contract/schemas/notifications';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { layOutPage } from '../../mail/layout';
@@ -9,9 +8,8 @@ import { Refusal } from '../../support/refusal';
 import { textsIn } from '../../support/texts';
 import { languageOf } from '../access';
 import type { Routes } from '../api';
-import { withFileBodies } from '../files';
+import { route } from '../route';
 
-const PATH = '/unsubscribe/:userId/:subject/:signature';
 const HTML = 'text/html; charset=utf-8';
 
 function page(step: 'ask' | 'done', subject: Subject, language: Language): string {
@@ -41,34 +39,19 @@ function answerDeadLink(error: FastifyError, request: FastifyRequest, reply: Fas
 }
 
 export const unsubscribeRoutes: Routes = (api, ctx) => {
-  const config = { access: 'public' } as const;
-
   // Mail scanners open every link, so this only asks.
-  api.get(
-    PATH,
-    {
-      config,
-      schema: { summary: 'The page that offers to stop a subject’s mail', params: unsubscribeParams },
-      errorHandler: answerDeadLink,
-    },
+  route(
+    api,
+    'GET /unsubscribe/:userId/:subject/:signature',
     async ({ params }, reply) => {
       const language = await checkUnsubscribeLink(ctx, params);
       return reply.type(HTML).send(page('ask', params.subject, language));
     },
+    { errorHandler: answerDeadLink },
   );
 
-  // Providers send a form in either encoding, and it says nothing that the address does not.
-  withFileBodies(api, (forms) =>
-    forms.post(
-      PATH,
-      {
-        config,
-        schema: { summary: 'Stop a subject’s mail in one click (RFC 8058)', params: unsubscribeParams },
-      },
-      async ({ params }, reply) => {
-        const language = await unsubscribe(ctx, params);
-        return reply.type(HTML).send(page('done', params.subject, language));
-      },
-    ),
-  );
+  route(api, 'POST /unsubscribe/:userId/:subject/:signature', async ({ params }, reply) => {
+    const language = await unsubscribe(ctx, params);
+    return reply.type(HTML).send(page('done', params.subject, language));
+  });
 };

@@ -5,7 +5,6 @@ import type { Context } from '../../context';
 import { invalid, tooLarge } from '../../support/refusal';
 import { storeUpload } from './store-upload';
 
-export const PICTURE_BYTES = 10 * 1024 * 1024;
 const MAX_MEGAPIXELS = 50;
 const LONGEST_SIDE = 1600;
 

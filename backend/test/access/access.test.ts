@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 
+import { endpoints } from '@csm/contract/endpoints/all';
 import { roles } from '@csm/contract/schemas/codes';
 import { describe, expect, it } from 'vitest';
 
@@ -66,6 +67,15 @@ it('every route has one row, which states the access that the route has', async 
     Object.entries(rows).map(([route, [access]]) => `${route}: ${access}`),
   );
   expect(stated.sort()).toEqual(served.sort());
+});
+
+it('every endpoint of the contract is served, but for the demo’s', async () => {
+  const { paths } = await ok(server.guest().get('/openapi.json'));
+  const unserved = Object.keys(endpoints).filter((name) => {
+    const [method, path] = name.replace(/:(\w+)/g, '{$1}').split(' ');
+    return !paths[path]?.[method.toLowerCase()];
+  });
+  expect(unserved).toEqual(Object.keys(endpoints).filter((name) => name.includes(' /demo/')));
 });
 
 describe.each(subjects)('%s', (_name, { setUp, rows }) => {

@@ -1,6 +1,6 @@
+import type { Access } from '@csm/contract/endpoints/endpoint';
 import sharp from 'sharp';
 
-import type { Access } from '../../http/access';
 import type { Client } from '../support/client';
 import type { TestServer } from '../support/server';
 

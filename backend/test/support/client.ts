@@ -1,5 +1,9 @@
 import { randomInt } from 'node:crypto';
 
+import { splitName } from '@csm/contract/endpoints/address';
+import { endpoints } from '@csm/contract/endpoints/all';
+import type { EndpointName } from '@csm/contract/endpoints/types';
+
 export interface Answer {
   status: number;
   headers: Headers;
@@ -8,6 +12,13 @@ export interface Answer {
 }
 
 type Headed = Record<string, string>;
+
+const declared = new RegExp(
+  `^(${(Object.keys(endpoints) as EndpointName[])
+    .map(splitName)
+    .map(({ method, pattern }) => `${method} ${pattern.replace(/:\w+/g, '[^/?]+')}`)
+    .join('|')})(\\?|$)`,
+);
 
 /** A caller of the API. Each has a network address of its own, so that one's limits do not touch another's. */
 export class Client {
@@ -20,8 +31,14 @@ export class Client {
     this.headers = { 'x-forwarded-for': `198.18.${randomInt(256)}.${randomInt(256)}`, ...headers };
   }
 
+  /** Only to an endpoint of the contract, so that a mistyped path never passes for a 404. */
+  async send(method: string, path: string, body?: unknown, headers?: Headed): Promise<Answer> {
+    if (!declared.test(`${method} ${path}`)) throw new Error(`${method} ${path} is not an endpoint`);
+    return this.sendUndeclared(method, path, body, headers);
+  }
+
   /** A Buffer is sent as it is, and anything else as JSON. */
-  async send(method: string, path: string, body?: unknown, headers: Headed = {}): Promise<Answer> {
+  async sendUndeclared(method: string, path: string, body?: unknown, headers: Headed = {}): Promise<Answer> {
     const json = body !== undefined && !Buffer.isBuffer(body);
     const response = await fetch(`${this.url}/api${path}`, {
       method,

@@ -18,7 +18,7 @@ export default subject(
   {
     'GET /gyms/{id}/managers': [['gym_manager'], 404, ({ gym }) => ({ by: gym, params: [gym.gymId] })],
     'POST /gyms/{id}/managers': [['gym_manager'], 404, ({ gym }) => ({ by: gym, params: [gym.gymId], body })],
-    'DELETE /gyms/{id}/managers/{seatId}': [
+    'DELETE /gyms/{id}/managers/{membershipId}': [
       ['gym_manager'],
       404,
       ({ gym, seat }) => ({ by: gym, params: [gym.gymId, seat.id] }),
@@ -39,7 +39,7 @@ export default subject(
       404,
       ({ promoter, gala }) => ({ by: promoter, params: [gala.id], body }),
     ],
-    'DELETE /galas/{id}/matchmakers/{seatId}': [
+    'DELETE /galas/{id}/matchmakers/{membershipId}': [
       ['promoter'],
       404,
       async ({ promoter, gala }) => ({

@@ -1,0 +1,33 @@
+import { idParams } from '../schemas/common';
+import { archiveSizes, downloadParams } from '../schemas/downloads';
+import { secretHeader } from '../schemas/orders';
+import type { EndpointTable } from './endpoint';
+
+export const documentEndpoints = {
+  'GET /orders/:id/invoice': {
+    access: 'optional',
+    summary: 'A paid order’s invoice, as a PDF',
+    params: idParams,
+    headers: secretHeader,
+    reply: 'file',
+  },
+  'GET /orders/:id/credit-note': {
+    access: 'optional',
+    summary: 'A credit note for each refund, in one PDF',
+    params: idParams,
+    headers: secretHeader,
+    reply: 'file',
+  },
+  'GET /galas/:id/downloads': {
+    access: ['promoter'],
+    summary: 'How many photos and walk-out songs a gala has to download',
+    params: idParams,
+    reply: archiveSizes,
+  },
+  'GET /galas/:id/downloads/:name': {
+    access: ['promoter'],
+    summary: 'A gala’s list as CSV or PDF, or its photos or songs as ZIP',
+    params: downloadParams,
+    reply: 'file',
+  },
+} as const satisfies EndpointTable;

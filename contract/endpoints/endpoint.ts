@@ -1,0 +1,31 @@
+import type { ZodType } from 'zod';
+
+import type { Role } from '../schemas/codes';
+
+/**
+ * Who may make a call; policies then decide on the record. `public` works the same with a dead token. `optional` is
+ * open to guests but answers 401 to a dead token, so that the app refreshes it and the account is credited.
+ */
+export type Access = 'public' | 'optional' | 'account' | 'operator' | readonly Role[];
+
+/** A reply that is no record: 204, 202 with `{}`, a file, an HTML page, or server-sent events. */
+export type OtherReply = 'none' | 'accepted' | 'file' | 'page' | 'events';
+
+export interface Endpoint {
+  access: Access;
+  summary: string;
+  params?: ZodType;
+  query?: ZodType;
+  headers?: ZodType;
+  body?: ZodType;
+  /** The request body is a file of at most this size, whatever its content type. */
+  uploadBytes?: number;
+  /** Fields that the schema does not name are dropped. */
+  reply: ZodType | OtherReply;
+  /** The statuses that carry `reply`, where 200 is not the only one. */
+  statuses?: readonly number[];
+}
+
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export type EndpointTable = Record<`${Method} /${string}`, Endpoint>;

@@ -1,0 +1,37 @@
+import { idParams, pageOf } from '../schemas/common';
+import { gala, galaInput, galasQuery, galaSummary, galaUpdate } from '../schemas/galas';
+import type { EndpointTable } from './endpoint';
+
+export const galaEndpoints = {
+  'GET /galas': {
+    access: ['promoter'],
+    summary: 'The promoter’s galas with their totals',
+    query: galasQuery,
+    reply: pageOf(galaSummary),
+  },
+  'POST /galas': {
+    access: ['promoter'],
+    summary: 'Create a gala',
+    body: galaInput,
+    reply: gala,
+  },
+  'GET /galas/:id': {
+    access: ['promoter'],
+    summary: 'A gala as its promoter edits it',
+    params: idParams,
+    reply: gala,
+  },
+  'PUT /galas/:id': {
+    access: ['promoter'],
+    summary: 'Save a gala, all or nothing',
+    params: idParams,
+    body: galaUpdate,
+    reply: gala,
+  },
+  'POST /galas/:id/cancel': {
+    access: ['promoter'],
+    summary: 'Cancel a gala with its orders, bouts and registrations',
+    params: idParams,
+    reply: gala,
+  },
+} as const satisfies EndpointTable;

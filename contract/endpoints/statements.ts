@@ -1,0 +1,31 @@
+import { idParams, pageOf, pageQuery } from '../schemas/common';
+import { bankCredit, creditAssignment, importOutcome, STATEMENT_MEGABYTES } from '../schemas/statements';
+import type { EndpointTable } from './endpoint';
+
+export const statementEndpoints = {
+  'POST /promoter/statements': {
+    access: ['promoter'],
+    summary: 'Import a CAMT.053 statement, sent as the request body',
+    uploadBytes: STATEMENT_MEGABYTES * 2 ** 20,
+    reply: importOutcome,
+  },
+  'GET /promoter/credits': {
+    access: ['promoter'],
+    summary: 'Bank credits that wait for review',
+    query: pageQuery,
+    reply: pageOf(bankCredit),
+  },
+  'POST /promoter/credits/:id/assign': {
+    access: ['promoter'],
+    summary: 'Let a credit pay an order',
+    params: idParams,
+    body: creditAssignment,
+    reply: bankCredit,
+  },
+  'POST /promoter/credits/:id/dismiss': {
+    access: ['promoter'],
+    summary: 'Take a credit off the review list',
+    params: idParams,
+    reply: bankCredit,
+  },
+} as const satisfies EndpointTable;
