@@ -1,33 +1,67 @@
 import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', '*.config.ts'];
 
-/** Holds a layer to its direction: its files may not import from the named folders. */
-const layer = (files, folders, ignores = []) => ({
-  files,
-  ignores: [...tests, ...ignores],
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      {
-        patterns: [
-          {
-            regex: `^(\\./|(\\.\\./)+|@/|@csm/)(${folders.join('|')})(/|$)`,
-            message: 'This import runs against the layers in docs/architecture.md.',
-          },
-        ],
-      },
-    ],
-  },
-});
+/**
+ * Each side's layers from top to bottom, as docs/architecture.md explains them. A layer imports only from itself and
+ * from those below it. Folders in one inner list count as one layer.
+ */
+const layers = {
+  backend: [
+    'console',
+    'demo',
+    'http',
+    'jobs',
+    'mail-templates',
+    'services',
+    'notifications',
+    'mail',
+    'documents',
+    'policies',
+    'context.ts',
+    'database',
+    'support',
+  ],
+  frontend: [
+    ['screens', 'navigation', 'components', 'hooks'],
+    'store',
+    'services',
+    'push',
+    ['api', 'session'],
+    ['platform', 'i18n'],
+    'assets',
+  ],
+};
+
+const message = 'This import runs against the layers in eslint.config.js: see docs/architecture.md.';
+
+/** Names what each layer may import, so that a folder which is missing from the list cannot be imported at all. */
+const zonesOf = (side) =>
+  layers[side].map((layer, index) => ({
+    target: [layer].flat().map((name) => `${side}/${name}`),
+    from: side,
+    except: [...layers[side].slice(index).flat(), 'node_modules'],
+    message,
+  }));
+
+const zones = [
+  ...Object.keys(layers).flatMap(zonesOf),
+  { target: ['contract', 'frontend'], from: 'backend', message },
+  { target: ['contract', 'backend'], from: 'frontend', message },
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'frontend/{ios,android}/', 'test-results/']),
   { files: ['frontend/**'], extends: [expo] },
   { files: ['frontend/**'], settings: { 'import/resolver': { typescript: { project: 'frontend' } } } },
-  { ignores: ['frontend/**'], extends: [tseslint.configs.recommended] },
+  {
+    ignores: ['frontend/**'],
+    extends: [tseslint.configs.recommended],
+    settings: { 'import/resolver': { typescript: true } },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,
@@ -43,18 +77,20 @@ export default defineConfig(
     },
   },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
-  layer(['contract/**'], ['backend', 'frontend']),
-  layer(['backend/**'], ['demo', 'frontend'], ['backend/{console,demo}/**']),
-  layer(['backend/{services,policies,notifications,mail,documents,jobs}/**'], ['demo', 'http', 'console']),
-  layer(
-    ['backend/{database,support}/**'],
-    ['demo', 'http', 'console', 'services', 'policies', 'notifications', 'mail'],
-  ),
-  layer(['frontend/{screens,components}/**'], ['services', 'backend']),
-  layer(['frontend/{hooks,store}/**'], ['screens', 'backend']),
-  layer(['frontend/services/**'], ['screens', 'components', 'hooks', 'store', 'backend']),
-  layer(
-    ['frontend/{api,session,platform,push,i18n}/**'],
-    ['screens', 'components', 'hooks', 'services', 'store', 'backend'],
-  ),
+  {
+    files: ['{backend,contract,frontend}/**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: { import: importPlugin },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      // The rule above does not see an import that is written inside a type.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'TSImportType[source.value=/^(\\.|@\\W|@csm)/]',
+          message: 'Use `import type` at the top of the file.',
+        },
+      ],
+    },
+  },
 );

@@ -4,11 +4,12 @@ import type PgBoss from 'pg-boss';
 import type { Context } from '../context';
 import { mailLanes, type MailLane } from '../database/job-queue';
 import { handBack } from '../database/job-table';
+import { templates } from '../mail-templates';
 import { unpackBundle } from '../mail/bundles';
-import { templates, type MailJob, type MailName } from '../mail/all-templates';
+import type { MailJob, MailName } from '../mail/kinds';
 import { layOut } from '../mail/layout';
-import type { MailTemplate, BatchMailTemplate, Writer } from '../mail/template';
 import type { Mailer } from '../mail/smtp';
+import type { MailTemplate, BatchMailTemplate, Renderer } from '../mail/template';
 import { repeat, type Stop } from '../support/repeat';
 
 const BATCH = 100;
@@ -21,12 +22,12 @@ const RUSH = { batch: 10, everyMs: 1000, lingersMs: 1000 };
 
 const AT_ONCE: Record<MailLane, number> = { account: 4, tickets: 8, bulk: 4 };
 
-async function writerFor(
+async function rendererFor(
   ctx: Context,
   name: MailName,
   jobs: PgBoss.Job<MailJob>[],
-): Promise<Writer<unknown>> {
-  const kind = templates[name] as MailTemplate<unknown> | BatchMailTemplate<unknown>;
+): Promise<Renderer<MailName>> {
+  const kind = templates[name] as MailTemplate<MailName> | BatchMailTemplate<MailName>;
   if ('write' in kind) return { write: (data) => kind.write(ctx, data) };
   return kind.read(
     ctx,
@@ -43,22 +44,22 @@ async function sendBatch(
   stopping: () => boolean,
 ): Promise<number> {
   const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false });
-  const writers: Partial<Record<MailName, Promise<Writer<unknown>>>> = {};
+  const renderers: Partial<Record<MailName, Promise<Renderer<MailName>>>> = {};
   const sent: string[] = [];
   const untried: string[] = [];
   const endsAt = ctx.clock.now().getTime() + BATCH_MS;
   const release = async ({ name, data }: MailJob): Promise<void> =>
-    (await writers[name]?.catch(() => undefined))?.release?.(data);
+    (await renderers[name]?.catch(() => undefined))?.release?.(data);
   await pLimit(AT_ONCE[lane]).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
     if (stopping() || ctx.clock.now().getTime() > endsAt) {
       untried.push(id);
       return release(job);
     }
     try {
-      const writer = await (writers[job.name] ??= writerFor(ctx, job.name, jobs));
-      const content = await writer.write(job.data);
+      const renderer = await (renderers[job.name] ??= rendererFor(ctx, job.name, jobs));
+      const content = await renderer.write(job.data);
       if (content && 'putOffSeconds' in content)
-        await ctx.queue.send(lane, job, { startAfter: content.putOffSeconds });
+        await ctx.queue.send(lane, job, { startAfter: content.postponeSeconds });
       else if (content) await send(layOut(content, ctx.settings));
       sent.push(id);
     } catch (err) {

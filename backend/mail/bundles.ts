@@ -1,20 +1,20 @@
 import { inTransaction, type Context } from '../context';
 import { addJobs, MAIL_BUNDLES, through } from '../database/job-queue';
-import type { MailData, MailName } from './all-templates';
+import type { MailData, MailName } from './kinds';
 import { queueMail } from './queue-mail';
 
 const SMALLEST_BUNDLE = 8;
 
 interface Bundle<Name extends MailName> {
   name: Name;
-  items: MailData<Name>[];
+  items: MailData[Name][];
 }
 
 /** As `queueMail`, but many mails are stored as one job, which spares a batch of orders a row for each. */
 export async function bundleMail<Name extends MailName>(
   ctx: Context,
   name: Name,
-  items: MailData<Name>[],
+  items: MailData[Name][],
 ): Promise<void> {
   if (items.length < SMALLEST_BUNDLE) return queueMail(ctx, name, items);
   const data: Bundle<Name> = { name, items };

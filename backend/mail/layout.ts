@@ -59,7 +59,7 @@ export const layOutPage = (page: Heading & { blocks: Block[]; submit?: string })
 
 export type Mail = SendMailOptions & { to: { name: string; address: string }; subject: string; text: string };
 
-/** The letter as text and as HTML in the app's look. */
+/** The mail as text and as HTML in the app's look. */
 export function layOut(content: MailContent, { publicUrl, mailFrom }: Settings): Mail {
   const appName = textsIn(content.language)('codes.appName');
   return {

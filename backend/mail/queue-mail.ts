@@ -1,17 +1,17 @@
 import type { Context } from '../context';
 import { addJobs } from '../database/job-queue';
-import { templates, type MailData, type MailJob, type MailName } from './all-templates';
+import { laneOf, type MailData, type MailJob, type MailName } from './kinds';
 
 /** Queues one mail per item. Inside a transaction, they commit or vanish with the change that caused them. */
 export async function queueMail<Name extends MailName>(
   ctx: Context,
   name: Name,
-  items: MailData<Name>[],
+  items: MailData[Name][],
 ): Promise<void> {
   if (items.length === 0) return;
   await addJobs(
     ctx.queue,
     ctx.db,
-    items.map((data) => ({ name: templates[name].lane, data: { name, data } satisfies MailJob })),
+    items.map((data) => ({ name: laneOf[name], data: { name, data } satisfies MailJob })),
   );
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@csm/contract/schemas/codes';
 
 import type { Context } from '../context';
-import type { MailLane } from '../database/job-queue';
+import type { MailData, MailName } from './kinds';
 
 /** Every string is plain text. The layout escapes it. */
 export type Block =
@@ -22,27 +22,25 @@ export interface MailContent {
 }
 
 /**
- * A letter is written when it leaves, from the ids in its job. So it tells the facts of that moment, a mailed token
+ * A mail is written when it leaves, from the ids in its job. So it tells the facts of that moment, a mailed token
  * never sits in the queue, and `write` can answer null when the mail is no longer wanted.
  */
-export interface MailTemplate<Data> {
-  lane: MailLane;
-  write(ctx: Context, data: Data): Promise<MailContent | null>;
+export interface MailTemplate<Name extends MailName> {
+  write(ctx: Context, data: MailData[Name]): Promise<MailContent | null>;
 }
 
 /** The mail goes back into the queue for so long. */
-interface PutOff {
-  putOffSeconds: number;
+interface Postponed {
+  postponeSeconds: number;
 }
 
-export interface Writer<Data> {
-  write(data: Data): Promise<MailContent | PutOff | null>;
+export interface Renderer<Name extends MailName> {
+  write(data: MailData[Name]): Promise<MailContent | Postponed | null>;
   /** Gives back what was set aside for a mail that did not leave. */
-  release?(data: Data): Promise<void>;
+  release?(data: MailData[Name]): Promise<void>;
 }
 
 /** For mail that leaves by the thousand: `read` loads at once what all jobs of this kind in a batch need. */
-export interface BatchMailTemplate<Data> {
-  lane: MailLane;
-  read(ctx: Context, batch: Data[]): Promise<Writer<Data>>;
+export interface BatchMailTemplate<Name extends MailName> {
+  read(ctx: Context, batch: MailData[Name][]): Promise<Renderer<Name>>;
 }

@@ -4,8 +4,8 @@ import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../context';
 import { announce } from '../database/signals';
+import type { MailData } from '../mail/kinds';
 import { queueMail } from '../mail/queue-mail';
-import type { MailedNotice } from '../mail/templates/notifications';
 import { dueTallies, foldPayments } from './fold-payments';
 
 /** Small enough that the embedded database soon serves a sale again. */
@@ -22,7 +22,7 @@ const inTurn = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>): P
 
 /** Moves a batch from the outbox to inboxes and the mail queue, as the switches now stand. Says if more may wait. */
 async function deliverBatch(tx: Context, userId?: string): Promise<boolean> {
-  const { rows } = await sql<MailedNotice & { push: boolean; email: boolean }>`
+  const { rows } = await sql<MailData['notification'] & { push: boolean; email: boolean }>`
     with taken as (
       delete from outbox where ctid = any (array(
         select ctid from outbox ${userId ? sql`where user_id = ${userId}` : sql``}

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import type { NotificationRow } from '../database/tables/messages';
-import type { Actor } from '../services/accounts/actor';
+import type { Actor } from '../policies/actor';
 import { throttled } from '../support/refusal';
 import { repeat, type Stop } from '../support/repeat';
 import { newReader, type Reader } from './words';

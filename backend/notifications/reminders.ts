@@ -7,9 +7,9 @@ import { sql } from 'kysely';
 import { inTransaction, type Context } from '../context';
 import type { GalaRow } from '../database/tables/galas';
 import type { Message } from '../database/tables/messages';
-import type { Actor } from '../services/accounts/actor';
-import { prefFor } from '../services/notifications/prefs';
+import type { Actor } from '../policies/actor';
 import { notify } from './notify';
+import { prefFor } from './pref-for';
 import { wordsFor } from './words';
 
 const HOURS_AHEAD = 24;

@@ -1,5 +1,5 @@
-import type { Actor } from '../services/accounts/actor';
 import { forbidden } from '../support/refusal';
+import type { Actor } from './actor';
 
 export function mustBeVerified(actor: Actor): void {
   if (!actor.emailVerified) throw forbidden('unverified');

@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import type { Tables } from '../database/tables';
 import type { MatchRow, RegistrationRow } from '../database/tables/board';
 import type { GalaRow } from '../database/tables/galas';
-import type { Actor } from '../services/accounts/actor';
 import { notFound } from '../support/refusal';
+import type { Actor } from './actor';
 
 const eb = expressionBuilder<Tables, 'events' | 'registrations'>();
 

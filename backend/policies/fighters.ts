@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import type { FighterRow } from '../database/tables/fighters';
-import type { Actor } from '../services/accounts/actor';
 import { notFound } from '../support/refusal';
+import type { Actor } from './actor';
 
 export const fighterOf = (ctx: Context, actor: Pick<Actor, 'id'>): Promise<FighterRow | undefined> =>
   ctx.db.selectFrom('fighters').selectAll().where('userId', '=', actor.id).executeTakeFirst();

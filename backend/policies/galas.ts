@@ -1,8 +1,8 @@
 import type { Context } from '../context';
 import type { GalaRow, PromoterRow } from '../database/tables/galas';
-import type { Actor } from '../services/accounts/actor';
 import { notFound, forbidden } from '../support/refusal';
 import { mustBeVerified } from './accounts';
+import type { Actor } from './actor';
 
 export const promoterOf = (ctx: Context, actor: Actor): Promise<PromoterRow | undefined> =>
   ctx.db.selectFrom('promoters').selectAll().where('userId', '=', actor.id).executeTakeFirst();

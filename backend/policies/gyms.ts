@@ -1,6 +1,6 @@
 import type { Context } from '../context';
-import type { Actor } from '../services/accounts/actor';
 import { notFound } from '../support/refusal';
+import type { Actor } from './actor';
 
 export async function managedGymIds(ctx: Context, actor: Pick<Actor, 'id'>): Promise<string[]> {
   const rows = await ctx.db

@@ -2,10 +2,9 @@ import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import type { OrderRow } from '../database/tables/sales';
-import type { Actor } from '../services/accounts/actor';
-import type { OrderRef } from '../services/orders/open-ledger';
 import { notFound } from '../support/refusal';
 import { digestOf } from '../support/secrets';
+import type { Actor } from './actor';
 
 /** A guest order belongs to the account that has proved its address. */
 export const isBuyerOf = (actor: Actor | null, order: OrderRow): boolean =>
@@ -33,12 +32,14 @@ export async function visibleOrder(
   throw notFound();
 }
 
+type SoldOrder = Pick<OrderRow, 'id' | 'eventId'>;
+
 /** Refuses them all if one is not this promoter's. */
 export async function soldOrders(
   { db }: Context,
   actor: Actor,
   orderIds: string[],
-): Promise<[OrderRef, ...OrderRef[]]> {
+): Promise<[SoldOrder, ...SoldOrder[]]> {
   const found = await db
     .selectFrom('orders')
     .select(['id', 'eventId'])

@@ -2,12 +2,10 @@ import type { Account } from '@csm/contract/schemas/accounts';
 
 import type { Context } from '../../context';
 import type { UserRow } from '../../database/tables/accounts';
+import type { Actor } from '../../policies/actor';
 import { digestOf } from '../../support/secrets';
 
-/** The signed-in account behind a request. */
-export interface Actor extends Account {
-  sessionId: string;
-}
+export type { Actor };
 
 export const asAccount = (ctx: Context, user: UserRow): Account => ({
   id: user.id,

@@ -13,9 +13,6 @@ export async function readPrefs(ctx: Context, userId: string): Promise<Notificat
   return subjects.map((subject) => chosen.find((pref) => pref.subject === subject) ?? defaultPref(subject));
 }
 
-export const prefFor = async (ctx: Context, userId: string, subject: Subject): Promise<NotificationPref> =>
-  (await readPrefs(ctx, userId))[subjects.indexOf(subject)] as NotificationPref;
-
 export const savePref = (
   ctx: Context,
   userId: string,

@@ -4,9 +4,9 @@ import type { Switches } from '@csm/contract/schemas/notifications';
 
 import { inTransaction, type Context } from '../../context';
 import { notify } from '../../notifications/notify';
+import { prefFor } from '../../notifications/pref-for';
 import type { Actor } from '../accounts/actor';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { prefFor } from './prefs';
 
 /** Takes the way of a real message of this subject, and answers by which channels it goes. */
 export const sendTest = (ctx: Context, actor: Actor, subject: Subject): Promise<Switches> =>

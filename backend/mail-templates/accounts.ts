@@ -1,14 +1,15 @@
 import { links } from '@csm/contract/rules/links';
 import type { Language } from '@csm/contract/schemas/codes';
 
-import { issueMailedToken } from '../../services/accounts/mailed-tokens';
-import { textsIn } from '../../support/texts';
-import type { MailContent, MailTemplate } from '../template';
+import type { MailContent, MailTemplate } from '../mail/template';
+import { issueMailedToken } from '../services/accounts/mailed-tokens';
+import { textsIn } from '../support/texts';
 
 type LinkMail = 'verify' | 'move' | 'reset';
+type SecurityNotice = 'passwordChanged' | 'emailChanging';
 
 /** Holds no name or other typed text: anyone can have it sent to any address. */
-function letterWithLink(kind: LinkMail, to: string, language: Language, path: string): MailContent {
+function mailWithLink(kind: LinkMail, to: string, language: Language, path: string): MailContent {
   const t = textsIn(language);
   return {
     to,
@@ -22,13 +23,12 @@ function letterWithLink(kind: LinkMail, to: string, language: Language, path: st
   };
 }
 
-const verifyEmail: MailTemplate<{ userId: string; to: string }> = {
-  lane: 'account',
+const verifyEmail: MailTemplate<'verifyEmail'> = {
   async write(ctx, { userId, to }): Promise<MailContent | null> {
     const user = await ctx.db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
     const purpose = user?.pendingEmail === to ? 'move' : 'verify';
     if (!user || (purpose === 'verify' && (user.email !== to || user.emailVerified))) return null;
-    return letterWithLink(
+    return mailWithLink(
       purpose,
       to,
       user.language,
@@ -37,8 +37,7 @@ const verifyEmail: MailTemplate<{ userId: string; to: string }> = {
   },
 };
 
-const resetPassword: MailTemplate<{ to: string }> = {
-  lane: 'account',
+const resetPassword: MailTemplate<'resetPassword'> = {
   async write(ctx, { to }): Promise<MailContent | null> {
     const user = await ctx.db
       .selectFrom('users')
@@ -46,7 +45,7 @@ const resetPassword: MailTemplate<{ to: string }> = {
       .where('email', '=', to)
       .executeTakeFirst();
     if (!user) return null;
-    return letterWithLink(
+    return mailWithLink(
       'reset',
       to,
       user.language,
@@ -55,16 +54,7 @@ const resetPassword: MailTemplate<{ to: string }> = {
   },
 };
 
-/** Addressed when the change is made, so that changing the address next does not divert it. */
-interface Notice {
-  to: string;
-  language: Language;
-}
-
-const securityNotice = <Data extends Notice>(
-  kind: 'passwordChanged' | 'emailChanging',
-): MailTemplate<Data> => ({
-  lane: 'account',
+const securityNotice = (kind: SecurityNotice): MailTemplate<SecurityNotice> => ({
   async write(_ctx, { to, language, ...values }): Promise<MailContent> {
     const t = textsIn(language);
     return {
@@ -80,8 +70,7 @@ const securityNotice = <Data extends Notice>(
   },
 });
 
-const accountDeleted: MailTemplate<Notice> = {
-  lane: 'account',
+const accountDeleted: MailTemplate<'accountDeleted'> = {
   async write(_ctx, { to, language }): Promise<MailContent> {
     const t = textsIn(language);
     return {
@@ -97,6 +86,6 @@ export const accountMails = {
   accountDeleted,
   verifyEmail,
   resetPassword,
-  passwordChanged: securityNotice<Notice>('passwordChanged'),
-  emailChanging: securityNotice<Notice & { newEmail: string }>('emailChanging'),
+  passwordChanged: securityNotice('passwordChanged'),
+  emailChanging: securityNotice('emailChanging'),
 };

@@ -6,17 +6,17 @@ import { formatAtVenue } from '@csm/contract/rules/venue-time';
 import type { Order } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../context';
-import type { MailLane } from '../database/job-queue';
 import type { OrderRow } from '../database/tables/sales';
 import { drawLogo, LOGO_BOX } from '../documents/logo';
+import { laneOf, type MailData, type MailName } from '../mail/kinds';
+import type { Block, MailContent, BatchMailTemplate } from '../mail/template';
 import { ordersById, viewOf } from '../services/orders/read-orders';
 import { undoRateLimitHit, hitRateLimits, type RateLimit } from '../services/rate-limits/rate-limit';
 import { uploadPath } from '../services/uploads/store-upload';
 import { textsIn, type Translate } from '../support/texts';
-import type { Block, MailContent, BatchMailTemplate } from './template';
 
 /** An order with the means to write about it in its buyer's language. */
-export interface Desk {
+export interface OrderView {
   ctx: Context;
   order: Order;
   t: Translate;
@@ -30,17 +30,20 @@ export interface Desk {
   logo(): Promise<Block[]>;
 }
 
-export type Words = Pick<MailContent, 'subject' | 'blocks'> | null;
+export type MailBody = Pick<MailContent, 'subject' | 'blocks'> | null;
+
+type OrderMailName = {
+  [Name in MailName]: MailData[Name] extends { orderId: string } ? Name : never;
+}[MailName];
 
 interface OrderMail<Data> {
-  lane: MailLane;
   /** Whether the mail still applies when it leaves. */
   applies?(order: OrderRow): boolean;
-  words(desk: Desk, data: Data): Words | Promise<Words>;
+  body(view: OrderView, data: Data): MailBody | Promise<MailBody>;
 }
 
 /** Anyone can order for any address. Past this limit a mail waits for the next hour, so no ticket is lost. */
-const allowanceOf = (address: string): RateLimit => ({
+const rateLimitOf = (address: string): RateLimit => ({
   key: `order mail ${address}`,
   limit: 10,
   perSeconds: 3600,
@@ -60,7 +63,12 @@ function logoReader(ctx: Context): LogoReader {
   };
 }
 
-function deskFor(ctx: Context, { id, language, secret }: OrderRow, order: Order, logoOf: LogoReader): Desk {
+function orderView(
+  ctx: Context,
+  { id, language, secret }: OrderRow,
+  order: Order,
+  logoOf: LogoReader,
+): OrderView {
   const t = textsIn(language);
   return {
     ctx,
@@ -75,12 +83,10 @@ function deskFor(ctx: Context, { id, language, secret }: OrderRow, order: Order,
 }
 
 /** A kind of mail to the buyer of an order. The recipient's limit holds in the ticket lane. */
-export const orderMail = <Extra = object>({
-  lane,
-  applies = () => true,
-  words,
-}: OrderMail<Extra>): BatchMailTemplate<Extra & { orderId: string }> => ({
-  lane,
+export const orderMail = <Name extends OrderMailName>(
+  name: Name,
+  { applies = () => true, body }: OrderMail<MailData[Name]>,
+): BatchMailTemplate<Name> => ({
   async read(ctx, batch) {
     const rows = await ordersById(
       ctx,
@@ -95,27 +101,29 @@ export const orderMail = <Extra = object>({
       wanted.map(({ row }) => row),
       null,
     );
-    const isLimited = lane === 'tickets';
+    const isLimited = laneOf[name] === 'tickets';
     const waits = isLimited
       ? await hitRateLimits(
           ctx,
-          wanted.map(({ row }) => allowanceOf(row.buyerEmail)),
+          wanted.map(({ row }) => rateLimitOf(row.buyerEmail)),
         )
       : [];
-    const jobs = new Map(wanted.map(({ data, row }, index) => [data, { row, putOffSeconds: waits[index] }]));
+    const jobs = new Map(
+      wanted.map(({ data, row }, index) => [data, { row, postponeSeconds: waits[index] }]),
+    );
     const logoOf = logoReader(ctx);
 
     return {
       async write(data) {
-        const { row, putOffSeconds } = jobs.get(data) ?? {};
+        const { row, postponeSeconds } = jobs.get(data) ?? {};
         if (!row) return null;
-        if (putOffSeconds) return { putOffSeconds };
-        const written = await words(deskFor(ctx, row, show(row), logoOf), data);
+        if (postponeSeconds) return { postponeSeconds };
+        const written = await body(orderView(ctx, row, show(row), logoOf), data);
         return written && { to: row.buyerEmail, language: row.language, ...written };
       },
       async release(data) {
         const row = jobs.get(data)?.row;
-        if (row && isLimited) await undoRateLimitHit(ctx, allowanceOf(row.buyerEmail));
+        if (row && isLimited) await undoRateLimitHit(ctx, rateLimitOf(row.buyerEmail));
       },
     };
   },

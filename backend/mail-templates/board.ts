@@ -1,12 +1,11 @@
 import { links } from '@csm/contract/rules/links';
 
-import { nameOf } from '../../database/full-name';
-import { textsIn } from '../../support/texts';
-import type { MailContent, MailTemplate } from '../template';
+import { nameOf } from '../database/full-name';
+import type { MailContent, MailTemplate } from '../mail/template';
+import { textsIn } from '../support/texts';
 
 /** Says that a fighter cannot fight, and never why. */
-const fighterBlocked: MailTemplate<{ matchId: string; registrationId: string }> = {
-  lane: 'account',
+const fighterBlocked: MailTemplate<'fighterBlocked'> = {
   async write(ctx, { matchId, registrationId }): Promise<MailContent | null> {
     const found = await ctx.db
       .selectFrom('registrations')

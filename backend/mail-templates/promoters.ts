@@ -1,9 +1,9 @@
 import { links } from '@csm/contract/rules/links';
 import type { Language } from '@csm/contract/schemas/codes';
 
-import type { Context } from '../../context';
-import { textsIn } from '../../support/texts';
-import type { MailContent, MailTemplate } from '../template';
+import type { Context } from '../context';
+import type { MailContent, MailTemplate } from '../mail/template';
+import { textsIn } from '../support/texts';
 
 const promoterWithAccount = (
   ctx: Context,
@@ -18,8 +18,7 @@ const promoterWithAccount = (
     .where('promoters.id', '=', promoterId)
     .executeTakeFirst();
 
-const promoterWaiting: MailTemplate<{ promoterId: string; operator: string }> = {
-  lane: 'bulk',
+const promoterWaiting: MailTemplate<'promoterWaiting'> = {
   async write(ctx, { promoterId, operator }): Promise<MailContent | null> {
     const promoter = await promoterWithAccount(ctx, promoterId);
     if (!promoter || promoter.approvedAt) return null;
@@ -47,8 +46,7 @@ const promoterWaiting: MailTemplate<{ promoterId: string; operator: string }> = 
   },
 };
 
-const promoterApproved: MailTemplate<{ promoterId: string }> = {
-  lane: 'account',
+const promoterApproved: MailTemplate<'promoterApproved'> = {
   async write(ctx, { promoterId }): Promise<MailContent | null> {
     const promoter = await promoterWithAccount(ctx, promoterId);
     if (!promoter) return null;
@@ -65,9 +63,7 @@ const promoterApproved: MailTemplate<{ promoterId: string }> = {
   },
 };
 
-/** Addressed when the change is made, so that changing the address next does not divert it. */
-const ibanChanged: MailTemplate<{ to: string; language: Language; lastDigits: string }> = {
-  lane: 'account',
+const ibanChanged: MailTemplate<'ibanChanged'> = {
   async write(_ctx, { to, language, lastDigits }): Promise<MailContent> {
     const t = textsIn(language);
     return {

@@ -1,23 +1,13 @@
 import { links } from '@csm/contract/rules/links';
-import type { Subject } from '@csm/contract/schemas/codes';
 
-import type { Message } from '../../database/tables/messages';
-import { wordsFor } from '../../notifications/words';
-import { prefFor } from '../../services/notifications/prefs';
-import { unsubscribePath } from '../../services/notifications/unsubscribe';
-import { textsIn } from '../../support/texts';
-import type { MailContent, MailTemplate } from '../template';
-
-export interface MailedNotice {
-  userId: string;
-  subject: Subject;
-  message: Message;
-  link: string;
-}
+import type { MailContent, MailTemplate } from '../mail/template';
+import { prefFor } from '../notifications/pref-for';
+import { wordsFor } from '../notifications/words';
+import { unsubscribePath } from '../services/notifications/unsubscribe';
+import { textsIn } from '../support/texts';
 
 /** The switch, the address and the language are read as the mail leaves. */
-const notification: MailTemplate<MailedNotice> = {
-  lane: 'bulk',
+const notification: MailTemplate<'notification'> = {
   async write(ctx, { userId, subject, message, link }): Promise<MailContent | null> {
     const account = await ctx.db
       .selectFrom('users')

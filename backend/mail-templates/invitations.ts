@@ -1,17 +1,14 @@
 import { isPast } from '@csm/contract/rules/gala-phase';
 import { links } from '@csm/contract/rules/links';
 import { formatAtVenue } from '@csm/contract/rules/venue-time';
-import type { Language } from '@csm/contract/schemas/codes';
-import type { InvitedRole } from '@csm/contract/schemas/invitations';
 
-import { managersWhoWant, type GymMail } from '../../services/invitations/email-prefs';
-import { issueInvitationToken, openInvitation } from '../../services/invitations/read-invitation';
-import { textsIn } from '../../support/texts';
-import type { MailContent, MailTemplate } from '../template';
+import type { MailContent, MailTemplate } from '../mail/template';
+import { managersWhoWant, type GymMail } from '../services/invitations/email-prefs';
+import { issueInvitationToken, openInvitation } from '../services/invitations/read-invitation';
+import { textsIn } from '../support/texts';
 
 /** In the sender's language, unless the address has an account. */
-const invitation: MailTemplate<{ role: InvitedRole; seatId: string; sender: string; language: Language }> = {
-  lane: 'account',
+const invitation: MailTemplate<'invitation'> = {
   async write(ctx, { role, seatId, sender, language: sendersLanguage }): Promise<MailContent | null> {
     const open = await openInvitation(ctx, role, seatId);
     if (!open) return null;
@@ -39,11 +36,7 @@ const invitation: MailTemplate<{ role: InvitedRole; seatId: string; sender: stri
   },
 };
 
-const callToGyms = (
-  mail: GymMail,
-  pathOf: (eventId: string) => string,
-): MailTemplate<{ userId: string; eventId: string }> => ({
-  lane: 'bulk',
+const callToGyms = (mail: GymMail, pathOf: (eventId: string) => string): MailTemplate<GymMail> => ({
   async write(ctx, { userId, eventId }): Promise<MailContent | null> {
     const [reader] = await managersWhoWant(ctx, mail, userId);
     const gala = await ctx.db.selectFrom('events').selectAll().where('id', '=', eventId).executeTakeFirst();

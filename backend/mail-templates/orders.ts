@@ -1,13 +1,13 @@
 import { isOpen } from '@csm/contract/rules/order-money';
 import { friendlyFormatIBAN } from 'ibantools';
 
-import type { Block } from '../template';
-import { orderMail, type Desk, type Words } from '../order-mail';
-import { qrPicture } from '../qr-picture';
+import { qrPicture } from '../mail/qr-picture';
+import type { Block } from '../mail/template';
+import { orderMail, type OrderView, type MailBody } from './order-mail';
 
 const QR_WIDTH = 220;
 
-const galaFacts = ({ order: { event, number, lines }, t, time, money }: Desk): Block => ({
+const galaFacts = ({ order: { event, number, lines }, t, time, money }: OrderView): Block => ({
   facts: [
     [t('mail.orders.when'), time(event.startsAt)],
     [t('mail.orders.where'), `${event.venueName}, ${event.city}`],
@@ -19,14 +19,13 @@ const galaFacts = ({ order: { event, number, lines }, t, time, money }: Desk): B
   ],
 });
 
-const owedBack = ({ t, about, money }: Desk, cents: number): Block[] =>
+const owedBack = ({ t, about, money }: OrderView, cents: number): Block[] =>
   cents > 0 ? [{ text: t('mail.orders.owed', { ...about, amount: money(cents) }) }] : [];
 
-const paymentDue = orderMail({
-  lane: 'tickets',
+const paymentDue = orderMail('paymentDue', {
   applies: (order) => order.status === 'pending',
-  words(desk) {
-    const { order, t, about, money, time, button } = desk;
+  body(view) {
+    const { order, t, about, money, time, button } = view;
     if (!order.payment) return null;
     const { iban, accountHolder, reference, dueAt, epcQr, instantTransfer } = order.payment;
     const intro = order.receivedCents > 0 ? 'mail.orders.due.short' : 'mail.orders.due.text';
@@ -54,26 +53,25 @@ const paymentDue = orderMail({
               },
             ]
           : []),
-        galaFacts(desk),
+        galaFacts(view),
         button,
       ],
     };
   },
 });
 
-const tickets = orderMail({
-  lane: 'tickets',
+const tickets = orderMail('tickets', {
   applies: isOpen,
-  async words(desk) {
-    const { order, t, about, button } = desk;
+  async body(view) {
+    const { order, t, about, button } = view;
     const valid = order.tickets.filter((ticket) => !ticket.void);
     if (valid.length === 0) return null;
     return {
       subject: t('mail.orders.tickets.subject', about),
       blocks: [
         { text: t('mail.orders.tickets.text') },
-        galaFacts(desk),
-        ...(await desk.logo()),
+        galaFacts(view),
+        ...(await view.logo()),
         ...valid.map(({ code, shortCode, typeName }, index) => ({
           picture: qrPicture(code),
           filename: `ticket-${index + 1}.png`,
@@ -87,23 +85,22 @@ const tickets = orderMail({
   },
 });
 
-function endedWords(desk: Desk): Words {
-  const { order, t, about, button } = desk;
+function endedBody(view: OrderView): MailBody {
+  const { order, t, about, button } = view;
   const why = order.failureReason ?? 'cancelled';
   const text = t(order.paidAt ? 'mail.orders.cancelled.paid' : `mail.orders.${why}.text`, about);
   return {
     subject: t(`mail.orders.${why}.subject`, about),
-    blocks: [{ text }, ...owedBack(desk, order.owedCents), button],
+    blocks: [{ text }, ...owedBack(view, order.owedCents), button],
   };
 }
 
-const orderEnded = orderMail({ lane: 'tickets', applies: (order) => !isOpen(order), words: endedWords });
+const orderEnded = orderMail('orderEnded', { applies: (order) => !isOpen(order), body: endedBody });
 
-const orderRefunded = orderMail<{ cents: number }>({
-  lane: 'tickets',
-  words(desk, { cents }) {
-    const { order, t, about, money, button } = desk;
-    if (order.status === 'cancelled') return endedWords(desk);
+const orderRefunded = orderMail('orderRefunded', {
+  body(view, { cents }) {
+    const { order, t, about, money, button } = view;
+    if (order.status === 'cancelled') return endedBody(view);
     const valid = order.tickets.filter((ticket) => !ticket.void);
     return {
       subject: t('mail.orders.refund.subject', about),
@@ -116,10 +113,9 @@ const orderRefunded = orderMail<{ cents: number }>({
   },
 });
 
-const galaCancelled = orderMail({
-  lane: 'bulk',
-  async words(desk) {
-    const { ctx, order, t, about, time, button } = desk;
+const galaCancelled = orderMail('galaCancelled', {
+  async body(view) {
+    const { ctx, order, t, about, time, button } = view;
     const { owed } = await ctx.db
       .selectFrom('orders')
       .select(({ fn }) => fn.sum<number>('owedCents').as('owed'))
@@ -130,7 +126,7 @@ const galaCancelled = orderMail({
       subject: t('mail.orders.galaCancelled.subject', about),
       blocks: [
         { text: t('mail.orders.galaCancelled.text', { ...about, when: time(order.event.startsAt) }) },
-        ...owedBack(desk, owed),
+        ...owedBack(view, owed),
         button,
       ],
     };
@@ -138,9 +134,8 @@ const galaCancelled = orderMail({
 });
 
 /** Dropped if the date has changed again, since a mail for that one follows. */
-const galaMoved = orderMail<{ startsAt: string }>({
-  lane: 'bulk',
-  words({ order: { event }, t, about, time, button }, { startsAt }) {
+const galaMoved = orderMail('galaMoved', {
+  body({ order: { event }, t, about, time, button }, { startsAt }) {
     if (event.startsAt !== startsAt || event.status === 'cancelled') return null;
     return {
       subject: t('mail.orders.galaMoved.subject', about),

@@ -1,0 +1,72 @@
+import type { Language, Subject } from '@csm/contract/schemas/codes';
+import type { InvitedRole } from '@csm/contract/schemas/invitations';
+
+import type { MailLane } from '../database/job-queue';
+import type { Message } from '../database/tables/messages';
+
+/** Addressed when the change is made, so that changing the address next does not divert the mail. */
+interface Addressed {
+  to: string;
+  language: Language;
+}
+
+/**
+ * Every kind of mail by the name under which it is queued, with what its job holds. Jobs outlast an upgrade and are
+ * in backups, so a name or a field changes only with a migration.
+ */
+export interface MailData {
+  verifyEmail: { userId: string; to: string };
+  resetPassword: { to: string };
+  passwordChanged: Addressed;
+  emailChanging: Addressed & { newEmail: string };
+  accountDeleted: Addressed;
+
+  invitation: { role: InvitedRole; seatId: string; sender: string; language: Language };
+  newGala: { userId: string; eventId: string };
+  fightersWanted: { userId: string; eventId: string };
+  fighterBlocked: { matchId: string; registrationId: string };
+  notification: { userId: string; subject: Subject; message: Message; link: string };
+
+  paymentDue: { orderId: string };
+  tickets: { orderId: string };
+  orderEnded: { orderId: string };
+  orderRefunded: { orderId: string; cents: number };
+  galaCancelled: { orderId: string };
+  galaMoved: { orderId: string; startsAt: string };
+
+  promoterWaiting: { promoterId: string; operator: string };
+  promoterApproved: { promoterId: string };
+  ibanChanged: Addressed & { lastDigits: string };
+}
+
+export type MailName = keyof MailData;
+
+export const laneOf: Record<MailName, MailLane> = {
+  verifyEmail: 'account',
+  resetPassword: 'account',
+  passwordChanged: 'account',
+  emailChanging: 'account',
+  accountDeleted: 'account',
+
+  invitation: 'account',
+  newGala: 'bulk',
+  fightersWanted: 'bulk',
+  fighterBlocked: 'account',
+  notification: 'bulk',
+
+  paymentDue: 'tickets',
+  tickets: 'tickets',
+  orderEnded: 'tickets',
+  orderRefunded: 'tickets',
+  galaCancelled: 'bulk',
+  galaMoved: 'bulk',
+
+  promoterWaiting: 'bulk',
+  promoterApproved: 'account',
+  ibanChanged: 'account',
+};
+
+export interface MailJob<Name extends MailName = MailName> {
+  name: Name;
+  data: MailData[Name];
+}
