@@ -60,6 +60,7 @@ export default defineConfig(
   {
     ignores: ['frontend/**'],
     extends: [tseslint.configs.recommended],
+    plugins: { import: importPlugin },
     settings: { 'import/resolver': { typescript: true } },
   },
   {
@@ -80,7 +81,6 @@ export default defineConfig(
   {
     files: ['{backend,contract,frontend}/**/*.{ts,tsx}'],
     ignores: tests,
-    plugins: { import: importPlugin },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
       // The rule above does not see an import that is written inside a type.

@@ -58,7 +58,7 @@ async function sendBatch(
     try {
       const renderer = await (renderers[job.name] ??= rendererFor(ctx, job.name, jobs));
       const content = await renderer.write(job.data);
-      if (content && 'putOffSeconds' in content)
+      if (content && 'postponeSeconds' in content)
         await ctx.queue.send(lane, job, { startAfter: content.postponeSeconds });
       else if (content) await send(layOut(content, ctx.settings));
       sent.push(id);
