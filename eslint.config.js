@@ -26,12 +26,17 @@ const layers = {
     'support',
   ],
   frontend: [
-    ['screens', 'navigation', 'components', 'hooks'],
-    'store',
+    'navigation',
+    'background',
+    'screens',
+    'components',
+    'hooks',
     'services',
+    'routing',
     'push',
-    ['api', 'session'],
-    ['platform', 'i18n'],
+    ['session', 'store', 'api'],
+    'platform',
+    'i18n',
     'assets',
   ],
 };
@@ -87,7 +92,7 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'TSImportType[source.value=/^(\\.|@\\W|@csm)/]',
+          selector: 'TSImportType[source.value=/^(\\.\\.|@\\W|@csm)/]',
           message: 'Use `import type` at the top of the file.',
         },
       ],
