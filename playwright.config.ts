@@ -6,6 +6,7 @@ import { phone } from './e2e/support/viewports';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.test.ts',
+  globalSetup: './backend/test/support/global-setup.ts',
   // Each worker runs servers of its own.
   workers: process.env.E2E_WORKERS === '1' ? 1 : 2,
   forbidOnly: true,

@@ -12,7 +12,7 @@ export function filesOf(path) {
   return names.sort().flatMap((name) => filesOf(join(path, name)));
 }
 
-function hashOf(sources, extra) {
+export function hashOf(sources, extra) {
   const hash = createHash('sha256').update(extra);
   for (const file of sources.flatMap(filesOf)) hash.update(file).update(readFileSync(join(root, file)));
   return hash.digest('hex');

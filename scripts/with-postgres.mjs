@@ -1,4 +1,5 @@
 // Runs a command with TEST_DATABASE_URL set: to the given one, or to a throwaway PostgreSQL server on loopback.
+// With --no-fsync before the command, that server never waits for the disk: right for tests, wrong for benchmarks.
 import { execFileSync, spawnSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -13,8 +14,9 @@ const debianBins = existsSync(DEBIAN)
   : [];
 const env = { ...process.env, PATH: [...debianBins, process.env.PATH, '/usr/sbin'].join(delimiter) };
 
-const runCommand = () =>
-  spawnSync(process.argv[2], process.argv.slice(3), { stdio: 'inherit', env }).status ?? 1;
+const durable = process.argv[2] !== '--no-fsync';
+const [command, ...commandArgs] = process.argv.slice(durable ? 2 : 3);
+const runCommand = () => spawnSync(command, commandArgs, { stdio: 'inherit', env }).status ?? 1;
 
 if (env.TEST_DATABASE_URL) process.exit(runCommand());
 
@@ -28,7 +30,8 @@ const postgres = (program, ...args) =>
 
 const port = await freePort();
 postgres('initdb', '--auth=trust', '--username=postgres', '--encoding=UTF8', '--no-sync');
-postgres('pg_ctl', 'start', '-w', '-l', join(data, 'log'), '-o', `-p ${port} -h 127.0.0.1 -k ${data} -N 200`);
+const options = `-p ${port} -h 127.0.0.1 -k ${data} -N 200 ${durable ? '' : '-F -c full_page_writes=off'}`;
+postgres('pg_ctl', 'start', '-w', '-l', join(data, 'log'), '-o', options);
 // Ctrl-C reaches the command; this process stays to stop the server.
 process.on('SIGINT', () => undefined);
 try {

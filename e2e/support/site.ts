@@ -8,7 +8,7 @@ import { Client, ok } from '../../backend/test/support/client';
 import { OPERATOR, serverEnvironment } from '../../backend/test/support/environment';
 import { spawnServer } from '../../backend/test/support/process';
 import { linkIn, startSmtpSink } from '../../backend/test/support/smtp-sink';
-import { newStorage } from '../../backend/test/support/storage';
+import { storageFor } from '../../backend/test/support/templates';
 
 export type Mode = 'demo' | 'serve';
 export type Site = Awaited<ReturnType<typeof startSite>>;
@@ -29,7 +29,7 @@ export const newAddress = () => `${randomUUID().slice(0, 13)}@example.org`;
 
 /** The built `csm` command on a free port, with a database and a mail server of its own. */
 export async function startSite(mode: Mode) {
-  const [mail, storage] = await Promise.all([startSmtpSink(), newStorage()]);
+  const [mail, storage] = await Promise.all([startSmtpSink(), storageFor(mode)]);
   const env = { ...serverEnvironment(mail), ...storage.env, DEMO_PAY_MS: '1000' };
   let server = await spawnServer(mode, env);
   const guest = () => new Client(server.url);

@@ -1,13 +1,16 @@
-import { existsSync, mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { existsSync } from 'node:fs';
 
 import { buildServer } from '../../../scripts/build-server.mjs';
-import { startPglite } from '../../database/embedded/start-pglite';
+import { QUICK_START } from '../../../scripts/node-flags.mjs';
 import { EMPTY_DATABASE } from './storage';
+import { exclusively } from './templates';
 
 export default async function setUp() {
+  process.env.TEST_NODE_FLAGS = QUICK_START.join(' ');
   await buildServer();
-  if (existsSync(EMPTY_DATABASE)) return;
-  mkdirSync(dirname(EMPTY_DATABASE), { recursive: true });
-  await (await startPglite(EMPTY_DATABASE)).close();
+  await exclusively(EMPTY_DATABASE, async () => {
+    if (existsSync(EMPTY_DATABASE)) return;
+    const { startPglite } = await import('../../database/embedded/start-pglite');
+    await (await startPglite(EMPTY_DATABASE)).close();
+  });
 }

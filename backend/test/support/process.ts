@@ -8,7 +8,11 @@ const CSM = join(process.cwd(), 'dist/csm.js');
 
 /** Runs the built `csm` command with only these settings. */
 export function runCsm(args: string[], env: Record<string, string>, csm = CSM) {
-  const child = spawn(process.execPath, [csm, ...args], { env: { PATH: process.env.PATH, ...env } });
+  // Set by the test runners, and not by the benchmarks.
+  const flags = process.env.TEST_NODE_FLAGS?.split(' ') ?? [];
+  const child = spawn(process.execPath, [...flags, csm, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  });
   const printed = { output: '' };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (printed.output += chunk));
   const exited = once(child, 'close').then(([code]) => ({

@@ -9,7 +9,7 @@ import { Client, ok } from './client';
 import { serverEnvironment } from './environment';
 import { eventually } from './eventually';
 import { startSmtpSink, type SmtpSink } from './smtp-sink';
-import { newStorage } from './storage';
+import { storageFor } from './templates';
 
 /** Runs on from wherever it is put. */
 class MovableClock {
@@ -24,7 +24,7 @@ export class TestServer {
   readonly clock = new MovableClock();
   mail!: SmtpSink;
   env!: Record<string, string>;
-  private storage!: Awaited<ReturnType<typeof newStorage>>;
+  private storage!: Awaited<ReturnType<typeof storageFor>>;
   private running!: RunningServer;
 
   constructor(
@@ -41,7 +41,7 @@ export class TestServer {
   }
 
   async open() {
-    [this.mail, this.storage] = await Promise.all([startSmtpSink(), newStorage()]);
+    [this.mail, this.storage] = await Promise.all([startSmtpSink(), storageFor(this.mode)]);
     this.env = { ...serverEnvironment(this.mail), ...this.storage.env, ...this.extraEnv };
     await this.start();
     return this;

@@ -9,29 +9,45 @@ import pg from 'pg';
 /** With this set, the tests run on that PostgreSQL server, each in a database of its own. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-/** A new embedded database, copied to spare each test file the seconds that making one takes. */
-export const EMPTY_DATABASE = join(process.cwd(), 'node_modules/.cache/csm/empty-database');
+export const CACHE = join(process.cwd(), 'node_modules/.cache/csm');
 
-async function administer(statement: string) {
+/** A new embedded database, copied to spare each test file the seconds that making one takes. */
+export const EMPTY_DATABASE = join(CACHE, 'empty-database');
+
+export async function administer(statement: string) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
-export async function newStorage({ embedded = !postgresUrl } = {}) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'csm-'));
-  const name = `csm_${randomUUID().replaceAll('-', '')}`;
+interface StorageOptions {
+  embedded?: boolean;
+  /** Where the data folder is made. */
+  within?: string;
+  /** The data folder to copy and, on PostgreSQL, the database. Without it, the storage has no tables. */
+  template?: { folder: string; database: string };
+}
+
+export async function newStorage({
+  embedded = !postgresUrl,
+  within = tmpdir(),
+  template,
+}: StorageOptions = {}) {
+  const dataDir = await mkdtemp(join(within, 'csm-'));
+  const database = `csm_${randomUUID().replaceAll('-', '')}`;
   const env: Record<string, string> = { DATA_DIR: dataDir };
+  if (template) await cp(template.folder, dataDir, { recursive: true });
   if (!embedded) {
-    await administer(`create database ${name}`);
-    env.DATABASE_URL = Object.assign(new URL(postgresUrl!), { pathname: name }).href;
-  } else if (existsSync(EMPTY_DATABASE)) {
+    await administer(`create database ${database} template ${template?.database ?? 'default'}`);
+    env.DATABASE_URL = Object.assign(new URL(postgresUrl!), { pathname: database }).href;
+  } else if (!template && existsSync(EMPTY_DATABASE)) {
     await cp(EMPTY_DATABASE, join(dataDir, 'database'), { recursive: true });
   }
   return {
     env,
+    database,
     async remove() {
-      if (!embedded) await administer(`drop database ${name} with (force)`);
+      if (!embedded) await administer(`drop database ${database} with (force)`);
       await rm(dataDir, { recursive: true, force: true });
     },
   };

@@ -1,0 +1,2 @@
+/** A test's embedded database lives too briefly to earn back what optimising its WebAssembly costs. */
+export const QUICK_START = ['--no-wasm-dynamic-tiering', '--no-wasm-tier-up'];
