@@ -27,6 +27,25 @@ describe('wrong passwords', () => {
     await ok(logIn(server, clumsy!.email, PASSWORD, wifi));
   });
 
+  it('a flood from one address fills the hashing queue, and still others log in and sign up', async () => {
+    const [hall, flooder] = [server.guest(), server.guest()];
+    const { email } = await signUp(server, {}, hall);
+    const floods = [
+      (stranger: string) => logIn(server, stranger, 'wrong', flooder),
+      (stranger: string) => flooder.post('/auth/signup', { email: stranger, password: 'password1234' }),
+    ];
+    for (const attempt of floods) {
+      const answers = Array.from({ length: 290 }, () => refusal(attempt(newAddress())));
+      const full = answers.map(
+        async (answer) => (await answer) === '429 too_many_requests' || Promise.reject(),
+      );
+      // A machine that answers as fast as the flood arrives never has a full queue.
+      await Promise.any(full).catch(() => undefined);
+      await Promise.all([ok(logIn(server, email, PASSWORD, hall)), signUp(server)]);
+      await Promise.all(answers);
+    }
+  });
+
   it('the wait starts at 30 s and doubles up to 15 minutes, and a right password ends it', async () => {
     const { email } = await signUp(server);
     const from = server.guest();

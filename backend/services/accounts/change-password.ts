@@ -41,10 +41,10 @@ export async function changePassword(
   { password, newPassword }: PasswordChange,
 ): Promise<void> {
   await confirmPassword(ctx, actor, password);
-  await mustBeHardToGuess(newPassword, actor, 'newPassword');
+  await mustBeHardToGuess(newPassword, actor, { source: actor.id, field: 'newPassword' });
   // Each change mails a notice.
   await enforceRateLimit(ctx, { key: `password changes ${actor.id}`, limit: 10, perSeconds: 86_400 });
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashPassword(newPassword, actor.id);
   await inTransaction(ctx, async (tx) =>
     replacePassword(tx, await lockOwnAccount(tx, actor), passwordHash, actor.sessionId),
   );

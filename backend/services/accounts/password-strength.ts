@@ -47,12 +47,13 @@ const personalWordsOf = (email: string, name: string): string[] =>
     })
     .filter(Boolean);
 
+/** `source` is the network address or the account that asks. */
 export async function mustBeHardToGuess(
   password: string,
   { email, displayName = '' }: { email: string; displayName?: string },
-  field = 'password',
+  { source = '', field = 'password' }: { source?: string; field?: string } = {},
 ): Promise<void> {
-  const { score, warning } = await inTurn(() =>
+  const { score, warning } = await inTurn([source, email], () =>
     estimate({ password, personalWords: personalWordsOf(email, displayName) }),
   );
   if (score < LOWEST_SCORE) throw invalid(adviceFor[warning ?? ''] ?? 'password_common', { field });

@@ -14,7 +14,9 @@ const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 /** A wave of logins must leave a core, and threads of Node's pool, for everyone who is buying tickets. */
 const inTurn = boundedQueue({ atOnce: availableParallelism() > 2 ? 2 : 1, waiting: 200 });
 
-export const hashPassword = (password: string): Promise<string> => inTurn(() => hash(password, COST));
+/** `source` is the network address or the account that asks. Without one, the work is the server's own. */
+export const hashPassword = (password: string, source = ''): Promise<string> =>
+  inTurn([source], () => hash(password, COST));
 
 /**
  * A throttled check, which takes as long without a stored hash as with one. If the password fits, answers what `admit`
@@ -27,7 +29,7 @@ export const ifPasswordFits = <Result>(
 ): Promise<Result | undefined> =>
   // The writes are inside the turn too. Right passwords that wait in line together then do not use up the free
   // guesses, and no line of logins forms at the embedded database's one connection.
-  inTurn(async () => {
+  inTurn([guess.source, guess.familiar ? 'familiar' : 'unfamiliar', guess.email], async () => {
     await countGuess(ctx, guess);
     const fits = stored ? await verify(stored, password) : await hash(password, COST).then(() => false);
     if (!fits) return undefined;

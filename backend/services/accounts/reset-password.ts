@@ -29,8 +29,8 @@ export async function resetPassword(
   caller: Caller,
 ): Promise<SignedIn> {
   const owner = await readMailedToken(ctx, token, ['reset']);
-  await mustBeHardToGuess(password, owner);
-  const passwordHash = await hashPassword(password);
+  await mustBeHardToGuess(password, owner, { source: caller.network });
+  const passwordHash = await hashPassword(password, caller.network);
 
   return inTransaction(ctx, async (tx) => {
     const before = await lockAccount(tx, owner.id);

@@ -19,10 +19,10 @@ export async function signUp(
   { email, password, displayName, language, role }: SignUpInput & { language: Language },
   caller: Caller,
 ): Promise<SignedIn> {
-  await mustBeHardToGuess(password, { email, displayName });
+  await mustBeHardToGuess(password, { email, displayName }, { source: caller.network });
   // A whole gym may share the address. A taken e-mail address counts too, which limits asking who has an account.
   await enforceRateLimit(ctx, { key: `sign-ups ${caller.network}`, limit: 60, perSeconds: 3600 });
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashPassword(password, caller.network);
 
   return inTransaction(ctx, async (tx) => {
     const user = await tx.db
