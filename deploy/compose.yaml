@@ -35,12 +35,19 @@ services:
     image: nginx:stable
     restart: unless-stopped
     ports: ['80:80', '443:443']
+    networks: [border, default]
     volumes:
       - ./nginx.conf:/etc/nginx/nginx.conf:ro
       - ./tls:/etc/csm/tls:ro
     depends_on:
       api-1: { condition: service_healthy, restart: true }
       api-2: { condition: service_healthy, restart: true }
+
+networks:
+  # Without an IPv6 address of its own, nginx gets every IPv6 visitor from Docker's proxy, under the gateway's address,
+  # and they all share one rate limit. Needs Docker Engine 27 or later.
+  border:
+    enable_ipv6: true
 
 volumes:
   database:

@@ -30,6 +30,8 @@ async function startNginx(upstreams: string[]) {
   const settings = (await readFile('deploy/nginx.conf', 'utf8'))
     .replace(/api-(\d):3000/g, (_name, number) => new URL(upstreams[number - 1]).host)
     .replace('worker_processes auto', 'worker_processes 1')
+    .replace('listen [::]:80;', '')
+    .replace('listen [::]:443 ssl http2;', '')
     .replace('listen 80;', `listen 127.0.0.1:${redirecting};`)
     .replace('listen 443', `listen 127.0.0.1:${plain}; listen 127.0.0.1:${secure}`)
     .replace(/\/etc\/csm\/tls|\/var\/log\/nginx/g, folder);
