@@ -17,7 +17,7 @@ import type { StorageSettings } from '../../support/settings';
 import { StartupError } from '../../support/startup-error';
 import { uploadsFolder } from '../uploads/store-upload';
 import { manifest, type Manifest } from './manifest';
-import { withScratchFolder } from './scratch-folder';
+import { withScratchFolder } from '../../support/scratch-folder';
 
 async function unpack(file: string, folder: string): Promise<Manifest> {
   try {

@@ -17,7 +17,7 @@ import { StartupError } from '../../support/startup-error';
 import { inUse } from '../uploads/discard-uploads';
 import { uploadsFolder } from '../uploads/store-upload';
 import type { Manifest } from './manifest';
-import { withScratchFolder } from './scratch-folder';
+import { withScratchFolder } from '../../support/scratch-folder';
 
 /** Hard links cost no space, and keep a file that is deleted while the archive is being written. */
 async function gatherUploads(tx: Database, from: string, to: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { StorageSettings } from '../../support/settings';
+import type { StorageSettings } from './settings';
 
 const PREFIX = 'scratch-';
 const ABANDONED_MS = 86_400_000;
