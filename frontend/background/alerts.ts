@@ -55,8 +55,7 @@ async function alertOf(accountId: string, messages: PushMessage[]): Promise<void
   const bySystem = AppState.currentState !== 'active' && (await readPermission()) === 'granted';
   if (!message || !isSignedIn(accountId)) return;
   const { subject, title, body } = message;
-  const showToast = (): void =>
-    toast({ subject, title, message: body, onPress: () => openMessage(message) });
+  const showToast = (): void => toast({ subject, title, message: body, onPress: () => openMessage(message) });
   // Chrome on Android grants the permission and then refuses a page's own notification.
   if (bySystem) await systemAlerts.show(message).catch(showToast);
   else showToast();

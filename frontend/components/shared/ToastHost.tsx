@@ -32,7 +32,9 @@ export function ToastHost(): ReactNode {
 
   const look = shown?.subject && subjectLooks[shown.subject];
   const tone = look?.tone ?? shown?.tone ?? 'accent';
-  const notice = shown && <Notice title={shown.title} message={shown.message} icon={look?.icon} tone={tone} />;
+  const notice = shown && (
+    <Notice title={shown.title} message={shown.message} icon={look?.icon} tone={tone} />
+  );
   const open = (): void => {
     dismiss();
     shown?.onPress?.();
