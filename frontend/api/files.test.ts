@@ -29,6 +29,9 @@ const answerDownload = (status: number, content: string) =>
     return { status } as never;
   });
 
+const downloadInvoice = () =>
+  download('GET /orders/:id/invoice', { params: { id: '1' }, fileName: 'invoice.pdf' });
+
 beforeEach(async () => {
   jest.clearAllMocks();
   await signIn();
@@ -38,7 +41,10 @@ test('a download with an expired token is refreshed, and shared under a safe nam
   server.on('POST /auth/refresh', { accessToken: 'access-2', refreshToken: 'refresh-2' });
   answerDownload(401, JSON.stringify({ code: 'not_signed_in', message: 'Sign in.' }));
   answerDownload(200, 'name;gym');
-  await download('/galas/1/downloads/fighters.csv', 'Night 1/2 [final].csv');
+  await download('GET /galas/:id/downloads/:name', {
+    params: { id: '1', name: 'fighters.csv' },
+    fileName: 'Night 1/2 [final].csv',
+  });
   expect(downloadAsync).toHaveBeenLastCalledWith(
     expect.stringMatching(/\/api\/galas\/1\/downloads\/fighters.csv$/),
     expect.any(String),
@@ -53,7 +59,7 @@ test('a download with an expired token is refreshed, and shared under a safe nam
 
 test("a refused download gives the server's reason, and shares nothing", async () => {
   answerDownload(409, JSON.stringify({ code: 'unpaid', message: 'Not paid yet.' }));
-  await expect(download('/orders/1/invoice', 'invoice.pdf')).rejects.toMatchObject({
+  await expect(downloadInvoice()).rejects.toMatchObject({
     message: 'Not paid yet.',
   });
   expect(shareAsync).not.toHaveBeenCalled();
@@ -61,13 +67,16 @@ test("a refused download gives the server's reason, and shares nothing", async (
 
 test('a download that breaks off means offline', async () => {
   jest.mocked(downloadAsync).mockRejectedValueOnce(new Error('connection lost'));
-  await expect(download('/orders/1/invoice', 'invoice.pdf')).rejects.toMatchObject({ kind: 'offline' });
+  await expect(downloadInvoice()).rejects.toMatchObject({ kind: 'offline' });
 });
 
 test("an upload's body is the file itself", async () => {
   mockDisk.set('file:///song.mp3', 'walk-out');
-  server.on('POST /song', {});
-  await upload('/song', { uri: 'file:///song.mp3', type: 'audio/mpeg' });
+  server.on('POST /registrations/1/song', {});
+  await upload('POST /registrations/:id/song', {
+    params: { id: '1' },
+    file: { uri: 'file:///song.mp3', type: 'audio/mpeg' },
+  });
   expect(server.calls[0].headers['Content-Type']).toBe('audio/mpeg');
   expect(server.calls[0].body.byteLength).toBe(8);
 });

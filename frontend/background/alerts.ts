@@ -1,5 +1,4 @@
 import { links } from '@csm/contract/rules/links';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -14,14 +13,11 @@ import type { PushMessage } from '@/push/push-channel';
 import { fetchMissed, readInboxState } from '@/push/server-channel';
 import { systemAlerts } from '@/push/system-alerts';
 import { queryClient } from '@/api/query-cache';
-import { readComingReminders } from '@/services/notifications';
 import { useAccount, useSession } from '@/store/session';
 
 import { openMessage, refreshInbox, useUnread } from '@/hooks/inbox';
 import { usePermission } from '@/hooks/notification-permission';
-import { remindersKey } from '@/hooks/notification-prefs';
-
-const remindersFreshMs = 15 * 60_000;
+import { readComingReminders, useComingReminders } from '@/hooks/reminders';
 
 const isSignedIn = (accountId: string): boolean => useSession.getState().account?.id === accountId;
 
@@ -100,13 +96,7 @@ function useClosedAppUpkeep(): void {
   const permission = usePermission();
   const allowed = closedApp !== undefined && account !== null && permission === 'granted';
   const accountId = account?.id;
-  const { data: reminders } = useQuery({
-    queryKey: [...remindersKey, accountId, account?.language],
-    queryFn: readComingReminders,
-    enabled: allowed,
-    refetchInterval: remindersFreshMs,
-    meta: { stored: false },
-  });
+  const reminders = useComingReminders(allowed);
   useEffect(() => {
     if (allowed) void closedApp?.startWaking();
   }, [allowed, accountId]);

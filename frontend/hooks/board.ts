@@ -11,7 +11,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
-import { listBoards, listFightersWanted, mailFightersWanted, readBoard } from '@/services/board';
+import { call } from '@/api/client';
 
 import { type Paged, usePaged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
@@ -25,20 +25,27 @@ export const changesBoard = { invalidates: [boardKey] };
 const BOARD_POLL_MS = 15_000;
 
 export const useBoards = (when: GalasQuery['when']): Paged<BoardSummary> =>
-  usePaged([...boardKey, 'list', when], (cursor) => listBoards(when, cursor));
+  usePaged([...boardKey, 'list', when], (cursor) => call('GET /boards', { query: { when, cursor } }), {
+    meta: { stored: true },
+  });
 
 export const useBoard = (eventId: string): UseQueryResult<Board> =>
   useQuery({
     queryKey: [...boardKey, eventId],
-    queryFn: () => readBoard(eventId),
+    queryFn: () => call('GET /galas/:id/board', { params: { id: eventId } }),
+    meta: { stored: true },
     refetchInterval: useIsFocused() && BOARD_POLL_MS,
   });
 
 export const useMailFightersWanted = (): Write<string, WantedMailReceipt> =>
-  useWrite(mailFightersWanted, {
+  useWrite((id) => call('POST /galas/:id/fighters-wanted', { params: { id } }), {
     ...changesBoard,
     onSuccess: ({ recipients }) => toast(i18n.t('board.mail.sent', { count: recipients })),
   });
 
 export const useFightersWanted = (filters: WantedFilters): Paged<WantedFighter> =>
-  usePaged([...boardKey, 'wanted', filters], (cursor) => listFightersWanted(filters, cursor));
+  usePaged(
+    [...boardKey, 'wanted', filters],
+    (cursor) => call('GET /fighters-wanted', { query: { ...filters, cursor } }),
+    { meta: { stored: true } },
+  );

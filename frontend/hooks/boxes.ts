@@ -7,7 +7,7 @@ import { useEffect } from 'react';
 import { isWithheld } from '@/api/api-error';
 import { watchGala } from '@/api/live-feed';
 import { queryClient } from '@/api/query-cache';
-import { changeBox, readBoxes } from '@/services/boxes';
+import { call } from '@/api/client';
 
 import { galasKey } from './galas';
 import { useLiveStatus } from '@/api/use-live-status';
@@ -28,17 +28,18 @@ const newest = (arrived: BoxesSnapshot): BoxesSnapshot =>
 const show = (arrived: BoxesSnapshot): void =>
   void queryClient.setQueryData(boxesKey(arrived.eventId), newest(arrived));
 
-/** A gala's figures: from the live stream while the screen is in front, and polled whenever that stream is not live. */
+/** A gala's figures: from the live stream while the screen is focused, and polled whenever that stream is not live. */
 export function useBoxes(eventId: string): { query: UseQueryResult<BoxesSnapshot>; status: FeedStatus } {
-  const inFront = useIsFocused();
+  const focused = useIsFocused();
   const stream = useLiveStatus();
   const query = useQuery({
     queryKey: boxesKey(eventId),
-    queryFn: () => readBoxes(eventId).then(newest),
+    queryFn: () => call('GET /galas/:id/boxes', { params: { id: eventId } }).then(newest),
+    meta: { stored: true },
     refetchInterval: ({ state }) =>
-      inFront && !isWithheld(state.error) && (stream === 'live' && !state.error ? CHECK_MS : POLL_MS),
+      focused && !isWithheld(state.error) && (stream === 'live' && !state.error ? CHECK_MS : POLL_MS),
   });
-  const watching = inFront && !isWithheld(query.error);
+  const watching = focused && !isWithheld(query.error);
   useEffect(() => (watching ? watchGala(eventId, show) : undefined), [eventId, watching]);
   // Figures from the device's copy are not live, whatever the stream says.
   const unconfirmed = query.error !== null || !query.isFetchedAfterMount;
@@ -46,7 +47,10 @@ export function useBoxes(eventId: string): { query: UseQueryResult<BoxesSnapshot
 }
 
 export const useChangeBox = (eventId: string, ticketTypeId: string): Write<BoxChange, BoxesSnapshot> =>
-  useWrite((change) => changeBox(eventId, ticketTypeId, change), {
-    invalidates: [galasKey],
-    onSuccess: show,
-  });
+  useWrite(
+    (body) => call('PATCH /galas/:id/boxes/:ticketTypeId', { params: { id: eventId, ticketTypeId }, body }),
+    {
+      invalidates: [galasKey],
+      onSuccess: show,
+    },
+  );

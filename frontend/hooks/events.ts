@@ -2,14 +2,22 @@ import type { Category } from '@csm/contract/schemas/codes';
 import type { EventDetail, EventSummary } from '@csm/contract/schemas/events';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { listEvents, readEvent } from '@/services/events';
+import { call } from '@/api/client';
 
 import { type Paged, usePaged } from './shared/use-paged';
 
 export const eventsKey = ['events'] as const;
 
 export const useEvents = (category?: Category): Paged<EventSummary> =>
-  usePaged([...eventsKey, 'list', category ?? 'all'], (cursor) => listEvents(category, cursor));
+  usePaged(
+    [...eventsKey, 'list', category ?? 'all'],
+    (cursor) => call('GET /events', { query: { category, cursor } }),
+    { meta: { stored: true } },
+  );
 
 export const useEvent = (eventId: string): UseQueryResult<EventDetail> =>
-  useQuery({ queryKey: [...eventsKey, eventId], queryFn: () => readEvent(eventId) });
+  useQuery({
+    queryKey: [...eventsKey, eventId],
+    queryFn: () => call('GET /events/:id', { params: { id: eventId } }),
+    meta: { stored: true },
+  });

@@ -3,15 +3,7 @@ import type { FightRecord, RecordInput } from '@csm/contract/schemas/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-cache';
-import {
-  deleteRecord,
-  readFighter,
-  readPassport,
-  readRecords,
-  saveFighter,
-  saveRecord,
-  uploadPhoto,
-} from '@/services/fighter';
+import { call } from '@/api/client';
 
 import { gymsKey } from './gyms';
 import { usePictureUpload } from './pictures';
@@ -23,23 +15,37 @@ const profileKey = [...fighterKey, 'profile'];
 const recordsKey = [...fighterKey, 'records'];
 
 export const useFighter = (): UseQueryResult<FighterProfile | null> =>
-  useQuery({ queryKey: profileKey, queryFn: readFighter });
+  useQuery({ queryKey: profileKey, queryFn: () => call('GET /fighter'), meta: { stored: true } });
 
 export const useSaveFighter = (): Write<FighterInput, FighterProfile> =>
-  useWrite(saveFighter, {
+  useWrite((body) => call('PUT /fighter', { body }), {
     invalidates: [fighterKey, gymsKey],
     onSuccess: (profile) => queryClient.setQueryData(profileKey, profile),
   });
 
-export const usePhotoUpload = (): ReturnType<typeof usePictureUpload> => usePictureUpload(uploadPhoto);
+export const usePhotoUpload = (): ReturnType<typeof usePictureUpload> =>
+  usePictureUpload('POST /fighter/photos');
 
 export const usePassport = (): UseQueryResult<PassportStatus> =>
-  useQuery({ queryKey: [...fighterKey, 'passport'], queryFn: readPassport });
+  useQuery({
+    queryKey: [...fighterKey, 'passport'],
+    queryFn: () => call('GET /fighter/passport'),
+    meta: { stored: true },
+  });
 
-export const useRecords = (): Paged<FightRecord> => usePaged(recordsKey, readRecords);
+export const useRecords = (): Paged<FightRecord> =>
+  usePaged(recordsKey, (cursor) => call('GET /fighter/records', { query: { cursor } }), {
+    meta: { stored: true },
+  });
 
 export const useSaveRecord = (id?: string): Write<RecordInput, FightRecord> =>
-  useWrite((input) => saveRecord(input, id), { invalidates: [recordsKey] });
+  useWrite(
+    (body) =>
+      id
+        ? call('PUT /fighter/records/:id', { params: { id }, body })
+        : call('POST /fighter/records', { body }),
+    { invalidates: [recordsKey] },
+  );
 
 export const useDeleteRecord = (): Write<string, FightRecord> =>
-  useWrite(deleteRecord, { invalidates: [recordsKey] });
+  useWrite((id) => call('DELETE /fighter/records/:id', { params: { id } }), { invalidates: [recordsKey] });

@@ -2,7 +2,7 @@ import type { Gala, GalaInput, GalasQuery, GalaSummary } from '@csm/contract/sch
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { ApiError } from '@/api/api-error';
-import { cancelGala, createGala, readGala, readGalas, updateGala } from '@/services/galas';
+import { call } from '@/api/client';
 
 import { eventsKey } from './events';
 import { usePaged, type Paged } from './shared/use-paged';
@@ -11,12 +11,15 @@ import { useWrite, type Write } from './shared/use-write';
 export const galasKey = ['galas'] as const;
 
 export const useGalas = (when?: GalasQuery['when'], { polled = false } = {}): Paged<GalaSummary> =>
-  usePaged([...galasKey, 'list', when], (cursor) => readGalas(when, cursor), {
+  usePaged([...galasKey, 'list', when], (cursor) => call('GET /galas', { query: { when, cursor } }), {
+    meta: { stored: true },
     refetchInterval: polled ? 5000 : undefined,
   });
 
+const readGala = (id: string): Promise<Gala> => call('GET /galas/:id', { params: { id } });
+
 export const useGala = (eventId: string): UseQueryResult<Gala> =>
-  useQuery({ queryKey: [...galasKey, eventId], queryFn: () => readGala(eventId) });
+  useQuery({ queryKey: [...galasKey, eventId], queryFn: () => readGala(eventId), meta: { stored: true } });
 
 const invalidates = [galasKey, eventsKey];
 
@@ -29,7 +32,9 @@ interface Edit {
 /** When someone else saved first, it resolves with their version and nothing is saved. */
 async function saveGala({ input, base }: Edit): Promise<{ theirs?: Gala }> {
   try {
-    await (base ? updateGala(base.id, { ...input, version: base.version }) : createGala(input));
+    await (base
+      ? call('PUT /galas/:id', { params: { id: base.id }, body: { ...input, version: base.version } })
+      : call('POST /galas', { body: input }));
     return {};
   } catch (error) {
     if (!base || !(error instanceof ApiError) || error.code !== 'saved_meanwhile') throw error;
@@ -39,4 +44,5 @@ async function saveGala({ input, base }: Edit): Promise<{ theirs?: Gala }> {
 
 export const useSaveGala = (): Write<Edit, { theirs?: Gala }> => useWrite(saveGala, { invalidates });
 
-export const useCancelGala = (): Write<string, Gala> => useWrite(cancelGala, { invalidates });
+export const useCancelGala = (): Write<string, Gala> =>
+  useWrite((id) => call('POST /galas/:id/cancel', { params: { id } }), { invalidates });

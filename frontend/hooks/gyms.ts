@@ -2,7 +2,7 @@ import type { Gym, GymInput, GymListing } from '@csm/contract/schemas/gyms';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-cache';
-import { createGym, editGym, readGym, readMyGyms, searchGyms } from '@/services/gyms';
+import { call } from '@/api/client';
 import { useChosenGym } from '@/store/current-gym';
 
 import { usePaged, type Paged } from './shared/use-paged';
@@ -11,7 +11,12 @@ import { useWrite, type Write } from './shared/use-write';
 export const gymsKey = ['gyms'] as const;
 const mineKey = [...gymsKey, 'mine'];
 
-export const useMyGyms = (): UseQueryResult<Gym[]> => useQuery({ queryKey: mineKey, queryFn: readMyGyms });
+export const useMyGyms = (): UseQueryResult<Gym[]> =>
+  useQuery({
+    queryKey: mineKey,
+    queryFn: async () => (await call('GET /me/gyms', { query: { limit: 200 } })).items,
+    meta: { stored: true },
+  });
 
 export function useCurrentGym(linkedId?: string): Gym | undefined {
   const gyms = useMyGyms().data;
@@ -20,16 +25,20 @@ export function useCurrentGym(linkedId?: string): Gym | undefined {
 }
 
 export const useGym = (id: string): UseQueryResult<Gym> =>
-  useQuery({ queryKey: [...gymsKey, 'one', id], queryFn: () => readGym(id) });
+  useQuery({
+    queryKey: [...gymsKey, 'one', id],
+    queryFn: () => call('GET /gyms/:id', { params: { id } }),
+    meta: { stored: true },
+  });
 
 export const useGymSearch = (q: string): Paged<GymListing> =>
-  usePaged([...gymsKey, 'search', q], (cursor) => searchGyms(q, cursor), {
+  usePaged([...gymsKey, 'search', q], (cursor) => call('GET /gyms', { query: { q, cursor, limit: 20 } }), {
     keepPrevious: true,
     meta: { stored: false },
   });
 
 export const useCreateGym = (): Write<GymInput, Gym> =>
-  useWrite(createGym, {
+  useWrite((body) => call('POST /gyms', { body }), {
     invalidates: [gymsKey],
     onSuccess(gym) {
       queryClient.setQueryData<Gym[]>(mineKey, (gyms = []) => [...gyms, gym]);
@@ -38,4 +47,4 @@ export const useCreateGym = (): Write<GymInput, Gym> =>
   });
 
 export const useEditGym = (id: string): Write<GymInput, Gym> =>
-  useWrite((input) => editGym(id, input), { invalidates: [gymsKey] });
+  useWrite((body) => call('PUT /gyms/:id', { params: { id }, body }), { invalidates: [gymsKey] });

@@ -1,11 +1,10 @@
-import type { InboxPage, Notification } from '@csm/contract/schemas/notifications';
+import type { InboxPage, InboxState, Notification } from '@csm/contract/schemas/notifications';
 import { useQuery } from '@tanstack/react-query';
 
-import { readInboxState } from '@/push/server-channel';
 import type { Tap } from '@/push/system-alerts';
 import { queryClient } from '@/api/query-cache';
 import { openLink } from '@/routing/actions';
-import { markAllRead, markRead, readInbox } from '@/services/notifications';
+import { call } from '@/api/client';
 import { useAccount, useSession } from '@/store/session';
 
 import { usePaged, type Paged } from './shared/use-paged';
@@ -17,22 +16,31 @@ export const refreshInbox = (): Promise<void> => queryClient.invalidateQueries({
 
 /** The server words the messages in the account's language, so that is part of the key. */
 export function useInbox(): Paged<Notification, InboxPage> {
-  return usePaged([...inboxKey, 'list', useAccount()?.language], readInbox);
+  return usePaged(
+    [...inboxKey, 'list', useAccount()?.language],
+    (cursor) => call('GET /notifications', { query: { cursor } }),
+    { meta: { stored: true } },
+  );
 }
 
 export function useUnread(): number | undefined {
   const signedIn = useAccount() !== null;
   const { data } = useQuery({
     queryKey: [...inboxKey, 'unread'],
-    queryFn: readInboxState,
+    queryFn: () => call('GET /notifications/unread'),
+    meta: { stored: true },
     enabled: signedIn,
   });
   return signedIn ? data?.unread : undefined;
 }
 
+const markRead = (seq: number): Promise<InboxState> =>
+  call('POST /notifications/:seq/read', { params: { seq } });
+
 export const useMarkRead = (): Write<number> => useWrite(markRead, { invalidates: [inboxKey] });
 
-export const useMarkAllRead = (): Write<number> => useWrite(markAllRead, { invalidates: [inboxKey] });
+export const useMarkAllRead = (): Write<number> =>
+  useWrite((upTo) => call('POST /notifications/read', { body: { upTo } }), { invalidates: [inboxKey] });
 
 /** The screen opens at once, also offline. A message that could not be marked stays unread. */
 export function openMessage({ link, seq }: Tap): void {

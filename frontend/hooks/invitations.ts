@@ -3,7 +3,7 @@ import type { Invitation, ManagerEmailPrefs, Membership, Team } from '@csm/contr
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-cache';
-import * as invitations from '@/services/invitations';
+import { call } from '@/api/client';
 
 import { boardKey } from './board';
 import { gymsKey } from './gyms';
@@ -11,38 +11,54 @@ import { rememberAccount } from './session';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
+const teamPaths = { gym_manager: '/gyms/:id/managers', matchmaker: '/galas/:id/matchmakers' } as const;
+
 const membershipsKey = ['seats'] as const;
 const prefsKey = (gymId: string): string[] => ['manager-mail', gymId];
 
-export const useMemberships = (team: Team): Paged<Membership> =>
-  usePaged([...membershipsKey, team.placeId], (cursor) => invitations.listMemberships(team, cursor));
+export const useMemberships = ({ role, placeId: id }: Team): Paged<Membership> =>
+  usePaged(
+    [...membershipsKey, id],
+    (cursor) => call(`GET ${teamPaths[role]}`, { params: { id }, query: { cursor } }),
+    { meta: { stored: true } },
+  );
 
-export const useInvite = (team: Team): Write<string, Membership> =>
-  useWrite((email) => invitations.invite(team, email), {
+export const useInvite = ({ role, placeId: id }: Team): Write<string, Membership> =>
+  useWrite((email) => call(`POST ${teamPaths[role]}`, { params: { id }, body: { email } }), {
     invalidates: [membershipsKey],
     done: 'account.team.sent',
   });
 
-// A manager can give up their own seat, and with it the gym.
-export const useRevokeMembership = (team: Team): Write<string, Membership> =>
-  useWrite((seatId) => invitations.revokeMembership(team, seatId), {
-    invalidates: [membershipsKey, gymsKey],
-  });
+// A manager can give up their own membership, and with it the gym.
+export const useRevokeMembership = ({ role, placeId: id }: Team): Write<string, Membership> =>
+  useWrite(
+    (membershipId) => call(`DELETE ${teamPaths[role]}/:membershipId`, { params: { id, membershipId } }),
+    {
+      invalidates: [membershipsKey, gymsKey],
+    },
+  );
 
 export const useInvitation = (token: string): UseQueryResult<Invitation> =>
   useQuery({
     queryKey: ['invitation', token],
-    queryFn: () => invitations.previewInvitation(token),
+    queryFn: () => call('POST /invitations/preview', { body: { token } }),
     meta: { stored: false },
   });
 
 export const useAcceptInvitation = (): Write<string, Account> =>
-  useWrite(invitations.acceptInvitation, { onSuccess: rememberAccount, invalidates: [gymsKey, boardKey] });
+  useWrite((token) => call('POST /invitations/accept', { body: { token } }), {
+    onSuccess: rememberAccount,
+    invalidates: [gymsKey, boardKey],
+  });
 
 export const useEmailPrefs = (gymId: string): UseQueryResult<ManagerEmailPrefs> =>
-  useQuery({ queryKey: prefsKey(gymId), queryFn: () => invitations.readEmailPrefs(gymId) });
+  useQuery({
+    queryKey: prefsKey(gymId),
+    queryFn: () => call('GET /gyms/:id/email-prefs', { params: { id: gymId } }),
+    meta: { stored: true },
+  });
 
 export const useSaveEmailPrefs = (gymId: string): Write<ManagerEmailPrefs, ManagerEmailPrefs> =>
-  useWrite((prefs) => invitations.saveEmailPrefs(gymId, prefs), {
+  useWrite((body) => call('PUT /gyms/:id/email-prefs', { params: { id: gymId }, body }), {
     onSuccess: (saved) => queryClient.setQueryData(prefsKey(gymId), saved),
   });

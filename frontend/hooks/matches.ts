@@ -1,39 +1,51 @@
 import type { Match, MatchTerms } from '@csm/contract/schemas/matches';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import {
-  cancelMatch,
-  confirmMatch,
-  editMatch,
-  listGymMatches,
-  listOwnMatches,
-  proposeMatch,
-  readMatch,
-} from '@/services/matches';
+import { call } from '@/api/client';
 
 import { boardKey, changesBoard } from './board';
 import { type Paged, usePaged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
-const key = [...boardKey, 'matches'];
+const matchesKey = [...boardKey, 'matches'];
 
-export const useOwnMatches = (): Paged<Match> => usePaged([...key, 'own'], listOwnMatches);
+export const useOwnMatches = (): Paged<Match> =>
+  usePaged([...matchesKey, 'own'], (cursor) => call('GET /fighter/matches', { query: { cursor } }), {
+    meta: { stored: true },
+  });
 
 export const useGymMatches = (gymId: string): Paged<Match> =>
-  usePaged([...key, 'gym', gymId], (cursor) => listGymMatches(gymId, cursor));
+  usePaged(
+    [...matchesKey, 'gym', gymId],
+    (cursor) => call('GET /gyms/:id/matches', { params: { id: gymId }, query: { cursor } }),
+    { meta: { stored: true } },
+  );
 
 export const useMatch = (id: string): UseQueryResult<Match> =>
-  useQuery({ queryKey: [...key, id], queryFn: () => readMatch(id) });
+  useQuery({
+    queryKey: [...matchesKey, id],
+    queryFn: () => call('GET /matches/:id', { params: { id } }),
+    meta: { stored: true },
+  });
 
 /** Without `matchId` it proposes a new bout. */
 export const useSaveMatch = (eventId: string, matchId?: string): Write<MatchTerms, Match> =>
   useWrite(
-    (terms) => (matchId ? editMatch(matchId, terms) : proposeMatch({ ...terms, eventId })),
+    (terms) =>
+      matchId
+        ? call('PUT /matches/:id', { params: { id: matchId }, body: terms })
+        : call('POST /matches', { body: { ...terms, eventId } }),
     changesBoard,
   );
 
 export const useConfirmMatch = (): Write<string, Match> =>
-  useWrite(confirmMatch, { ...changesBoard, done: 'board.confirm.done' });
+  useWrite((id) => call('POST /matches/:id/confirm', { params: { id } }), {
+    ...changesBoard,
+    done: 'board.confirm.done',
+  });
 
 export const useCancelMatch = (): Write<string, Match> =>
-  useWrite(cancelMatch, { ...changesBoard, done: 'board.cancel.done' });
+  useWrite((id) => call('POST /matches/:id/cancel', { params: { id } }), {
+    ...changesBoard,
+    done: 'board.cancel.done',
+  });

@@ -4,17 +4,21 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 
 import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
-import { pushChannel } from '@/push/chosen-channel';
+import { localChannel, pushChannel } from '@/push/chosen-channel';
 import { queryClient } from '@/api/query-cache';
-import { readPrefs, sendTest } from '@/services/notifications';
+import { call } from '@/api/client';
 
+import { remindersKey } from './reminders';
 import { useWrite, type Write } from './shared/use-write';
 
 const prefsKey = ['notification-prefs'] as const;
-export const remindersKey = ['reminders'] as const;
 
 export const usePrefs = (): UseQueryResult<NotificationPref[]> =>
-  useQuery({ queryKey: prefsKey, queryFn: readPrefs });
+  useQuery({
+    queryKey: prefsKey,
+    queryFn: async () => localChannel?.prefs() ?? (await call('GET /me/notification-prefs')).items,
+    meta: { stored: true },
+  });
 
 const showPref = (pref: NotificationPref): void =>
   void queryClient.setQueryData<NotificationPref[]>(prefsKey, (prefs) =>
@@ -45,7 +49,7 @@ export function useSetPref(): (before: NotificationPref, change: Partial<Switche
 }
 
 export const useSendTest = (): Write<Subject, Switches> =>
-  useWrite(sendTest, {
+  useWrite((subject) => call('POST /me/notification-prefs/:subject/test', { params: { subject } }), {
     // A pushed test is its own confirmation.
     onSuccess: ({ push, email }) =>
       push ||

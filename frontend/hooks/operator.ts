@@ -12,7 +12,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PickedFile } from '@/platform/pick-file';
 import { queryClient } from '@/api/query-cache';
-import * as calls from '@/services/operator';
+import { ApiError } from '@/api/api-error';
+import { call } from '@/api/client';
+import { upload } from '@/api/files';
 
 import { fighterKey } from './fighter';
 import { gymsKey } from './gyms';
@@ -28,43 +30,72 @@ const meta = { stored: false };
 // The operator may hold any of the roles too.
 const invalidates = [operatorKey, fighterKey, gymsKey, promoterKey];
 
-const useChange = <Input, Reply>(send: (input: Input) => Promise<Reply>): Write<Input, Reply> =>
+const useOperatorWrite = <Input, Reply>(send: (input: Input) => Promise<Reply>): Write<Input, Reply> =>
   useWrite(send, { invalidates, done: 'common.saved' });
 
 export const useWaitingPromoters = (): Paged<PromoterForReview> =>
-  usePaged([...operatorKey, 'promoters'], calls.readWaitingPromoters, { meta });
+  usePaged(
+    [...operatorKey, 'promoters'],
+    (cursor) => call('GET /operator/promoters', { query: { cursor } }),
+    { meta },
+  );
 
-export const useApprovePromoter = (): Write<string, PromoterForReview> => useChange(calls.approvePromoter);
+export const useApprovePromoter = (): Write<string, PromoterForReview> =>
+  useOperatorWrite((id) => call('POST /operator/promoters/:id/approve', { params: { id } }));
 
 export const useAllGyms = (q: string): Paged<Gym> =>
-  usePaged([...operatorKey, 'gyms', q], (cursor) => calls.readAllGyms(q, cursor), {
-    meta,
-    keepPrevious: true,
-  });
+  usePaged(
+    [...operatorKey, 'gyms', q],
+    (cursor) => call('GET /operator/gyms', { query: { q, cursor, limit: 20 } }),
+    {
+      meta,
+      keepPrevious: true,
+    },
+  );
 
 export const useCertifyGym = (id: string): Write<string | null, Gym> =>
-  useChange((lastDay) => calls.certifyGym(id, lastDay));
+  useOperatorWrite((certifiedUntil) =>
+    call('PUT /operator/gyms/:id/certification', { params: { id }, body: { certifiedUntil } }),
+  );
 
 export const useRegistryStatus = (): UseQueryResult<RegistryStatus> =>
-  useQuery({ queryKey: [...operatorKey, 'registry'], queryFn: calls.readRegistryStatus, meta });
+  useQuery({ queryKey: [...operatorKey, 'registry'], queryFn: () => call('GET /operator/registry'), meta });
 
 export const useImportRegistry = (kind: RegistryKind): Write<PickedFile, RegistryImport> =>
-  useWrite((file) => calls.importRegistry(kind, file), { invalidates });
+  useWrite(
+    ({ uri }) =>
+      upload('POST /operator/registry/:kind', { params: { kind }, file: { uri, type: 'text/csv' } }),
+    { invalidates },
+  );
 
+function nullIfNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.status === 404) return null;
+  throw error;
+}
+
+/** Null for a number that the registry does not know. */
 export const useRegistryEntry = (licenceNumber: string): UseQueryResult<RegistryEntry | null> =>
   useQuery({
     queryKey: [...operatorKey, 'passport', licenceNumber],
-    queryFn: () => calls.readEntry(licenceNumber),
+    queryFn: () =>
+      call('GET /operator/passports/:licenceNumber', { params: { licenceNumber } }).catch(nullIfNotFound),
     meta,
   });
 
-export const useSavePassport = (): Write<PassportInput, RegistryEntry> => useChange(calls.savePassport);
+export const useSavePassport = (): Write<PassportInput, RegistryEntry> =>
+  useOperatorWrite((body) => call('POST /operator/passports', { body }));
 
-export const useSaveBan = (): Write<BanInput, RegistryEntry> => useChange(calls.saveBan);
+export const useSaveBan = (): Write<BanInput, RegistryEntry> =>
+  useOperatorWrite((body) => call('POST /operator/bans', { body }));
 
 export const useLiftBan = (licenceNumber: string): Write<string, RegistryEntry> =>
-  useChange((from) => calls.liftBan(licenceNumber, from));
+  useOperatorWrite((from) =>
+    call('DELETE /operator/passports/:licenceNumber/bans/:from', { params: { licenceNumber, from } }),
+  );
 
-export const useUndoClaim = (): Write<string, RegistryEntry> => useChange(calls.undoClaim);
+export const useUndoClaim = (): Write<string, RegistryEntry> =>
+  useOperatorWrite((licenceNumber) =>
+    call('DELETE /operator/passports/:licenceNumber/claim', { params: { licenceNumber } }),
+  );
 
 export const refetchOperator = (): Promise<void> => queryClient.invalidateQueries({ queryKey: operatorKey });

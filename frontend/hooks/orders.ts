@@ -1,5 +1,6 @@
 import type {
   BulkOutcome,
+  OrdersQuery,
   OrderSummary,
   OwedOrder,
   PaymentInput,
@@ -9,47 +10,60 @@ import type {
   ResendInput,
   SaleInput,
 } from '@csm/contract/schemas/orders';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { toast } from '@/store/toast';
 import { i18n, type AppText } from '@/i18n/i18n';
 import { queryClient } from '@/api/query-cache';
-import * as sales from '@/services/sales';
+import { call } from '@/api/client';
 
 import { galasKey } from './galas';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
+/** Devices have stored their copies under this word. */
 const ordersKey = ['sales'];
 const orderKey = (orderId: string) => [...ordersKey, 'order', orderId];
 
 /** What is out of date once money or seats have moved. */
 export const ordersAndGalasKeys = [ordersKey, galasKey];
 
-export const useOrders = (filter: sales.OrderFilter): Paged<OrderSummary> =>
-  usePaged([...ordersKey, 'list', filter], (cursor) => sales.readOrders(filter, cursor), {
-    keepPrevious: true,
-    meta: { stored: !filter.q },
-  });
+export const useOrders = (filter: Pick<OrdersQuery, 'q' | 'eventId' | 'status'>): Paged<OrderSummary> =>
+  usePaged(
+    [...ordersKey, 'list', filter],
+    (cursor) => call('GET /orders', { query: { ...filter, cursor } }),
+    {
+      keepPrevious: true,
+      meta: { stored: !filter.q },
+    },
+  );
 
 export const useOwed = (eventId?: string): Paged<OwedOrder> =>
-  usePaged([...ordersKey, 'owed', eventId], (cursor) => sales.readOwed(eventId, cursor));
+  usePaged(
+    [...ordersKey, 'owed', eventId],
+    (cursor) => call('GET /promoter/owed', { query: { eventId, cursor } }),
+    { meta: { stored: true } },
+  );
+
+const orderQuery = (id: string) =>
+  queryOptions({
+    queryKey: orderKey(id),
+    // The gala's promoter gets the fuller form of this reply.
+    queryFn: () => call('GET /orders/:id', { params: { id } }) as Promise<PromoterOrder>,
+    meta: { stored: true },
+  });
 
 export const usePromoterOrder = (orderId: string): UseQueryResult<PromoterOrder> =>
-  useQuery({ queryKey: orderKey(orderId), queryFn: () => sales.readOrder(orderId) });
+  useQuery(orderQuery(orderId));
 
 export const rereadOrder = (orderId: string): Promise<PromoterOrder> =>
-  queryClient.fetchQuery({
-    queryKey: orderKey(orderId),
-    queryFn: () => sales.readOrder(orderId),
-    networkMode: 'always',
-  });
+  queryClient.fetchQuery({ ...orderQuery(orderId), networkMode: 'always' });
 
 /** Never from an earlier look: the cashier takes money on the strength of it. */
 export const useOrderByNumber = (eventId: string, number: string): UseQueryResult<PromoterOrder> =>
   useQuery({
     queryKey: [...ordersKey, 'number', eventId, number],
-    queryFn: () => sales.findOrder(eventId, number),
+    queryFn: () => call('GET /galas/:id/orders/:number', { params: { id: eventId, number } }),
     gcTime: 0,
     meta: { stored: false },
   });
@@ -67,43 +81,59 @@ const useOrderWrite = <Input = void>(
 /** A call whose answer was lost counts once. If the screen already showed it, the promoter may have meant another. */
 const useMoneyWrite = <Input>(
   orderId: string,
-  send: (orderId: string, input: Input) => Promise<PromoterOrder>,
+  send: (input: Input) => Promise<PromoterOrder>,
   done: AppText,
 ): Write<Input, PromoterOrder> =>
   useOrderWrite(async (input: Input) => {
     const shown = queryClient.getQueryData<PromoterOrder>(orderKey(orderId));
-    const order = await send(orderId, input);
+    const order = await send(input);
     const repeated = order.history.length === shown?.history.length;
     toast(repeated ? { tone: 'warning', message: i18n.t('orders.repeated') } : i18n.t(done));
     return order;
   });
 
 export const useSell = (eventId: string): Write<SaleInput, PromoterOrder> =>
-  useOrderWrite((sale) => sales.sell(eventId, sale));
+  useOrderWrite((body) => call('POST /galas/:id/sales', { params: { id: eventId }, body, once: true }));
 
 export const useRecordPayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
-  useMoneyWrite(orderId, sales.recordPayment, 'orders.pay.done');
+  useMoneyWrite(
+    orderId,
+    (body) => call('POST /orders/:id/payments', { params: { id: orderId }, body, once: true }),
+    'orders.pay.done',
+  );
 
 /** At the box office, where the tickets that appear say that it worked. */
 export const useTakePayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
-  useOrderWrite((payment) => sales.recordPayment(orderId, payment));
+  useOrderWrite((body) => call('POST /orders/:id/payments', { params: { id: orderId }, body, once: true }));
 
 export const useRefund = (orderId: string): Write<RefundInput, PromoterOrder> =>
-  useMoneyWrite(orderId, sales.refund, 'orders.refund.done');
+  useMoneyWrite(
+    orderId,
+    (body) => call('POST /orders/:id/refund', { params: { id: orderId }, body, once: true }),
+    'orders.refund.done',
+  );
 
 export const useResend = (orderId: string): Write<ResendInput, PromoterOrder> =>
-  useOrderWrite((input) => sales.resend(orderId, input), 'orders.resend.done');
+  useOrderWrite(
+    (body) => call('POST /orders/:id/resend', { params: { id: orderId }, body }),
+    'orders.resend.done',
+  );
 
 export const useCancelOrder = (orderId: string): Write<void, PromoterOrder> =>
-  useOrderWrite(() => sales.cancelOrder(orderId), 'orders.cancel.done');
+  useOrderWrite(() => call('POST /orders/:id/cancel', { params: { id: orderId } }), 'orders.cancel.done');
 
 export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOrder> =>
-  useMoneyWrite(orderId, sales.markRepaid, 'orders.owed.done');
+  useMoneyWrite(
+    orderId,
+    (body) => call('POST /orders/:id/repayments', { params: { id: orderId }, body, once: true }),
+    'orders.owed.done',
+  );
 
 export const useAdmit = (orderId: string): Write<string[]> =>
   useWrite(
     async (ticketIds) => {
-      for (const ticketId of ticketIds) await sales.admitTicket(orderId, ticketId);
+      for (const ticketId of ticketIds)
+        await call('POST /orders/:id/tickets/:ticketId/admit', { params: { id: orderId, ticketId } });
     },
     { invalidates: ordersAndGalasKeys },
   );
@@ -121,6 +151,11 @@ const useBulkWrite = <Input>(send: (input: Input) => Promise<BulkOutcome>): Writ
     },
   });
 
-export const useMarkAllPaid = (): Write<string[], BulkOutcome> => useBulkWrite(sales.markAllPaid);
-export const useCancelAll = (): Write<string[], BulkOutcome> => useBulkWrite(sales.cancelAll);
-export const useCancelUnpaid = (): Write<string, BulkOutcome> => useBulkWrite(sales.cancelUnpaid);
+export const useMarkAllPaid = (): Write<string[], BulkOutcome> =>
+  useBulkWrite((orderIds) => call('POST /orders/payments', { body: { orderIds } }));
+
+export const useCancelAll = (): Write<string[], BulkOutcome> =>
+  useBulkWrite((orderIds) => call('POST /orders/cancellations', { body: { orderIds } }));
+
+export const useCancelUnpaid = (): Write<string, BulkOutcome> =>
+  useBulkWrite((id) => call('POST /galas/:id/cancel-unpaid', { params: { id } }));

@@ -11,32 +11,35 @@ import { toast } from '@/store/toast';
 import { ApiError } from '@/api/api-error';
 import { i18n } from '@/i18n/i18n';
 import { pickFile } from '@/platform/pick-file';
-import {
-  actOnRegistration,
-  downloadSong,
-  editRegistration,
-  enterFighter,
-  listEntries,
-  listOwnRegistrations,
-  readRegistration,
-  type RegistrationAction,
-  removeSong,
-  uploadSong,
-} from '@/services/registrations';
+import { call } from '@/api/client';
+import { download, upload } from '@/api/files';
 
 import { boardKey, changesBoard } from './board';
 import { type Paged, usePaged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
-const key = [...boardKey, 'registrations'];
+const registrationsKey = [...boardKey, 'registrations'];
 
-export const useOwnRegistrations = (): Paged<Registration> => usePaged([...key, 'own'], listOwnRegistrations);
+export const useOwnRegistrations = (): Paged<Registration> =>
+  usePaged(
+    [...registrationsKey, 'own'],
+    (cursor) => call('GET /fighter/registrations', { query: { cursor } }),
+    { meta: { stored: true } },
+  );
 
 export const useEntries = (gymId: string, eventId?: string): Paged<Registration> =>
-  usePaged([...key, 'gym', gymId, eventId], (cursor) => listEntries(gymId, eventId, cursor));
+  usePaged(
+    [...registrationsKey, 'gym', gymId, eventId],
+    (cursor) => call('GET /registrations', { query: { gymId, eventId, cursor } }),
+    { meta: { stored: true } },
+  );
 
 export const useRegistration = (id: string): UseQueryResult<Registration> =>
-  useQuery({ queryKey: [...key, id], queryFn: () => readRegistration(id) });
+  useQuery({
+    queryKey: [...registrationsKey, id],
+    queryFn: () => call('GET /registrations/:id', { params: { id } }),
+    meta: { stored: true },
+  });
 
 export interface EntryOutcome {
   entered: number;
@@ -50,7 +53,7 @@ async function enterEach(inputs: RegistrationInput[]): Promise<EntryOutcome> {
   const refused: EntryOutcome['refused'] = [];
   for (const input of inputs) {
     try {
-      await enterFighter(input);
+      await call('POST /registrations', { body: input });
     } catch (error) {
       if (!(error instanceof ApiError) || ![404, 409, 422].includes(error.status)) throw error;
       if (!ALREADY_ENTERED.includes(error.code))
@@ -64,10 +67,18 @@ export const useEnterFighters = (): Write<RegistrationInput[], EntryOutcome> =>
   useWrite(enterEach, changesBoard);
 
 export const useEditRegistration = (id: string): Write<EntryTerms, Registration> =>
-  useWrite((terms) => editRegistration(id, terms), { ...changesBoard, done: 'common.saved' });
+  useWrite((body) => call('PUT /registrations/:id', { params: { id }, body }), {
+    ...changesBoard,
+    done: 'common.saved',
+  });
 
-export const useRegistrationAction = (action: RegistrationAction): Write<string, Registration> =>
-  useWrite((id) => actOnRegistration(id, action), { ...changesBoard, done: `board.${action}.done` });
+export const useRegistrationAction = (
+  action: 'withdraw' | 'restore' | 'remove',
+): Write<string, Registration> =>
+  useWrite((id) => call(`POST /registrations/:id/${action}`, { params: { id } }), {
+    ...changesBoard,
+    done: `board.${action}.done`,
+  });
 
 const SONG_TYPES = ['audio/mpeg', 'audio/mp4', 'audio/x-m4a'];
 
@@ -75,10 +86,14 @@ export const useChooseSong = (): Write<string, void> =>
   useWrite(async (id) => {
     const file = await pickFile(SONG_TYPES, SONG_MEGABYTES);
     if (!file) return;
-    await uploadSong(id, file);
+    await upload('POST /registrations/:id/song', { params: { id }, file });
     toast(i18n.t('board.song.saved'));
   }, changesBoard);
 
-export const useRemoveSong = (): Write<string, Registration> => useWrite(removeSong, changesBoard);
+export const useRemoveSong = (): Write<string, Registration> =>
+  useWrite((id) => call('DELETE /registrations/:id/song', { params: { id } }), changesBoard);
 
-export const useDownloadSong = (): Write<Registration, void> => useWrite(downloadSong);
+export const useDownloadSong = (): Write<Registration, void> =>
+  useWrite(({ id, name, songFormat }) =>
+    download('GET /registrations/:id/song', { params: { id }, fileName: `${name}.${songFormat}` }),
+  );

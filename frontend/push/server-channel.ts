@@ -1,13 +1,13 @@
 import type { InboxPage, InboxState, Notification } from '@csm/contract/schemas/notifications';
 
 import { currentSignIn } from '@/session/credentials';
-import { api } from '@/api/http';
+import { call } from '@/api/client';
 import { followInbox } from '@/api/live-feed';
 import { withAlertLog } from './alert-log';
 import { registerDevice } from './permission';
 import { sharedSource, type PushChannel } from './push-channel';
 
-export const readInboxState = (): Promise<InboxState> => api.get('/notifications/unread');
+export const readInboxState = (): Promise<InboxState> => call('GET /notifications/unread');
 
 /**
  * The messages after a cursor, by default the stored one, and where they start. A new sign-in starts at the end of
@@ -18,7 +18,7 @@ export async function fetchMissed(cursor?: number): Promise<{ from: number; miss
   const from = cursor ?? (await withAlertLog((log) => log.seq));
   const missed: Notification[] = [];
   const readOn = (after: number): Promise<InboxPage> =>
-    api.get('/notifications', { params: { after: missed.at(-1)?.seq ?? after, limit: 200 } });
+    call('GET /notifications', { query: { after: missed.at(-1)?.seq ?? after, limit: 200 } });
 
   let page: InboxPage | undefined;
   while (from !== undefined && page?.next !== null) {
@@ -35,7 +35,8 @@ export async function fetchMissed(cursor?: number): Promise<{ from: number; miss
 /** Push over our own API: the live feed, and the inbox for whatever that missed. */
 export const createServerChannel = (): PushChannel => ({
   register: registerDevice,
-  setPrefs: (subject, push, email) => api.put(`/me/notification-prefs/${subject}`, { push, email }),
+  setPrefs: async (subject, push, email) =>
+    void (await call('PUT /me/notification-prefs/:subject', { params: { subject }, body: { push, email } })),
   onMessage: sharedSource((emit) => {
     let cursor: number | undefined;
     let following = true;

@@ -1,12 +1,12 @@
-import type { PromoterProfile } from '@csm/contract/schemas/promoters';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared';
+import type { Promoter } from '@/hooks/promoter';
 import { useAccount } from '@/store/session';
 
 /** The next thing that stands between a promoter and publishing, if anything does. */
-export function ApprovalNotice({ promoter }: { promoter: PromoterProfile }): ReactNode {
+export function ApprovalNotice({ promoter }: { promoter: Promoter }): ReactNode {
   const { t } = useTranslation();
   const verified = useAccount()?.emailVerified;
   if (!promoter.iban) return <Notice icon="account-balance" message={t('promoter.approval.needsIban')} />;

@@ -1,9 +1,5 @@
 import { inFours } from '@csm/contract/rules/grouping';
-import {
-  promoterInput,
-  type PromoterInput,
-  type PromoterProfile as Profile,
-} from '@csm/contract/schemas/promoters';
+import { promoterInput, type PromoterInput } from '@csm/contract/schemas/promoters';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +9,9 @@ import { Form, PictureField, SubmitButton, TextField, useForm } from '@/componen
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
 import { FormPage, Page } from '@/components/shared';
 import { toast } from '@/store/toast';
-import { usePromoter, useSavePromoter } from '@/hooks/promoter';
+import { type Promoter, usePromoter, useSavePromoter } from '@/hooks/promoter';
 
-const draftOf = (profile: Profile): PromoterInput => ({
+const draftOf = (profile: Promoter): PromoterInput => ({
   federation: profile.federation,
   iban: inFours(profile.iban ?? ''),
   accountHolder: profile.accountHolder,
@@ -26,7 +22,7 @@ const draftOf = (profile: Profile): PromoterInput => ({
   password: '',
 });
 
-function ProfileForm({ profile }: { profile: Profile }): ReactNode {
+function ProfileForm({ profile }: { profile: Promoter }): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync } = useSavePromoter();
   const form = useForm({ schema: promoterInput, defaultValues: draftOf(profile), onSubmit: save });

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Grid, Panel, QrCode } from '@/components/common';
 import { confirm, Fact, Loaded, Page } from '@/components/shared';
-import { usePromoter, useReplaceScannerCode } from '@/hooks/promoter';
+import { useReplaceScannerCode, useScannerCode } from '@/hooks/promoter';
 import { absoluteUrl } from '@/api/api-address';
 import type { ScreenProps } from '@/routing/types';
 
 export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNode {
   const { t } = useTranslation();
-  const promoter = usePromoter();
+  const code = useScannerCode();
   const replace = useReplaceScannerCode();
 
   async function askToReplace(): Promise<void> {
@@ -21,9 +21,9 @@ export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNo
   }
 
   return (
-    <Page banner width="narrow" title={t('door.code.title')} onRefresh={promoter.refetch}>
-      <Loaded query={promoter}>
-        {({ scannerCode }) => (
+    <Page banner width="narrow" title={t('door.code.title')} onRefresh={code.refetch}>
+      <Loaded query={code}>
+        {(scannerCode) => (
           <Card icon="qr-code-2" title={t('door.code.forStaff')} subtitle={t('door.code.hint')}>
             <QrCode size={240} value={absoluteUrl(links.door(scannerCode))} label={t('door.code.qr')} />
             <Panel>

@@ -1,0 +1,25 @@
+import type { ComingReminder } from '@csm/contract/schemas/notifications';
+import { useQuery } from '@tanstack/react-query';
+
+import { call } from '@/api/client';
+import { localChannel } from '@/push/chosen-channel';
+import { useAccount } from '@/store/session';
+
+export const remindersKey = ['reminders'] as const;
+
+const POLL_MS = 15 * 60_000;
+
+export const readComingReminders = async (): Promise<ComingReminder[]> =>
+  localChannel ? [] : (await call('GET /me/reminders')).items;
+
+/** What a phone schedules by itself. The server words them in the account's language. */
+export function useComingReminders(enabled: boolean): ComingReminder[] | undefined {
+  const account = useAccount();
+  return useQuery({
+    queryKey: [...remindersKey, account?.id, account?.language],
+    queryFn: readComingReminders,
+    enabled,
+    refetchInterval: POLL_MS,
+    meta: { stored: false },
+  }).data;
+}
