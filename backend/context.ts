@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { Database } from './database/connect';
+import type { Engine } from './database/engine';
 import type { JobQueue } from './database/job-queue';
 import type { Signals } from './database/signals';
 import type { Settings } from './support/settings';
@@ -12,6 +13,7 @@ export interface Clock {
 /** What every service is handed. Rules read the time from `clock`, never from SQL, so tests can move it. */
 export interface Context {
   db: Database;
+  engine: Engine;
   queue: JobQueue;
   signals: Signals;
   clock: Clock;

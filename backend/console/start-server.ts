@@ -51,7 +51,7 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
       await migrateFor(db, settings.mode);
       const queue = await startJobQueue(db, log);
       stops.push(() => queue.stop({ graceful: false, close: false }));
-      const ctx: Context = { db, queue, signals, clock, settings, log };
+      const ctx: Context = { db, engine, queue, signals, clock, settings, log };
       return { ctx, demo: settings.mode === 'demo' ? await createDemo(ctx) : undefined };
     });
 

@@ -7,8 +7,8 @@ import type { StorageSettings } from '../support/settings';
 import { StartupError } from '../support/startup-error';
 import { openEmbedded } from './embedded/open-embedded';
 import type { Engine } from './engine';
+import { kyselyPool } from './kysely-pool';
 import { openPostgres } from './postgres';
-import { preparing } from './prepared';
 import type { Tables } from './tables';
 
 /** Columns are snake_case in SQL and camelCase in TypeScript, also the keys inside a JSON result. */
@@ -25,7 +25,7 @@ export async function connect({ dataDir, databaseUrl }: StorageSettings, log: Lo
   });
   const engine = await (databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir, log));
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: preparing(engine.pool) }),
+    dialect: new PostgresDialect({ pool: kyselyPool(engine) }),
     plugins: [new CamelCasePlugin()],
   });
   return { db, engine };

@@ -3,9 +3,13 @@ import type pg from 'pg';
 /** What differs between the embedded database and a PostgreSQL server. Both speak through the `pg` driver. */
 export interface Engine {
   pool: pg.Pool;
+  /** `slow`: it has not answered for a second, which a busy one still does. `down`: it is not worth waiting for. */
+  state(): 'up' | 'slow' | 'down';
   /** Calls `hear` for every NOTIFY on the channel, and `resumed` after a gap in which some may have been lost. */
   listen(channel: string, hear: (payload: string) => void, resumed: () => void): Promise<void>;
   /** Runs `work` while no other process does. */
   exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+  /** Runs `work`, unless another process is running the work of that name. */
+  unlessRunning(name: string, work: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }

@@ -8,11 +8,15 @@ import type { Database } from './connect';
 
 const ROWS_AT_A_TIME = 2000;
 
+/** They tell of this installation, and would be untrue of one that is restored from it. */
+const NOT_BACKED_UP = ['backup_state', 'unfinished_restore'];
+
 /** Our own tables, from the catalogue, so that a new one is never left out of a backup. */
 export async function tableNames(db: Database): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
     select tablename as name from pg_tables
-    where schemaname = 'public' and tablename not like 'kysely%' order by 1`.execute(db);
+    where schemaname = 'public' and tablename not like 'kysely%' and tablename <> all (${NOT_BACKED_UP})
+    order by 1`.execute(db);
   return rows.map(({ name }) => name);
 }
 

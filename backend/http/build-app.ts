@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { throttled } from '../support/refusal';
 import { guardAccess, networkAddressOf } from './access';
 import type { Api, Routes } from './api';
+import { guardDisk } from './disk-guard';
 import { answerError, checkWithZod } from './errors';
 import { describeApi } from './openapi';
 import { writeWithZod } from './replies';
@@ -57,6 +58,7 @@ export async function buildApp(
       );
       intercept?.(api);
       guardAccess(api, ctx);
+      guardDisk(api, ctx);
       await api.register(cookie, { hook: false });
       await api.register(rateLimit, {
         max: REQUESTS_A_MINUTE,

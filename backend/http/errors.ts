@@ -4,6 +4,7 @@ import type { ErrorReply } from '@csm/contract/schemas/common';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 import type { core, ZodType } from 'zod';
 
+import { outageOf } from '../database/outage';
 import { notFound, invalid, Refusal, tooLarge, type RefusalKind } from '../support/refusal';
 import { textsIn } from '../support/texts';
 import { languageOf } from './access';
@@ -17,6 +18,8 @@ const STATUS: Record<RefusalKind, number> = {
   invalid: 422,
   throttled: 429,
 };
+
+const RETRY_AFTER_SECONDS = { disk_full: 60, unavailable: 5 };
 
 class BadInput extends Error {
   constructor(readonly issues: core.$ZodIssue[]) {
@@ -76,7 +79,10 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const refusal = refusalFor(error, request);
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-    return reply.code(500).send({ code: 'server_fault', message: textsIn(language)('errors.server_fault') });
+    const outage = outageOf(error);
+    if (outage) reply.header('retry-after', RETRY_AFTER_SECONDS[outage]);
+    const code = outage ?? 'server_fault';
+    return reply.code(outage ? 503 : 500).send({ code, message: textsIn(language)(`errors.${code}`) });
   }
   if (refusal.details.retryAfterSeconds) reply.header('retry-after', refusal.details.retryAfterSeconds);
   return reply.code(STATUS[refusal.kind]).send(describeRefusal(refusal, language));

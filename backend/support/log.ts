@@ -6,9 +6,15 @@ const describeError = (err: Error & { code?: string }): object => ({
   stack: err.stack ?? err.message,
 });
 
+/** What waits in memory while the log's own disk is full. Later lines are dropped. */
+const BACKLOG_BYTES = 8_000_000;
+
 export const createLog = (level: string): Logger =>
   pino(
     { level, base: undefined, serializers: { err: describeError } },
     // Buffered: a write per request would cost a rush a tenth of its speed.
-    pino.destination({ sync: false, minLength: 4096, periodicFlush: 500 }),
+    pino
+      .destination({ sync: false, minLength: 4096, maxLength: BACKLOG_BYTES, periodicFlush: 500 })
+      // A log that cannot be written must not end the server.
+      .on('error', () => undefined),
   );

@@ -63,6 +63,7 @@ describe('the embedded database', () => {
     await once(worker, 'message');
     const client = new pg.Client({ stream: () => new WorkerSocket(worker), user: 'postgres', ssl: false });
     await client.connect();
+    onTestFinished(() => client.end());
 
     const outOfMemory = new Promise<never>((_, reject) => worker.once('error', reject));
     for (let megabytes = 0; megabytes < 150; megabytes++) {

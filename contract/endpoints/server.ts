@@ -4,7 +4,7 @@ import type { EndpointTable } from './endpoint';
 export const serverEndpoints = {
   'GET /health': {
     access: 'public',
-    summary: 'Whether the server is ready, and how much mail waits',
+    summary: 'Whether the server is ready, with waiting mail, free disk space and the last good backup',
     reply: health,
     statuses: [200, 503],
   },

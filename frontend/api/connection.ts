@@ -15,10 +15,13 @@ async function askServer(): Promise<void> {
   asking?.abort();
   const { signal } = (asking = new AbortController());
   // A Wi-Fi's sign-in page also answers 200.
-  const online = await axios.get<Health | null>(`${apiAddress}/health`, { signal, timeout: 15_000 }).then(
-    ({ data }) => data?.status === 'ok',
-    () => false,
-  );
+  const online = await axios
+    .get<Health | null>(`${apiAddress}/health`, { signal, timeout: 15_000, validateStatus: null })
+    .then(
+      // With a full disk it still reads and scans, and says why it refuses a write.
+      ({ data }) => data?.status === 'ok' || data?.status === 'disk_full',
+      () => false,
+    );
   if (signal.aborted) return;
   onlineManager.setOnline(online);
   nextQuestion = setTimeout(askServer, ASK_AGAIN_MS[online ? 'online' : 'offline']);

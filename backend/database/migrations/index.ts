@@ -9,6 +9,7 @@ import { notifications } from './0008-notifications';
 import { statements } from './0009-statements';
 import { invitations } from './0010-invitations';
 import { invoices } from './0011-invoices';
+import { operations } from './0012-operations';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '0009-statements': statements,
   '0010-invitations': invitations,
   '0011-invoices': invoices,
+  '0012-operations': operations,
 };

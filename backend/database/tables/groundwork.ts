@@ -6,4 +6,10 @@ import type { Moment } from './columns';
 export interface GroundworkTables {
   installation: { mode: Mode; sampled: Generated<boolean>; linkKey: Generated<string> };
   throttles: { key: string; used: number; resetsAt: Moment };
+  backupState: {
+    one: Generated<true>;
+    lastGoodAt: Moment | null;
+    failure: string | null;
+    missingUploads: Generated<string[]>;
+  };
 }

@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Context } from '../../context';
+import { requireRoom } from '../../support/disk-space';
 import type { StorageSettings } from '../../support/settings';
 
 export const uploadsFolder = ({ dataDir }: StorageSettings): string => join(dataDir, 'uploads');
@@ -18,6 +19,7 @@ interface NewUpload {
 
 /** Answers the stored file's name. A file that no record refers to is discarded after a day. */
 export async function storeUpload(ctx: Context, { bytes, extension, ...row }: NewUpload): Promise<string> {
+  requireRoom(ctx.settings.dataDir, bytes.length);
   const name = `${randomUUID()}.${extension}`;
   await ctx.db
     .insertInto('uploads')
