@@ -1,9 +1,9 @@
 import { TZDate } from '@date-fns/tz';
-import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { addBankDays } from './bank-days';
 import { finishesAt } from './gala-phase';
 
 interface Scheduled {
@@ -16,18 +16,18 @@ const DUE_AFTER_HOURS = 72;
 const sooner = (a: Date, b: Date): string => new Date(Math.min(a.getTime(), b.getTime())).toISOString();
 
 /**
- * The seats stay held to the end of the working day after the due date, at the venue: a transfer made on the last day
+ * The seats stay held to the end of the bank day after the due date, at the venue: a transfer made on the last day
  * shows on the next day's statement. Server only, as all that converts time zones.
  */
 export function deadlinesFor(placedAt: string, gala: Scheduled): { dueAt: string; expiresAt: string } {
   const due = addHours(placedAt, DUE_AFTER_HOURS);
-  const graceDay = addBusinessDays(new TZDate(due, gala.timeZone), 1);
+  const graceDay = addBankDays(new TZDate(due, gala.timeZone), 1);
   return {
     dueAt: sooner(due, new Date(gala.startsAt)),
     expiresAt: sooner(startOfDay(addDays(graceDay, 1)), finishesAt(gala)),
   };
 }
 
-/** In the last two working days before the gala, an ordinary transfer may arrive too late. */
+/** In the last two bank days before the gala, an ordinary transfer may arrive too late. */
 export const needsInstantTransfer = ({ startsAt, timeZone }: Scheduled, now: Date): boolean =>
-  now >= startOfDay(addBusinessDays(new TZDate(new Date(startsAt), timeZone), -2));
+  now >= startOfDay(addBankDays(new TZDate(new Date(startsAt), timeZone), -2));
