@@ -66,9 +66,11 @@ const reminderOf = ({ id, name, startsAt, timeZone, venueName, city }: GalaRow):
 /** Only those whose row in `reminded` this call adds are told, however many processes try. */
 const remind = (ctx: Context, gala: GalaRow, galaDay: string, people: Attendee[]): Promise<void> =>
   inTransaction(ctx, async (tx) => {
+    // A long round must not go on reminding people of a gala that was cancelled or moved since it began.
     const { rows } = await sql<{ userId: string }>`
       insert into reminded (event_id, gala_day, user_id)
       select ${gala.id}, ${galaDay}, unnest(${people.map((person) => person.userId)}::uuid[])
+      from events where id = ${gala.id} and status = 'published' and starts_at = ${gala.startsAt}
       on conflict do nothing returning user_id`.execute(tx.db);
     const first = new Set(rows.map((row) => row.userId));
     const message = reminderOf(gala);

@@ -11,12 +11,12 @@ import { registrationRow } from './move-registrations';
 /** A bout keeps the terms that were agreed; its warnings show what no longer fits. */
 export const editEntry = (
   ctx: Context,
-  { id, eventId }: RegistrationRow,
+  { id, eventId, gymId }: RegistrationRow,
   { weightKg, ...terms }: EntryTerms,
 ): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     const gala = await lockBoard(tx, eventId);
-    const entry = await registrationRow(tx, id);
+    const entry = await registrationRow(tx, { id, gymId });
     if (!isOpen(entry.state)) throw conflict(`entry_${entry.state}`);
     if (terms.category !== entry.category) mustOffer(gala, terms.category);
     await tx.db

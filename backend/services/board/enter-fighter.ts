@@ -5,6 +5,7 @@ import type { RegistrationInput } from '@csm/contract/schemas/registrations';
 import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import type { GalaRow } from '../../database/tables/galas';
+import { onViolation } from '../../database/violations';
 import { notFound, conflict } from '../../support/refusal';
 import { newShortCode } from '../../support/secrets';
 import { mustBeEligible } from '../fighters/eligibility';
@@ -79,14 +80,15 @@ export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationI
         createdAt: now,
       })
       .returning('id')
-      .executeTakeFirstOrThrow();
+      .executeTakeFirstOrThrow()
+      .catch(onViolation({ registrations_fighter_id_fkey: notFound }));
     return id;
   });
 
-export const restoreEntry = (ctx: Context, { id, eventId }: RegistrationRow): Promise<void> =>
+export const restoreEntry = (ctx: Context, { id, eventId, gymId }: RegistrationRow): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     const gala = await lockForEntries(tx, eventId);
-    const entry = await registrationRow(tx, id);
+    const entry = await registrationRow(tx, { id, gymId });
     mustAllow(entry, 'restore');
     await mustBeFitToEnter(tx, gala, entry);
     mustOffer(gala, entry.category);

@@ -5,9 +5,16 @@ import type { Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import { notFound, conflict } from '../../support/refusal';
 
-/** Read it under the gala's lock: what a policy loaded before may have changed since. */
-export const registrationRow = (tx: Context, id: string): Promise<RegistrationRow> =>
-  tx.db.selectFrom('registrations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+/** Read it under the gala's lock: what a policy loaded before may have changed since, or passed to another gym. */
+export const registrationRow = (
+  tx: Context,
+  seen: { id: string; gymId?: string },
+): Promise<RegistrationRow> =>
+  tx.db
+    .selectFrom('registrations')
+    .selectAll()
+    .where((eb) => eb.and(seen))
+    .executeTakeFirstOrThrow(notFound);
 
 export function mustAllow({ state }: Pick<RegistrationRow, 'state'>, move: RegistrationMove): void {
   if (!mayMove(state, move)) throw conflict(`entry_${state}`);

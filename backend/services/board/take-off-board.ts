@@ -8,19 +8,19 @@ import { lockBoard } from './gala-guards';
 import { moveRegistrations, mustAllow, registrationRow } from './move-registrations';
 
 /** By the gym. A proposed bout falls with it. */
-export const withdrawEntry = (ctx: Context, { id, eventId }: RegistrationRow): Promise<void> =>
+export const withdrawEntry = (ctx: Context, { id, eventId, gymId }: RegistrationRow): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
-    const entry = await registrationRow(tx, id);
+    const entry = await registrationRow(tx, { id, gymId });
     mustAllow(entry, 'withdraw');
     await cancelBouts(tx, entry.matchId ? [entry.matchId] : [], [id]);
   });
 
 /** By the board. A proposed or confirmed bout falls with it. */
-export const removeEntry = (ctx: Context, { id, eventId }: RegistrationRow): Promise<void> =>
+export const removeEntry = (ctx: Context, { id, eventId, gymId }: RegistrationRow): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
-    const entry = await registrationRow(tx, id);
+    const entry = await registrationRow(tx, { id, gymId });
     mustAllow(entry, 'cancel');
     await (entry.matchId ? cancelBouts(tx, [entry.matchId]) : moveRegistrations(tx, [id], 'cancel'));
   });
@@ -32,10 +32,16 @@ export const removeEntry = (ctx: Context, { id, eventId }: RegistrationRow): Pro
  */
 export async function withdrawFighter(tx: Context, fighterId: string): Promise<string[]> {
   const entries = tx.db.selectFrom('registrations').selectAll().where('fighterId', '=', fighterId);
-  const galas = await lockGalas(
-    tx,
-    (await entries.execute()).map(({ eventId }) => eventId),
-  );
+  const lockEnteredGalas = async () =>
+    lockGalas(
+      tx,
+      (await entries.execute()).map(({ eventId }) => eventId),
+    );
+  // Galas come before the fighter, as in an entry. The fighter's lock then keeps new entries out, and the second round
+  // finds one that came in between.
+  await lockEnteredGalas();
+  await tx.db.selectFrom('fighters').select('id').where('id', '=', fighterId).forUpdate().execute();
+  const galas = await lockEnteredGalas();
   const coming = galas.filter((gala) => statusAt(gala, tx.clock.now()) === 'published').map(({ id }) => id);
   const locked = await entries.execute();
   const open = locked.filter(({ eventId }) => coming.includes(eventId));

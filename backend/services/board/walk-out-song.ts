@@ -33,10 +33,14 @@ async function extensionOf(file: Buffer): Promise<string> {
   throw invalid('not_a_song');
 }
 
-async function setSong(ctx: Context, { id, eventId }: RegistrationRow, song: string | null): Promise<void> {
+async function setSong(
+  ctx: Context,
+  { id, eventId, gymId }: RegistrationRow,
+  song: string | null,
+): Promise<void> {
   const replaced = await inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
-    const entry = await registrationRow(tx, id);
+    const entry = await registrationRow(tx, { id, gymId });
     if (song && !isOpen(entry.state)) throw conflict(`entry_${entry.state}`);
     await tx.db.updateTable('registrations').set({ song }).where('id', '=', id).execute();
     return entry.song;

@@ -6,6 +6,7 @@ import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import { mustBeFitToPublish } from '../../policies/galas';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
+import { lockOwnAccount } from '../accounts/lock-account';
 import { moveOrdersWith } from '../orders/follow-gala';
 import { inviteGymsToGala } from '../invitations/invite-gyms';
 import { ensurePromoter } from '../promoters/promoter-profile';
@@ -63,6 +64,8 @@ export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promis
   inTransaction(ctx, async (tx) => {
     if (input.status !== 'draft' && input.status !== 'published')
       throw invalid('status_not_allowed', { field: 'status' });
+    // Deleting the account cancels its galas, and must not miss this one.
+    await lockOwnAccount(tx, actor);
     const promoter = await ensurePromoter(tx, actor);
     const draft = await tx.db
       .insertInto('events')

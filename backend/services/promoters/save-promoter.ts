@@ -5,6 +5,7 @@ import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { mayBeMailed } from '../accounts/may-be-mailed';
+import { lockOwnAccount } from '../accounts/lock-account';
 import { confirmPassword } from '../accounts/passwords';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { pictureNamedBy } from '../uploads/public-pictures';
@@ -25,6 +26,8 @@ export async function savePromoter(
   }
 
   return inTransaction(ctx, async (tx) => {
+    // A reset or a deletion takes the bank account off, and a save that was under way must not put one back.
+    await lockOwnAccount(tx, actor);
     const saved = await tx.db
       .updateTable('promoters')
       .set({ ...fields, ticketLogo: await pictureNamedBy(tx, ticketLogoUrl, 'ticketLogoUrl') })

@@ -10,12 +10,10 @@ export async function chooseGym(tx: Context, fighterId: string, gymId: string | 
   if (gymId === null) return leaveRoster(tx, fighterId);
   if ((await gymMemberOf(tx, fighterId))?.gymId === gymId) return;
 
-  await tx.db
-    .selectFrom('gyms')
-    .select('id')
-    .where('id', '=', gymId)
-    .where(isManaged)
-    .executeTakeFirstOrThrow(() => invalid('gym_unknown', { field: 'gymId' }));
+  const gym = tx.db.selectFrom('gyms').select('id').where('id', '=', gymId);
+  // Its last manager may be leaving. A statement that waits for a lock does not see that, so another one asks.
+  await gym.forShare().execute();
+  await gym.where(isManaged).executeTakeFirstOrThrow(() => invalid('gym_unknown', { field: 'gymId' }));
   // Each request alerts the gym's managers.
   await enforceRateLimit(tx, { key: `join requests ${fighterId}`, limit: 10, perSeconds: 86_400 });
   await putOnRoster(tx, gymId, fighterId, 'pending');

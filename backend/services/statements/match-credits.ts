@@ -3,6 +3,7 @@ import type { BankCredit } from '@csm/contract/schemas/statements';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../context';
+import { lockAllButStock } from '../galas/stock';
 import type { Credit } from './read-camt';
 
 type Match = Pick<BankCredit, 'orderId' | 'reason'>;
@@ -49,9 +50,16 @@ function settlesMark(order: Marks, cents: number): boolean {
   return true;
 }
 
-const ordersNumbered = (ctx: Context, promoterId: string, numbers: string[]) =>
-  ctx.db
+/** Locks the orders' galas before it reads their marks, because the promoter may be marking them paid right now. */
+async function lockOrdersNumbered(tx: Context, promoterId: string, numbers: string[]) {
+  const named = tx.db
     .selectFrom('orders')
+    .where('number', '=', sql<string>`any(${numbers})`)
+    .where('orders.promoterId', '=', promoterId);
+  const galas = await named.select('eventId').distinct().execute();
+  const eventIds = galas.map(({ eventId }) => eventId);
+  await lockAllButStock(tx, eventIds);
+  return named
     .innerJoin('events', 'events.id', 'orders.eventId')
     .select(['orders.id', 'number', 'currency'])
     .select([
@@ -59,19 +67,22 @@ const ordersNumbered = (ctx: Context, promoterId: string, numbers: string[]) =>
       sql<number>`(${totalOf(TRANSFERS)} - ${totalOf(SHOWN)})::bigint`.as('unshownCents'),
       sql<number>`total_cents - received_cents`.as('missingCents'),
     ])
-    .where('number', '=', sql<string>`any(${numbers})`)
-    .where('orders.promoterId', '=', promoterId)
+    .where('eventId', '=', sql<string>`any(${eventIds})`)
     .execute();
+}
 
-/** Adds to each credit the promoter's order that it names, and the reason if it must wait for review. */
+/**
+ * Adds to each credit the promoter's order that it names, and the reason if it must wait for review. Record the credits
+ * in the same transaction.
+ */
 export async function matchCredits<Row extends Credit>(
-  ctx: Context,
+  tx: Context,
   promoterId: string,
   credits: Row[],
 ): Promise<(Row & Match)[]> {
   const named = credits.map((credit) => ({ credit, numbers: [...new Set(numbersIn(credit))] }));
-  const found = await ordersNumbered(
-    ctx,
+  const found = await lockOrdersNumbered(
+    tx,
     promoterId,
     named.flatMap(({ numbers }) => numbers),
   );
