@@ -1,21 +1,15 @@
 import { basename, dirname, extname } from 'node:path';
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 
-import type { Api } from './api';
+import { boundedQueue } from '../support/bounded-queue';
+import { networkAddressOf } from './access';
 
-/** Registers routes whose request body is a file, whatever its content type. */
-export function withFileBodies(api: Api, addRoutes: (files: Api) => void): void {
-  void api.register(async (files) => {
-    files.removeAllContentTypeParsers();
-    files.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
-    addRoutes(files);
-  });
-}
+const STALLED_MS = 60_000;
 
-export const fileOf = (request: FastifyRequest): Buffer =>
-  (request.body as Buffer | undefined) ?? Buffer.alloc(0);
+/** Bounds the buffers and open files that slow readers hold. */
+const inTurn = boundedQueue({ atOnce: 64, perOwner: 4, waiting: 200 });
 
 export const sendStoredFile = (reply: FastifyReply, path: string): FastifyReply =>
   reply.sendFile(basename(path), dirname(path), { cacheControl: false });
@@ -26,15 +20,23 @@ const documentTypes: Record<string, string> = {
   '.zip': 'application/zip',
 };
 
-/** Streams a document at the pace of its reader. The name must be ours, never a user's text. */
-export const sendDocument = (
+/** Opens a document in its reader's turn, and streams it at their pace. The name must be ours, never a user's text. */
+export function sendDocument(
   reply: FastifyReply,
   name: string,
-  content: AsyncIterable<string | Uint8Array>,
-): FastifyReply =>
-  reply
-    .headers({
-      'content-type': documentTypes[extname(name)],
-      'content-disposition': `attachment; filename="${name}"`,
-    })
-    .send(Readable.from(content, { objectMode: false }));
+  open: (reader: string) => Promise<Readable>,
+): Promise<void> {
+  const { request } = reply;
+  const reader = request.actor?.id ?? networkAddressOf(request);
+  return inTurn([reader], async () => {
+    if (request.socket.destroyed) return;
+    const content = await open(reader);
+    request.socket.setTimeout(STALLED_MS);
+    await reply
+      .headers({
+        'content-type': documentTypes[extname(name)],
+        'content-disposition': `attachment; filename="${name}"`,
+      })
+      .send(content);
+  });
+}

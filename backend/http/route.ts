@@ -11,7 +11,7 @@ import type {
 } from 'fastify';
 
 import type { Api } from './api';
-import { withFileBodies } from './files';
+import { withFileBodies } from './uploads';
 
 export type RequestTo<Name extends EndpointName> = FastifyRequest<{
   Params: ParsedOf<Name, 'params'>;

@@ -2,6 +2,7 @@ import { writeCreditNotes, writeInvoice } from '../../documents/invoice-pdf';
 import { ownGala } from '../../policies/galas';
 import { visibleOrder } from '../../policies/orders';
 import { readArchiveSizes } from '../../services/downloads/archives';
+import { makeDocument } from '../../services/downloads/make-document';
 import { openDownload } from '../../services/downloads/open-download';
 import { issueCreditNotes } from '../../services/invoices/issue-credit-notes';
 import { issueInvoice } from '../../services/invoices/issue-invoice';
@@ -19,7 +20,9 @@ export const documentRoutes: Routes = (api, ctx) => {
       request.headers['order-secret'],
     );
     const invoice = await issueInvoice(ctx, order);
-    return sendDocument(reply, `invoice-${order.number}.pdf`, writeInvoice(invoice, languageOf(request)));
+    return sendDocument(reply, `invoice-${order.number}.pdf`, (reader) =>
+      makeDocument(ctx, reader, writeInvoice(invoice, languageOf(request))),
+    );
   });
 
   route(api, 'GET /orders/:id/credit-note', async (request, reply) => {
@@ -30,10 +33,8 @@ export const documentRoutes: Routes = (api, ctx) => {
       request.headers['order-secret'],
     );
     const { invoice, notes } = await issueCreditNotes(ctx, order);
-    return sendDocument(
-      reply,
-      `credit-note-${order.number}.pdf`,
-      writeCreditNotes(invoice, notes, languageOf(request)),
+    return sendDocument(reply, `credit-note-${order.number}.pdf`, (reader) =>
+      makeDocument(ctx, reader, writeCreditNotes(invoice, notes, languageOf(request))),
     );
   });
 
@@ -44,6 +45,6 @@ export const documentRoutes: Routes = (api, ctx) => {
   route(api, 'GET /galas/:id/downloads/:name', async (request, reply) => {
     const { id, name } = request.params;
     const gala = await ownGala(ctx, actorOf(request), id);
-    return sendDocument(reply, name, await openDownload(ctx, gala, name, languageOf(request)));
+    return sendDocument(reply, name, (reader) => openDownload(ctx, reader, gala, name, languageOf(request)));
   });
 };

@@ -10,7 +10,8 @@ import { uploadPath } from '../../services/uploads/store-upload';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
-import { fileOf, sendStoredFile } from '../files';
+import { sendStoredFile } from '../files';
+import { receiveFile } from '../uploads';
 
 export const fighterRoutes: Routes = (api, ctx) => {
   const ownId = async (request: FastifyRequest): Promise<string> =>
@@ -25,7 +26,7 @@ export const fighterRoutes: Routes = (api, ctx) => {
   );
 
   route(api, 'POST /fighter/photos', async (request) => ({
-    url: await uploadPhoto(ctx, actorOf(request).id, fileOf(request)),
+    url: await receiveFile(ctx, request, (path) => uploadPhoto(ctx, actorOf(request).id, path)),
   }));
 
   route(api, 'GET /photos/:name', async (request, reply) => {

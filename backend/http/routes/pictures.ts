@@ -4,13 +4,17 @@ import { storePicture } from '../../services/uploads/store-picture';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
-import { fileOf, sendStoredFile } from '../files';
+import { sendStoredFile } from '../files';
+import { receiveFile } from '../uploads';
 
 export const pictureRoutes: Routes = (api, ctx) => {
   route(api, 'POST /pictures', async (request) => {
     const ownerId = actorOf(request).id;
     await enforceRateLimit(ctx, { key: `pictures ${ownerId}`, limit: 100, perSeconds: 86_400 });
-    return { url: pictureUrl(await storePicture(ctx, fileOf(request), { ownerId, public: true })) };
+    const name = await receiveFile(ctx, request, (path) =>
+      storePicture(ctx, path, { ownerId, public: true }),
+    );
+    return { url: pictureUrl(name) };
   });
 
   route(

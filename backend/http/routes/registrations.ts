@@ -16,7 +16,8 @@ import { notFound } from '../../support/refusal';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
-import { fileOf, sendStoredFile } from '../files';
+import { sendStoredFile } from '../files';
+import { receiveBytes } from '../uploads';
 
 export const registrationRoutes: Routes = (api, ctx) => {
   async function change(
@@ -60,7 +61,9 @@ export const registrationRoutes: Routes = (api, ctx) => {
   );
 
   route(api, 'POST /registrations/:id/song', (request) =>
-    change(request, ['fighter', 'gym'], (entry) => saveSong(ctx, actorOf(request), entry, fileOf(request))),
+    change(request, ['fighter', 'gym'], (entry) =>
+      receiveBytes(ctx, request, (song) => saveSong(ctx, actorOf(request), entry, song), { growth: 1 }),
+    ),
   );
 
   route(api, 'DELETE /registrations/:id/song', (request) =>

@@ -5,13 +5,13 @@ import { undoClaim } from '../../services/registry/undo-claim';
 import { liftBan, savePassports } from '../../services/registry/write-registry';
 import type { Routes } from '../api';
 import { route } from '../route';
-import { fileOf } from '../files';
+import { receiveBytes } from '../uploads';
 
 export const registryRoutes: Routes = (api, ctx) => {
   route(api, 'GET /operator/registry', () => readRegistryStatus(ctx));
 
   route(api, 'POST /operator/registry/:kind', (request) =>
-    importRegistry[request.params.kind](ctx, fileOf(request)),
+    receiveBytes(ctx, request, (file) => importRegistry[request.params.kind](ctx, file)),
   );
 
   route(api, 'GET /operator/passports/:licenceNumber', ({ params }) => readEntry(ctx, params.licenceNumber));

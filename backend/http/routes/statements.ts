@@ -6,14 +6,14 @@ import { assignCredit, dismissCredit, listOpenCredits } from '../../services/sta
 import { actorOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
-import { fileOf } from '../files';
+import { receiveBytes } from '../uploads';
 
 export const statementRoutes: Routes = (api, ctx) => {
   const promoterId = async (request: FastifyRequest): Promise<string> =>
     (await ensurePromoter(ctx, actorOf(request))).id;
 
-  route(api, 'POST /promoter/statements', async (request) =>
-    importStatement(ctx, await promoterId(request), fileOf(request)),
+  route(api, 'POST /promoter/statements', (request) =>
+    receiveBytes(ctx, request, async (file) => importStatement(ctx, await promoterId(request), file)),
   );
 
   route(api, 'GET /promoter/credits', async (request) =>

@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { Language } from '@csm/contract/schemas/codes';
 import type {
   DownloadArchive,
@@ -14,21 +16,46 @@ import { writeZip } from '../../documents/zip';
 import { textsIn } from '../../support/texts';
 import { filesIn } from './archives';
 import { attendanceList } from './attendance-list';
+import { makeDocument } from './make-document';
 import { fighterList, gymList } from './participant-lists';
 
 const lists = { gyms: gymList, fighters: fighterList, attendance: attendanceList };
 
-/** The file is made while it is read, and no transaction or connection waits for a slow reader. */
+/** The memory that a list takes while it is written. Measured on the attendance list as a PDF. */
+const BYTES_PER_ROW = 5000;
+
+async function* writeList(
+  ctx: Context,
+  gala: GalaRow,
+  [subject, format]: [DownloadList, ListFormat],
+  language: Language,
+): AsyncGenerator<string | Uint8Array> {
+  const table = await lists[subject](ctx, gala, language, format);
+  const title = textsIn(language)(`documents.list.${subject}`);
+  yield* format === 'csv'
+    ? writeCsv(table, language)
+    : writeListPdf(table, { title, gala, now: ctx.clock.now() }, language);
+}
+
+async function countRows({ db }: Context, eventId: string, subject: DownloadList): Promise<number> {
+  const { count } = await db
+    .selectFrom(subject === 'attendance' ? 'orders' : 'registrations')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('eventId', '=', eventId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** No transaction or connection waits for a slow reader. An archive is packed while it is read. */
 export async function openDownload(
   ctx: Context,
+  reader: string,
   gala: GalaRow,
   name: DownloadName,
   language: Language,
-): Promise<AsyncIterable<string | Uint8Array>> {
+): Promise<Readable> {
   const [subject, format] = name.split('.') as [DownloadArchive, 'zip'] | [DownloadList, ListFormat];
   if (format === 'zip') return writeZip(await filesIn(ctx, gala.id, subject));
-  const table = await lists[subject](ctx, gala, language, format);
-  if (format === 'csv') return writeCsv(table, language);
-  const title = textsIn(language)(`documents.list.${subject}`);
-  return writeListPdf(table, { title, gala, now: ctx.clock.now() }, language);
+  const memory = BYTES_PER_ROW * (await countRows(ctx, gala.id, subject));
+  return makeDocument(ctx, reader, writeList(ctx, gala, [subject, format], language), memory);
 }

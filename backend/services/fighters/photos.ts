@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { invalid } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { storePicture } from '../uploads/store-picture';
+import { storePicture, type PictureFile } from '../uploads/store-picture';
 
 const PREFIX = '/api/photos/';
 
@@ -12,7 +12,7 @@ export const photoUrls = sql<string[]>`array(
   select ${PREFIX}::text || upload from fighter_photos where fighter_id = fighters.id order by position)`;
 
 /** The photo belongs to the profile once a save names the address that this answers. */
-export async function uploadPhoto(ctx: Context, ownerId: string, file: Buffer): Promise<string> {
+export async function uploadPhoto(ctx: Context, ownerId: string, file: PictureFile): Promise<string> {
   await enforceRateLimit(ctx, { key: `photos ${ownerId}`, limit: 60, perSeconds: 86_400 });
   return PREFIX + (await storePicture(ctx, file, { ownerId, public: false, square: true }));
 }

@@ -1,0 +1,80 @@
+import { createWriteStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import { errorCodes, type FastifyRequest } from 'fastify';
+
+import type { Context } from '../context';
+import { boundedQueue } from '../support/bounded-queue';
+import { heavyWork } from '../support/heavy-work';
+import { invalid } from '../support/refusal';
+import { withScratchFolder } from '../support/scratch-folder';
+import { actorOf } from './access';
+import type { Api } from './api';
+
+const STALLED_MS = 30_000;
+
+/** How much memory a file takes while it is parsed, for each of its bytes. */
+const PARSED_GROWTH = 8;
+
+/** Bounds the disk that uploads take before they are stored. One that waits here is not yet read. */
+const inTurn = boundedQueue({ atOnce: 64, perOwner: 4, waiting: 200 });
+
+/** Registers routes whose request body is a file, whatever its content type. It stays unread until `receiveFile`. */
+export function withFileBodies(api: Api, addRoutes: (files: Api) => void): void {
+  void api.register(async (files) => {
+    files.removeAllContentTypeParsers();
+    files.addContentTypeParser('*', ({ headers, routeOptions }, _body, done) =>
+      done(
+        Number(headers['content-length']) > routeOptions.bodyLimit
+          ? new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE()
+          : null,
+      ),
+    );
+    addRoutes(files);
+  });
+}
+
+async function* bodyOf({ raw, socket, routeOptions }: FastifyRequest): AsyncGenerator<Buffer> {
+  let size = 0;
+  socket.setTimeout(STALLED_MS);
+  try {
+    // Not destroyed at a fault, so that the refusal still reaches the sender.
+    for await (const chunk of raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      if ((size += chunk.length) > routeOptions.bodyLimit) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
+      yield chunk;
+    }
+  } catch (error) {
+    throw socket.destroyed ? invalid('unreadable_request') : error;
+  } finally {
+    socket.setTimeout(0);
+    raw.resume();
+  }
+}
+
+/** Writes the request's body to disk as it arrives, so that a slow one holds no memory. The file lasts while `use` runs. */
+export const receiveFile = <Result>(
+  ctx: Context,
+  request: FastifyRequest,
+  use: (path: string, size: number) => Promise<Result>,
+): Promise<Result> =>
+  inTurn([actorOf(request).id], () =>
+    withScratchFolder(ctx.settings, async (folder) => {
+      const path = join(folder, 'upload');
+      const file = createWriteStream(path);
+      await pipeline(bodyOf(request), file);
+      return use(path, file.bytesWritten);
+    }),
+  );
+
+/** Hands over the request's body once it is whole and there is memory for it. Pass a `growth` of 1 if nothing parses it. */
+export const receiveBytes = <Result>(
+  ctx: Context,
+  request: FastifyRequest,
+  use: (bytes: Buffer) => Promise<Result>,
+  { growth = PARSED_GROWTH } = {},
+): Promise<Result> =>
+  receiveFile(ctx, request, (path, size) =>
+    heavyWork(actorOf(request).id, size * growth, async () => use(await readFile(path))),
+  );
