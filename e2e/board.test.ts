@@ -4,7 +4,7 @@ import { button, expect, expectAccessible, ok, shown, signIn, test } from './sup
 import { stageGala } from './support/board';
 import { dayFromNow } from './support/fighters';
 import { field } from './support/sign-in';
-import { group } from './support/sales';
+import { group } from './support/locators';
 
 async function choose(page: Page, fighter: string, action: string) {
   await button(page, `Actions: ${fighter}`).click();

@@ -14,7 +14,7 @@ import {
   wide,
   type Site,
 } from './support';
-import { press, topDialog } from './support/sales';
+import { press, topDialog } from './support/locators';
 import { openShop, ticketCodes } from './support/shop';
 import { showToCamera } from './support/camera';
 

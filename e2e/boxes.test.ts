@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { paidOrder, placeOrder } from '../backend/test/support/orders';
 import { expect, expectAccessible, ok, shown, signIn, smallPhone, test, wide, type Site } from './support';
-import { group, press, topDialog } from './support/sales';
+import { group, press, topDialog } from './support/locators';
 import { openShop } from './support/shop';
 
 const connection = (page: Page) => page.getByRole('status', { name: 'Connection' });

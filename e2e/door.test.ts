@@ -4,7 +4,7 @@ import { galaFields } from '../backend/test/support/galas';
 import { openOrder, paidOrder } from '../backend/test/support/orders';
 import { expect, expectAccessible, ok, shown, signIn, test, type Site } from './support';
 import { showToCamera } from './support/camera';
-import { group, press, topDialog } from './support/sales';
+import { group, press, topDialog } from './support/locators';
 import { openShop } from './support/shop';
 
 test.use({ mode: 'serve' });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { silentMp3 } from '../backend/test/support/board';
 import { button, expect, expectAccessible, ok, pickFile, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
-import { group } from './support/sales';
+import { group } from './support/locators';
 
 const uploadSong = (page: Page, buffer: Buffer) =>
   pickFile(page, button(page, 'Upload song'), 'song.mp3', 'audio/mpeg', buffer);

@@ -1,7 +1,7 @@
 import { promoterFields } from '../backend/test/support/galas';
 import { button, expect, ok, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
-import { group } from './support/sales';
+import { group } from './support/locators';
 import { checkOut, openShop, ticketCodes } from './support/shop';
 
 test("tickets bought through a fighter's link are credited to that fighter", async ({

@@ -16,7 +16,7 @@ import {
   wide,
   type Site,
 } from './support';
-import { group, press, topDialog } from './support/sales';
+import { group, press, topDialog } from './support/locators';
 import { openShop } from './support/shop';
 
 test.use({ mode: 'serve' });

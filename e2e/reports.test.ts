@@ -1,7 +1,7 @@
 import { formatMoney } from '@csm/contract/rules/money';
 
 import { expect, expectAccessible, ok, shown, signIn, test, wide } from './support';
-import { group, press } from './support/sales';
+import { group, press } from './support/locators';
 import { openShop } from './support/shop';
 
 const euros = (cents: number) => formatMoney(cents, 'EUR', 'en');

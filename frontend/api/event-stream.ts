@@ -5,7 +5,7 @@ import { fetch } from 'expo/fetch';
 const firstBytesMs = 5000;
 const silenceMs = 25_000;
 
-interface Reading {
+interface StreamOptions {
   headers: Record<string, string>;
   signal: AbortSignal;
   onBytes: () => void;
@@ -15,7 +15,7 @@ interface Reading {
 /** Reads server-sent events until the stream ends, breaks or falls silent. Resolves with the status of a refusal. */
 export function readEventStream(
   url: string,
-  { headers, signal, onBytes, onEvent }: Reading,
+  { headers, signal, onBytes, onEvent }: StreamOptions,
 ): Promise<number | undefined> {
   return new Promise((resolve) => {
     const request = new AbortController();

@@ -7,7 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { calendarOf } from './i18n';
 
-type Moment = string | number | Date;
+type DateLike = string | number | Date;
 
 export interface Formats {
   /** `€19.99`, from the currency's minor unit. */
@@ -23,18 +23,18 @@ export interface Formats {
   /** `Sat 6 Mar 2027 · 19:30`, from a venue's wall clock, whatever the device's zone. */
   venueTime: (wallClock: string) => string;
   /** `6 Mar 2027, 19:30` in the device's zone. */
-  deviceTime: (moment: Moment) => string;
+  deviceTime: (instant: DateLike) => string;
   /** `19:30` for today, and otherwise as `deviceTime`. */
-  clock: (moment: Moment) => string;
+  clock: (instant: DateLike) => string;
   /** `5 minutes ago` or `in 3 days` */
-  relative: (moment: Moment, now?: Moment) => string;
+  relative: (instant: DateLike, now?: DateLike) => string;
   /** `Netherlands`, from an ISO code. */
   country: (code: string) => string;
 }
 
 function build(language: Language): Formats {
-  const print = (moment: Moment, pattern: string): string =>
-    format(moment, pattern, { locale: calendarOf(language) });
+  const print = (instant: DateLike, pattern: string): string =>
+    format(instant, pattern, { locale: calendarOf(language) });
   // Only the date is parsed: the hour may not exist in the device's zone when its clocks change.
   const printDay = (day: string, pattern: string): string => print(parseISO(day.slice(0, 10)), pattern);
   const numbers = new Intl.NumberFormat(language);
@@ -48,10 +48,10 @@ function build(language: Language): Formats {
     day: (day) => printDay(day, date),
     shortDay: (day) => printDay(day, dayAndMonth),
     venueTime: (wallClock) => `${printDay(wallClock, `EEE ${date}`)} · ${wallClock.slice(11, 16)}`,
-    deviceTime: (moment) => print(moment, `${date}, HH:mm`),
-    clock: (moment) => print(moment, isToday(moment) ? 'HH:mm' : `${date}, HH:mm`),
-    relative: (moment, now = Date.now()) =>
-      formatDistanceStrict(moment, now, { addSuffix: true, locale: calendarOf(language) }),
+    deviceTime: (instant) => print(instant, `${date}, HH:mm`),
+    clock: (instant) => print(instant, isToday(instant) ? 'HH:mm' : `${date}, HH:mm`),
+    relative: (instant, now = Date.now()) =>
+      formatDistanceStrict(instant, now, { addSuffix: true, locale: calendarOf(language) }),
     country: (code) => countries.of(code) ?? code,
   };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Card, Circles, Heading, Icon, Rise, Row, Stack, Text } from '@/components/common';
+import { Card, Circles, Heading, Icon, SlideIn, Row, Stack, Text } from '@/components/common';
 import { Page } from '@/components/shared';
 import { radius, space, themed, useLayout, useTheme } from '@/components/theme';
 import { useKeyboardRoom } from '@/platform/keyboard';
@@ -36,9 +36,9 @@ function Wordmark(): ReactNode {
   const Group = tall ? Stack : Row;
   return (
     <Group gap="lg" align="center" justify="center">
-      <Rise spring style={[styles.emblem, !tall && styles.smallEmblem]}>
+      <SlideIn spring style={[styles.emblem, !tall && styles.smallEmblem]}>
         <Icon name="sports-mma" size={tall ? 'huge' : 'large'} color={colors.onAccent} />
-      </Rise>
+      </SlideIn>
       <Text variant={tall ? 'hero' : 'banner'} tone="accent" align="center">
         {t('codes.appName')}
       </Text>
@@ -62,7 +62,7 @@ export function AuthPage({ title, subtitle, children, action, others }: AuthPage
             {!cramped && <AuthBar />}
             <Stack gap="page" justify="center" style={styles.column}>
               {!cramped && <Wordmark />}
-              <Rise>
+              <SlideIn>
                 <Card gap="lg" style={[styles.card, !phone && styles.roomyCard]}>
                   <Stack gap="xs">
                     <Heading level={1} variant="banner">
@@ -76,7 +76,7 @@ export function AuthPage({ title, subtitle, children, action, others }: AuthPage
                   {!cramped && action}
                   {others}
                 </Card>
-              </Rise>
+              </SlideIn>
             </Stack>
             {cramped && <AuthBar />}
           </ScrollView>

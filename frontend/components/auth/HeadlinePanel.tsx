@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Rise, Row, Stack, Text } from '@/components/common';
+import { Icon, SlideIn, Row, Stack, Text } from '@/components/common';
 import { useCategoryOptions } from '@/components/events/categories';
 import { fixedColors, radius, space } from '@/components/theme';
 
@@ -19,7 +19,7 @@ export function HeadlinePanel(): ReactNode {
       <View aria-hidden style={styles.ring}>
         <Ring />
       </View>
-      <Rise style={styles.words}>
+      <SlideIn style={styles.words}>
         <Text variant="display" color={onForest}>
           {`${t('auth.panel.headline')}\n`}
           <Text variant="display" color={forestAccent}>
@@ -37,7 +37,7 @@ export function HeadlinePanel(): ReactNode {
             </Row>
           ))}
         </Row>
-      </Rise>
+      </SlideIn>
     </Stack>
   );
 }

@@ -9,11 +9,11 @@ import { Notice, RecordCard } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
 import { BoutBadge, FitnessBadge } from './badges';
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 export function Corner({ corner, entrant }: { corner: CornerName; entrant: Entrant }): ReactNode {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const { weight } = useFormat();
   const tone = corner === 'red' ? 'danger' : 'info';
   return (
@@ -37,7 +37,7 @@ interface BoutCardProps extends Omit<ComponentProps<typeof RecordCard>, 'facts'>
 /** Headed by its category and class, unless a list of several galas gives it a `title`. */
 export function BoutCard({ bout, title, ...card }: BoutCardProps): ReactNode {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const weight = useFormat().weight(bout.matchWeightKg);
   const terms = [
     t(bout.maxWeightOn ? 'board.maxWeight' : 'board.agreedWeight', { weight }),

@@ -17,7 +17,7 @@ import { useAllPages } from '@/hooks/shared/use-paged';
 
 import { StateBadge } from './badges';
 import { TermFields } from './TermFields';
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 const selection = z.object({ entries: z.array(registrationInput) });
 type Selected = z.input<typeof registrationInput>;
@@ -36,7 +36,7 @@ interface EnterFormProps {
 
 export function EnterForm({ page, event, roster, gymId, onAllEntered, children }: EnterFormProps): ReactNode {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const entriesQuery = useAllPages(useEntries(gymId, event.id));
   const entries = entriesQuery.items;
   const enter = useEnterFighters();

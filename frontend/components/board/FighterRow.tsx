@@ -7,7 +7,7 @@ import { ListRow } from '@/components/shared';
 import { useLayout } from '@/components/theme';
 
 import { FitnessBadge, StateBadge } from './badges';
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 interface FighterRowProps {
   entrant: Entrant;
@@ -18,7 +18,7 @@ interface FighterRowProps {
 
 export function FighterRow({ entrant, opponent, onActions }: FighterRowProps): ReactNode {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const { phone } = useLayout();
   const name = words.name(entrant);
   return (

@@ -22,7 +22,7 @@ import { useFormat } from '@/i18n/use-format';
 
 import { Corner } from './BoutCard';
 import { TermFields } from './TermFields';
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 type Pair = Partial<Record<CornerName, Entrant>>;
 
@@ -65,7 +65,7 @@ export function MatchForm({
 }: MatchFormProps): ReactNode {
   const { t } = useTranslation();
   const { weight } = useFormat();
-  const words = useWording();
+  const words = useBoardLabels();
   const save = useSaveMatch(event.id, bout?.id);
   // Kept here, so that a fighter whom another matchmaker takes meanwhile does not vanish from the form.
   const [pair, setPair] = useState<Pair>({ red: bout?.red ?? first, blue: bout?.blue });
@@ -98,11 +98,11 @@ export function MatchForm({
   const warnings =
     red && blue && words.warnings(warningsFor({ red, blue, maxWeightOn, matchWeightKg }), { red, blue });
 
-  function seat(next: Pair): void {
+  function assignCorners(next: Pair): void {
     setPair(next);
     for (const corner of corners) {
-      const seated = next[corner];
-      if (seated) form.setValue(`${corner}RegId`, seated.id, { shouldDirty: true });
+      const assigned = next[corner];
+      if (assigned) form.setValue(`${corner}RegId`, assigned.id, { shouldDirty: true });
     }
     form.clearErrors();
   }
@@ -111,7 +111,7 @@ export function MatchForm({
     const chosen = free?.find((entrant) => entrant.id === id);
     if (!chosen) return;
     const next = { ...pair, [corner]: chosen };
-    seat(next);
+    assignCorners(next);
     if (corner === 'red') {
       form.setValue('category', chosen.category);
       form.setValue('class', chosen.class);
@@ -122,9 +122,9 @@ export function MatchForm({
   }
 
   function optionsFor(corner: CornerName, others: Entrant[]) {
-    const [seated, rival] = corner === 'red' ? [red, blue] : [blue, red];
+    const [assigned, rival] = corner === 'red' ? [red, blue] : [blue, red];
     const offered = rival ? opponentsOf(rival, others) : others;
-    return [...(seated && !offered.some(({ id }) => id === seated.id) ? [seated] : []), ...offered].map(
+    return [...(assigned && !offered.some(({ id }) => id === assigned.id) ? [assigned] : []), ...offered].map(
       (entrant) => ({
         value: entrant.id,
         label: `${words.name(entrant)} · ${weight(entrant.weightKg)} · ${words.division(entrant)}`,
@@ -172,7 +172,7 @@ export function MatchForm({
                   variant="quiet"
                   icon="swap-horiz"
                   label={t('board.match.swap')}
-                  onPress={() => seat({ red: blue, blue: red })}
+                  onPress={() => assignCorners({ red: blue, blue: red })}
                 />
               </Row>
             </Stack>

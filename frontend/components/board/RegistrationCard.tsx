@@ -7,7 +7,7 @@ import { RecordCard } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
 import { FitnessBadge, StateBadge } from './badges';
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 interface RegistrationCardProps extends ComponentProps<typeof RecordCard> {
   entry: Registration;
@@ -16,7 +16,7 @@ interface RegistrationCardProps extends ComponentProps<typeof RecordCard> {
 export function RegistrationCard({ entry, ...card }: RegistrationCardProps): ReactNode {
   const { t } = useTranslation();
   const { weight } = useFormat();
-  const words = useWording();
+  const words = useBoardLabels();
   return (
     <RecordCard
       role={card.onPress ? 'button' : 'group'}

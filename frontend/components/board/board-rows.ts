@@ -13,9 +13,9 @@ export type BoardRow = { key: string } & (
 
 /** The board as one flat list, with a heading before each category and class. */
 export function boardRows({ registrations, matches }: Board, view: BoardView, search = ''): BoardRow[] {
-  const sought = fold(search);
+  const searchText = fold(search);
   const found = ({ name, gymName }: Entrant): boolean =>
-    !sought || fold(`${name ?? ''} ${gymName}`).includes(sought);
+    !searchText || fold(`${name ?? ''} ${gymName}`).includes(searchText);
   if (view === 'bouts') {
     return matches
       .filter(({ red, blue }) => found(red) || found(blue))

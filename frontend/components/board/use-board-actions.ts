@@ -12,13 +12,13 @@ import { useCancelMatch, useConfirmMatch } from '@/hooks/matches';
 import { useRegistrationAction } from '@/hooks/registrations';
 import { useFormat } from '@/i18n/use-format';
 
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 /** Opens the list behind a fighter's Actions button. */
 export function useFighterActions(eventId: string): (entrant: Entrant) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = useWording();
+  const words = useBoardLabels();
   const remove = useRegistrationAction('remove');
 
   async function askToRemove(entrant: Entrant): Promise<void> {
@@ -64,7 +64,7 @@ export function useFighterActions(eventId: string): (entrant: Entrant) => Promis
 /** Confirm and Cancel, as far as the bout's status allows them. */
 export function useBoutActions(): (bout: Bout) => (ButtonProps | false)[] {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const confirmBout = useConfirmMatch();
   const cancelBout = useCancelMatch();
 

@@ -7,13 +7,13 @@ import type { ButtonProps } from '@/components/common';
 import { confirm } from '@/components/shared';
 import { useRegistrationAction } from '@/hooks/registrations';
 
-import { useWording } from './use-wording';
+import { useBoardLabels } from './use-board-labels';
 
 /** What a coach can do with an entry in its present state. */
 export function useEntryActions(): (entry: Registration) => (ButtonProps | false)[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = useWording();
+  const words = useBoardLabels();
   const withdraw = useRegistrationAction('withdraw');
   const restore = useRegistrationAction('restore');
 

@@ -17,7 +17,7 @@ interface PendingOrderProps {
   onPaid: (order: PromoterOrder) => void;
 }
 
-function Found({ eventId, number, onPaid }: PendingOrderProps & { number: string }): ReactNode {
+function FoundOrder({ eventId, number, onPaid }: PendingOrderProps & { number: string }): ReactNode {
   const { t } = useTranslation();
   const query = useOrderByNumber(eventId, number);
   if (isWithheld(query.error)) return <Notice tone="danger" message={t('boxes.till.notFound', { number })} />;
@@ -75,7 +75,7 @@ export function PendingOrder({ eventId, onPaid }: PendingOrderProps): ReactNode 
         </Row>
         {scanning && <CodeScanner onCode={find} />}
       </Card>
-      {number !== '' && <Found key={number} eventId={eventId} number={number} onPaid={finish} />}
+      {number !== '' && <FoundOrder key={number} eventId={eventId} number={number} onPaid={finish} />}
     </>
   );
 }

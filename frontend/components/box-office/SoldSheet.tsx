@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TicketCard } from '@/components/orders/TicketCard';
 import { Button, Panel, Row, Stack, Text } from '@/components/common';
-import { linesOf } from '@/components/orders/order-words';
+import { linesOf } from '@/components/orders/order-labels';
 import { Notice, Sheet, SuccessTick } from '@/components/shared';
 import { useAdmit, usePromoterOrder } from '@/hooks/orders';
 import { useFormat } from '@/i18n/use-format';

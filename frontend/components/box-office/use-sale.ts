@@ -8,7 +8,7 @@ import { type FormHandle, useForm } from '@/components/forms';
 import { useSell } from '@/hooks/orders';
 
 const buyer = saleInput.omit({ lines: true, method: true });
-const nobody = { buyerName: '', buyerEmail: '', fighterLinkCode: '' };
+const blankBuyer = { buyerName: '', buyerEmail: '', fighterLinkCode: '' };
 
 export interface Sale {
   form: FormHandle<z.input<typeof buyer>, z.output<typeof buyer>>;
@@ -37,7 +37,7 @@ export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold
 
   const form: Sale['form'] = useForm({
     schema: buyer,
-    defaultValues: nobody,
+    defaultValues: blankBuyer,
     async onSubmit(details) {
       if (lines.length === 0) return false;
       const wanted = lines.map(({ ticketTypeId, qty }) => ({ ticketTypeId, qty }));
@@ -45,7 +45,7 @@ export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold
       onSold({ order, repeated: order.createdAt < readAt });
       setCounts({});
       setMethod('cash');
-      form.reset(nobody);
+      form.reset(blankBuyer);
       return false;
     },
   });

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Panel, Rise, Row, Text, Touchable } from '@/components/common';
+import { Button, Card, Panel, SlideIn, Row, Text, Touchable } from '@/components/common';
 import { OrderBadge } from '@/components/orders/OrderBadge';
-import { buyerOf } from '@/components/orders/order-words';
+import { buyerOf } from '@/components/orders/order-labels';
 import { useFormat } from '@/i18n/use-format';
 
 import { EvenColumns } from './EvenColumns';
@@ -36,7 +36,7 @@ export function LatestOrders({
       {latestOrders.length === 0 && <Text tone="muted">{t('boxes.noOrders')}</Text>}
       <EvenColumns minWidth={380}>
         {latestOrders.map((order) => (
-          <Rise key={order.id}>
+          <SlideIn key={order.id}>
             <Touchable onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}>
               <Panel gap="xs">
                 <Row justify="between">
@@ -56,7 +56,7 @@ export function LatestOrders({
                 </Row>
               </Panel>
             </Touchable>
-          </Rise>
+          </SlideIn>
         ))}
       </EvenColumns>
     </Card>

@@ -4,7 +4,7 @@ import { Figure, type FigureProps } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
 import { useFigureScale } from './use-figure-scale';
-import { useGlide } from './use-glide';
+import { useAnimatedNumber } from './use-animated-number';
 
 interface LiveFigureProps extends Omit<FigureProps, 'value'> {
   value: number;
@@ -15,6 +15,6 @@ interface LiveFigureProps extends Omit<FigureProps, 'value'> {
 export function LiveFigure({ value, currency, ...figure }: LiveFigureProps): ReactNode {
   const { money, number } = useFormat();
   const { far } = useFigureScale();
-  const shown = useGlide(value);
+  const shown = useAnimatedNumber(value);
   return <Figure {...figure} far={far} value={currency ? money(shown, currency) : number(shown)} />;
 }

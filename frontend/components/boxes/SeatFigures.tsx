@@ -7,16 +7,16 @@ import type { FigureProps } from '@/components/shared';
 
 import { LiveFigure } from './LiveFigure';
 import { useFigureScale } from './use-figure-scale';
-import { useGlide } from './use-glide';
+import { useAnimatedNumber } from './use-animated-number';
 
 function SeatBar({ stock: { sold, held, capacity } }: { stock: Stock }): ReactNode {
   const { t } = useTranslation();
   return (
     <FillBar
       label={t('boxes.soldOf', { sold, capacity })}
-      value={useGlide(sold)}
-      pending={useGlide(held)}
-      max={useGlide(capacity)}
+      value={useAnimatedNumber(sold)}
+      pending={useAnimatedNumber(held)}
+      max={useAnimatedNumber(capacity)}
       height={useFigureScale().bar}
     />
   );

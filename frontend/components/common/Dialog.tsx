@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space, themed, useLayout } from '@/components/theme';
 
-import { Rise } from './Rise';
+import { SlideIn } from './SlideIn';
 
 interface DialogProps {
   label: string;
@@ -32,7 +32,7 @@ export function Dialog({ label, onClose, sheet, above, children }: DialogProps):
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[docked ? styles.bottom : styles.middle, { paddingTop: insets.top + space.page }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <Rise
+          <SlideIn
             onAccessibilityEscape={onClose}
             style={[
               styles.box,
@@ -40,7 +40,7 @@ export function Dialog({ label, onClose, sheet, above, children }: DialogProps):
             ]}
           >
             {children}
-          </Rise>
+          </SlideIn>
         </View>
       </KeyboardAvoidingView>
       {above}

@@ -11,7 +11,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './Picture';
 export * from './QrCode';
-export * from './Rise';
+export * from './SlideIn';
 export * from './Segments';
 export * from './Skeleton';
 export * from './Stack';

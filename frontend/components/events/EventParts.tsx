@@ -68,9 +68,9 @@ function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-type Placed = Pick<EventFacts, 'startsAtLocal' | 'venueName' | 'city' | 'country'>;
+type EventPlace = Pick<EventFacts, 'startsAtLocal' | 'venueName' | 'city' | 'country'>;
 
-export function WhenAndWhere({ event, brief }: { event: Placed; brief?: boolean }): ReactNode {
+export function WhenAndWhere({ event, brief }: { event: EventPlace; brief?: boolean }): ReactNode {
   const { venueTime, country } = useFormat();
   return (
     <Stack gap="xs">
@@ -84,7 +84,11 @@ export function WhenAndWhere({ event, brief }: { event: Placed; brief?: boolean 
 }
 
 /** Names a gala on a screen that is about something else, such as an order. */
-export function EventStrip({ event }: { event: Placed & Pick<EventFacts, 'name' | 'posterUrl'> }): ReactNode {
+export function EventStrip({
+  event,
+}: {
+  event: EventPlace & Pick<EventFacts, 'name' | 'posterUrl'>;
+}): ReactNode {
   return (
     <Row gap="md">
       <Picture uri={event.posterUrl} icon="sports-mma" size={72} />

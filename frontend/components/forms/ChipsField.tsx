@@ -5,7 +5,7 @@ import { Chip, ChipRow, type Option, Row, Stack, Text } from '@/components/commo
 
 import { FieldAnchor } from './FieldAnchor';
 import { FieldNote } from './FieldFrame';
-import type { Bound } from './use-form';
+import type { FormBinding } from './use-form';
 
 interface ChipsFieldProps {
   label: string;
@@ -22,7 +22,7 @@ export function ChipsField<Values extends FieldValues, Output>({
   hint,
   options,
   single,
-}: Bound<Values, Output> & ChipsFieldProps): ReactNode {
+}: FormBinding<Values, Output> & ChipsFieldProps): ReactNode {
   const {
     field: { ref, ...field },
     fieldState,

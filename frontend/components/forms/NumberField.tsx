@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 
 import { Input, type InputProps } from './Input';
-import type { Bound } from './use-form';
+import type { FormBinding } from './use-form';
 
 interface NumberFieldProps extends InputProps {
   /** How many decimals may be typed: none for a count, one for a weight. */
@@ -23,7 +23,7 @@ export function NumberField<Values extends FieldValues, Output>({
   currency,
   digits: allowedDigits = 0,
   ...input
-}: Bound<Values, Output> & NumberFieldProps): ReactNode {
+}: FormBinding<Values, Output> & NumberFieldProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { money } = useFormat();
   const {

@@ -6,14 +6,15 @@ import { usePictureUpload } from '@/hooks/pictures';
 
 import { FieldNote } from './FieldFrame';
 import { PicturePicker, type PicturePickerProps } from './PicturePicker';
-import type { Bound } from './use-form';
+import type { FormBinding } from './use-form';
 
 /** A public picture, such as a poster or a logo. It is uploaded at once, and the form saves its address. */
 export function PictureField<Values extends FieldValues, Output>({
   control,
   name,
   ...picker
-}: Bound<Values, Output> & Pick<PicturePickerProps, 'label' | 'hint' | 'square' | 'aspectRatio'>): ReactNode {
+}: FormBinding<Values, Output> &
+  Pick<PicturePickerProps, 'label' | 'hint' | 'square' | 'aspectRatio'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const upload = usePictureUpload();
   return (

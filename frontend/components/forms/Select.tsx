@@ -6,7 +6,7 @@ import { Icon, type Option, Text } from '@/components/common';
 import { FieldAnchor } from './FieldAnchor';
 import { describe, FieldFrame, type FieldLook, useFieldStyles } from './FieldFrame';
 import { SelectControl } from './SelectControl';
-import type { Bound } from './use-form';
+import type { FormBinding } from './use-form';
 
 interface SelectLook<Value> extends FieldLook {
   options: readonly Option<Value>[];
@@ -65,7 +65,7 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   onPicked,
   ...look
-}: Bound<Values, Output> & SelectLook<string | number> & { onPicked?: () => void }): ReactNode {
+}: FormBinding<Values, Output> & SelectLook<string | number> & { onPicked?: () => void }): ReactNode {
   const {
     field: { ref, ...field },
     fieldState,

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { Input, type InputProps } from './Input';
-import type { Bound } from './use-form';
+import type { FormBinding } from './use-form';
 
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   ...input
-}: Bound<Values, Output> & InputProps): ReactNode {
+}: FormBinding<Values, Output> & InputProps): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -4,13 +4,13 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Stack, Toggle, type ToggleProps } from '@/components/common';
 
 import { FieldNote } from './FieldFrame';
-import type { Bound } from './use-form';
+import type { FormBinding } from './use-form';
 
 export function ToggleField<Values extends FieldValues, Output>({
   control,
   name,
   ...toggle
-}: Bound<Values, Output> & Omit<ToggleProps, 'value' | 'onChange'>): ReactNode {
+}: FormBinding<Values, Output> & Omit<ToggleProps, 'value' | 'onChange'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <Stack gap="xs">

@@ -37,7 +37,7 @@ export interface FormHandle<Input extends FieldValues, Output = Input> extends U
 }
 
 /** Ties a field to its place in a form. */
-export interface Bound<Input extends FieldValues, Output> {
+export interface FormBinding<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
 }

@@ -2,7 +2,7 @@ import type { RosterFighter } from '@csm/contract/schemas/roster';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWording } from '@/components/board/use-wording';
+import { useBoardLabels } from '@/components/board/use-board-labels';
 import { Badge, IconButton, Row } from '@/components/common';
 import { Photo } from '@/components/fighter/Photo';
 import { BanNotice, BlockBadge, standingLooks } from '@/components/fighter/Standing';
@@ -30,7 +30,7 @@ function Standing({ member: { passport, blockedBy, hasAccount } }: { member: Ros
 
 export function MemberCard({ member }: { member: RosterFighter }): ReactNode {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const [accept, reject, remove] = [
     useMemberDecision('confirm'),
     useMemberDecision('reject'),

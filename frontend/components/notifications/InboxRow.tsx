@@ -8,7 +8,7 @@ import { radius, space, themed } from '@/components/theme';
 import { openMessage } from '@/hooks/inbox';
 import { useFormat } from '@/i18n/use-format';
 
-import { subjectLooks } from './subject-looks';
+import { subjectStyles } from './subject-styles';
 
 export function InboxRow({ message, now }: { message: Notification; now: number }): ReactNode {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function InboxRow({ message, now }: { message: Notification; now: number 
   return (
     <Card onPress={() => openMessage(message)} style={!readAt && styles.unread}>
       <Row gap="md" align="start">
-        <IconTile {...subjectLooks[subject]} />
+        <IconTile {...subjectStyles[subject]} />
         <Stack gap="xs" grow>
           <Row justify="between">
             <Text variant="card">{title}</Text>

@@ -8,7 +8,7 @@ import { useLayout } from '@/components/theme';
 import { useSetPref } from '@/hooks/notification-prefs';
 import { useOnline } from '@/api/use-online';
 
-import { subjectLooks } from './subject-looks';
+import { subjectStyles } from './subject-styles';
 
 interface SwitchMatrixProps {
   prefs: NotificationPref[];
@@ -34,7 +34,7 @@ export function SwitchMatrix({ prefs, columns }: SwitchMatrixProps): ReactNode {
           <Divider />
           <Row gap="xs">
             <Row gap="md" grow>
-              {!phone && <IconTile {...subjectLooks[pref.subject]} />}
+              {!phone && <IconTile {...subjectStyles[pref.subject]} />}
               <Stack gap="none" grow>
                 <Text variant="label">{t(`codes.subject.${pref.subject}`)}</Text>
                 <Text variant="tiny" tone="muted">

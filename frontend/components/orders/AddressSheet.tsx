@@ -6,7 +6,7 @@ import { FormSheet, TextField, useForm } from '@/components/forms';
 import { Notice } from '@/components/shared';
 import { useResend } from '@/hooks/orders';
 
-import { confirmResend } from './questions';
+import { confirmResend } from './prompts';
 
 const schema = orderInput.pick({ buyerEmail: true });
 

@@ -7,7 +7,7 @@ import { confirm } from '@/components/shared';
 import { useMarkRepaid } from '@/hooks/orders';
 import { useFormat } from '@/i18n/use-format';
 
-import { orderTitle } from './order-words';
+import { orderTitle } from './order-labels';
 
 export function MarkRepaid({ order }: { order: OrderFacts }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useCancelOrder, useResend } from '@/hooks/orders';
 import { useFormat } from '@/i18n/use-format';
 
 import { AddressSheet } from './AddressSheet';
-import { confirmResend } from './questions';
+import { confirmResend } from './prompts';
 import { PaymentSheet } from './PaymentSheet';
 import { RefundSheet } from './RefundSheet';
 

@@ -6,7 +6,7 @@ import { Button, Checkbox, Panel, Row, Text } from '@/components/common';
 import { Fact } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
-import { linesOf } from './order-words';
+import { linesOf } from './order-labels';
 import { OrderFrame } from './OrderFrame';
 
 interface OrderCardProps {

@@ -5,7 +5,7 @@ import { Card, type CardProps, Stack, Text } from '@/components/common';
 import { OrderBadge, orderLooks } from '@/components/orders/OrderBadge';
 import { useFormat } from '@/i18n/use-format';
 
-import { buyerOf } from './order-words';
+import { buyerOf } from './order-labels';
 
 /** A card that starts with an order's number, state and buyer. */
 export function OrderFrame({ order, children, ...card }: CardProps & { order: OrderFacts }): ReactNode {

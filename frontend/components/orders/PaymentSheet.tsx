@@ -9,7 +9,7 @@ import { ChipsField, FormSheet, NumberField, useForm } from '@/components/forms'
 import { Notice } from '@/components/shared';
 import { usePromoterOrder, useRecordPayment } from '@/hooks/orders';
 
-import { orderTitle, paymentWarning } from './order-words';
+import { orderTitle, paymentWarning } from './order-labels';
 
 export function PaymentSheet({ order, onClose }: { order: OrderFacts; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BulkBar, confirm } from '@/components/shared';
 import { useCancelAll, useMarkAllPaid } from '@/hooks/orders';
 
-import { confirmCancelling } from './questions';
+import { confirmCancelling } from './prompts';
 
 export function SelectionBar({ orderIds, onClear }: { orderIds: string[]; onClear: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -5,17 +5,17 @@ import { ScrollView } from 'react-native';
 import { Button, Dialog, Heading, IconTile, Row, Stack, Text } from '@/components/common';
 import { space } from '@/components/theme';
 
-import { useQuestion } from './questions';
+import { usePrompt } from './questions';
 import { useTopHost } from './use-top-host';
 
 /** Shows what `confirm` and `chooseAction` ask. */
 export function DialogHost(): ReactNode {
   const { t } = useTranslation();
   const onTop = useTopHost('dialog');
-  const question = useQuestion((state) => state.open);
-  if (!question || !onTop) return null;
+  const prompt = usePrompt((state) => state.open);
+  if (!prompt || !onTop) return null;
 
-  const { title, message, icon, danger, choices, cancelLabel = t('common.cancel'), answer } = question;
+  const { title, message, icon, danger, choices, cancelLabel = t('common.cancel'), answer } = prompt;
   const pair = choices.length === 1;
   const cancel = (
     <Button

@@ -9,9 +9,9 @@ import { isWithheld } from '@/api/api-error';
 
 import { Empty } from './Empty';
 import { Notice } from './Notice';
-import { type Renewable, useRenewOnReturn } from './use-renew-on-return';
+import { type Refetchable, useRefetchOnReturn } from './use-refetch-on-return';
 
-export type Reading = Renewable & Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'>;
+export type QueryState = Refetchable & Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'>;
 
 export function NotOnDevice(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function NotOnDevice(): ReactNode {
 }
 
 /** What stands in for data that has not come: a skeleton, the offline view, or the failure with a retry. */
-export function NotLoaded({ query, skeleton }: { query: Reading; skeleton?: ReactNode }): ReactNode {
+export function NotLoaded({ query, skeleton }: { query: QueryState; skeleton?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   if (!online) return <NotOnDevice />;
@@ -44,7 +44,7 @@ export function NotLoaded({ query, skeleton }: { query: Reading; skeleton?: Reac
 }
 
 /** Says how old the data on screen is, when it could not be renewed. */
-export function StaleNotice({ query }: { query: Reading }): ReactNode {
+export function StaleNotice({ query }: { query: QueryState }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
   const time = useFormat().clock(query.dataUpdatedAt);
@@ -61,7 +61,7 @@ export function StaleNotice({ query }: { query: Reading }): ReactNode {
 }
 
 export interface LoadedProps<Data> {
-  query: Reading & { data: Data | undefined; isFetchedAfterMount?: boolean };
+  query: QueryState & { data: Data | undefined; isFetchedAfterMount?: boolean };
   skeleton?: ReactNode;
   /** Waits for the server's answer even when there is a cached one: a form takes its values only once. */
   fresh?: boolean;
@@ -77,7 +77,7 @@ export function useShownData<Data>(query: LoadedProps<Data>['query'], fresh = fa
 
 export function Loaded<Data>({ query, skeleton, fresh, children }: LoadedProps<Data>): ReactNode {
   const data = useShownData(query, fresh);
-  useRenewOnReturn(query);
+  useRefetchOnReturn(query);
   if (data === undefined) return <NotLoaded query={query} skeleton={skeleton} />;
   return (
     <>

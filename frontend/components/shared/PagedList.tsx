@@ -10,22 +10,22 @@ import { type Space, space } from '@/components/theme';
 import { isWithheld } from '@/api/api-error';
 
 import { Empty, type EmptyProps } from './Empty';
-import { NotLoaded, type Reading, StaleNotice } from './Loaded';
+import { NotLoaded, type QueryState, StaleNotice } from './Loaded';
 import { column, PageFrameContext } from './page-frame';
 import { PullToRefresh } from './Refresh';
-import { useRenewOnReturn } from './use-renew-on-return';
+import { useRefetchOnReturn } from './use-refetch-on-return';
 
 const WHOLE_LIST = 1_000_000;
 
 export interface PagedQuery<Item>
-  extends Reading, Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage'> {
+  extends QueryState, Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage'> {
   data: { pages: Page<Item>[] } | undefined;
   fetchNextPage: () => Promise<unknown>;
 }
 
 interface PagedListProps<Item> {
   /** A read that comes whole also gives `items`. */
-  query: PagedQuery<Item> | (Reading & { data: unknown });
+  query: PagedQuery<Item> | (QueryState & { data: unknown });
   /** Replaces the query's own items, for a list that is merged or grouped on the device. */
   items?: Item[];
   keyOf: (item: Item, place: number) => string;
@@ -66,7 +66,7 @@ export function PagedList<Item>({
   const [tabbed, setTabbed] = useState(false);
   const keys = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Tab' && setTabbed(true) };
 
-  useRenewOnReturn(query);
+  useRefetchOnReturn(query);
   useEffect(() => {
     offerRefresh?.({ refresh: refetch });
     return () => offerRefresh?.(undefined);

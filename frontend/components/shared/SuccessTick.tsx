@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { Icon, Rise } from '@/components/common';
+import { Icon, SlideIn } from '@/components/common';
 import { radius, space, themed, useTheme } from '@/components/theme';
 
 export function SuccessTick(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Rise spring style={useStyles().tick}>
+    <SlideIn spring style={useStyles().tick}>
       <Icon name="check" size="huge" color={colors.onAccent} />
-    </Rise>
+    </SlideIn>
   );
 }
 

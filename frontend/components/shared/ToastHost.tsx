@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Rise, Row, Touchable } from '@/components/common';
-import { subjectLooks } from '@/components/notifications/subject-looks';
+import { IconButton, SlideIn, Row, Touchable } from '@/components/common';
+import { subjectStyles } from '@/components/notifications/subject-styles';
 import { radius, space, themed, useTheme } from '@/components/theme';
 
 import { Notice } from './Notice';
@@ -30,7 +30,7 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  const look = shown?.subject && subjectLooks[shown.subject];
+  const look = shown?.subject && subjectStyles[shown.subject];
   const tone = look?.tone ?? shown?.tone ?? 'accent';
   const notice = shown && (
     <Notice title={shown.title} message={shown.message} icon={look?.icon} tone={tone} />
@@ -42,7 +42,7 @@ export function ToastHost(): ReactNode {
   return (
     <View role="status" aria-live="polite" style={[styles.layer, { top }]}>
       {shown && (
-        <Rise
+        <SlideIn
           key={shown.message}
           style={[
             styles.toast,
@@ -64,7 +64,7 @@ export function ToastHost(): ReactNode {
           ) : (
             notice
           )}
-        </Rise>
+        </SlideIn>
       )}
     </View>
   );

@@ -12,29 +12,29 @@ interface Confirmation {
   danger?: boolean;
 }
 
-interface Question extends Omit<Confirmation, 'confirmLabel'> {
+interface Prompt extends Omit<Confirmation, 'confirmLabel'> {
   choices: Omit<ButtonProps, 'onPress'>[];
   /** With the place of the choice, or nothing when the question was waved away. */
   answer: (place?: number) => void;
 }
 
-export const useQuestion = create<{ open?: Question }>(() => ({}));
+export const usePrompt = create<{ open?: Prompt }>(() => ({}));
 
-function ask(question: Omit<Question, 'answer'>): Promise<number | undefined> {
-  useQuestion.getState().open?.answer();
+function ask(prompt: Omit<Prompt, 'answer'>): Promise<number | undefined> {
+  usePrompt.getState().open?.answer();
   return new Promise((resolve) => {
     const answer = (place?: number): void => {
-      useQuestion.setState({ open: undefined });
+      usePrompt.setState({ open: undefined });
       resolve(place);
     };
-    useQuestion.setState({ open: { ...question, answer } });
+    usePrompt.setState({ open: { ...prompt, answer } });
   });
 }
 
 /** Resolves to whether the user agreed. */
-export async function confirm({ confirmLabel, ...question }: Confirmation): Promise<boolean> {
-  const variant = question.danger ? 'dangerFilled' : 'filled';
-  return (await ask({ ...question, choices: [{ label: confirmLabel, variant }] })) !== undefined;
+export async function confirm({ confirmLabel, ...prompt }: Confirmation): Promise<boolean> {
+  const variant = prompt.danger ? 'dangerFilled' : 'filled';
+  return (await ask({ ...prompt, choices: [{ label: confirmLabel, variant }] })) !== undefined;
 }
 
 export interface Action extends Pick<ButtonProps, 'label' | 'icon' | 'writes' | 'disabled' | 'onPress'> {

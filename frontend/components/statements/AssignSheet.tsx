@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { Panel, Text } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { OrderBadge } from '@/components/orders/OrderBadge';
-import { orderTitle, paymentWarning } from '@/components/orders/order-words';
+import { orderTitle, paymentWarning } from '@/components/orders/order-labels';
 import { confirm, ListRow, Sheet, ShortList } from '@/components/shared';
 import { useOrders, usePromoterOrder } from '@/hooks/orders';
 import { useAssignCredit } from '@/hooks/statements';
 import { useFormat } from '@/i18n/use-format';
 
-interface Choosing {
+interface ChoiceProps {
   onChoose: (order: OrderSummary) => Promise<void>;
 }
 
-function Choice({ order, onChoose }: Choosing & { order: OrderSummary }): ReactNode {
+function Choice({ order, onChoose }: ChoiceProps & { order: OrderSummary }): ReactNode {
   const { money } = useFormat();
   return (
     <ListRow
@@ -29,7 +29,7 @@ function Choice({ order, onChoose }: Choosing & { order: OrderSummary }): ReactN
   );
 }
 
-function NamedChoice({ orderId, onChoose }: Choosing & { orderId: string }): ReactNode {
+function NamedChoice({ orderId, onChoose }: ChoiceProps & { orderId: string }): ReactNode {
   const order = usePromoterOrder(orderId).data;
   return order && <Choice order={{ ...order, eventName: order.event.name }} onChoose={onChoose} />;
 }

@@ -2,7 +2,7 @@ import type { EventDetail as Detail } from '@csm/contract/schemas/events';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Grid, Heading, Panel, Picture, Rise, Row, Stack, Text } from '@/components/common';
+import { Button, Card, Grid, Heading, Panel, Picture, SlideIn, Row, Stack, Text } from '@/components/common';
 import { EventSkeleton } from '@/components/events/EventCard';
 import {
   CategoryBadges,
@@ -66,7 +66,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
     >
       <Loaded query={query} skeleton={<EventSkeleton />}>
         {(event) => (
-          <Rise>
+          <SlideIn>
             <Grid minWidth={340} gap="lg">
               <Stack gap="lg">
                 <Picture
@@ -104,7 +104,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
                 {!desktop && <PromoterCard promoter={event.promoter} />}
               </Stack>
             </Grid>
-          </Rise>
+          </SlideIn>
         )}
       </Loaded>
     </Page>

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventSelect } from '@/components/board/EventSelect';
-import { useWording } from '@/components/board/use-wording';
+import { useBoardLabels } from '@/components/board/use-board-labels';
 import { WantedFilterSheet } from '@/components/board/WantedFilterSheet';
 import { Button, ChipRow, Row, Text } from '@/components/common';
 import { categoryIcons, useCategoryOptions } from '@/components/events/categories';
@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/routing/types';
 export function FightersWanted({ route, navigation }: ScreenProps<'FightersWanted'>): ReactNode {
   const { t } = useTranslation();
   const { day } = useFormat();
-  const words = useWording();
+  const words = useBoardLabels();
   const categories = useCategoryOptions();
   const eventId = route.params?.eventId;
   const [category, setCategory] = useState<Category>();

@@ -5,7 +5,7 @@ import { type BoardRow, boardRows, type BoardView } from '@/components/board/boa
 import { BoutCard } from '@/components/board/BoutCard';
 import { FighterRow } from '@/components/board/FighterRow';
 import { useAskToMailGyms, useBoutActions, useFighterActions } from '@/components/board/use-board-actions';
-import { useWording } from '@/components/board/use-wording';
+import { useBoardLabels } from '@/components/board/use-board-labels';
 import { Heading, Row, Segments, Text } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { type EmptyProps, Notice, Page, PagedList } from '@/components/shared';
@@ -20,7 +20,7 @@ export function Board({ route, navigation }: ScreenProps<'Board'>): ReactNode {
   const { eventId } = route.params;
   const { t } = useTranslation();
   const { venueTime } = useFormat();
-  const words = useWording();
+  const words = useBoardLabels();
   const query = useBoard(eventId);
   const [view, setView] = useState<BoardView>('fighters');
   const [search, setSearch] = useState('');

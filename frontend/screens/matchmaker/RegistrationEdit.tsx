@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StateBadge } from '@/components/board/badges';
 import { TermFields } from '@/components/board/TermFields';
-import { useWording } from '@/components/board/use-wording';
+import { useBoardLabels } from '@/components/board/use-board-labels';
 import { Card } from '@/components/common';
 import { Form, SubmitButton, useForm } from '@/components/forms';
 import { Loaded, Notice, Page } from '@/components/shared';
@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/routing/types';
 
 function TermsForm({ entry, onSaved }: { entry: Registration; onSaved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const words = useWording();
+  const words = useBoardLabels();
   const edit = useEditRegistration(entry.id);
   const form = useForm({
     schema: entryTerms,

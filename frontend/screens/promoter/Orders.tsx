@@ -8,7 +8,7 @@ import { SearchBox } from '@/components/forms';
 import { GalaFilter } from '@/components/orders/GalaFilter';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { PaymentSheet } from '@/components/orders/PaymentSheet';
-import { confirmCancelling } from '@/components/orders/questions';
+import { confirmCancelling } from '@/components/orders/prompts';
 import { SelectionBar } from '@/components/orders/SelectionBar';
 import { Page, PagedList } from '@/components/shared';
 import { useLayout } from '@/components/theme';

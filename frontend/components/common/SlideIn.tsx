@@ -4,7 +4,7 @@ import { Animated, Easing, type ViewProps } from 'react-native';
 import { motion, useReducedMotion } from '@/components/theme';
 
 /** Content rises into place when it first appears. With `spring` it pops up instead. */
-export function Rise({ spring, style, ...rest }: ViewProps & { spring?: boolean }): ReactNode {
+export function SlideIn({ spring, style, ...rest }: ViewProps & { spring?: boolean }): ReactNode {
   const still = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(still ? 1 : 0));
 

@@ -3,10 +3,10 @@ import { Animated, Easing } from 'react-native';
 
 import { useReducedMotion } from '@/components/theme';
 
-const GLIDE_MS = 400;
+const ANIMATION_MS = 400;
 
 /** A whole number that counts from where it stands to its new value. */
-export function useGlide(value: number): number {
+export function useAnimatedNumber(value: number): number {
   const still = useReducedMotion();
   const [moving] = useState(() => new Animated.Value(value));
   const [shown, setShown] = useState(value);
@@ -20,7 +20,7 @@ export function useGlide(value: number): number {
     if (still) return moving.setValue(value);
     const glide = Animated.timing(moving, {
       toValue: value,
-      duration: GLIDE_MS,
+      duration: ANIMATION_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     });

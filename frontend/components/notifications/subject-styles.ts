@@ -3,7 +3,7 @@ import type { Subject } from '@csm/contract/schemas/codes';
 import type { IconName } from '@/components/common';
 import type { Tone } from '@/components/theme';
 
-export const subjectLooks: Record<Subject, { icon: IconName; tone: Tone }> = {
+export const subjectStyles: Record<Subject, { icon: IconName; tone: Tone }> = {
   new_match: { icon: 'sports-mma', tone: 'info' },
   bout_cancelled: { icon: 'event-busy', tone: 'danger' },
   registration_confirmed: { icon: 'how-to-reg', tone: 'accent' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n/use-format';
 
-interface Wording {
+interface BoardLabels {
   name: (entrant: Entrant) => string;
   /** `Kickboxing · B class` */
   division: (terms: Pick<Entrant, 'category' | 'class'>) => string;
@@ -14,10 +14,10 @@ interface Wording {
   warnings: (warnings: BoutWarning[], bout: Record<CornerName, Entrant>) => string;
 }
 
-export function useWording(): Wording {
+export function useBoardLabels(): BoardLabels {
   const { t } = useTranslation();
   const { weight } = useFormat();
-  const name: Wording['name'] = (entrant) => entrant.name ?? t('board.formerFighter');
+  const name: BoardLabels['name'] = (entrant) => entrant.name ?? t('board.formerFighter');
   return {
     name,
     division: (terms) => `${t(`codes.category.${terms.category}`)} · ${t(`codes.class.${terms.class}`)}`,

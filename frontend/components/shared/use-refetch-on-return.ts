@@ -2,13 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import type { RefetchOptions } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-export interface Renewable {
+export interface Refetchable {
   refetch: (options?: RefetchOptions) => Promise<unknown>;
   isEnabled?: boolean;
 }
 
 /** A screen that was left stays mounted, so nothing else reads its data again when someone comes back to it. */
-export function useRenewOnReturn({ refetch, isEnabled = true }: Renewable): void {
+export function useRefetchOnReturn({ refetch, isEnabled = true }: Refetchable): void {
   const focused = useIsFocused();
   const away = useRef(false);
   useEffect(() => {
