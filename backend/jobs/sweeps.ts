@@ -6,6 +6,7 @@ import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
 import { purgeIdempotencyKeys } from '../services/orders/idempotency';
 import { expireOrders } from '../services/orders/fail-orders';
 import { purgeRateLimits } from '../services/rate-limits/rate-limit';
+import { resumeRegistryImports } from '../services/registry/finish-imports';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
 import { repeat, type Stop } from '../support/repeat';
 
@@ -19,6 +20,7 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 600, run: purgeIdempotencyKeys },
   { everySeconds: 600, run: purgeRateLimits },
   { everySeconds: 3600, run: discardUnusedUploads },
+  { everySeconds: 10, run: resumeRegistryImports },
 ];
 
 export function startSweeps(ctx: Context): Stop {

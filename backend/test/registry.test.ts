@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { makeOperator } from './support/accounts';
@@ -126,6 +127,74 @@ describe('a passports file', () => {
     const before = server.clock.now().toISOString();
     await ok(uploadRegistry(server, 'passports', clean(newLicence())));
     expect((await ok(fighter.get('/fighter/passport'))).registryUpdatedAt >= before).toBe(true);
+  });
+});
+
+describe('a file of many slices', () => {
+  const licences = (prefix: string) => Array.from({ length: 2500 }, (_, index) => `${prefix}${index}`);
+  const passports = (prefix: string) => `${HEADER}\n${licences(prefix).map(row).join('\n')}`;
+  const count = async (table: string, prefix: string) => {
+    const { rows } = await sql<{ count: number }>`
+      select count(*) from ${sql.id(table)} where licence_number like ${`${prefix}%`}`.execute(server.ctx.db);
+    return rows[0].count;
+  };
+  const staged = () => server.ctx.db.selectFrom('registryImportRows').select('key').execute();
+
+  it.each([
+    ['a bad cell', row('LAST1').replace('valid', 'fine'), 'Row 2502, column medical_status'],
+    ['another value for the first', row('NONE0').replace('valid', 'missing'), 'Row 2502 repeats row 2 '],
+  ])('changes nothing and leaves nothing when its last row has %s', async (_what, last, message) => {
+    const { updatedAt } = await ok((await makeOperator(server)).get('/operator/registry'));
+    const { body } = await uploadRegistry(server, 'passports', `${passports('NONE')}\n${last}`);
+    expect(body.message).toContain(message);
+    await server.sweep();
+    expect([await count('passports', 'NONE'), await staged()]).toEqual([0, []]);
+    expect(await ok((await makeOperator(server)).get('/operator/registry'))).toEqual({ updatedAt });
+  });
+
+  it('counts a row once that comes again far below', async () => {
+    const file = `${passports('TWICE')}\n${row('TWICE0')}`;
+    expect(await ok(uploadRegistry(server, 'passports', file))).toEqual({ imported: 2500 });
+  });
+
+  it('is written whole when all its rows are of one licence', async () => {
+    await ok(uploadRegistry(server, 'passports', clean('BUSY1')));
+    const fights = licences('Opponent ').map((name) => `BUSY1,2021-06-05,${name},Cup,win,`);
+    const file = `licence_number,date,opponent,event,result,method\n${fights.join('\n')}`;
+    await ok(uploadRegistry(server, 'results', file));
+    expect(await count('official_results', 'BUSY')).toBe(2500);
+  });
+
+  it('tells a fighter once of bans in its first and last row', async () => {
+    await ok(uploadRegistry(server, 'passports', passports('BANNED')));
+    const fighter = await makeFighter(server);
+    const ban = (licence: string, days = -2) => `${licence},${inDays(server, days)},,Rest after a knockout`;
+    const others = licences('BANNED').map((licence) => ban(licence));
+    const file = [BANS, ban(fighter.licenceNumber), ...others, ban(fighter.licenceNumber, -1)].join('\n');
+    await ok(uploadRegistry(server, 'bans', file));
+    await server.sweep();
+    expect(await inboxOf(fighter, 'suspension')).toHaveLength(1);
+  });
+
+  it('goes on after a restart where it was cut off, and spares what was changed by hand since', async () => {
+    const run = (statement: string) => sql.raw(statement).execute(server.ctx.db);
+    await run(
+      `create function cut_off() returns trigger language plpgsql as $$ begin raise 'cut off'; end $$`,
+    );
+    await run(`create trigger cut_off before update on registry_imports
+               for each row when (new.slices_left = 2) execute function cut_off()`);
+    expect(await refusal(uploadRegistry(server, 'passports', passports('CUT')))).toBe('500 server_fault');
+    const [{ key: licenceNumber }, ...rest] = await staged();
+    expect(rest.length).toBeLessThan(2499);
+    expect(await count('passports', 'CUT')).toBe(2499 - rest.length);
+
+    await savePassport(server, { licenceNumber, medicalStatus: 'expired' });
+    await run('drop function cut_off cascade');
+    await server.stop();
+    await server.start();
+    await expect.poll(staged, { timeout: 60_000 }).toEqual([]);
+    expect(await count('passports', 'CUT')).toBe(2500);
+    expect((await ok(entry(licenceNumber))).medicalStatus).toBe('expired');
   });
 });
 

@@ -6,6 +6,7 @@ import type {
   MedicalStatus,
   MemberState,
 } from '@csm/contract/schemas/codes';
+import type { RegistryKind } from '@csm/contract/schemas/registry';
 import type { Generated, Selectable } from 'kysely';
 
 import type { Day, Moment } from './columns';
@@ -28,6 +29,14 @@ interface Fight {
 
 export interface FighterTables {
   registryUpdates: { one: Generated<boolean>; updatedAt: Moment };
+  registryImports: {
+    id: Generated<string>;
+    kind: RegistryKind;
+    state: 'checking' | 'accepted' | 'refused';
+    slicesLeft: number;
+    changedAt: Moment;
+  };
+  registryImportRows: { importId: string; key: string; slice: number; row: number; entry: string };
   passports: Person & { licenceNumber: string; licenceValidUntil: Day; medicalStatus: MedicalStatus };
   bans: { licenceNumber: string; startsOn: Day; endsOn: Day | null; reason: string };
   officialResults: Fight & { licenceNumber: string; opponentKey: string };

@@ -1,8 +1,8 @@
-import { enterBan, importRegistry } from '../../services/registry/import-registry';
+import { enterBan, enterPassport, liftBan } from '../../services/registry/edit-registry';
+import { importRegistry } from '../../services/registry/import-registry';
 import { readEntry } from '../../services/registry/read-entry';
 import { readRegistryStatus } from '../../services/registry/registry-lock';
 import { undoClaim } from '../../services/registry/undo-claim';
-import { liftBan, savePassports } from '../../services/registry/write-registry';
 import type { Routes } from '../api';
 import { route } from '../route';
 import { receiveBytes } from '../uploads';
@@ -11,13 +11,13 @@ export const registryRoutes: Routes = (api, ctx) => {
   route(api, 'GET /operator/registry', () => readRegistryStatus(ctx));
 
   route(api, 'POST /operator/registry/:kind', (request) =>
-    receiveBytes(ctx, request, (file) => importRegistry[request.params.kind](ctx, file)),
+    receiveBytes(ctx, request, (file) => importRegistry(ctx, request.params.kind, file)),
   );
 
   route(api, 'GET /operator/passports/:licenceNumber', ({ params }) => readEntry(ctx, params.licenceNumber));
 
   route(api, 'POST /operator/passports', async ({ body }) => {
-    await savePassports(ctx, [body]);
+    await enterPassport(ctx, body);
     return readEntry(ctx, body.licenceNumber);
   });
 

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { sameProof } from './proof';
 
 /** Links the profiles that named a licence before the registry knew it. Of two with the same proof, the older wins. */
-export async function linkWaitingProfiles(tx: Context): Promise<void> {
+export async function linkWaitingProfiles(tx: Context, licences: string[]): Promise<void> {
   const candidates = await tx.db
     .selectFrom('fighters')
     .innerJoin('passports', (join) =>
@@ -20,6 +20,7 @@ export async function linkWaitingProfiles(tx: Context): Promise<void> {
       'passports.lastName as registeredName',
     ])
     .where('passport', 'is', null)
+    .where('namedLicence', '=', sql<string>`any(${licences})`)
     .where(
       sql<boolean>`not exists (select from fighters holder where holder.passport = passports.licence_number)`,
     )

@@ -1,24 +1,19 @@
 import { fieldFault } from '@csm/contract/locales/field-text';
 import { readWrittenDay } from '@csm/contract/rules/written-day';
-import type { core, ZodType } from 'zod';
+import type { core } from 'zod';
 
 import { invalid, type Refusal } from '../../support/refusal';
 import { textsIn } from '../../support/texts';
 import { readSheet } from './read-sheet';
+import type { Licensed, RegistryFile } from './registry-files';
 
 const DAY_COLUMNS = ['birth_date', 'licence_valid_until', 'from', 'to', 'date'];
 const CODE_COLUMNS = ['gender', 'medical_status', 'result'];
+const ROWS_AT_A_TIME = 500;
 
-export interface FileFormat<Entry> {
-  columns: readonly string[];
-  schema: ZodType<Entry>;
-  /** What makes two rows the same passport, ban or result. */
-  keyOf: (entry: Entry) => string;
-}
-
-export interface Numbered<Entry> {
+export interface FileRow {
   row: number;
-  entry: Entry;
+  entry: Licensed;
 }
 
 interface Place {
@@ -51,13 +46,13 @@ function refusalOf(issue: core.$ZodIssue, { row, column, value }: Place): Refusa
   });
 }
 
-/** Every entry of a registry file once, or a refusal that names the first row at fault and the cause. */
-export async function readRegistryFile<Entry>(
+/** The entries of a registry file in batches, up to a refusal that names the row at fault and the cause. */
+export async function* readRegistryFile(
   file: Buffer,
-  { columns, schema, keyOf }: FileFormat<Entry>,
-): Promise<Numbered<Entry>[]> {
+  { columns, schema }: RegistryFile,
+): AsyncGenerator<FileRow[]> {
   const fields = columns.map(fieldOf);
-  const found = new Map<string, Numbered<Entry>>();
+  const batch: FileRow[] = [];
   for await (const { row, cells } of readSheet(file, columns)) {
     const placeAt = (index: number): Place => ({
       row,
@@ -71,13 +66,7 @@ export async function readRegistryFile<Entry>(
       const [issue] = parsed.error.issues as [core.$ZodIssue];
       throw refusalOf(issue, placeAt(fields.indexOf(String(issue.path[0]))));
     }
-
-    const key = keyOf(parsed.data);
-    const earlier = found.get(key);
-    if (!earlier) found.set(key, { row, entry: parsed.data });
-    else if (JSON.stringify(earlier.entry) !== JSON.stringify(parsed.data)) {
-      throw invalid('sheet_rows_disagree', { values: { row, earlier: earlier.row } });
-    }
+    if (batch.push({ row, entry: parsed.data }) === ROWS_AT_A_TIME) yield batch.splice(0);
   }
-  return [...found.values()];
+  if (batch.length > 0) yield batch;
 }

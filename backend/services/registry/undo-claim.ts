@@ -14,7 +14,7 @@ const NO_LICENCE = { passport: null, namedLicence: '', licenceNumber: '', vaNumb
  * entries, and the account keeps what it added itself on a new one.
  */
 export const undoClaim = (ctx: Context, licence: string): Promise<void> =>
-  changeRegistry(ctx, async (tx) => {
+  changeRegistry(ctx, [licence], async (tx) => {
     const holder = await tx.db
       .selectFrom('fighters')
       .selectAll()

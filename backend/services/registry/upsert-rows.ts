@@ -2,12 +2,6 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 
-const ROWS_PER_STATEMENT = 5000;
-
-export function* batchesOf<Row>(rows: Row[]): Generator<Row[]> {
-  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) yield rows.slice(at, at + ROWS_PER_STATEMENT);
-}
-
 type Columns<Row> = Record<string, [type: 'text' | 'date', valueOf: (row: Row) => string | null]>;
 
 interface Target<Row> {
@@ -26,15 +20,11 @@ export async function upsertRows<Row>(
   const list = (columns: Columns<Row>, of?: string) =>
     sql.join(Object.keys(columns).map((name) => (of ? sql.id(of, name) : sql.id(name))));
 
-  for (const batch of batchesOf(rows)) {
-    const arrays = Object.values(all).map(
-      ([type, valueOf]) => sql`${batch.map(valueOf)}::${sql.raw(type)}[]`,
-    );
-    await sql`
-      insert into ${sql.id(table)} (${list(all)})
-      select * from unnest(${sql.join(arrays)}) given (${list(all)})
-      where (select (${list(rest, 'saved')}) is distinct from (${list(rest, 'given')})
-             from ${sql.id(table)} saved where (${list(key, 'saved')}) = (${list(key, 'given')})) is not false
-      on conflict (${list(key)}) do update set (${list(rest)}) = (${list(rest, 'excluded')})`.execute(tx.db);
-  }
+  const arrays = Object.values(all).map(([type, valueOf]) => sql`${rows.map(valueOf)}::${sql.raw(type)}[]`);
+  await sql`
+    insert into ${sql.id(table)} (${list(all)})
+    select * from unnest(${sql.join(arrays)}) given (${list(all)})
+    where (select (${list(rest, 'saved')}) is distinct from (${list(rest, 'given')})
+           from ${sql.id(table)} saved where (${list(key, 'saved')}) = (${list(key, 'given')})) is not false
+    on conflict (${list(key)}) do update set (${list(rest)}) = (${list(rest, 'excluded')})`.execute(tx.db);
 }

@@ -10,8 +10,11 @@ import { linkWaitingProfiles } from './link-profiles';
 import { changeRegistry } from './registry-lock';
 import { upsertRows } from './upsert-rows';
 
+const licencesOf = (entries: { licenceNumber: string }[]): string[] =>
+  entries.map(({ licenceNumber }) => licenceNumber);
+
 export const savePassports = (ctx: Context, passports: PassportInput[]): Promise<void> =>
-  changeRegistry(ctx, async (tx) => {
+  changeRegistry(ctx, licencesOf(passports), async (tx) => {
     await upsertRows(
       tx,
       {
@@ -28,16 +31,15 @@ export const savePassports = (ctx: Context, passports: PassportInput[]): Promise
       },
       passports,
     );
-    await linkWaitingProfiles(tx);
+    await linkWaitingProfiles(tx, licencesOf(passports));
     // Age decides who may be paired, so a corrected birth date does not wait for the fighter or their gym.
-    await sql`update fighters set birth_date = passports.birth_date from passports
-              where passports.licence_number = fighters.passport and passports.birth_date <> fighters.birth_date`.execute(
-      tx.db,
-    );
+    const registered = sql`(select birth_date from passports where licence_number = fighters.passport)`;
+    await sql`update fighters set birth_date = ${registered}
+              where passport = any(${licencesOf(passports)}) and birth_date <> ${registered}`.execute(tx.db);
   });
 
 export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void> =>
-  changeRegistry(ctx, (tx) =>
+  changeRegistry(ctx, licencesOf(results), (tx) =>
     upsertRows(
       tx,
       {
@@ -58,33 +60,35 @@ export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void>
     ),
   );
 
-/** Per licence that a profile holds, its bans that have not ended, as one text to compare. */
-async function openBans(tx: Context, today: string): Promise<Map<string, string>> {
+/** For each of these licences that a profile holds, its bans that have not ended, as one text to compare. */
+async function openBans(tx: Context, licences: string[], today: string): Promise<Map<string, string>> {
   const { rows } = await sql<{ licence: string; bans: string }>`
-    select licence_number as licence, json_agg(bans order by starts_on)::text as bans
-    from bans
-    where (ends_on is null or ends_on >= ${today})
-      and exists (select from fighters where passport = bans.licence_number)
-    group by licence_number`.execute(tx.db);
+    select passport as licence,
+           (select coalesce(json_agg(bans order by starts_on)::text, '') from bans
+            where licence_number = passport and (ends_on is null or ends_on >= ${today})) as bans
+    from fighters where passport = any(${licences})`.execute(tx.db);
   return new Map(rows.map(({ licence, bans }) => [licence, bans]));
 }
 
 /** Tells those whose open bans differ afterwards, so a repeated ban, or one that is long over, tells nobody. */
-const changeBans = (ctx: Context, change: (tx: Context) => Promise<unknown>): Promise<void> =>
-  changeRegistry(ctx, async (tx) => {
+const changeBans = (
+  ctx: Context,
+  licences: string[],
+  change: (tx: Context) => Promise<unknown>,
+): Promise<void> =>
+  changeRegistry(ctx, licences, async (tx) => {
     const today = dayInUtc(tx.clock.now());
-    const before = await openBans(tx, today);
+    const before = await openBans(tx, licences, today);
     await change(tx);
-    const after = await openBans(tx, today);
-    const licences = [...new Set([...before.keys(), ...after.keys()])];
+    const after = await openBans(tx, licences, today);
     await notifyBansChanged(
       tx,
-      licences.filter((licence) => before.get(licence) !== after.get(licence)),
+      [...after.keys()].filter((licence) => before.get(licence) !== after.get(licence)),
     );
   });
 
 export const saveBans = (ctx: Context, bans: BanInput[]): Promise<void> =>
-  changeBans(ctx, (tx) =>
+  changeBans(ctx, licencesOf(bans), (tx) =>
     upsertRows(
       tx,
       {
@@ -96,8 +100,8 @@ export const saveBans = (ctx: Context, bans: BanInput[]): Promise<void> =>
     ),
   );
 
-export const liftBan = (ctx: Context, licence: string, from: string): Promise<void> =>
-  changeBans(ctx, (tx) =>
+export const deleteBan = (ctx: Context, licence: string, from: string): Promise<void> =>
+  changeBans(ctx, [licence], (tx) =>
     tx.db
       .deleteFrom('bans')
       .where('licenceNumber', '=', licence)
