@@ -9,7 +9,7 @@ import { PlatformRoot } from '@/components/shell/PlatformRoot';
 import { BackgroundWork } from './background/BackgroundWork';
 import { useAppFonts } from '@/components/theme';
 import { checkWhileClosed } from './background/alerts';
-import { startUp } from '@/hooks/start-up';
+import { startUp } from '@/background/start-up';
 import { closedApp } from './push/closed-app';
 import { persistOptions, queryClient } from './api/query-cache';
 import { Navigator } from '@/navigation/Navigator';

@@ -39,6 +39,10 @@ export type LoginInput = z.infer<typeof loginInput>;
 
 export const refreshInput = z.object({ refreshToken: z.string().max(200).optional(), client });
 
+/** The codes with which a refresh is refused after someone ended the sign-in on purpose. */
+export const revocations = ['signed_out', 'password_changed', 'account_deleted'] as const;
+export type Revocation = (typeof revocations)[number];
+
 export const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string().optional() });
 export type TokenPair = z.infer<typeof tokenPair>;
 

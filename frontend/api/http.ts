@@ -1,9 +1,7 @@
 import type { ErrorReply } from '@csm/contract/schemas/common';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
-import { accessToken, currentSignIn, signOutSettled } from '@/session/credentials';
 import { withIdempotencyKey } from './idempotency';
-import { vault } from '@/platform/token-vault';
 import { createTransport, refusalOf } from './transport';
 
 declare module 'axios' {
@@ -15,11 +13,26 @@ declare module 'axios' {
   }
 }
 
+interface Authenticator {
+  /** The same object for as long as one sign-in lasts, and null for a guest. */
+  currentSignIn: () => Promise<object | null>;
+  accessToken: (refused?: string) => Promise<string | undefined>;
+}
+
+const auth: Authenticator = { currentSignIn: async () => null, accessToken: async () => undefined };
+
+/** The session module says who is calling. */
+export const setAuthenticator = (authenticator: Authenticator): void =>
+  void Object.assign(auth, authenticator);
+
+/** Undefined for a guest. Pass a token that the server refused to get its successor. */
+export const bearerToken = (refused?: string): Promise<string | undefined> => auth.accessToken(refused);
+
 const client = createTransport();
 
 client.interceptors.request.use(async (request) => {
-  const token = await accessToken(request.refusedToken);
-  request.sentBy = await currentSignIn();
+  const token = await bearerToken(request.refusedToken);
+  request.sentBy = await auth.currentSignIn();
   request.headers.set('Authorization', token ? `Bearer ${token}` : false, true);
   return request;
 });
@@ -29,7 +42,7 @@ client.interceptors.response.use(async (response: AxiosResponse<Partial<ErrorRep
   const { config } = response;
   // A wrong password or scanner code is a 401 too, and has nothing to do with the token.
   const expired = response.status === 401 && response.data?.code === 'not_signed_in';
-  if (!expired || !config.sentBy || config.refusedToken || config.sentBy !== (await currentSignIn())) {
+  if (!expired || !config.sentBy || config.refusedToken || config.sentBy !== (await auth.currentSignIn())) {
     throw refusalOf(response);
   }
   return client.request({
@@ -66,9 +79,4 @@ export const api = {
   put: writer('PUT'),
   patch: writer('PATCH'),
   delete: writer('DELETE'),
-  /** A POST whose reply holds tokens: login, sign-up and the like. */
-  async signIn<Reply>(url: string, data: object): Promise<Reply> {
-    await signOutSettled();
-    return send({ method: 'POST', url, data: { ...data, client: vault.client } });
-  },
 };

@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 
 import { ApiError } from './api-error';
+import { storage } from '@/platform/storage';
 import { newUuid } from '@/platform/uuid';
 
 const storageKey = 'unanswered-calls';
@@ -18,9 +18,9 @@ const inTurn = pLimit(1);
 /** Changes run one after another, so that a double tap finds the key of the first tap. */
 function change(edit: (calls: Unanswered[]) => Unanswered[]): Promise<Unanswered[]> {
   return inTurn(async () => {
-    const stored = JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '[]') as Unanswered[];
+    const stored = JSON.parse((await storage.getItem(storageKey)) ?? '[]') as Unanswered[];
     const calls = edit(stored.filter(({ at }) => Date.now() - at < keptByServerMs));
-    await AsyncStorage.setItem(storageKey, JSON.stringify(calls));
+    await storage.setItem(storageKey, JSON.stringify(calls));
     return calls;
   });
 }
@@ -46,5 +46,3 @@ export async function withIdempotencyKey<Reply>(
     throw error;
   }
 }
-
-export const forgetUnansweredCalls = (): Promise<unknown> => change(() => []);

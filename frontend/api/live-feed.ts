@@ -4,7 +4,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { apiAddress } from './api-address';
-import { accessToken } from '@/session/credentials';
+import { bearerToken } from './http';
 import { readEventStream } from './event-stream';
 import { watchFeedDuty } from '@/platform/feed-duty';
 
@@ -41,7 +41,7 @@ const noteInboxChange = (): void =>
 async function connect(signal: AbortSignal): Promise<void> {
   const inbox = follower;
   const cursor = await inbox?.catchUp();
-  const token = await accessToken();
+  const token = await bearerToken();
   if (signal.aborted || !token) return;
   if (inbox) noteInboxChange();
 
@@ -63,7 +63,7 @@ async function connect(signal: AbortSignal): Promise<void> {
       if (event === 'boxes') ofGala.forEach((watcher) => watcher.hear(JSON.parse(data) as BoxesSnapshot));
     },
   });
-  if (refusal === 401) await accessToken(token);
+  if (refusal === 401) await bearerToken(token);
   // Someone else's gala must not cost this account its notifications.
   if (refusal === 403 || refusal === 404 || refusal === 422)
     ofGala.forEach((watcher) => (watcher.refused = true));

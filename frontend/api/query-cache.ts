@@ -1,8 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  AsyncStorage,
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
+
+import { storage } from '@/platform/storage';
 
 import { isWithheld, type ApiError } from './api-error';
 
@@ -51,7 +56,7 @@ function packCache({ clientState, ...rest }: PersistedClient): string {
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: storage as AsyncStorage,
     key: 'records',
     serialize: packCache,
     throttleTime: 500,
@@ -63,6 +68,13 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
       state.data !== undefined && meta?.stored !== false && !isWithheld(state.error),
   },
 };
+
+/** Drops all but the events, which anyone may read: an open checkout would lose what was typed with its event. */
+export async function dropPrivateReads(): Promise<void> {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'events' });
+  // The background task has no screen open, and nothing else then writes the device's copy.
+  await persistOptions.persister.removeClient();
+}
 
 /** Drops every record from memory and from the device. Open screens read theirs again. */
 export async function wipeCache(): Promise<void> {

@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
 
 import { useAlerts } from './alerts';
-import { useAccountUpkeep } from '@/hooks/session';
+import { useAccountSync } from '@/hooks/accounts';
+import { useWalletSync } from '@/hooks/own-orders';
 import { crashReports } from '@/platform/crash-reports';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 /** Work that goes on whichever screen is open. */
 export function BackgroundWork(): null {
   const accountId = useAccount()?.id;
   useEffect(() => crashReports.identify(accountId), [accountId]);
-  useAccountUpkeep();
+  useAccountSync();
+  useWalletSync();
   useAlerts();
   return null;
 }

@@ -15,7 +15,7 @@ import { noNetwork, refusal, server } from '@/test/server';
 import { streams } from '@/test/streams';
 
 import { checkWhileClosed, useAlerts } from './alerts';
-import { restoreSession, signOut } from '@/hooks/session';
+import { restoreSession, signOut } from '@/session';
 
 function Header() {
   useAlerts();

@@ -13,7 +13,7 @@ import type { PushMessage } from '@/push/push-channel';
 import { fetchMissed, readInboxState } from '@/push/server-channel';
 import { systemAlerts } from '@/push/system-alerts';
 import { queryClient } from '@/api/query-cache';
-import { useAccount, useSession } from '@/store/session';
+import { onSessionEnd, useAccount, useSession } from '@/session';
 
 import { openMessage, refreshInbox, useUnread } from '@/hooks/inbox';
 import { usePermission } from '@/hooks/notification-permission';
@@ -87,9 +87,7 @@ function leaveNoTrace(): void {
 }
 
 // Also when the server ended the sign-in, which the background task may be the first to learn.
-useSession.subscribe(({ account }, { account: before }) => {
-  if (before && before.id !== account?.id) leaveNoTrace();
-});
+onSessionEnd(leaveNoTrace);
 
 function useClosedAppUpkeep(): void {
   const account = useAccount();

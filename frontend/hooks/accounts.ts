@@ -10,62 +10,96 @@ import type {
   SignUpInput,
 } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
+import { useQuery } from '@tanstack/react-query';
 
+import { call } from '@/api/client';
 import { currentLanguage } from '@/i18n/i18n';
-import * as accounts from '@/services/accounts';
-import { changeAccount } from '@/services/session';
+import { beginSession, refreshAccount, rememberAccount, signInBody, signOut, useAccount } from '@/session';
 import { useTypedEmail } from '@/store/typed-email';
 
-import { accountKey, beginSession, rememberAccount, signOut } from './session';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
+/** Invalidate this after a call that changes the account and does not answer with it. */
+export const accountKey = ['account'] as const;
 const devicesKey = ['devices'] as const;
+
+/** Keeps the session's snapshot fresh: at start, on return to the app and when the connection is back. */
+export function useAccountSync(refetchInterval?: number): void {
+  const accountId = useAccount()?.id;
+  useQuery({
+    queryKey: [...accountKey, accountId],
+    queryFn: refreshAccount,
+    enabled: accountId !== undefined,
+    refetchInterval,
+    meta: { stored: false },
+  });
+}
+
+export const logIn = async (input: LoginInput): Promise<SignedIn> =>
+  call('POST /auth/login', { body: await signInBody(input) });
 
 function enter(reply: SignedIn): Promise<void> {
   useTypedEmail.setState({ email: '' });
   return beginSession(reply);
 }
 
-export const useLogIn = (): Write<LoginInput, SignedIn> => useWrite(accounts.logIn, { onSuccess: enter });
+export const useLogIn = (): Write<LoginInput, SignedIn> => useWrite(logIn, { onSuccess: enter });
 
 export const useSignUp = (): Write<SignUpInput, SignedIn> =>
-  useWrite((input) => accounts.signUp({ ...input, language: currentLanguage() }), { onSuccess: enter });
+  useWrite(
+    async (input) =>
+      call('POST /auth/signup', { body: await signInBody({ ...input, language: currentLanguage() }) }),
+    { onSuccess: enter },
+  );
 
-export const useRequestReset = (): Write<string> => useWrite(accounts.requestReset);
+export const useRequestReset = (): Write<string> =>
+  useWrite((email) => call('POST /auth/reset', { body: { email } }));
 
 export const useResetPassword = (): Write<ResetInput, SignedIn> =>
-  useWrite(accounts.resetPassword, { onSuccess: enter, done: 'account.password.changed' });
+  useWrite(async (input) => call('POST /auth/reset/confirm', { body: await signInBody(input) }), {
+    onSuccess: enter,
+    done: 'account.password.changed',
+  });
 
 export const useVerifyEmail = (): Write<string, Account> =>
-  useWrite(accounts.verifyEmail, { onSuccess: rememberAccount, invalidates: [accountKey] });
+  useWrite((token) => call('POST /auth/verify', { body: { token } }), {
+    onSuccess: rememberAccount,
+    invalidates: [accountKey],
+  });
 
 export const useResendVerification = (): Write =>
-  useWrite(accounts.resendVerification, { invalidates: [accountKey], done: 'auth.verify.resent' });
+  useWrite(() => call('POST /auth/verify/resend'), { invalidates: [accountKey], done: 'auth.verify.resent' });
 
 export const useTakeRole = (): Write<Role, Account> =>
-  useWrite(accounts.takeRole, { onSuccess: rememberAccount });
+  useWrite((role) => call('POST /me/roles', { body: { role } }), { onSuccess: rememberAccount });
 
 export const useChangeAccount = (): Write<AccountChanges, Account> =>
-  useWrite(changeAccount, { onSuccess: rememberAccount, done: 'common.saved' });
+  useWrite((body) => call('PATCH /me', { body }), { onSuccess: rememberAccount, done: 'common.saved' });
 
 export const useChangePassword = (): Write<PasswordChange> =>
-  useWrite(accounts.changePassword, {
+  useWrite((body) => call('POST /me/password', { body }), {
     invalidates: [devicesKey, accountKey],
     done: 'account.password.changed',
   });
 
 export const useChangeEmail = (): Write<EmailChange, Account> =>
-  useWrite(accounts.changeEmail, { onSuccess: rememberAccount });
+  useWrite((body) => call('POST /me/email', { body }), { onSuccess: rememberAccount });
 
 export const useDeleteAccount = (): Write<string> =>
-  useWrite(accounts.deleteAccount, { onSuccess: signOut, done: 'account.delete.done' });
+  useWrite((password) => call('DELETE /me', { body: { password } }), {
+    onSuccess: signOut,
+    done: 'account.delete.done',
+  });
 
-export const useDevices = (): Paged<Device> => usePaged(devicesKey, accounts.listDevices);
+export const useDevices = (): Paged<Device> =>
+  usePaged(devicesKey, (cursor) => call('GET /me/devices', { query: { cursor } }), {
+    meta: { stored: true },
+  });
 
 /** One device by its id, or without an id all but this one. */
 export const useSignOutDevices = (): Write<string | undefined> =>
-  useWrite((id) => (id ? accounts.signOutDevice(id) : accounts.signOutOtherDevices()), {
+  useWrite((id) => (id ? call('DELETE /me/devices/:id', { params: { id } }) : call('DELETE /me/devices')), {
     invalidates: [devicesKey],
     done: 'account.devices.signedOut',
   });

@@ -1,21 +1,26 @@
 import { foldCode } from '@csm/contract/rules/folding';
+import type { Page } from '@csm/contract/schemas/common';
 import type { ScanOutcome } from '@csm/contract/schemas/door';
 import type { EventFacts } from '@csm/contract/schemas/events';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { toast } from '@/store/toast';
 import { ApiError } from '@/api/api-error';
+import { call } from '@/api/client';
 import { haptics } from '@/platform/haptics';
 import { newUuid } from '@/platform/uuid';
-import { readDoorGalas, sendScan } from '@/services/door';
 import { leaveDoor, useDoorPost, type DoorPost } from '@/store/door';
+import { reloadStore } from '@/store/persisted';
+import { toast } from '@/store/toast';
 
 import { usePaged, type Paged } from './shared/use-paged';
 import type { Write } from './shared/use-write';
 
 /** After this, a green answer would vouch for the next visitor, whose code may not have been read. */
 const ADMISSION_SHOWN_MS = 5000;
+
+const readDoorGalas = (scannerCode: string, cursor?: string): Promise<Page<EventFacts>> =>
+  call('POST /door/galas', { body: { scannerCode }, query: { cursor } });
 
 /** Takes the code as typed, or the whole link that its QR code holds. Throws if the server does not know it. */
 export async function openDoor(codeOrLink: string): Promise<void> {
@@ -30,7 +35,7 @@ export function useDoor(linkedCode: string | undefined): DoorPost | undefined {
   const post = useDoorPost();
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    void Promise.resolve(useDoorPost.persist.rehydrate())
+    void reloadStore('door')
       .then(() => (linkedCode ? openDoor(linkedCode) : undefined))
       .catch(toast)
       .then(() => setReady(true));
@@ -65,7 +70,9 @@ export function useScan(scannerCode: string, eventId: string): Write<string, Sca
       const { scanId, at } =
         earlier && Date.now() - earlier.at < REPEATS_FOR_MS ? earlier : { scanId: newUuid(), at: Date.now() };
       unanswered.set(ticketCode, { scanId, at });
-      const outcome = await sendScan({ scannerCode, eventId, ticketCode, scanId }).catch(leaveIfReplaced);
+      const outcome = await call('POST /door/scans', {
+        body: { scannerCode, eventId, ticketCode, scanId },
+      }).catch(leaveIfReplaced);
       unanswered.delete(ticketCode);
       return outcome;
     },

@@ -5,7 +5,7 @@ import type { Tap } from '@/push/system-alerts';
 import { queryClient } from '@/api/query-cache';
 import { openLink } from '@/routing/actions';
 import { call } from '@/api/client';
-import { useAccount, useSession } from '@/store/session';
+import { useAccount, useSession } from '@/session';
 
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';

@@ -7,7 +7,7 @@ import { call } from '@/api/client';
 
 import { boardKey } from './board';
 import { gymsKey } from './gyms';
-import { rememberAccount } from './session';
+import { rememberAccount } from '@/session';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 

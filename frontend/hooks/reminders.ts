@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { call } from '@/api/client';
 import { localChannel } from '@/push/chosen-channel';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 export const remindersKey = ['reminders'] as const;
 

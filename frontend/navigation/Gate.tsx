@@ -4,8 +4,7 @@ import { Suspense, useCallback, useContext, useState, type ComponentType, type R
 import { Arriving } from '@/components/shell/Arriving';
 import { NotAllowed } from '@/components/shell/NotAllowed';
 import { useLayout } from '@/components/theme';
-import { switchRole } from '@/hooks/session';
-import { useAccount, useSession } from '@/store/session';
+import { switchRole, useAccount, useSession } from '@/session';
 
 import { admits, needsAccount } from './access';
 import { goHome, navigationRef } from '@/routing/actions';

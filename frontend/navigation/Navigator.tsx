@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Frame } from '@/components/shell/Frame';
 import { useReducedMotion, useTheme } from '@/components/theme';
-import { onAccountLeft, useAccount, useRole, useSession } from '@/store/session';
+import { onAccountLeft, useAccount, useRole, useSession } from '@/session';
 
 import { needsAccount } from './access';
 import { currentHome, homeOf, navigationRef, useWaitingLink } from '@/routing/actions';
@@ -71,7 +71,10 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
   useEffect(
     () =>
       onAccountLeft(() => {
-        if (!useSession.getState().account) navigationRef.resetRoot(stateOf({ name: 'Events' }));
+        const session = useSession.getState();
+        // A device that was signed out from elsewhere stays where it is, so that a new sign-in goes on there.
+        if (session.status === 'guest' && !session.notice)
+          navigationRef.resetRoot(stateOf({ name: 'Events' }));
       }),
     [],
   );

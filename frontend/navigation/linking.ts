@@ -12,6 +12,7 @@ import { createURL } from 'expo-linking';
 
 import { withFragment } from '@/platform/address-bar';
 import { serverOrigin } from '@/platform/server-origin';
+import { useSession } from '@/session';
 
 import { currentHome } from '@/routing/actions';
 import { isTab, screenNames, screens } from './tables';
@@ -41,6 +42,9 @@ export function targetOf(link: string): Target {
   const [path = '', secret] = link.split('#');
   if (/^\/?(\?|$)/.test(path)) return { name: currentHome() };
   const target = parse(path) ?? { name: 'NotFound', path };
+  // The gate cannot turn anyone away from the first screen, since the navigator is not ready by then.
+  if (screens[target.name as ScreenName].access === 'guest' && useSession.getState().account)
+    return { name: currentHome() };
   return secret ? { ...target, params: { ...target.params, secret } } : target;
 }
 

@@ -1,8 +1,7 @@
 import { links } from '@csm/contract/rules/links';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { signOut } from '@/hooks/session';
-import { useSession } from '@/store/session';
+import { signOut, useSession } from '@/session';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderApp } from '@/test/render';
 

@@ -2,8 +2,8 @@
 export function watchFeedDuty(changed: () => void): () => boolean {
   let chosen = false;
   document.addEventListener('visibilitychange', changed);
-  // Plain http has no locks, and no system notifications that a hidden tab could show.
-  if (window.isSecureContext) {
+  // Plain http and Safari's Lockdown Mode have no locks. There, only a visible tab has the stream.
+  if (navigator.locks) {
     void navigator.locks.request('live-feed', () => {
       chosen = true;
       changed();

@@ -1,6 +1,7 @@
-/** Starts this tab afresh when another one stores a value that it cannot live with. */
-export function reloadWhenStoredElsewhere(key: string, matters: (value: string | null) => boolean): void {
-  window.addEventListener('storage', (event) => {
-    if (event.key === key && matters(event.newValue)) window.location.reload();
+import type { StorageListener } from './other-tabs';
+
+export function onStoredElsewhere(listener: StorageListener): void {
+  window.addEventListener('storage', ({ key, newValue }) => {
+    if (key !== null) listener(key, newValue, () => window.location.reload());
   });
 }

@@ -6,6 +6,6 @@ export const vault: TokenVault = {
   read: async () => null,
   write: async () => undefined,
   clear: async () => undefined,
-  // A demo on plain http has no locks, and leans on the server's grace for the previous token.
-  alone: async (work) => (window.isSecureContext ? navigator.locks.request('refresh-token', work) : work()),
+  // Plain http and Safari's Lockdown Mode have no locks, and lean on the server's grace for the previous token.
+  withLock: async (work) => (navigator.locks ? navigator.locks.request('refresh-token', work) : work()),
 };

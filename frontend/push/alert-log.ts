@@ -1,5 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
+
+import { storage } from '@/platform/storage';
 
 /** What this device has already told its owner. It outlives the app, and the background task and other tabs share it. */
 export interface AlertLog {
@@ -16,11 +17,11 @@ const inTurn = pLimit(1);
 /** Lends the log to one piece of work at a time, and stores what it changed. */
 export const withAlertLog = <Result>(work: (log: AlertLog) => Result | Promise<Result>): Promise<Result> =>
   inTurn(async () => {
-    const stored = (await AsyncStorage.getItem(key)) ?? '{"reminders":[]}';
+    const stored = (await storage.getItem(key)) ?? '{"reminders":[]}';
     const log = JSON.parse(stored) as AlertLog;
     const result = await work(log);
-    if (JSON.stringify(log) !== stored) await AsyncStorage.setItem(key, JSON.stringify(log));
+    if (JSON.stringify(log) !== stored) await storage.setItem(key, JSON.stringify(log));
     return result;
   });
 
-export const forgetAlertLog = (): Promise<void> => inTurn(() => AsyncStorage.removeItem(key));
+export const forgetAlertLog = (): Promise<void> => inTurn(() => storage.removeItem(key));

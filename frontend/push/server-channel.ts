@@ -1,6 +1,6 @@
 import type { InboxPage, InboxState, Notification } from '@csm/contract/schemas/notifications';
 
-import { currentSignIn } from '@/session/credentials';
+import { currentSignIn } from '@/session';
 import { call } from '@/api/client';
 import { followInbox } from '@/api/live-feed';
 import { withAlertLog } from './alert-log';

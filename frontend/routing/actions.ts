@@ -3,7 +3,7 @@ import type { Role } from '@csm/contract/schemas/codes';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { create } from 'zustand';
 
-import { useSession } from '@/store/session';
+import { useSession } from '@/session';
 
 import type { Screens } from './types';
 

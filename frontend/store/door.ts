@@ -1,21 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { clearScope, persistedStore } from './persisted';
 
 export interface DoorPost {
   scannerCode: string | null;
   gala: { id: string; name: string } | null;
 }
 
-const unmanned: DoorPost = { scannerCode: null, gala: null };
-
 /** The door that this device serves. It lasts through a restart, in the middle of a queue. */
-export const useDoorPost = create<DoorPost>()(
-  persist(() => unmanned, {
-    name: 'door',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const useDoorPost = persistedStore<DoorPost>('door', { scannerCode: null, gala: null });
 
-export const leaveDoor = (): void => void useDoorPost.setState(unmanned);
+export const leaveDoor = (): void => void clearScope('door');

@@ -1,7 +1,7 @@
 import type { Account } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
 
-import { beginSession } from '@/hooks/session';
+import { beginSession } from '@/session';
 
 export const anAccount = (roles: Role[] = [], changes: Partial<Account> = {}): Account => ({
   id: '6b1f0c1e-7d55-4c0b-9a57-0c9d1a2b3c4d',

@@ -2,9 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
-import { dropTokens, signOutSettled } from '@/session/credentials';
 import { queryClient } from '@/api/query-cache';
-import { useSession } from '@/store/session';
+import { useSession } from '@/session/state';
 
 import { phone } from './phone';
 import { server } from './server';
@@ -18,9 +17,11 @@ const defaults = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
 
 beforeEach(async () => {
+  // Loaded late, so that a test file can mock the native modules that it imports.
+  const { dropTokens, logoutSettled } = await import('@/session/tokens');
   await dropTokens();
-  await signOutSettled();
-  useSession.setState(useSession.getInitialState());
+  await logoutSettled();
+  useSession.setState(useSession.getInitialState(), true);
   queryClient.clear();
   await AsyncStorage.clear();
   onlineManager.setOnline(true);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/common';
 import { useResendVerification } from '@/hooks/accounts';
-import { signOut } from '@/hooks/session';
+import { signOut } from '@/session';
 import { openLink } from '@/routing/actions';
 
 export function useResendButton(): ButtonProps {

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { languageNames, languageOptions } from '@/components/account/languages';
 import { Button, Row } from '@/components/common';
 import { chooseAction } from '@/components/shared';
-import { switchLanguage } from '@/hooks/session';
 import { usePreferences } from '@/store/preferences';
-import { useAccount } from '@/store/session';
+import { switchLanguage, useAccount } from '@/session';
 
 /** The way back to the events, and the language. */
 export function AuthBar(): ReactNode {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet, useForm } from '@/components/forms';
 import { useCreateGym } from '@/hooks/gyms';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 import { GymFields } from './GymFields';
 

@@ -6,7 +6,7 @@ import { Badge, Card, IconButton } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { chooseAction, confirm, ListRow, ShortList } from '@/components/shared';
 import { useInvite, useRevokeMembership, useMemberships } from '@/hooks/invitations';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 function MembershipRow({ team, membership }: { team: Team; membership: Membership }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common';
 import { Form, type FormHandle, TextField } from '@/components/forms';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 export type Buyer = Omit<OrderInput, 'eventId' | 'lines'>;
 

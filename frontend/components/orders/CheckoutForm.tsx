@@ -12,7 +12,7 @@ import { TicketTypes } from '@/components/events/TicketTypes';
 import { SubmitButton, useForm } from '@/components/forms';
 import { Empty, Fact, Notice, Page, type PageProps } from '@/components/shared';
 import { useLayout } from '@/components/theme';
-import { usePlaceOrder } from '@/hooks/buying';
+import { usePlaceOrder } from '@/hooks/own-orders';
 import { useFormat } from '@/i18n/use-format';
 import { useSignInReturn } from '@/routing/use-sign-in-return';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared';
 import type { Promoter } from '@/hooks/promoter';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 /** The next thing that stands between a promoter and publishing, if anything does. */
 export function ApprovalNotice({ promoter }: { promoter: Promoter }): ReactNode {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { i18n } from '@/i18n/i18n';
 import { holdUnload } from '@/platform/unload';
-import { useSession } from '@/store/session';
+import { useSession } from '@/session';
 
 import { confirm } from './questions';
 

@@ -2,13 +2,14 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignedOutBanner } from '@/components/account/SignedOutBanner';
 import { VerifyBanner } from '@/components/account/VerifyBanner';
 import { placeToastsBelow } from '@/store/toast';
 import { themed, useLayout } from '@/components/theme';
 import { useKeyboardRoom } from '@/platform/keyboard';
 import { MenuContext } from './menu-context';
 import type { ScreenName } from '@/routing/types';
-import { useAccount, useRole } from '@/store/session';
+import { useAccount, useRole } from '@/session';
 
 import { DemoStrip } from './DemoStrip';
 import { Header } from './Header';
@@ -60,6 +61,7 @@ export function Frame({ active, bare, children }: FrameProps): ReactNode {
           <DemoStrip />
           {!bare && <Header entries={menu === 'top' ? entries : []} active={active} />}
           {!bare && <VerifyBanner />}
+          <SignedOutBanner />
         </View>
         <View style={styles.body}>
           {menu === 'sidebar' && <Sidebar active={active} />}

@@ -8,7 +8,7 @@ import { sizes, space, themed, useLayout } from '@/components/theme';
 import { goHome } from '@/routing/actions';
 import type { MenuEntry } from './menu-context';
 import type { ScreenName } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 import { MenuLink } from './MenuLink';
 import { RoleSwitcher } from './RoleSwitcher';

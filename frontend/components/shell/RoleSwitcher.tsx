@@ -7,7 +7,7 @@ import { Icon, Text, Touchable } from '@/components/common';
 import { chooseAction } from '@/components/shared';
 import { radius, space, themed } from '@/components/theme';
 import { goHome } from '@/routing/actions';
-import { useAccount, useRole } from '@/store/session';
+import { useAccount, useRole } from '@/session';
 
 import { roleIcons } from './role-icons';
 

@@ -7,7 +7,7 @@ import { queryClient } from '@/api/query-cache';
 import { signIn } from '@/test/accounts';
 import { server } from '@/test/server';
 
-import { signOut } from '../session';
+import { signOut } from '@/session';
 import { useWrite } from './use-write';
 
 jest.mock('expo-haptics', () => ({

@@ -6,7 +6,7 @@ import { i18n, type AppText } from '@/i18n/i18n';
 import { haptics } from '@/platform/haptics';
 import { queryClient } from '@/api/query-cache';
 import { offlineError } from '@/api/transport';
-import { useSession } from '@/store/session';
+import { useSession } from '@/session';
 
 export type Write<Input = void, Reply = unknown> = UseMutationResult<Reply, ApiError, Input>;
 

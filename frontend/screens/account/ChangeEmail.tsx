@@ -9,7 +9,7 @@ import { Page } from '@/components/shared';
 import { toast } from '@/store/toast';
 import { useChangeEmail } from '@/hooks/accounts';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 export function ChangeEmail({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {
   const { t } = useTranslation();

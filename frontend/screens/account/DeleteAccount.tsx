@@ -7,7 +7,7 @@ import { Card, Text } from '@/components/common';
 import { Form, SubmitButton, useForm } from '@/components/forms';
 import { confirm, Page } from '@/components/shared';
 import { useDeleteAccount } from '@/hooks/accounts';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 const rolesWithRecords = ['fighter', 'gym_manager', 'promoter'] as const;
 

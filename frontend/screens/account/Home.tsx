@@ -8,7 +8,7 @@ import { roleIcons } from '@/components/shell/role-icons';
 import { useTakeRole } from '@/hooks/accounts';
 import { goHome } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 function RoleCard({ role, held }: { role: Role; held: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -3,23 +3,28 @@ import type { Order } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, Icon, Row, Text } from '@/components/common';
+import { Badge, Card, Divider, Icon, Row, Text } from '@/components/common';
 import { EventStrip } from '@/components/events/EventParts';
 import { OrderBadge } from '@/components/orders/OrderBadge';
 import { Page, PagedList } from '@/components/shared';
-import { useOwnOrders } from '@/hooks/buying';
+import { useOwnOrders } from '@/hooks/own-orders';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
+import { useWallet } from '@/store/wallet';
 
 function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const count = seatsOf(order.lines);
+  const withoutAccount = useWallet((wallet) => wallet[order.id]?.ownerId === null);
   return (
     <Card onPress={onPress}>
       <EventStrip event={order.event} />
       <Divider />
       <Row wrap justify="between">
-        <OrderBadge status={order.status} />
+        <Row wrap gap="sm" style={{ flexShrink: 1 }}>
+          <OrderBadge status={order.status} />
+          {withoutAccount && <Badge tone="neutral" icon="no-accounts" label={t('checkout.mine.noAccount')} />}
+        </Row>
         <Row gap="xs">
           <Text variant="label">{t('checkout.tickets', { count })}</Text>
           <Icon name="chevron-right" />

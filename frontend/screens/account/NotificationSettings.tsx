@@ -10,7 +10,7 @@ import { SwitchMatrix } from '@/components/notifications/SwitchMatrix';
 import { Loaded, Notice, Page } from '@/components/shared';
 import { openSystemSettings, usePermission } from '@/hooks/notification-permission';
 import { usePrefs, useSendTest } from '@/hooks/notification-prefs';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 function TestCard(): ReactNode {
   const { t } = useTranslation();

@@ -6,10 +6,9 @@ import { languageOptions } from '@/components/account/languages';
 import { askToSignOut } from '@/components/account/sign-out';
 import { Button, Card, ChipRow } from '@/components/common';
 import { ListRow, Page } from '@/components/shared';
-import { switchLanguage } from '@/hooks/session';
 import type { ScreenProps } from '@/routing/types';
 import { usePreferences } from '@/store/preferences';
-import { useAccount } from '@/store/session';
+import { switchLanguage, useAccount } from '@/session';
 
 const themes = [
   { value: 'system', icon: 'brightness-auto' },

@@ -8,7 +8,7 @@ import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { SuccessTick } from '@/components/shared';
 import { useRequestReset } from '@/hooks/accounts';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 import { useTypedEmail } from '@/store/typed-email';
 
 export function ForgotPassword({ navigation }: ScreenProps<'ForgotPassword'>): ReactNode {

@@ -8,17 +8,17 @@ import { Button, Card } from '@/components/common';
 import { Empty, Loaded, Notice, Page } from '@/components/shared';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useAcceptInvitation, useInvitation } from '@/hooks/invitations';
-import { useAccountUpkeep } from '@/hooks/session';
+import { useAccountSync } from '@/hooks/accounts';
 import { ApiError } from '@/api/api-error';
 import { goHome, openLink } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   // The address may be confirmed in another window or on another device while this one waits.
-  useAccountUpkeep(account?.emailVerified ? undefined : 3000);
+  useAccountSync(account?.emailVerified ? undefined : 3000);
   const accept = useAcceptInvitation();
   const resend = useResendButton();
   const otherAccount = useOtherAccountButton(links.invite(token));

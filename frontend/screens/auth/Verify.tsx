@@ -8,7 +8,7 @@ import { Empty, Page, type EmptyProps } from '@/components/shared';
 import { useVerifyEmail } from '@/hooks/accounts';
 import { goHome } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 export function Verify({ route }: ScreenProps<'Verify'>): ReactNode {
   const { t } = useTranslation();

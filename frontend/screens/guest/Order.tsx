@@ -8,19 +8,21 @@ import { TicketCard } from '@/components/orders/TicketCard';
 import { Button, Grid } from '@/components/common';
 import { PromoterCard } from '@/components/events/PromoterCard';
 import { confirm, Empty, Loaded, Page } from '@/components/shared';
-import { useOwnOrder } from '@/hooks/buying';
+import { useOwnOrder } from '@/hooks/own-orders';
 import { isWithheld } from '@/api/api-error';
 import type { ScreenProps } from '@/routing/types';
 import { useSignInReturn } from '@/routing/use-sign-in-return';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 import { dropOrders, useWallet } from '@/store/wallet';
 
 export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
   const { t } = useTranslation();
   const { orderId, secret } = route.params;
   const query = useOwnOrder(orderId, secret);
-  const keptForGuest = useWallet((wallet) => wallet[orderId]?.ownerId === null);
-  const signIn = useAccount()
+  const account = useAccount();
+  // The signed-in account's own orders would come straight back.
+  const removable = useWallet((wallet) => orderId in wallet && wallet[orderId]?.ownerId !== account?.id);
+  const signIn = account
     ? undefined
     : { label: t('checkout.signIn'), onPress: () => navigation.navigate('Login') };
   const readable = !isWithheld(query.error) && (query.isEnabled || query.data);
@@ -73,7 +75,7 @@ export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
           action={signIn}
         />
       )}
-      {keptForGuest && <Button small variant="quiet" label={t('checkout.forget.action')} onPress={forget} />}
+      {removable && <Button small variant="quiet" label={t('checkout.forget.action')} onPress={forget} />}
     </Page>
   );
 }

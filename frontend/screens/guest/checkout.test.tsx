@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pollDelay } from '@/hooks/buying';
-import { signOut } from '@/hooks/session';
+import { pollDelay } from '@/hooks/own-orders';
 import { queryClient } from '@/api/query-cache';
-import { useSession } from '@/store/session';
+import { signOut, useSession } from '@/session';
 import { keepOrder, openWallet, useWallet } from '@/store/wallet';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderApp } from '@/test/render';
@@ -96,21 +95,23 @@ test('an order that timed out is sent again with the same key, also when it took
   });
   expect(second.headers['Idempotency-Key']).toBe(first.headers['Idempotency-Key']);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  expect(server.callsTo('GET /orders/first')[0].headers['Order-Secret']).toBe('hush');
+  expect(server.callsTo('GET /orders/first')[0].headers['order-secret']).toBe('hush');
 });
 
-test("signing out takes the account's tickets off the device, and leaves what was bought as a guest", async () => {
+test("signing out takes the account's tickets off the device, also those that it bought as a guest, and leaves the others", async () => {
+  await keepOrder({ order: paidOrder('claimed'), secret: 'mine', ownerId: null, keptAt: 1 });
   await keepOrder({ order: paidOrder('guest'), secret: 'hush', ownerId: null, keptAt: 1 });
   await signIn();
   server.on('GET /me/orders', {
-    items: ['guest', 'own'].map((id) => paidOrder(id, { mine: true })),
+    items: ['claimed', 'own'].map((id) => paidOrder(id, { mine: true })),
     next: null,
   });
   await renderApp('/tickets');
-  await waitFor(() => expect(Object.keys(useWallet.getState())).toEqual(['guest', 'own']));
+  await waitFor(() => expect(Object.keys(useWallet.getState())).toEqual(['claimed', 'guest', 'own']));
   await act(signOut);
   expect(Object.keys(useWallet.getState())).toEqual(['guest']);
   await waitFor(async () => expect(await AsyncStorage.getItem('wallet:own')).toBeNull());
+  expect(await AsyncStorage.getItem('wallet:claimed')).toBeNull();
   expect(await AsyncStorage.getItem('wallet:guest')).toContain('hush');
 });
 

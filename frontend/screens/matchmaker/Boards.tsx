@@ -6,7 +6,7 @@ import { EventStrip } from '@/components/events/EventParts';
 import { Page, PagedList } from '@/components/shared';
 import { useBoards } from '@/hooks/board';
 import type { ScreenProps } from '@/routing/types';
-import { useAccount } from '@/store/session';
+import { useAccount } from '@/session';
 
 const periods = ['coming', 'finished'] as const;
 

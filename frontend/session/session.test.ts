@@ -2,14 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { getItemAsync } from 'expo-secure-store';
 
-import { reportSignOut, signOutSettled } from '@/session/credentials';
+import { sendPendingLogout, logoutSettled } from './tokens';
 import { api } from '@/api/http';
 import { queryClient } from '@/api/query-cache';
-import { onAccountLeft, useSession } from '@/store/session';
 import { anAccount, signIn } from '@/test/accounts';
 import { noNetwork, refusal, server, type Call } from '@/test/server';
 
-import { rememberAccount, restoreSession, signOut, switchRole } from './session';
+import { onAccountLeft, rememberAccount, restoreSession, signOut, switchRole, useSession } from '.';
 
 const notSignedIn = refusal(401, 'not_signed_in');
 const nextTokens = { accessToken: 'access-2', refreshToken: 'refresh-2' };
@@ -25,7 +24,7 @@ async function restart() {
   jest.isolateModules(() => {
     jest.doMock('expo-secure-store', () => keychain);
     jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
-    started = { ...jest.requireActual('./session'), ...jest.requireActual('@/store/session') };
+    started = jest.requireActual('.');
   });
   await started.restoreSession();
   return started.useSession.getState();
@@ -125,13 +124,13 @@ test('signing out while offline wipes the records at once, and tells the server 
   queryClient.setQueryData(['passport'], { medicalStatus: 'valid' });
   server.on('POST /auth/logout', noNetwork);
   await signOut();
-  await signOutSettled();
+  await logoutSettled();
   expect(queryClient.getQueryData(['passport'])).toBeUndefined();
   expect(await restart()).toMatchObject({ account: null });
 
   server.on('POST /auth/logout', onlyWithNextToken);
   server.on('POST /auth/refresh', nextTokens);
-  await reportSignOut();
+  await sendPendingLogout();
   expect(server.callsTo('POST /auth/logout').at(-1)?.headers.Authorization).toBe('Bearer access-2');
   expect(await getItemAsync('tokens')).toBeNull();
 });
@@ -153,7 +152,7 @@ test('a refresh that is answered after sign-out does not sign back in', async ()
   const read = api.get('/private');
   await refresh.arrived;
   await signOut();
-  await signOutSettled();
+  await logoutSettled();
   refresh.release(nextTokens);
   await expect(read).rejects.toMatchObject({ status: 401 });
   rememberAccount(anAccount());
