@@ -3,18 +3,17 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
-import { throttled } from '../support/refusal';
-import { guardAccess, networkAddressOf } from './access';
+import { guardAccess } from './access';
 import type { Api, Routes } from './api';
 import { guardDisk } from './disk-guard';
 import { answerError, checkWithZod } from './errors';
 import { describeApi } from './openapi';
 import { writeWithZod } from './replies';
+import { requestLimits } from './request-limits';
 import { addSecurityHeaders } from './security-headers';
 import { serveWebApp } from './web-app';
 
 const JSON_BYTES = 256 * 1024;
-const REQUESTS_A_MINUTE = 600;
 
 interface AppParts {
   routes: Routes[];
@@ -60,13 +59,7 @@ export async function buildApp(
       guardAccess(api, ctx);
       guardDisk(api, ctx);
       await api.register(cookie, { hook: false });
-      await api.register(rateLimit, {
-        max: REQUESTS_A_MINUTE,
-        timeWindow: 60_000,
-        cache: 100_000,
-        keyGenerator: (request) => request.actor?.id ?? networkAddressOf(request),
-        errorResponseBuilder: (_request, { ttl }) => throttled(ttl / 1000),
-      });
+      await api.register(rateLimit, requestLimits);
       for (const addRoutes of routes) await api.register(async (scope) => addRoutes(scope, ctx));
     },
     { prefix: '/api' },

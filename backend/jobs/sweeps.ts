@@ -1,9 +1,11 @@
 import type { Context } from '../context';
 import { flagBlockedFighters } from '../services/board/flag-blocked';
+import { warnOfHeldSeats } from '../notifications/held-seats';
 import { sendReminders } from '../notifications/reminders';
 import { purgeNotifications } from '../services/notifications/purge-notifications';
 import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
 import { purgeIdempotencyKeys } from '../services/orders/idempotency';
+import { expireUnconfirmedOrders } from '../services/orders/confirm-orders';
 import { expireOrders } from '../services/orders/fail-orders';
 import { purgeRateLimits } from '../services/rate-limits/rate-limit';
 import { resumeRegistryImports } from '../services/registry/finish-imports';
@@ -17,6 +19,8 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 3600, run: purgeNotifications },
   { everySeconds: 600, run: purgeExpiredSecrets },
   { everySeconds: 10, run: expireOrders },
+  { everySeconds: 60, run: expireUnconfirmedOrders },
+  { everySeconds: 3, run: warnOfHeldSeats },
   { everySeconds: 600, run: purgeIdempotencyKeys },
   { everySeconds: 600, run: purgeRateLimits },
   { everySeconds: 3600, run: discardUnusedUploads },

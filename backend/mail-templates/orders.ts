@@ -1,8 +1,10 @@
+import { links } from '@csm/contract/rules/links';
 import { isOpen } from '@csm/contract/rules/order-money';
 import { friendlyFormatIBAN } from 'ibantools';
 
 import { qrPicture } from '../mail/qr-picture';
 import type { Block } from '../mail/template';
+import { confirmTokenOf } from '../services/orders/confirm-orders';
 import { orderMail, type OrderView, type MailBody } from './order-mail';
 
 const QR_WIDTH = 220;
@@ -21,6 +23,24 @@ const galaFacts = ({ order: { event, number, lines }, t, time, money }: OrderVie
 
 const owedBack = ({ t, about, money }: OrderView, cents: number): Block[] =>
   cents > 0 ? [{ text: t('mail.orders.owed', { ...about, amount: money(cents) }) }] : [];
+
+/** It leaves out the buyer's name, so that nobody can use it to write to a stranger. */
+const confirmOrder = orderMail('confirmOrder', {
+  applies: (order) => order.status === 'pending' && order.needsConfirmation,
+  async body(view) {
+    const { ctx, order, t, about } = view;
+    const path = links.confirmOrder(order.id, await confirmTokenOf(ctx, order));
+    return {
+      subject: t('mail.orders.confirm.subject', about),
+      blocks: [
+        { text: t('mail.orders.confirm.text') },
+        { button: t('mail.orders.confirm.button'), path },
+        galaFacts(view),
+        { note: t('mail.orders.confirm.note') },
+      ],
+    };
+  },
+});
 
 const paymentDue = orderMail('paymentDue', {
   applies: (order) => order.status === 'pending',
@@ -88,7 +108,10 @@ const tickets = orderMail('tickets', {
 function endedBody(view: OrderView): MailBody {
   const { order, t, about, button } = view;
   const why = order.failureReason ?? 'cancelled';
-  const text = t(order.paidAt ? 'mail.orders.cancelled.paid' : `mail.orders.${why}.text`, about);
+  const unpaid = order.cancelledUnpaid
+    ? 'mail.orders.cancelled.unpaid'
+    : (`mail.orders.${why}.text` as const);
+  const text = t(order.paidAt ? 'mail.orders.cancelled.paid' : unpaid, about);
   return {
     subject: t(`mail.orders.${why}.subject`, about),
     blocks: [{ text }, ...owedBack(view, order.owedCents), button],
@@ -144,4 +167,12 @@ const galaMoved = orderMail('galaMoved', {
   },
 });
 
-export const orderMails = { paymentDue, tickets, orderEnded, orderRefunded, galaCancelled, galaMoved };
+export const orderMails = {
+  confirmOrder,
+  paymentDue,
+  tickets,
+  orderEnded,
+  orderRefunded,
+  galaCancelled,
+  galaMoved,
+};

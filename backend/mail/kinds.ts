@@ -27,6 +27,7 @@ export interface MailData {
   fighterBlocked: { matchId: string; registrationId: string };
   notification: { userId: string; subject: Subject; message: Message; link: string };
 
+  confirmOrder: { orderId: string };
   paymentDue: { orderId: string };
   tickets: { orderId: string };
   orderEnded: { orderId: string };
@@ -54,6 +55,7 @@ export const laneOf: Record<MailName, MailLane> = {
   fighterBlocked: 'account',
   notification: 'bulk',
 
+  confirmOrder: 'tickets',
   paymentDue: 'tickets',
   tickets: 'tickets',
   orderEnded: 'tickets',

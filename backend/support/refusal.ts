@@ -27,6 +27,16 @@ export class Refusal extends Error {
   }
 }
 
+/** For one decision in a batch, where a refusal is an outcome and not a failure. */
+export function refusalOr<Result>(decide: () => Result): Result | Refusal {
+  try {
+    return decide();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
 export const unauthenticated = (code: RefusalCode = 'not_signed_in'): Refusal =>
   new Refusal('unauthenticated', code);
 export const forbidden = (code: RefusalCode): Refusal => new Refusal('forbidden', code);

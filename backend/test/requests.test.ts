@@ -49,20 +49,21 @@ describe('every call', () => {
     expect([status, body.message]).toEqual([413, 'This is too large. The limit is 256 kB.']);
   });
 
-  it('allows a guest 600 a minute, and counts an account on the same network apart', async () => {
+  it('allows a guest 600 writes a minute, and counts reads and an account on the same network apart', async () => {
     const guest = server.guest();
     const statuses = await Promise.all(
       Array.from({ length: 20 }, async () => {
         const seen = [];
-        for (let call = 0; call < 30; call++) seen.push((await guest.get('/promoter')).status);
+        for (let call = 0; call < 30; call++) seen.push((await guest.post('/auth/logout')).status);
         return seen;
       }),
     );
     expect(new Set(statuses.flat())).toEqual(new Set([401]));
-    const over = await guest.get('/events');
+    const over = await guest.post('/auth/logout');
     expect([over.status, over.body.code]).toEqual([429, 'too_many_requests']);
     expect(Number(over.headers.get('retry-after'))).toBeGreaterThan(0);
-    await ok((await makeAccount(server)).get('/events', guest.headers));
+    await ok(guest.get('/events'));
+    await ok((await makeAccount(server)).post('/auth/logout', undefined, guest.headers));
   });
 
   it('shows no SQL when the server fails', async () => {

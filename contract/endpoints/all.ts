@@ -9,6 +9,7 @@ import { eventEndpoints } from './events';
 import { fighterEndpoints } from './fighters';
 import { galaEndpoints } from './galas';
 import { gymEndpoints } from './gyms';
+import { holdEndpoints } from './holds';
 import { invitationEndpoints } from './invitations';
 import { liveEndpoints } from './live';
 import { matchEndpoints } from './matches';
@@ -36,6 +37,7 @@ export const endpoints = {
   ...fighterEndpoints,
   ...galaEndpoints,
   ...gymEndpoints,
+  ...holdEndpoints,
   ...invitationEndpoints,
   ...liveEndpoints,
   ...matchEndpoints,

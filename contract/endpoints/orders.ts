@@ -1,3 +1,4 @@
+import { mailedToken } from '../schemas/accounts';
 import { idParams, pageOf, pageQuery } from '../schemas/common';
 import {
   bulkOutcome,
@@ -25,9 +26,17 @@ import type { EndpointTable } from './endpoint';
 export const orderEndpoints = {
   'POST /orders': {
     access: 'optional',
-    summary: 'Order tickets, which holds their seats until the order is paid or expires',
+    summary:
+      'Order tickets. Unless the order needs confirmation, it holds their seats until it is paid or expires',
     headers: idempotencyHeader,
     body: orderInput,
+    reply: placedOrder,
+  },
+  'POST /orders/:id/confirm': {
+    access: 'public',
+    summary: 'Confirm an order with the token that was mailed to its buyer, which takes its seats',
+    params: idParams,
+    body: mailedToken,
     reply: placedOrder,
   },
   'GET /orders/:id': {
@@ -102,12 +111,6 @@ export const orderEndpoints = {
     access: ['promoter'],
     summary: 'Cancel the chosen pending orders',
     body: orderSelection,
-    reply: bulkOutcome,
-  },
-  'POST /galas/:id/cancel-unpaid': {
-    access: ['promoter'],
-    summary: 'Cancel all pending orders of a gala',
-    params: idParams,
     reply: bulkOutcome,
   },
   'POST /galas/:id/sales': {

@@ -8,6 +8,7 @@ export const links = {
   notificationSettings: (): string => '/settings/notifications',
   fighterLink: (eventId: string, code: string): string => `/events/${eventId}?code=${code}`,
   order: (orderId: string, secret?: string): string => `/orders/${orderId}${secret ? `#${secret}` : ''}`,
+  confirmOrder: (orderId: string, token: string): string => `/orders/${orderId}/confirm#${token}`,
   bout: (matchId: string, role: 'fighter' | 'gym_manager'): string =>
     `/${role === 'fighter' ? 'fighter' : 'gym'}/matches/${matchId}`,
   passport: (): string => '/fighter/passport',
@@ -17,6 +18,7 @@ export const links = {
   fightersWanted: (eventId: string): string => `/gym/wanted?eventId=${eventId}`,
   galas: (): string => '/promoter/galas',
   boxes: (eventId: string): string => `/promoter/galas/${eventId}/boxes`,
+  holds: (eventId: string): string => `/promoter/galas/${eventId}/holds`,
   board: (eventId: string): string => `/boards/${eventId}`,
   door: (scannerCode: string): string => `/door#${scannerCode}`,
   operator: (): string => '/operator',

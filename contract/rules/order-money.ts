@@ -3,8 +3,10 @@ import type { OrderFacts } from '../schemas/orders';
 import { mayMoveOrder, orderMoves } from './order-states';
 import { splitInProportion, sum } from './split';
 
-interface Balance {
-  status: OrderStatus;
+/** The flags are missing from an order that a device stored before they existed. */
+type Standing = { status: OrderStatus } & Partial<Pick<OrderFacts, 'needsConfirmation' | 'cancelledUnpaid'>>;
+
+interface Balance extends Standing {
   paidAt: string | null;
   totalCents: number;
   receivedCents: number;
@@ -17,6 +19,13 @@ export const openStatuses = orderMoves.cancel.from;
 
 export const isOpen = (order: Pick<Balance, 'status'>): boolean => mayMoveOrder(order, 'cancel');
 
+export const holdsSeats = (order: Standing): boolean =>
+  order.status === 'pending' && !order.needsConfirmation;
+
+/** It holds nothing, but money for it buys its tickets if their seats are free, and is owed back if not. */
+export const paysLate = ({ status, needsConfirmation = false, cancelledUnpaid = false }: Standing): boolean =>
+  status === 'failed' || (status === 'pending' && needsConfirmation) || cancelledUnpaid;
+
 export const seatsOf = (lines: { qty: number }[]): number => sum(lines.map((line) => line.qty));
 
 export const totalOf = (lines: { qty: number; priceCents: number }[]): number =>
@@ -25,21 +34,19 @@ export const totalOf = (lines: { qty: number; priceCents: number }[]): number =>
 /** What the promoter has in hand for this order. */
 export const inHand = (order: Balance): number => order.receivedCents - order.repaidCents;
 
-export const dueOn = (order: Balance): number =>
-  order.status === 'pending' ? order.totalCents - inHand(order) : 0;
+export const dueOn = (order: Balance): number => (holdsSeats(order) ? order.totalCents - inHand(order) : 0);
 
 /** What must still come in for tickets. What an expired order is owed back counts again once the rest is paid. */
 export const missingOn = (
-  order: Pick<OrderFacts, 'status' | 'totalCents' | 'dueCents' | 'owedCents'>,
-): number => (order.status === 'failed' ? Math.max(0, order.totalCents - order.owedCents) : order.dueCents);
+  order: Standing & Pick<OrderFacts, 'totalCents' | 'dueCents' | 'owedCents'>,
+): number => (paysLate(order) ? Math.max(0, order.totalCents - order.owedCents) : order.dueCents);
 
 /** Paid minus refunded, which is also the most that can still be refunded. */
 export const revenueOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refundedCents'>): number =>
   order.paidAt ? order.totalCents - order.refundedCents : 0;
 
 /** One rule for refunds and for money that came twice, too late or for a cancelled order. */
-export const owedOn = (order: Balance): number =>
-  order.status === 'pending' ? 0 : inHand(order) - revenueOf(order);
+export const owedOn = (order: Balance): number => (holdsSeats(order) ? 0 : inHand(order) - revenueOf(order));
 
 interface RefundedLine {
   /** The line's revenue before this refund. */

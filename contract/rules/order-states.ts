@@ -2,7 +2,8 @@ import type { OrderStatus } from '../schemas/codes';
 
 /** Every change that an order's status can go through. Anything else is refused. */
 export const orderMoves = {
-  pay: { from: ['pending', 'failed'], to: 'paid' },
+  /** Of the cancelled ones, only those for which `paysLate` holds. */
+  pay: { from: ['pending', 'failed', 'cancelled'], to: 'paid' },
   fail: { from: ['pending'], to: 'failed' },
   refundPart: { from: ['paid', 'partially_refunded'], to: 'partially_refunded' },
   refundAll: { from: ['paid', 'partially_refunded'], to: 'refunded' },

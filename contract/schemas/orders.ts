@@ -6,6 +6,7 @@ import { orderStatuses } from './codes';
 import { cents, emailAddress, id, instant, line, optionalLine, pageQuery, says, venueTime } from './common';
 import { eventDetail, eventFacts } from './events';
 import { MAX_TICKET_TYPES } from './galas';
+import { originCode } from './holds';
 
 export const MAX_PER_TYPE = 10;
 export const MAX_PER_TYPE_AT_BOX_OFFICE = 100;
@@ -15,11 +16,12 @@ export const MAX_SELECTED_ORDERS = 500;
 const paymentMethods = ['transfer', 'cash', 'card', 'complimentary', 'simulated'] as const;
 export type MeansOfPayment = (typeof paymentMethods)[number];
 
-const failureReasons = ['expired', 'declined'] as const;
+const failureReasons = ['expired', 'declined', 'unconfirmed'] as const;
 export type FailureReason = (typeof failureReasons)[number];
 
 const orderSteps = [
   'placed',
+  'confirmed',
   'payment',
   'paid',
   ...failureReasons,
@@ -99,6 +101,8 @@ export type OwedQuery = z.infer<typeof owedQuery>;
 export const ordersQuery = owedQuery.extend({
   q: optionalLine(254).optional(),
   status: z.enum(orderStatuses).optional(),
+  /** With `eventId`, the unpaid and free orders of one group in the gala's holds. */
+  origin: originCode.optional(),
 });
 export type OrdersQuery = z.infer<typeof ordersQuery>;
 
@@ -146,6 +150,10 @@ const orderFacts = z.object({
   eventId: id,
   status: z.enum(orderStatuses),
   failureReason: z.enum(failureReasons).nullable(),
+  /** Pending, but it holds no seats until its buyer opens the link that was mailed to them. */
+  needsConfirmation: z.boolean(),
+  /** Cancelled with others for not being paid. Money for it is treated as for an expired order. */
+  cancelledUnpaid: z.boolean(),
   channel: z.enum(['online', 'box_office']),
   /** Both may be empty for a box-office sale. */
   buyerName: z.string(),
@@ -155,7 +163,7 @@ const orderFacts = z.object({
   totalCents: z.int(),
   /** All that came in, also too much or too late. */
   receivedCents: z.int(),
-  /** Still to pay on a pending order. */
+  /** Still to pay on an order that holds its seats. */
   dueCents: z.int(),
   refundedCents: z.int(),
   /** For the promoter to pay back. */
@@ -183,7 +191,7 @@ export const order = orderFacts.extend({
   promoter: eventDetail.shape.promoter,
   /** Issued when the order is paid. */
   tickets: z.array(ticket),
-  /** Null for a free order and a box-office sale. */
+  /** Null for a free order, a box-office sale, and an order that was not confirmed. */
   payment: paymentInstructions.nullable(),
   /** It is listed under the caller's account. */
   mine: z.boolean(),

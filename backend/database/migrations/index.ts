@@ -10,6 +10,7 @@ import { statements } from './0009-statements';
 import { invitations } from './0010-invitations';
 import { invoices } from './0011-invoices';
 import { operations } from './0012-operations';
+import { holds } from './0013-holds';
 import { registryImports } from './0015-registry-imports';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -26,5 +27,6 @@ export const migrations: Record<string, string> = {
   '0010-invitations': invitations,
   '0011-invoices': invoices,
   '0012-operations': operations,
+  '0013-holds': holds,
   '0015-registry-imports': registryImports,
 };

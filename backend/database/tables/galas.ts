@@ -35,6 +35,8 @@ export interface GalaTables {
     vatPercent: number;
     status: Exclude<GalaStatus, 'finished'>;
     ticketsOnSale: boolean;
+    /** No order holds seats before its buyer has confirmed it by mail. */
+    confirmByMail: Generated<boolean>;
     /** Rises with each save, and not with sales. */
     version: Generated<number>;
     /** Rises with each change to the ticket boxes. */

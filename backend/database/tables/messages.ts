@@ -20,6 +20,7 @@ export type Message =
   | ({ kind: 'reminder'; eventId: string; venue: string } & GalaFacts)
   | { kind: OrderKind; gala: string; number: string; cents: number; currency: string }
   | { kind: 'sales'; gala: string; count: number; cents: number; currency: string }
+  | { kind: 'lastSeatsHeld'; gala: string; type: string; seats: number }
   | { kind: 'salesAtGalas'; count: number; galas: number }
   | { kind: 'joinRequested' | 'joinConfirmed'; fighter: string; gym: string }
   | { kind: 'banned' | 'banLifted' | 'ownBan' | 'ownBanLifted'; fighter: string }

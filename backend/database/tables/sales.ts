@@ -41,8 +41,14 @@ export interface SalesTables {
     secret: string;
     /** Number, name and address, folded. */
     search: string;
-    /** The buyer's network address, for as long as the order counts against the caps on unpaid and free orders. */
+    /** The buyer's IPv4 address or IPv6 /48, for as long as the order is unpaid or free. */
     network: string | null;
+    /** Whose limit the order counts against, for just as long. */
+    mailbox: string | null;
+    /** Its buyer never opened the mailed link, so it holds no seats. It stays set when the order ends so. */
+    needsConfirmation: boolean;
+    /** Cancelled with many others for not being paid, so money that was on its way can still buy its tickets. */
+    cancelledUnpaid: boolean;
     lines: Json<StoredLine[]>;
     seats: number;
     totalCents: number;
@@ -96,6 +102,8 @@ export interface SalesTables {
     sentAt: Moment | null;
   };
   idempotencyKeys: { key: string; fingerprint: string; orderId: string; createdAt: Moment };
+  /** The ticket types whose promoter has heard that unpaid orders hold the last seats. */
+  heldSeatWarnings: { ticketTypeId: string; sentAt: Moment };
   salesByMinute: Takings & { minute: Moment };
   /** By the day at the venue. */
   salesByDay: Takings & { day: Day };

@@ -1,10 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 
 import { visibleOrder } from '../../policies/orders';
+import { createConfirmQueue } from '../../services/orders/confirm-orders';
 import { createOrderQueue } from '../../services/orders/place-orders';
 import { listOwnOrders, readOrder, readPromoterOrder } from '../../services/orders/read-orders';
+import { siteOf } from '../../support/network-address';
 import { digestOf } from '../../support/secrets';
-import { actorOf, languageOf, networkAddressOf } from '../access';
+import { actorOf, languageOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
 import { idempotencyKeyOf } from '../idempotency';
@@ -18,15 +20,20 @@ const polling = {
 
 export const buyingRoutes: Routes = (api, ctx) => {
   const placeOrder = createOrderQueue(ctx);
+  const confirmOrder = createConfirmQueue(ctx);
 
   route(api, 'POST /orders', (request) =>
     placeOrder({
       buyer: request.actor,
       language: languageOf(request),
-      network: networkAddressOf(request),
+      network: siteOf(request.ip),
       idempotencyKey: idempotencyKeyOf(request),
       ...request.body,
     }),
+  );
+
+  route(api, 'POST /orders/:id/confirm', ({ params, body, actor }) =>
+    confirmOrder(params.id, body.token, actor),
   );
 
   route(

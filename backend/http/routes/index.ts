@@ -11,6 +11,7 @@ import { fighterRoutes } from './fighters';
 import { galaRoutes } from './galas';
 import { gymRoutes } from './gyms';
 import { matchRoutes } from './matches';
+import { holdRoutes } from './holds';
 import { invitationRoutes } from './invitations';
 import { liveRoutes } from './live';
 import { notificationRoutes } from './notifications';
@@ -38,6 +39,7 @@ export const routes: Routes[] = [
   fighterRoutes,
   galaRoutes,
   gymRoutes,
+  holdRoutes,
   matchRoutes,
   invitationRoutes,
   liveRoutes,

@@ -5,7 +5,7 @@ import { ownGala } from '../../policies/galas';
 import { soldOrders } from '../../policies/orders';
 import { cancelOrder, cancelUnpaid } from '../../services/orders/cancel-orders';
 import type { OrderRef } from '../../services/orders/open-ledger';
-import { orderById, ordersOfGala, readPromoterOrder } from '../../services/orders/read-orders';
+import { orderById, readPromoterOrder } from '../../services/orders/read-orders';
 import { payInFull, payOrder } from '../../services/orders/record-payments';
 import { refundOrder } from '../../services/orders/refund-order';
 import { repayOrder } from '../../services/orders/repay-order';
@@ -63,12 +63,6 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /orders/cancellations', async (request) => {
     const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
-    return outcomeOf(refs, await cancelUnpaid(ctx, refs));
-  });
-
-  route(api, 'POST /galas/:id/cancel-unpaid', async (request) => {
-    const { id } = await ownGala(ctx, actorOf(request), request.params.id);
-    const refs = await ordersOfGala(ctx, id, ['pending']);
     return outcomeOf(refs, await cancelUnpaid(ctx, refs));
   });
 

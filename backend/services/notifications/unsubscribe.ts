@@ -1,15 +1,15 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
 import type { Language, Subject } from '@csm/contract/schemas/codes';
 import type { UnsubscribeParams } from '@csm/contract/schemas/notifications';
 
 import type { Context } from '../../context';
 import { notFound } from '../../support/refusal';
+import { signerOf } from '../signer';
 import { savePref } from './prefs';
 
 async function signatureFor(ctx: Context, userId: string, subject: Subject): Promise<string> {
-  const { linkKey } = await ctx.db.selectFrom('installation').select('linkKey').executeTakeFirstOrThrow();
-  return createHmac('sha256', linkKey).update(`unsubscribe ${userId} ${subject}`).digest('base64url');
+  return (await signerOf(ctx))(`unsubscribe ${userId} ${subject}`).toString('base64url');
 }
 
 /** A mail provider posts to it (RFC 8058), so the signature is in the path and not after a `#`. */

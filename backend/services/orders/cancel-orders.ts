@@ -4,7 +4,7 @@ import { isOpen, revenueOf } from '@csm/contract/rules/order-money';
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
-import { known, moveOrder, type Ledger } from './ledger';
+import { amend, known, moveOrder, type Ledger } from './ledger';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
 import { bookRefund } from './refund-order';
 
@@ -27,6 +27,12 @@ function cancel(ledger: Ledger, order: OrderRow): void {
   const cents = callOff(ledger, order);
   if (cents > 0) ledger.news.refunded.push({ order, cents });
   else ledger.news.cancelled.push(order);
+}
+
+/** Nobody looked at this order, and its money may be on its way. So that money can still buy its tickets. */
+export function cancelInBulk(ledger: Ledger, order: OrderRow): void {
+  cancel(ledger, order);
+  if (!order.paidAt) amend(ledger, order, { cancelledUnpaid: true });
 }
 
 /** Cancelling twice changes nothing, so a retry is safe. */

@@ -6,7 +6,8 @@ import type { OrderRow } from '../../database/tables/sales';
 import { moveOrder, type Ledger } from './ledger';
 import { changeOrders, isPending } from './open-ledger';
 
-export function fail(ledger: Ledger, order: OrderRow, failureReason: FailureReason): void {
+export function fail(ledger: Ledger, order: OrderRow, reason: FailureReason): void {
+  const failureReason = order.needsConfirmation ? 'unconfirmed' : reason;
   moveOrder(ledger, order, 'fail', { failureReason }, { step: failureReason });
   ledger.news.failed.push(order);
 }

@@ -13,7 +13,8 @@ export function newTicketCodes(): Pick<TicketRow, 'code' | 'shortCode'> {
 
 /** Makes the order paid, and its seats sold. */
 export function issueTickets(ledger: Ledger, order: OrderRow): TicketRow[] {
-  moveOrder(ledger, order, 'pay', { failureReason: null, paidAt: ledger.now }, { step: 'paid' });
+  const cleared = { failureReason: null, needsConfirmation: false, cancelledUnpaid: false };
+  moveOrder(ledger, order, 'pay', { ...cleared, paidAt: ledger.now }, { step: 'paid' });
   const tickets = order.lines
     .flatMap((line) => Array<string>(line.qty).fill(line.ticketTypeId))
     .map((ticketTypeId, position) => ({

@@ -1,4 +1,4 @@
-import { owedOn, revenueOf } from '@csm/contract/rules/order-money';
+import { holdsSeats, owedOn, revenueOf } from '@csm/contract/rules/order-money';
 import { mayMoveOrder, orderMoves, type OrderMove } from '@csm/contract/rules/order-states';
 import type { OrderStep } from '@csm/contract/schemas/orders';
 
@@ -15,6 +15,9 @@ export const SAVED_FIELDS = [
   'secret',
   'search',
   'network',
+  'mailbox',
+  'needsConfirmation',
+  'cancelledUnpaid',
   'lines',
   'receivedCents',
   'refundedCents',
@@ -95,7 +98,7 @@ function count(ledger: Ledger, order: OrderRow, sign: 1 | -1): void {
   if (taking) taking.revenueCents += sign * revenueOf(order);
   for (const { ticketTypeId, qty, priceCents, voided, refundedCents } of order.lines) {
     const move = moveOf(ledger, ticketTypeId);
-    if (order.status === 'pending') move.held += sign * qty;
+    if (holdsSeats(order)) move.held += sign * qty;
     if (!taking) continue;
     taking.tickets += sign * (qty - voided);
     move.sold += sign * (qty - voided);
@@ -121,7 +124,7 @@ function apply(ledger: Ledger, order: OrderRow, changes: Partial<OrderRow>, step
   count(ledger, order, -1);
   set(changes);
   const capped = order.status === 'pending' || (order.status === 'paid' && order.totalCents === 0);
-  set({ owedCents: owedOn(order), network: capped ? order.network : null });
+  set({ owedCents: owedOn(order), ...(!capped && { network: null, mailbox: null }) });
   if (step) order.history.push({ ...step, at: ledger.now });
   enter(ledger, order);
 }

@@ -7,9 +7,9 @@ import type { OrderInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import { lookup, type Lookup } from '../../database/lookup';
-import type { GalaRow } from '../../database/tables/galas';
+import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type { OrderRow, StoredLine } from '../../database/tables/sales';
-import { conflict, invalid } from '../../support/refusal';
+import { conflict, invalid, type Refusal } from '../../support/refusal';
 import { newSecret, newShortCode } from '../../support/secrets';
 import { enter, remainingOf, type Ledger } from './ledger';
 
@@ -29,6 +29,20 @@ export const linkCredits = (eventId: string, linkCodes: LinkCode[]): Lookup<(lin
     },
   );
 
+export const shopClosed = (gala: GalaRow): Refusal =>
+  conflict(gala.status === 'cancelled' ? 'gala_cancelled' : 'sales_closed');
+
+export function mustBeOnSale(
+  ledger: Ledger,
+  { id, name, paused, hidden }: TicketTypeRow,
+  qty: number,
+  channel: OrderRow['channel'],
+): void {
+  if (channel === 'online' && (paused || hidden)) throw conflict('type_paused', { values: { name } });
+  const remaining = remainingOf(ledger, id);
+  if (qty > remaining) throw conflict('sold_out', { values: { name, remaining } });
+}
+
 /** The wanted lines at today's prices, if their seats are free. The box office also sells hidden and paused types. */
 export const priceLines = (
   ledger: Ledger,
@@ -37,13 +51,10 @@ export const priceLines = (
 ): StoredLine[] =>
   wanted.map(({ ticketTypeId, qty }, index) => {
     const type = ledger.types.get(ticketTypeId);
-    const online = channel === 'online';
-    if (!type || (online && type.hidden))
+    if (!type || (channel === 'online' && type.hidden))
       throw invalid('unknown_ticket_type', { field: `lines.${index}.ticketTypeId` });
+    mustBeOnSale(ledger, type, qty, channel);
     const { name, priceCents } = type;
-    const remaining = remainingOf(ledger, ticketTypeId);
-    if (online && type.paused) throw conflict('type_paused', { values: { name } });
-    if (qty > remaining) throw conflict('sold_out', { values: { name, remaining } });
     return { ticketTypeId, name, qty, priceCents, voided: 0, refundedCents: 0 };
   });
 
@@ -52,6 +63,7 @@ export const searchTextOf = (order: Pick<OrderRow, 'number' | 'buyerName' | 'buy
   ` ${fold(`${order.number} ${order.buyerName} ${order.buyerEmail}`)}`;
 
 type Particulars = Credit &
+  Partial<Pick<OrderRow, 'mailbox' | 'needsConfirmation'>> &
   Pick<
     OrderRow,
     | 'channel'
@@ -67,7 +79,7 @@ type Particulars = Credit &
     | 'expiresAt'
   >;
 
-/** A pending order, which holds its seats from this moment. */
+/** A pending order, which holds its seats from this moment unless it needs confirmation. */
 export function openOrder(ledger: Ledger, gala: GalaRow, particulars: Particulars): OrderRow {
   const { lines, buyerName, buyerEmail } = particulars;
   const number = newShortCode(ORDER_NUMBER_LENGTH);
@@ -78,6 +90,9 @@ export function openOrder(ledger: Ledger, gala: GalaRow, particulars: Particular
     promoterId: gala.promoterId,
     status: 'pending',
     failureReason: null,
+    mailbox: null,
+    needsConfirmation: false,
+    cancelledUnpaid: false,
     secret: newSecret(),
     search: searchTextOf({ number, buyerName, buyerEmail }),
     seats: seatsOf(lines),

@@ -9,16 +9,16 @@ import type { Context } from '../../context';
 import { groupCommit } from '../../database/group-commit';
 import { lookup, readTogether, type Lookup } from '../../database/lookup';
 import type { GalaRow, PromoterRow } from '../../database/tables/galas';
-import { notFound, conflict, Refusal } from '../../support/refusal';
+import { notFound, conflict, refusalOr, type Refusal } from '../../support/refusal';
 import { shopfrontColumns, type Shopfront } from '../promoters/shopfront';
+import { holdCounter, holdLookups } from './hold-limits';
 import { usedKeys, storeKey, repeatedOrder, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { known, type Ledger } from './ledger';
-import { linkCredits, openOrder, priceLines } from './new-order';
+import { linkCredits, openOrder, priceLines, shopClosed } from './new-order';
 import { inLedger } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';
-import { unpaidCaps } from './unpaid-caps';
 
 /** From this many orders in one batch, ticket mail gives way. */
 const RUSH_BATCH = 8;
@@ -52,7 +52,7 @@ async function takeOrders(
   const gala = known(ledger.galas, eventId);
   if (gala.status === 'draft' || !gala.firstPublishedAt) throw notFound();
 
-  const [promoter, earlier, creditFor, countAgainstCaps] = await readTogether(
+  const [promoter, earlier, creditFor, mailboxes, networks] = await readTogether(
     tx.db,
     sellerOf(gala),
     usedKeys(requests.map((request) => request.idempotencyKey)),
@@ -60,8 +60,9 @@ async function takeOrders(
       eventId,
       requests.map((request) => request.fighterLinkCode),
     ),
-    unpaidCaps(eventId, requests),
+    ...holdLookups(ledger, eventId, requests),
   );
+  const countHold = holdCounter(ledger, gala, mailboxes, networks);
   const open = isShopOpen(gala, new Date(ledger.now)) && promoter.iban !== null;
   const deadlines = deadlinesFor(ledger.now, gala);
   const present = presenterFor(tx, gala, promoter);
@@ -70,10 +71,10 @@ async function takeOrders(
     const { buyer, buyerName, buyerEmail, language, network, idempotencyKey } = request;
     const repeats = repeatedOrder(earlier, idempotencyKey);
     if (repeats) return { repeats };
-    if (!open) throw conflict(gala.status === 'cancelled' ? 'gala_cancelled' : 'sales_closed');
+    if (!open) throw shopClosed(gala);
     const credit = creditFor(request.fighterLinkCode);
     const lines = priceLines(ledger, request.lines, 'online');
-    countAgainstCaps(request, seatsOf(lines));
+    const { mailbox, needsConfirmation } = countHold(request, seatsOf(lines));
 
     const free = totalOf(lines) === 0;
     const order = openOrder(ledger, gala, {
@@ -83,6 +84,8 @@ async function takeOrders(
       buyerEmail,
       language,
       network,
+      mailbox,
+      needsConfirmation,
       lines,
       iban: free ? null : promoter.iban,
       accountHolder: promoter.accountHolder,
@@ -90,20 +93,12 @@ async function takeOrders(
       ...deadlines,
     });
     storeKey(ledger, earlier, idempotencyKey, order.id);
-    if (!free && tx.settings.mode === 'serve') ledger.news.due.push(order);
-    return Object.assign(present(order, free ? issueTickets(ledger, order) : [], buyer), {
-      secret: order.secret,
-    });
+    if (needsConfirmation || (!free && tx.settings.mode === 'serve')) ledger.news.due.push(order);
+    const tickets = free && !needsConfirmation ? issueTickets(ledger, order) : [];
+    return Object.assign(present(order, tickets, buyer), { secret: order.secret });
   }
 
-  return requests.map((request) => {
-    try {
-      return take(request);
-    } catch (error) {
-      if (error instanceof Refusal) return error;
-      throw error;
-    }
-  });
+  return requests.map((request) => refusalOr(() => take(request)));
 }
 
 async function answerAgain(ctx: Context, orderId: string, buyer: Viewer): Promise<PlacedOrder> {

@@ -22,6 +22,8 @@ export const orderFactsOf = (order: OrderRow, currency: string): OrderFacts => (
   eventId: order.eventId,
   status: order.status,
   failureReason: order.failureReason,
+  needsConfirmation: order.needsConfirmation && order.status === 'pending',
+  cancelledUnpaid: order.cancelledUnpaid,
   channel: order.channel,
   buyerName: order.buyerName,
   buyerEmail: order.buyerEmail,
@@ -57,10 +59,10 @@ export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller
   const localTimes = new Map<string, string>();
 
   function instructionsFor(
-    { iban, accountHolder, dueAt }: OrderRow,
+    { iban, accountHolder, dueAt, needsConfirmation }: OrderRow,
     facts: OrderFacts,
   ): PaymentInstructions | null {
-    if (!iban) return null;
+    if (!iban || needsConfirmation) return null;
     const { paymentRef: reference, dueCents: euroCents, currency } = facts;
     const dueAtLocal = localTimes.get(dueAt) ?? atVenue(dueAt, gala.timeZone);
     localTimes.set(dueAt, dueAtLocal);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { statusAt } from '@csm/contract/rules/gala-phase';
-import { dueOn, inHand } from '@csm/contract/rules/order-money';
+import { dueOn, holdsSeats, inHand, paysLate } from '@csm/contract/rules/order-money';
 import type { PaymentInput, MeansOfPayment } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
@@ -11,7 +11,7 @@ import { conflict } from '../../support/refusal';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { amend, known, remainingOf, type Ledger } from './ledger';
-import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
+import { changeOrders, withOrders, type OrderRef } from './open-ledger';
 
 interface Payment {
   amountCents: number;
@@ -20,10 +20,10 @@ interface Payment {
   payerIban?: string | null;
 }
 
-/** A failed order gave its seats back, so it is paid late only if they are all still free. */
+/** An order that holds no seats is paid only if they are all still free. */
 const canGetTickets = (ledger: Ledger, order: OrderRow): boolean =>
-  isPending(order) ||
-  (order.status === 'failed' &&
+  holdsSeats(order) ||
+  (paysLate(order) &&
     statusAt(known(ledger.galas, order.eventId), new Date(ledger.now)) === 'published' &&
     order.lines.every((line) => line.qty <= remainingOf(ledger, line.ticketTypeId)));
 
@@ -47,7 +47,7 @@ export function receive(ledger: Ledger, order: OrderRow, payment: Payment): void
     { step: 'payment', amountCents },
   );
   if (inHand(order) >= order.totalCents && canGetTickets(ledger, order)) issueTickets(ledger, order);
-  else if (isPending(order) && method === 'transfer') ledger.news.due.push(order);
+  else if (holdsSeats(order) && method === 'transfer') ledger.news.due.push(order);
 }
 
 /** Takes the locks of all galas concerned, in id order, so call it once in a transaction. */
@@ -84,8 +84,8 @@ export const payOrder = (
     }),
   );
 
-/** Pays each pending order what is still due on it, and says how many there were. */
+/** Pays each order that holds its seats what is still due on it, and says how many there were. */
 export const payInFull = (ctx: Context, refs: OrderRef[], method: MeansOfPayment): Promise<number> =>
-  changeOrders(ctx, refs, isPending, (ledger, order) =>
+  changeOrders(ctx, refs, holdsSeats, (ledger, order) =>
     receive(ledger, order, { amountCents: dueOn(order), method }),
   );

@@ -1,3 +1,4 @@
+import { mailboxOf } from '@csm/contract/rules/mailbox';
 import { isOpen } from '@csm/contract/rules/order-money';
 import type { ResendInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
@@ -18,7 +19,8 @@ import { ticketsOf } from './read-orders';
 /** Whoever got the earlier mail keeps nothing that opens the order or the door. */
 async function correctAddress(ledger: Ledger, order: OrderRow, buyerEmail: string): Promise<void> {
   const search = searchTextOf({ ...order, buyerEmail });
-  amend(ledger, order, { buyerEmail, search, secret: newSecret() }, { step: 'address_corrected' });
+  const mailbox = order.mailbox && mailboxOf(buyerEmail);
+  amend(ledger, order, { buyerEmail, mailbox, search, secret: newSecret() }, { step: 'address_corrected' });
   const tickets = (await ticketsOf(ledger.tx, [order])).map(({ id }) => ({ id, ...newTicketCodes() }));
   await sql`
     update tickets set code = new.code, short_code = new.short_code
@@ -26,7 +28,7 @@ async function correctAddress(ledger: Ledger, order: OrderRow, buyerEmail: strin
     where tickets.order_id = ${order.id} and tickets.id = new.id`.execute(ledger.tx.db);
 }
 
-/** Mails the tickets again, or for a pending order the payment instructions. */
+/** Mails the tickets again, or for a pending order the payment instructions or the link that confirms it. */
 export const resendOrder = (ctx: Context, ref: OrderRef, input: ResendInput): Promise<string> =>
   withOrders(ctx, [ref], async (ledger, orders) => {
     const order = known(orders, ref.id);
@@ -46,6 +48,7 @@ export const resendOrder = (ctx: Context, ref: OrderRef, input: ResendInput): Pr
     }
     if (address !== order.buyerEmail) await correctAddress(ledger, order, address);
     amend(ledger, order, {}, { step: 'resent' });
-    await queueMail(ledger.tx, isPending(order) ? 'paymentDue' : 'tickets', [{ orderId: order.id }]);
+    if (isPending(order)) ledger.news.due.push(order);
+    else await queueMail(ledger.tx, 'tickets', [{ orderId: order.id }]);
     return order.id;
   });

@@ -9,6 +9,7 @@ import type { OrderRow } from '../../database/tables/sales';
 import { ownGala, promoterOf } from '../../policies/galas';
 import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
+import { networkBehind } from '../holds/origins';
 import { orderFactsOf } from './present-order';
 import { NEWEST_FIRST } from './read-orders';
 import { searchConditions } from './search-words';
@@ -40,14 +41,19 @@ const summaryOf = (row: OrderRow & { eventName: string; currency: string }): Ord
 export async function searchOrders(
   ctx: Context,
   actor: Actor,
-  { q = '', eventId, status, ...page }: OrdersQuery,
+  { q = '', eventId, status, origin, ...page }: OrdersQuery,
 ): Promise<Page<OrderSummary>> {
   const sold = await ordersSoldBy(ctx, actor, eventId);
   if (!sold) return NOTHING;
-  const matching = searchConditions(q).reduce(
+  let matching = searchConditions(q).reduce(
     (query, condition) => query.where(condition),
     status ? sold.query.where('orders.status', '=', status) : sold.query,
   );
+  if (origin) {
+    const network = eventId && (await networkBehind(ctx, eventId, origin));
+    if (!network) return NOTHING;
+    matching = matching.where('network', '=', network);
+  }
   const { items, next } = await readPage(matching, NEWEST_FIRST, page);
   return { items: items.map(summaryOf), next };
 }

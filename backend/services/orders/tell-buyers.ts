@@ -17,15 +17,22 @@ function newsOf(order: OrderRow, cents = order.totalCents): OrderNews {
 const mailable = (orders: OrderRow[]): { orderId: string }[] =>
   orders.filter((order) => order.buyerEmail).map((order) => ({ orderId: order.id }));
 
+/** Whoever never confirmed an order nor paid for it may not have placed it, and hears no more of it. */
+const ofKnownBuyers = (orders: OrderRow[]): OrderRow[] =>
+  orders.filter((order) => !order.needsConfirmation || order.receivedCents > 0);
+
 /** The mail that goes whatever an account's switches say. */
 export async function mailBuyers({ tx, news: { due, paid, cancelled } }: Ledger): Promise<void> {
-  await bundleMail(tx, 'paymentDue', mailable(due));
+  await bundleMail(tx, 'confirmOrder', mailable(due.filter((order) => order.needsConfirmation)));
+  await bundleMail(tx, 'paymentDue', mailable(due.filter((order) => !order.needsConfirmation)));
   await bundleMail(tx, 'tickets', mailable(paid));
-  await queueMail(tx, 'orderEnded', mailable(cancelled));
+  await queueMail(tx, 'orderEnded', mailable(ofKnownBuyers(cancelled)));
 }
 
 /** Needs the stock lock. Of a failure or a refund, an account hears by its own switches, and a guest by mail. */
-export async function notifyBuyers({ tx, news: { paid, failed, refunded } }: Ledger): Promise<void> {
+export async function notifyBuyers({ tx, news }: Ledger): Promise<void> {
+  const { paid, refunded } = news;
+  const failed = ofKnownBuyers(news.failed);
   await notifyOrdersPaid(
     tx,
     paid.map((order) => newsOf(order)),

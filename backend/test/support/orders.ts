@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { Client, ok } from './client';
+import { linkIn, type SmtpSink } from './smtp-sink';
 
 interface ShopGala {
   id: string;
@@ -36,6 +37,12 @@ export async function paidOrder(
 /** The order as its buyer's link opens it. */
 export const openOrder = ({ url }: { url: string }, { id, secret }: { id: string; secret: string }) =>
   new Client(url).get(`/orders/${id}`, { 'order-secret': secret });
+
+/** From the link that was mailed for an order that needs confirmation. */
+export async function confirmToken({ mail }: { mail: SmtpSink }, order: { id: string; buyerEmail: string }) {
+  const path = `/orders/${order.id}/confirm`;
+  return linkIn(await mail.waitFor(order.buyerEmail, new RegExp(path)), path).hash.slice(1);
+}
 
 /** The counts of one ticket type. */
 export async function stockOf(promoter: Client, gala: ShopGala, type = 0) {

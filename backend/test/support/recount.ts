@@ -9,7 +9,7 @@ const pairs = (eventId: string) => ({
     sql`select id, sold, held, revenue_cents, refunded_cents from ticket_types where event_id = ${eventId}`,
     sql`
       with line as (
-        select status, paid_at, line.*
+        select status, needs_confirmation, paid_at, line.*
         from orders, jsonb_to_recordset(lines) as line("ticketTypeId" uuid, qty int, "priceCents" bigint)
         where event_id = ${eventId}
       ), refund as (
@@ -20,7 +20,7 @@ const pairs = (eventId: string) => ({
       select id, counted.sold, counted.held, gross - counted.refunded_cents as revenue_cents, counted.refunded_cents
       from ticket_types, lateral (select
         (select count(*) from tickets where ticket_type_id = ticket_types.id and not void) as sold,
-        (select coalesce(sum(qty), 0) from line where "ticketTypeId" = id and status = 'pending') as held,
+        (select coalesce(sum(qty), 0) from line where "ticketTypeId" = id and status = 'pending' and not needs_confirmation) as held,
         (select coalesce(sum(qty * "priceCents"), 0) from line where "ticketTypeId" = id and paid_at is not null) as gross,
         (select coalesce(sum("amountCents"), 0) from refund where "ticketTypeId" = id) as refunded_cents) counted
       where event_id = ${eventId}`,

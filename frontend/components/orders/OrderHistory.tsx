@@ -9,9 +9,11 @@ import { useFormat } from '@/i18n/use-format';
 
 const looks: Record<OrderStep['step'], BadgeLook> = {
   placed: { tone: 'neutral', icon: 'shopping-cart' },
+  confirmed: { tone: 'neutral', icon: 'mark-email-read' },
   payment: { tone: 'accent', icon: 'payments' },
   paid: orderLooks.paid,
   expired: orderLooks.failed,
+  unconfirmed: orderLooks.failed,
   declined: orderLooks.failed,
   cancelled: orderLooks.cancelled,
   refund: orderLooks.refunded,

@@ -1,7 +1,7 @@
 import { makeAccount } from '../../support/accounts';
 import { ok } from '../../support/client';
 import { makeGala, makePromoter } from '../../support/galas';
-import { orderFields, paidOrder, placeOrder } from '../../support/orders';
+import { confirmToken, orderFields, paidOrder, placeOrder } from '../../support/orders';
 import { subject } from '../table';
 
 export default subject(
@@ -15,6 +15,15 @@ export default subject(
   {
     'POST /orders': ['optional', 'same', ({ buyer, gala }) => ({ by: buyer, body: orderFields(gala) })],
     'GET /orders/{id}': ['optional', 404, ({ buyer, paid }) => ({ by: buyer, params: [paid.id] })],
+    'POST /orders/{id}/confirm': [
+      'public',
+      'same',
+      async ({ by, buyer, gala }, server) => {
+        await ok(by.put(`/galas/${gala.id}/holds`, { confirmByMail: true }));
+        const order = await placeOrder(server, gala);
+        return { by: buyer, params: [order.id], body: { token: await confirmToken(server, order) } };
+      },
+    ],
     'GET /me/orders': ['account', 'own', ({ buyer }) => ({ by: buyer })],
     'GET /orders': [['promoter'], 'own', ({ by }) => ({ by })],
     'GET /promoter/owed': [['promoter'], 'own', ({ by }) => ({ by })],
@@ -46,6 +55,29 @@ export default subject(
       ({ by, pending }) => ({ by, body: { orderIds: [pending.id] } }),
     ],
     'POST /galas/{id}/cancel-unpaid': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
+    'POST /galas/{id}/expire-unpaid': [
+      ['promoter'],
+      404,
+      async ({ by, gala }, { ctx }) => {
+        const started = ctx.db.updateTable('events').set({ startsAt: ctx.clock.now() });
+        await started.where('id', '=', gala.id).execute();
+        return { by, params: [gala.id] };
+      },
+    ],
+    'GET /galas/{id}/holds': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
+    'PUT /galas/{id}/holds': [
+      ['promoter'],
+      404,
+      ({ by, gala }) => ({ by, params: [gala.id], body: { confirmByMail: true } }),
+    ],
+    'POST /galas/{id}/holds/{origin}/cancel': [
+      ['promoter'],
+      404,
+      async ({ by, gala }) => {
+        const { origins } = await ok(by.get(`/galas/${gala.id}/holds`));
+        return { by, params: [gala.id, origins[0].origin], body: {} };
+      },
+    ],
     'POST /galas/{id}/sales': [
       ['promoter'],
       404,
