@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
@@ -8,7 +10,7 @@ export default defineConfig({
   testMatch: '**/*.test.ts',
   globalSetup: './backend/test/support/global-setup.ts',
   // Each worker runs servers of its own.
-  workers: process.env.E2E_WORKERS === '1' ? 1 : 2,
+  workers: Number(process.env.E2E_WORKERS ?? Math.max(2, availableParallelism() - 1)),
   forbidOnly: true,
   reporter: 'list',
   // Limits for a hung test, not for a slow one: a busy two-core machine must pass.
@@ -21,6 +23,7 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // A graphics card that is emulated costs more than drawing without one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
 });

@@ -1,5 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+
+import { axeViolations } from './axe';
 
 /** Signs this window in without the login form, and opens the path. */
 export async function signIn(
@@ -53,11 +54,7 @@ export async function expectAccessible(page: Page) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const found = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
-    );
-    expect(found, `axe in the ${colorScheme} theme`).toEqual([]);
+    expect(await axeViolations(page), `axe in the ${colorScheme} theme`).toEqual([]);
   }
   expect(await page.evaluate(stickingOut), 'what overflows sideways').toEqual([]);
 }
