@@ -29,6 +29,7 @@ export const serverBundle = {
 export async function writeBundle({ outputFiles }) {
   await mkdir(`${root}dist`, { recursive: true });
   for (const { path, contents } of outputFiles) {
+    if ((await readFile(path).catch(() => undefined))?.equals(contents)) continue;
     const draft = `${root}dist/.${randomUUID()}`;
     await writeFile(draft, contents, { mode: 0o755 });
     await rename(draft, path);
