@@ -7,6 +7,7 @@ import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
 import { purgeIdempotencyKeys } from '../services/orders/idempotency';
 import { expireUnconfirmedOrders } from '../services/orders/confirm-orders';
 import { expireOrders } from '../services/orders/fail-orders';
+import { continueFollowUps } from '../services/orders/follow-gala';
 import { purgeRateLimits } from '../services/rate-limits/rate-limit';
 import { resumeRegistryImports } from '../services/registry/finish-imports';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
@@ -18,6 +19,7 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 10, run: sendReminders },
   { everySeconds: 3600, run: purgeNotifications },
   { everySeconds: 600, run: purgeExpiredSecrets },
+  { everySeconds: 1, run: continueFollowUps },
   { everySeconds: 10, run: expireOrders },
   { everySeconds: 60, run: expireUnconfirmedOrders },
   { everySeconds: 3, run: warnOfHeldSeats },

@@ -46,7 +46,7 @@ const paymentDue = orderMail('paymentDue', {
   applies: (order) => order.status === 'pending',
   body(view) {
     const { order, t, about, money, time, button } = view;
-    if (!order.payment) return null;
+    if (!order.payment || order.status !== 'pending') return null;
     const { iban, accountHolder, reference, dueAt, epcQr, instantTransfer } = order.payment;
     const intro = order.receivedCents > 0 ? 'mail.orders.due.short' : 'mail.orders.due.text';
     return {
@@ -139,9 +139,10 @@ const orderRefunded = orderMail('orderRefunded', {
 const galaCancelled = orderMail('galaCancelled', {
   async body(view) {
     const { ctx, order, t, about, time, button } = view;
+    // All that the promoter holds goes back. `owedCents` would miss the orders that are still to be cancelled.
     const { owed } = await ctx.db
       .selectFrom('orders')
-      .select(({ fn }) => fn.sum<number>('owedCents').as('owed'))
+      .select((eb) => eb.fn.sum<number>(eb('receivedCents', '-', eb.ref('repaidCents'))).as('owed'))
       .where('buyerEmail', '=', order.buyerEmail)
       .where('eventId', '=', order.eventId)
       .executeTakeFirstOrThrow();

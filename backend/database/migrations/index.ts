@@ -11,6 +11,7 @@ import { invitations } from './0010-invitations';
 import { invoices } from './0011-invoices';
 import { operations } from './0012-operations';
 import { holds } from './0013-holds';
+import { slices } from './0014-slices';
 import { registryImports } from './0015-registry-imports';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -28,5 +29,6 @@ export const migrations: Record<string, string> = {
   '0011-invoices': invoices,
   '0012-operations': operations,
   '0013-holds': holds,
+  '0014-slices': slices,
   '0015-registry-imports': registryImports,
 };

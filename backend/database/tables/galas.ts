@@ -1,7 +1,16 @@
 import type { Category, GalaStatus } from '@csm/contract/schemas/codes';
 import type { Generated, Selectable } from 'kysely';
 
-import type { Moment } from './columns';
+import type { Json, Moment } from './columns';
+
+/** A change to a gala that its orders are still following, a slice at a time. */
+export interface FollowUp {
+  /** A new time zone moves deadlines too, but nobody is mailed about it. */
+  change: 'cancelled' | 'moved' | 'time_zone';
+  at: string;
+  /** Where the last slice ended, going from the newest order to the oldest. */
+  lastOrderId: string | null;
+}
 
 export interface GalaTables {
   promoters: {
@@ -41,6 +50,7 @@ export interface GalaTables {
     version: Generated<number>;
     /** Rises with each change to the ticket boxes. */
     figuresVersion: Generated<number>;
+    followUp: Json<FollowUp> | null;
     firstPublishedAt: Moment | null;
     createdAt: Moment;
   };

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../context';
 import { conflict } from '../../support/refusal';
 import { figuresChanged, lockGala } from '../galas/stock';
+import { isVoid } from '../orders/catch-up';
 
 /** Lets a ticket in once. The gala's lock decides between two doors, and between a door and a refund. */
 export const scanTicket = (
@@ -28,7 +29,7 @@ export const scanTicket = (
     if (!ticket || ![ticket.code, ticket.shortCode].includes(ticketCode)) return { result: 'unknown' };
     if (ticket.eventId !== eventId) return { result: 'wrong_event' };
     const { typeName } = ticket;
-    if (ticket.void) return { result: 'void', typeName };
+    if (isVoid(ticket, gala)) return { result: 'void', typeName };
 
     if (!ticket.scannedAt) {
       await tx.db

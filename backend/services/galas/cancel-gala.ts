@@ -1,28 +1,30 @@
 import { statusAt } from '@csm/contract/rules/gala-phase';
 import type { Gala } from '@csm/contract/schemas/galas';
 
-import { inTransaction, type Context } from '../../context';
+import type { Context } from '../../context';
+import type { GalaRow } from '../../database/tables/galas';
 import { conflict } from '../../support/refusal';
 import { clearBoard } from '../board/cancel-bouts';
-import { cancelOrdersOf } from '../orders/follow-gala';
-import { readGala } from './read-galas';
-import { figuresChanged, lockGala } from './stock';
+import { startFollowUp } from '../orders/follow-gala';
+import { changeGala } from './change-gala';
+import { figuresChanged } from './stock';
 
-/** Cancelling twice changes nothing, so nobody is told twice. */
+/** Closes a locked gala for good. Its orders follow in slices. Doing it twice changes nothing, so nobody is told twice. */
+export async function callOffGala(tx: Context, before: GalaRow): Promise<GalaRow> {
+  if (before.status === 'cancelled') return before;
+  if (statusAt(before, tx.clock.now()) === 'finished') throw conflict('gala_finished');
+
+  const gala = await tx.db
+    .updateTable('events')
+    .set({ status: 'cancelled', ticketsOnSale: false, version: before.version + 1 })
+    .where('id', '=', before.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await startFollowUp(tx, gala.id, 'cancelled');
+  await clearBoard(tx, gala.id);
+  await figuresChanged(tx, [gala.id]);
+  return gala;
+}
+
 export const cancelGala = (ctx: Context, eventId: string): Promise<Gala> =>
-  inTransaction(ctx, async (tx) => {
-    const before = await lockGala(tx, eventId);
-    if (before.status === 'cancelled') return readGala(tx, before);
-    if (statusAt(before, tx.clock.now()) === 'finished') throw conflict('gala_finished');
-
-    const gala = await tx.db
-      .updateTable('events')
-      .set({ status: 'cancelled', ticketsOnSale: false, version: before.version + 1 })
-      .where('id', '=', eventId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await cancelOrdersOf(tx, eventId);
-    await clearBoard(tx, eventId);
-    await figuresChanged(tx, [eventId]);
-    return readGala(tx, gala);
-  });
+  changeGala(ctx, eventId, callOffGala);

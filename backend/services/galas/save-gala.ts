@@ -11,11 +11,12 @@ import { moveOrdersWith } from '../orders/follow-gala';
 import { inviteGymsToGala } from '../invitations/invite-gyms';
 import { ensurePromoter } from '../promoters/promoter-profile';
 import { pictureNamedBy } from '../uploads/public-pictures';
-import { cancelGala } from './cancel-gala';
+import { callOffGala } from './cancel-gala';
+import { changeGala } from './change-gala';
 import { checkVenue } from './check-venue';
 import { readGala, ticketTypesOf } from './read-galas';
 import { saveTicketTypes } from './save-ticket-types';
-import { figuresChanged, lockGala } from './stock';
+import { figuresChanged } from './stock';
 
 /** What a save writes as it was sent. The status and the ticket types have steps of their own. */
 const columnsOf = async (tx: Context, input: GalaInput) => ({
@@ -83,11 +84,10 @@ export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promis
   });
 
 export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: GalaUpdate): Promise<Gala> =>
-  inTransaction(ctx, async (tx) => {
-    const before = await lockGala(tx, eventId);
+  changeGala(ctx, eventId, async (tx, before) => {
     if (before.status === 'cancelled') throw conflict('gala_cancelled');
     if (before.version !== input.version) throw conflict('saved_meanwhile');
-    if (input.status === 'cancelled') return cancelGala(tx, eventId);
+    if (input.status === 'cancelled') return callOffGala(tx, before);
     if (input.status === 'finished' && statusAt(before, tx.clock.now()) !== 'finished') {
       throw invalid('status_not_allowed', { field: 'status' });
     }
@@ -108,5 +108,5 @@ export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: G
     if (before.status === 'published' && input.status === 'draft') saved = await unpublish(tx, saved, types);
     await moveOrdersWith(tx, before, saved);
     await figuresChanged(tx, [eventId]);
-    return readGala(tx, saved);
+    return saved;
   });

@@ -1,26 +1,12 @@
 import { isPast } from '@csm/contract/rules/gala-phase';
-import { isOpen, revenueOf } from '@csm/contract/rules/order-money';
+import { isOpen } from '@csm/contract/rules/order-money';
 
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
-import { amend, known, moveOrder, type Ledger } from './ledger';
+import { callOff } from './catch-up';
+import { amend, known, type Ledger } from './ledger';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
-import { bookRefund } from './refund-order';
-
-/** Frees the seats, and answers what was left to refund. */
-function callOff(ledger: Ledger, order: OrderRow): number {
-  const cents = revenueOf(order);
-  if (order.paidAt) bookRefund(ledger, order, cents, 'all');
-  moveOrder(ledger, order, 'cancel', {}, { step: 'cancelled' });
-  return cents;
-}
-
-/** The buyer is mailed about the gala, and not again about each order. */
-export function cancelWithGala(ledger: Ledger, order: OrderRow): void {
-  const cents = callOff(ledger, order);
-  if (cents > 0) ledger.news.refunded.push({ order, cents, onlyBy: 'push' });
-}
 
 function cancel(ledger: Ledger, order: OrderRow): void {
   if (isPast(known(ledger.galas, order.eventId), new Date(ledger.now))) throw conflict('cancel_too_late');

@@ -66,6 +66,22 @@ export interface Ledger {
 export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
   new Map(rows.map((row) => [row.id, row]));
 
+export const newLedger = (tx: Context, galas: GalaRow[], types: TicketTypeRow[]): Ledger => ({
+  tx,
+  now: tx.clock.now().toISOString(),
+  galas: byId(galas),
+  types: byId(types),
+  moves: new Map(),
+  orders: new Set(),
+  takings: new Map(),
+  tickets: [],
+  voided: { ticketIds: [], orderIds: [] },
+  payments: [],
+  refunds: [],
+  keys: [],
+  news: { due: [], paid: [], failed: [], cancelled: [], refunded: [] },
+});
+
 export function known<Row>(rows: Map<string, Row>, id: string): Row {
   const row = rows.get(id);
   if (!row) throw notFound();

@@ -3,13 +3,12 @@ import { sql } from 'kysely';
 import { inTransaction, type Context } from '../../context';
 import type { OrderRow } from '../../database/tables/sales';
 import { lockAllButStock, lockGalas, lockStock } from '../galas/stock';
-import { byId, type Ledger } from './ledger';
+import { inSlices } from '../slices';
+import { catchUp } from './catch-up';
+import { newLedger, type Ledger } from './ledger';
 import { ordersById } from './read-orders';
 import { mailBuyers, notifyBuyers } from './tell-buyers';
 import { writeLedger } from './write-ledger';
-
-/** Bounds the memory of a change to all orders of a gala. */
-const ORDERS_AT_ONCE = 1000;
 
 const LOCKS = { all: lockGalas, stock: lockStock, allButStock: lockAllButStock };
 
@@ -27,21 +26,7 @@ export const inLedger = <Result>(
       .selectAll()
       .where('eventId', '=', sql<string>`any(${eventIds})`)
       .execute();
-    const ledger: Ledger = {
-      tx,
-      now: tx.clock.now().toISOString(),
-      galas: byId(galas),
-      types: byId(types),
-      moves: new Map(),
-      orders: new Set(),
-      takings: new Map(),
-      tickets: [],
-      voided: { ticketIds: [], orderIds: [] },
-      payments: [],
-      refunds: [],
-      keys: [],
-      news: { due: [], paid: [], failed: [], cancelled: [], refunded: [] },
-    };
+    const ledger = newLedger(tx, galas, types);
     const result = await decide(ledger);
     if (ledger.orders.size > 0) {
       await mailBuyers(ledger);
@@ -54,7 +39,19 @@ export const inLedger = <Result>(
 /** An order as it was found before the lock. Only these fields never change. */
 export type OrderRef = Pick<OrderRow, 'id' | 'eventId'>;
 
-/** Hands `decide` the orders as they are under their galas' locks. */
+const galasOf = (refs: OrderRef[]): string[] => [...new Set(refs.map((ref) => ref.eventId))];
+const idsOf = (refs: OrderRef[]): string[] => refs.map((ref) => ref.id);
+
+/** Saves what the cancellation or the move of their galas does to these orders. */
+export async function catchUpOrders(ctx: Context, refs: OrderRef[]): Promise<void> {
+  if (refs.length === 0) return;
+  async function decide(ledger: Ledger): Promise<void> {
+    for (const order of (await ordersById(ledger.tx, idsOf(refs))).values()) catchUp(ledger, order);
+  }
+  await inLedger(ctx, galasOf(refs), decide, 'allButStock');
+}
+
+/** Hands `decide` the orders as they are under their galas' locks, and never one that lags behind its gala. */
 export const withOrders = <Result>(
   ctx: Context,
   refs: OrderRef[],
@@ -63,21 +60,18 @@ export const withOrders = <Result>(
 ): Promise<Result> =>
   inLedger(
     ctx,
-    [...new Set(refs.map((ref) => ref.eventId))],
-    async (ledger) =>
-      decide(
-        ledger,
-        await ordersById(
-          ledger.tx,
-          refs.map((ref) => ref.id),
-        ),
-      ),
+    galasOf(refs),
+    async (ledger) => {
+      const mayLag = refs.filter((ref) => ledger.galas.get(ref.eventId)?.followUp);
+      await catchUpOrders(ledger.tx, mayLag);
+      return decide(ledger, await ordersById(ledger.tx, idsOf(refs)));
+    },
     lock,
   );
 
 /**
- * Applies `change` to those of the orders that are `wanted` once locked, and says how many were. New orders go on
- * meanwhile, so `change` may sell held seats or free them, but not take free ones.
+ * Applies `change` to those of the orders that are `wanted` once locked, in slices, and says how many were. New orders
+ * go on meanwhile, so `change` may sell held seats or free them, but not take free ones.
  */
 export async function changeOrders(
   ctx: Context,
@@ -92,9 +86,7 @@ export async function changeOrders(
       changed++;
     }
   }
-  for (let start = 0; start < refs.length; start += ORDERS_AT_ONCE) {
-    await withOrders(ctx, refs.slice(start, start + ORDERS_AT_ONCE), decide, 'allButStock');
-  }
+  await inSlices(ctx, refs, (tx, slice) => withOrders(tx, slice, decide, 'allButStock'));
   return changed;
 }
 

@@ -9,6 +9,7 @@ import type { OrderRow, TicketRow } from '../../database/tables/sales';
 import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 import { shopfrontColumns } from '../promoters/shopfront';
+import { asCaughtUp, isVoid } from './catch-up';
 import { byId, known } from './ledger';
 import type { OrderRef } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
@@ -63,14 +64,15 @@ export async function viewOf(
     .select(shopfrontColumns)
     .where('events.id', '=', sql<string>`any(${orders.map((order) => order.eventId)})`)
     .execute();
-  const presenters = new Map(galas.map((gala) => [gala.id, presenterFor(ctx, gala, gala)]));
+  const views = byId(galas.map((gala) => ({ id: gala.id, gala, present: presenterFor(ctx, gala, gala) })));
   const tickets = await ticketsOf(ctx, orders);
-  return (order) =>
-    known(presenters, order.eventId)(
-      order,
-      tickets.filter((ticket) => ticket.orderId === order.id),
-      viewer,
-    );
+  return (order) => {
+    const { gala, present } = known(views, order.eventId);
+    const own = tickets
+      .filter((ticket) => ticket.orderId === order.id)
+      .map((ticket) => ({ ...ticket, void: isVoid(ticket, gala) }));
+    return present(asCaughtUp(ctx, gala, order), own, viewer);
+  };
 }
 
 export const readOrder = async (ctx: Context, order: OrderRow, viewer: Viewer): Promise<Order> =>

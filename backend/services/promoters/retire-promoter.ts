@@ -3,7 +3,7 @@ import { isPast } from '@csm/contract/rules/gala-phase';
 import type { Context } from '../../context';
 import { promoterOf } from '../../policies/galas';
 import type { Actor } from '../accounts/actor';
-import { cancelGala } from '../galas/cancel-gala';
+import { callOffGala } from '../galas/cancel-gala';
 import { lockGalas } from '../galas/stock';
 import { mustHaveSettledSales } from '../orders/settled-sales';
 import { clearPayoutDetails } from './clear-payout-details';
@@ -19,7 +19,7 @@ export async function retirePromoter(tx: Context, actor: Actor): Promise<void> {
   );
   await mustHaveSettledSales(tx, promoter.id);
   for (const gala of galas) {
-    if (gala.status === 'published' && !isPast(gala, tx.clock.now())) await cancelGala(tx, gala.id);
+    if (gala.status === 'published' && !isPast(gala, tx.clock.now())) await callOffGala(tx, gala);
   }
   await clearPayoutDetails(tx, actor.id);
 }

@@ -1,15 +1,13 @@
 import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
 import { sql } from 'kysely';
 
-import { inTransaction, type Context } from '../../context';
+import type { Context } from '../../context';
 import { invalid } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
+import { inSlices } from '../slices';
 import { matchCredits } from './match-credits';
 import { readCamt, type Credit } from './read-camt';
 import { recordCredits } from './record-credits';
-
-/** Live sales wait for a transaction that holds their gala, so each one is kept short. */
-const CREDITS_PER_TRANSACTION = 100;
 
 type Known = Credit & { fingerprint: string };
 
@@ -84,12 +82,11 @@ export async function importStatement(
 
   const outcome = { matched: 0, unmatched: 0, repeated: 0, takenBack: 0 };
   const withFingerprint = fingerprinter(promoterId);
-  for (let start = 0; start < credits.length; start += CREDITS_PER_TRANSACTION) {
-    const part = credits.slice(start, start + CREDITS_PER_TRANSACTION).map(withFingerprint);
-    for (const { reason } of await inTransaction(ctx, (tx) => keepNew(tx, promoterId, part))) {
+  await inSlices(ctx, credits, async (tx, slice) => {
+    for (const { reason } of await keepNew(tx, promoterId, slice.map(withFingerprint))) {
       outcome[reason === 'taken_back' ? 'takenBack' : reason ? 'unmatched' : 'matched'] += 1;
     }
-  }
+  });
   const received = credits.filter(({ doubt }) => doubt !== 'taken_back').length;
   return { ...outcome, repeated: received - outcome.matched - outcome.unmatched };
 }

@@ -1,0 +1,33 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import pLimit from 'p-limit';
+
+import { inTransaction, type Context } from '../context';
+
+/** So many orders or credits take the embedded database about 50 ms. */
+export const SLICE_SIZE = 100;
+
+/** A request needs several queries in a row. Without a pause, each of them would wait for a slice. */
+const PAUSE_MS = 15;
+
+const oneAtATime = pLimit(1);
+
+/** One transaction of a bulk change. On the embedded database's one connection, the slices of all such changes take turns. */
+export function inSlice<Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> {
+  if (ctx.settings.databaseUrl || ctx.db.isTransaction) return inTransaction(ctx, work);
+  return oneAtATime(async () => {
+    await sleep(PAUSE_MS);
+    return inTransaction(ctx, work);
+  });
+}
+
+/** Each slice commits by itself, so `work` must be safe to repeat on all items after a failure halfway. */
+export async function inSlices<Item>(
+  ctx: Context,
+  items: Item[],
+  work: (tx: Context, slice: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += SLICE_SIZE) {
+    await inSlice(ctx, (tx) => work(tx, items.slice(start, start + SLICE_SIZE)));
+  }
+}
