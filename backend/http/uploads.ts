@@ -7,6 +7,7 @@ import { errorCodes, type FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
 import { boundedQueue } from '../support/bounded-queue';
+import { requireRoom } from '../support/disk-space';
 import { heavyWork } from '../support/heavy-work';
 import { invalid } from '../support/refusal';
 import { withScratchFolder } from '../support/scratch-folder';
@@ -36,13 +37,17 @@ export function withFileBodies(api: Api, addRoutes: (files: Api) => void): void 
   });
 }
 
-async function* bodyOf({ raw, socket, routeOptions }: FastifyRequest): AsyncGenerator<Buffer> {
+async function* bodyOf(
+  { raw, socket, routeOptions }: FastifyRequest,
+  folder: string,
+): AsyncGenerator<Buffer> {
   let size = 0;
   socket.setTimeout(STALLED_MS);
   try {
     // Not destroyed at a fault, so that the refusal still reaches the sender.
     for await (const chunk of raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
       if ((size += chunk.length) > routeOptions.bodyLimit) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
+      requireRoom(folder, chunk.length);
       yield chunk;
     }
   } catch (error) {
@@ -63,7 +68,7 @@ export const receiveFile = <Result>(
     withScratchFolder(ctx.settings, async (folder) => {
       const path = join(folder, 'upload');
       const file = createWriteStream(path);
-      await pipeline(bodyOf(request), file);
+      await pipeline(bodyOf(request, folder), file);
       return use(path, file.bytesWritten);
     }),
   );

@@ -1,9 +1,8 @@
 import { boundedQueue } from './bounded-queue';
-
-export const MB = 2 ** 20;
+import { MB } from './disk-space';
 
 /** The most memory that one job may need. Whatever would need more is refused before it gets here. */
-export const LARGE_JOB_BYTES = 185 * MB;
+export const LARGE_JOB_BYTES = 190 * MB;
 export const SMALL_JOB_BYTES = 35 * MB;
 
 // Two lanes, so that a logo or an invoice never waits for a long import. Together they leave Node's pool a thread.

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 
 import type { Context } from '../../context';
+import { requireRoom } from '../../support/disk-space';
 import { heavyWork, SMALL_JOB_BYTES } from '../../support/heavy-work';
 import { withScratchFolder } from '../../support/scratch-folder';
 
@@ -15,6 +16,7 @@ export const makeDocument = (
 ): Promise<Readable> =>
   heavyWork(reader, memoryBytes, () =>
     withScratchFolder(ctx.settings, async (folder) => {
+      requireRoom(folder);
       const path = join(folder, 'document');
       await writeFile(path, content);
       // An open file stays readable after its folder is removed.

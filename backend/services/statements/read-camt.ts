@@ -37,6 +37,9 @@ const DETAIL = `${ENTRY}/NtryDtls/TxDtls`;
 const ACCOUNT = [`${STATEMENT}/Acct/Id/IBAN`, `${STATEMENT}/Acct/Id/Othr/Id`];
 const REMITTANCE = ['RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Ustrd', 'RmtInf/Strd/AddtlRmtInf', 'AddtlTxInf'];
 const MAX_TEXT = 1000;
+/** An entry is held until it ends. This is the memory of a batch of some 15,000 transfers. */
+const MAX_ENTRY_BYTES = 40e6;
+const BYTES_PER_FIELD = 250;
 
 /** Versions 2 to 8 keep some facts in different places, so each is looked for under all of its paths. */
 const first = (fields: Fields, ...paths: string[]): string =>
@@ -108,9 +111,16 @@ export async function readCamt(file: Buffer): Promise<Statements> {
   let entry: Fields = new Map();
   let detail: Fields = new Map();
   let details: Fields[] = [];
+  let entryBytes = 0;
+  const hold = (length: number): void => {
+    entryBytes += BYTES_PER_FIELD + length;
+    if (entryBytes > MAX_ENTRY_BYTES)
+      throw invalid('statement_long_entry', { values: { place: entries + 1 } });
+  };
 
   await readXml(file, ({ path, text, attributes }) => {
     if (path === DETAIL) {
+      hold(0);
       details.push(detail);
       detail = new Map();
     } else if (path === ENTRY) {
@@ -120,6 +130,7 @@ export async function readCamt(file: Buffer): Promise<Statements> {
       for (const credit of creditsIn(entry, details, iban, entries)) read.credits.push(credit);
       entry = new Map();
       details = [];
+      entryBytes = 0;
     } else if (path === STATEMENT) {
       if (!iban) throw invalid('statement_without_account');
       read.ibans.add(iban);
@@ -128,6 +139,7 @@ export async function readCamt(file: Buffer): Promise<Statements> {
     } else if (ACCOUNT.includes(path)) {
       iban = foldCode(text).slice(0, 34);
     } else if (path.startsWith(ENTRY) && text.trim()) {
+      hold(path.length + text.length);
       const [fields, root] = path.startsWith(DETAIL) ? [detail, DETAIL] : [entry, ENTRY];
       const key = path.slice(root.length + 1);
       const texts = fields.get(key) ?? [];

@@ -7,6 +7,9 @@ import { invalid, type Refusal } from '../../support/refusal';
 const SLICE_LENGTH = 32 * 1024;
 const MAX_DEPTH = 40;
 const MAX_PATH = 1000;
+const MAX_TEXT = 32 * 1024;
+/** Of a tag, or of an element's text. The parser joins these from pieces, which take many times their length in memory. */
+const MAX_RUN = 8 * SLICE_LENGTH;
 
 interface XmlElement {
   /** Names from the root down, without namespace prefixes: `Document/BkToCstmrStmt/Stmt`. */
@@ -22,16 +25,18 @@ interface XmlElement {
 export async function readXml(file: Buffer, closed: (element: XmlElement) => void): Promise<void> {
   const parser = new SaxesParser();
   const open: XmlElement[] = [];
+  let lastTagAt = 0;
   const unreadable = (): Refusal => invalid('statement_not_xml', { values: { line: parser.line } });
   const addText = (text: string): void => {
     const element = open.at(-1);
-    if (element) element.text += text;
+    if (element && element.text.length < MAX_TEXT) element.text += text;
   };
 
   parser.on('error', () => {
     throw unreadable();
   });
   parser.on('opentag', ({ name, attributes }) => {
+    lastTagAt = parser.position;
     const parent = open.at(-1);
     const path = (parent ? `${parent.path}/` : '') + name.slice(name.indexOf(':') + 1);
     if (open.push({ path, text: '', attributes }) > MAX_DEPTH || path.length > MAX_PATH) throw unreadable();
@@ -47,6 +52,7 @@ export async function readXml(file: Buffer, closed: (element: XmlElement) => voi
   const text = new TextDecoder().decode(file).trimStart();
   for (let start = 0; start < text.length; start += SLICE_LENGTH) {
     parser.write(text.slice(start, start + SLICE_LENGTH));
+    if (start - lastTagAt > MAX_RUN) throw unreadable();
     await breathe();
   }
   parser.close();

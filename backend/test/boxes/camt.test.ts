@@ -108,6 +108,13 @@ describe('a CAMT.053 file', () => {
     await expect(creditsIn(xml)).rejects.toMatchObject({ code });
   });
 
+  it.each([
+    ['an endless entry', '<TxDtls/>'.repeat(200_000), 'statement_long_entry'],
+    ['an endless text', '&amp;'.repeat(100_000), 'statement_not_xml'],
+  ])('with %s is refused before it fills the memory', async (_what, filling, code) => {
+    await expect(creditsIn(camt([{}]).replace('<NtryDtls>', `$&${filling}`))).rejects.toThrow(code);
+  });
+
   it('lets other work run while a large one is read', async () => {
     let turns = 0;
     let reading = true;
