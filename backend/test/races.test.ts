@@ -3,7 +3,8 @@ import { describe, expect, it } from 'vitest';
 import type { Context } from '../context';
 import { actorFor } from '../services/accounts/actor';
 import { deleteAccount } from '../services/accounts/delete-account';
-import { openSession } from '../services/accounts/open-session';
+import { lockAccount } from '../services/accounts/lock-account';
+import { signIn } from '../services/accounts/sign-in';
 import { enterFighter } from '../services/board/enter-fighter';
 import { registrationRow } from '../services/board/move-registrations';
 import { withdrawEntry } from '../services/board/take-off-board';
@@ -25,7 +26,10 @@ const server = useServer();
 const shop = useShop(server);
 
 async function actorOf(tx: Context, { id }: { id: string }) {
-  const { accessToken } = await openSession(tx, id, { network: '127.0.0.1', userAgent: '' });
+  const { accessToken } = await signIn(tx, await lockAccount(tx, id), {
+    network: '127.0.0.1',
+    userAgent: '',
+  });
   return (await actorFor(tx, accessToken))!;
 }
 async function leaving(person: { id: string }) {

@@ -149,9 +149,95 @@ describe('the web app', () => {
     await ok(site.guest().post('/auth/refresh', { client: 'web' }, cookieOf(answer)));
   });
 
+  it('behind https, keeps the cookie Secure through a refresh and a sign-out, and takes no plain one', async () => {
+    const site = await new TestServer('serve', { PUBLIC_URL: 'https://tickets.example.org' }).open();
+    onTestFinished(() => site.close());
+    const proxy = site.guest({ 'x-forwarded-proto': 'https' });
+    const first = await proxy.post('/auth/signup', {
+      email: newAddress(),
+      password: PASSWORD,
+      client: 'web',
+    });
+    const plain = { cookie: cookieOf(first).cookie.replace('__Secure-', '') };
+    expect(await refusal(proxy.post('/auth/refresh', { client: 'web' }, plain))).toBe('401 not_signed_in');
+
+    const second = await proxy.post('/auth/refresh', { client: 'web' }, cookieOf(first));
+    expect(second.headers.get('set-cookie')).toMatch(
+      /^__Secure-refresh=[\w.-]+; Max-Age=2592000; Path=\/api\/auth; HttpOnly; Secure; SameSite=Strict$/,
+    );
+    // A browser ignores a prefixed cookie without Secure, and would keep the old one.
+    const last = await holding(site, second.body).post('/auth/logout');
+    expect(last.headers.get('set-cookie')).toMatch(
+      /^__Secure-refresh=; Max-Age=0; Path=\/api\/auth;.* Secure/,
+    );
+  });
+
   it('loses the cookie at sign-out', async () => {
     const answer = await holding(server, (await webSignUp()).body).post('/auth/logout');
     expect(answer.headers.get('set-cookie')).toMatch(/^refresh=; Max-Age=0;/);
+  });
+});
+
+describe('a refused refresh says why', () => {
+  type Account = Awaited<ReturnType<typeof signUp>>;
+  const newPassword = 'gravel otter pylon mango';
+  const endings: [string, string, (person: Account) => Promise<unknown>][] = [
+    [
+      'the device was signed out',
+      'signed_out',
+      async (person) => {
+        const { items } = await ok(person.get('/me/devices'));
+        await ok(person.delete(`/me/devices/${items.find(({ current }) => !current).id}`));
+      },
+    ],
+    ['all other devices were signed out', 'signed_out', (person) => ok(person.delete('/me/devices'))],
+    [
+      'the password was changed',
+      'password_changed',
+      (person) => ok(person.post('/me/password', { password: PASSWORD, newPassword })),
+    ],
+    [
+      'the password was reset',
+      'password_changed',
+      async (person) => {
+        await ok(server.guest().post('/auth/reset', { email: person.email }));
+        const token = await mailedToken(server, person.email, '/reset');
+        await ok(server.guest().post('/auth/reset/confirm', { token, password: newPassword }));
+      },
+    ],
+    [
+      'the account was deleted',
+      'account_deleted',
+      (person) => ok(person.delete('/me', { password: PASSWORD })),
+    ],
+  ];
+
+  it.each(endings)('%s: %s', async (_, code, end) => {
+    const person = await signUp(server);
+    const phone = await ok(logIn(server, person.email));
+    await end(person);
+    // The first answer may be lost.
+    for (let tries = 0; tries < 2; tries++)
+      expect(await refusal(refresh(phone.refreshToken))).toBe(`401 ${code}`);
+  });
+
+  it('to a phone that lay in a drawer for up to a year, and not when its session merely ran out', async () => {
+    const [revoked, idle] = [await signUp(server), await signUp(server)];
+    await ok(revoked.delete('/me', { password: PASSWORD }));
+    server.clock.advance({ days: 360 });
+    await server.sweep();
+    expect(await refusal(refresh(revoked.refreshToken))).toBe('401 account_deleted');
+    expect(await refusal(refresh(idle.refreshToken))).toBe('401 not_signed_in');
+    server.clock.advance({ days: 10 });
+    await server.sweep();
+    expect(await refusal(refresh(revoked.refreshToken))).toBe('401 not_signed_in');
+  });
+
+  it('a phone that lost a reply and came back late is told of no revocation', async () => {
+    const { refreshToken } = await signUp(server);
+    await ok(refresh(refreshToken));
+    server.clock.advance({ minutes: 5 });
+    expect(await refusal(refresh(refreshToken))).toBe('401 not_signed_in');
   });
 });
 

@@ -13,6 +13,7 @@ import { operations } from './0012-operations';
 import { holds } from './0013-holds';
 import { slices } from './0014-slices';
 import { registryImports } from './0015-registry-imports';
+import { sessions } from './0017-sessions';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrations: Record<string, string> = {
   '0013-holds': holds,
   '0014-slices': slices,
   '0015-registry-imports': registryImports,
+  '0017-sessions': sessions,
 };

@@ -1,3 +1,4 @@
+import type { Revocation } from '@csm/contract/schemas/accounts';
 import type { Language, Role } from '@csm/contract/schemas/codes';
 import type { InvitedRole } from '@csm/contract/schemas/invitations';
 import type { Generated, Selectable } from 'kysely';
@@ -33,6 +34,8 @@ export interface AccountTables {
     refreshedAt: Moment;
     createdAt: Moment;
   };
+  revokedSessions: { familyDigest: string; reason: Revocation; revokedAt: Moment };
+  claimedOrders: { orderId: string };
   accessTokens: { digest: string; sessionId: string; expiresAt: Moment };
   mailedTokens: { digest: string; purpose: TokenPurpose; userId: string; sentTo: string; expiresAt: Moment };
   invitationTokens: { digest: string; role: InvitedRole; seatId: string; expiresAt: Moment };

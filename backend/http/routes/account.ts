@@ -1,8 +1,7 @@
 import { changeEmail } from '../../services/accounts/change-email';
 import { changePassword } from '../../services/accounts/change-password';
 import { deleteAccount } from '../../services/accounts/delete-account';
-import { listDevices, signOutDevice } from '../../services/accounts/devices';
-import { endSessions } from '../../services/accounts/end-sessions';
+import { listDevices, signOutDevice, signOutOtherDevices } from '../../services/accounts/devices';
 import { takeRole, updateAccount } from '../../services/accounts/update-account';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
@@ -27,10 +26,7 @@ export const accountRoutes: Routes = (api, ctx) => {
 
   route(api, 'GET /me/devices', (request) => listDevices(ctx, actorOf(request), request.query));
 
-  route(api, 'DELETE /me/devices', async (request) => {
-    const { id, sessionId } = actorOf(request);
-    await endSessions(ctx, id, { except: sessionId });
-  });
+  route(api, 'DELETE /me/devices', (request) => signOutOtherDevices(ctx, actorOf(request)));
 
   route(api, 'DELETE /me/devices/:id', (request) => signOutDevice(ctx, actorOf(request), request.params.id));
 };

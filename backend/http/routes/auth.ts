@@ -1,9 +1,9 @@
 import type { SignedIn } from '@csm/contract/schemas/accounts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { endSessions } from '../../services/accounts/end-sessions';
+import { logOut } from '../../services/accounts/devices';
 import { logIn } from '../../services/accounts/log-in';
-import type { Caller } from '../../services/accounts/open-session';
+import type { Caller } from '../../services/accounts/sign-in';
 import { abandonSession, refreshSession } from '../../services/accounts/refresh-session';
 import { requestReset, resetPassword } from '../../services/accounts/reset-password';
 import { signUp } from '../../services/accounts/sign-up';
@@ -21,19 +21,23 @@ const callerOf = (request: FastifyRequest): Caller => ({
 export const authRoutes: Routes = (api, ctx) => {
   const cookie = refreshCookie(ctx.settings);
 
-  async function admit(reply: FastifyReply, client: 'web' | undefined, entered: SignedIn): Promise<SignedIn> {
+  async function handOver(
+    reply: FastifyReply,
+    client: 'web' | undefined,
+    signedIn: SignedIn,
+  ): Promise<SignedIn> {
     const replaced = client && cookie.read(reply.request);
     if (replaced) await abandonSession(ctx, replaced);
-    return cookie.handOver(reply, client, entered);
+    return cookie.handOver(reply, client, signedIn);
   }
 
   route(api, 'POST /auth/signup', async (request, reply) => {
     const input = { ...request.body, language: request.body.language ?? languageOf(request) };
-    return admit(reply, input.client, await signUp(ctx, input, callerOf(request)));
+    return handOver(reply, input.client, await signUp(ctx, input, callerOf(request)));
   });
 
   route(api, 'POST /auth/login', async (request, reply) =>
-    admit(reply, request.body.client, await logIn(ctx, request.body, callerOf(request))),
+    handOver(reply, request.body.client, await logIn(ctx, request.body, callerOf(request))),
   );
 
   route(api, 'POST /auth/refresh', async (request, reply) => {
@@ -44,8 +48,7 @@ export const authRoutes: Routes = (api, ctx) => {
   });
 
   route(api, 'POST /auth/logout', async (request, reply) => {
-    const { id, sessionId } = actorOf(request);
-    await endSessions(ctx, id, { only: sessionId });
+    await logOut(ctx, actorOf(request));
     cookie.clear(reply);
   });
 
@@ -56,6 +59,6 @@ export const authRoutes: Routes = (api, ctx) => {
   route(api, 'POST /auth/reset', (request) => requestReset(ctx, request.body.email));
 
   route(api, 'POST /auth/reset/confirm', async (request, reply) =>
-    admit(reply, request.body.client, await resetPassword(ctx, request.body, callerOf(request))),
+    handOver(reply, request.body.client, await resetPassword(ctx, request.body, callerOf(request))),
   );
 };

@@ -20,7 +20,7 @@ export async function replacePassword(
   passwordHash: string,
   keptSession?: string,
 ): Promise<UserRow> {
-  await endSessions(tx, user.id, { except: keptSession });
+  await endSessions(tx, user.id, { except: keptSession, reason: 'password_changed' });
   await revokeMailedTokens(tx, user.id, 'reset');
   await revokeMailedTokens(tx, user.id, 'move');
   await forgiveGuesses(tx, user.email);

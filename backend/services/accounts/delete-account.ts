@@ -24,7 +24,7 @@ export async function deleteAccount(ctx: Context, actor: Actor, password: string
     const photos = await eraseFighter(tx, id);
     await leaveGyms(tx, id);
 
-    await endSessions(tx, id);
+    await endSessions(tx, id, { reason: 'account_deleted' });
     await tx.db.deleteFrom('users').where('id', '=', id).execute();
     if (await mayBeMailed(tx, user)) {
       await queueMail(tx, 'accountDeleted', [{ to: email, language }]);

@@ -21,5 +21,13 @@ export const listDevices = (ctx: Context, actor: Actor, query: PageQuery): Promi
   );
 
 export async function signOutDevice(ctx: Context, actor: Actor, sessionId: string): Promise<void> {
-  if ((await endSessions(ctx, actor.id, { only: sessionId })) === 0) throw notFound();
+  if ((await endSessions(ctx, actor.id, { only: sessionId, reason: 'signed_out' })) === 0) throw notFound();
+}
+
+export async function signOutOtherDevices(ctx: Context, actor: Actor): Promise<void> {
+  await endSessions(ctx, actor.id, { except: actor.sessionId, reason: 'signed_out' });
+}
+
+export async function logOut(ctx: Context, actor: Actor): Promise<void> {
+  await endSessions(ctx, actor.id, { only: actor.sessionId, reason: null });
 }

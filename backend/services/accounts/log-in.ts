@@ -2,10 +2,9 @@ import type { LoginInput, SignedIn } from '@csm/contract/schemas/accounts';
 
 import type { Context } from '../../context';
 import { unauthenticated } from '../../support/refusal';
-import { asAccount } from './actor';
 import { lockAccount } from './lock-account';
-import { openSession, type Caller } from './open-session';
 import { ifPasswordFits } from './passwords';
+import { signIn, type Caller } from './sign-in';
 
 export async function logIn(
   ctx: Context,
@@ -28,7 +27,7 @@ export async function logIn(
       const user = found && (await lockAccount(tx, found.id));
       // A reset may have come between the check and the lock.
       if (!user || user.passwordHash !== found?.passwordHash) throw unauthenticated('wrong_login');
-      return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+      return signIn(tx, user, caller);
     },
   );
   return signedIn ?? Promise.reject(unauthenticated('wrong_login'));

@@ -9,6 +9,7 @@ export async function purgeExpiredSecrets(ctx: Context): Promise<void> {
   await ctx.db.deleteFrom('mailedTokens').where('expiresAt', '<', daysAgo(0)).execute();
   await ctx.db.deleteFrom('invitationTokens').where('expiresAt', '<', daysAgo(0)).execute();
   await ctx.db.deleteFrom('sessions').where('refreshedAt', '<', idleLimit(ctx)).execute();
+  await ctx.db.deleteFrom('revokedSessions').where('revokedAt', '<', daysAgo(365)).execute();
   await ctx.db.deleteFrom('wrongPasswords').where('lastAt', '<', daysAgo(1)).execute();
   await ctx.db.deleteFrom('knownNetworks').where('lastAt', '<', daysAgo(90)).execute();
 }

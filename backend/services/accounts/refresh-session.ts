@@ -8,7 +8,7 @@ import { inTransaction, type Context } from '../../context';
 import { unauthenticated } from '../../support/refusal';
 import { digestOf, newSecret } from '../../support/secrets';
 import { endSessions } from './end-sessions';
-import { issueAccessToken } from './open-session';
+import { issueAccessToken } from './sign-in';
 
 export const IDLE_SECONDS = 30 * 86_400;
 const GRACE_SECONDS = 60;
@@ -61,15 +61,21 @@ async function rotate(tx: Context, token: string): Promise<Required<TokenPair> |
   if (inGrace && session.rotationSalt) return tokensFrom(session.rotationSalt);
 
   // An old token came back, so someone holds a copy, and there is no telling which of the two is the owner.
-  await endSessions(tx, session.userId, { only: session.id });
+  // Most often it is a phone that lost a reply in a hall, which must keep its tickets.
+  await endSessions(tx, session.userId, { only: session.id, reason: null });
   return null;
 }
 
 export async function refreshSession(ctx: Context, token: string): Promise<Required<TokenPair>> {
   // Refused after the commit, which a throw inside would undo.
   const tokens = await inTransaction(ctx, (tx) => rotate(tx, token));
-  if (!tokens) throw unauthenticated();
-  return tokens;
+  if (tokens) return tokens;
+  const revoked = await ctx.db
+    .selectFrom('revokedSessions')
+    .select('reason')
+    .where('familyDigest', '=', digestOf(familyOf(token)))
+    .executeTakeFirst();
+  throw unauthenticated(revoked?.reason);
 }
 
 /** For a token that a new sign-in replaces, so that no session lives on that nobody can sign out of. */
@@ -79,5 +85,5 @@ export async function abandonSession(ctx: Context, token: string): Promise<void>
     .select(['id', 'userId'])
     .where('familyDigest', '=', digestOf(familyOf(token)))
     .executeTakeFirst();
-  if (session) await endSessions(ctx, session.userId, { only: session.id });
+  if (session) await endSessions(ctx, session.userId, { only: session.id, reason: null });
 }

@@ -5,21 +5,20 @@ import { queueMail } from '../../mail/queue-mail';
 import { digestOf } from '../../support/secrets';
 import { clearPayoutDetails } from '../promoters/clear-payout-details';
 import { resetRateLimit, hitRateLimit } from '../rate-limits/rate-limit';
-import { asAccount } from './actor';
 import { replacePassword } from './change-password';
 import { lockAccount } from './lock-account';
 import { readMailedToken } from './mailed-tokens';
-import { openSession, type Caller } from './open-session';
 import { mustBeHardToGuess } from './password-strength';
 import { hashPassword } from './passwords';
+import { signIn, type Caller } from './sign-in';
 
-const allowanceKey = (email: string): string => `resets ${digestOf(email)}`;
+const rateLimitKey = (email: string): string => `resets ${digestOf(email)}`;
 
-/** Does the same work for every address. Only the letter, later, looks whether it has an account. */
+/** Does the same work for every address. Only the mail job, later, looks whether it has an account. */
 export const requestReset = (ctx: Context, email: string): Promise<void> =>
   inTransaction(ctx, async (tx) => {
-    // Shorter than a link's life: while a stranger has used the allowance up, the owner holds a link that works.
-    const wait = await hitRateLimit(tx, { key: allowanceKey(email), limit: 3, perSeconds: 20 * 60 });
+    // Shorter than a link's life: while a stranger has used the limit up, the owner holds a link that works.
+    const wait = await hitRateLimit(tx, { key: rateLimitKey(email), limit: 3, perSeconds: 20 * 60 });
     if (wait === 0) await queueMail(tx, 'resetPassword', [{ to: email }]);
   });
 
@@ -42,7 +41,7 @@ export async function resetPassword(
       await tx.db.updateTable('users').set({ emailVerified: true }).where('id', '=', owner.id).execute();
     }
     const user = await replacePassword(tx, { ...before, emailVerified: true }, passwordHash);
-    await resetRateLimit(tx, allowanceKey(user.email));
-    return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+    await resetRateLimit(tx, rateLimitKey(user.email));
+    return signIn(tx, user, caller);
   });
 }

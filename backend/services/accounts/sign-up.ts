@@ -6,11 +6,10 @@ import { onViolation } from '../../database/violations';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, type Refusal } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { asAccount } from './actor';
 import { mayBeMailed } from './may-be-mailed';
-import { openSession, type Caller } from './open-session';
 import { mustBeHardToGuess } from './password-strength';
 import { hashPassword } from './passwords';
+import { signIn, type Caller } from './sign-in';
 
 export const emailTaken = (): Refusal => conflict('email_taken', { field: 'email' });
 
@@ -42,6 +41,6 @@ export async function signUp(
     if (await mayBeMailed(tx, user)) {
       await queueMail(tx, 'verifyEmail', [{ userId: user.id, to: email }]);
     }
-    return { user: asAccount(tx, user), ...(await openSession(tx, user.id, caller)) };
+    return signIn(tx, user, caller);
   });
 }

@@ -5,6 +5,7 @@ import { onViolation } from '../../database/violations';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
+import { claimGuestOrders } from '../orders/claim-orders';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { asAccount, type Actor } from './actor';
 import { lockOwnAccount } from './lock-account';
@@ -26,9 +27,10 @@ export async function resendVerification(ctx: Context, actor: Actor): Promise<vo
 /** Confirms the account's address, or moves it to the new one that the token went to. */
 export const verifyEmail = (ctx: Context, actor: Actor, token: string): Promise<Account> =>
   inTransaction(ctx, async (tx) => {
-    await lockOwnAccount(tx, actor);
+    const before = await lockOwnAccount(tx, actor);
     const { id, purpose, sentTo } = await readMailedToken(tx, token, ['verify', 'move']);
     if (id !== actor.id) throw invalid('link_for_other_account');
+    if (purpose === 'move' && before.emailVerified) await claimGuestOrders(tx, id, before.email);
     const user = await tx.db
       .updateTable('users')
       .set({ email: sentTo, emailVerified: true, ...(purpose === 'move' && { pendingEmail: null }) })

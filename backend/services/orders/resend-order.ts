@@ -10,6 +10,7 @@ import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import { newSecret } from '../../support/secrets';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
+import { releaseClaim } from './claim-orders';
 import { newTicketCodes } from './issue-tickets';
 import { amend, known, type Ledger } from './ledger';
 import { searchTextOf } from './new-order';
@@ -21,6 +22,7 @@ async function correctAddress(ledger: Ledger, order: OrderRow, buyerEmail: strin
   const search = searchTextOf({ ...order, buyerEmail });
   const mailbox = order.mailbox && mailboxOf(buyerEmail);
   amend(ledger, order, { buyerEmail, mailbox, search, secret: newSecret() }, { step: 'address_corrected' });
+  await releaseClaim(ledger.tx, order.id);
   const tickets = (await ticketsOf(ledger.tx, [order])).map(({ id }) => ({ id, ...newTicketCodes() }));
   await sql`
     update tickets set code = new.code, short_code = new.short_code

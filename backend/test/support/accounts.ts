@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Language, Role } from '@csm/contract/schemas/codes';
 
-import { openSession } from '../../services/accounts/open-session';
+import { signIn } from '../../services/accounts/sign-in';
 import { hashPassword } from '../../services/accounts/passwords';
 import { digestOf } from '../../support/secrets';
 import { OPERATOR } from './environment';
@@ -28,7 +28,7 @@ export async function makeAccount(
   { roles = [], email = newAddress(), language = 'en', verified = true }: Traits = {},
 ) {
   const { db } = server.ctx;
-  const { id } = await db
+  const user = await db
     .insertInto('users')
     .values({
       email,
@@ -40,9 +40,10 @@ export async function makeAccount(
       createdAt: server.clock.now(),
     })
     .onConflict((taken) => taken.column('email').doUpdateSet({ email }))
-    .returning('id')
+    .returningAll()
     .executeTakeFirstOrThrow();
-  const { accessToken } = await openSession(server.ctx, id, { network: '127.0.0.1', userAgent: '' });
+  const { id } = user;
+  const { accessToken } = await signIn(server.ctx, user, { network: '127.0.0.1', userAgent: '' });
   await db.updateTable('sessions').set({ refreshedAt: '2999-01-01' }).where('userId', '=', id).execute();
   await db
     .updateTable('accessTokens')

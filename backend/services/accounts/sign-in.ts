@@ -1,8 +1,10 @@
-import type { TokenPair } from '@csm/contract/schemas/accounts';
+import type { SignedIn } from '@csm/contract/schemas/accounts';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Context } from '../../context';
+import type { UserRow } from '../../database/tables/accounts';
 import { digestOf, newSecret } from '../../support/secrets';
+import { asAccount } from './actor';
 import { deviceName } from './device-name';
 
 const ACCESS_MINUTES = 15;
@@ -22,11 +24,16 @@ export async function issueAccessToken(ctx: Context, sessionId: string): Promise
   return token;
 }
 
-export async function openSession(
+/**
+ * The one gate for every way to sign in, and the only place where a session is made. Call it with the account locked,
+ * in the transaction that took the proof, so that a refusal here uses up no link and changes no password.
+ */
+export async function signIn(
   tx: Context,
-  userId: string,
+  user: UserRow,
   { network, userAgent }: Caller,
-): Promise<Required<TokenPair>> {
+): Promise<Required<SignedIn>> {
+  const userId = user.id;
   const now = tx.clock.now();
   const family = newSecret();
   const refreshToken = `${family}.${newSecret()}`;
@@ -47,5 +54,5 @@ export async function openSession(
     .values({ userId, network, lastAt: now })
     .onConflict((known) => known.columns(['userId', 'network']).doUpdateSet({ lastAt: now }))
     .execute();
-  return { accessToken: await issueAccessToken(tx, session.id), refreshToken };
+  return { user: asAccount(tx, user), accessToken: await issueAccessToken(tx, session.id), refreshToken };
 }
