@@ -59,8 +59,8 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
     const mailers = [smtp, demo?.mailbox].filter((mailer) => mailer !== undefined);
     stops.push(async () => smtp?.close());
     stops.push(
-      startSendingMail(ctx, async (mail) => {
-        for (const mailer of mailers) await mailer.send(mail);
+      startSendingMail(ctx, async (mail, signal) => {
+        for (const mailer of mailers) await mailer.send(mail, signal);
       }),
       startDelivering(ctx),
       startSweeps(ctx),

@@ -12,18 +12,33 @@ export async function handBack(db: Database, lane: MailLane, ids: string[]): Pro
     where name = ${lane} and id = any (${ids}::uuid[]) and state = 'active'`.execute(db);
 }
 
+/**
+ * As `handBack`, but to the end of the line, so that a mail which the server will not take yet holds up no other. The
+ * job remembers since when.
+ */
+export async function requeue(db: Database, lane: MailLane, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await sql`
+    update pgboss.job
+    set state = 'created', started_on = null, created_on = now(),
+      output = jsonb_build_object('throttledSince', coalesce(output -> 'throttledSince', to_jsonb(now())))
+    where name = ${lane} and id = any (${ids}::uuid[]) and state = 'active'`.execute(db);
+}
+
 type MailCount = Record<'waiting' | 'failed', number>;
 
 /**
- * `failed` counts mail whose last try failed, whether or not it will be tried again. Mail that a recipient's hourly
- * limit put off is not `waiting`; a notification that has yet to be sorted into push and mail is.
+ * `failed` counts mail whose last try failed, whether or not it will be tried again, and mail that the mail server has
+ * throttled for half an hour. Mail that a recipient's hourly limit postponed is not `waiting`; a
+ * notification that has yet to be sorted into push and mail is.
  */
 export async function countMail(db: Database): Promise<MailCount | undefined> {
   const { rows } = await sql<MailCount>`
     select coalesce(sum(coalesce(jsonb_array_length(data -> 'items'), 1))
              filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now())), 0)
              + (select count(*) from outbox) as waiting,
-           count(*) filter (where state in ('retry', 'failed')) as failed
+           count(*) filter (where state in ('retry', 'failed')
+             or (output ->> 'throttledSince')::timestamptz < now() - interval '30 minutes') as failed
     from pgboss.job`.execute(db);
   return rows[0];
 }

@@ -2,13 +2,13 @@ import type { OutgoingHttpHeaders } from 'node:http';
 
 import type { FastifyReply } from 'fastify';
 
-import type { Outlet } from '../notifications/live-inboxes';
+import type { Stream } from '../notifications/live-inboxes';
 
 const HEARTBEAT_MS = 10_000;
 /** The listener then reconnects, and so shows that its token is still good. */
 const LIFETIME_MS = 30 * 60_000;
 
-interface EventStream extends Outlet {
+interface EventStream extends Stream {
   /** For a snapshot: while the listener is behind, only the newest one is kept for it. */
   sendLatest(frame: string | Buffer): void;
 }

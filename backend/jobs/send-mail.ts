@@ -3,13 +3,14 @@ import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
 import { mailLanes, type MailLane } from '../database/job-queue';
-import { handBack } from '../database/job-table';
+import { handBack, requeue } from '../database/job-table';
 import { templates } from '../mail-templates';
 import { unpackBundle } from '../mail/bundles';
 import type { MailJob, MailName } from '../mail/kinds';
 import { layOut } from '../mail/layout';
 import type { Mailer } from '../mail/smtp';
 import type { MailTemplate, BatchMailTemplate, Renderer } from '../mail/template';
+import { throttled, type ThrottledMailer } from '../mail/throttle';
 import { repeat, type Stop } from '../support/repeat';
 
 const BATCH = 100;
@@ -19,8 +20,6 @@ const BATCH_MS = 5000;
 
 /** Buyers in a rush wait for their answer, not for their mail. It keeps trickling, and catches up afterwards. */
 const RUSH = { batch: 10, everyMs: 1000, lingersMs: 1000 };
-
-const AT_ONCE: Record<MailLane, number> = { account: 4, tickets: 8, bulk: 4 };
 
 async function rendererFor(
   ctx: Context,
@@ -35,45 +34,88 @@ async function rendererFor(
   );
 }
 
-/** Sends a lane's next batch, and says how many it took. A mail that fails is retried alone. */
+type Result = 'done' | 'untried' | 'throttled' | 'failed';
+
+async function sendOne(
+  ctx: Context,
+  mailer: ThrottledMailer,
+  lane: MailLane,
+  job: MailJob,
+  renderer: Renderer<MailName>,
+): Promise<Result> {
+  const content = await renderer.write(job.data);
+  if (!content) return 'done';
+  if ('postponeSeconds' in content) {
+    await ctx.queue.send(lane, job, { startAfter: content.postponeSeconds });
+    return 'done';
+  }
+  const outcome = await mailer.send(lane, layOut(content, ctx.settings));
+  if (outcome.is === 'sent') {
+    // A retry would send it again.
+    await renderer
+      .settle?.(job.data, 'sent')
+      .catch((err: unknown) => ctx.log.error({ err }, 'mail sent, but not recorded'));
+    return 'done';
+  }
+  const { is, err } = outcome;
+  if (is === 'failed') throw err;
+  if (is === 'throttled') {
+    ctx.log.warn({ err, mail: job.name }, 'the mail server is at its limit, slowing down');
+    return is;
+  }
+  ctx.log.warn({ err, mail: job.name }, 'recipient refused, will not retry');
+  await renderer.settle?.(job.data, 'refused');
+  return 'done';
+}
+
+/** Sends a lane's next batch, and says if more may wait. A mail that fails is retried alone. */
 async function sendBatch(
   ctx: Context,
-  send: Mailer['send'],
+  mailer: ThrottledMailer,
   lane: MailLane,
   batchSize: number,
   stopping: () => boolean,
-): Promise<number> {
+): Promise<boolean> {
+  const concurrency = mailer.concurrency(lane);
+  if (concurrency === 0) return false;
   const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false });
   const renderers: Partial<Record<MailName, Promise<Renderer<MailName>>>> = {};
-  const sent: string[] = [];
-  const untried: string[] = [];
   const endsAt = ctx.clock.now().getTime() + BATCH_MS;
-  const release = async ({ name, data }: MailJob): Promise<void> =>
-    (await renderers[name]?.catch(() => undefined))?.release?.(data);
-  await pLimit(AT_ONCE[lane]).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
-    if (stopping() || ctx.clock.now().getTime() > endsAt) {
-      untried.push(id);
-      return release(job);
-    }
+
+  async function attempt(job: MailJob): Promise<Result> {
+    if (stopping() || ctx.clock.now().getTime() > endsAt || mailer.concurrency(lane) < concurrency)
+      return 'untried';
     try {
-      const renderer = await (renderers[job.name] ??= rendererFor(ctx, job.name, jobs));
-      const content = await renderer.write(job.data);
-      if (content && 'postponeSeconds' in content)
-        await ctx.queue.send(lane, job, { startAfter: content.postponeSeconds });
-      else if (content) await send(layOut(content, ctx.settings));
-      sent.push(id);
+      return await sendOne(
+        ctx,
+        mailer,
+        lane,
+        job,
+        await (renderers[job.name] ??= rendererFor(ctx, job.name, jobs)),
+      );
     } catch (err) {
       ctx.log.warn({ err, mail: job.name }, 'mail not sent, will retry');
-      await release(job);
-      await ctx.queue.fail(lane, id);
+      return 'failed';
     }
+  }
+
+  const ids: Record<Result, string[]> = { done: [], untried: [], throttled: [], failed: [] };
+  await pLimit(concurrency).map(jobs, async ({ id, data: job }: PgBoss.Job<MailJob>) => {
+    const result = await attempt(job);
+    ids[result].push(id);
+    if (result === 'done') return;
+    const renderer = await renderers[job.name]?.catch(() => undefined);
+    await renderer?.release?.(job.data);
   });
-  if (sent.length > 0) await ctx.queue.deleteJob(lane, sent);
-  await handBack(ctx.db, lane, untried);
-  return jobs.length;
+  if (ids.done.length > 0) await ctx.queue.deleteJob(lane, ids.done);
+  if (ids.failed.length > 0) await ctx.queue.fail(lane, ids.failed);
+  await requeue(ctx.db, lane, ids.throttled);
+  await handBack(ctx.db, lane, ids.untried);
+  return jobs.length === BATCH;
 }
 
 export function startSendingMail(ctx: Context, send: Mailer['send']): Stop {
+  const mailer = throttled(send);
   let stopping = false;
   let rushEndsAt = 0;
   ctx.signals.on('rush', () => (rushEndsAt = performance.now() + RUSH.lingersMs));
@@ -95,10 +137,7 @@ export function startSendingMail(ctx: Context, send: Mailer['send']): Stop {
   const stops = [
     keepAt(true, () => unpackBundle(ctx)),
     ...mailLanes.map((lane) =>
-      keepAt(
-        lane !== 'account',
-        async (size) => (await sendBatch(ctx, send, lane, size, () => stopping)) === BATCH,
-      ),
+      keepAt(lane !== 'account', (size) => sendBatch(ctx, mailer, lane, size, () => stopping)),
     ),
   ];
   return async () => {

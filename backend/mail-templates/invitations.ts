@@ -9,15 +9,15 @@ import { textsIn } from '../support/texts';
 
 /** In the sender's language, unless the address has an account. */
 const invitation: MailTemplate<'invitation'> = {
-  async write(ctx, { role, seatId, sender, language: sendersLanguage }): Promise<MailContent | null> {
-    const open = await openInvitation(ctx, role, seatId);
+  async write(ctx, { role, membershipId, sender, language: sendersLanguage }): Promise<MailContent | null> {
+    const open = await openInvitation(ctx, role, membershipId);
     if (!open) return null;
-    const reader = await ctx.db
+    const recipient = await ctx.db
       .selectFrom('users')
       .select('language')
       .where('email', '=', open.inviteEmail)
       .executeTakeFirst();
-    const language = reader?.language ?? sendersLanguage;
+    const language = recipient?.language ?? sendersLanguage;
     const t = textsIn(language);
     const values = { sender, place: open.placeName };
     return {
@@ -38,18 +38,18 @@ const invitation: MailTemplate<'invitation'> = {
 
 const callToGyms = (mail: GymMail, pathOf: (eventId: string) => string): MailTemplate<GymMail> => ({
   async write(ctx, { userId, eventId }): Promise<MailContent | null> {
-    const [reader] = await managersWhoWant(ctx, mail, userId);
+    const [recipient] = await managersWhoWant(ctx, mail, userId);
     const gala = await ctx.db.selectFrom('events').selectAll().where('id', '=', eventId).executeTakeFirst();
-    if (!reader || gala?.status !== 'published' || isPast(gala, ctx.clock.now())) return null;
-    const t = textsIn(reader.language);
+    if (!recipient || gala?.status !== 'published' || isPast(gala, ctx.clock.now())) return null;
+    const t = textsIn(recipient.language);
     const values = {
       gala: gala.name,
       city: gala.city,
-      when: formatAtVenue(gala.startsAt, gala.timeZone, reader.language),
+      when: formatAtVenue(gala.startsAt, gala.timeZone, recipient.language),
     };
     return {
-      to: reader.email,
-      language: reader.language,
+      to: recipient.email,
+      language: recipient.language,
       subject: t(`mail.gyms.${mail}.subject`, values),
       blocks: [
         { text: t(`mail.gyms.${mail}.text`, values) },

@@ -2,7 +2,7 @@ import { links } from '@csm/contract/rules/links';
 
 import type { MailContent, MailTemplate } from '../mail/template';
 import { prefFor } from '../notifications/pref-for';
-import { wordsFor } from '../notifications/words';
+import { renderMessage } from '../notifications/render';
 import { unsubscribePath } from '../services/notifications/unsubscribe';
 import { textsIn } from '../support/texts';
 
@@ -18,7 +18,7 @@ const notification: MailTemplate<'notification'> = {
     if (!account || !(await prefFor(ctx, userId, subject)).email) return null;
 
     const t = textsIn(account.language);
-    const { title, body } = wordsFor(subject, message, account.language);
+    const { title, body } = renderMessage(subject, message, account.language);
     const about = 'gala' in message ? message.gala : 'fighter' in message ? message.fighter : undefined;
     const unsubscribe = await unsubscribePath(ctx, userId, subject);
     return {

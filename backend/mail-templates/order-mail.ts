@@ -10,6 +10,7 @@ import type { OrderRow } from '../database/tables/sales';
 import { drawLogo, LOGO_BOX } from '../documents/logo';
 import { laneOf, type MailData, type MailName } from '../mail/kinds';
 import type { Block, MailContent, BatchMailTemplate } from '../mail/template';
+import { markMailRefused } from '../services/orders/mark-mail-refused';
 import { ordersById, viewOf } from '../services/orders/read-orders';
 import { undoRateLimitHit, hitRateLimits, type RateLimit } from '../services/rate-limits/rate-limit';
 import { uploadPath } from '../services/uploads/store-upload';
@@ -42,7 +43,7 @@ interface OrderMail<Data> {
   body(view: OrderView, data: Data): MailBody | Promise<MailBody>;
 }
 
-/** Anyone can order for any address. Past this limit a mail waits for the next hour, so no ticket is lost. */
+/** Anyone can order for any address. Past this limit a mail waits for the next hour, so none is lost. */
 const rateLimitOf = (address: string): RateLimit => ({
   key: `order mail ${address}`,
   limit: 10,
@@ -82,7 +83,11 @@ function orderView(
   };
 }
 
-/** A kind of mail to the buyer of an order. The recipient's limit holds in the ticket lane. */
+/** Nobody floods a stranger with orders that cost them money, and tickets that were paid for must not wait. */
+const isLimited = (name: MailName, order: OrderRow): boolean =>
+  laneOf[name] === 'tickets' && order.receivedCents === 0;
+
+/** A kind of mail to the buyer of an order. */
 export const orderMail = <Name extends OrderMailName>(
   name: Name,
   { applies = () => true, body }: OrderMail<MailData[Name]>,
@@ -101,29 +106,31 @@ export const orderMail = <Name extends OrderMailName>(
       wanted.map(({ row }) => row),
       null,
     );
-    const isLimited = laneOf[name] === 'tickets';
-    const waits = isLimited
-      ? await hitRateLimits(
-          ctx,
-          wanted.map(({ row }) => rateLimitOf(row.buyerEmail)),
-        )
-      : [];
-    const jobs = new Map(
-      wanted.map(({ data, row }, index) => [data, { row, postponeSeconds: waits[index] }]),
+    const rowOf = new Map(wanted.map(({ data, row }) => [data, row]));
+    const limited = wanted.filter(({ row }) => isLimited(name, row));
+    const waits = await hitRateLimits(
+      ctx,
+      limited.map(({ row }) => rateLimitOf(row.buyerEmail)),
     );
+    const waitOf = new Map(limited.map(({ data }, index) => [data, waits[index]]));
     const logoOf = logoReader(ctx);
 
     return {
       async write(data) {
-        const { row, postponeSeconds } = jobs.get(data) ?? {};
+        const [row, postponeSeconds] = [rowOf.get(data), waitOf.get(data)];
         if (!row) return null;
         if (postponeSeconds) return { postponeSeconds };
         const written = await body(orderView(ctx, row, show(row), logoOf), data);
         return written && { to: row.buyerEmail, language: row.language, ...written };
       },
+      async settle(data, outcome) {
+        const row = rowOf.get(data);
+        const refused = outcome === 'refused';
+        if (row && (refused || row.mailRefusedAt)) await markMailRefused(ctx, row, refused);
+      },
       async release(data) {
-        const row = jobs.get(data)?.row;
-        if (row && isLimited) await undoRateLimitHit(ctx, rateLimitOf(row.buyerEmail));
+        const row = rowOf.get(data);
+        if (row && waitOf.has(data)) await undoRateLimitHit(ctx, rateLimitOf(row.buyerEmail));
       },
     };
   },

@@ -22,12 +22,12 @@ const promoterWaiting: MailTemplate<'promoterWaiting'> = {
   async write(ctx, { promoterId, operator }): Promise<MailContent | null> {
     const promoter = await promoterWithAccount(ctx, promoterId);
     if (!promoter || promoter.approvedAt) return null;
-    const reader = await ctx.db
+    const recipient = await ctx.db
       .selectFrom('users')
       .select('language')
       .where('email', '=', operator)
       .executeTakeFirst();
-    const language = reader?.language ?? 'en';
+    const language = recipient?.language ?? 'en';
     const t = textsIn(language);
     return {
       to: operator,

@@ -21,7 +21,7 @@ export interface MailData {
   emailChanging: Addressed & { newEmail: string };
   accountDeleted: Addressed;
 
-  invitation: { role: InvitedRole; seatId: string; sender: string; language: Language };
+  invitation: { role: InvitedRole; membershipId: string; sender: string; language: Language };
   newGala: { userId: string; eventId: string };
   fightersWanted: { userId: string; eventId: string };
   fighterBlocked: { matchId: string; registrationId: string };

@@ -3,8 +3,10 @@ import { createTransport } from 'nodemailer';
 import { isLoopback } from '../support/network-address';
 import type { Mail } from './layout';
 
+export const MAX_CONNECTIONS = 16;
+
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  send(mail: Mail, signal?: AbortSignal): Promise<void>;
   close(): void;
 }
 
@@ -14,7 +16,10 @@ export function smtpMailer(url: string): Mailer {
   const transport = createTransport({
     url,
     pool: true,
-    maxConnections: 8,
+    // The lanes keep within it by themselves, so no mail waits for a connection: see throttle.ts.
+    maxConnections: MAX_CONNECTIONS,
+    // An idle connection still counts against the provider's limit, which other processes share.
+    idleTimeout: 5000,
     maxMessages: Infinity,
     // A relay on this machine has no certificate to check. Elsewhere, a password never travels in the clear.
     ignoreTLS: local,
@@ -24,5 +29,8 @@ export function smtpMailer(url: string): Mailer {
     greetingTimeout: 10_000,
     socketTimeout: 30_000,
   });
-  return { send: async (mail) => void (await transport.sendMail(mail)), close: () => transport.close() };
+  return {
+    send: async (mail, signal) => void (await transport.sendMail({ ...mail, signal })),
+    close: () => transport.close(),
+  };
 }

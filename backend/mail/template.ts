@@ -36,6 +36,8 @@ interface Postponed {
 
 export interface Renderer<Name extends MailName> {
   write(data: MailData[Name]): Promise<MailContent | Postponed | null>;
+  /** Hears that the mail server took the mail, or refused its recipient for good. */
+  settle?(data: MailData[Name], outcome: 'sent' | 'refused'): Promise<void>;
   /** Gives back what was set aside for a mail that did not leave. */
   release?(data: MailData[Name]): Promise<void>;
 }

@@ -8,7 +8,7 @@ import type { BoutKind, GalaFacts } from '../database/tables/messages';
 import { fightersAndManagers, type Recipient } from './recipients';
 import { notify } from './notify';
 
-interface BoutHearer extends Recipient, GalaFacts {
+interface BoutRecipient extends Recipient, GalaFacts {
   matchId: string;
   galaOff: boolean;
   red: string | null;
@@ -19,8 +19,8 @@ const aboutBouts =
   (subject: Subject, kind: BoutKind) =>
   async (tx: Context, matchIds: string[]): Promise<void> => {
     if (matchIds.length === 0) return;
-    const { rows } = await sql<BoutHearer>`
-      select hearer.*, matches.id as match_id, events.name as gala, events.starts_at, events.time_zone,
+    const { rows } = await sql<BoutRecipient>`
+      select recipient.*, matches.id as match_id, events.name as gala, events.starts_at, events.time_zone,
              events.status = 'cancelled' as gala_off, ${nameOf('red')} as red, ${nameOf('blue')} as blue
       from matches
       join events on events.id = matches.event_id
@@ -28,7 +28,7 @@ const aboutBouts =
       join registrations blue_entry on blue_entry.id = matches.blue_reg_id
       left join fighters red on red.id = red_entry.fighter_id
       left join fighters blue on blue.id = blue_entry.fighter_id
-      cross join lateral ${fightersAndManagers('red.id, blue.id', 'red_entry.gym_id, blue_entry.gym_id')} hearer
+      cross join lateral ${fightersAndManagers('red.id, blue.id', 'red_entry.gym_id, blue_entry.gym_id')} recipient
       where matches.id = any(${matchIds})
       order by matches.created_at`.execute(tx.db);
     await notify(

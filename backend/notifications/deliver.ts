@@ -14,7 +14,7 @@ const DELIVERY_LOCK = 0x63736e;
 const DEFAULTS = JSON.stringify(subjects.map(defaultPref));
 
 /** One delivery at a time over all processes, so a user's `seq` is committed in the order in which it is given. */
-const inTurn = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> =>
+const withDeliveryLock = <Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> =>
   inTransaction(ctx, async (tx) => {
     await sql`select pg_advisory_xact_lock(${DELIVERY_LOCK})`.execute(tx.db);
     return work(tx);
@@ -65,8 +65,10 @@ export async function deliverNext(ctx: Context, userId?: string): Promise<boolea
            exists (select from ${dueTallies(ctx.clock.now())} and ${theirs}) as payments`.execute(ctx.db);
   const [waiting] = rows;
   // In a transaction of its own, so that a sale never waits for a whole delivery.
-  if (waiting?.payments) await inTurn(ctx, foldPayments);
-  return waiting?.payments || waiting?.messages ? inTurn(ctx, (tx) => deliverBatch(tx, userId)) : false;
+  if (waiting?.payments) await withDeliveryLock(ctx, foldPayments);
+  return waiting?.payments || waiting?.messages
+    ? withDeliveryLock(ctx, (tx) => deliverBatch(tx, userId))
+    : false;
 }
 
 export async function deliverAll(ctx: Context, userId?: string): Promise<void> {

@@ -6,14 +6,14 @@ import type { NotificationRow } from '../database/tables/messages';
 import type { Actor } from '../policies/actor';
 import { throttled } from '../support/refusal';
 import { repeat, type Stop } from '../support/repeat';
-import { newReader, type Reader } from './words';
+import { newPresenter, type Presenter } from './render';
 
 const STREAMS_PER_ACCOUNT = 500;
 const LISTENERS_PER_READ = 500;
 const MESSAGES_PER_READ = 25;
 
 /** The open connection to one device. */
-export interface Outlet {
+export interface Stream {
   closed: AbortSignal;
   send(frame: string | Buffer): void;
   behind(): boolean;
@@ -23,14 +23,14 @@ export interface Outlet {
 
 interface Listener {
   actor: Actor;
-  outlet: Outlet;
+  stream: Stream;
   /** The `seq` of the last message that it has. */
   cursor: number;
 }
 
 interface LiveInboxes {
   /** Calls `open` only if the account has room for another stream. */
-  listen<Opened extends Outlet>(actor: Actor, cursor: number, open: () => Opened): Opened;
+  listen<Opened extends Stream>(actor: Actor, cursor: number, open: () => Opened): Opened;
   stop: Stop;
 }
 
@@ -69,21 +69,21 @@ export function startLiveInboxes(ctx: Context): LiveInboxes {
     for (const listener of due) {
       due.delete(listener);
       // One that is behind is marked again once it has caught up.
-      if (!listener.outlet.behind() && !listener.outlet.closed.aborted) batch.push(listener);
+      if (!listener.stream.behind() && !listener.stream.closed.aborted) batch.push(listener);
       if (batch.length === LISTENERS_PER_READ) break;
     }
     return batch;
   }
 
-  function serve(listener: Listener, rows: NewsRow[], read: Reader): void {
-    if (rows.length === 0) return listener.outlet.close();
+  function serve(listener: Listener, rows: NewsRow[], present: Presenter): void {
+    if (rows.length === 0) return listener.stream.close();
     let frames = '';
     for (const row of rows) {
       if (row.seq === null) return;
-      frames += `id: ${row.seq}\nevent: notification\ndata: ${JSON.stringify(read(row, row.language))}\n\n`;
+      frames += `id: ${row.seq}\nevent: notification\ndata: ${JSON.stringify(present(row, row.language))}\n\n`;
       listener.cursor = row.seq;
     }
-    listener.outlet.send(frames);
+    listener.stream.send(frames);
     if (rows.length === MESSAGES_PER_READ) due.add(listener);
   }
 
@@ -96,13 +96,13 @@ export function startLiveInboxes(ctx: Context): LiveInboxes {
     });
     const news = batch.map((): NewsRow[] => []);
     for (const row of rows) news[row.place - 1]?.push(row);
-    const read = newReader();
-    batch.forEach((listener, place) => serve(listener, news[place] ?? [], read));
+    const present = newPresenter();
+    batch.forEach((listener, place) => serve(listener, news[place] ?? [], present));
     if (due.size > 0) serving.wake();
   });
 
   function tellOfReading(listeners: Listener[]): void {
-    for (const { outlet } of listeners) if (!outlet.behind()) outlet.send('event: read\ndata: {}\n\n');
+    for (const { stream } of listeners) if (!stream.behind()) stream.send('event: read\ndata: {}\n\n');
   }
 
   ctx.signals
@@ -111,30 +111,30 @@ export function startLiveInboxes(ctx: Context): LiveInboxes {
     .on('resumed', () => markDue(everyone()))
     .on('sessions', (sessionIds) => {
       const ended = new Set(sessionIds);
-      for (const { actor, outlet } of everyone()) if (ended.has(actor.sessionId)) outlet.close();
+      for (const { actor, stream } of everyone()) if (ended.has(actor.sessionId)) stream.close();
     });
 
   return {
     listen(actor, cursor, open) {
       const theirs = byUser.get(actor.id) ?? new Set();
       if (theirs.size >= STREAMS_PER_ACCOUNT) throw throttled(60, 'too_many_streams');
-      const outlet = open();
-      if (stopped) outlet.close();
-      if (outlet.closed.aborted) return outlet;
+      const stream = open();
+      if (stopped) stream.close();
+      if (stream.closed.aborted) return stream;
 
-      const listener = { actor, outlet, cursor };
+      const listener = { actor, stream, cursor };
       byUser.set(actor.id, theirs.add(listener));
-      outlet.onCaughtUp(() => markDue([listener]));
-      outlet.closed.addEventListener('abort', () => {
+      stream.onCaughtUp(() => markDue([listener]));
+      stream.closed.addEventListener('abort', () => {
         theirs.delete(listener);
         if (theirs.size === 0) byUser.delete(actor.id);
       });
       markDue([listener]);
-      return outlet;
+      return stream;
     },
     stop() {
       stopped = true;
-      for (const { outlet } of everyone()) outlet.close();
+      for (const { stream } of everyone()) stream.close();
       return serving();
     },
   };

@@ -10,7 +10,7 @@ import type { Message } from '../database/tables/messages';
 import type { Actor } from '../policies/actor';
 import { notify } from './notify';
 import { prefFor } from './pref-for';
-import { wordsFor } from './words';
+import { renderMessage } from './render';
 
 const HOURS_AHEAD = 24;
 const BATCH = 1000;
@@ -121,7 +121,10 @@ export async function comingReminders(ctx: Context, actor: Actor): Promise<Comin
     order by starts_at, events.id, part, target limit ${ON_DEVICE}`.execute(ctx.db);
   const coming = rows.filter((row) => !row.remindedFor.includes(dayAtVenue(row.startsAt, row.timeZone)));
   return coming.map((row) => ({
-    ...(wordsFor('event_reminder', reminderOf(row), actor.language) as Omit<ComingReminder, 'link' | 'at'>),
+    ...(renderMessage('event_reminder', reminderOf(row), actor.language) as Omit<
+      ComingReminder,
+      'link' | 'at'
+    >),
     link: linkFor(row),
     at: addHours(row.startsAt, -HOURS_AHEAD).toISOString(),
   }));

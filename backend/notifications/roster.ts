@@ -11,9 +11,9 @@ const aboutJoining =
   async (tx: Context, gymId: string, fighterId: string): Promise<void> => {
     const asked = kind === 'joinRequested';
     const { rows } = await sql<Recipient & { fighter: string; gym: string }>`
-      select hearer.user_id, ${nameOf('joiner')} as fighter, gyms.name as gym
+      select recipient.user_id, ${nameOf('joiner')} as fighter, gyms.name as gym
       from fighters joiner, gyms,
-        lateral ${asked ? fightersAndManagers('null', 'gyms.id') : fightersAndManagers('joiner.id', 'null')} hearer
+        lateral ${asked ? fightersAndManagers('null', 'gyms.id') : fightersAndManagers('joiner.id', 'null')} recipient
       where joiner.id = ${fighterId} and gyms.id = ${gymId}`.execute(tx.db);
     const link = asked ? links.roster(gymId, 'pending') : links.fighterProfile();
     await notify(

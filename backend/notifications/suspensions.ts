@@ -7,13 +7,13 @@ import { nameOf } from '../database/full-name';
 import { fightersAndManagers, type Recipient } from './recipients';
 import { notify, type Notice } from './notify';
 
-interface BanHearer extends Recipient {
+interface BanRecipient extends Recipient {
   fighter: string;
   gymId: string;
   banned: boolean;
 }
 
-const noticeFor = ({ userId, role, fighter, gymId, banned }: BanHearer): Notice =>
+const noticeFor = ({ userId, role, fighter, gymId, banned }: BanRecipient): Notice =>
   role === 'fighter'
     ? { userId, message: { kind: banned ? 'ownBan' : 'ownBanLifted', fighter }, link: links.passport() }
     : {
@@ -26,13 +26,13 @@ const noticeFor = ({ userId, role, fighter, gymId, banned }: BanHearer): Notice 
 export async function notifyBansChanged(tx: Context, licenceNumbers: string[]): Promise<void> {
   if (licenceNumbers.length === 0) return;
   const today = dayInUtc(tx.clock.now());
-  const { rows } = await sql<BanHearer>`
-    select hearer.*, ${nameOf('holder')} as fighter, member.gym_id,
+  const { rows } = await sql<BanRecipient>`
+    select recipient.*, ${nameOf('holder')} as fighter, member.gym_id,
            exists (select from bans where licence_number = holder.passport
                    and (ends_on is null or ends_on >= ${today})) as banned
     from fighters holder
     left join gym_members member on member.fighter_id = holder.id and member.state = 'active'
-    cross join lateral ${fightersAndManagers('holder.id', 'member.gym_id')} hearer
+    cross join lateral ${fightersAndManagers('holder.id', 'member.gym_id')} recipient
     where holder.passport = any(${licenceNumbers})`.execute(tx.db);
   await notify(tx, 'suspension', rows.map(noticeFor));
 }

@@ -1,23 +1,5 @@
 import type { Context } from '../context';
-// eslint-disable-next-line import/no-restricted-paths -- `doorOwner` belongs in services/door.
-import { enforceRateLimit } from '../services/rate-limits/rate-limit';
-import { notFound, unauthenticated } from '../support/refusal';
-
-/**
- * The id of the promoter whose door this code opens. Only wrong codes are counted, so a guesser on the hall's Wi-Fi
- * cannot shut out the real doors.
- */
-export async function doorOwner(ctx: Context, scannerCode: string, network: string): Promise<string> {
-  const promoter = await ctx.db
-    .selectFrom('promoters')
-    .select('id')
-    .where('scannerCode', '=', scannerCode)
-    .where('userId', 'is not', null)
-    .executeTakeFirst();
-  if (promoter) return promoter.id;
-  await enforceRateLimit(ctx, { key: `scanner codes ${network}`, limit: 10, perSeconds: 300 });
-  throw unauthenticated('wrong_scanner_code');
-}
+import { notFound } from '../support/refusal';
 
 export async function mustBeDoorOf(ctx: Context, promoterId: string, eventId: string): Promise<void> {
   await ctx.db

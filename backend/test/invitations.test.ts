@@ -31,12 +31,12 @@ describe.each(['gym_manager', 'matchmaker'] as const)('an invitation as %s', (ro
   async function invited(traits: Parameters<typeof makeAccount>[1] = {}) {
     const team = await teams[role]();
     const guest = await makeAccount(server, traits);
-    const { seat, token } = await invitationToken(server, team.sender, team.path, guest.email);
-    return { ...team, guest, seat, token };
+    const { membership, token } = await invitationToken(server, team.sender, team.path, guest.email);
+    return { ...team, guest, membership, token };
   }
 
   it('grants the role and opens the records, once', async () => {
-    const { sender, path, opens, name, guest, seat, token } = await invited();
+    const { sender, path, opens, name, guest, membership, token } = await invited();
     expect((await ok(sender.get(path))).items.at(-1)).toMatchObject({
       inviteEmail: guest.email,
       state: 'invited',
@@ -50,7 +50,7 @@ describe.each(['gym_manager', 'matchmaker'] as const)('an invitation as %s', (ro
     expect(await ok(guest.get('/me'))).toMatchObject({ roles: [role], mainRole: role });
     await ok(guest.get(opens));
     expect((await ok(sender.get(path))).items.at(-1)).toMatchObject({
-      id: seat.id,
+      id: membership.id,
       state: 'accepted',
       userId: guest.id,
     });
@@ -69,9 +69,9 @@ describe.each(['gym_manager', 'matchmaker'] as const)('an invitation as %s', (ro
     expect(await refusal(sender.post(path, { email: newAddress() }))).toBe('403 unverified');
   });
 
-  it('is sent again for the same seat, in the reader’s language, and the first link still works', async () => {
-    const { sender, path, guest, seat, token } = await invited({ language: 'nl' });
-    expect((await ok(sender.post(path, { email: guest.email }))).id).toBe(seat.id);
+  it('is sent again for the same membership, in the reader’s language, and the first link still works', async () => {
+    const { sender, path, guest, membership, token } = await invited({ language: 'nl' });
+    expect((await ok(sender.post(path, { email: guest.email }))).id).toBe(membership.id);
     await server.mailSent();
     expect(server.mail.to(guest.email).map(({ subject }) => subject)).toEqual(
       Array(2).fill(expect.stringContaining('uitgenodigd')),
@@ -80,25 +80,27 @@ describe.each(['gym_manager', 'matchmaker'] as const)('an invitation as %s', (ro
   });
 
   it('is dead once revoked, also when the address is invited anew', async () => {
-    const { sender, path, guest, seat, token } = await invited();
-    await ok(sender.delete(`${path}/${seat.id}`));
+    const { sender, path, guest, membership, token } = await invited();
+    await ok(sender.delete(`${path}/${membership.id}`));
     const anew = await invitationToken(server, sender, path, guest.email);
     expect(await refusal(accept(guest, token))).toBe('422 link_dead');
     await ok(accept(guest, anew.token));
   });
 
-  it('closes the records again when the seat is revoked', async () => {
-    const { sender, path, opens, guest, seat, token } = await invited();
+  it('closes the records again when the membership is revoked', async () => {
+    const { sender, path, opens, guest, membership, token } = await invited();
     await ok(accept(guest, token));
-    await ok(sender.delete(`${path}/${seat.id}`));
+    await ok(sender.delete(`${path}/${membership.id}`));
     expect((await guest.get(opens)).status).toBe(404);
-    expect((await ok(sender.get(path))).items).not.toContainEqual(expect.objectContaining({ id: seat.id }));
+    expect((await ok(sender.get(path))).items).not.toContainEqual(
+      expect.objectContaining({ id: membership.id }),
+    );
   });
 
   it('cannot be revoked through someone else’s gym or gala', async () => {
-    const { seat } = await invited();
+    const { membership } = await invited();
     const rival = await teams[role]();
-    expect((await rival.sender.delete(`${rival.path}/${seat.id}`)).status).toBe(404);
+    expect((await rival.sender.delete(`${rival.path}/${membership.id}`)).status).toBe(404);
   });
 
   it('expires after 14 days', async () => {

@@ -30,6 +30,7 @@ const orderSteps = [
   'repaid',
   'resent',
   'address_corrected',
+  'mail_refused',
 ] as const;
 
 const amount = cents.min(1);
@@ -103,6 +104,8 @@ export const ordersQuery = owedQuery.extend({
   status: z.enum(orderStatuses).optional(),
   /** With `eventId`, the unpaid and free orders of one group in the gala's holds. */
   origin: originCode.optional(),
+  /** Only the orders with `mailRefused`. */
+  mail: z.literal('refused').optional(),
 });
 export type OrdersQuery = z.infer<typeof ordersQuery>;
 
@@ -158,6 +161,8 @@ const orderFacts = z.object({
   /** Both may be empty for a box-office sale. */
   buyerName: z.string(),
   buyerEmail: z.string(),
+  /** The last mail about it was refused for good. Resending clears this. */
+  mailRefused: z.boolean(),
   lines: z.array(orderLine),
   currency: z.string(),
   totalCents: z.int(),

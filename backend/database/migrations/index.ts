@@ -13,6 +13,7 @@ import { operations } from './0012-operations';
 import { holds } from './0013-holds';
 import { slices } from './0014-slices';
 import { registryImports } from './0015-registry-imports';
+import { mail } from './0016-mail';
 import { sessions } from './0017-sessions';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -32,5 +33,6 @@ export const migrations: Record<string, string> = {
   '0013-holds': holds,
   '0014-slices': slices,
   '0015-registry-imports': registryImports,
+  '0016-mail': mail,
   '0017-sessions': sessions,
 };

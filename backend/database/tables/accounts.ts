@@ -38,7 +38,7 @@ export interface AccountTables {
   claimedOrders: { orderId: string };
   accessTokens: { digest: string; sessionId: string; expiresAt: Moment };
   mailedTokens: { digest: string; purpose: TokenPurpose; userId: string; sentTo: string; expiresAt: Moment };
-  invitationTokens: { digest: string; role: InvitedRole; seatId: string; expiresAt: Moment };
+  invitationTokens: { digest: string; role: InvitedRole; membershipId: string; expiresAt: Moment };
   wrongPasswords: {
     emailDigest: string;
     source: string;

@@ -69,6 +69,8 @@ export interface SalesTables {
     createdAt: Moment;
     /** When its tickets were issued. It stays through refunds and cancellation. */
     paidAt: Moment | null;
+    /** Set while the last mail about it was refused for good. */
+    mailRefusedAt: Moment | null;
   };
   tickets: {
     id: string;

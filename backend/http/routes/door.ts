@@ -1,10 +1,11 @@
 import type { DoorSignIn } from '@csm/contract/schemas/door';
 import type { RateLimitOptions } from '@fastify/rate-limit';
 
-import { doorOwner, mustBeDoorOf } from '../../policies/door';
+import { mustBeDoorOf } from '../../policies/door';
 import { soldOrders } from '../../policies/orders';
 import { admitTicket } from '../../services/door/admit-ticket';
 import { listDoorGalas } from '../../services/door/door-galas';
+import { doorOwner } from '../../services/door/door-owner';
 import { replaceScannerCode } from '../../services/door/replace-scanner-code';
 import { scanTicket } from '../../services/door/scan-ticket';
 import { ensurePromoter } from '../../services/promoters/promoter-profile';

@@ -13,17 +13,19 @@ const alreadyMember = (): Refusal => conflict('already_seated');
 
 export const acceptInvitation = (ctx: Context, actor: Actor, token: string): Promise<Account> =>
   inTransaction(ctx, async (tx) => {
-    const { role, seatId, inviteEmail } = await readInvitation(tx, token);
+    const { role, membershipId, inviteEmail } = await readInvitation(tx, token);
     if (inviteEmail !== actor.email) throw invalid('link_for_other_account');
     mustBeVerified(actor);
     const account = await takeRole(tx, actor.id, role);
     await tx.db
       .updateTable(membershipTables[role].table)
       .set({ state: 'accepted', userId: actor.id })
-      .where('id', '=', seatId)
+      .where('id', '=', membershipId)
       .where('state', '=', 'invited')
       .returning('id')
       .executeTakeFirstOrThrow(() => invalid('link_dead'))
-      .catch(onViolation({ one_manager_seat: alreadyMember, one_matchmaker_seat: alreadyMember }));
+      .catch(
+        onViolation({ one_manager_membership: alreadyMember, one_matchmaker_membership: alreadyMember }),
+      );
     return account;
   });

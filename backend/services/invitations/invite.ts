@@ -18,7 +18,7 @@ async function addMembership(tx: Context, { role, placeId }: Team, inviteEmail: 
   return { ...membership, displayName: null };
 }
 
-/** Inviting an address again sends another mail for the same seat. */
+/** Inviting an address again sends another mail for the same membership. */
 export const invite = (ctx: Context, actor: Actor, team: Team, email: string): Promise<Membership> =>
   inTransaction(ctx, async (tx) => {
     mustBeVerified(actor);
@@ -39,7 +39,7 @@ export const invite = (ctx: Context, actor: Actor, team: Team, email: string): P
 
     const membership = held ?? (await addMembership(tx, team, email));
     await queueMail(tx, 'invitation', [
-      { role: team.role, seatId: membership.id, sender: actor.email, language: actor.language },
+      { role: team.role, membershipId: membership.id, sender: actor.email, language: actor.language },
     ]);
     return membership;
   });

@@ -53,24 +53,24 @@ export async function lockTeam(tx: Context, { role, placeId }: Team): Promise<vo
 export const listMemberships = (ctx: Context, team: Team, page: PageQuery): Promise<Page<Membership>> =>
   readPage(activeMemberships(ctx, team), { by: ['memberships.createdAt', 'memberships.id'] }, page);
 
-export const revokeMembership = (ctx: Context, team: Team, seatId: string): Promise<Membership> =>
+export const revokeMembership = (ctx: Context, team: Team, membershipId: string): Promise<Membership> =>
   inTransaction(ctx, async (tx) => {
     // Without the lock, two managers who remove each other would both count on the other to stay.
     await lockTeam(tx, team);
     const membership = await activeMemberships(tx, team)
-      .where('memberships.id', '=', seatId)
+      .where('memberships.id', '=', membershipId)
       .executeTakeFirstOrThrow(notFound);
     if (team.role === 'gym_manager' && membership.state === 'accepted') {
       await activeMemberships(tx, team)
         .where('memberships.state', '=', 'accepted')
-        .where('memberships.id', '<>', seatId)
+        .where('memberships.id', '<>', membershipId)
         .limit(1)
         .executeTakeFirstOrThrow(() => conflict('last_manager'));
     }
     await tx.db
       .updateTable(membershipTables[team.role].table)
       .set({ state: 'revoked' })
-      .where('id', '=', seatId)
+      .where('id', '=', membershipId)
       .execute();
     return { ...membership, state: 'revoked' };
   });

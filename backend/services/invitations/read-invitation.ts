@@ -9,13 +9,13 @@ import { membershipsOf, membershipTables } from './memberships';
 
 const DAYS = 14;
 
-export type OpenInvitation = Invitation & { seatId: string };
+export type OpenInvitation = Invitation & { membershipId: string };
 
 /** Undefined once it has been accepted or revoked. */
 export async function openInvitation(
   ctx: Context,
   role: InvitedRole,
-  seatId: string,
+  membershipId: string,
 ): Promise<OpenInvitation | undefined> {
   const { column, places } = membershipTables[role];
   const found = await membershipsOf(ctx, role)
@@ -24,17 +24,20 @@ export async function openInvitation(
       sql.ref<string>(column).as('placeId'),
       sql<string>`(select name from ${sql.table(places)} where id = ${sql.ref(column)})`.as('placeName'),
     ])
-    .where('id', '=', seatId)
+    .where('id', '=', membershipId)
     .where('state', '=', 'invited')
     .executeTakeFirst();
-  return found && { ...found, role, seatId };
+  return found && { ...found, role, membershipId };
 }
 
-export async function issueInvitationToken(ctx: Context, { role, seatId }: OpenInvitation): Promise<string> {
+export async function issueInvitationToken(
+  ctx: Context,
+  { role, membershipId }: OpenInvitation,
+): Promise<string> {
   const token = newSecret();
   await ctx.db
     .insertInto('invitationTokens')
-    .values({ digest: digestOf(token), role, seatId, expiresAt: addDays(ctx.clock.now(), DAYS) })
+    .values({ digest: digestOf(token), role, membershipId, expiresAt: addDays(ctx.clock.now(), DAYS) })
     .execute();
   return token;
 }
@@ -42,11 +45,12 @@ export async function issueInvitationToken(ctx: Context, { role, seatId }: OpenI
 export async function readInvitation(ctx: Context, token: string): Promise<OpenInvitation> {
   const link = await ctx.db
     .selectFrom('invitationTokens')
-    .select(['role', 'seatId'])
+    .select(['role', 'membershipId'])
     .where('digest', '=', digestOf(token))
     .where('expiresAt', '>', ctx.clock.now().toISOString())
     .executeTakeFirst();
   return (
-    (link && (await openInvitation(ctx, link.role, link.seatId))) ?? Promise.reject(invalid('link_dead'))
+    (link && (await openInvitation(ctx, link.role, link.membershipId))) ??
+    Promise.reject(invalid('link_dead'))
   );
 }

@@ -5,7 +5,7 @@ import { inTransaction, type Context } from '../../context';
 import { readPage } from '../../database/paging';
 import { announce } from '../../database/signals';
 import { deliverAll } from '../../notifications/deliver';
-import { newReader } from '../../notifications/words';
+import { newPresenter } from '../../notifications/render';
 import { notFound } from '../../support/refusal';
 import type { Actor } from '../accounts/actor';
 
@@ -30,9 +30,9 @@ export async function readInbox(ctx: Context, actor: Actor, query: Notifications
     { by: ['seq'], direction: query.after === undefined ? 'desc' : 'asc' },
     query,
   );
-  const read = newReader();
+  const present = newPresenter();
   return {
-    items: items.map((row) => read(row, actor.language)),
+    items: items.map((row) => present(row, actor.language)),
     next,
     ...(await inboxStateOf(ctx, actor.id)),
   };

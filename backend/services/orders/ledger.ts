@@ -12,6 +12,7 @@ export const SAVED_FIELDS = [
   'status',
   'failureReason',
   'buyerEmail',
+  'mailRefusedAt',
   'secret',
   'search',
   'network',

@@ -104,6 +104,7 @@ export function openOrder(ledger: Ledger, gala: GalaRow, particulars: Particular
     history: [{ step: 'placed', at: ledger.now }],
     createdAt: ledger.now,
     paidAt: null,
+    mailRefusedAt: null,
     ...particulars,
   };
   enter(ledger, order);

@@ -27,6 +27,7 @@ export const orderFactsOf = (order: OrderRow, currency: string): OrderFacts => (
   channel: order.channel,
   buyerName: order.buyerName,
   buyerEmail: order.buyerEmail,
+  mailRefused: order.mailRefusedAt !== null,
   lines: order.lines,
   currency,
   totalCents: order.totalCents,

@@ -49,7 +49,7 @@ export const resendOrder = (ctx: Context, ref: OrderRef, input: ResendInput): Pr
       amend(ledger, order, { buyerEmail: address, search: searchTextOf({ ...order, buyerEmail: address }) });
     }
     if (address !== order.buyerEmail) await correctAddress(ledger, order, address);
-    amend(ledger, order, {}, { step: 'resent' });
+    amend(ledger, order, { mailRefusedAt: null }, { step: 'resent' });
     if (isPending(order)) ledger.news.due.push(order);
     else await queueMail(ledger.tx, 'tickets', [{ orderId: order.id }]);
     return order.id;

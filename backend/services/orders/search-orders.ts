@@ -41,7 +41,7 @@ const summaryOf = (row: OrderRow & { eventName: string; currency: string }): Ord
 export async function searchOrders(
   ctx: Context,
   actor: Actor,
-  { q = '', eventId, status, origin, ...page }: OrdersQuery,
+  { q = '', eventId, status, origin, mail, ...page }: OrdersQuery,
 ): Promise<Page<OrderSummary>> {
   const sold = await ordersSoldBy(ctx, actor, eventId);
   if (!sold) return NOTHING;
@@ -49,6 +49,7 @@ export async function searchOrders(
     (query, condition) => query.where(condition),
     status ? sold.query.where('orders.status', '=', status) : sold.query,
   );
+  if (mail) matching = matching.where('mailRefusedAt', 'is not', null);
   if (origin) {
     const network = eventId && (await networkBehind(ctx, eventId, origin));
     if (!network) return NOTHING;

@@ -15,8 +15,8 @@ export interface RateLimit {
 }
 
 /**
- * Uses one of each allowance, which all processes share. A key may come more than once. Answers for each 0, or the
- * seconds to wait if none was left.
+ * Counts a hit on each rate limit, which all processes share. A key may come more than once. Answers for each 0, or
+ * the seconds to wait if the limit was reached.
  */
 export async function hitRateLimits(ctx: Context, rateLimits: RateLimit[]): Promise<number[]> {
   if (rateLimits.length === 0) return [];
@@ -48,13 +48,13 @@ export async function hitRateLimits(ctx: Context, rateLimits: RateLimit[]): Prom
 export const hitRateLimit = async (ctx: Context, rateLimit: RateLimit): Promise<number> =>
   (await hitRateLimits(ctx, [rateLimit]))[0] ?? 0;
 
-/** Refuses once the allowance is used up. A rollback gives the use back, so count guesses outside a transaction. */
+/** Refuses once the limit is reached. A rollback takes the hit back, so count guesses outside a transaction. */
 export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit): Promise<void> {
   const wait = await hitRateLimit(ctx, rateLimit);
   if (wait > 0) throw throttled(wait, rateLimit.code);
 }
 
-/** When a used-up allowance returns, or null while some of it is left. */
+/** When a limit that has been reached resets, or null if it has not been reached. */
 export async function rateLimitResetsAt(ctx: Context, { key, limit }: RateLimit): Promise<string | null> {
   const spent = await ctx.db
     .selectFrom('throttles')
@@ -66,7 +66,7 @@ export async function rateLimitResetsAt(ctx: Context, { key, limit }: RateLimit)
   return spent?.resetsAt ?? null;
 }
 
-/** Takes back one use, for a guess that turned out right. */
+/** Takes back one hit, for a guess that turned out right. */
 export async function undoRateLimitHit(ctx: Context, { key }: RateLimit): Promise<void> {
   await ctx.db
     .updateTable('throttles')

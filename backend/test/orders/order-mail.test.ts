@@ -69,9 +69,22 @@ describe('the ticket mail', () => {
     );
   });
 
-  it('waits for the next hour once a recipient has had ten, and is not lost', async () => {
+  it('always goes for tickets that were paid for, though the payment instructions used up the hourly limit', async () => {
     const buyerEmail = newAddress();
-    const sale = { lines: orderFields(shop.gala).lines, method: 'cash', buyerEmail };
+    for (let count = 0; count < 12; count++) {
+      const order = await placeOrder(server, shop.gala, { buyerEmail });
+      await server.mailSent();
+      await shop.pay(order, 6000);
+    }
+    await server.mailSent();
+
+    expect(ticketMails(buyerEmail)).toHaveLength(12);
+    expect(server.mail.to(buyerEmail)).toHaveLength(12 + 10);
+  });
+
+  it('of free tickets waits for the next hour once a recipient has had ten, and is not lost', async () => {
+    const buyerEmail = newAddress();
+    const sale = { lines: orderFields(shop.gala).lines, method: 'complimentary', buyerEmail };
     for (let count = 0; count < 12; count++)
       await ok(shop.promoter.post(`/galas/${shop.gala.id}/sales`, sale));
     await server.mailSent();
@@ -87,7 +100,9 @@ describe('the ticket mail', () => {
   it('leaves right after an outage, whose failed tries do not count against those ten', async () => {
     await server.mailSent();
     server.mail.state.refusing = true;
-    const { buyerEmail } = await shop.sell();
+    const buyerEmail = newAddress();
+    const sale = { lines: orderFields(shop.gala).lines, method: 'complimentary', buyerEmail };
+    await ok(shop.promoter.post(`/galas/${shop.gala.id}/sales`, sale));
     let tries = 0;
     const retryNow = async () => {
       const { rows } = await sql`

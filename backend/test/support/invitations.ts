@@ -6,8 +6,8 @@ import { mailedToken } from './sign-in';
 /** Invites an address through a gym's or gala's call, and reads the token from the mail. */
 export async function invitationToken(server: TestServer, sender: Client, path: string, email: string) {
   const earlier = server.mail.to(email).filter(({ text }) => text?.includes('/invite#')).length;
-  const seat = await ok(sender.post(path, { email }));
-  return { seat, token: await mailedToken(server, email, '/invite', earlier + 1) };
+  const membership = await ok(sender.post(path, { email }));
+  return { membership, token: await mailedToken(server, email, '/invite', earlier + 1) };
 }
 
 /** A second manager of the gym. */

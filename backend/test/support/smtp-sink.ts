@@ -1,14 +1,14 @@
 import type { AddressInfo } from 'node:net';
 
 import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 import { eventually } from './eventually';
 
 export type SmtpSink = Awaited<ReturnType<typeof startSmtpSink>>;
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export async function startSmtpSink() {
+export async function startSmtpSink(options: SMTPServerOptions = {}) {
   const received: { to: string; mail: ParsedMail }[] = [];
   /** `holdUp` keeps the sender waiting for its answer until the promise that it gives is settled. */
   const state = {
@@ -28,6 +28,7 @@ export async function startSmtpSink() {
         done();
       }, done);
     },
+    ...options,
   });
   // A sender that is killed resets its connection.
   server.on('error', () => undefined);

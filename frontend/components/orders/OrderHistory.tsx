@@ -20,6 +20,7 @@ const looks: Record<OrderStep['step'], BadgeLook> = {
   repaid: { tone: 'info', icon: 'currency-exchange' },
   resent: { tone: 'neutral', icon: 'forward-to-inbox' },
   address_corrected: { tone: 'neutral', icon: 'alternate-email' },
+  mail_refused: { tone: 'danger', icon: 'unsubscribe' },
 };
 
 export function OrderHistory({

@@ -12,8 +12,13 @@ export default subject(
     const promoter = await makePromoter(server);
     const gala = await makeGala(server, promoter);
     const [gym, coach] = [await makeGym(server), await makeAccount(server)];
-    const { seat, token } = await invitationToken(server, gym, `/gyms/${gym.gymId}/managers`, coach.email);
-    return { promoter, gala, gym, coach, seat, token };
+    const { membership, token } = await invitationToken(
+      server,
+      gym,
+      `/gyms/${gym.gymId}/managers`,
+      coach.email,
+    );
+    return { promoter, gala, gym, coach, membership, token };
   },
   {
     'GET /gyms/{id}/managers': [['gym_manager'], 404, ({ gym }) => ({ by: gym, params: [gym.gymId] })],
@@ -21,7 +26,7 @@ export default subject(
     'DELETE /gyms/{id}/managers/{membershipId}': [
       ['gym_manager'],
       404,
-      ({ gym, seat }) => ({ by: gym, params: [gym.gymId, seat.id] }),
+      ({ gym, membership }) => ({ by: gym, params: [gym.gymId, membership.id] }),
     ],
     'GET /gyms/{id}/email-prefs': [['gym_manager'], 404, ({ gym }) => ({ by: gym, params: [gym.gymId] })],
     'PUT /gyms/{id}/email-prefs': [

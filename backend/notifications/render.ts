@@ -6,10 +6,10 @@ import type { Notification } from '@csm/contract/schemas/notifications';
 import type { Message, NotificationRow } from '../database/tables/messages';
 import { textsIn } from '../support/texts';
 
-type Words = Pick<Notification, 'title' | 'body' | 'tag'>;
+type RenderedText = Pick<Notification, 'title' | 'body' | 'tag'>;
 
 /** Always the full date and never "tomorrow": a message may be read at any time. */
-export function wordsFor(subject: Subject, message: Message, language: Language): Words {
+export function renderMessage(subject: Subject, message: Message, language: Language): RenderedText {
   const t = textsIn(language);
   const gone = t('notifications.formerFighter');
   return {
@@ -26,15 +26,15 @@ export function wordsFor(subject: Subject, message: Message, language: Language)
   };
 }
 
-export type Reader = (row: NotificationRow, language: Language) => Notification;
+export type Presenter = (row: NotificationRow, language: Language) => Notification;
 
-/** Turns rows into what the API answers. A hall gets one and the same reminder, so a reader words each message once. */
-export function newReader(): Reader {
-  const worded = new Map<string, Words>();
+/** Turns rows into what the API answers. A hall gets one and the same reminder, so a presenter renders each message once. */
+export function newPresenter(): Presenter {
+  const rendered = new Map<string, RenderedText>();
   return ({ seq, subject, message, link, createdAt, readAt }, language) => {
     const key = JSON.stringify([subject, message, language]);
-    const words = worded.get(key) ?? wordsFor(subject, message, language);
-    worded.set(key, words);
-    return { seq, subject, ...words, link, createdAt, readAt };
+    const text = rendered.get(key) ?? renderMessage(subject, message, language);
+    rendered.set(key, text);
+    return { seq, subject, ...text, link, createdAt, readAt };
   };
 }
