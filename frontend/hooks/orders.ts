@@ -28,7 +28,9 @@ const orderKey = (orderId: string) => [...ordersKey, 'order', orderId];
 /** What is out of date once money or seats have moved. */
 export const ordersAndGalasKeys = [ordersKey, galasKey];
 
-export const useOrders = (filter: Pick<OrdersQuery, 'q' | 'eventId' | 'status'>): Paged<OrderSummary> =>
+export const useOrders = (
+  filter: Pick<OrdersQuery, 'q' | 'eventId' | 'status' | 'mail'>,
+): Paged<OrderSummary> =>
   usePaged(
     [...ordersKey, 'list', filter],
     (cursor) => call('GET /orders', { query: { ...filter, cursor } }),

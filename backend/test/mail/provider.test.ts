@@ -13,17 +13,17 @@ import { useServer } from '../support/server';
 import { LOGIN, startSmtpProvider, withLogin } from '../support/smtp-provider';
 import { startSmtpSink } from '../support/smtp-sink';
 
-// The provider listens on loopback, but the mailer must treat it as it does a server elsewhere.
+// The provider listens on 127.0.0.1, but the mailer must treat it as it does a server elsewhere.
 vi.mock(import('../../support/network-address'), async (original) => ({
   ...(await original()),
-  isLoopback: () => false,
+  isLoopback: (host) => host === 'localhost',
 }));
 
 let provider: Awaited<ReturnType<typeof startSmtpProvider>>;
 let promoter: Awaited<ReturnType<typeof makePromoter>>;
 let gala: Awaited<ReturnType<typeof makeGala>>;
 let releaseHeld = () => {};
-const env = { SMTP_URL: '', LOG_LEVEL: 'silent' };
+const env = { SMTP_URL: '', PUBLIC_URL: 'http://localhost:0', LOG_LEVEL: 'silent' };
 
 beforeAll(async () => {
   provider = await startSmtpProvider();

@@ -6,6 +6,7 @@ import { Button, Checkbox, Panel, Row, Text } from '@/components/common';
 import { Fact } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
+import { MailRefusedBadge } from './MailRefused';
 import { linesOf } from './order-labels';
 import { OrderFrame } from './OrderFrame';
 
@@ -24,6 +25,7 @@ export function OrderCard({ order, selected, onSelect, onOpen, onPay }: OrderCar
   const named = (label: string) => ({ label, 'aria-label': `${label}: ${order.number}` });
   return (
     <OrderFrame order={order} style={{ flexGrow: 1 }}>
+      {order.mailRefused && <MailRefusedBadge />}
       <Panel gap="xs">
         <Fact label={order.eventName} value={linesOf(order)} />
         {order.owedCents > 0 && (

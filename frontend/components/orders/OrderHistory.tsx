@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type BadgeLook, Card } from '@/components/common';
+import { mailRefusedLook } from '@/components/orders/MailRefused';
 import { orderLooks } from '@/components/orders/OrderBadge';
 import { Timeline } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
@@ -20,7 +21,7 @@ const looks: Record<OrderStep['step'], BadgeLook> = {
   repaid: { tone: 'info', icon: 'currency-exchange' },
   resent: { tone: 'neutral', icon: 'forward-to-inbox' },
   address_corrected: { tone: 'neutral', icon: 'alternate-email' },
-  mail_refused: { tone: 'danger', icon: 'unsubscribe' },
+  mail_refused: mailRefusedLook,
 };
 
 export function OrderHistory({

@@ -24,6 +24,8 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
   }, [justPaid]);
 
   function explanation(): string | undefined {
+    if (order.mailRefused && (justPaid || status === 'pending'))
+      return t('checkout.mailRefused', { email: order.buyerEmail });
     if (justPaid) return t('checkout.outcome.paid', { email: order.buyerEmail });
     if (status === 'failed') return t(`checkout.outcome.${order.failureReason ?? 'expired'}`);
     if (status === 'refunded') return t('checkout.outcome.refunded');

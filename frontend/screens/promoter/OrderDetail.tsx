@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Grid, Panel, Stack } from '@/components/common';
 import { InvoiceButtons } from '@/components/orders/InvoiceButtons';
+import { MailRefusedNotice } from '@/components/orders/MailRefused';
 import { MarkRepaid } from '@/components/orders/MarkRepaid';
 import { OrderFrame } from '@/components/orders/OrderFrame';
 import { OrderActions } from '@/components/orders/OrderActions';
@@ -40,6 +41,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
           <MarkRepaid order={order} />
         </Panel>
       )}
+      {order.mailRefused && <MailRefusedNotice order={order} />}
       <OrderActions order={order} />
       <InvoiceButtons order={order} />
     </OrderFrame>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipRow, Grid, Row } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { GalaFilter } from '@/components/orders/GalaFilter';
+import { MailRefusedFilter } from '@/components/orders/MailRefused';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { PaymentSheet } from '@/components/orders/PaymentSheet';
 import { confirmCancelling } from '@/components/orders/prompts';
@@ -21,9 +22,10 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
   const { columns } = useLayout();
   const [q, setQ] = useState('');
   const [status, setStatus] = useState<OrderStatus>();
+  const [onlyRefused, setOnlyRefused] = useState(false);
   const [ticked, setTicked] = useState<string[]>([]);
   const [paying, setPaying] = useState<OrderSummary>();
-  const orders = useOrders({ q, eventId, status });
+  const orders = useOrders({ q, eventId, status, mail: onlyRefused ? 'refused' : undefined });
   const cancelUnpaid = useCancelUnpaid();
 
   const unpaid = orders.items.filter((order) => order.status === 'pending').map(({ id }) => id);
@@ -71,6 +73,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
               value={status}
               onChange={setStatus}
             />
+            <MailRefusedFilter eventId={eventId} value={onlyRefused} onChange={setOnlyRefused} />
             {status === 'pending' && unpaid.length > 0 && (
               <Row wrap justify="between">
                 <Button
@@ -80,7 +83,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
                   label={t('orders.bulk.selectAll')}
                   onPress={() => setTicked(unpaid)}
                 />
-                {eventId && !q && (
+                {eventId && !q && !onlyRefused && (
                   <Button
                     small
                     writes
@@ -98,9 +101,11 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
           </>
         }
         empty={
-          q || status
-            ? { icon: 'search-off', title: t('orders.noMatch'), message: t('orders.noMatchHint') }
-            : { icon: 'receipt-long', title: t('orders.none'), message: t('boxes.noOrders') }
+          onlyRefused && !q && !status
+            ? { icon: 'mark-email-read', title: t('orders.noMatch'), message: t('orders.mailRefused.none') }
+            : q || status
+              ? { icon: 'search-off', title: t('orders.noMatch'), message: t('orders.noMatchHint') }
+              : { icon: 'receipt-long', title: t('orders.none'), message: t('boxes.noOrders') }
         }
       />
       {paying && <PaymentSheet order={paying} onClose={() => setPaying(undefined)} />}
