@@ -10,9 +10,15 @@ export interface Mailer {
   close(): void;
 }
 
-export function smtpMailer(url: string): Mailer {
-  const { hostname, username } = new URL(url);
+/** A relay on this machine has no certificate to check. Elsewhere, a password never travels in the clear. */
+export function tlsRulesFor(url: string): { ignoreTLS: boolean; requireTLS: boolean } {
+  const { hostname, username, searchParams } = new URL(url);
   const local = isLoopback(hostname);
+  const requireTLS = searchParams.get('requireTLS') === 'true' || (!local && username !== '');
+  return { ignoreTLS: local && !requireTLS, requireTLS };
+}
+
+export function smtpMailer(url: string): Mailer {
   const transport = createTransport({
     url,
     pool: true,
@@ -21,9 +27,7 @@ export function smtpMailer(url: string): Mailer {
     // An idle connection still counts against the provider's limit, which other processes share.
     idleTimeout: 5000,
     maxMessages: Infinity,
-    // A relay on this machine has no certificate to check. Elsewhere, a password never travels in the clear.
-    ignoreTLS: local,
-    requireTLS: !local && username !== '',
+    ...tlsRulesFor(url),
     // Well inside a job's expiry, so that a silent server means a retry and not a second copy.
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,

@@ -3,7 +3,7 @@ import tls from 'node:tls';
 import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { smtpMailer } from '../../mail/smtp';
+import { smtpMailer, tlsRulesFor } from '../../mail/smtp';
 import { newAddress, PASSWORD } from '../support/accounts';
 import { ok } from '../support/client';
 import { eventually } from '../support/eventually';
@@ -13,17 +13,11 @@ import { useServer } from '../support/server';
 import { LOGIN, startSmtpProvider, withLogin } from '../support/smtp-provider';
 import { startSmtpSink } from '../support/smtp-sink';
 
-// The provider listens on 127.0.0.1, but the mailer must treat it as it does a server elsewhere.
-vi.mock(import('../../support/network-address'), async (original) => ({
-  ...(await original()),
-  isLoopback: (host) => host === 'localhost',
-}));
-
 let provider: Awaited<ReturnType<typeof startSmtpProvider>>;
 let promoter: Awaited<ReturnType<typeof makePromoter>>;
 let gala: Awaited<ReturnType<typeof makeGala>>;
 let releaseHeld = () => {};
-const env = { SMTP_URL: '', PUBLIC_URL: 'http://localhost:0', LOG_LEVEL: 'silent' };
+const env = { SMTP_URL: '', LOG_LEVEL: 'silent' };
 
 beforeAll(async () => {
   provider = await startSmtpProvider();
@@ -34,7 +28,10 @@ beforeAll(async () => {
     createSecureContext({ ...options, ca: provider.certificate }),
   );
 });
-afterAll(() => provider.close());
+afterAll(async () => {
+  vi.restoreAllMocks();
+  await provider.close();
+});
 
 const server = useServer('serve', env);
 
@@ -110,6 +107,14 @@ describe('a provider with STARTTLS and a login', () => {
 
     expect([text, attachments.length]).toEqual([expect.stringContaining(tickets[0].shortCode), 1]);
     expect(new Set(provider.logins.map(({ secure }) => secure))).toEqual(new Set([true]));
+  });
+
+  it.each([
+    ['smtp://csm:secret@mail.example.org:587', { ignoreTLS: false, requireTLS: true }],
+    ['smtp://mail.example.org', { ignoreTLS: false, requireTLS: false }],
+    ['smtp://csm:secret@localhost', { ignoreTLS: true, requireTLS: false }],
+  ])('is asked for TLS as its address needs: %s', (url, rules) => {
+    expect(tlsRulesFor(url)).toEqual(rules);
   });
 
   it('refuses a wrong password', async () => {

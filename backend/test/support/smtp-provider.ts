@@ -58,4 +58,6 @@ export async function startSmtpProvider() {
   return { ...sink, certificate: pem, open, logins, rules, triesOf };
 }
 
-export const withLogin = (url: string, login = LOGIN): string => Object.assign(new URL(url), login).href;
+/** On loopback, the mailer must be asked for the TLS that it insists on elsewhere. */
+export const withLogin = (url: string, login = LOGIN): string =>
+  Object.assign(new URL(url), login, { search: 'requireTLS=true' }).href;
