@@ -42,6 +42,33 @@ async function refundPart(page: Page, amount: string) {
   await press(topDialog(page), /^Refund €/);
 }
 
+test('an order whose mail was refused is found from the list, and correcting the address clears it', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala } = await openShop(site);
+  site.mail.state.unknown.add('typo@example.org');
+  const other = await paidOrder(site, promoter, gala);
+  const order = await paidOrder(site, promoter, gala, { buyerEmail: 'typo@example.org' });
+  await expect.poll(async () => (await ok(promoter.get('/orders?mail=refused'))).items.length).toBe(1);
+  await signIn(page, promoter, '/promoter/orders');
+  await expect(group(page, other.number)).toBeVisible();
+
+  await press(page, 'Show these orders');
+  await expect(group(page, other.number)).toHaveCount(0);
+  await expect(group(page, order.number)).toContainText('Mail refused');
+  await expectAccessible(page);
+
+  await press(page, `Open: ${order.number}`);
+  await expect(shown(page, /mail server refused our last e-mail/)).toBeVisible();
+  await press(page, 'Edit e-mail');
+  const buyerEmail = newAddress();
+  await page.getByRole('textbox', { name: 'E-mail address' }).fill(buyerEmail);
+  await press(topDialog(page), 'Save and send');
+  await site.mail.waitFor(buyerEmail, /Your tickets/);
+  await expect(shown(page, /mail server refused our last e-mail/)).toHaveCount(0);
+});
+
 test('acceptance check 10: Resend asks for confirmation once the event has passed', async ({
   page,
   site,

@@ -1,3 +1,4 @@
+import { compareAsc } from 'date-fns/compareAsc';
 import pLimit from 'p-limit';
 import type PgBoss from 'pg-boss';
 
@@ -78,7 +79,9 @@ async function sendBatch(
 ): Promise<boolean> {
   const concurrency = mailer.concurrency(lane);
   if (concurrency === 0) return false;
-  const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false });
+  const jobs = await ctx.queue.fetch<MailJob>(lane, { batchSize, priority: false, includeMetadata: true });
+  // pg-boss takes the oldest, but answers in no order, and a batch that is cut short must not always end at one mail.
+  jobs.sort((a, b) => compareAsc(a.createdOn, b.createdOn));
   const renderers: Partial<Record<MailName, Promise<Renderer<MailName>>>> = {};
   const endsAt = ctx.clock.now().getTime() + BATCH_MS;
 

@@ -60,6 +60,7 @@ export function throttled(send: Mailer['send']): ThrottledMailer {
   function speedUp(): void {
     acceptedAt = performance.now();
     acceptedSinceComplaint = true;
+    pauseMs = FIRST_PAUSE_MS;
     if (acceptedAt < changedAt + CALM_MS) return;
     connections = Math.min(MAX_CONNECTIONS, 2 * connections);
     changedAt = acceptedAt;

@@ -13,6 +13,8 @@ export async function startSmtpSink(options: SMTPServerOptions = {}) {
   /** `holdUp` keeps the sender waiting for its answer until the promise that it gives is settled. */
   const state = {
     refusing: false,
+    /** Recipients that are refused for good. */
+    unknown: new Set<string>(),
     holdUp: (() => undefined) as (mail: ParsedMail) => Promise<unknown> | undefined,
   };
   const server = new SMTPServer({
@@ -20,6 +22,10 @@ export async function startSmtpSink(options: SMTPServerOptions = {}) {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        state.unknown.has(address) ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null,
+      ),
     onData(stream, session, done) {
       void simpleParser(stream).then(async (mail) => {
         await state.holdUp(mail);
