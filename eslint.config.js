@@ -31,10 +31,11 @@ const layers = {
     'screens',
     'components',
     'hooks',
-    'services',
     'routing',
     'push',
-    ['session', 'store', 'api'],
+    'session',
+    'store',
+    'api',
     'platform',
     'i18n',
     'assets',
@@ -57,6 +58,9 @@ const zones = [
   { target: ['contract', 'frontend'], from: 'backend', message },
   { target: ['contract', 'backend'], from: 'frontend', message },
 ];
+
+const translation = "CallExpression[callee.object.name='i18n'][callee.property.name='t']";
+const hook = ':matches(FunctionDeclaration, VariableDeclarator)[id.name=/^use[A-Z]/]';
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'frontend/{ios,android}/', 'test-results/']),
@@ -94,6 +98,10 @@ export default defineConfig(
         {
           selector: 'TSImportType[source.value=/^(\\.\\.|@\\W|@csm)/]',
           message: 'Use `import type` at the top of the file.',
+        },
+        {
+          selector: `${translation}:not(:function *), ${hook} ${translation}:not(:function :function *)`,
+          message: 'This text would keep an earlier language. Pass its key, or use `t` of `useTranslation`.',
         },
       ],
     },

@@ -26,6 +26,9 @@ describe('the linter holds the layers', () => {
     ['backend/http/new.ts', "import '../../frontend/App';"],
     ['contract/new.ts', "import type { Context } from '../backend/context';"],
     ['frontend/api/new.ts', "import type { Props } from '@/components/common/Button';"],
+    ['frontend/hooks/new.ts', "import '../components/common/Button';"],
+    ['frontend/screens/New.tsx', "import '../navigation/tables';"],
+    ['frontend/api/new.ts', "import '../session';"],
     ['frontend/platform/new.ts', "import '../components/common/Button';"],
     ['frontend/screens/New.tsx', "import type { Context } from '../../backend/context';"],
   ])('refuses in %s: %s', async (file, code) => {
@@ -46,4 +49,12 @@ describe('the linter holds the layers', () => {
   ])('allows in %s: %s', async (file, code) => {
     expect(await complaints(file, code)).toEqual([]);
   });
+});
+
+it.each([
+  ["const done = i18n.t('common.saved');", 1],
+  ["const useSave = () => useWrite(save, { message: i18n.t('common.saved') });", 1],
+  ["const useSave = () => useWrite(save, { onSuccess: () => toast(i18n.t('common.saved')) });", 0],
+])('the linter refuses a text that is translated before it shows: %s', async (code, count) => {
+  expect(await complaints('frontend/hooks/new.ts', code)).toHaveLength(count);
 });

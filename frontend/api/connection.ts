@@ -1,4 +1,5 @@
-import type { Health } from '@csm/contract/schemas/server';
+import { addressOf } from '@csm/contract/endpoints/address';
+import type { ReplyOf } from '@csm/contract/endpoints/types';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
@@ -16,7 +17,13 @@ async function askServer(): Promise<void> {
   const { signal } = (asking = new AbortController());
   // A Wi-Fi's sign-in page also answers 200.
   const online = await axios
-    .get<Health | null>(`${apiAddress}/health`, { signal, timeout: 15_000, validateStatus: null })
+    .request<ReplyOf<'GET /health'> | null>({
+      ...addressOf('GET /health'),
+      baseURL: apiAddress,
+      signal,
+      timeout: 15_000,
+      validateStatus: null,
+    })
     .then(
       // With a full disk it still reads and scans, and says why it refuses a write.
       ({ data }) => data?.status === 'ok' || data?.status === 'disk_full',

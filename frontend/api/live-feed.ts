@@ -1,6 +1,9 @@
+import { addressOf } from '@csm/contract/endpoints/address';
+import type { RequestOf } from '@csm/contract/endpoints/types';
 import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
 import type { Notification } from '@csm/contract/schemas/notifications';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
 import { create } from 'zustand';
 
 import { apiAddress } from './api-address';
@@ -38,6 +41,9 @@ let onDuty: (() => boolean) | undefined;
 const noteInboxChange = (): void =>
   useLiveFeed.setState(({ inboxChanges }) => ({ inboxChanges: inboxChanges + 1 }));
 
+const feedUrl = (query: RequestOf<'GET /live'>['query']): string =>
+  axios.getUri({ ...addressOf('GET /live'), baseURL: apiAddress, params: query });
+
 async function connect(signal: AbortSignal): Promise<void> {
   const inbox = follower;
   const cursor = await inbox?.catchUp();
@@ -47,7 +53,7 @@ async function connect(signal: AbortSignal): Promise<void> {
 
   const eventId = watchers.findLast((watcher) => !watcher.refused)?.eventId;
   const ofGala = watchers.filter((watcher) => watcher.eventId === eventId);
-  const refusal = await readEventStream(`${apiAddress}/live${eventId ? `?gala=${eventId}` : ''}`, {
+  const refusal = await readEventStream(feedUrl({ gala: eventId }), {
     headers: {
       Authorization: `Bearer ${token}`,
       ...(cursor !== undefined && { 'Last-Event-ID': String(cursor) }),

@@ -1,9 +1,12 @@
 import { subjects } from '@csm/contract/schemas/codes';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import { AppState, Platform } from 'react-native';
 
 import { Bell } from '@/components/notifications/Bell';
 import { useShownToast } from '@/store/toast';
+import { usePassport } from '@/hooks/fighter';
+import { useOwnMatches } from '@/hooks/matches';
 import { closedApp } from '@/push/closed-app';
 import { queryClient } from '@/api/query-cache';
 import { useWaitingLink } from '@/routing/actions';
@@ -22,9 +25,14 @@ function Header() {
   return <Bell />;
 }
 
-async function openApp() {
+async function openApp(openScreen?: ReactNode) {
   const before = streams.opened.length;
-  const app = renderPart(<Header />);
+  const app = renderPart(
+    <>
+      <Header />
+      {openScreen}
+    </>,
+  );
   await waitFor(() => expect(streams.opened.length).toBeGreaterThan(before));
   return app;
 }
@@ -73,6 +81,28 @@ describe('with the app open', () => {
     inbox.send({ subject: 'suspension', title: 'Suspension' });
     fireEvent.press(await screen.findByText('3 new notifications'));
     expect(useWaitingLink.getState().path).toBe('/inbox');
+  });
+
+  test('a message makes the reads of its subject run again, and no others', async () => {
+    server.on('GET /fighter/passport', {});
+    server.on('GET /fighter/matches', { items: [], next: null });
+    function Reads() {
+      usePassport();
+      useOwnMatches();
+      return null;
+    }
+    const reads = () => ['passport', 'matches'].map((path) => server.callsTo(`GET /fighter/${path}`).length);
+    await openApp(<Reads />);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(reads()).toEqual([1, 1]);
+
+    inbox.send({ subject: 'new_match', body: 'A new bout.' });
+    await screen.findByText('A new bout.');
+    expect(reads()).toEqual([1, 2]);
+
+    inbox.send({ subject: 'fighter_joined', body: 'Welcome.' });
+    await screen.findByText('Welcome.');
+    expect(reads()).toEqual([2, 2]);
   });
 
   test('permission is not asked at launch, and the toast needs none', async () => {

@@ -12,11 +12,11 @@ import { readPermission } from '@/push/permission';
 import type { PushMessage } from '@/push/push-channel';
 import { fetchMissed, readInboxState } from '@/push/server-channel';
 import { systemAlerts } from '@/push/system-alerts';
-import { queryClient } from '@/api/query-cache';
 import { onSessionEnd, useAccount, useSession } from '@/session';
 
 import { openMessage, refreshInbox, useUnread } from '@/hooks/inbox';
 import { usePermission } from '@/hooks/notification-permission';
+import { refetchAbout } from '@/hooks/shared/refetch-on';
 import { readComingReminders, useComingReminders } from '@/hooks/reminders';
 
 const isSignedIn = (accountId: string): boolean => useSession.getState().account?.id === accountId;
@@ -62,8 +62,7 @@ function alertWhileOpen(accountId: string): () => void {
   return pushChannel.onMessage((message) => {
     if (gathered.push(message) > 1) return;
     void systemAlerts.gather().then(() => {
-      // A message means that records changed, so whatever is on screen reads again.
-      void queryClient.invalidateQueries();
+      refetchAbout(gathered.map(({ subject }) => subject));
       return alertOf(accountId, gathered.splice(0));
     });
   });

@@ -13,11 +13,13 @@ import { toast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
 import { call } from '@/api/client';
 
+import { refetchOn } from './shared/refetch-on';
 import { type Paged, usePaged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 /** Boards, registrations and bouts share one key, because a change to any of them shows in the others. */
 export const boardKey = ['board'] as const;
+refetchOn(['new_match', 'registration_confirmed', 'bout_cancelled', 'suspension'], boardKey);
 
 export const changesBoard = { invalidates: [boardKey] };
 

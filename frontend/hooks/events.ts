@@ -4,9 +4,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { call } from '@/api/client';
 
+import { refetchOn } from './shared/refetch-on';
 import { type Paged, usePaged } from './shared/use-paged';
 
 export const eventsKey = ['events'] as const;
+refetchOn(['registration_confirmed', 'bout_cancelled', 'payment', 'event_reminder'], eventsKey);
 
 export const useEvents = (category?: Category): Paged<EventSummary> =>
   usePaged(

@@ -7,10 +7,12 @@ import { call } from '@/api/client';
 
 import { gymsKey } from './gyms';
 import { usePictureUpload } from './pictures';
+import { refetchOn } from './shared/refetch-on';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 export const fighterKey = ['fighter'] as const;
+refetchOn(['fighter_joined', 'suspension'], fighterKey);
 const profileKey = [...fighterKey, 'profile'];
 const recordsKey = [...fighterKey, 'records'];
 

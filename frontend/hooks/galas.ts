@@ -5,10 +5,12 @@ import { ApiError } from '@/api/api-error';
 import { call } from '@/api/client';
 
 import { eventsKey } from './events';
+import { refetchOn } from './shared/refetch-on';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 export const galasKey = ['galas'] as const;
+refetchOn(['payment'], galasKey);
 
 export const useGalas = (when?: GalasQuery['when'], { polled = false } = {}): Paged<GalaSummary> =>
   usePaged([...galasKey, 'list', when], (cursor) => call('GET /galas', { query: { when, cursor } }), {

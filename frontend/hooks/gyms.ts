@@ -5,10 +5,12 @@ import { queryClient } from '@/api/query-cache';
 import { call } from '@/api/client';
 import { useChosenGym } from '@/store/current-gym';
 
+import { refetchOn } from './shared/refetch-on';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 export const gymsKey = ['gyms'] as const;
+refetchOn(['fighter_joined', 'suspension'], gymsKey);
 const mineKey = [...gymsKey, 'mine'];
 
 export const useMyGyms = (): UseQueryResult<Gym[]> =>

@@ -1,3 +1,4 @@
+import { subjects } from '@csm/contract/schemas/codes';
 import type { InboxPage, InboxState, Notification } from '@csm/contract/schemas/notifications';
 import { useQuery } from '@tanstack/react-query';
 
@@ -7,10 +8,12 @@ import { openLink } from '@/routing/actions';
 import { call } from '@/api/client';
 import { useAccount, useSession } from '@/session';
 
+import { refetchOn } from './shared/refetch-on';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 const inboxKey = ['inbox'] as const;
+refetchOn(subjects, inboxKey);
 
 export const refreshInbox = (): Promise<void> => queryClient.invalidateQueries({ queryKey: inboxKey });
 

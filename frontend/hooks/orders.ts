@@ -18,11 +18,13 @@ import { queryClient } from '@/api/query-cache';
 import { call } from '@/api/client';
 
 import { galasKey } from './galas';
+import { refetchOn } from './shared/refetch-on';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 /** Devices have stored their copies under this word. */
 const ordersKey = ['sales'];
+refetchOn(['payment'], ordersKey);
 const orderKey = (orderId: string) => [...ordersKey, 'order', orderId];
 
 /** What is out of date once money or seats have moved. */

@@ -10,11 +10,13 @@ import { useAccount, useSession } from '@/session';
 import { keepOrder, keptOrders, useWallet, type KeptOrder } from '@/store/wallet';
 
 import { eventsKey } from './events';
+import { refetchOn } from './shared/refetch-on';
 import { type Paged, usePaged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 /** The wallet is the copy of these reads on the device. */
 export const ownOrdersKey = ['own-orders'] as const;
+refetchOn(['payment'], ownOrdersKey);
 const meta = { stored: false };
 
 const SLOWEST_POLL_MS = 30_000;

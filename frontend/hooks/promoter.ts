@@ -1,15 +1,17 @@
 import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { call } from '@/api/client';
 import { queryClient } from '@/api/query-cache';
+import { useStoredScannerCode } from '@/store/scanner-code';
 
 import { useWrite, type Write } from './shared/use-write';
 
 export const promoterKey = ['promoter'] as const;
 const scannerCodeKey = [...promoterKey, 'scanner-code'];
 
-/** The scanner code admits visitors, so it is read apart from the profile, which is stored on the device. */
+/** The scanner code is a secret, so it is read and stored apart from the profile. */
 export type Promoter = Omit<PromoterProfile, 'scannerCode'>;
 
 const withoutCode = ({ scannerCode: _secret, ...promoter }: PromoterProfile): Promoter => promoter;
@@ -26,12 +28,25 @@ export const useSavePromoter = (): Write<PromoterInput, PromoterProfile> =>
     onSuccess: (profile) => queryClient.setQueryData(promoterKey, withoutCode(profile)),
   });
 
-export const useScannerCode = (): UseQueryResult<string> =>
-  useQuery({
+type ScannerCodeQuery = Pick<
+  UseQueryResult<string>,
+  'data' | 'dataUpdatedAt' | 'error' | 'isFetching' | 'refetch'
+>;
+
+/** The device's copy at once, then the server's. */
+export function useScannerCode(): ScannerCodeQuery {
+  const stored = useStoredScannerCode();
+  const query = useQuery({
     queryKey: scannerCodeKey,
     queryFn: async () => (await call('GET /promoter')).scannerCode,
-    meta: { stored: true },
+    meta: { stored: false },
   });
+  const { data, dataUpdatedAt } = query;
+  useEffect(() => {
+    if (data) useStoredScannerCode.setState({ code: data, readAt: dataUpdatedAt });
+  }, [data, dataUpdatedAt]);
+  return data || !stored.code ? query : { ...query, data: stored.code, dataUpdatedAt: stored.readAt };
+}
 
 export const useReplaceScannerCode = (): Write<void, PromoterProfile> =>
   useWrite(() => call('POST /promoter/scanner-code'), {

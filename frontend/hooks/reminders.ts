@@ -5,7 +5,13 @@ import { call } from '@/api/client';
 import { localChannel } from '@/push/chosen-channel';
 import { useAccount } from '@/session';
 
+import { refetchOn } from './shared/refetch-on';
+
 export const remindersKey = ['reminders'] as const;
+refetchOn(
+  ['new_match', 'registration_confirmed', 'bout_cancelled', 'payment', 'event_reminder'],
+  remindersKey,
+);
 
 const POLL_MS = 15 * 60_000;
 

@@ -6,10 +6,12 @@ import { call } from '@/api/client';
 import { upload } from '@/api/files';
 
 import { ordersAndGalasKeys } from './orders';
+import { refetchOn } from './shared/refetch-on';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 const creditsKey = ['credits'];
+refetchOn(['payment'], creditsKey);
 const invalidates = [creditsKey, ...ordersAndGalasKeys];
 
 export const useOpenCredits = (): Paged<BankCredit> =>

@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 import { downloadAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
@@ -25,7 +25,7 @@ const intoFile =
     folder.create({ intermediates: true });
     const file = new File(folder, name);
     const headers = config.headers.toJSON(true) as Record<string, string>;
-    const { status } = await downloadAsync(`${config.baseURL}${config.url}`, file.uri, { headers }).catch(
+    const { status } = await downloadAsync(axios.getUri(config), file.uri, { headers }).catch(
       (cause: unknown) => Promise.reject(AxiosError.from(cause, AxiosError.ERR_NETWORK, config)),
     );
     const data = status < 300 ? file.uri : await file.text();

@@ -17,6 +17,7 @@ const scopes = {
   'alert-log': 'account',
   'chosen-gym': 'account',
   records: 'account',
+  'scanner-code': 'account',
   'unanswered-calls': 'account',
   door: 'door',
 } as const satisfies Record<string, Scope>;
@@ -27,9 +28,11 @@ export type ScopedKey = keyof typeof scopes;
 export const orderPrefix = 'wallet:';
 export type OrderKey = `${typeof orderPrefix}${string}`;
 
-/** The door's values hold the scanner code, which admits tickets. */
+/** These and the door's values hold the scanner code, which admits tickets. */
+const secrets: readonly string[] = ['scanner-code'] satisfies ScopedKey[];
+
 const storeFor = (key: string): KeyValueStore =>
-  scopes[key as ScopedKey] === 'door' ? secureStorage : AsyncStorage;
+  scopes[key as ScopedKey] === 'door' || secrets.includes(key) ? secureStorage : AsyncStorage;
 
 export const storage: KeyValueStore<ScopedKey | OrderKey> = {
   getItem: (key) => storeFor(key).getItem(key),

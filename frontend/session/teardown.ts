@@ -1,6 +1,7 @@
 import { dropPrivateReads, wipeCache } from '@/api/query-cache';
 import { deviceFiles } from '@/platform/device-files';
 import { clearScope } from '@/store/persisted';
+import { forgetScannerCode } from '@/store/scanner-code';
 import { dropOrders } from '@/store/wallet';
 
 import { expired, guest, useSession, type EndReason, type Session } from './state';
@@ -12,6 +13,7 @@ export const dropOrdersOfOthers = (holderId: string | null): Promise<void> =>
 export async function tearDown(next: Session): Promise<void> {
   useSession.setState(next, true);
   deviceFiles.forget();
+  forgetScannerCode();
   // The device may be lost or shared, so the account's records leave it even then.
   if (next.status === 'expired') return dropPrivateReads();
   await Promise.all([

@@ -40,7 +40,7 @@ export function serveInbox(earlier = 0) {
 
   for (let count = 0; count < earlier; count++) markRead([inbox.store()]);
   server.on('GET /notifications/unread', state);
-  server.on('GET /notifications', ({ params: { after, limit = 50 } }) => {
+  server.on('GET /notifications', ({ query: { after, limit = 50 } }) => {
     const items = after === undefined ? [...messages].reverse() : messages.slice(after);
     const next = items.length > limit ? 'more' : null;
     return { items: items.slice(0, limit).map((item) => ({ ...item })), next, ...state() };

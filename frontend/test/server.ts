@@ -1,9 +1,14 @@
+import { matchEndpoint } from '@csm/contract/endpoints/lookup';
+import type { EndpointName } from '@csm/contract/endpoints/types';
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 export interface Call {
-  /** Such as `GET /events`. */
+  /** Such as `GET /events/harbour`. */
   route: string;
-  params: any;
+  /** Such as `GET /events/:id`. */
+  endpoint: EndpointName;
+  params: Record<string, string>;
+  query: any;
   body: any;
   headers: Record<string, any>;
 }
@@ -15,14 +20,29 @@ class Refusal {
   ) {}
 }
 
+/** An endpoint of the contract, with or without its params filled in. */
+type Route = EndpointName | (string & {});
+
+function endpointOf(route: Route) {
+  const endpoint = matchEndpoint(route);
+  if (!endpoint) throw new Error(`${route} is not in contract/endpoints.`);
+  return endpoint;
+}
+
 const handlers = new Map<string, unknown>();
 
 /** Stands in for the API, at the place where axios would use the network. */
 export const server = {
   calls: [] as Call[],
-  /** Sets the reply to a route: a body, or a function of the call. Other routes answer 404. */
-  on: (route: string, reply: object | null | ((call: Call) => unknown)) => void handlers.set(route, reply),
-  callsTo: (route: string) => server.calls.filter((call) => call.route === route),
+  /** Sets the reply to a route: a body, or a function of the call. Other endpoints answer 404. */
+  on(route: Route, reply: object | null | ((call: Call) => unknown)) {
+    endpointOf(route);
+    handlers.set(route, reply);
+  },
+  callsTo(route: Route) {
+    endpointOf(route);
+    return server.calls.filter((call) => call.route === route || call.endpoint === route);
+  },
   reset() {
     handlers.clear();
     server.calls = [];
@@ -36,14 +56,19 @@ export const noNetwork = new AxiosError('Network Error', AxiosError.ERR_NETWORK)
 export const timedOut = new AxiosError('timeout', AxiosError.ETIMEDOUT);
 
 export async function receive(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  const route = `${config.method?.toUpperCase()} ${config.url}`;
+  const { name: endpoint, params } = endpointOf(route);
   const call = {
-    route: `${config.method?.toUpperCase()} ${config.url}`,
-    params: config.params,
+    route,
+    endpoint,
+    params,
+    query: config.params,
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     headers: config.headers.toJSON(),
   };
   server.calls.push(call);
-  const handler = handlers.has(call.route) ? handlers.get(call.route) : refusal(404, 'not_found');
+  const served = [route, endpoint].find((key) => handlers.has(key));
+  const handler = served ? handlers.get(served) : refusal(404, 'not_found');
   const reply = typeof handler === 'function' ? await handler(call) : handler;
   if (reply instanceof AxiosError) throw reply;
   const { status, data } = reply instanceof Refusal ? reply : { status: 200, data: reply };

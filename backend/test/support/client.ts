@@ -1,8 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { splitName } from '@csm/contract/endpoints/address';
-import { endpoints } from '@csm/contract/endpoints/all';
-import type { EndpointName } from '@csm/contract/endpoints/types';
+import { matchEndpoint } from '@csm/contract/endpoints/lookup';
 
 export interface Answer {
   status: number;
@@ -12,13 +10,6 @@ export interface Answer {
 }
 
 type Headed = Record<string, string>;
-
-const declared = new RegExp(
-  `^(${(Object.keys(endpoints) as EndpointName[])
-    .map(splitName)
-    .map(({ method, pattern }) => `${method} ${pattern.replace(/:\w+/g, '[^/?]+')}`)
-    .join('|')})(\\?|$)`,
-);
 
 /** A caller of the API. Each has a network address of its own, so that one's limits do not touch another's. */
 export class Client {
@@ -33,7 +24,7 @@ export class Client {
 
   /** Only to an endpoint of the contract, so that a mistyped path never passes for a 404. */
   async send(method: string, path: string, body?: unknown, headers?: Headed): Promise<Answer> {
-    if (!declared.test(`${method} ${path}`)) throw new Error(`${method} ${path} is not an endpoint`);
+    if (!matchEndpoint(`${method} ${path}`)) throw new Error(`${method} ${path} is not an endpoint`);
     return this.sendUndeclared(method, path, body, headers);
   }
 

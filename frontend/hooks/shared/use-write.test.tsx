@@ -4,6 +4,8 @@ import { notificationAsync } from 'expo-haptics';
 import type { PropsWithChildren } from 'react';
 
 import { queryClient } from '@/api/query-cache';
+import { showLanguage } from '@/i18n/i18n';
+import { useShownToast } from '@/store/toast';
 import { signIn } from '@/test/accounts';
 import { server } from '@/test/server';
 
@@ -44,4 +46,12 @@ test.each([
   act(() => result.current.mutate());
   await waitFor(() => expect(result.current.status).toBe(feedback));
   expect(jest.mocked(notificationAsync).mock.calls).toEqual([[feedback]]);
+});
+
+test('a toast speaks the language that was chosen after its screen opened', async () => {
+  const { result } = renderHook(() => useWrite(async () => undefined, { done: 'common.saved' }), { wrapper });
+  await act(() => showLanguage('de'));
+  await act(() => result.current.mutateAsync());
+  await act(() => showLanguage('en'));
+  expect(useShownToast.getState().shown?.message).toBe('Gespeichert');
 });
