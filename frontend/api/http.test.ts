@@ -1,12 +1,17 @@
+import type { OrderInput } from '@csm/contract/schemas/orders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { noNetwork, proxyPage, refusal, server, timedOut } from '@/test/server';
 
-import { api } from './http';
+import { call } from './client';
 import { showLanguage } from '@/i18n/i18n';
 
-const order = (qty = 1) => api.post('/orders', { qty }, { once: true }).catch(() => undefined);
+const order = (qty = 1) =>
+  call('POST /orders', {
+    body: { lines: [{ ticketTypeId: 'standing', qty }] } as OrderInput,
+    once: true,
+  }).catch(() => undefined);
 const keys = () => server.callsTo('POST /orders').map(({ headers }) => headers['Idempotency-Key']);
 
 afterEach(() => showLanguage('en'));
@@ -24,7 +29,7 @@ test.each([
   ["a proxy's own error page", proxyPage(413), { status: 413, message: 'Something went wrong. Try again.' }],
 ])('%s is worded for the user, and the app stays online', async (_, reply, error) => {
   server.on('GET /events', reply);
-  await expect(api.get('/events')).rejects.toMatchObject(error);
+  await expect(call('GET /events')).rejects.toMatchObject(error);
   expect(onlineManager.isOnline()).toBe(true);
 });
 
@@ -33,16 +38,16 @@ test.each([
   ['a proxy without its API', proxyPage(502)],
 ])('%s means offline, until any answer comes', async (_, reply) => {
   server.on('GET /events', reply);
-  await expect(api.get('/events')).rejects.toMatchObject({ kind: 'offline' });
+  await expect(call('GET /events')).rejects.toMatchObject({ kind: 'offline' });
   expect(onlineManager.isOnline()).toBe(false);
-  await api.get('/elsewhere').catch(() => undefined);
+  await call('GET /health').catch(() => undefined);
   expect(onlineManager.isOnline()).toBe(true);
 });
 
 test("a guest's call has the language on screen and no token", async () => {
   await showLanguage('de');
   server.on('GET /events', {});
-  await api.get('/events');
+  await call('GET /events');
   expect(server.calls[0].headers['Accept-Language']).toBe('de');
   expect(server.calls[0].headers).not.toHaveProperty('Authorization');
 });

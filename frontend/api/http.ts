@@ -1,7 +1,6 @@
 import type { ErrorReply } from '@csm/contract/schemas/common';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
-import { withIdempotencyKey } from './idempotency';
 import { createTransport, refusalOf } from './transport';
 
 declare module 'axios' {
@@ -53,30 +52,3 @@ client.interceptors.response.use(async (response: AxiosResponse<Partial<ErrorRep
 
 export const send = async <Reply>(request: AxiosRequestConfig): Promise<Reply> =>
   (await client.request<Reply>(request)).data;
-
-interface Options {
-  /** The query string. Undefined values are left out. */
-  params?: object;
-  headers?: Record<string, string | undefined>;
-  /** Adds an `Idempotency-Key`, so that a retry after a time-out counts once. */
-  once?: boolean;
-}
-
-const writer =
-  (method: string) =>
-  <Reply = void>(url: string, data?: unknown, { once, ...options }: Options = {}): Promise<Reply> => {
-    const request = { ...options, method, url, data };
-    if (!once) return send(request);
-    return withIdempotencyKey(JSON.stringify([method, url, data]), (key) =>
-      send({ ...request, headers: { ...options.headers, 'Idempotency-Key': key } }),
-    );
-  };
-
-/** Calls to our API, by their path under `/api`. Each resolves with the reply's body or throws an `ApiError`. */
-export const api = {
-  get: <Reply>(url: string, options?: Options): Promise<Reply> => send({ ...options, url }),
-  post: writer('POST'),
-  put: writer('PUT'),
-  patch: writer('PATCH'),
-  delete: writer('DELETE'),
-};

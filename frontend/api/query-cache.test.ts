@@ -1,7 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from './api-error';
 import { persistOptions, queryClient, storedCharacters } from './query-cache';
+
+beforeAll(() => {
+  for (const key of ['oldest', 'older', 'newer', 'too large', 'server fault', 'gone'])
+    queryClient.setQueryDefaults([key], { meta: { stored: true } });
+});
 
 async function keysAfterRestart() {
   await persistQueryClientSave({ ...persistOptions, queryClient });
@@ -31,10 +38,22 @@ test('when the records outgrow their room, the newest that fit are kept', async 
 test('a record outlasts a failed reload, but not being withheld', async () => {
   await failAfterReading('server fault', 500);
   await failAfterReading('gone', 404);
-  await queryClient.prefetchQuery({ queryKey: ['secret'], queryFn: () => 'code', meta: { stored: false } });
+  await queryClient.prefetchQuery({ queryKey: ['secret'], queryFn: () => 'code' });
   expect(await keysAfterRestart()).toEqual(['server fault']);
   expect(queryClient.getQueryState(['server fault'])).toMatchObject({
     status: 'success',
     data: 'read earlier',
   });
+});
+
+test('records that version 0.1.0 stored without a mark stay on the device', async () => {
+  queryClient.setQueryData(['unmarked'], 'read earlier');
+  const clientState = dehydrate(queryClient);
+  queryClient.clear();
+  await AsyncStorage.setItem(
+    'records',
+    JSON.stringify({ timestamp: Date.now(), buster: persistOptions.buster ?? '', clientState }),
+  );
+  await persistQueryClientRestore({ ...persistOptions, queryClient });
+  expect(await keysAfterRestart()).toEqual(['unmarked']);
 });

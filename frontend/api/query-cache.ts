@@ -14,7 +14,7 @@ import { isWithheld, type ApiError } from './api-error';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    /** `stored: false` keeps a read out of the device's offline copy. */
+    /** `stored: true` puts a read in the device's offline copy. */
     queryMeta: { stored?: boolean };
   }
 }
@@ -54,18 +54,26 @@ function packCache({ clientState, ...rest }: PersistedClient): string {
   return JSON.stringify({ ...rest, clientState: { mutations: [], queries } });
 }
 
+/** Version 0.1.0 stored its reads without marking them, and they must outlast the next save. */
+function unpackCache(text: string): PersistedClient {
+  const client = JSON.parse(text) as PersistedClient;
+  for (const query of client.clientState.queries) query.meta = { stored: true };
+  return client;
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: storage as AsyncStorage,
     key: 'records',
     serialize: packCache,
+    deserialize: unpackCache,
     throttleTime: 500,
   }),
   maxAge: keptMs,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined && meta?.stored !== false && !isWithheld(state.error),
+      state.data !== undefined && meta?.stored === true && !isWithheld(state.error),
   },
 };
 

@@ -32,7 +32,6 @@ export function useAccountSync(refetchInterval?: number): void {
     queryFn: refreshAccount,
     enabled: accountId !== undefined,
     refetchInterval,
-    meta: { stored: false },
   });
 }
 

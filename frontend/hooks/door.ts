@@ -53,9 +53,7 @@ function leaveIfReplaced(error: unknown): never {
 }
 
 export const useDoorGalas = (scannerCode: string): Paged<EventFacts> =>
-  usePaged(['door', scannerCode], (cursor) => readDoorGalas(scannerCode, cursor).catch(leaveIfReplaced), {
-    meta: { stored: false },
-  });
+  usePaged(['door', scannerCode], (cursor) => readDoorGalas(scannerCode, cursor).catch(leaveIfReplaced));
 
 /** A scan that got no answer may have counted. Scanning that ticket again repeats it, and does not call it used. */
 const unanswered = new Map<string, { scanId: string; at: number }>();

@@ -36,7 +36,6 @@ export const useGym = (id: string): UseQueryResult<Gym> =>
 export const useGymSearch = (q: string): Paged<GymListing> =>
   usePaged([...gymsKey, 'search', q], (cursor) => call('GET /gyms', { query: { q, cursor, limit: 20 } }), {
     keepPrevious: true,
-    meta: { stored: false },
   });
 
 export const useCreateGym = (): Write<GymInput, Gym> =>

@@ -42,7 +42,6 @@ export const useInvitation = (token: string): UseQueryResult<Invitation> =>
   useQuery({
     queryKey: ['invitation', token],
     queryFn: () => call('POST /invitations/preview', { body: { token } }),
-    meta: { stored: false },
   });
 
 export const useAcceptInvitation = (): Write<string, Account> =>

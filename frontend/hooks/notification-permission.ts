@@ -13,7 +13,6 @@ export const usePermission = (): Permission | undefined =>
     queryKey: permissionKey,
     queryFn: readPermission,
     networkMode: 'always',
-    meta: { stored: false },
   }).data;
 
 export async function askPermission(): Promise<void> {

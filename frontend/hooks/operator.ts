@@ -22,10 +22,8 @@ import { promoterKey } from './promoter';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
+/** No read under this key is stored: other people's bank details and bans stay off the device. */
 const operatorKey = ['operator'] as const;
-
-// Other people's bank details and bans stay off the device.
-const meta = { stored: false };
 
 // The operator may hold any of the roles too.
 const invalidates = [operatorKey, fighterKey, gymsKey, promoterKey];
@@ -34,11 +32,7 @@ const useOperatorWrite = <Input, Reply>(send: (input: Input) => Promise<Reply>):
   useWrite(send, { invalidates, done: 'common.saved' });
 
 export const useWaitingPromoters = (): Paged<PromoterForReview> =>
-  usePaged(
-    [...operatorKey, 'promoters'],
-    (cursor) => call('GET /operator/promoters', { query: { cursor } }),
-    { meta },
-  );
+  usePaged([...operatorKey, 'promoters'], (cursor) => call('GET /operator/promoters', { query: { cursor } }));
 
 export const useApprovePromoter = (): Write<string, PromoterForReview> =>
   useOperatorWrite((id) => call('POST /operator/promoters/:id/approve', { params: { id } }));
@@ -48,7 +42,6 @@ export const useAllGyms = (q: string): Paged<Gym> =>
     [...operatorKey, 'gyms', q],
     (cursor) => call('GET /operator/gyms', { query: { q, cursor, limit: 20 } }),
     {
-      meta,
       keepPrevious: true,
     },
   );
@@ -59,7 +52,7 @@ export const useCertifyGym = (id: string): Write<string | null, Gym> =>
   );
 
 export const useRegistryStatus = (): UseQueryResult<RegistryStatus> =>
-  useQuery({ queryKey: [...operatorKey, 'registry'], queryFn: () => call('GET /operator/registry'), meta });
+  useQuery({ queryKey: [...operatorKey, 'registry'], queryFn: () => call('GET /operator/registry') });
 
 export const useImportRegistry = (kind: RegistryKind): Write<PickedFile, RegistryImport> =>
   useWrite(
@@ -79,7 +72,6 @@ export const useRegistryEntry = (licenceNumber: string): UseQueryResult<Registry
     queryKey: [...operatorKey, 'passport', licenceNumber],
     queryFn: () =>
       call('GET /operator/passports/:licenceNumber', { params: { licenceNumber } }).catch(nullIfNotFound),
-    meta,
   });
 
 export const useSavePassport = (): Write<PassportInput, RegistryEntry> =>

@@ -28,6 +28,5 @@ export function usePrivatePicture(path: string | null | undefined): string | und
           })
       : skipToken,
     staleTime: 'static',
-    meta: { stored: false },
   }).data;
 }

@@ -39,7 +39,6 @@ export function useScannerCode(): ScannerCodeQuery {
   const query = useQuery({
     queryKey: scannerCodeKey,
     queryFn: async () => (await call('GET /promoter')).scannerCode,
-    meta: { stored: false },
   });
   const { data, dataUpdatedAt } = query;
   useEffect(() => {

@@ -26,6 +26,5 @@ export function useComingReminders(enabled: boolean): ComingReminder[] | undefin
     queryFn: readComingReminders,
     enabled,
     refetchInterval: POLL_MS,
-    meta: { stored: false },
   }).data;
 }

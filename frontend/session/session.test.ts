@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { getItemAsync } from 'expo-secure-store';
 
 import { sendPendingLogout, logoutSettled } from './tokens';
-import { api } from '@/api/http';
+import { call } from '@/api/client';
 import { queryClient } from '@/api/query-cache';
 import { anAccount, signIn } from '@/test/accounts';
 import { noNetwork, refusal, server, type Call } from '@/test/server';
@@ -41,12 +41,12 @@ function held<Value>() {
 beforeEach(async () => {
   await restoreSession();
   await signIn(anAccount(['fighter', 'promoter']));
-  server.on('GET /private', onlyWithNextToken);
+  server.on('GET /fighter', onlyWithNextToken);
 });
 
 test('eight requests get 401 together: one refresh, and all eight succeed', async () => {
   server.on('POST /auth/refresh', nextTokens);
-  const replies = await Promise.all(Array.from({ length: 8 }, () => api.get('/private')));
+  const replies = await Promise.all(Array.from({ length: 8 }, () => call('GET /fighter')));
   expect(replies).toEqual(Array(8).fill({ ok: true }));
   expect(server.callsTo('POST /auth/refresh').map(({ body }) => body)).toEqual([
     { refreshToken: 'refresh-1' },
@@ -56,16 +56,16 @@ test('eight requests get 401 together: one refresh, and all eight succeed', asyn
 
 test('the Wi-Fi drops during a refresh: offline, not signed out', async () => {
   server.on('POST /auth/refresh', noNetwork);
-  await expect(api.get('/private')).rejects.toMatchObject({ kind: 'offline', message: "You're offline" });
+  await expect(call('GET /fighter')).rejects.toMatchObject({ kind: 'offline', message: "You're offline" });
   expect(onlineManager.isOnline()).toBe(false);
   expect(signedInAs()).toBe(anAccount().id);
 });
 
 test('the refresh reply is lost: the old token is sent again, and the user is still signed in', async () => {
   server.on('POST /auth/refresh', noNetwork);
-  await expect(api.get('/private')).rejects.toMatchObject({ kind: 'offline' });
+  await expect(call('GET /fighter')).rejects.toMatchObject({ kind: 'offline' });
   server.on('POST /auth/refresh', nextTokens);
-  await expect(api.get('/private')).resolves.toEqual({ ok: true });
+  await expect(call('GET /fighter')).resolves.toEqual({ ok: true });
   expect(server.callsTo('POST /auth/refresh').map(({ body }) => body.refreshToken)).toEqual([
     'refresh-1',
     'refresh-1',
@@ -74,7 +74,7 @@ test('the refresh reply is lost: the old token is sent again, and the user is st
 
 test.each([429, 500])('a refresh that gets %i does not sign out', async (status) => {
   server.on('POST /auth/refresh', refusal(status, 'busy'));
-  await expect(api.get('/private')).rejects.toMatchObject({ status });
+  await expect(call('GET /fighter')).rejects.toMatchObject({ status });
   expect(signedInAs()).toBe(anAccount().id);
 });
 
@@ -85,7 +85,7 @@ test('a refused refresh ends the sign-in and drops its records, but no tickets o
   await AsyncStorage.setItem('records', '{}');
   queryClient.setQueryData(['events', 'harbour'], { name: 'Harbour Fight Night' });
   server.on('POST /auth/refresh', notSignedIn);
-  await expect(api.get('/private')).rejects.toMatchObject({ status: 401 });
+  await expect(call('GET /fighter')).rejects.toMatchObject({ status: 401 });
   stop();
   expect(signedInAs()).toBeUndefined();
   expect(await getItemAsync('tokens')).toBeNull();
@@ -95,15 +95,17 @@ test('a refused refresh ends the sign-in and drops its records, but no tickets o
 });
 
 test('a 401 after the refresh is shown, and not refreshed again', async () => {
-  server.on('GET /private', notSignedIn);
+  server.on('GET /fighter', notSignedIn);
   server.on('POST /auth/refresh', nextTokens);
-  await expect(api.get('/private')).rejects.toMatchObject({ status: 401 });
+  await expect(call('GET /fighter')).rejects.toMatchObject({ status: 401 });
   expect(server.callsTo('POST /auth/refresh')).toHaveLength(1);
 });
 
 test('a wrong scanner code is a 401 that causes no refresh', async () => {
   server.on('POST /door/galas', refusal(401, 'wrong_scanner_code'));
-  await expect(api.post('/door/galas', {})).rejects.toMatchObject({ code: 'wrong_scanner_code' });
+  await expect(call('POST /door/galas', { body: { scannerCode: 'WRONG' } })).rejects.toMatchObject({
+    code: 'wrong_scanner_code',
+  });
   expect(server.calls).toHaveLength(1);
 });
 
@@ -139,7 +141,7 @@ test("someone else signs in after an expired sign-in: the first one's tickets go
   const wipe = jest.fn();
   const stop = onAccountLeft(wipe);
   server.on('POST /auth/refresh', notSignedIn);
-  await api.get('/private').catch(() => undefined);
+  await call('GET /fighter').catch(() => undefined);
   await signIn(someoneElse);
   stop();
   expect(wipe.mock.calls).toEqual([[anAccount().id]]);
@@ -149,7 +151,7 @@ test('a refresh that is answered after sign-out does not sign back in', async ()
   const refresh = held<object>();
   server.on('POST /auth/refresh', refresh.handler);
   server.on('POST /auth/logout', {});
-  const read = api.get('/private');
+  const read = call('GET /fighter');
   await refresh.arrived;
   await signOut();
   await logoutSettled();
@@ -162,8 +164,8 @@ test('a refresh that is answered after sign-out does not sign back in', async ()
 
 test('a write is never repeated as the account that signed in meanwhile', async () => {
   const write = held<object>();
-  server.on('POST /private', write.handler);
-  const sent = api.post('/private', {});
+  server.on('POST /promoter/scanner-code', write.handler);
+  const sent = call('POST /promoter/scanner-code');
   await write.arrived;
   await signIn(someoneElse);
   write.release(notSignedIn);
@@ -173,13 +175,13 @@ test('a write is never repeated as the account that signed in meanwhile', async 
 
 test("a write that waited for a refresh is not sent with the next account's token", async () => {
   const refresh = held<object>();
-  server.on('POST /private', onlyWithNextToken);
+  server.on('POST /promoter/scanner-code', onlyWithNextToken);
   server.on('POST /auth/refresh', refresh.handler);
-  const sent = api.post('/private', {});
+  const sent = call('POST /promoter/scanner-code');
   await refresh.arrived;
   await signIn(someoneElse);
   refresh.release(nextTokens);
   await expect(sent).rejects.toMatchObject({ status: 401 });
-  expect(server.callsTo('POST /private').at(-1)?.headers.Authorization).toBeUndefined();
+  expect(server.callsTo('POST /promoter/scanner-code').at(-1)?.headers.Authorization).toBeUndefined();
   expect(server.callsTo('POST /auth/refresh')).toHaveLength(1);
 });
