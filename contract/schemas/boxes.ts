@@ -35,6 +35,7 @@ const latestOrder = z.object({
   number: z.string(),
   buyerName: z.string(),
   status: z.enum(orderStatuses),
+  needsConfirmation: z.boolean(),
   seats: z.int(),
   totalCents: z.int(),
   createdAt: instant,

@@ -23,7 +23,7 @@ import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 /** Devices have stored their copies under this word. */
-const ordersKey = ['sales'];
+export const ordersKey = ['sales'];
 refetchOn(['payment'], ordersKey);
 const orderKey = (orderId: string) => [...ordersKey, 'order', orderId];
 
@@ -31,7 +31,7 @@ const orderKey = (orderId: string) => [...ordersKey, 'order', orderId];
 export const ordersAndGalasKeys = [ordersKey, galasKey];
 
 export const useOrders = (
-  filter: Pick<OrdersQuery, 'q' | 'eventId' | 'status' | 'mail'>,
+  filter: Pick<OrdersQuery, 'q' | 'eventId' | 'status' | 'mail' | 'origin'>,
 ): Paged<OrderSummary> =>
   usePaged(
     [...ordersKey, 'list', filter],
@@ -142,14 +142,17 @@ export const useAdmit = (orderId: string): Write<string[]> =>
     { invalidates: ordersAndGalasKeys },
   );
 
-const useBulkWrite = <Input>(send: (input: Input) => Promise<BulkOutcome>): Write<Input, BulkOutcome> =>
+export const useBulkWrite = <Input>(
+  send: (input: Input) => Promise<BulkOutcome>,
+  skippedText: AppText = 'orders.bulk.skipped',
+): Write<Input, BulkOutcome> =>
   useWrite(send, {
     invalidates: ordersAndGalasKeys,
     onSuccess: ({ changed, skipped }) => {
       const message = i18n.t('orders.bulk.changed', { count: changed });
       toast(
         skipped
-          ? { tone: 'warning', title: message, message: i18n.t('orders.bulk.skipped', { count: skipped }) }
+          ? { tone: 'warning', title: message, message: i18n.t(skippedText, { count: skipped }) }
           : message,
       );
     },
@@ -160,6 +163,3 @@ export const useMarkAllPaid = (): Write<string[], BulkOutcome> =>
 
 export const useCancelAll = (): Write<string[], BulkOutcome> =>
   useBulkWrite((orderIds) => call('POST /orders/cancellations', { body: { orderIds } }));
-
-export const useCancelUnpaid = (): Write<string, BulkOutcome> =>
-  useBulkWrite((id) => call('POST /galas/:id/cancel-unpaid', { params: { id } }));

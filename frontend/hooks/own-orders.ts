@@ -61,6 +61,21 @@ export const usePlaceOrder = (): Write<OrderInput, Order> =>
     { invalidates: [eventsKey] },
   );
 
+/** Takes the token from the mailed link. The order is kept, since the mail may be read on another device. */
+export const useConfirmOrder = (id: string): Write<string, Order> =>
+  useWrite(
+    async (token) => {
+      const keep = keeper();
+      const { secret, ...order } = await call('POST /orders/:id/confirm', {
+        params: { id },
+        body: { token },
+      });
+      await keep(order, { secret });
+      return order;
+    },
+    { invalidates: [eventsKey, ownOrdersKey] },
+  );
+
 type OwnOrder = Pick<
   UseQueryResult<Order>,
   'data' | 'dataUpdatedAt' | 'error' | 'isEnabled' | 'isFetching' | 'refetch'

@@ -1,4 +1,5 @@
 // The one part of the web app that is fetched later. A second part would push what the two share into the first load.
+export { ConfirmOrder } from '@/screens/guest/ConfirmOrder';
 export { Door } from '@/screens/guest/Door';
 export { Demo } from '@/screens/guest/Demo';
 
@@ -42,6 +43,7 @@ export { Reports } from '@/screens/promoter/Reports';
 export { Downloads } from '@/screens/promoter/Downloads';
 export { Matchmakers } from '@/screens/promoter/Matchmakers';
 export { Orders } from '@/screens/promoter/Orders';
+export { Holds } from '@/screens/promoter/Holds';
 export { OrderDetail } from '@/screens/promoter/OrderDetail';
 export { ScannerCode } from '@/screens/promoter/ScannerCode';
 export { Statements } from '@/screens/promoter/Statements';

@@ -47,6 +47,12 @@ const readFigures = (ctx: Context, eventId: string, hourStart: Date) =>
       jsonArrayFrom(
         selectFrom('orders')
           .select(['id', 'number', 'buyerName', 'orders.status', 'seats', 'totalCents', 'createdAt'])
+          .select((eb) =>
+            eb
+              .and([eb('orders.status', '=', 'pending'), eb.ref('needsConfirmation')])
+              .$castTo<boolean>()
+              .as('needsConfirmation'),
+          )
           .where('eventId', '=', eventId)
           .orderBy('createdAt', 'desc')
           .orderBy('id', 'desc')

@@ -52,7 +52,7 @@ export function LatestOrders({
                     {t('boxes.tickets', { count: order.seats, number: order.seats })} ·{' '}
                     {clock(order.createdAt)}
                   </Text>
-                  <OrderBadge status={order.status} />
+                  <OrderBadge order={order} />
                 </Row>
               </Panel>
             </Touchable>

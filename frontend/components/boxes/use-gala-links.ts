@@ -16,6 +16,11 @@ export function useGalaLinks(eventId: string): PageAction[] {
       onPress: () => navigation.navigate('Orders', params),
     },
     {
+      label: t('orders.holds.title'),
+      icon: 'event-seat',
+      onPress: () => navigation.navigate('Holds', params),
+    },
+    {
       label: t('boxes.links.reports'),
       icon: 'insights',
       onPress: () => navigation.navigate('Reports', params),

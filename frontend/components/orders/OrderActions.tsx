@@ -1,4 +1,4 @@
-import { revenueOf } from '@csm/contract/rules/order-money';
+import { paysLate, revenueOf } from '@csm/contract/rules/order-money';
 import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
   }
 
   const actions: (ButtonProps | false)[] = [
-    (pending || order.status === 'failed') && {
+    (pending || paysLate(order)) && {
       label: t('orders.pay.action'),
       icon: 'payments',
       variant: 'filled',

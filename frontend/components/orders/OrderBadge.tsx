@@ -1,4 +1,5 @@
 import type { OrderStatus } from '@csm/contract/schemas/codes';
+import type { OrderFacts } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,13 @@ export const orderLooks: Record<OrderStatus, BadgeLook> = {
   partially_refunded: { tone: 'info', icon: 'undo' },
 };
 
-export function OrderBadge({ status }: { status: OrderStatus }): ReactNode {
+type Standing = Pick<OrderFacts, 'status' | 'needsConfirmation'>;
+
+export const lookOf = ({ status, needsConfirmation }: Standing): BadgeLook =>
+  needsConfirmation ? { tone: 'info', icon: 'mark-email-unread' } : orderLooks[status];
+
+export function OrderBadge({ order }: { order: Standing }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`codes.orderStatus.${status}`)} {...orderLooks[status]} />;
+  const label = t(order.needsConfirmation ? 'checkout.confirm.badge' : `codes.orderStatus.${order.status}`);
+  return <Badge label={label} {...lookOf(order)} />;
 }

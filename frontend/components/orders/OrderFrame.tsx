@@ -2,7 +2,7 @@ import type { OrderFacts } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 
 import { Card, type CardProps, Stack, Text } from '@/components/common';
-import { OrderBadge, orderLooks } from '@/components/orders/OrderBadge';
+import { lookOf, OrderBadge } from '@/components/orders/OrderBadge';
 import { useFormat } from '@/i18n/use-format';
 
 import { buyerOf } from './order-labels';
@@ -15,10 +15,10 @@ export function OrderFrame({ order, children, ...card }: CardProps & { order: Or
       role="group"
       aria-label={order.number}
       icon="receipt-long"
-      tone={orderLooks[order.status].tone}
+      tone={lookOf(order).tone}
       title={order.number}
       subtitle={clock(order.createdAt)}
-      trailing={<OrderBadge status={order.status} />}
+      trailing={<OrderBadge order={order} />}
       {...card}
     >
       <Stack gap="none" style={{ flexGrow: 1 }}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Heading, IconTile, Stack, Text } from '@/components/common';
-import { orderLooks } from '@/components/orders/OrderBadge';
+import { lookOf } from '@/components/orders/OrderBadge';
 import { SuccessTick } from '@/components/shared';
 import { haptics } from '@/platform/haptics';
 import { useWallet } from '@/store/wallet';
@@ -14,7 +14,7 @@ import { useWallet } from '@/store/wallet';
 export function OrderOutcome({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, payment, event } = order;
+  const { status, needsConfirmation, payment, event } = order;
   const code = useWallet((wallet) => wallet[order.id]?.code);
   const [wasPending] = useState(status === 'pending');
   const justPaid = wasPending && status === 'paid';
@@ -27,6 +27,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
     if (order.mailRefused && (justPaid || status === 'pending'))
       return t('checkout.mailRefused', { email: order.buyerEmail });
     if (justPaid) return t('checkout.outcome.paid', { email: order.buyerEmail });
+    if (needsConfirmation) return t('checkout.confirm.message', { email: order.buyerEmail });
     if (status === 'failed') return t(`checkout.outcome.${order.failureReason ?? 'expired'}`);
     if (status === 'refunded') return t('checkout.outcome.refunded');
     if (status === 'cancelled')
@@ -38,19 +39,26 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
 
   const message = explanation();
   if (!message) return null;
+  const title = t(needsConfirmation ? 'checkout.confirm.title' : `codes.orderStatus.${status}`);
   return (
     <Stack align="center">
-      {justPaid ? <SuccessTick /> : <IconTile large {...orderLooks[status]} />}
+      {justPaid ? <SuccessTick /> : <IconTile large {...lookOf(order)} />}
       <View aria-live="polite">
         <Heading variant="banner" align="center">
-          {justPaid ? t('checkout.outcome.paidTitle') : t(`codes.orderStatus.${status}`)}
+          {justPaid ? t('checkout.outcome.paidTitle') : title}
         </Heading>
       </View>
       <Text tone="muted" align="center" style={{ maxWidth: 480 }}>
         {message}
       </Text>
-      {status === 'failed' && !event.past && (
+      {needsConfirmation && (
+        <Text variant="small" tone="muted" align="center" style={{ maxWidth: 480 }}>
+          {t('checkout.confirm.noMail')}
+        </Text>
+      )}
+      {(status === 'failed' || needsConfirmation) && !event.past && (
         <Button
+          variant={needsConfirmation ? 'quiet' : 'filled'}
           label={t('checkout.outcome.again')}
           onPress={() => navigation.navigate('Checkout', { eventId: event.id, code })}
         />

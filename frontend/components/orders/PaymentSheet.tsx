@@ -1,4 +1,4 @@
-import { missingOn } from '@csm/contract/rules/order-money';
+import { missingOn, paysLate } from '@csm/contract/rules/order-money';
 import { paymentInput, type OrderFacts } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -30,7 +30,7 @@ export function PaymentSheet({ order, onClose }: { order: OrderFacts; onClose: (
       onClose={onClose}
     >
       <Text tone="muted">{orderTitle(order)}</Text>
-      {order.status === 'failed' && <Notice message={t('orders.pay.late')} />}
+      {paysLate(order) && <Notice message={t('orders.pay.late')} />}
       <NumberField
         control={form.control}
         name="amountCents"

@@ -17,7 +17,7 @@ export function Receipt({ order }: { order: Order }): ReactNode {
     <Card
       title={t('checkout.order', { number: order.number })}
       subtitle={format.deviceTime(order.createdAt)}
-      trailing={<OrderBadge status={order.status} />}
+      trailing={<OrderBadge order={order} />}
     >
       <EventStrip event={order.event} />
       <Panel>

@@ -1,5 +1,6 @@
 import { formatMoney } from '@csm/contract/rules/money';
 import { missingOn } from '@csm/contract/rules/order-money';
+import type { GalaHolds, Origin } from '@csm/contract/schemas/holds';
 import type { OrderFacts } from '@csm/contract/schemas/orders';
 
 import { currentLanguage, i18n } from '@/i18n/i18n';
@@ -20,3 +21,13 @@ export function paymentWarning(order: OrderFacts, cents: number): string | undef
   const amount = formatMoney(Math.abs(surplus), order.currency, currentLanguage());
   return i18n.t(surplus > 0 ? 'orders.pay.surplus' : 'orders.pay.short', { amount });
 }
+
+/** Enough of its code to tell the groups on one screen apart. */
+export const originName = (origin: string): string =>
+  i18n.t('orders.holds.origin', { code: origin.slice(0, 4) });
+
+export const holdFigures = (counts: GalaHolds | Origin): { caption: string; value: number }[] => [
+  { caption: i18n.t('orders.holds.held'), value: counts.heldSeats },
+  { caption: i18n.t('orders.holds.free'), value: counts.freeSeats },
+  { caption: i18n.t('orders.holds.unconfirmed'), value: counts.unconfirmedOrders },
+];

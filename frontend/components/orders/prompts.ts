@@ -19,11 +19,15 @@ export async function confirmResend(order: Order): Promise<boolean> {
   );
 }
 
-export const confirmCancelling = (title: string): Promise<boolean> =>
+export const confirmCancelling = (
+  title: string,
+  wording?: { message?: string; confirmLabel?: string },
+): Promise<boolean> =>
   confirm({
     danger: true,
     title,
     message: i18n.t('orders.cancel.unpaid'),
     confirmLabel: i18n.t('orders.bulk.cancel'),
     cancelLabel: i18n.t('orders.cancel.keep'),
+    ...wording,
   });

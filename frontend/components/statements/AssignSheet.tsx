@@ -24,7 +24,7 @@ function Choice({ order, onChoose }: ChoiceProps & { order: OrderSummary }): Rea
       subtitle={`${money(order.totalCents, order.currency)} · ${order.eventName}`}
       onPress={() => void onChoose(order)}
     >
-      <OrderBadge status={order.status} />
+      <OrderBadge order={order} />
     </ListRow>
   );
 }

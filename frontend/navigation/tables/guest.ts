@@ -13,6 +13,7 @@ export type GuestParams = {
   EventDetail: { eventId: string; code?: string };
   Checkout: { eventId: string; code?: string };
   Order: { orderId: string; secret?: string };
+  ConfirmOrder: { orderId: string; secret?: string };
   Door: { secret?: string } | undefined;
   Demo: undefined;
 };
@@ -27,6 +28,12 @@ export const guestTable: Table<GuestParams> = {
   EventDetail: { path: 'events/:eventId', component: EventDetail, access: 'public', parent: 'Events' },
   Checkout: { path: 'events/:eventId/checkout', component: Checkout, access: 'public', parent: 'Events' },
   Order: { path: 'orders/:orderId', component: Order, access: 'public', parent: 'MyTickets' },
+  ConfirmOrder: {
+    path: 'orders/:orderId/confirm',
+    component: lazyScreen('ConfirmOrder'),
+    access: 'public',
+    parent: 'MyTickets',
+  },
   Door: { path: 'door', component: lazyScreen('Door'), access: 'public' },
   Demo: { path: 'demo', component: lazyScreen('Demo'), access: 'public' },
 };

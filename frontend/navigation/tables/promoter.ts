@@ -9,7 +9,8 @@ export type PromoterParams = {
   Reports: { eventId: string };
   Downloads: { eventId: string };
   Matchmakers: { eventId: string };
-  Orders: { eventId?: string } | undefined;
+  Holds: { eventId: string };
+  Orders: { eventId?: string; origin?: string } | undefined;
   OrderDetail: { orderId: string };
   ScannerCode: undefined;
   Statements: undefined;
@@ -39,6 +40,12 @@ export const promoterTable: Table<PromoterParams> = {
   BoxOffice: {
     path: 'promoter/galas/:eventId/box-office',
     component: lazyScreen('BoxOffice'),
+    access: ['promoter'],
+    parent: 'Galas',
+  },
+  Holds: {
+    path: 'promoter/galas/:eventId/holds',
+    component: lazyScreen('Holds'),
     access: ['promoter'],
     parent: 'Galas',
   },

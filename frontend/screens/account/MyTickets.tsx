@@ -22,7 +22,7 @@ function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): R
       <Divider />
       <Row wrap justify="between">
         <Row wrap gap="sm" style={{ flexShrink: 1 }}>
-          <OrderBadge status={order.status} />
+          <OrderBadge order={order} />
           {withoutAccount && <Badge tone="neutral" icon="no-accounts" label={t('checkout.mine.noAccount')} />}
         </Row>
         <Row gap="xs">

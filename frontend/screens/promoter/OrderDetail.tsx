@@ -12,7 +12,7 @@ import { OrderActions } from '@/components/orders/OrderActions';
 import { OrderHistory } from '@/components/orders/OrderHistory';
 import { OrderSum } from '@/components/orders/OrderSum';
 import { OrderTickets } from '@/components/orders/OrderTickets';
-import { Fact, Loaded, Page } from '@/components/shared';
+import { Fact, Loaded, Notice, Page } from '@/components/shared';
 import { usePromoterOrder } from '@/hooks/orders';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/routing/types';
@@ -31,6 +31,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
         {amount(t('orders.due'), order.dueCents)}
         {amount(t('orders.refunded'), order.refundedCents)}
       </OrderSum>
+      {order.needsConfirmation && <Notice message={t('orders.holds.notConfirmed')} />}
       {payment && <Fact label={t('checkout.pay.reference')} value={inFours(payment.reference)} />}
       {payment && order.status === 'pending' && (
         <Fact label={t('orders.dueAt')} value={venueTime(payment.dueAtLocal)} />

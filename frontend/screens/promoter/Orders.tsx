@@ -7,17 +7,18 @@ import { Button, ChipRow, Grid, Row } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { GalaFilter } from '@/components/orders/GalaFilter';
 import { MailRefusedFilter } from '@/components/orders/MailRefused';
+import { originName } from '@/components/orders/order-labels';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { PaymentSheet } from '@/components/orders/PaymentSheet';
-import { confirmCancelling } from '@/components/orders/prompts';
+import { ReleaseUnpaid } from '@/components/orders/ReleaseUnpaid';
 import { SelectionBar } from '@/components/orders/SelectionBar';
-import { Page, PagedList } from '@/components/shared';
+import { Notice, Page, PagedList } from '@/components/shared';
 import { useLayout } from '@/components/theme';
-import { useCancelUnpaid, useOrders } from '@/hooks/orders';
+import { useOrders } from '@/hooks/orders';
 import type { ScreenProps } from '@/routing/types';
 
 export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode {
-  const eventId = route.params?.eventId;
+  const { eventId, origin } = route.params ?? {};
   const { t } = useTranslation();
   const { columns } = useLayout();
   const [q, setQ] = useState('');
@@ -25,8 +26,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
   const [onlyRefused, setOnlyRefused] = useState(false);
   const [ticked, setTicked] = useState<string[]>([]);
   const [paying, setPaying] = useState<OrderSummary>();
-  const orders = useOrders({ q, eventId, status, mail: onlyRefused ? 'refused' : undefined });
-  const cancelUnpaid = useCancelUnpaid();
+  const orders = useOrders({ q, eventId, status, origin, mail: onlyRefused ? 'refused' : undefined });
 
   const unpaid = orders.items.filter((order) => order.status === 'pending').map(({ id }) => id);
   // An order that a filter hides must not be paid or cancelled unseen.
@@ -61,9 +61,20 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
               <SearchBox label={t('orders.search')} onSearch={setQ} />
               <GalaFilter
                 eventId={eventId}
-                onChange={(chosen) => navigation.setParams({ eventId: chosen })}
+                onChange={(chosen) => navigation.setParams({ eventId: chosen, origin: undefined })}
               />
             </Grid>
+            {origin && (
+              <Notice
+                icon="wifi"
+                title={originName(origin)}
+                message={t('orders.holds.filtered')}
+                action={{
+                  label: t('orders.holds.showAll'),
+                  onPress: () => navigation.setParams({ origin: undefined }),
+                }}
+              />
+            )}
             <ChipRow
               label={t('orders.status')}
               options={[undefined, ...orderStatuses].map((value) => ({
@@ -83,19 +94,16 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
                   label={t('orders.bulk.selectAll')}
                   onPress={() => setTicked(unpaid)}
                 />
-                {eventId && !q && !onlyRefused && (
+                {eventId && (
                   <Button
                     small
-                    writes
-                    variant="danger"
-                    label={t('orders.bulk.cancelUnpaid')}
-                    busy={cancelUnpaid.isPending}
-                    onPress={async () =>
-                      (await confirmCancelling(t('orders.bulk.cancelUnpaidTitle'))) &&
-                      cancelUnpaid.mutate(eventId)
-                    }
+                    variant="quiet"
+                    icon="event-seat"
+                    label={t('orders.holds.title')}
+                    onPress={() => navigation.navigate('Holds', { eventId })}
                   />
                 )}
+                {eventId && !q && !origin && !onlyRefused && <ReleaseUnpaid eventId={eventId} />}
               </Row>
             )}
           </>
@@ -103,7 +111,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
         empty={
           onlyRefused && !q && !status
             ? { icon: 'mark-email-read', title: t('orders.noMatch'), message: t('orders.mailRefused.none') }
-            : q || status
+            : q || status || origin
               ? { icon: 'search-off', title: t('orders.noMatch'), message: t('orders.noMatchHint') }
               : { icon: 'receipt-long', title: t('orders.none'), message: t('boxes.noOrders') }
         }
