@@ -17,12 +17,14 @@ import { useAndroidBack } from './use-android-back';
 import { BackContext } from '@/routing/use-back';
 import { asksForReturn } from '@/routing/use-sign-in-return';
 
-/** Returns to the screen that asked for sign-in, or else goes Home. */
+/** Returns to the screen that asked for sign-in if the account may see it, or else goes Home. */
 function leaveSignIn(): void {
   const routes = navigationRef.getRootState()?.routes ?? [];
   const index = routes.findLastIndex((route) => screens[shownScreen(route)].access !== 'guest');
   const asker = routes[index];
-  if (asker && (needsAccount(screens[shownScreen(asker)].access) || asksForReturn(asker.key))) {
+  const access = asker ? screens[shownScreen(asker)].access : 'public';
+  const asked = asker && (needsAccount(access) || asksForReturn(asker.key));
+  if (asked && admits(access, useSession.getState().account)) {
     navigationRef.dispatch(StackActions.pop(routes.length - 1 - index));
   } else {
     goHome();
