@@ -46,7 +46,10 @@ async function sellTicket(url: string): Promise<void> {
 }
 
 const npm = (cwd: string, ...args: string[]): unknown =>
-  execFileSync('npm', [...args, '--loglevel=error'], { cwd, stdio: 'inherit' });
+  execFileSync('npm', [...args, '--loglevel=error', '--prefer-offline', '--no-audit', '--no-fund'], {
+    cwd,
+    stdio: 'inherit',
+  });
 
 const scratch = await mkdtemp(join(tmpdir(), 'csm-install-'));
 try {

@@ -2,9 +2,10 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
+import { half } from './cores.mjs';
 import { relatedTests } from './related-tests.mjs';
 import { root } from './run.mjs';
-import { cores, runStages } from './stages.mjs';
+import { runStages } from './stages.mjs';
 
 await import('./install.mjs');
 process.chdir(root);
@@ -32,7 +33,6 @@ function nearestTests(pattern, limit) {
   return chosen;
 }
 
-const half = Math.ceil(cores / 2);
 const onFiles = (files, stage) => files.length > 0 && { ...stage, command: [...stage.command, ...files] };
 const typesOf = (name, project, pattern) =>
   touched.some((file) => pattern.test(file)) && { name, command: ['tsc', '-p', project] };

@@ -1,24 +1,25 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
+import { cores } from './cores.mjs';
 import { root } from './run.mjs';
-
-export const cores = availableParallelism();
 
 const HEARTBEAT_MS = 60_000;
 
+// Compilers and test runners make much short-lived garbage, and with more room they collect it less often.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 const secondsSince = (start) => `${Math.round((Date.now() - start) / 1000)} s`;
 
-function launch({ command, cwd = '.', env }) {
+function launch({ command, cwd = '.' }) {
   const PATH = [join(root, 'node_modules/.bin'), process.env.PATH].join(delimiter);
   const [program, ...args] = [command].flat();
   const child = spawn(program, args, {
     cwd: join(root, cwd),
     shell: typeof command === 'string',
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { ...process.env, PATH, ...env },
+    env: { ...process.env, PATH, NODE_OPTIONS },
     // In a process group of its own, so that all that it starts can be interrupted with it.
     detached: true,
   });
@@ -30,9 +31,10 @@ function launch({ command, cwd = '.', env }) {
 /**
  * Runs stages side by side, prints each one's output in one piece when it ends, and says whether all passed.
  *
- * A stage is `{ name, command, cwd, env, needs, weight }`. Its command is a shell line or a list of words. It starts
+ * A stage is `{ name, command, cwd, needs, weight }`. Its command is a shell line or a list of words. It starts
  * once the stages that it `needs` have passed and its `weight`, the cores that it keeps busy, fits in `capacity`.
- * Earlier stages go first. Every stage waits now and then, so the default capacity is one more than there are cores.
+ * None passes an earlier one that waits for room.
+ * Every stage waits now and then, so the default capacity is one more than there are cores.
  */
 export async function runStages(stages, { capacity = cores + 1, print = console.log } = {}) {
   const begin = Date.now();
@@ -62,7 +64,8 @@ export async function runStages(stages, { capacity = cores + 1, print = console.
       if (results.has(name) || running.has(name) || !needs.every((need) => results.get(need)?.passed))
         continue;
       const load = [...running.values()].reduce((sum, other) => sum + other.weight, 0);
-      if (load === 0 || load + weight <= capacity) start(stage);
+      if (load > 0 && load + weight > capacity) return;
+      start(stage);
     }
   }
 
@@ -94,7 +97,7 @@ export async function runStages(stages, { capacity = cores + 1, print = console.
   for (const { name } of stages) {
     const result = results.get(name);
     const verdict = result ? `${result.passed ? 'passed' : 'FAILED'} ${result.time.padStart(7)}` : 'NOT RUN';
-    print(`${name.padEnd(16)}${verdict}`);
+    print(`${name.padEnd(22)}${verdict}`);
   }
   return stages.every(({ name }) => results.get(name)?.passed);
 }

@@ -1,20 +1,23 @@
 // Usage: test.mjs [--all]. Runs what `npm test` checks, and with --all also what `.ci/run` adds.
-import { cores, runStages } from './stages.mjs';
+import { browsers, half } from './cores.mjs';
+import { runStages } from './stages.mjs';
 
 await import('./install.mjs');
 
-const half = Math.ceil(cores / 2);
-const browsers = Math.max(2, cores - 1);
 const built = ['build'];
 
-/** The longest come first, so that the short ones fill the gaps and the end. */
+/** The browser tests take longest, so they take over the build's cores. The rest passes through the other cores. */
 const stages = [
-  { name: 'build', command: 'npm run build', weight: half },
-  { name: 'browser', command: `npm run test:e2e -- --workers ${browsers}`, needs: built, weight: browsers },
+  { name: 'build', command: 'npm run build', weight: browsers },
+  { name: 'browser', command: 'npm run test:e2e', needs: built, weight: browsers },
+  // One process for each platform, since two workers on one would both transform React Native.
+  ...['ios', 'android'].map((platform) => ({
+    name: `components, ${platform}`,
+    command: `npm test --workspace frontend -- --runInBand --selectProjects ${platform}`,
+  })),
+  { name: 'api', command: `npm run test:api -- --maxWorkers ${half}`, needs: built, weight: half },
   { name: 'install', command: 'npm run check:install', needs: built, onlyInAll: true },
   { name: 'lint', command: 'npm run lint' },
-  { name: 'components', command: `npm test --workspace frontend -- --maxWorkers ${half}`, weight: half },
-  { name: 'api', command: `npm run test:api -- --maxWorkers ${half}`, needs: built, weight: half },
   {
     name: 'postgres',
     command: `npm run test:postgres -- --maxWorkers ${half}`,

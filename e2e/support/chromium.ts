@@ -19,3 +19,19 @@ export function findChromium() {
   }
   return chromium.executablePath();
 }
+
+/** Chromium reads only the last --disable-features, so ours repeats what Playwright turns off. */
+const offInPlaywright = `AvoidUnnecessaryBeforeUnloadCheckSync DestroyProfileOnBrowserClose HttpsUpgrades
+  HttpsFirstBalancedModeAutoEnable LensOverlay MediaRouter PaintHolding SuppressFullscreenFromUnfocusedView
+  ThirdPartyStoragePartitioning AvoidCorsURLLoaderRestartOnRedirect OptimizationHints NetworkTimeServiceQuerying
+  AimEnabled PreconnectToSearch`;
+
+/** Each new window would load the address bar's pop-ups and a spare renderer, which costs a second a test. */
+const unseen = `WebUIOmniboxPopup WebUIOmniboxAimPopup WebUIOmniboxFullPopup PreloadTopChromeWebUI InitialWebUI
+  SpareRendererForSitePerProcess`;
+
+export const chromiumArgs = [
+  // A graphics card that is emulated costs more than drawing without one.
+  '--disable-gpu',
+  `--disable-features=${`${offInPlaywright} ${unseen}`.split(/\s+/).join()}`,
+];

@@ -35,7 +35,7 @@ export async function newStorage({
 }: StorageOptions = {}) {
   const dataDir = await mkdtemp(join(within, 'csm-'));
   const database = `csm_${randomUUID().replaceAll('-', '')}`;
-  const env: Record<string, string> = { DATA_DIR: dataDir };
+  const env: { DATA_DIR: string } & Record<string, string> = { DATA_DIR: dataDir };
   if (template) await cp(template.folder, dataDir, { recursive: true });
   if (!embedded) {
     await administer(`create database ${database} template ${template?.database ?? 'default'}`);
