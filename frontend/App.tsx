@@ -4,7 +4,7 @@ import { Suspense, use, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DialogHost, ToastHost } from '@/components/shared';
-import { CrashGuard } from '@/components/shell/CrashGuard';
+import { ErrorBoundary } from './components/shell/ErrorBoundary';
 import { PlatformRoot } from '@/components/shell/PlatformRoot';
 import { BackgroundWork } from './background/BackgroundWork';
 import { useAppFonts } from '@/components/theme';
@@ -35,9 +35,9 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlatformRoot>
-        <CrashGuard>
+        <ErrorBoundary>
           <Suspense>{fontsReady && <Started />}</Suspense>
-        </CrashGuard>
+        </ErrorBoundary>
       </PlatformRoot>
     </SafeAreaProvider>
   );

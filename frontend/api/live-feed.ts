@@ -9,19 +9,19 @@ import { create } from 'zustand';
 import { apiAddress } from './api-address';
 import { bearerToken } from './http';
 import { readEventStream } from './event-stream';
-import { watchFeedDuty } from '@/platform/feed-duty';
+import { watchFeedLeader } from '@/platform/feed-leader';
 
 /** The app's one connection to `GET /live`. It is open while the inbox is followed or a gala is watched. */
 
 interface InboxFollower {
   /** Fetches what was missed and answers the cursor. Each try starts with it, so it is also the polling. */
   catchUp: () => Promise<number>;
-  hear: (notification: Notification) => void;
+  listener: (notification: Notification) => void;
 }
 
 interface GalaWatcher {
   eventId: string;
-  hear: (snapshot: BoxesSnapshot) => void;
+  listener: (snapshot: BoxesSnapshot) => void;
   refused?: boolean;
 }
 
@@ -35,8 +35,8 @@ export const useLiveFeed = create(() => ({ open: false, inboxChanges: 0 }));
 let follower: InboxFollower | undefined;
 let watchers: GalaWatcher[] = [];
 let connection: AbortController | undefined;
-let heardAt = 0;
-let onDuty: (() => boolean) | undefined;
+let lastBytesAt = 0;
+let isLeader: (() => boolean) | undefined;
 
 const noteInboxChange = (): void =>
   useLiveFeed.setState(({ inboxChanges }) => ({ inboxChanges: inboxChanges + 1 }));
@@ -60,13 +60,13 @@ async function connect(signal: AbortSignal): Promise<void> {
     },
     signal,
     onBytes() {
-      heardAt = Date.now();
+      lastBytesAt = Date.now();
       useLiveFeed.setState({ open: true });
     },
     onEvent({ event, data }) {
-      if (event === 'notification') inbox?.hear(JSON.parse(data) as Notification);
+      if (event === 'notification') inbox?.listener(JSON.parse(data) as Notification);
       if (event === 'read') noteInboxChange();
-      if (event === 'boxes') ofGala.forEach((watcher) => watcher.hear(JSON.parse(data) as BoxesSnapshot));
+      if (event === 'boxes') ofGala.forEach((watcher) => watcher.listener(JSON.parse(data) as BoxesSnapshot));
     },
   });
   if (refusal === 401) await bearerToken(token);
@@ -92,16 +92,16 @@ function startWatching(): () => boolean {
   onlineManager.subscribe(reconnect);
   // A connection that slept may be dead without having said so.
   focusManager.subscribe((focused) => {
-    if (focused && (!useLiveFeed.getState().open || Date.now() - heardAt > freshMs)) reconnect();
+    if (focused && (!useLiveFeed.getState().open || Date.now() - lastBytesAt > freshMs)) reconnect();
   });
-  return watchFeedDuty(() => onDuty?.() !== (connection !== undefined) && reconnect());
+  return watchFeedLeader(() => isLeader?.() !== (connection !== undefined) && reconnect());
 }
 
 function reconnect(): void {
-  onDuty ??= startWatching();
+  isLeader ??= startWatching();
   connection?.abort();
   useLiveFeed.setState({ open: false });
-  const next = (follower || watchers.length > 0) && onDuty() ? new AbortController() : undefined;
+  const next = (follower || watchers.length > 0) && isLeader() ? new AbortController() : undefined;
   connection = next;
   // One screen's leaving and the next one's arrival make one new connection.
   queueMicrotask(() => next?.signal.aborted === false && void keepConnected(next.signal));
@@ -118,8 +118,8 @@ export function followInbox(inbox: InboxFollower): () => void {
 }
 
 /** Hears a gala's ticket boxes on connecting and after each change. The stream carries the gala watched last. */
-export function watchGala(eventId: string, hear: GalaWatcher['hear']): () => void {
-  const watcher = { eventId, hear };
+export function watchGala(eventId: string, listener: GalaWatcher['listener']): () => void {
+  const watcher = { eventId, listener };
   watchers = [...watchers, watcher];
   reconnect();
   return () => {

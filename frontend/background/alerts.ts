@@ -24,18 +24,18 @@ const isSignedIn = (accountId: string): boolean => useSession.getState().account
 /** Those that no run of the app, no other tab and no other device has told yet. They count as told from here on. */
 const claim = (accountId: string, messages: PushMessage[]): Promise<PushMessage[]> =>
   withAlertLog(async (log) => {
-    const untold: PushMessage[] = [];
+    const unshown: PushMessage[] = [];
     for (const message of isSignedIn(accountId) ? messages : []) {
       const { seq, tag, readAt } = message;
       if (seq !== undefined && seq <= (log.seq ?? 0)) continue;
       log.seq = seq ?? log.seq;
       const given = tag !== undefined && (await closedApp?.takeOverReminder(log, tag)) === 'given';
-      if (!given && !readAt) untold.push(message);
+      if (!given && !readAt) unshown.push(message);
     }
-    return untold;
+    return unshown;
   });
 
-function asOne(messages: PushMessage[]): PushMessage | undefined {
+function summarize(messages: PushMessage[]): PushMessage | undefined {
   const newest = messages.at(-1);
   if (!newest || messages.length === 1) return newest;
   return {
@@ -46,8 +46,8 @@ function asOne(messages: PushMessage[]): PushMessage | undefined {
   };
 }
 
-async function alertOf(accountId: string, messages: PushMessage[]): Promise<void> {
-  const message = asOne(await claim(accountId, messages));
+async function showAlert(accountId: string, messages: PushMessage[]): Promise<void> {
+  const message = summarize(await claim(accountId, messages));
   const bySystem = AppState.currentState !== 'active' && (await readPermission()) === 'granted';
   if (!message || !isSignedIn(accountId)) return;
   const { subject, title, body } = message;
@@ -63,7 +63,7 @@ function alertWhileOpen(accountId: string): () => void {
     if (gathered.push(message) > 1) return;
     void systemAlerts.gather().then(() => {
       refetchAbout(gathered.map(({ subject }) => subject));
-      return alertOf(accountId, gathered.splice(0));
+      return showAlert(accountId, gathered.splice(0));
     });
   });
 }
@@ -72,13 +72,13 @@ function alertWhileOpen(accountId: string): () => void {
 export async function checkWhileClosed(): Promise<void> {
   const accountId = useSession.getState().account?.id;
   if (!accountId || localChannel) return;
-  await alertOf(accountId, (await fetchMissed()).missed);
+  await showAlert(accountId, (await fetchMissed()).missed);
   const [{ unread }, reminders] = await Promise.all([readInboxState(), readComingReminders()]);
   if ((await readPermission()) !== 'granted' || !isSignedIn(accountId)) return;
   await Promise.all([systemAlerts.setBadge(unread), closedApp?.scheduleReminders(reminders)]);
 }
 
-function leaveNoTrace(): void {
+function clearAlerts(): void {
   if (useShownToast.getState().shown?.onPress) useShownToast.setState({ shown: undefined });
   void closedApp?.stopWaking();
   // After the log's turn, so that reminders which are being scheduled go too.
@@ -86,9 +86,9 @@ function leaveNoTrace(): void {
 }
 
 // Also when the server ended the sign-in, which the background task may be the first to learn.
-onSessionEnd(leaveNoTrace);
+onSessionEnd(clearAlerts);
 
-function useClosedAppUpkeep(): void {
+function useClosedAppTasks(): void {
   const account = useAccount();
   const permission = usePermission();
   const allowed = closedApp !== undefined && account !== null && permission === 'granted';
@@ -106,7 +106,7 @@ function useClosedAppUpkeep(): void {
 export function useAlerts(): void {
   const accountId = useAccount()?.id;
   const unread = useUnread();
-  useClosedAppUpkeep();
+  useClosedAppTasks();
 
   useEffect(() => (accountId ? alertWhileOpen(accountId) : undefined), [accountId]);
   useEffect(() => systemAlerts.onTap(openMessage), []);

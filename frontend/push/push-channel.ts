@@ -21,7 +21,7 @@ export function sharedSource(
   let stop: (() => void) | undefined;
   return (handler) => {
     handlers.add(handler);
-    stop ??= start((message) => handlers.forEach((hear) => hear(message)));
+    stop ??= start((message) => handlers.forEach((listener) => listener(message)));
     return () => {
       handlers.delete(handler);
       if (handlers.size > 0) return;

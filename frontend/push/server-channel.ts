@@ -40,18 +40,18 @@ export const createServerChannel = (): PushChannel => ({
   onMessage: sharedSource((emit) => {
     let cursor: number | undefined;
     let following = true;
-    const hear = (notification: Notification): void => {
+    const listener = (notification: Notification): void => {
       if (!following || notification.seq <= (cursor ?? 0)) return;
       cursor = notification.seq;
       emit(notification);
     };
     const unfollow = followInbox({
-      hear,
+      listener,
       async catchUp() {
         const asked = cursor;
         const { from, missed } = await fetchMissed(asked);
         if (cursor === asked) cursor = from;
-        missed.forEach(hear);
+        missed.forEach(listener);
         return cursor ?? from;
       },
     });

@@ -2,7 +2,7 @@ import type { Routes } from '../api';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { boardRoutes } from './board';
-import { buyingRoutes } from './buying';
+import { ownOrderRoutes } from './own-orders';
 import { boxRoutes } from './boxes';
 import { documentRoutes } from './documents';
 import { doorRoutes } from './door';
@@ -31,7 +31,6 @@ export const routes: Routes[] = [
   accountRoutes,
   authRoutes,
   boardRoutes,
-  buyingRoutes,
   boxRoutes,
   documentRoutes,
   doorRoutes,
@@ -45,6 +44,7 @@ export const routes: Routes[] = [
   liveRoutes,
   notificationRoutes,
   orderRoutes,
+  ownOrderRoutes,
   pictureRoutes,
   promoterRoutes,
   registrationRoutes,

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { Button, Dialog, Heading, IconTile, Row, Stack, Text } from '@/components/common';
 import { space } from '@/components/theme';
 
-import { usePrompt } from './questions';
+import { usePrompt } from './prompts';
 import { useTopHost } from './use-top-host';
 
 /** Shows what `confirm` and `chooseAction` ask. */

@@ -10,7 +10,7 @@ export * from './Notice';
 export * from './Page';
 export * from './PagedList';
 export type { PageAction } from './PageHeader';
-export { chooseAction, confirm } from './questions';
+export { chooseAction, confirm } from './prompts';
 export * from './RecordCard';
 export { RefreshButton } from './Refresh';
 export * from './Sheet';

@@ -5,7 +5,7 @@ import { i18n } from '@/i18n/i18n';
 import { holdUnload } from '@/platform/unload';
 import { useSession } from '@/session';
 
-import { confirm } from './questions';
+import { confirm } from './prompts';
 
 export const confirmDiscard = (): Promise<boolean> =>
   confirm({

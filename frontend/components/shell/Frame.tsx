@@ -38,7 +38,7 @@ export function Frame({ active, bare, children }: FrameProps): ReactNode {
   const backOffice = useRole() !== null || account?.operator === true;
   const menu = bare ? 'none' : !desktop ? 'tabs' : backOffice ? 'sidebar' : 'top';
   const room = useKeyboardRoom();
-  const givesWay = room < ROOM_FOR_BARS && styles.hidden;
+  const hiddenForKeyboard = room < ROOM_FOR_BARS && styles.hidden;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
       <View
@@ -55,7 +55,7 @@ export function Frame({ active, bare, children }: FrameProps): ReactNode {
       >
         <View
           role="banner"
-          style={givesWay}
+          style={hiddenForKeyboard}
           onLayout={({ nativeEvent }) => placeToastsBelow(nativeEvent.layout.height)}
         >
           <DemoStrip />
@@ -69,7 +69,7 @@ export function Frame({ active, bare, children }: FrameProps): ReactNode {
             <SafeAreaInsetsContext value={noInsets}>{children}</SafeAreaInsetsContext>
           </View>
         </View>
-        <View style={givesWay}>{menu === 'tabs' && <TabBar active={active} />}</View>
+        <View style={hiddenForKeyboard}>{menu === 'tabs' && <TabBar active={active} />}</View>
       </View>
     </KeyboardAvoidingView>
   );

@@ -3,7 +3,7 @@ import { reloadAppAsync } from 'expo';
 
 import { crashReports } from '@/platform/crash-reports';
 
-import { CrashGuard } from './CrashGuard';
+import { ErrorBoundary } from './ErrorBoundary';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
@@ -15,9 +15,9 @@ test('a crash is reported, and its screen offers to try again', async () => {
     throw fault;
   };
   render(
-    <CrashGuard>
+    <ErrorBoundary>
       <Broken />
-    </CrashGuard>,
+    </ErrorBoundary>,
   );
   expect(record).toHaveBeenCalledWith(fault);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));

@@ -18,7 +18,7 @@ const polling = {
     digestOf(JSON.stringify([params, actor?.id ?? headers['order-secret']])),
 };
 
-export const buyingRoutes: Routes = (api, ctx) => {
+export const ownOrderRoutes: Routes = (api, ctx) => {
   const placeOrder = createOrderQueue(ctx);
   const confirmOrder = createConfirmQueue(ctx);
 

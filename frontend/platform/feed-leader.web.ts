@@ -1,5 +1,5 @@
 /** Over HTTP/1.1 a browser has six connections to a site, so of the hidden tabs only one keeps its stream. */
-export function watchFeedDuty(changed: () => void): () => boolean {
+export function watchFeedLeader(changed: () => void): () => boolean {
   let chosen = false;
   document.addEventListener('visibilitychange', changed);
   // Plain http and Safari's Lockdown Mode have no locks. There, only a visible tab has the stream.
