@@ -24,7 +24,7 @@ export async function startSmtpProvider() {
     maxConnections: Infinity,
     /** Each gives the reply that refuses, such as `550 5.1.1 No such user`, or nothing. */
     onSender: (): string | undefined => undefined,
-    onRecipient: (_address: string): string | undefined | Promise<string | undefined> => undefined,
+    onRecipient: (() => undefined) as (address: string) => string | undefined | Promise<string | undefined>,
   };
   const sink = await startSmtpSink({
     key: pem,
