@@ -9,7 +9,7 @@ FROM node:20-bookworm-slim
 RUN --mount=from=build,source=/tmp,target=/packed \
     npm install --global --ignore-scripts /packed/combat-sports-management-*.tgz \
     && npm cache clean --force \
-    && install -d -o node -g node -m 700 /data
+    && install -d -o node -g node -m 700 /data /backups
 USER node
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
 VOLUME /data

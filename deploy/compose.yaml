@@ -11,8 +11,9 @@ x-api: &api
     MAIL_FROM: ${MAIL_FROM:-}
     OPERATOR_EMAILS: ${OPERATOR_EMAILS:?}
     DATABASE_URL: postgres://csm:${POSTGRES_PASSWORD:?}@database/csm
+    BACKUP_DIR: /backups
     TRUST_PROXY: '1'
-  volumes: ['uploads:/data']
+  volumes: ['uploads:/data', 'backups:/backups']
   depends_on:
     database: { condition: service_healthy }
 
@@ -52,3 +53,4 @@ networks:
 volumes:
   database:
   uploads:
+  backups:

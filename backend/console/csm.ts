@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { version } from '../../package.json';
+import { outageOf } from '../database/outage';
 import { StartupError } from '../support/startup-error';
 import { runBackup, runRestore } from './run-backup';
 import { runServer } from './run-server';
@@ -12,7 +13,7 @@ const USAGE = `Usage: csm COMMAND
   restore FILE   read FILE into an empty database
 
 Settings are environment variables, described in docs/server.md: HOST, PORT, PUBLIC_URL, DATA_DIR,
-DATABASE_URL, SMTP_URL, MAIL_FROM, OPERATOR_EMAILS, TRUST_PROXY, LOG_LEVEL and DEMO_PAY_MS.`;
+DATABASE_URL, BACKUP_DIR, SMTP_URL, MAIL_FROM, OPERATOR_EMAILS, TRUST_PROXY, LOG_LEVEL and DEMO_PAY_MS.`;
 
 async function run(words: string[]): Promise<void> {
   const [command, ...rest] = words;
@@ -26,6 +27,7 @@ async function run(words: string[]): Promise<void> {
 }
 
 await run(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof StartupError ? error.message : error);
+  const explained = error instanceof StartupError || (error instanceof Error && outageOf(error));
+  console.error(explained ? error.message : error);
   process.exit(1);
 });

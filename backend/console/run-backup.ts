@@ -4,10 +4,13 @@ import { dirname, join, resolve } from 'node:path';
 
 import type { Logger } from 'pino';
 
-import { connect, type Connection } from '../database/connect';
-import { madeBy } from '../database/migrate';
+import { connect, makeDataDir, type Connection, type Database } from '../database/connect';
+import { hasTable, madeBy } from '../database/migrate';
+import { recordBackup, recordFailedBackup } from '../services/backups/backup-state';
 import { restoreBackup } from '../services/backups/restore-backup';
+import { markFolder } from '../services/backups/unfinished-restore';
 import { writeBackup } from '../services/backups/write-backup';
+import { uploadsFolder } from '../services/uploads/store-upload';
 import { createLog } from '../support/log';
 import { readStorageSettings, type StorageSettings } from '../support/settings';
 import { StartupError } from '../support/startup-error';
@@ -23,6 +26,22 @@ async function withDatabase(
 
 const mustAllow = (path: string, mode: number, fault: string): Promise<void> =>
   access(path, mode).catch(() => Promise.reject(new StartupError(fault)));
+
+async function backUp(db: Database, settings: StorageSettings, file: string): Promise<void> {
+  // The backup before an upgrade finds a database that has yet to be migrated.
+  const keepsState = await hasTable(db, 'backup_state');
+  const missing = await writeBackup(db, settings, file, { keepReserve: false }).catch(
+    async (error: unknown) => {
+      if (keepsState) await recordFailedBackup(db, error);
+      throw error;
+    },
+  );
+  if (keepsState) await recordBackup(db, new Date(), missing);
+  for (const name of missing)
+    console.error(
+      `The backup lacks ${join(uploadsFolder(settings), name)}, which cannot be read. Check DATA_DIR.`,
+    );
+}
 
 export async function runBackup(file: string): Promise<void> {
   const settings = readStorageSettings('serve', process.env);
@@ -41,7 +60,7 @@ export async function runBackup(file: string): Promise<void> {
 
   await withDatabase(settings, async ({ db }) => {
     if (!(await madeBy(db))) throw nothing;
-    await writeBackup(db, settings, resolve(file));
+    await backUp(db, settings, resolve(file));
   });
   console.log(`Wrote ${file}.`);
 }
@@ -49,6 +68,8 @@ export async function runBackup(file: string): Promise<void> {
 export async function runRestore(file: string): Promise<void> {
   const settings = readStorageSettings('serve', process.env);
   await mustAllow(file, constants.R_OK, `${file} cannot be read.`);
+  await makeDataDir(settings.dataDir);
+  await markFolder(settings);
   await withDatabase(settings, ({ db, engine }, log) =>
     engine.exclusively(() => restoreBackup(db, settings, file, log)),
   );

@@ -12,8 +12,10 @@ import { routes } from '../http/routes';
 import { startDelivering } from '../jobs/deliver-notifications';
 import { startSendingMail } from '../jobs/send-mail';
 import { startSweeps } from '../jobs/sweeps';
+import { startWatchingServer } from '../jobs/watch-server';
 import { smtpMailer } from '../mail/smtp';
 import { backUpNightly } from '../services/backups/nightly-backup';
+import { refuseUnfinishedRestore } from '../services/backups/unfinished-restore';
 import { createLog } from '../support/log';
 import { repeat, type Stop } from '../support/repeat';
 import type { Settings } from '../support/settings';
@@ -48,6 +50,7 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
     const signals = await listenForSignals(engine);
 
     const { ctx, demo } = await engine.exclusively(async () => {
+      await refuseUnfinishedRestore(db, settings);
       await migrateFor(db, settings.mode);
       const queue = await startJobQueue(db, log);
       stops.push(() => queue.stop({ graceful: false, close: false }));
@@ -66,7 +69,12 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
       startSweeps(ctx),
     );
     if (demo) stops.push(demo.start());
-    else if (!settings.databaseUrl) stops.push(repeat(log, BACKUP_CHECK_MS, () => backUpNightly(ctx)));
+    else if (smtp) {
+      stops.push(
+        repeat(log, BACKUP_CHECK_MS, () => backUpNightly(ctx)),
+        startWatchingServer(ctx, smtp.send),
+      );
+    }
 
     const app = await buildApp(ctx, {
       routes: [...routes, ...(demo?.routes ?? [])],

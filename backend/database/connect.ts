@@ -19,10 +19,14 @@ export interface Connection {
   engine: Engine;
 }
 
-export async function connect({ dataDir, databaseUrl }: StorageSettings, log: Logger): Promise<Connection> {
+export async function makeDataDir(dataDir: string): Promise<void> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`DATA_DIR ${dataDir} cannot be used as a folder (${error.code}).`);
   });
+}
+
+export async function connect({ dataDir, databaseUrl }: StorageSettings, log: Logger): Promise<Connection> {
+  await makeDataDir(dataDir);
   const engine = await (databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir, log));
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: kyselyPool(engine) }),

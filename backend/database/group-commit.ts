@@ -1,11 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import pg from 'pg';
+import { isBadData } from './violations';
 
 const LARGEST_BATCH = 256;
-
-/** SQLSTATE classes for bad data and broken constraints: faults that one item can cause. */
-const ITEM_FAULT = /^2[23]/;
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -42,7 +39,7 @@ export function groupCommit<Item, Result>(
       );
       void answer(batch, outcomes);
     } catch (error) {
-      if (batch.length > 1 && error instanceof pg.DatabaseError && ITEM_FAULT.test(error.code ?? '')) {
+      if (batch.length > 1 && isBadData(error)) {
         await settle(lane, batch.slice(0, batch.length >> 1));
         await settle(lane, batch.slice(batch.length >> 1));
       } else {

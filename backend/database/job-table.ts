@@ -43,6 +43,15 @@ export async function countMail(db: Database): Promise<MailCount | undefined> {
   return rows[0];
 }
 
+/** Mail that has failed four times, which takes about two minutes, or that was given up within the last day. */
+export async function countStuckMail(db: Database): Promise<number> {
+  const { rows } = await sql<{ stuck: number }>`
+    select count(*) as stuck from pgboss.job
+    where (state in ('retry', 'active') and retry_count >= 3 + (state = 'active')::int)
+       or (state = 'failed' and completed_on > now() - interval '1 day')`.execute(db);
+  return rows[0]?.stuck ?? 0;
+}
+
 interface OpenJob {
   name: (typeof queues)[number];
   data: Record<string, unknown>;

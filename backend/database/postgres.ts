@@ -61,7 +61,8 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
           'select pg_try_advisory_lock($1, hashtext($2)) as taken',
           [START_LOCK, name],
         );
-        if (rows[0]?.taken) await work();
+        // Closing the connection would free it too, but only a moment later.
+        if (rows[0]?.taken) await work().finally(() => client.query('select pg_advisory_unlock_all()'));
       }),
     async close() {
       await heartbeat.stop();

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { open } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 
 import { sql } from 'kysely';
@@ -20,26 +19,37 @@ export async function tableNames(db: Database): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** Writes a row per line, as the JSON that PostgreSQL itself makes of it. Needs an open transaction. */
-export async function dumpTable(tx: Database, table: string, path: string): Promise<number> {
-  const file = await open(path, 'w');
-  try {
-    await sql`declare dump no scroll cursor for select to_json(t.*)::text as line from ${sql.id(table)} t`.execute(
-      tx,
-    );
-    for (let count = 0; ;) {
+/** Gives `write` a row per line, as the JSON that PostgreSQL itself makes of it, and counts them. Needs an open transaction. */
+export async function dumpTable(
+  tx: Database,
+  table: string,
+  write: (lines: AsyncIterable<Buffer>) => Promise<void>,
+): Promise<number> {
+  let count = 0;
+  async function* lines(): AsyncIterable<Buffer> {
+    for (;;) {
       const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_AT_A_TIME)} from dump`.execute(tx);
       // Only a `json` column can hold a line break, and there it is mere spacing.
-      await file.writeFile(rows.map(({ line }) => `${line.replace(/[\r\n]/g, ' ')}\n`).join(''));
+      yield Buffer.from(rows.map(({ line }) => `${line.replace(/[\r\n]/g, ' ')}\n`).join(''));
       count += rows.length;
-      if (rows.length < ROWS_AT_A_TIME) {
-        await sql`close dump`.execute(tx);
-        return count;
-      }
+      if (rows.length < ROWS_AT_A_TIME) return;
     }
-  } finally {
-    await file.close();
   }
+  await sql`declare dump no scroll cursor for select to_json(t.*)::text as line from ${sql.id(table)} t`.execute(
+    tx,
+  );
+  await write(lines());
+  await sql`close dump`.execute(tx);
+  return count;
+}
+
+/** Bytes as Latin-1, because readline would also split at a Unicode line separator in a user's text. */
+const linesOf = (path: string): AsyncIterable<string> => createInterface(createReadStream(path, 'latin1'));
+
+export async function countRows(path: string): Promise<number> {
+  let count = 0;
+  for await (const line of linesOf(path)) if (line) count++;
+  return count;
 }
 
 export async function loadTable(tx: Database, table: string, path: string): Promise<void> {
@@ -56,8 +66,7 @@ export async function loadTable(tx: Database, table: string, path: string): Prom
   await sql`alter table ${sql.id(table)} disable trigger user`.execute(tx);
   await sql`delete from ${sql.id(table)}`.execute(tx);
   const lines: string[] = [];
-  // Bytes as Latin-1, because readline would also split at a Unicode line separator in a user's text.
-  for await (const line of createInterface(createReadStream(path, 'latin1'))) {
+  for await (const line of linesOf(path)) {
     if (lines.push(Buffer.from(line, 'latin1').toString()) === ROWS_AT_A_TIME) await insert(lines.splice(0));
   }
   await insert(lines);

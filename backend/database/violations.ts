@@ -6,3 +6,7 @@ export const onViolation =
   (error: unknown): never => {
     throw (error instanceof pg.DatabaseError && refusals[error.constraint ?? '']?.()) || error;
   };
+
+/** SQLSTATE classes 22 and 23, for bad values and broken constraints: faults of the rows, not of the database. */
+export const isBadData = (error: unknown): error is pg.DatabaseError =>
+  error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');

@@ -4,6 +4,7 @@ import type { Language } from '@csm/contract/schemas/codes';
 import type { Context } from '../context';
 import type { MailContent, MailTemplate } from '../mail/template';
 import { textsIn } from '../support/texts';
+import { operatorLanguage } from './operators';
 
 const promoterWithAccount = (
   ctx: Context,
@@ -22,12 +23,7 @@ const promoterWaiting: MailTemplate<'promoterWaiting'> = {
   async write(ctx, { promoterId, operator }): Promise<MailContent | null> {
     const promoter = await promoterWithAccount(ctx, promoterId);
     if (!promoter || promoter.approvedAt) return null;
-    const recipient = await ctx.db
-      .selectFrom('users')
-      .select('language')
-      .where('email', '=', operator)
-      .executeTakeFirst();
-    const language = recipient?.language ?? 'en';
+    const language = await operatorLanguage(ctx, operator);
     const t = textsIn(language);
     return {
       to: operator,

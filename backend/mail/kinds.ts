@@ -1,5 +1,6 @@
 import type { Language, Subject } from '@csm/contract/schemas/codes';
 import type { InvitedRole } from '@csm/contract/schemas/invitations';
+import type { ServerStatus } from '@csm/contract/schemas/server';
 
 import type { MailLane } from '../database/job-queue';
 import type { Message } from '../database/tables/messages';
@@ -37,6 +38,7 @@ export interface MailData {
 
   promoterWaiting: { promoterId: string; operator: string };
   promoterApproved: { promoterId: string };
+  serverAlert: { operator: string; at: string } & Partial<Omit<ServerStatus, 'problems'>>;
   ibanChanged: Addressed & { lastDigits: string };
 }
 
@@ -65,6 +67,7 @@ export const laneOf: Record<MailName, MailLane> = {
 
   promoterWaiting: 'bulk',
   promoterApproved: 'account',
+  serverAlert: 'account',
   ibanChanged: 'account',
 };
 

@@ -4,11 +4,10 @@ import type { Context } from '../context';
 import { countMail } from '../database/job-table';
 import { sharedRead } from '../database/shared-read';
 import { whileAnswering } from '../database/watchdog';
-import { freeBytes, MB } from '../support/disk-space';
 import { readBackupState } from './backups/backup-state';
-import { hasRoomToWrite } from './operations/disk';
+import { hasRoomToWrite, readDisk } from './operations/disk';
 
-/** Anyone may ask, so it gives whole megabytes and a time, and no path, file or cause. */
+/** Anyone may ask, so it gives figures, and no path, file or cause. */
 export function healthReader({ db, engine, settings, log }: Context): () => Promise<Health> {
   const { mode } = settings;
   const readDatabase = sharedRead<void, Pick<Health, 'mail' | 'backup'>>(async () => ({
@@ -17,7 +16,7 @@ export function healthReader({ db, engine, settings, log }: Context): () => Prom
   }));
 
   return async () => {
-    const disk = { freeBytes: Math.floor(freeBytes(settings.dataDir) / MB) * MB };
+    const disk = { freeBytes: readDisk(settings).freeBytes };
     try {
       const stored = await whileAnswering(engine, readDatabase());
       return { status: hasRoomToWrite(settings) ? 'ok' : 'disk_full', mode, disk, ...stored };

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 
 import { emailAddress } from '@csm/contract/schemas/common';
 import { z } from 'zod';
@@ -19,6 +19,7 @@ export interface Settings extends StorageSettings {
   port: number;
   /** An origin, without a closing slash. */
   publicUrl: string;
+  backupDir: string;
   smtpUrl: string | undefined;
   mailFrom: string;
   operatorEmails: string[];
@@ -90,8 +91,10 @@ export function readSettings(mode: Mode, env: Environment): Settings {
     );
   }
 
+  const storage = readStorageSettings(mode, env);
   return {
-    ...readStorageSettings(mode, env),
+    ...storage,
+    backupDir: resolve(env.BACKUP_DIR?.trim() || join(storage.dataDir, 'backups')),
     mode,
     host,
     port,

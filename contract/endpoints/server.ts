@@ -1,4 +1,4 @@
-import { health } from '../schemas/server';
+import { health, serverStatus } from '../schemas/server';
 import type { EndpointTable } from './endpoint';
 
 export const serverEndpoints = {
@@ -7,6 +7,11 @@ export const serverEndpoints = {
     summary: 'Whether the server is ready, with waiting mail, free disk space and the last good backup',
     reply: health,
     statuses: [200, 503],
+  },
+  'GET /operator/server': {
+    access: 'operator',
+    summary: 'Disk space, backups and mail, and which of them need an operator',
+    reply: serverStatus,
   },
   'GET /openapi.json': {
     access: 'public',

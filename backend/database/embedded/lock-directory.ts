@@ -19,7 +19,7 @@ export const lockDirectory = (dataDir: string): Promise<() => Promise<void>> =>
   }).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ELOCKED'
       ? new StartupError(
-          `DATA_DIR ${dataDir} is in use by another csm process. Stop it first; its nightly backups are in ${join(dataDir, 'backups')}.`,
+          `DATA_DIR ${dataDir} is in use by another csm process. Stop it first; its nightly backups are in BACKUP_DIR, by default ${join(dataDir, 'backups')}.`,
         )
       : error;
   });

@@ -1,4 +1,5 @@
 import { healthReader } from '../../services/health';
+import { readServerStatus } from '../../services/operations/server-status';
 import type { Routes } from '../api';
 import { route } from '../route';
 
@@ -16,6 +17,8 @@ export const serverRoutes: Routes = (api, ctx) => {
     },
     { rateLimit: false },
   );
+
+  route(api, 'GET /operator/server', () => readServerStatus(ctx));
 
   route(api, 'GET /openapi.json', async () => api.swagger());
 };

@@ -11,7 +11,9 @@ export const manifest = z.object({
   createdAt: z.string(),
   migration: z.string(),
   /** Row counts by table. */
-  tables: z.record(z.string(), z.int()),
+  tables: z.record(z.string().regex(/^\w+$/), z.int()),
+  /** How many files. The first release did not count them. */
+  uploads: z.int().optional(),
   sequences: z.array(z.object({ name: z.string(), value: z.int() })),
   /** Mail that was still waiting. */
   jobs: z.array(z.object({ name: z.enum(queues), data: z.looseObject({}), startAfter: z.string() })),

@@ -19,6 +19,7 @@ import galasMail from './mail/galas.json';
 import ordersMail from './mail/orders.json';
 import notificationsMail from './mail/notifications.json';
 import gymsMail from './mail/gyms.json';
+import operatorsMail from './mail/operators.json';
 import boardMail from './mail/board.json';
 
 export default {
@@ -46,6 +47,7 @@ export default {
     orders: ordersMail,
     notifications: notificationsMail,
     gyms: gymsMail,
+    operators: operatorsMail,
     board: boardMail,
   },
 };

@@ -30,6 +30,11 @@ export default subject(
       'same',
       async ({ by }) => ({ by, params: [(await ok(by.post('/pictures', picture))).url.split('/').at(-1)] }),
     ],
+    'GET /operator/server': [
+      'operator',
+      'same',
+      async (_scene, server) => ({ by: await makeOperator(server) }),
+    ],
     'GET /operator/promoters': [
       'operator',
       'same',
