@@ -92,3 +92,25 @@ test('the operator uploads the three files, and is told what is wrong with one',
   await expect(page.getByRole('group', { name: 'Valid until: 3 Apr 2031' })).toBeVisible();
   await expect(shown(page, /Doping/)).toBeVisible();
 });
+
+test('the operator sees the server’s state, and its problems above every tab', async ({ page, site }) => {
+  await signIn(page, await site.operator(), '/operator');
+  await page.getByRole('tab', { name: 'Server' }).click();
+  await expect(shown(page, 'No problems')).toBeVisible();
+  await expect(page.getByText(/^[\d.,]+\s[GM]B$/)).toBeVisible();
+
+  await page.route('**/api/operator/server', (route) =>
+    route.fulfill({
+      json: {
+        problems: ['disk', 'backup', 'mail'],
+        disk: { freeBytes: 14e6, full: true },
+        backup: { lastGoodAt: null, failure: 'The disk of /backups is full', missingUploads: ['poster.jpg'] },
+        mail: { waiting: 12, failed: 12, stuck: 9 },
+      },
+    }),
+  );
+  await page.reload();
+  for (const text of ['The disk is full', 'The disk of /backups is full', 'poster.jpg', '9 not sent'])
+    await expect(page.getByText(text)).toBeVisible();
+  await expectAccessible(page);
+});

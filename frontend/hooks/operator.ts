@@ -8,6 +8,7 @@ import type {
   RegistryKind,
   RegistryStatus,
 } from '@csm/contract/schemas/registry';
+import type { ServerStatus } from '@csm/contract/schemas/server';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PickedFile } from '@/platform/pick-file';
@@ -50,6 +51,14 @@ export const useCertifyGym = (id: string): Write<string | null, Gym> =>
   useOperatorWrite((certifiedUntil) =>
     call('PUT /operator/gyms/:id/certification', { params: { id }, body: { certifiedUntil } }),
   );
+
+export const useServerStatus = (): UseQueryResult<ServerStatus> =>
+  useQuery({
+    queryKey: [...operatorKey, 'server'],
+    queryFn: () => call('GET /operator/server'),
+    refetchInterval: 30_000,
+    meta,
+  });
 
 export const useRegistryStatus = (): UseQueryResult<RegistryStatus> =>
   useQuery({ queryKey: [...operatorKey, 'registry'], queryFn: () => call('GET /operator/registry') });
