@@ -25,6 +25,8 @@ export async function requeue(db: Database, lane: MailLane, ids: string[]): Prom
     where name = ${lane} and id = any (${ids}::uuid[]) and state = 'active'`.execute(db);
 }
 
+const longThrottled = sql`(output ->> 'throttledSince')::timestamptz < now() - interval '30 minutes'`;
+
 type MailCount = Record<'waiting' | 'failed', number>;
 
 /**
@@ -38,17 +40,18 @@ export async function countMail(db: Database): Promise<MailCount | undefined> {
              filter (where state in ('retry', 'active') or (state = 'created' and start_after <= now())), 0)
              + (select count(*) from outbox) as waiting,
            count(*) filter (where state in ('retry', 'failed')
-             or (output ->> 'throttledSince')::timestamptz < now() - interval '30 minutes') as failed
+             or ${longThrottled}) as failed
     from pgboss.job`.execute(db);
   return rows[0];
 }
 
-/** Mail that has failed four times, which takes about two minutes, or that was given up within the last day. */
+/** Mail that has failed four times, which takes about two minutes, was given up within a day, or is long throttled. */
 export async function countStuckMail(db: Database): Promise<number> {
   const { rows } = await sql<{ stuck: number }>`
     select count(*) as stuck from pgboss.job
     where (state in ('retry', 'active') and retry_count >= 3 + (state = 'active')::int)
-       or (state = 'failed' and completed_on > now() - interval '1 day')`.execute(db);
+       or (state = 'failed' and completed_on > now() - interval '1 day')
+       or ${longThrottled}`.execute(db);
   return rows[0]?.stuck ?? 0;
 }
 

@@ -57,7 +57,6 @@ export const useServerStatus = (): UseQueryResult<ServerStatus> =>
     queryKey: [...operatorKey, 'server'],
     queryFn: () => call('GET /operator/server'),
     refetchInterval: 30_000,
-    meta,
   });
 
 export const useRegistryStatus = (): UseQueryResult<RegistryStatus> =>
