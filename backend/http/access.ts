@@ -4,7 +4,8 @@ import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
 import type { Context } from '../context';
-import { actorFor, type Actor } from '../services/accounts/actor';
+import type { Actor } from '../policies/actor';
+import { actorFor } from '../services/accounts/actor';
 import { networkOf } from '../support/network-address';
 import { forbidden, unauthenticated } from '../support/refusal';
 import type { Api } from './api';

@@ -2,9 +2,9 @@ import type { InvitedRole, Team } from '@csm/contract/schemas/invitations';
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../../context';
+import type { Actor } from '../../policies/actor';
 import { ownGala } from '../../policies/galas';
 import { mustManageGym } from '../../policies/gyms';
-import type { Actor } from '../../services/accounts/actor';
 import { acceptInvitation } from '../../services/invitations/accept-invitation';
 import { readEmailPrefs, saveEmailPrefs } from '../../services/invitations/email-prefs';
 import { invite } from '../../services/invitations/invite';

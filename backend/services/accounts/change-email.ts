@@ -2,9 +2,10 @@ import type { Account, EmailChange } from '@csm/contract/schemas/accounts';
 
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
+import type { Actor } from '../../policies/actor';
 import { invalid } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { asAccount, type Actor } from './actor';
+import { asAccount } from './actor';
 import { lockOwnAccount } from './lock-account';
 import { mayBeMailed } from './may-be-mailed';
 import { confirmPassword } from './passwords';

@@ -1,12 +1,12 @@
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
+import type { Actor } from '../../policies/actor';
 import { fighterOf } from '../../policies/fighters';
 import { withdrawFighter } from '../board/take-off-board';
 import { eraseFighter } from '../fighters/erase-fighter';
 import { leaveGyms } from '../gyms/leave-gyms';
 import { retirePromoter } from '../promoters/retire-promoter';
 import { discardUploads } from '../uploads/discard-uploads';
-import type { Actor } from './actor';
 import { endSessions } from './end-sessions';
 import { lockOwnAccount } from './lock-account';
 import { mayBeMailed } from './may-be-mailed';

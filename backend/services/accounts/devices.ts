@@ -3,8 +3,8 @@ import type { Page, PageQuery } from '@csm/contract/schemas/common';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
+import type { Actor } from '../../policies/actor';
 import { notFound } from '../../support/refusal';
-import type { Actor } from './actor';
 import { endSessions } from './end-sessions';
 import { idleLimit } from './refresh-session';
 

@@ -1,7 +1,7 @@
 import type { Context } from '../../context';
 import type { UserRow } from '../../database/tables/accounts';
+import type { Actor } from '../../policies/actor';
 import { unauthenticated } from '../../support/refusal';
-import type { Actor } from './actor';
 
 /** The first lock of every transaction that changes how an account is entered. */
 export const lockAccount = (tx: Context, userId: string): Promise<UserRow> =>

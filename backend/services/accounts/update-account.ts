@@ -3,8 +3,9 @@ import type { Role } from '@csm/contract/schemas/codes';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import type { Actor } from '../../policies/actor';
 import { forbidden, unauthenticated } from '../../support/refusal';
-import { asAccount, type Actor } from './actor';
+import { asAccount } from './actor';
 
 export async function updateAccount(ctx: Context, actor: Actor, changes: AccountChanges): Promise<Account> {
   if (changes.mainRole && !actor.roles.includes(changes.mainRole)) throw forbidden('role_missing');

@@ -6,8 +6,8 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
+import type { Actor } from '../../policies/actor';
 import { tiedTo } from '../../policies/board';
-import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
 import { galasOf, lookUp } from './read-entrants';
 

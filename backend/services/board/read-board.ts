@@ -8,8 +8,8 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
+import type { Actor } from '../../policies/actor';
 import { boardIsOpenTo } from '../../policies/board';
-import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
 import { pageOfGalas } from '../galas/read-galas';
 import { nextWantedMailAt } from './mail-fighters-wanted';

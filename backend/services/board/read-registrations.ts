@@ -4,9 +4,9 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
+import type { Actor } from '../../policies/actor';
 import { ANY_TIE, tiedTo, type Tie } from '../../policies/board';
 import { notFound } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 import { factsOf } from '../galas/event-facts';
 import { galaOrder } from './gala-order';
 import { galasOf, lookUp, readEntrants, withIds } from './read-entrants';

@@ -3,8 +3,8 @@ import { fileTypeFromBuffer } from 'file-type';
 
 import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
+import type { Actor } from '../../policies/actor';
 import { conflict, invalid } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { discardUploads } from '../uploads/discard-uploads';
 import { storeUpload } from '../uploads/store-upload';

@@ -4,9 +4,9 @@ import type { FighterInput, FighterProfile } from '@csm/contract/schemas/fighter
 
 import { inTransaction, type Context } from '../../context';
 import type { FighterRow } from '../../database/tables/fighters';
+import type { Actor } from '../../policies/actor';
 import { fighterOf } from '../../policies/fighters';
 import { notFound } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 import { flagBlockedFighters } from '../board/flag-blocked';
 import { chooseGym } from '../roster/choose-gym';
 import { countGuess } from '../registry/count-guess';

@@ -7,7 +7,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../policies/actor';
 import { factsOf } from './event-facts';
 
 export const ticketTypesOf = (ctx: Context, eventId: string): Promise<TicketTypeRow[]> =>

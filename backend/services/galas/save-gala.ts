@@ -3,9 +3,9 @@ import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
 
 import { inTransaction, type Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
+import type { Actor } from '../../policies/actor';
 import { mustBeFitToPublish } from '../../policies/galas';
 import { conflict, invalid } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 import { lockOwnAccount } from '../accounts/lock-account';
 import { moveOrdersWith } from '../orders/follow-gala';
 import { inviteGymsToGala } from '../invitations/invite-gyms';

@@ -2,7 +2,7 @@ import { fold } from '@csm/contract/rules/folding';
 import type { Gym, GymInput } from '@csm/contract/schemas/gyms';
 
 import { inTransaction, type Context } from '../../context';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../policies/actor';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { readGym } from './read-gyms';

@@ -3,8 +3,8 @@ import type { Membership, Team } from '@csm/contract/schemas/invitations';
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { mustBeVerified } from '../../policies/accounts';
+import type { Actor } from '../../policies/actor';
 import { conflict } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { activeMemberships, lockTeam, membershipTables } from './memberships';
 

@@ -6,8 +6,8 @@ import { readPage } from '../../database/paging';
 import { announce } from '../../database/signals';
 import { deliverAll } from '../../notifications/deliver';
 import { newPresenter } from '../../notifications/render';
+import type { Actor } from '../../policies/actor';
 import { notFound } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 
 export async function inboxStateOf(ctx: Context, userId: string): Promise<InboxState> {
   const { rows } = await sql<InboxState>`

@@ -5,7 +5,7 @@ import type { Switches } from '@csm/contract/schemas/notifications';
 import { inTransaction, type Context } from '../../context';
 import { notify } from '../../notifications/notify';
 import { prefFor } from '../../notifications/pref-for';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../policies/actor';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 
 /** Takes the way of a real message of this subject, and answers by which channels it goes. */

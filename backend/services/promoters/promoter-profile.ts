@@ -2,9 +2,9 @@ import type { PromoterProfile } from '@csm/contract/schemas/promoters';
 
 import type { Context } from '../../context';
 import type { PromoterRow } from '../../database/tables/galas';
+import type { Actor } from '../../policies/actor';
 import { ownPromoter, promoterOf } from '../../policies/galas';
 import { newShortCode } from '../../support/secrets';
-import type { Actor } from '../accounts/actor';
 import { pictureUrl } from '../uploads/public-pictures';
 
 /** 26 of these characters hold 128 bits. */

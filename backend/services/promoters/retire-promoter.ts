@@ -1,8 +1,8 @@
 import { isPast } from '@csm/contract/rules/gala-phase';
 
 import type { Context } from '../../context';
+import type { Actor } from '../../policies/actor';
 import { promoterOf } from '../../policies/galas';
-import type { Actor } from '../accounts/actor';
 import { callOffGala } from '../galas/cancel-gala';
 import { lockGalas } from '../galas/stock';
 import { mustHaveSettledSales } from '../orders/settled-sales';

@@ -2,8 +2,8 @@ import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promo
 
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
+import type { Actor } from '../../policies/actor';
 import { conflict, invalid } from '../../support/refusal';
-import type { Actor } from '../accounts/actor';
 import { mayBeMailed } from '../accounts/may-be-mailed';
 import { lockOwnAccount } from '../accounts/lock-account';
 import { confirmPassword } from '../accounts/passwords';
