@@ -13,6 +13,7 @@ export const serverBundle = {
   entryPoints: {
     csm: 'backend/console/csm.ts',
     'pglite-worker': 'backend/database/embedded/pglite-worker.ts',
+    'picture-worker': 'backend/services/uploads/picture-worker.ts',
     'strength-worker': 'backend/services/accounts/strength-worker.ts',
   },
   outdir: 'dist',

@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 
 import { boundedQueue } from '../support/bounded-queue';
-import { networkAddressOf } from './access';
+import { siteOf } from '../support/network-address';
 
 const STALLED_MS = 60_000;
 
@@ -27,7 +27,7 @@ export function sendDocument(
   open: (reader: string) => Promise<Readable>,
 ): Promise<void> {
   const { request } = reply;
-  const reader = request.actor?.id ?? networkAddressOf(request);
+  const reader = request.actor?.id ?? siteOf(request.ip);
   return inTurn([reader], async () => {
     if (request.socket.destroyed) return;
     const content = await open(reader);

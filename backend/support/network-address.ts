@@ -18,3 +18,6 @@ export const networkOf = (ip: string): string => prefixOf(ip, 64);
 
 /** What held seats count as one network: an IPv4 address, or the /48 that one IPv6 customer may have all of. */
 export const siteOf = (ip: string): string => prefixOf(ip, 48);
+
+/** For a fair queue: a network address within its site, so that many /64s get no extra turns. Any other name stays itself. */
+export const withinSite = (source: string): string[] => [siteOf(source.replace('/64', '')), source];

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
 import { boundedQueue } from '../../support/bounded-queue';
+import { withinSite } from '../../support/network-address';
 import { invalid, type RefusalCode } from '../../support/refusal';
 import type { StrengthAnswer, StrengthQuestion } from './strength-worker';
 
@@ -53,7 +54,7 @@ export async function mustBeHardToGuess(
   { email, displayName = '' }: { email: string; displayName?: string },
   { source = '', field = 'password' }: { source?: string; field?: string } = {},
 ): Promise<void> {
-  const { score, warning } = await inTurn([source, email], () =>
+  const { score, warning } = await inTurn([...withinSite(source), email], () =>
     estimate({ password, personalWords: personalWordsOf(email, displayName) }),
   );
   if (score < LOWEST_SCORE) throw invalid(adviceFor[warning ?? ''] ?? 'password_common', { field });

@@ -4,6 +4,7 @@ import { hash, verify } from '@node-rs/argon2';
 
 import { inTransaction, type Context } from '../../context';
 import { boundedQueue } from '../../support/bounded-queue';
+import { withinSite } from '../../support/network-address';
 import { invalid, unauthenticated } from '../../support/refusal';
 import type { Actor } from './actor';
 import { countGuess, forgiveGuesses, type Guess } from './guesses';
@@ -16,7 +17,7 @@ const inTurn = boundedQueue({ atOnce: availableParallelism() > 2 ? 2 : 1, waitin
 
 /** `source` is the network address or the account that asks. Without one, the work is the server's own. */
 export const hashPassword = (password: string, source = ''): Promise<string> =>
-  inTurn([source], () => hash(password, COST));
+  inTurn(withinSite(source), () => hash(password, COST));
 
 /**
  * A throttled check, which takes as long without a stored hash as with one. If the password fits, answers what `admit`
@@ -29,7 +30,7 @@ export const ifPasswordFits = <Result>(
 ): Promise<Result | undefined> =>
   // The writes are inside the turn too. Right passwords that wait in line together then do not use up the free
   // guesses, and no line of logins forms at the embedded database's one connection.
-  inTurn([guess.source, guess.familiar ? 'familiar' : 'unfamiliar', guess.email], async () => {
+  inTurn([...withinSite(guess.source), guess.familiar ? 'familiar' : 'unfamiliar', guess.email], async () => {
     await countGuess(ctx, guess);
     const fits = stored ? await verify(stored, password) : await hash(password, COST).then(() => false);
     if (!fits) return undefined;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { invalid } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { storePicture, type PictureFile } from '../uploads/store-picture';
+import { storePicture } from '../uploads/store-picture';
 
 const PREFIX = '/api/photos/';
 
@@ -12,9 +12,9 @@ export const photoUrls = sql<string[]>`array(
   select ${PREFIX}::text || upload from fighter_photos where fighter_id = fighters.id order by position)`;
 
 /** The photo belongs to the profile once a save names the address that this answers. */
-export async function uploadPhoto(ctx: Context, ownerId: string, file: PictureFile): Promise<string> {
+export async function uploadPhoto(ctx: Context, ownerId: string, path: string): Promise<string> {
   await enforceRateLimit(ctx, { key: `photos ${ownerId}`, limit: 60, perSeconds: 86_400 });
-  return PREFIX + (await storePicture(ctx, file, { ownerId, public: false, square: true }));
+  return PREFIX + (await storePicture(ctx, path, { ownerId, public: false, square: true }));
 }
 
 /** The pictures that an account uploaded for its profile, saved or not. Its other private files are songs. */
