@@ -86,6 +86,19 @@ export default defineConfig(
       '@typescript-eslint/no-unsafe-return': 'error',
     },
   },
+  {
+    files: ['frontend/**/*.{ts,tsx}'],
+    ignores: [...tests, 'frontend/platform/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['@react-native-async-storage/async-storage', 'expo-secure-store'].map((name) => ({
+          name,
+          message: 'Use platform/storage.ts, which gives each value the scope that it is cleared with.',
+        })),
+      ],
+    },
+  },
   { files: tests, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   {
     files: ['{backend,contract,frontend}/**/*.{ts,tsx}'],

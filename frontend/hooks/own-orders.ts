@@ -17,7 +17,6 @@ import { useWrite, type Write } from './shared/use-write';
 /** The wallet is the copy of these reads on the device. */
 export const ownOrdersKey = ['own-orders'] as const;
 refetchOn(['payment'], ownOrdersKey);
-const meta = { stored: false };
 
 const SLOWEST_POLL_MS = 30_000;
 
@@ -105,7 +104,6 @@ export function useOwnOrder(orderId: string, linkSecret?: string): OwnOrder {
       return order !== undefined && stillMatters(order) && SLOWEST_POLL_MS;
     },
     gcTime: 0,
-    meta,
   });
   if (query.data || !kept) return query;
   return { ...query, data: kept.order, dataUpdatedAt: kept.keptAt };
@@ -132,7 +130,7 @@ async function readOwnPage(cursor?: string): Promise<Page<Order>> {
 
 /** Reads the account's orders and the device's open ones into the wallet, so that the door needs no network. */
 export const useWalletSync = (): Paged<Order> =>
-  usePaged([...ownOrdersKey, 'list', useAccount()?.id], readOwnPage, { meta });
+  usePaged([...ownOrdersKey, 'list', useAccount()?.id], readOwnPage);
 
 /** The account's orders together with this device's. The nearest gala comes first, and what is over comes last. */
 export function useOwnOrders(): Paged<Order> {

@@ -96,7 +96,7 @@ test('a guest order leaves with the account once its address is confirmed, also 
   expect(Object.keys((await restartApp()).wallet)).toEqual(['guest']);
 });
 
-test('the app is killed halfway through a teardown: the next start finishes it', async () => {
+test('the app is killed halfway through a teardown: the next start drops the tickets', async () => {
   await restartApp();
   useSession.setState(useSession.getInitialState(), true);
   const { wallet } = await restartApp();

@@ -19,12 +19,10 @@ function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): R
   return (
     <Card onPress={onPress}>
       <EventStrip event={order.event} />
+      {withoutAccount && <Badge tone="neutral" icon="no-accounts" label={t('checkout.mine.noAccount')} />}
       <Divider />
       <Row wrap justify="between">
-        <Row wrap gap="sm" style={{ flexShrink: 1 }}>
-          <OrderBadge order={order} />
-          {withoutAccount && <Badge tone="neutral" icon="no-accounts" label={t('checkout.mine.noAccount')} />}
-        </Row>
+        <OrderBadge status={order.status} />
         <Row gap="xs">
           <Text variant="label">{t('checkout.tickets', { count })}</Text>
           <Icon name="chevron-right" />
