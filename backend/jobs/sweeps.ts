@@ -4,6 +4,7 @@ import { warnOfHeldSeats } from '../notifications/held-seats';
 import { sendReminders } from '../notifications/reminders';
 import { purgeNotifications } from '../services/notifications/purge-notifications';
 import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
+import { resumeReleases } from '../services/holds/release-holds';
 import { purgeIdempotencyKeys } from '../services/orders/idempotency';
 import { expireUnconfirmedOrders } from '../services/orders/confirm-orders';
 import { expireOrders } from '../services/orders/fail-orders';
@@ -20,6 +21,7 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 3600, run: purgeNotifications },
   { everySeconds: 600, run: purgeExpiredSecrets },
   { everySeconds: 1, run: continueFollowUps },
+  { everySeconds: 10, run: resumeReleases },
   { everySeconds: 10, run: expireOrders },
   { everySeconds: 60, run: expireUnconfirmedOrders },
   { everySeconds: 3, run: warnOfHeldSeats },

@@ -103,6 +103,14 @@ export interface SalesTables {
     createdAt: Moment;
     sentAt: Moment | null;
   };
+  /** A promoter's request to free the seats of many orders, until its last slice is done. */
+  releases: {
+    id: string;
+    eventId: string;
+    kind: 'cancel_unpaid' | 'cancel_origin' | 'expire_unpaid';
+    orderIds: string[];
+    createdAt: Moment;
+  };
   idempotencyKeys: { key: string; fingerprint: string; orderId: string; createdAt: Moment };
   /** The ticket types whose promoter has heard that unpaid orders hold the last seats. */
   heldSeatWarnings: { ticketTypeId: string; sentAt: Moment };
@@ -117,4 +125,5 @@ export type OrderRow = Readonly<Selectable<SalesTables['orders']>>;
 export type TicketRow = Selectable<SalesTables['tickets']>;
 export type PaymentRow = Selectable<SalesTables['payments']>;
 export type RefundRow = Selectable<SalesTables['refunds']>;
+export type ReleaseRow = Selectable<SalesTables['releases']>;
 export type KeyRow = Selectable<SalesTables['idempotencyKeys']>;

@@ -1,12 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import { isPast } from '@csm/contract/rules/gala-phase';
 import { inHand } from '@csm/contract/rules/order-money';
 import type { OriginCancellation } from '@csm/contract/schemas/holds';
 import type { BulkOutcome } from '@csm/contract/schemas/orders';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import type { OrderRow } from '../../database/tables/sales';
-import { conflict } from '../../support/refusal';
+import type { OrderRow, ReleaseRow } from '../../database/tables/sales';
+import { conflict, Refusal } from '../../support/refusal';
 import { cancelInBulk } from '../orders/cancel-orders';
 import { fail } from '../orders/fail-orders';
 import type { Ledger } from '../orders/ledger';
@@ -20,18 +23,60 @@ const isUnpaid = (order: OrderRow): boolean =>
 
 const isFree = (order: OrderRow): boolean => order.status === 'paid' && order.totalCents === 0;
 
+const KINDS: Record<
+  ReleaseRow['kind'],
+  { wanted: (order: OrderRow) => boolean; change: (ledger: Ledger, order: OrderRow) => void }
+> = {
+  cancel_unpaid: { wanted: isUnpaid, change: cancelInBulk },
+  cancel_origin: { wanted: (order) => isUnpaid(order) || isFree(order), change: cancelInBulk },
+  expire_unpaid: { wanted: isUnpaid, change: (ledger, order) => fail(ledger, order, 'expired') },
+};
+
+/** By then its request is most likely dead. If it is not, the two only share the work. */
+const RESUME_AFTER_SECONDS = 60;
+
+/** A refusal ends a release, whereas a failure leaves it to be resumed. */
+async function carryOut(ctx: Context, { id, eventId, kind, orderIds }: ReleaseRow): Promise<number> {
+  const { wanted, change } = KINDS[kind];
+  const refs = orderIds.map((orderId) => ({ id: orderId, eventId }));
+  const forget = (): Promise<unknown> => ctx.db.deleteFrom('releases').where('id', '=', id).execute();
+  const changed = await changeOrders(ctx, refs, wanted, change).catch(async (error: unknown) => {
+    if (error instanceof Refusal) await forget();
+    throw error;
+  });
+  await forget();
+  return changed;
+}
+
+/** Notes the orders first, so that a release that is cut short is finished, and never reaches a newer order. */
 async function release(
   ctx: Context,
+  eventId: string,
   refs: OrderRef[],
-  wanted: (order: OrderRow) => boolean,
-  change: (ledger: Ledger, order: OrderRow) => void,
+  kind: ReleaseRow['kind'],
 ): Promise<BulkOutcome> {
-  const changed = await changeOrders(ctx, refs, wanted, change);
+  const orderIds = refs.map((ref) => ref.id);
+  const row = { id: randomUUID(), eventId, kind, orderIds, createdAt: ctx.clock.now().toISOString() };
+  await ctx.db.insertInto('releases').values(row).execute();
+  const changed = await carryOut(ctx, row);
   return { changed, skipped: refs.length - changed };
 }
 
+export async function resumeReleases(ctx: Context): Promise<void> {
+  const abandoned = await ctx.db
+    .selectFrom('releases')
+    .selectAll()
+    .where('createdAt', '<', subSeconds(ctx.clock.now(), RESUME_AFTER_SECONDS).toISOString())
+    .execute();
+  for (const row of abandoned) {
+    await carryOut(ctx, row).catch((err: unknown) =>
+      ctx.log.error({ err, eventId: row.eventId }, 'seats could not be released'),
+    );
+  }
+}
+
 export const cancelAllUnpaid = async (ctx: Context, eventId: string): Promise<BulkOutcome> =>
-  release(ctx, await ordersOfGala(ctx, eventId, ['pending']), isUnpaid, cancelInBulk);
+  release(ctx, eventId, await ordersOfGala(ctx, eventId, ['pending']), 'cancel_unpaid');
 
 /** Cancels the unpaid and free orders from one network. */
 export async function cancelOrigin(
@@ -49,13 +94,11 @@ export async function cancelOrigin(
     .where('network', '=', network)
     .where('createdAt', '<=', placedUntil)
     .execute();
-  return release(ctx, refs, (order) => isUnpaid(order) || isFree(order), cancelInBulk);
+  return release(ctx, eventId, refs, 'cancel_origin');
 }
 
 /** After the start no order can be cancelled, but the box office can sell the seats of those who did not come. */
 export async function expireUnpaid(ctx: Context, gala: GalaRow): Promise<BulkOutcome> {
   if (!isPast(gala, ctx.clock.now())) throw conflict('expire_too_early');
-  return release(ctx, await ordersOfGala(ctx, gala.id, ['pending']), isUnpaid, (ledger, order) =>
-    fail(ledger, order, 'expired'),
-  );
+  return release(ctx, gala.id, await ordersOfGala(ctx, gala.id, ['pending']), 'expire_unpaid');
 }

@@ -33,13 +33,16 @@ async function fillASlice() {
   });
 }
 
-/** Every slice after the first fails as it ends, which leaves the database as a kill would. */
+/** Fails each transaction that makes this update to a gala, which leaves the database as a kill would. */
+const breakUpdatesOf = (column: string, when = 'true') =>
+  sql
+    .raw(
+      `create or replace function broken() returns trigger language plpgsql as $$ begin raise 'killed'; end $$;
+       create trigger broken before update of ${column} on events for each row when (${when}) execute function broken()`,
+    )
+    .execute(server.ctx.db);
 const breakLaterSlices = () =>
-  sql`create or replace function broken() returns trigger language plpgsql as $$ begin raise 'killed'; end $$;
-      create trigger broken before update of follow_up on events for each row
-      when (old.follow_up ->> 'lastOrderId' is not null and new.follow_up is null) execute function broken()`.execute(
-    server.ctx.db,
-  );
+  breakUpdatesOf('follow_up', `old.follow_up ->> 'lastOrderId' is not null and new.follow_up is null`);
 const repair = () => sql`drop trigger if exists broken on events`.execute(server.ctx.db);
 afterEach(repair);
 
@@ -163,4 +166,17 @@ describe('when a move stops after its first slice', () => {
     await followedUp();
     expect(mailsTo(order, 'new date')).toHaveLength(1);
   });
+});
+
+it('cancelling all unpaid orders is finished after it stopped, and spares a newer order', async () => {
+  const order = await shop.place();
+  await breakUpdatesOf('figures_version');
+  expect((await shop.promoter.post(`/galas/${shop.gala.id}/cancel-unpaid`)).status).toBe(500);
+  await repair();
+  const newer = await shop.place();
+  server.clock.advance({ minutes: 2 });
+  await server.sweep();
+
+  expect([(await stored(order)).status, (await stored(newer)).status]).toEqual(['cancelled', 'pending']);
+  expect(await server.ctx.db.selectFrom('releases').select('id').execute()).toEqual([]);
 });
