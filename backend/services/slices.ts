@@ -4,8 +4,8 @@ import pLimit from 'p-limit';
 
 import { inTransaction, type Context } from '../context';
 
-/** So many orders or credits take the embedded database about 50 ms. */
-export const SLICE_SIZE = 100;
+/** On PostgreSQL only a slice's own galas wait for it. On the embedded database, every request does. */
+export const sliceSize = ({ settings }: Context): number => (settings.databaseUrl ? 200 : 50);
 
 /** A request needs several queries in a row. Without a pause, each of them would wait for a slice. */
 const PAUSE_MS = 15;
@@ -27,7 +27,8 @@ export async function inSlices<Item>(
   items: Item[],
   work: (tx: Context, slice: Item[]) => Promise<unknown>,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += SLICE_SIZE) {
-    await inSlice(ctx, (tx) => work(tx, items.slice(start, start + SLICE_SIZE)));
+  const size = sliceSize(ctx);
+  for (let start = 0; start < items.length; start += size) {
+    await inSlice(ctx, (tx) => work(tx, items.slice(start, start + size)));
   }
 }

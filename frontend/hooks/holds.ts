@@ -28,9 +28,16 @@ export const useSaveHoldSettings = (id: string): Write<HoldSettings, GalaHolds> 
 export const useCancelOrigin = (id: string): Write<Origin, BulkOutcome> =>
   useBulkWrite(
     ({ origin, lastAt }) =>
-      call('POST /galas/:id/holds/:origin/cancel', { params: { id, origin }, body: { placedUntil: lastAt } }),
+      call('POST /galas/:id/holds/:origin/cancel', {
+        params: { id, origin },
+        body: { placedUntil: lastAt },
+        slow: true,
+      }),
     'orders.holds.spared',
   );
 
 export const useReleaseUnpaid = (id: string): Write<'cancel' | 'expire', BulkOutcome> =>
-  useBulkWrite((how) => call(`POST /galas/:id/${how}-unpaid`, { params: { id } }), 'orders.holds.spared');
+  useBulkWrite(
+    (how) => call(`POST /galas/:id/${how}-unpaid`, { params: { id }, slow: true }),
+    'orders.holds.spared',
+  );

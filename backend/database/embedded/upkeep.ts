@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type pg from 'pg';
 
 const CHECKPOINT_AFTER_BYTES = 16 * 1024 * 1024;
@@ -9,10 +11,23 @@ const UNTIDY_TABLES = `
   where class.relkind = 'r'
     and greatest(stats.n_mod_since_analyze, stats.n_dead_tup) > 200 + 0.2 * greatest(class.reltuples, 0)`;
 
+/** Analysing reads 300 rows for each of these. At the default of 100, every request would wait a second for a large table. */
+const STATISTICS_TARGET = 20;
+
+/** Lets the requests that queued up behind a statement finish before the next one. */
+async function runAndGiveWay(pool: pg.Pool, statement: string): Promise<void> {
+  const start = performance.now();
+  await pool.query(statement);
+  await sleep(Math.min(performance.now() - start, 250));
+}
+
 async function vacuum(pool: pg.Pool): Promise<void> {
   await pool.query('select pg_stat_force_next_flush()');
   const untidy = await pool.query<{ name: string }>(UNTIDY_TABLES);
-  for (const { name } of untidy.rows) await pool.query(`vacuum analyze ${name}`);
+  for (const { name } of untidy.rows) {
+    await runAndGiveWay(pool, `set default_statistics_target = ${STATISTICS_TARGET}; analyze ${name}`);
+    await runAndGiveWay(pool, `vacuum ${name}`);
+  }
 }
 
 async function checkpoint(pool: pg.Pool): Promise<void> {

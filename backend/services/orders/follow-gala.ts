@@ -8,7 +8,7 @@ import type { FollowUp, GalaRow } from '../../database/tables/galas';
 import type { OrderRow } from '../../database/tables/sales';
 import { queueMail } from '../../mail/queue-mail';
 import { lockAllButStock } from '../galas/stock';
-import { inSlice, SLICE_SIZE } from '../slices';
+import { inSlice, sliceSize } from '../slices';
 import { catchUpOrders, type OrderRef } from './open-ledger';
 
 /** A request must answer before the app gives up on it, and a sweep must let the server stop. */
@@ -24,7 +24,7 @@ function wasOpen(order: 'slice' | 'later', { change, at }: FollowUp): RawBuilder
 type Listed = OrderRef & Pick<OrderRow, 'status'> & { latestOfBuyer: boolean };
 
 /** Newest first. A buyer hears of a gala's change once, with the latest open order of their address. */
-async function nextOrders({ db }: Context, eventId: string, followUp: FollowUp): Promise<Listed[]> {
+async function nextOrders(tx: Context, eventId: string, followUp: FollowUp): Promise<Listed[]> {
   const { at, lastOrderId: last } = followUp;
   const beyondLast = sql`(created_at, id) < ((select created_at from orders where id = ${last}), ${last})`;
   // `offset 0` keeps the look-up on the index of addresses, whatever the statistics say of this gala.
@@ -35,8 +35,8 @@ async function nextOrders({ db }: Context, eventId: string, followUp: FollowUp):
         and (later.created_at, later.id) > (slice.created_at, slice.id)) else false end as latest_of_buyer
     from (select id, event_id, status, buyer_email, history, created_at from orders
           where event_id = ${eventId} and ${last ? beyondLast : sql`true`}
-          order by created_at desc, id desc limit ${SLICE_SIZE}) slice
-    order by created_at desc, id desc`.execute(db);
+          order by created_at desc, id desc limit ${sliceSize(tx)}) slice
+    order by created_at desc, id desc`.execute(tx.db);
   return rows;
 }
 
@@ -69,7 +69,7 @@ async function followUpOneSlice(tx: Context, eventId: string): Promise<boolean> 
     orders.filter(({ status }) => followUp.change === 'cancelled' || status === 'pending'),
   );
 
-  const lastOrderId = orders[SLICE_SIZE - 1]?.id;
+  const lastOrderId = orders[sliceSize(tx) - 1]?.id;
   await saveFollowUp(tx, eventId, lastOrderId ? { ...followUp, lastOrderId } : null);
   return lastOrderId !== undefined;
 }
