@@ -6,7 +6,7 @@ import type { OrderRow } from '../../database/tables/sales';
 import { conflict } from '../../support/refusal';
 import { callOff } from './catch-up';
 import { amend, known, type Ledger } from './ledger';
-import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
+import { changeOrdersAtOnce, isPending, withOrders, type OrderRef } from './open-ledger';
 
 function cancel(ledger: Ledger, order: OrderRow): void {
   if (isPast(known(ledger.galas, order.eventId), new Date(ledger.now))) throw conflict('cancel_too_late');
@@ -32,4 +32,4 @@ export const cancelOrder = (ctx: Context, ref: OrderRef): Promise<string> =>
 
 /** Leaves alone an order that was paid since it was chosen. Says how many were cancelled. */
 export const cancelUnpaid = (ctx: Context, refs: OrderRef[]): Promise<number> =>
-  changeOrders(ctx, refs, isPending, cancel);
+  changeOrdersAtOnce(ctx, refs, isPending, cancel);

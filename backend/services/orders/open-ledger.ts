@@ -69,24 +69,29 @@ export const withOrders = <Result>(
     lock,
   );
 
+type Change = [wanted: (order: OrderRow) => boolean, change: (ledger: Ledger, order: OrderRow) => void];
+
 /**
- * Applies `change` to those of the orders that are `wanted` once locked, in slices, and says how many were. New orders
- * go on meanwhile, so `change` may sell held seats or free them, but not take free ones.
+ * Applies `change` to those of the orders that are `wanted` once locked, in one transaction, and says how many were.
+ * New orders go on meanwhile, so `change` may sell held seats or free them, but not take free ones.
  */
-export async function changeOrders(
+export function changeOrdersAtOnce(
   ctx: Context,
   refs: OrderRef[],
-  wanted: (order: OrderRow) => boolean,
-  change: (ledger: Ledger, order: OrderRow) => void,
+  ...[wanted, change]: Change
 ): Promise<number> {
-  let changed = 0;
-  function decide(ledger: Ledger, orders: Map<string, OrderRow>): void {
-    for (const order of [...orders.values()].filter(wanted)) {
-      change(ledger, order);
-      changed++;
-    }
+  function decide(ledger: Ledger, orders: Map<string, OrderRow>): number {
+    const chosen = [...orders.values()].filter(wanted);
+    for (const order of chosen) change(ledger, order);
+    return chosen.length;
   }
-  await inSlices(ctx, refs, (tx, slice) => withOrders(tx, slice, decide, 'allButStock'));
+  return withOrders(ctx, refs, decide, 'allButStock');
+}
+
+/** The same in slices, for any number of orders. */
+export async function changeOrders(ctx: Context, refs: OrderRef[], ...change: Change): Promise<number> {
+  let changed = 0;
+  await inSlices(ctx, refs, async (tx, slice) => (changed += await changeOrdersAtOnce(tx, slice, ...change)));
   return changed;
 }
 

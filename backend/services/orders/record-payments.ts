@@ -11,7 +11,7 @@ import { conflict } from '../../support/refusal';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { amend, known, remainingOf, type Ledger } from './ledger';
-import { changeOrders, withOrders, type OrderRef } from './open-ledger';
+import { changeOrdersAtOnce, withOrders, type OrderRef } from './open-ledger';
 
 interface Payment {
   amountCents: number;
@@ -86,6 +86,6 @@ export const payOrder = (
 
 /** Pays each order that holds its seats what is still due on it, and says how many there were. */
 export const payInFull = (ctx: Context, refs: OrderRef[], method: MeansOfPayment): Promise<number> =>
-  changeOrders(ctx, refs, holdsSeats, (ledger, order) =>
+  changeOrdersAtOnce(ctx, refs, holdsSeats, (ledger, order) =>
     receive(ledger, order, { amountCents: dueOn(order), method }),
   );
