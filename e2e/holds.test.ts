@@ -49,7 +49,7 @@ test('the promoter finds a network’s orders, cancels them, and asks every buye
   await press(largest, /^Show orders/);
   await expect(shown(page, 'Not confirmed')).toHaveCount(1);
   await expect(group(page, honest.number)).toHaveCount(0);
-  await page.goBack();
+  await press(page, 'Held seats');
   await press(largest, /^Cancel orders/);
   await press(topDialog(page), 'Cancel orders');
   await expect(group(page, /^Network /)).toHaveCount(1);

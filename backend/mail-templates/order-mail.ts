@@ -1,6 +1,7 @@
 import { basename } from 'node:path';
 
 import { links } from '@csm/contract/rules/links';
+import { mailboxOf } from '@csm/contract/rules/mailbox';
 import { formatMoney } from '@csm/contract/rules/money';
 import { formatAtVenue } from '@csm/contract/rules/venue-time';
 import type { Order } from '@csm/contract/schemas/orders';
@@ -45,7 +46,7 @@ interface OrderMail<Data> {
 
 /** Anyone can order for any address. Past this limit a mail waits for the next hour, so none is lost. */
 const rateLimitOf = (address: string): RateLimit => ({
-  key: `order mail ${address}`,
+  key: `order mail ${mailboxOf(address)}`,
   limit: 10,
   perSeconds: 3600,
 });

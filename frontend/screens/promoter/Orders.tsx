@@ -85,13 +85,14 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
               onChange={setStatus}
             />
             <MailRefusedFilter eventId={eventId} value={onlyRefused} onChange={setOnlyRefused} />
-            {status === 'pending' && unpaid.length > 0 && (
+            {(origin || (status === 'pending' && unpaid.length > 0)) && (
               <Row wrap justify="between">
                 <Button
                   small
                   variant="quiet"
                   icon="done-all"
                   label={t('orders.bulk.selectAll')}
+                  disabled={unpaid.length === 0}
                   onPress={() => setTicked(unpaid)}
                 />
                 {eventId && (
