@@ -22,7 +22,7 @@ function OrderCard({ order, onPress }: { order: Order; onPress: () => void }): R
       {withoutAccount && <Badge tone="neutral" icon="no-accounts" label={t('checkout.mine.noAccount')} />}
       <Divider />
       <Row wrap justify="between">
-        <OrderBadge status={order.status} />
+        <OrderBadge order={order} />
         <Row gap="xs">
           <Text variant="label">{t('checkout.tickets', { count })}</Text>
           <Icon name="chevron-right" />
