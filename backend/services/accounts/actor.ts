@@ -5,8 +5,6 @@ import type { UserRow } from '../../database/tables/accounts';
 import type { Actor } from '../../policies/actor';
 import { digestOf } from '../../support/secrets';
 
-export type { Actor };
-
 export const asAccount = (ctx: Context, user: UserRow): Account => ({
   id: user.id,
   email: user.email,

@@ -3,10 +3,10 @@ import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 
 import { inTransaction, type Context } from '../../context';
+import type { Actor } from '../../policies/actor';
 import { boundedQueue } from '../../support/bounded-queue';
 import { withinSite } from '../../support/network-address';
 import { invalid, unauthenticated } from '../../support/refusal';
-import type { Actor } from './actor';
 import { countGuess, forgiveGuesses, type Guess } from './guesses';
 
 /** The library's algorithm is Argon2id. This is the cost that OWASP recommends for it. */
