@@ -5,7 +5,7 @@ import { vatIn } from '@csm/contract/rules/vat';
 import type { Language } from '@csm/contract/schemas/codes';
 
 import type { InvoiceRow } from '../database/tables/invoices';
-import type { RefundRow } from '../database/tables/sales';
+import type { RefundRow } from '../database/tables/orders';
 import { palette } from '../support/palette';
 import { textsIn } from '../support/texts';
 import { galaLine } from './list-pdf';

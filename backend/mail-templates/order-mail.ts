@@ -7,7 +7,7 @@ import { formatAtVenue } from '@csm/contract/rules/venue-time';
 import type { Order } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../context';
-import type { OrderRow } from '../database/tables/sales';
+import type { OrderRow } from '../database/tables/orders';
 import { drawLogo, LOGO_BOX } from '../documents/logo';
 import { laneOf, type MailData, type MailName } from '../mail/kinds';
 import type { Block, MailContent, BatchMailTemplate } from '../mail/template';

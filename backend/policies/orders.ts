@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
-import type { OrderRow } from '../database/tables/sales';
+import type { OrderRow } from '../database/tables/orders';
 import { notFound } from '../support/refusal';
 import { digestOf } from '../support/secrets';
 import type { Actor } from './actor';

@@ -69,7 +69,6 @@ export const useOrderByNumber = (eventId: string, number: string): UseQueryResul
     queryKey: [...ordersKey, 'number', eventId, number],
     queryFn: () => call('GET /galas/:id/orders/:number', { params: { id: eventId, number } }),
     gcTime: 0,
-    meta: { stored: false },
   });
 
 const useOrderWrite = <Input = void>(

@@ -1,7 +1,7 @@
 import { StackActions, useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { Suspense, useCallback, useContext, useState, type ComponentType, type ReactNode } from 'react';
 
-import { Arriving } from '@/components/shell/Arriving';
+import { ScreenLoading } from '@/components/shell/ScreenLoading';
 import { NotAllowed } from '@/components/shell/NotAllowed';
 import { useLayout } from '@/components/theme';
 import { switchRole, useAccount, useSession } from '@/session';
@@ -21,9 +21,9 @@ import { asksForReturn } from '@/routing/use-sign-in-return';
 function leaveSignIn(): void {
   const routes = navigationRef.getRootState()?.routes ?? [];
   const index = routes.findLastIndex((route) => screens[shownScreen(route)].access !== 'guest');
-  const asker = routes[index];
-  const access = asker ? screens[shownScreen(asker)].access : 'public';
-  const asked = asker && (needsAccount(access) || asksForReturn(asker.key));
+  const origin = routes[index];
+  const access = origin ? screens[shownScreen(origin)].access : 'public';
+  const asked = origin && (needsAccount(access) || asksForReturn(origin.key));
   if (asked && admits(access, useSession.getState().account)) {
     navigationRef.dispatch(StackActions.pop(routes.length - 1 - index));
   } else {
@@ -72,7 +72,7 @@ export function Gate(props: ScreenProps<ScreenName>): ReactNode {
   >;
   return (
     <BackContext value={back}>
-      <Suspense fallback={<Arriving />}>
+      <Suspense fallback={<ScreenLoading />}>
         <Screen key={recordKey(path, route.params)} {...props} />
       </Suspense>
     </BackContext>

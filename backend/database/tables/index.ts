@@ -6,7 +6,7 @@ import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
 import type { InvoiceTables } from './invoices';
 import type { NotificationTables } from './messages';
-import type { SalesTables } from './sales';
+import type { OrderTables } from './orders';
 import type { StatementTables } from './statements';
 
 export interface Tables
@@ -17,7 +17,7 @@ export interface Tables
     GymTables,
     FighterTables,
     BoardTables,
-    SalesTables,
+    OrderTables,
     StatementTables,
     InvoiceTables,
     NotificationTables {}

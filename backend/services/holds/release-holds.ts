@@ -8,7 +8,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import type { OrderRow, ReleaseRow } from '../../database/tables/sales';
+import type { OrderRow, ReleaseRow } from '../../database/tables/orders';
 import { conflict, Refusal } from '../../support/refusal';
 import { cancelInBulk } from '../orders/cancel-orders';
 import { fail } from '../orders/fail-orders';

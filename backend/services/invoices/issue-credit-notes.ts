@@ -2,7 +2,7 @@ import { sumOf } from '@csm/contract/rules/split';
 import { vatIn } from '@csm/contract/rules/vat';
 
 import { inTransaction, type Context } from '../../context';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import type { CreditNote, Invoice } from '../../documents/invoice-pdf';
 import { conflict } from '../../support/refusal';
 import { issueInvoice } from './issue-invoice';

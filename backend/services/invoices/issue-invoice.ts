@@ -1,6 +1,6 @@
 import { inTransaction, type Context } from '../../context';
 import type { InvoiceFacts, InvoiceRow } from '../../database/tables/invoices';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import type { Invoice } from '../../documents/invoice-pdf';
 import { conflict } from '../../support/refusal';
 import { uploadPath } from '../uploads/store-upload';

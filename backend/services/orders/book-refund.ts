@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { splitRefund } from '@csm/contract/rules/order-money';
 
-import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import { amend, type Ledger } from './ledger';
 
 export type Chosen = Pick<TicketRow, 'id' | 'ticketTypeId'>[];

@@ -2,7 +2,7 @@ import { isPast } from '@csm/contract/rules/gala-phase';
 import { isOpen } from '@csm/contract/rules/order-money';
 
 import type { Context } from '../../context';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
 import { callOff } from './catch-up';
 import { amend, known, type Ledger } from './ledger';

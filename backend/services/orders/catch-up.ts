@@ -3,7 +3,7 @@ import { isOpen, revenueOf } from '@csm/contract/rules/order-money';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import { bookRefund } from './book-refund';
 import { amend, known, moveOrder, newLedger, type Ledger } from './ledger';
 

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { groupCommit } from '../../database/group-commit';
 import { readTogether } from '../../database/lookup';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { conflict, invalid, refusalOr, type Refusal } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
 import { signerOf } from '../signer';

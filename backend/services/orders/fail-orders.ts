@@ -2,7 +2,7 @@ import type { FailureReason } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { moveOrder, type Ledger } from './ledger';
 import { changeOrders, isPending } from './open-ledger';
 

@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context';
 import { rowsLike } from '../../database/rows';
 import type { FollowUp, GalaRow } from '../../database/tables/galas';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { queueMail } from '../../mail/queue-mail';
 import { lockAllButStock } from '../galas/stock';
 import { inSlice, sliceSize } from '../slices';

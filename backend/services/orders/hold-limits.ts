@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { lookup, type Lookup } from '../../database/lookup';
 import type { GalaRow } from '../../database/tables/galas';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { throttled, type Refusal } from '../../support/refusal';
 import { known, type Ledger } from './ledger';
 import type { Viewer } from './present-order';

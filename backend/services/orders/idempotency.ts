@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { lookup, readTogether, type Lookup } from '../../database/lookup';
-import type { KeyRow } from '../../database/tables/sales';
+import type { KeyRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
 import type { Ledger } from './ledger';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { SHORT_CODE_LENGTH, TICKET_CODE_LENGTH } from '@csm/contract/rules/order-codes';
 
-import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import { newShortCode } from '../../support/secrets';
 import { moveOrder, type Ledger } from './ledger';
 

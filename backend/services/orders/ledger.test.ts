@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { moveOrder, type Ledger } from './ledger';
 
 it.each([

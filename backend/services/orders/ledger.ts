@@ -4,7 +4,7 @@ import type { OrderStep } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
-import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../database/tables/sales';
+import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../database/tables/orders';
 import { notFound } from '../../support/refusal';
 
 /** The fields of an order that can change. The ledger saves these, and `amend` and `moveOrder` accept no others. */

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { amend, known } from './ledger';
 import { withOrders } from './open-ledger';
 

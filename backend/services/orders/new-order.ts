@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 
 import { lookup, type Lookup } from '../../database/lookup';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
-import type { OrderRow, StoredLine } from '../../database/tables/sales';
+import type { OrderRow, StoredLine } from '../../database/tables/orders';
 import { conflict, invalid, type Refusal } from '../../support/refusal';
 import { newSecret, newShortCode } from '../../support/secrets';
 import { enter, remainingOf, type Ledger } from './ledger';

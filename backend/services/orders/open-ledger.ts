@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { lockAllButStock, lockGalas, lockStock } from '../galas/stock';
 import { inSlices } from '../slices';
 import { catchUp } from './catch-up';

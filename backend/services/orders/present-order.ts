@@ -7,7 +7,7 @@ import type { Order, OrderFacts, PaymentInstructions, Ticket } from '@csm/contra
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
 import { isBuyerOf } from '../../policies/orders';
 import { factsOf } from '../galas/event-facts';

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
-import type { OrderRow, TicketRow } from '../../database/tables/sales';
+import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
 import { notFound } from '../../support/refusal';
 import { shopfrontColumns } from '../promoters/shopfront';

@@ -6,7 +6,7 @@ import type { PaymentInput, MeansOfPayment } from '@csm/contract/schemas/orders'
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';

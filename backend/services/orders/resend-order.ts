@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { rowsLike } from '../../database/rows';
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { queueMail } from '../../mail/queue-mail';
 import { conflict, invalid } from '../../support/refusal';
 import { newSecret } from '../../support/secrets';

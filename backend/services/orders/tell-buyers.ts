@@ -1,4 +1,4 @@
-import type { OrderRow } from '../../database/tables/sales';
+import type { OrderRow } from '../../database/tables/orders';
 import { bundleMail } from '../../mail/bundles';
 import { queueMail } from '../../mail/queue-mail';
 import {

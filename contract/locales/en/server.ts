@@ -5,7 +5,7 @@ import notifications from './notifications.json';
 import generalErrors from './errors/general.json';
 import accountsErrors from './errors/accounts.json';
 import galasErrors from './errors/galas.json';
-import salesErrors from './errors/sales.json';
+import orderErrors from './errors/orders.json';
 import statementsErrors from './errors/statements.json';
 import doorErrors from './errors/door.json';
 import notificationsErrors from './errors/notifications.json';
@@ -31,7 +31,7 @@ export default {
     ...generalErrors,
     ...accountsErrors,
     ...galasErrors,
-    ...salesErrors,
+    ...orderErrors,
     ...statementsErrors,
     ...doorErrors,
     ...notificationsErrors,

@@ -23,7 +23,7 @@ interface Takings {
   revenueCents: number;
 }
 
-export interface SalesTables {
+export interface OrderTables {
   orders: {
     id: string;
     /** The bank reference is `RF`, two check digits and this. */
@@ -121,9 +121,9 @@ export interface SalesTables {
 }
 
 /** Read-only, because an order changes only through the ledger, which keeps the figures right and saves it. */
-export type OrderRow = Readonly<Selectable<SalesTables['orders']>>;
-export type TicketRow = Selectable<SalesTables['tickets']>;
-export type PaymentRow = Selectable<SalesTables['payments']>;
-export type RefundRow = Selectable<SalesTables['refunds']>;
-export type ReleaseRow = Selectable<SalesTables['releases']>;
-export type KeyRow = Selectable<SalesTables['idempotencyKeys']>;
+export type OrderRow = Readonly<Selectable<OrderTables['orders']>>;
+export type TicketRow = Selectable<OrderTables['tickets']>;
+export type PaymentRow = Selectable<OrderTables['payments']>;
+export type RefundRow = Selectable<OrderTables['refunds']>;
+export type ReleaseRow = Selectable<OrderTables['releases']>;
+export type KeyRow = Selectable<OrderTables['idempotencyKeys']>;

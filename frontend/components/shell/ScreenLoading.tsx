@@ -8,7 +8,7 @@ import { useTheme } from '@/components/theme';
 import { useOnline } from '@/api/use-online';
 
 /** Shown while a browser fetches a screen's code. */
-export function Arriving(): ReactNode {
+export function ScreenLoading(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!useOnline()) return <NotOnDevice />;
