@@ -5,6 +5,8 @@ export interface Engine {
   pool: pg.Pool;
   /** `slow`: it has not answered for a second, which a busy one still does. `down`: it is not worth waiting for. */
   state(): 'up' | 'slow' | 'down';
+  /** When a statement last failed for lack of space, by `performance.now`. */
+  outOfSpaceAt?: number;
   /** Calls `hear` for every NOTIFY on the channel, and `resumed` after a gap in which some may have been lost. */
   listen(channel: string, hear: (payload: string) => void, resumed: () => void): Promise<void>;
   /** Runs `work` while no other process does. */

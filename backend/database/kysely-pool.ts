@@ -2,7 +2,7 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
 import type { Engine } from './engine';
-import { DatabaseUnavailable } from './outage';
+import { DatabaseUnavailable, outageOf } from './outage';
 import { sendPrepared } from './prepared';
 
 /** pg-boss sends `BEGIN; …; COMMIT;` as one statement, so an error in it leaves the transaction open and aborted. */
@@ -12,11 +12,12 @@ async function leaveTransaction(client: pg.PoolClient): Promise<void> {
   if (client.getTransactionStatus() !== 'I') await client.query('rollback');
 }
 
-function lend(client: pg.PoolClient): PostgresPoolClient {
+function lend(engine: Engine, client: pg.PoolClient): PostgresPoolClient {
   let failed = false;
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     sendPrepared(client, text, values).catch((error: unknown) => {
       failed = true;
+      if (outageOf(error) === 'disk_full') engine.outOfSpaceAt = performance.now();
       throw error;
     });
   const release = (discard?: boolean): void => {
@@ -33,7 +34,7 @@ export const kyselyPool = (engine: Engine): PostgresPool => ({
     const client = await engine.pool.connect().catch((cause: Error & { code?: string }) => {
       throw new DatabaseUnavailable(`No database connection: ${cause.message || cause.code}`, { cause });
     });
-    return lend(client);
+    return lend(engine, client);
   },
   end: () => engine.pool.end(),
 });

@@ -5,10 +5,11 @@ import { countMail } from '../database/job-table';
 import { sharedRead } from '../database/shared-read';
 import { whileAnswering } from '../database/watchdog';
 import { readBackupState } from './backups/backup-state';
-import { hasRoomToWrite, readDisk } from './operations/disk';
+import { isDatabaseFull, readDisk } from './operations/disk';
 
 /** Anyone may ask, so it gives figures, and no path, file or cause. */
-export function healthReader({ db, engine, settings, log }: Context): () => Promise<Health> {
+export function healthReader(ctx: Context): () => Promise<Health> {
+  const { db, engine, settings, log } = ctx;
   const { mode } = settings;
   const readDatabase = sharedRead<void, Pick<Health, 'mail' | 'backup'>>(async () => ({
     mail: await countMail(db),
@@ -19,7 +20,7 @@ export function healthReader({ db, engine, settings, log }: Context): () => Prom
     const disk = { freeBytes: readDisk(settings).freeBytes };
     try {
       const stored = await whileAnswering(engine, readDatabase());
-      return { status: hasRoomToWrite(settings) ? 'ok' : 'disk_full', mode, disk, ...stored };
+      return { status: isDatabaseFull(ctx) ? 'disk_full' : 'ok', mode, disk, ...stored };
     } catch (err) {
       log.error({ err }, 'the database does not answer');
       return { status: 'down', mode, disk };

@@ -4,7 +4,7 @@ import type { Mode } from '../../support/settings';
 import type { Moment } from './columns';
 
 export interface GroundworkTables {
-  installation: { mode: Mode; sampled: Generated<boolean>; linkKey: Generated<string> };
+  installation: { one: Generated<true>; mode: Mode; sampled: Generated<boolean>; linkKey: Generated<string> };
   throttles: { key: string; used: number; resetsAt: Moment };
   backupState: {
     one: Generated<true>;

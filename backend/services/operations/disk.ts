@@ -1,11 +1,13 @@
 import type { ServerStatus } from '@csm/contract/schemas/server';
 
+import type { Context } from '../../context';
 import { freeBytes, hasRoom, MB, requireRoom } from '../../support/disk-space';
 import type { StorageSettings } from '../../support/settings';
 
 type Disk = ServerStatus['disk'];
 
 const LOW_BYTES = 500 * MB;
+const FULL_FOR_MS = 10_000;
 
 /** In whole megabytes, since anyone may read it. */
 export const readDisk = ({ dataDir }: StorageSettings): Disk => ({
@@ -15,10 +17,13 @@ export const readDisk = ({ dataDir }: StorageSettings): Disk => ({
 
 export const isLow = (disk: Disk): boolean => disk.freeBytes < LOW_BYTES;
 
-/** A PostgreSQL server has a disk of its own, so there a full `DATA_DIR` stops only uploads and backups. */
-export const hasRoomToWrite = ({ databaseUrl, dataDir }: StorageSettings): boolean =>
-  databaseUrl !== undefined || hasRoom(dataDir);
+/** The disk of a PostgreSQL server cannot be measured from here, so it counts as full for a while after it said so. */
+export const isDatabaseFull = ({ settings, engine }: Context): boolean =>
+  settings.databaseUrl
+    ? performance.now() - (engine.outOfSpaceAt ?? -Infinity) < FULL_FOR_MS
+    : !hasRoom(settings.dataDir);
 
+/** A PostgreSQL server has a disk of its own, so there a full `DATA_DIR` stops only uploads and backups. */
 export function requireRoomToWrite({ databaseUrl, dataDir }: StorageSettings): void {
   if (databaseUrl === undefined) requireRoom(dataDir);
 }

@@ -48,8 +48,10 @@ describe('after an error', () => {
       create function fill() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
       create trigger fill before insert on orders execute function fill()`.execute(db);
     expect(await refusal(order())).toBe('503 disk_full');
+    if (postgresUrl) expect(await health()).toMatchObject({ status: 503, body: { status: 'disk_full' } });
     await sql`drop function fill cascade`.execute(db);
     await ok(order());
+    await healthy();
   });
 });
 
