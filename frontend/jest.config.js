@@ -20,4 +20,10 @@ const project = (platform) => ({
   ),
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: 2,
+  // A worker grows with each file. With this set, Jest also uses a worker when there is only one.
+  workerIdleMemoryLimit: '1GB',
+  testTimeout: 120_000,
+};

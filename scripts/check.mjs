@@ -39,7 +39,7 @@ const typesOf = (name, project, pattern) =>
 const browserTests = nearestTests(/^e2e\//, 0);
 
 const stages = [
-  onFiles(nearestTests(/^(backend|contract|scripts)\//, 3 * half), {
+  onFiles(nearestTests(/^(backend|contract|scripts)\//, 2 * half), {
     name: 'api',
     command: ['vitest', 'run', `--maxWorkers=${half}`],
     weight: half,

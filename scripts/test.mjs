@@ -10,10 +10,10 @@ const built = ['build'];
 const stages = [
   { name: 'build', command: 'npm run build', weight: browsers },
   { name: 'browser', command: 'npm run test:e2e', needs: built, weight: browsers },
-  // One process for each platform, since two workers on one would both transform React Native.
+  // One worker for each platform, since two would both transform React Native.
   ...['ios', 'android'].map((platform) => ({
     name: `components, ${platform}`,
-    command: `npm test --workspace frontend -- --runInBand --selectProjects ${platform}`,
+    command: `npm test --workspace frontend -- --maxWorkers 1 --selectProjects ${platform}`,
   })),
   { name: 'api', command: `npm run test:api -- --maxWorkers ${half}`, needs: built, weight: half },
   { name: 'install', command: 'npm run check:install', needs: built, onlyInAll: true },

@@ -1,5 +1,5 @@
 import { existsSync, statfsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, utimes } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -40,7 +40,7 @@ async function discard(name: string) {
   await rm(join(TEMPLATES, name), { recursive: true, force: true });
 }
 
-async function discardOld(mode: Mode) {
+async function discardUnused(mode: Mode) {
   for (const name of (await readdir(TEMPLATES)).filter((found) => found.startsWith(`csm_${mode}_`))) {
     if (Date.now() - (await stat(join(TEMPLATES, name))).mtimeMs > HOUR_MS) await discard(name);
   }
@@ -52,7 +52,7 @@ const isMade = async (name: string) =>
 
 /** A template is what the built server leaves after its first start. */
 async function make(mode: Mode, name: string) {
-  await discardOld(mode);
+  await discardUnused(mode);
   await discard(name);
   const { env, database, remove } = await newStorage({ within: TEMPLATES });
   try {
@@ -72,6 +72,7 @@ export async function storageFor(mode: Mode) {
   const name = nameFor(mode);
   await exclusively(join(TEMPLATES, mode), async () => {
     if (!(await isMade(name))) await make(mode, name);
+    await utimes(join(TEMPLATES, name), new Date(), new Date());
   });
   return newStorage({ within: fastestFolder(), template: { folder: join(TEMPLATES, name), database: name } });
 }
