@@ -19,8 +19,11 @@ const STALLED_MS = 30_000;
 /** How much memory a file takes while it is parsed, for each of its bytes. */
 const PARSED_GROWTH = 8;
 
-/** Bounds the disk that uploads take before they are stored. One that waits here is not yet read. */
-const inTurn = boundedQueue({ atOnce: 64, perOwner: 4, waiting: 200 });
+/**
+ * Bounds the disk that uploads take before they are stored. One that waits here is not yet read, so it is refused well
+ * before the listener's request timeout would cut it off without a word.
+ */
+const inTurn = boundedQueue({ atOnce: 64, perOwner: 4, waiting: 200, waitMs: 60_000 });
 
 /** Registers routes whose request body is a file, whatever its content type. It stays unread until `receiveFile`. */
 export function withFileBodies(api: Api, addRoutes: (files: Api) => void): void {

@@ -67,3 +67,13 @@ it('goes on after a job that fails', async () => {
   await expect(failing).rejects.toThrow('broken');
   expect(await next).toBe(2);
 });
+
+it('refuses a job that has waited too long, and never runs it', async () => {
+  const queue = boundedQueue({ atOnce: 1, waiting: 9, waitMs: 1 });
+  const ran: string[] = [];
+  await queue(['a'], () =>
+    expect(queue(['b'], async () => ran.push('b'))).rejects.toThrow('too_many_requests'),
+  );
+  await queue(['c'], async () => ran.push('c'));
+  expect(ran).toEqual(['c']);
+});

@@ -12,6 +12,8 @@ interface Limits {
   /** How many of those may share the first part of their owner. */
   perOwner?: number;
   waiting: number;
+  /** After this long in line, a job is refused. */
+  waitMs?: number;
 }
 
 interface Job {
@@ -63,7 +65,7 @@ class Line {
  * Runs costly work a few at a time, for each owner in turn. When more wait than could be served in time, the owner with
  * the longest line is refused. So one owner may use the whole queue, but only while nobody else wants it.
  */
-export function boundedQueue({ atOnce, perOwner = atOnce, waiting }: Limits): Queue {
+export function boundedQueue({ atOnce, perOwner = atOnce, waiting, waitMs }: Limits): Queue {
   const line = new Line();
   const running: (string | undefined)[] = [];
   const mayStart = (name: string | Job): boolean =>
@@ -72,13 +74,19 @@ export function boundedQueue({ atOnce, perOwner = atOnce, waiting }: Limits): Qu
 
   return async (owner, work) => {
     await new Promise<void>((resolve, reject) => {
-      line.add(owner, {
-        start() {
-          running.push(owner[0]);
-          resolve();
-        },
-        refuse: () => reject(throttled(RETRY_SECONDS)),
-      });
+      let refused = false;
+      const refuse = (): void => {
+        refused = true;
+        reject(throttled(RETRY_SECONDS));
+      };
+      const timer = waitMs === undefined ? undefined : setTimeout(refuse, waitMs).unref();
+      const start = (): void => {
+        clearTimeout(timer);
+        if (refused) return startNext();
+        running.push(owner[0]);
+        resolve();
+      };
+      line.add(owner, { start, refuse });
       startNext();
       if (line.size > waiting) line.takeSurplus().refuse();
     });
