@@ -14,13 +14,20 @@ async function leaveTransaction(client: pg.PoolClient): Promise<void> {
 
 function lend(engine: Engine, client: pg.PoolClient): PostgresPoolClient {
   let failed = false;
+  // The driver words a lost connection in several ways, also for the rollback whose error replaces the first.
+  let lost: DatabaseUnavailable | undefined;
+  const noteLoss = (cause: Error): void => {
+    lost ??= new DatabaseUnavailable(`The database connection was lost: ${cause.message}`, { cause });
+  };
+  client.on('error', noteLoss);
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     sendPrepared(client, text, values).catch((error: unknown) => {
       failed = true;
       if (outageOf(error) === 'disk_full') engine.outOfSpaceAt = performance.now();
-      throw error;
+      throw lost ?? error;
     });
   const release = (discard?: boolean): void => {
+    client.off('error', noteLoss);
     if (discard || (!failed && client.getTransactionStatus() === 'I')) return client.release(discard);
     leaveTransaction(client).then(() => client.release(), client.release);
   };

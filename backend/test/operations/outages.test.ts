@@ -42,6 +42,17 @@ describe('after an error', () => {
     expect(await shop.stock()).toEqual({ sold: 2, held: 2 });
   });
 
+  it.runIf(postgresUrl)('that ends the connection in a transaction, the buyer can order again', async () => {
+    const { db } = server.ctx;
+    await sql`
+      create function hang_up() returns trigger language plpgsql as $$
+        begin perform pg_terminate_backend(pg_backend_pid()), pg_sleep(5); end $$;
+      create trigger hang_up before insert on orders execute function hang_up()`.execute(db);
+    expect(await refusal(order())).toBe('503 unavailable');
+    await sql`drop function hang_up cascade`.execute(db);
+    await ok(order());
+  });
+
   it('of a full disk in the database, the buyer is told so and can order again', async () => {
     const { db } = server.ctx;
     await sql`
