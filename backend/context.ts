@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Database } from './database/connect';
 import type { Engine } from './database/engine';
 import type { JobQueue } from './database/job-queue';
+import { currentJournal } from './database/journal';
 import type { Signals } from './database/signals';
 import type { Settings } from './support/settings';
 
@@ -24,9 +25,13 @@ export interface Context {
 /**
  * Runs `work` in a transaction, or in the one that is already open. Use only the context that it receives, and no
  * network: the embedded database has one connection, so a query through the outer context would wait for ever.
+ * In a repeated call it answers what `work` answered the first time, so `work` must pass on plain data, and only so.
  */
-export const inTransaction = <Result>(
-  ctx: Context,
-  work: (tx: Context) => Promise<Result>,
-): Promise<Result> =>
-  ctx.db.isTransaction ? work(ctx) : ctx.db.transaction().execute((db) => work({ ...ctx, db }));
+export function inTransaction<Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> {
+  if (ctx.db.isTransaction) return work(ctx);
+  const journal = currentJournal();
+  return ctx.db.transaction().execute((db) => {
+    const change = (): Promise<Result> => work({ ...ctx, db });
+    return journal ? journal.record(db, change) : change();
+  });
+}

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from './connect';
 import type { Engine } from './engine';
+import { outsideJournal } from './journal';
 
 /**
  * `figures`: ids of galas whose ticket boxes changed. `outbox`: subjects with messages to deliver. `inbox`: ids of users
@@ -41,9 +42,10 @@ export async function listenForSignals(engine: Engine): Promise<Signals> {
     CHANNEL,
     (payload) => {
       const [topic, ...ids] = payload.split(' ');
-      signals.emit(topic as Topic, ids);
+      // The connection that hears it may have been opened by a call that is still running.
+      outsideJournal(() => signals.emit(topic as Topic, ids));
     },
-    () => signals.emit('resumed'),
+    () => outsideJournal(() => signals.emit('resumed')),
   );
   return signals;
 }

@@ -35,7 +35,7 @@ export async function buildApp(
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(checkWithZod).setSerializerCompiler(writeWithZod).setErrorHandler(answerError);
-  app.decorateRequest('actor', null);
+  app.decorate('ctx', ctx).decorateRequest('actor', null).decorateRequest('idempotencyKey');
 
   // Programs often label a call without a body as JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -1,6 +1,6 @@
 import { endpoints } from '@csm/contract/endpoints/all';
 import { splitName } from '@csm/contract/endpoints/address';
-import type { Endpoint } from '@csm/contract/endpoints/endpoint';
+import { takesIdempotencyKey, type Endpoint } from '@csm/contract/endpoints/endpoint';
 import type { EndpointName, ParsedOf, ReplyOf } from '@csm/contract/endpoints/types';
 import type {
   FastifyContextConfig,
@@ -11,6 +11,7 @@ import type {
 } from 'fastify';
 
 import type { Api } from './api';
+import { actOnce, idempotencyHeader } from './idempotency';
 import { withFileBodies } from './uploads';
 
 export type RequestTo<Name extends EndpointName> = FastifyRequest<{
@@ -57,16 +58,19 @@ export function route<Name extends EndpointName>(
 ): void {
   const endpoint: Endpoint = endpoints[name];
   const { method, pattern } = splitName(name);
+  const keyed = takesIdempotencyKey(method, endpoint);
+  const headers = keyed ? idempotencyHeader.extend(endpoint.headers?.shape ?? {}) : endpoint.headers;
   const definition: RouteOptions = {
     ...options,
     method,
     url: pattern,
     config: { access: endpoint.access, rateLimit },
-    schema: schemaOf(endpoint),
+    schema: schemaOf({ ...endpoint, headers }),
     bodyLimit: endpoint.uploadBytes,
     exposeHeadRoute: endpoint.reply !== 'events',
     async handler(request, reply) {
-      const result = await handler(request as RequestTo<Name>, reply);
+      const handle = async (): Promise<ReplyOf<Name>> => handler(request as RequestTo<Name>, reply);
+      const result = await (keyed ? actOnce(endpoint, request, reply, handle) : handle());
       if (endpoint.reply === 'none') return reply.code(204).send();
       return endpoint.reply === 'accepted' ? reply.code(202).send({}) : result;
     },

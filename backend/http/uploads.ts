@@ -1,3 +1,4 @@
+import { createHash, type Hash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -6,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { errorCodes, type FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
+import { currentJournal } from '../database/journal';
 import { boundedQueue } from '../support/bounded-queue';
 import { requireRoom } from '../support/disk-space';
 import { heavyWork } from '../support/heavy-work';
@@ -43,6 +45,7 @@ export function withFileBodies(api: Api, addRoutes: (files: Api) => void): void 
 async function* bodyOf(
   { raw, socket, routeOptions }: FastifyRequest,
   folder: string,
+  digest: Hash,
 ): AsyncGenerator<Buffer> {
   let size = 0;
   socket.setTimeout(STALLED_MS);
@@ -51,6 +54,7 @@ async function* bodyOf(
     for await (const chunk of raw.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
       if ((size += chunk.length) > routeOptions.bodyLimit) throw new errorCodes.FST_ERR_CTP_BODY_TOO_LARGE();
       requireRoom(folder, chunk.length);
+      digest.update(chunk);
       yield chunk;
     }
   } catch (error) {
@@ -71,7 +75,9 @@ export const receiveFile = <Result>(
     withScratchFolder(ctx.settings, async (folder) => {
       const path = join(folder, 'upload');
       const file = createWriteStream(path);
-      await pipeline(bodyOf(request, folder), file);
+      const digest = createHash('sha256');
+      await pipeline(bodyOf(request, folder, digest), file);
+      currentJournal()?.checkInput(digest.digest('base64url'));
       return use(path, file.bytesWritten);
     }),
   );

@@ -5,7 +5,7 @@ import { sendReminders } from '../notifications/reminders';
 import { purgeNotifications } from '../services/notifications/purge-notifications';
 import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
 import { resumeReleases } from '../services/holds/release-holds';
-import { purgeIdempotencyKeys } from '../services/orders/idempotency';
+import { purgeIdempotencyKeys } from '../services/idempotency-keys';
 import { expireUnconfirmedOrders } from '../services/orders/confirm-orders';
 import { expireOrders } from '../services/orders/fail-orders';
 import { continueFollowUps } from '../services/orders/follow-gala';

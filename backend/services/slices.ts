@@ -22,13 +22,15 @@ export function inSlice<Result>(ctx: Context, work: (tx: Context) => Promise<Res
 }
 
 /** Each slice commits by itself, so `work` must be safe to repeat on all items after a failure halfway. */
-export async function inSlices<Item>(
+export async function inSlices<Item, Result>(
   ctx: Context,
   items: Item[],
-  work: (tx: Context, slice: Item[]) => Promise<unknown>,
-): Promise<void> {
+  work: (tx: Context, slice: Item[]) => Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
   const size = sliceSize(ctx);
   for (let start = 0; start < items.length; start += size) {
-    await inSlice(ctx, (tx) => work(tx, items.slice(start, start + size)));
+    results.push(await inSlice(ctx, (tx) => work(tx, items.slice(start, start + size))));
   }
+  return results;
 }

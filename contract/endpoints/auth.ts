@@ -17,18 +17,21 @@ export const authEndpoints = {
     summary: 'Create a free account and sign in',
     body: signUpInput,
     reply: signedIn,
+    idempotency: 'none',
   },
   'POST /auth/login': {
     access: 'public',
     summary: 'Sign in',
     body: loginInput,
     reply: signedIn,
+    idempotency: 'none',
   },
   'POST /auth/refresh': {
     access: 'public',
     summary: 'Exchange a refresh token for new tokens',
     body: refreshInput,
     reply: tokenPair,
+    idempotency: 'none',
   },
   'POST /auth/logout': {
     access: 'account',
@@ -57,5 +60,6 @@ export const authEndpoints = {
     summary: 'Choose a new password and sign in',
     body: resetInput,
     reply: signedIn,
+    idempotency: 'none',
   },
 } as const satisfies EndpointTable;

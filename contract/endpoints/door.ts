@@ -11,6 +11,7 @@ export const doorEndpoints = {
     query: pageQuery,
     body: doorSignIn,
     reply: pageOf(eventFacts),
+    idempotency: 'none',
   },
   'POST /door/scans': {
     access: 'public',

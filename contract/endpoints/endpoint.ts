@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod';
+import type { ZodObject, ZodType } from 'zod';
 
 import type { Role } from '../schemas/codes';
 
@@ -16,7 +16,7 @@ export interface Endpoint {
   summary: string;
   params?: ZodType;
   query?: ZodType;
-  headers?: ZodType;
+  headers?: ZodObject;
   body?: ZodType;
   /** The request body is a file of at most this size, whatever its content type. */
   uploadBytes?: number;
@@ -24,8 +24,19 @@ export interface Endpoint {
   reply: ZodType | OtherReply;
   /** The statuses that carry `reply`, where 200 is not the only one. */
   statuses?: readonly number[];
+  /**
+   * Every call but a GET takes an `Idempotency-Key` and acts once. `none` is for one that answers a token or a secret,
+   * or changes no record. With `ledger`, the route hands the key to a service that stores it with its order.
+   */
+  idempotency?: 'none' | 'ledger';
 }
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** Marks the answer to a call whose `Idempotency-Key` had made the change before. */
+export const REPLAYED_HEADER = 'idempotent-replayed';
+
+export const takesIdempotencyKey = (method: Method, { idempotency }: Endpoint): boolean =>
+  method !== 'GET' && idempotency !== 'none';
 
 export type EndpointTable = Record<`${Method} /${string}`, Endpoint>;

@@ -55,6 +55,7 @@ export const invitationEndpoints = {
     summary: 'What an invitation is for, without using it',
     body: mailedToken,
     reply: invitation,
+    idempotency: 'none',
   },
   'POST /invitations/accept': {
     access: 'account',

@@ -112,7 +112,6 @@ export type OrdersQuery = z.infer<typeof ordersQuery>;
 /** The number as it is typed, or as a pending order's QR code holds it. */
 export const orderNumberParams = z.object({ id, number: line(40).overwrite(foldCode) });
 
-export const idempotencyHeader = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });
 export const secretHeader = z.object({ 'order-secret': z.string().optional() });
 
 const orderLine = z.object({ ticketTypeId: id, name: z.string(), qty: z.int(), priceCents: z.int() });

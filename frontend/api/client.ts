@@ -1,8 +1,8 @@
 import { addressOf } from '@csm/contract/endpoints/address';
-import type { EndpointName, ReplyOf, RequestOf } from '@csm/contract/endpoints/types';
+import type { EndpointName, EndpointWith, ReplyOf, RequestOf } from '@csm/contract/endpoints/types';
 import type { AxiosRequestConfig } from 'axios';
 
-import { send } from './http';
+import { exchange, send } from './http';
 import { withIdempotencyKey } from './idempotency';
 
 interface Parts {
@@ -13,11 +13,24 @@ interface Parts {
 }
 
 interface Options {
-  /** Adds an `Idempotency-Key`, so that a retry after a time-out counts once. */
-  once?: boolean;
+  /** Leaves the `Idempotency-Key` out, for a write whose body has an id that makes it count once. */
+  keyless?: boolean;
   /** For a change to all orders of a gala, which can take longer than the app usually waits. */
   slow?: boolean;
 }
+
+/** The app does not load the endpoint table, so the compiler keeps this equal to it. */
+const takesNoKey: Record<EndpointWith<{ idempotency: 'none' }>, true> = {
+  'POST /auth/login': true,
+  'POST /auth/refresh': true,
+  'POST /auth/reset/confirm': true,
+  'POST /auth/signup': true,
+  'POST /door/galas': true,
+  'POST /invitations/preview': true,
+  'POST /orders/:id/confirm': true,
+  'PUT /demo/buyers': true,
+  'PUT /demo/faults': true,
+};
 
 const SLOW_TIMEOUT_MS = 5 * 60 * 1000;
 
@@ -36,16 +49,21 @@ export function axiosRequest(name: EndpointName, request: object = {}): AxiosReq
   };
 }
 
-/** Calls an endpoint of the contract. Resolves with its reply or throws an `ApiError`. */
+/** Sends a write so that it acts once. For a file, `input` is what tells it from another. */
+export function sendOnce<Reply>(config: AxiosRequestConfig, input: unknown = config.data): Promise<Reply> {
+  const { method = '', url = '', headers, data } = config;
+  // An edited PUT replaces what its earlier try saved, and another file is another upload.
+  const editable = method === 'POST' && input === data;
+  return withIdempotencyKey({ method, url, input, editable }, (key) =>
+    exchange<Reply>({ ...config, headers: { ...headers, 'Idempotency-Key': key } as Parts['headers'] }),
+  );
+}
+
+/** Calls an endpoint of the contract, and a write acts once. Resolves with its reply or throws an `ApiError`. */
 export function call<Name extends EndpointName>(
   name: Name,
   ...[request]: Arguments<Name, Options>
 ): Promise<ReplyOf<Name>> {
   const config = axiosRequest(name, request);
-  if (!request?.once) return send(config);
-  return withIdempotencyKey(JSON.stringify([config.method, config.url, config.data]), (key) =>
-    send(
-      axiosRequest(name, { ...request, headers: { ...(request as Parts).headers, 'Idempotency-Key': key } }),
-    ),
-  );
+  return config.method === 'GET' || name in takesNoKey || request?.keyless ? send(config) : sendOnce(config);
 }

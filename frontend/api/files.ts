@@ -2,7 +2,7 @@ import type { EndpointWith, ReplyOf, RequestOf } from '@csm/contract/endpoints/t
 
 import { deviceFiles } from '@/platform/device-files';
 
-import { axiosRequest } from './client';
+import { axiosRequest, sendOnce } from './client';
 import { send } from './http';
 
 // Fifteen seconds do not carry a song over a hall's Wi-Fi.
@@ -15,7 +15,9 @@ export async function upload<Name extends EndpointWith<{ uploadBytes: number }>>
 ): Promise<ReplyOf<Name>> {
   const { uri, type } = request.file;
   const data = await deviceFiles.read(uri);
-  return send({ ...axiosRequest(name, request), data, timeout, headers: { 'Content-Type': type } });
+  const config = { ...axiosRequest(name, request), data, timeout, headers: { 'Content-Type': type } };
+  // A browser may give the whole file as its address, so only the end is stored.
+  return sendOnce(config, [config.params, uri.length, uri.slice(-100)]);
 }
 
 type FileEndpoint = EndpointWith<{ reply: 'file' }>;

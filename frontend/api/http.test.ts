@@ -10,7 +10,6 @@ import { showLanguage } from '@/i18n/i18n';
 const order = (qty = 1) =>
   call('POST /orders', {
     body: { lines: [{ ticketTypeId: 'standing', qty }] } as OrderInput,
-    once: true,
   }).catch(() => undefined);
 const keys = () => server.callsTo('POST /orders').map(({ headers }) => headers['Idempotency-Key']);
 

@@ -50,5 +50,8 @@ client.interceptors.response.use(async (response: AxiosResponse<Partial<ErrorRep
   });
 });
 
+export const exchange = <Reply>(request: AxiosRequestConfig): Promise<AxiosResponse<Reply>> =>
+  client.request<Reply>(request);
+
 export const send = async <Reply>(request: AxiosRequestConfig): Promise<Reply> =>
-  (await client.request<Reply>(request)).data;
+  (await exchange<Reply>(request)).data;

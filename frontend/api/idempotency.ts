@@ -1,48 +1,142 @@
+import { REPLAYED_HEADER } from '@csm/contract/endpoints/endpoint';
+import type { AxiosResponse } from 'axios';
 import pLimit from 'p-limit';
 
 import { ApiError } from './api-error';
+import { i18n } from '@/i18n/i18n';
 import { storage } from '@/platform/storage';
 import { newUuid } from '@/platform/uuid';
 
 const storageKey = 'unanswered-calls';
 const keptByServerMs = 24 * 60 * 60 * 1000;
 
+/** Never stored, not even as a hash. The server notices when a repeat brings another one. */
+const secretField = /password|token|secret|^(scanner)?code$/i;
+
+interface Write {
+  method: string;
+  url: string;
+  /** The body, or what tells one file from another. */
+  input: unknown;
+  /** Another input for this address may be the same write, edited after its reply was lost. */
+  editable: boolean;
+}
+
 interface Unanswered {
+  /** Method, address and input, as JSON. */
   call: string;
   key: string;
   at: number;
 }
 
+type Send<Reply> = (key: string) => Promise<AxiosResponse<Reply>>;
+
+/** An earlier try whose reply was lost had gone through, so this one, with other input, did nothing. */
+export class EarlierTryCounted extends ApiError {
+  constructor(
+    /** The answer to that try, if it could be fetched. */
+    readonly reply: unknown,
+  ) {
+    super('refused', { code: 'earlier_try_counted', message: i18n.t('common.earlierTryCounted') }, 409);
+  }
+}
+
+/** The tries that got no reply since the app started, by their key. */
+const lostTries = new Map<string, Send<unknown>[]>();
+const underWay = new Set<Unanswered>();
+let repeats = 0;
+
+/** Rises with each answer that says that its write had gone through before. */
+export const repeatCount = (): number => repeats;
+
 const inTurn = pLimit(1);
 
 /** Changes run one after another, so that a double tap finds the key of the first tap. */
-function change(edit: (calls: Unanswered[]) => Unanswered[]): Promise<Unanswered[]> {
+function change(edit: (calls: Unanswered[]) => Unanswered[]): Promise<void> {
   return inTurn(async () => {
     const stored = JSON.parse((await storage.getItem(storageKey)) ?? '[]') as Unanswered[];
     const calls = edit(stored.filter(({ at }) => Date.now() - at < keptByServerMs));
-    await storage.setItem(storageKey, JSON.stringify(calls));
-    return calls;
+    await (calls.length > 0
+      ? storage.setItem(storageKey, JSON.stringify(calls))
+      : storage.removeItem(storageKey));
+    for (const key of lostTries.keys()) if (!calls.some((call) => call.key === key)) lostTries.delete(key);
   });
 }
 
-/** Sends a call with the same key until the server has answered it, also after a restart. */
-export async function withIdempotencyKey<Reply>(
-  call: string,
-  send: (key: string) => Promise<Reply>,
-): Promise<Reply> {
-  let entry = { call, key: newUuid(), at: Date.now() };
+const addressOf = ({ call }: Unanswered): [method: string, url: string] =>
+  JSON.parse(call) as [string, string];
+
+/** Stores the write's key: that of the same write, that of a lost try which it edits, or a new one. */
+async function takeKey({ method, url, input, editable }: Write) {
+  const call = JSON.stringify([method, url, input], (field, value: unknown) =>
+    secretField.test(field) ? undefined : value,
+  );
+  const entry: Unanswered = { call, key: newUuid(), at: Date.now() };
+  let follows: 'nothing' | 'same' | 'edited' = 'nothing';
   await change((calls) => {
-    entry = calls.find((other) => other.call === call) ?? entry;
-    return calls.includes(entry) ? calls : [...calls, entry];
+    const same = calls.find((other) => other.call === call);
+    const edited = calls.find((other) => {
+      const [otherMethod, otherUrl] = addressOf(other);
+      return editable && lostTries.has(other.key) && otherMethod === method && otherUrl === url;
+    });
+    entry.key = (same ?? edited ?? entry).key;
+    follows = same ? 'same' : edited ? 'edited' : 'nothing';
+    underWay.add(entry);
+    return same ? calls : [...calls, entry];
   });
-  const release = (): Promise<unknown> => change((calls) => calls.filter(({ key }) => key !== entry.key));
+  return { entry, follows: follows as 'nothing' | 'same' | 'edited' };
+}
+
+/**
+ * Whoever withdraws, restores and withdraws again means the second withdrawal, so a write ends the open keys of its
+ * record. Those of money stay: a payment that counts twice does more harm than a tap that has to be made again.
+ */
+function isOvertaken(call: Unanswered, doneUrl: string): boolean {
+  const [, url] = addressOf(call);
+  const record = url.split('/').slice(0, 3).join('/');
+  return (
+    `${doneUrl}/`.startsWith(`${record}/`) &&
+    !/^\/orders|\/sales$/.test(url) &&
+    ![...underWay].some(({ key }) => key === call.key)
+  );
+}
+
+/** Only the try that counted is answered, and the server refuses the others. */
+async function replyToEarlierTry(key: string): Promise<unknown> {
+  for (const send of lostTries.get(key) ?? []) {
+    try {
+      return (await send(key)).data;
+    } catch (error) {
+      if (!(error instanceof ApiError && error.kind === 'refused' && error.status < 500)) throw error;
+    }
+  }
+  return undefined;
+}
+
+/** Sends a write with the same key until the server has answered it, also after a restart. */
+export async function withIdempotencyKey<Reply>(write: Write, send: Send<Reply>): Promise<Reply> {
+  const { entry, follows } = await takeKey(write);
+  const { key } = entry;
+  const release = (doneUrl = ''): Promise<void> =>
+    change((calls) => calls.filter((call) => call.key !== key && !isOvertaken(call, doneUrl)));
   try {
-    const reply = await send(entry.key);
-    await release();
-    return reply;
+    const { data, headers } = await send(key);
+    await release(write.url);
+    if (headers[REPLAYED_HEADER]) repeats++;
+    return data;
   } catch (error) {
-    // Only these say that the call itself was judged. After any other failure an earlier try may have counted.
-    if (error instanceof ApiError && [409, 422].includes(error.status)) await release();
+    const { status, code } = error instanceof ApiError ? error : { status: 0, code: '' };
+    if (code === 'key_reused' && follows !== 'nothing') {
+      const reply = write.editable ? await replyToEarlierTry(key) : undefined;
+      await release();
+      if (write.editable) throw new EarlierTryCounted(reply);
+      return await withIdempotencyKey(write, send);
+    }
+    if (status === 0 || status >= 500) lostTries.set(key, [send, ...(lostTries.get(key) ?? [])]);
+    // Only 409 and 422 say that the write itself was judged. After any other refusal an earlier try may have counted.
+    else if (follows === 'nothing' || (follows === 'same' && [409, 422].includes(status))) await release();
     throw error;
+  } finally {
+    underWay.delete(entry);
   }
 }

@@ -69,6 +69,7 @@ export function useScan(scannerCode: string, eventId: string): Write<string, Sca
         earlier && Date.now() - earlier.at < REPEATS_FOR_MS ? earlier : { scanId: newUuid(), at: Date.now() };
       unanswered.set(ticketCode, { scanId, at });
       const outcome = await call('POST /door/scans', {
+        keyless: true,
         body: { scannerCode, eventId, ticketCode, scanId },
       }).catch(leaveIfReplaced);
       unanswered.delete(ticketCode);

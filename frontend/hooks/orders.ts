@@ -96,23 +96,23 @@ const useMoneyWrite = <Input>(
   });
 
 export const useSell = (eventId: string): Write<SaleInput, PromoterOrder> =>
-  useOrderWrite((body) => call('POST /galas/:id/sales', { params: { id: eventId }, body, once: true }));
+  useOrderWrite((body) => call('POST /galas/:id/sales', { params: { id: eventId }, body }));
 
 export const useRecordPayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
   useMoneyWrite(
     orderId,
-    (body) => call('POST /orders/:id/payments', { params: { id: orderId }, body, once: true }),
+    (body) => call('POST /orders/:id/payments', { params: { id: orderId }, body }),
     'orders.pay.done',
   );
 
 /** At the box office, where the tickets that appear say that it worked. */
 export const useTakePayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
-  useOrderWrite((body) => call('POST /orders/:id/payments', { params: { id: orderId }, body, once: true }));
+  useOrderWrite((body) => call('POST /orders/:id/payments', { params: { id: orderId }, body }));
 
 export const useRefund = (orderId: string): Write<RefundInput, PromoterOrder> =>
   useMoneyWrite(
     orderId,
-    (body) => call('POST /orders/:id/refund', { params: { id: orderId }, body, once: true }),
+    (body) => call('POST /orders/:id/refund', { params: { id: orderId }, body }),
     'orders.refund.done',
   );
 
@@ -128,7 +128,7 @@ export const useCancelOrder = (orderId: string): Write<void, PromoterOrder> =>
 export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOrder> =>
   useMoneyWrite(
     orderId,
-    (body) => call('POST /orders/:id/repayments', { params: { id: orderId }, body, once: true }),
+    (body) => call('POST /orders/:id/repayments', { params: { id: orderId }, body }),
     'orders.owed.done',
   );
 

@@ -53,7 +53,7 @@ export const usePlaceOrder = (): Write<OrderInput, Order> =>
   useWrite(
     async (body) => {
       const keep = keeper();
-      const { secret, ...order } = await call('POST /orders', { body, once: true });
+      const { secret, ...order } = await call('POST /orders', { body });
       await keep(order, { secret, code: body.fighterLinkCode || undefined });
       return order;
     },

@@ -15,6 +15,7 @@ import { slices } from './0014-slices';
 import { registryImports } from './0015-registry-imports';
 import { mail } from './0016-mail';
 import { sessions } from './0017-sessions';
+import { idempotency } from './0018-idempotency';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, string> = {
   '0015-registry-imports': registryImports,
   '0016-mail': mail,
   '0017-sessions': sessions,
+  '0018-idempotency': idempotency,
 };

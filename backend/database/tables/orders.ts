@@ -111,7 +111,15 @@ export interface OrderTables {
     orderIds: string[];
     createdAt: Moment;
   };
-  idempotencyKeys: { key: string; fingerprint: string; orderId: string; createdAt: Moment };
+  /** The ledger's keys name their order. Any other holds the encrypted result of one transaction. */
+  idempotencyKeys: {
+    key: string;
+    fingerprint: string;
+    orderId: string | null;
+    userId: string | null;
+    result: string | null;
+    createdAt: Moment;
+  };
   /** The ticket types whose promoter has heard that unpaid orders hold the last seats. */
   heldSeatWarnings: { ticketTypeId: string; sentAt: Moment };
   salesByMinute: Takings & { minute: Moment };
@@ -126,4 +134,6 @@ export type TicketRow = Selectable<OrderTables['tickets']>;
 export type PaymentRow = Selectable<OrderTables['payments']>;
 export type RefundRow = Selectable<OrderTables['refunds']>;
 export type ReleaseRow = Selectable<OrderTables['releases']>;
-export type KeyRow = Selectable<OrderTables['idempotencyKeys']>;
+export type KeyRow = Omit<Selectable<OrderTables['idempotencyKeys']>, 'userId' | 'result'> & {
+  orderId: string;
+};

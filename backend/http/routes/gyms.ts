@@ -8,7 +8,12 @@ import { route } from '../route';
 export const gymRoutes: Routes = (api, ctx) => {
   route(api, 'GET /gyms', (request) => searchGyms(ctx, request.query));
 
-  route(api, 'POST /gyms', (request) => createGym(ctx, actorOf(request), request.body));
+  route(api, 'POST /gyms', async (request) => {
+    const gym = await createGym(ctx, actorOf(request), request.body);
+    // A repeat may come from someone who has since been removed.
+    await mustManageGym(ctx, actorOf(request), gym.id);
+    return gym;
+  });
 
   route(api, 'GET /me/gyms', async (request) =>
     listGyms(ctx, await managedGymIds(ctx, actorOf(request)), request.query),

@@ -52,6 +52,7 @@ export const unsubscribeRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /unsubscribe/:userId/:subject/:signature', async ({ params }, reply) => {
     const language = await unsubscribe(ctx, params);
-    return reply.type(HTML).send(page('done', params.subject, language));
+    reply.type(HTML);
+    return page('done', params.subject, language);
   });
 };

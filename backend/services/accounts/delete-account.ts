@@ -5,6 +5,7 @@ import { fighterOf } from '../../policies/fighters';
 import { withdrawFighter } from '../board/take-off-board';
 import { eraseFighter } from '../fighters/erase-fighter';
 import { leaveGyms } from '../gyms/leave-gyms';
+import { eraseIdempotencyKeys } from '../idempotency-keys';
 import { retirePromoter } from '../promoters/retire-promoter';
 import { discardUploads } from '../uploads/discard-uploads';
 import { endSessions } from './end-sessions';
@@ -25,6 +26,7 @@ export async function deleteAccount(ctx: Context, actor: Actor, password: string
     await leaveGyms(tx, id);
 
     await endSessions(tx, id, { reason: 'account_deleted' });
+    await eraseIdempotencyKeys(tx, id);
     await tx.db.deleteFrom('users').where('id', '=', id).execute();
     if (await mayBeMailed(tx, user)) {
       await queueMail(tx, 'accountDeleted', [{ to: email, language }]);

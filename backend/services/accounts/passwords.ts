@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 
 import { inTransaction, type Context } from '../../context';
+import { isRepeat, outsideJournal } from '../../database/journal';
 import type { Actor } from '../../policies/actor';
 import { boundedQueue } from '../../support/bounded-queue';
 import { withinSite } from '../../support/network-address';
@@ -34,15 +35,19 @@ export const ifPasswordFits = <Result>(
     await countGuess(ctx, guess);
     const fits = stored ? await verify(stored, password) : await hash(password, COST).then(() => false);
     if (!fits) return undefined;
-    return inTransaction(ctx, async (tx) => {
-      const result = await admit(tx);
-      await forgiveGuesses(tx, guess.email, guess.source);
-      return result;
-    });
+    return outsideJournal(() =>
+      inTransaction(ctx, async (tx) => {
+        const result = await admit(tx);
+        await forgiveGuesses(tx, guess.email, guess.source);
+        return result;
+      }),
+    );
   });
 
 /** For a change that needs the current password. Call it outside a transaction. */
 export async function confirmPassword(ctx: Context, actor: Actor, password: string): Promise<void> {
+  // The same password fitted the first time, and the change may have replaced it.
+  if (isRepeat()) return;
   const { passwordHash } = await ctx.db
     .selectFrom('users')
     .select('passwordHash')

@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@csm/contract/schemas/common';
 import type { FightRecord, RecordInput } from '@csm/contract/schemas/records';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { FighterRow } from '../../database/tables/fighters';
 import { notFound, conflict } from '../../support/refusal';
@@ -38,12 +38,14 @@ export async function addRecord(
   input: RecordInput,
 ): Promise<FightRecord> {
   if (!fighter) throw conflict('profile_needed');
-  return ctx.db
-    .insertInto('ownRecords')
-    .values({ ...input, fighterId: fighter.id })
-    .returningAll()
-    .returning(sourced('self'))
-    .executeTakeFirstOrThrow();
+  return inTransaction(ctx, (tx) =>
+    tx.db
+      .insertInto('ownRecords')
+      .values({ ...input, fighterId: fighter.id })
+      .returningAll()
+      .returning(sourced('self'))
+      .executeTakeFirstOrThrow(),
+  );
 }
 
 export const editRecord = (
@@ -52,20 +54,24 @@ export const editRecord = (
   id: string,
   input: RecordInput,
 ): Promise<FightRecord> =>
-  ctx.db
-    .updateTable('ownRecords')
-    .set(input)
-    .where('id', '=', id)
-    .where('fighterId', '=', fighterId)
-    .returningAll()
-    .returning(sourced('self'))
-    .executeTakeFirstOrThrow(notFound);
+  inTransaction(ctx, (tx) =>
+    tx.db
+      .updateTable('ownRecords')
+      .set(input)
+      .where('id', '=', id)
+      .where('fighterId', '=', fighterId)
+      .returningAll()
+      .returning(sourced('self'))
+      .executeTakeFirstOrThrow(notFound),
+  );
 
 export const deleteRecord = (ctx: Context, fighterId: string, id: string): Promise<FightRecord> =>
-  ctx.db
-    .deleteFrom('ownRecords')
-    .where('id', '=', id)
-    .where('fighterId', '=', fighterId)
-    .returningAll()
-    .returning(sourced('self'))
-    .executeTakeFirstOrThrow(notFound);
+  inTransaction(ctx, (tx) =>
+    tx.db
+      .deleteFrom('ownRecords')
+      .where('id', '=', id)
+      .where('fighterId', '=', fighterId)
+      .returningAll()
+      .returning(sourced('self'))
+      .executeTakeFirstOrThrow(notFound),
+  );

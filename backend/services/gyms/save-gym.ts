@@ -31,15 +31,19 @@ export const createGym = (ctx: Context, actor: Pick<Actor, 'id' | 'email'>, inpu
   });
 
 export async function editGym(ctx: Context, gymId: string, input: GymInput): Promise<Gym> {
-  await ctx.db
-    .updateTable('gyms')
-    .set(await columnsOf(ctx, input))
-    .where('id', '=', gymId)
-    .execute();
+  await inTransaction(ctx, async (tx) =>
+    tx.db
+      .updateTable('gyms')
+      .set(await columnsOf(tx, input))
+      .where('id', '=', gymId)
+      .execute(),
+  );
   return readGym(ctx, gymId);
 }
 
 export async function certifyGym(ctx: Context, gymId: string, certifiedUntil: string | null): Promise<Gym> {
-  await ctx.db.updateTable('gyms').set({ certifiedUntil }).where('id', '=', gymId).execute();
+  await inTransaction(ctx, (tx) =>
+    tx.db.updateTable('gyms').set({ certifiedUntil }).where('id', '=', gymId).execute(),
+  );
   return readGym(ctx, gymId);
 }

@@ -6,7 +6,7 @@ import type { OriginCancellation } from '@csm/contract/schemas/holds';
 import type { BulkOutcome } from '@csm/contract/schemas/orders';
 import { subSeconds } from 'date-fns/subSeconds';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
 import type { OrderRow, ReleaseRow } from '../../database/tables/orders';
 import { conflict, Refusal } from '../../support/refusal';
@@ -56,10 +56,15 @@ async function release(
   kind: ReleaseRow['kind'],
 ): Promise<BulkOutcome> {
   const orderIds = refs.map((ref) => ref.id);
-  const row = { id: randomUUID(), eventId, kind, orderIds, createdAt: ctx.clock.now().toISOString() };
-  await ctx.db.insertInto('releases').values(row).execute();
+  const row = await inTransaction(ctx, ({ db, clock }) =>
+    db
+      .insertInto('releases')
+      .values({ id: randomUUID(), eventId, kind, orderIds, createdAt: clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
   const changed = await carryOut(ctx, row);
-  return { changed, skipped: refs.length - changed };
+  return { changed, skipped: row.orderIds.length - changed };
 }
 
 export async function resumeReleases(ctx: Context): Promise<void> {
@@ -86,7 +91,7 @@ export async function cancelOrigin(
   { placedUntil = ctx.clock.now().toISOString() }: OriginCancellation,
 ): Promise<BulkOutcome> {
   const network = await networkBehind(ctx, eventId, origin);
-  if (network === undefined) return { changed: 0, skipped: 0 };
+  if (network === undefined) return release(ctx, eventId, [], 'cancel_origin');
   const refs = await ctx.db
     .selectFrom('orders')
     .select(['id', 'eventId'])

@@ -1,7 +1,7 @@
 import type { Language } from '@csm/contract/schemas/codes';
 import type { ManagerEmailPrefs } from '@csm/contract/schemas/invitations';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { notFound } from '../../support/refusal';
 
 export type GymMail = keyof ManagerEmailPrefs;
@@ -21,11 +21,13 @@ export async function saveEmailPrefs(
   gymId: string,
   prefs: ManagerEmailPrefs,
 ): Promise<ManagerEmailPrefs> {
-  await ctx.db
-    .updateTable('gymManagers')
-    .set({ mailNewGala: prefs.newGala, mailFightersWanted: prefs.fightersWanted })
-    .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
-    .execute();
+  await inTransaction(ctx, (tx) =>
+    tx.db
+      .updateTable('gymManagers')
+      .set({ mailNewGala: prefs.newGala, mailFightersWanted: prefs.fightersWanted })
+      .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
+      .execute(),
+  );
   return readEmailPrefs(ctx, userId, gymId);
 }
 

@@ -2,7 +2,7 @@ import { defaultPref } from '@csm/contract/rules/notification-defaults';
 import { subjects, type Subject } from '@csm/contract/schemas/codes';
 import type { NotificationPref, Switches } from '@csm/contract/schemas/notifications';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 
 export async function readPrefs(ctx: Context, userId: string): Promise<NotificationPref[]> {
   const chosen = await ctx.db
@@ -19,9 +19,11 @@ export const savePref = (
   subject: Subject,
   change: Partial<Switches>,
 ): Promise<NotificationPref> =>
-  ctx.db
-    .insertInto('notificationPrefs')
-    .values({ userId, ...defaultPref(subject), ...change })
-    .onConflict((taken) => taken.columns(['userId', 'subject']).doUpdateSet(change))
-    .returning(['subject', 'push', 'email'])
-    .executeTakeFirstOrThrow();
+  inTransaction(ctx, (tx) =>
+    tx.db
+      .insertInto('notificationPrefs')
+      .values({ userId, ...defaultPref(subject), ...change })
+      .onConflict((taken) => taken.columns(['userId', 'subject']).doUpdateSet(change))
+      .returning(['subject', 'push', 'email'])
+      .executeTakeFirstOrThrow(),
+  );

@@ -3,6 +3,7 @@ import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../context';
+import { outsideJournal } from '../../database/journal';
 import { rowsLike } from '../../database/rows';
 import type { FollowUp, GalaRow } from '../../database/tables/galas';
 import type { OrderRow } from '../../database/tables/orders';
@@ -94,8 +95,8 @@ export async function continueFollowUps(ctx: Context, eventId?: string): Promise
     .execute();
   for (let gala = waiting.shift(); gala && performance.now() < endsAt; gala = waiting.shift()) {
     const { id } = gala;
-    const more = await inSlice(ctx, (tx) => followUpOneSlice(tx, id)).catch((err: unknown) =>
-      ctx.log.error({ err, eventId: id }, 'orders could not follow their gala, will retry'),
+    const more = await outsideJournal(() => inSlice(ctx, (tx) => followUpOneSlice(tx, id))).catch(
+      (err: unknown) => ctx.log.error({ err, eventId: id }, 'orders could not follow their gala, will retry'),
     );
     if (more) waiting.push(gala);
   }

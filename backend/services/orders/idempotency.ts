@@ -1,22 +1,13 @@
-import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import { markRepeated, type IdempotencyKey } from '../../database/idempotency-key';
 import { lookup, readTogether, type Lookup } from '../../database/lookup';
 import type { KeyRow } from '../../database/tables/orders';
-import { conflict } from '../../support/refusal';
-import { digestOf } from '../../support/secrets';
 import type { Ledger } from './ledger';
 
-/** A call that came with an `Idempotency-Key`. */
-export type IdempotencyKey = Pick<KeyRow, 'key' | 'fingerprint'>;
+export type { IdempotencyKey };
 
 type UsedKeys = Map<string, Pick<KeyRow, 'fingerprint' | 'orderId'>>;
-
-export const idempotencyKeyFor = (scope: string, key: string, input: unknown): IdempotencyKey => ({
-  key: digestOf(`${scope} ${key}`),
-  fingerprint: digestOf(JSON.stringify(input)),
-});
 
 /** Read under the gala's lock, so that a retry that overtakes its original waits for it. */
 export const usedKeys = (idempotencyKeys: (IdempotencyKey | undefined)[]): Lookup<UsedKeys> =>
@@ -34,7 +25,7 @@ export function repeatedOrder(
   idempotencyKey: IdempotencyKey | undefined,
 ): string | undefined {
   const first = idempotencyKey && earlier.get(idempotencyKey.key);
-  if (first && first.fingerprint !== idempotencyKey.fingerprint) throw conflict('key_reused');
+  if (first) markRepeated(idempotencyKey, first);
   return first?.orderId;
 }
 
@@ -45,7 +36,8 @@ export function storeKey(
   orderId: string,
 ): void {
   if (!idempotencyKey) return;
-  const row = { ...idempotencyKey, orderId, createdAt: ledger.now };
+  const { key, fingerprint } = idempotencyKey;
+  const row = { key, fingerprint, orderId, createdAt: ledger.now };
   ledger.keys.push(row);
   earlier.set(row.key, row);
 }
@@ -62,11 +54,4 @@ export async function idempotently(
   const { id } = await work();
   storeKey(ledger, earlier, idempotencyKey, id);
   return id;
-}
-
-export async function purgeIdempotencyKeys({ db, clock }: Context): Promise<void> {
-  await db
-    .deleteFrom('idempotencyKeys')
-    .where('createdAt', '<', subHours(clock.now(), 24).toISOString())
-    .execute();
 }

@@ -90,9 +90,8 @@ export function changeOrdersAtOnce(
 
 /** The same in slices, for any number of orders. */
 export async function changeOrders(ctx: Context, refs: OrderRef[], ...change: Change): Promise<number> {
-  let changed = 0;
-  await inSlices(ctx, refs, async (tx, slice) => (changed += await changeOrdersAtOnce(tx, slice, ...change)));
-  return changed;
+  const changed = await inSlices(ctx, refs, (tx, slice) => changeOrdersAtOnce(tx, slice, ...change));
+  return changed.reduce((sum, count) => sum + count, 0);
 }
 
 export const isPending = (order: OrderRow): boolean => order.status === 'pending';

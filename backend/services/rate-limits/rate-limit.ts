@@ -3,6 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { isRepeat } from '../../database/journal';
 import { rowsLike } from '../../database/rows';
 import { throttled, type RefusalCode } from '../../support/refusal';
 
@@ -50,6 +51,7 @@ export const hitRateLimit = async (ctx: Context, rateLimit: RateLimit): Promise<
 
 /** Refuses once the limit is reached. A rollback takes the hit back, so count guesses outside a transaction. */
 export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit): Promise<void> {
+  if (isRepeat()) return;
   const wait = await hitRateLimit(ctx, rateLimit);
   if (wait > 0) throw throttled(wait, rateLimit.code);
 }
@@ -68,6 +70,7 @@ export async function rateLimitResetsAt(ctx: Context, { key, limit }: RateLimit)
 
 /** Takes back one hit, for a guess that turned out right. */
 export async function undoRateLimitHit(ctx: Context, { key }: RateLimit): Promise<void> {
+  if (isRepeat()) return;
   await ctx.db
     .updateTable('throttles')
     .set({ used: sql`greatest(used - 1, 0)` })

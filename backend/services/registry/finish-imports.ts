@@ -2,6 +2,7 @@ import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
+import { outsideJournal } from '../../database/journal';
 import { registryFiles, type Licensed } from './registry-files';
 import { lockRegistry } from './registry-lock';
 
@@ -49,7 +50,7 @@ async function finishSlice(tx: Context): Promise<void> {
 
 /** Safe beside itself, in any number of processes. */
 export async function finishRegistryImports(ctx: Context): Promise<void> {
-  while (await nextImport(ctx)) await inTransaction(ctx, finishSlice);
+  while (await nextImport(ctx)) await outsideJournal(() => inTransaction(ctx, finishSlice));
 }
 
 /** Takes up what a killed process left. A file that it was still checking is dropped. */

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import type { RegistryImport, RegistryKind } from '@csm/contract/schemas/registry';
 import { sql } from 'kysely';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { rowsLike } from '../../database/rows';
 import { invalid, type Refusal } from '../../support/refusal';
 import { finishRegistryImports } from './finish-imports';
@@ -96,7 +96,9 @@ export async function importRegistry(
     await decide(ctx, id, 'refused').execute();
     throw error;
   }
-  await decide(ctx, id, 'accepted').executeTakeFirstOrThrow();
+  const accepted = await inTransaction(ctx, (tx) => decide(tx, id, 'accepted').executeTakeFirstOrThrow());
+  // A repeated call gets its original's import, and drops its own.
+  if (accepted.id !== id) await decide(ctx, id, 'refused').execute();
   await finishRegistryImports(ctx);
   return { imported };
 }

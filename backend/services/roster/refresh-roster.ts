@@ -1,7 +1,7 @@
 import type { RosterRefresh } from '@csm/contract/schemas/roster';
 import { sql, type Expression } from 'kysely';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 
 /** Copies name and gender from the registry to the chosen profiles that no account looks after. */
 export async function copyFromRegistry(ctx: Context, chosen: Expression<boolean>): Promise<RosterRefresh> {
@@ -16,7 +16,9 @@ export async function copyFromRegistry(ctx: Context, chosen: Expression<boolean>
 
 /** Licences, medicals and bans need no refresh, since every list reads them from the registry itself. */
 export const refreshRoster = (ctx: Context, gymId: string): Promise<RosterRefresh> =>
-  copyFromRegistry(
-    ctx,
-    sql`fighters.id in (select fighter_id from gym_members where gym_id = ${gymId} and state = 'active')`,
+  inTransaction(ctx, (tx) =>
+    copyFromRegistry(
+      tx,
+      sql`fighters.id in (select fighter_id from gym_members where gym_id = ${gymId} and state = 'active')`,
+    ),
   );

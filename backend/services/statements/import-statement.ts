@@ -81,12 +81,12 @@ export async function importStatement(
   await mustBeOwnAccounts(ctx, promoterId, ibans);
 
   const outcome = { matched: 0, unmatched: 0, repeated: 0, takenBack: 0 };
-  const withFingerprint = fingerprinter(promoterId);
-  await inSlices(ctx, credits, async (tx, slice) => {
-    for (const { reason } of await keepNew(tx, promoterId, slice.map(withFingerprint))) {
-      outcome[reason === 'taken_back' ? 'takenBack' : reason ? 'unmatched' : 'matched'] += 1;
-    }
-  });
+  const reasons = await inSlices(ctx, credits.map(fingerprinter(promoterId)), async (tx, slice) =>
+    (await keepNew(tx, promoterId, slice)).map(({ reason }) => reason),
+  );
+  for (const reason of reasons.flat()) {
+    outcome[reason === 'taken_back' ? 'takenBack' : reason ? 'unmatched' : 'matched'] += 1;
+  }
   const received = credits.filter(({ doubt }) => doubt !== 'taken_back').length;
   return { ...outcome, repeated: received - outcome.matched - outcome.unmatched };
 }

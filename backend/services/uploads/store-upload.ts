@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import type { Context } from '../../context';
+import { inTransaction, type Context } from '../../context';
 import { requireRoom } from '../../support/disk-space';
 import type { StorageSettings } from '../../support/settings';
 
@@ -27,5 +27,11 @@ export async function storeUpload(ctx: Context, { bytes, extension, ...row }: Ne
     .execute();
   await mkdir(uploadsFolder(ctx.settings), { recursive: true });
   await writeFile(uploadPath(ctx, name), bytes, { flush: true });
-  return name;
+  // A repeated call gets the file that its original stored, and drops its own copy.
+  const kept = await inTransaction(ctx, async () => name);
+  if (kept !== name) {
+    await rm(uploadPath(ctx, name));
+    await ctx.db.deleteFrom('uploads').where('name', '=', name).execute();
+  }
+  return kept;
 }

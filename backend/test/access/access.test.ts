@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import { endpoints } from '@csm/contract/endpoints/all';
 import { roles } from '@csm/contract/schemas/codes';
 import { describe, expect, it } from 'vitest';
@@ -9,36 +7,11 @@ import { makeEntry, makeMatchmaker } from '../support/board';
 import { ok, type Client } from '../support/client';
 import { makeGala, makePromoter } from '../support/galas';
 import { useServer } from '../support/server';
-import type { Call, Subject } from './table';
+import { send, subjects } from './subjects';
 
 const server = useServer();
 
-const subjects: [string, Subject][] = await Promise.all(
-  readdirSync(new URL('rows', import.meta.url)).map(async (file) => {
-    const name = file.replace('.ts', '');
-    return [name, (await import(`./rows/${name}.ts`)).default] as [string, Subject];
-  }),
-);
-
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-
-async function send(route: string, { params = [], query, body, headers }: Call, caller: Client) {
-  const [method, pattern] = route.split(' ') as [string, string];
-  const values = [...params];
-  const path = pattern.replace(/\{\w+\}/g, () => String(values.shift()));
-  const json = body !== undefined && !Buffer.isBuffer(body);
-  const response = await fetch(`${server.url}/api${path}?${new URLSearchParams(query)}`, {
-    method,
-    headers: { ...(json && { 'content-type': 'application/json' }), ...caller.headers, ...headers },
-    body: json ? JSON.stringify(body) : (body as BodyInit | undefined),
-  });
-  // The live feed never ends by itself.
-  const endless = response.headers.get('content-type')?.includes('event-stream');
-  return {
-    status: response.status,
-    text: endless ? String(await response.body?.cancel()) : await response.text(),
-  };
-}
 
 /** People with every role, and with a gala, gym, profile or board of their own. */
 async function makeRivals() {

@@ -9,7 +9,7 @@ const newPassword = 'gravel otter pylon mango';
 export default subject(
   async (server) => {
     const by = await makeAccount(server, { verified: false });
-    return { by, email: by.email, device: (await ok(by.get('/me/devices'))).items[0] };
+    return { by, email: by.email };
   },
   {
     'POST /auth/signup': ['public', 'same', ({ by }) => ({ by, body: { email: newAddress(), password } })],
@@ -55,6 +55,13 @@ export default subject(
     ],
     'GET /me/devices': ['account', 'own', ({ by }) => ({ by })],
     'DELETE /me/devices': ['account', 'own', ({ by }) => ({ by })],
-    'DELETE /me/devices/{id}': ['account', 404, ({ by, device }) => ({ by, params: [device.id] })],
+    'DELETE /me/devices/{id}': [
+      'account',
+      404,
+      async ({ by, email }, server) => {
+        await ok(logIn(server, email));
+        return { by, params: [(await ok(by.get('/me/devices'))).items[0].id] };
+      },
+    ],
   },
 );
