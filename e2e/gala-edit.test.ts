@@ -14,7 +14,7 @@ import {
   smallPhone,
   test,
 } from './support';
-import { openShop } from './support/shop';
+import { letGalaBegin, openShop } from './support/shop';
 import { field } from './support/sign-in';
 
 const typeField = (page: Page, place: number, name: string) =>
@@ -113,11 +113,12 @@ test('a refusal shows under its field, and a new date is asked about', async ({ 
   expect((await saved()).startsAtLocal).toBe(`${startsAt}:00`);
 });
 
-test('a new date for a finished gala is asked about too, since its buyers are mailed', async ({
+test('a new date for a running gala is asked about too, since its buyers are mailed', async ({
   page,
   site,
 }) => {
-  const { promoter, gala } = await openShop(site, { startsAt: '2020-03-07T19:00:00' });
+  const { promoter, gala } = await openShop(site);
+  await letGalaBegin(promoter, gala);
   await signIn(page, promoter, `/promoter/galas/edit/${gala.id}`);
   await page.getByLabel('Date and time').fill('2099-03-07T19:00');
   await button(page, 'Save').click();

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { editGala } from '../backend/test/support/galas';
 import { paidOrder, placeOrder } from '../backend/test/support/orders';
 import { camt, uploadStatement } from '../backend/test/support/statements';
 import {
@@ -17,7 +16,7 @@ import {
   type Site,
 } from './support';
 import { group, press, topDialog } from './support/locators';
-import { openShop } from './support/shop';
+import { letGalaBegin, openShop } from './support/shop';
 
 test.use({ mode: 'serve' });
 
@@ -78,7 +77,7 @@ test('acceptance check 10: Resend asks for confirmation once the event has passe
   await press(page, 'Resend');
   await expect(shown(page, 'Mailed again')).toHaveCount(1);
 
-  await ok(editGala(promoter, gala.id, { startsAt: new Date(Date.now() - 2 * 86_400_000).toISOString() }));
+  await letGalaBegin(promoter, gala);
   await press(page, 'Resend');
   await expect(topDialog(page)).toContainText('Resend after the event?');
   await press(topDialog(page), 'Cancel');

@@ -13,6 +13,7 @@ import type {
 import type { Api } from './api';
 import { actOnce, idempotencyHeader } from './idempotency';
 import { withFileBodies } from './uploads';
+import { bodyOf } from './versioned-body';
 
 export type RequestTo<Name extends EndpointName> = FastifyRequest<{
   Params: ParsedOf<Name, 'params'>;
@@ -65,7 +66,7 @@ export function route<Name extends EndpointName>(
     method,
     url: pattern,
     config: { access: endpoint.access, rateLimit },
-    schema: schemaOf({ ...endpoint, headers }),
+    schema: schemaOf({ ...endpoint, headers, body: bodyOf(endpoint) }),
     bodyLimit: endpoint.uploadBytes,
     exposeHeadRoute: endpoint.reply !== 'events',
     async handler(request, reply) {

@@ -2,6 +2,7 @@ import { links } from '@csm/contract/rules/links';
 import type { Language } from '@csm/contract/schemas/codes';
 
 import type { Context } from '../context';
+import type { PromoterRow } from '../database/tables/galas';
 import type { MailContent, MailTemplate } from '../mail/template';
 import { textsIn } from '../support/texts';
 import { operatorLanguage } from './operators';
@@ -10,19 +11,20 @@ const promoterWithAccount = (
   ctx: Context,
   promoterId: string,
 ): Promise<
-  { email: string; language: Language; federation: string; approvedAt: string | null } | undefined
+  | ({ email: string; language: Language } & Pick<PromoterRow, 'federation' | 'approvedAt' | 'refusalReason'>)
+  | undefined
 > =>
   ctx.db
     .selectFrom('promoters')
     .innerJoin('users', 'users.id', 'promoters.userId')
-    .select(['email', 'language', 'federation', 'approvedAt'])
+    .select(['email', 'language', 'federation', 'approvedAt', 'refusalReason'])
     .where('promoters.id', '=', promoterId)
     .executeTakeFirst();
 
 const promoterWaiting: MailTemplate<'promoterWaiting'> = {
   async write(ctx, { promoterId, operator }): Promise<MailContent | null> {
     const promoter = await promoterWithAccount(ctx, promoterId);
-    if (!promoter || promoter.approvedAt) return null;
+    if (!promoter || promoter.approvedAt || promoter.refusalReason !== null) return null;
     const language = await operatorLanguage(ctx, operator);
     const t = textsIn(language);
     return {
@@ -59,6 +61,25 @@ const promoterApproved: MailTemplate<'promoterApproved'> = {
   },
 };
 
+const promoterRefused: MailTemplate<'promoterRefused'> = {
+  async write(ctx, { promoterId }): Promise<MailContent | null> {
+    const promoter = await promoterWithAccount(ctx, promoterId);
+    if (!promoter || promoter.refusalReason === null) return null;
+    const t = textsIn(promoter.language);
+    const reason = promoter.refusalReason;
+    return {
+      to: promoter.email,
+      language: promoter.language,
+      subject: t('mail.galas.promoterRefused.subject'),
+      blocks: [
+        { text: t('mail.galas.promoterRefused.text') },
+        ...(reason ? [{ text: t('mail.galas.promoterRefused.reason', { reason }) }] : []),
+        { button: t('mail.galas.promoterRefused.button'), path: links.promoterProfile() },
+      ],
+    };
+  },
+};
+
 const ibanChanged: MailTemplate<'ibanChanged'> = {
   async write(_ctx, { to, language, lastDigits }): Promise<MailContent> {
     const t = textsIn(language);
@@ -74,4 +95,4 @@ const ibanChanged: MailTemplate<'ibanChanged'> = {
   },
 };
 
-export const promoterMails = { promoterWaiting, promoterApproved, ibanChanged };
+export const promoterMails = { promoterWaiting, promoterApproved, promoterRefused, ibanChanged };

@@ -38,6 +38,7 @@ export interface MailData {
 
   promoterWaiting: { promoterId: string; operator: string };
   promoterApproved: { promoterId: string };
+  promoterRefused: { promoterId: string };
   serverAlert: { operator: string; at: string } & Partial<Omit<ServerStatus, 'problems'>>;
   ibanChanged: Addressed & { lastDigits: string };
 }
@@ -67,6 +68,7 @@ export const laneOf: Record<MailName, MailLane> = {
 
   promoterWaiting: 'bulk',
   promoterApproved: 'account',
+  promoterRefused: 'account',
   serverAlert: 'account',
   ibanChanged: 'account',
 };

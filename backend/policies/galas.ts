@@ -24,5 +24,6 @@ export async function mustBeFitToPublish(ctx: Context, actor: Actor): Promise<vo
   mustBeVerified(actor);
   const promoter = await ownPromoter(ctx, actor);
   if (!promoter.iban) throw forbidden('profile_incomplete');
+  if (promoter.refusalReason !== null) throw forbidden('promoter_refused');
   if (!promoter.approvedAt) throw forbidden('not_approved');
 }

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { makeAccount } from './support/accounts';
 import { ok, refusal } from './support/client';
-import { editGala, galaFields, makeGala, makePromoter, promoterFields } from './support/galas';
+import { backdateGala, editGala, galaFields, makeGala, makePromoter, promoterFields } from './support/galas';
 import { useServer } from './support/server';
 
 const server = useServer();
@@ -125,7 +125,7 @@ describe('browsing without an account', () => {
       await inDays(3),
       await inDays(6, { ticketsOnSale: false }),
     ];
-    await inDays(-2);
+    await backdateGala(server, await inDays(2), 48);
     await inDays(4, { status: 'draft' });
     await ok(promoter.post(`/galas/${(await inDays(5)).id}/cancel`));
 

@@ -11,6 +11,8 @@ export type Access = 'public' | 'optional' | 'account' | 'operator' | readonly R
 /** A reply that is no record: 204, 202 with `{}`, a file, an HTML page, or server-sent events. */
 export type OtherReply = 'none' | 'accepted' | 'file' | 'page' | 'events';
 
+export type VersionedRecord = 'gala' | 'promoter' | 'gym' | 'fighter' | 'registration' | 'match';
+
 export interface Endpoint {
   access: Access;
   summary: string;
@@ -18,6 +20,8 @@ export interface Endpoint {
   query?: ZodType;
   headers?: ZodObject;
   body?: ZodType;
+  /** The body also takes `version`: that of this record as the sender saw it. A stale one is 409. */
+  versionOf?: VersionedRecord;
   /** The request body is a file of at most this size, whatever its content type. */
   uploadBytes?: number;
   /** Fields that the schema does not name are dropped. */

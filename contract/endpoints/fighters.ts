@@ -14,6 +14,7 @@ export const fighterEndpoints = {
     access: ['fighter'],
     summary: 'Save the fighter’s profile',
     body: fighterInput,
+    versionOf: 'fighter',
     reply: fighterProfile,
   },
   'GET /fighter/passport': {

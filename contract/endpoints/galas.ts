@@ -26,12 +26,14 @@ export const galaEndpoints = {
     summary: 'Save a gala, all or nothing',
     params: idParams,
     body: galaUpdate,
+    versionOf: 'gala',
     reply: gala,
   },
   'POST /galas/:id/cancel': {
     access: ['promoter'],
     summary: 'Cancel a gala with its orders, bouts and registrations',
     params: idParams,
+    versionOf: 'gala',
     reply: gala,
   },
 } as const satisfies EndpointTable;

@@ -32,6 +32,7 @@ export const gymEndpoints = {
     summary: 'Save a gym’s profile',
     params: idParams,
     body: gymInput,
+    versionOf: 'gym',
     reply: gym,
   },
   'GET /operator/gyms': {
@@ -45,6 +46,7 @@ export const gymEndpoints = {
     summary: 'Set the last day of a gym’s certification',
     params: idParams,
     body: certificationInput,
+    versionOf: 'gym',
     reply: gym,
   },
 } as const satisfies EndpointTable;

@@ -3,6 +3,7 @@ import { idParams, pageOf, pageQuery } from '../schemas/common';
 import {
   invitation,
   invitationInput,
+  managerEmailChanges,
   managerEmailPrefs,
   membership,
   membershipParams,
@@ -73,7 +74,7 @@ export const invitationEndpoints = {
     access: ['gym_manager'],
     summary: 'Choose one’s invitation e-mails',
     params: idParams,
-    body: managerEmailPrefs,
+    body: managerEmailChanges,
     reply: managerEmailPrefs,
   },
 } as const satisfies EndpointTable;

@@ -34,18 +34,21 @@ export const matchEndpoints = {
     summary: 'Change a proposed bout',
     params: idParams,
     body: matchTerms,
+    versionOf: 'match',
     reply: match,
   },
   'POST /matches/:id/confirm': {
     access: BOARD_ROLES,
     summary: 'Confirm a bout',
     params: idParams,
+    versionOf: 'match',
     reply: match,
   },
   'POST /matches/:id/cancel': {
     access: BOARD_ROLES,
     summary: 'Cancel a bout and both its registrations',
     params: idParams,
+    versionOf: 'match',
     reply: match,
   },
 } as const satisfies EndpointTable;

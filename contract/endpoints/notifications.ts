@@ -8,6 +8,7 @@ import {
   readAllInput,
   seqParams,
   subjectParams,
+  switchChanges,
   switches,
   unsubscribeParams,
 } from '../schemas/notifications';
@@ -46,7 +47,7 @@ export const notificationEndpoints = {
     access: 'account',
     summary: 'Set a subject’s switches',
     params: subjectParams,
-    body: switches,
+    body: switchChanges,
     reply: notificationPref,
   },
   'POST /me/notification-prefs/:subject/test': {

@@ -1,5 +1,5 @@
 import { idParams, pageOf, pageQuery } from '../schemas/common';
-import { promoterForReview, promoterInput, promoterProfile } from '../schemas/promoters';
+import { promoterForReview, promoterInput, promoterProfile, refusalInput } from '../schemas/promoters';
 import type { EndpointTable } from './endpoint';
 
 export const promoterEndpoints = {
@@ -12,6 +12,7 @@ export const promoterEndpoints = {
     access: ['promoter'],
     summary: 'Save the promoter’s profile',
     body: promoterInput,
+    versionOf: 'promoter',
     reply: promoterProfile,
   },
   'GET /operator/promoters': {
@@ -24,6 +25,15 @@ export const promoterEndpoints = {
     access: 'operator',
     summary: 'Let a promoter publish',
     params: idParams,
+    versionOf: 'promoter',
+    reply: promoterForReview,
+  },
+  'POST /operator/promoters/:id/refuse': {
+    access: 'operator',
+    summary: 'Turn down an applicant, who is mailed and can apply again',
+    params: idParams,
+    body: refusalInput,
+    versionOf: 'promoter',
     reply: promoterForReview,
   },
 } as const satisfies EndpointTable;

@@ -39,24 +39,28 @@ export const registrationEndpoints = {
     summary: 'Correct category, class and weight',
     params: idParams,
     body: entryTerms,
+    versionOf: 'registration',
     reply: registration,
   },
   'POST /registrations/:id/withdraw': {
     access: ['gym_manager'],
     summary: 'Withdraw an entry, which cancels its bout',
     params: idParams,
+    versionOf: 'registration',
     reply: registration,
   },
   'POST /registrations/:id/restore': {
     access: ['gym_manager'],
     summary: 'Restore a withdrawn entry',
     params: idParams,
+    versionOf: 'registration',
     reply: registration,
   },
   'POST /registrations/:id/remove': {
     access: BOARD_ROLES,
     summary: 'Take a fighter and their bout off the board',
     params: idParams,
+    versionOf: 'registration',
     reply: registration,
   },
   'POST /registrations/:id/song': {

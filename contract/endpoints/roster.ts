@@ -23,18 +23,21 @@ export const rosterEndpoints = {
     access: ['gym_manager'],
     summary: 'Take on a fighter who asked to join',
     params: memberParams,
+    versionOf: 'fighter',
     reply: membership,
   },
   'POST /gyms/:id/roster/:fighterId/reject': {
     access: ['gym_manager'],
     summary: 'Turn down a fighter who asked to join',
     params: memberParams,
+    versionOf: 'fighter',
     reply: membership,
   },
   'DELETE /gyms/:id/roster/:fighterId': {
     access: ['gym_manager'],
     summary: 'Remove a fighter from the roster',
     params: memberParams,
+    versionOf: 'fighter',
     reply: membership,
   },
   'GET /gyms/:id/registry': {

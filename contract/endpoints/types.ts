@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { Seen } from '../schemas/common';
 import type { endpoints } from './all';
 
 type Endpoints = typeof endpoints;
@@ -12,13 +13,27 @@ export type EndpointWith<Shape> = {
   [Name in EndpointName]: Endpoints[Name] extends Shape ? Name : never;
 }[EndpointName];
 
+/** Adds `version` to the body of an endpoint that has `versionOf`. */
+type WithVersion<Name extends EndpointName, Of extends Part, Declared> = [Endpoints[Name], Of] extends [
+  { versionOf: string },
+  'body',
+]
+  ? ([Declared] extends [never] ? unknown : Declared) & Seen
+  : Declared;
+
 /** One part of a request, as its caller writes it. */
-export type InputOf<Name extends EndpointName, Of extends Part> =
-  Endpoints[Name] extends Record<Of, infer Schema extends z.ZodType> ? z.input<Schema> : never;
+export type InputOf<Name extends EndpointName, Of extends Part> = WithVersion<
+  Name,
+  Of,
+  Endpoints[Name] extends Record<Of, infer Schema extends z.ZodType> ? z.input<Schema> : never
+>;
 
 /** One part of a request, as its route gets it. */
-export type ParsedOf<Name extends EndpointName, Of extends Part> =
-  Endpoints[Name] extends Record<Of, infer Schema extends z.ZodType> ? z.output<Schema> : unknown;
+export type ParsedOf<Name extends EndpointName, Of extends Part> = WithVersion<
+  Name,
+  Of,
+  Endpoints[Name] extends Record<Of, infer Schema extends z.ZodType> ? z.output<Schema> : unknown
+>;
 
 type Given<Name extends EndpointName, Of extends Part> = [InputOf<Name, Of>] extends [never]
   ? { [Key in Of]?: never }

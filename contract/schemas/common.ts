@@ -41,6 +41,21 @@ export const venueTime = z.iso.datetime({ local: true });
 /** An amount in the currency's minor unit. */
 export const cents = z.int().min(0).max(1_000_000_000);
 
+/** The version of a record that the sender of a write saw. Without it, the write acts on whatever is there. */
+export const seen = z.object({ version: z.int().optional() });
+export type Seen = z.infer<typeof seen>;
+
+/** A switch that is left out stays as it is, so that moving one cannot undo a change to another. */
+export const someSwitchesOf = <Shape extends z.ZodRawShape>(
+  switches: z.ZodObject<Shape>,
+): z.ZodObject<{ -readonly [Name in keyof Shape]: z.ZodOptional<Shape[Name]> }> =>
+  switches
+    .partial()
+    .refine(
+      (given) => Object.keys(given).length > 0,
+      says('required', Object.keys(switches.shape).slice(0, 1)),
+    );
+
 export const pageQuery = z.object({
   cursor: z.base64url().max(600).optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),

@@ -29,6 +29,7 @@ export type FighterInput = z.infer<typeof fighterInput>;
 
 /** A profile that a gym imported has no weight or class yet. */
 export const fighterFacts = z.object({
+  version: z.int(),
   firstName: z.string(),
   lastName: z.string(),
   birthDate: day,

@@ -30,6 +30,7 @@ export type GymListing = z.infer<typeof gymListing>;
 
 /** The certification fields are null for a gym that was never certified. */
 export const gym = gymListing.extend({
+  version: z.int(),
   contactPhone: z.string(),
   contactEmail: z.string(),
   certifiedUntil: day.nullable(),

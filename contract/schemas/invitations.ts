@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailAddress, id, idParams, instant } from './common';
+import { emailAddress, id, idParams, instant, someSwitchesOf } from './common';
 
 /** A manager is invited to a gym, and a matchmaker to a gala. */
 const invitedRoles = ['gym_manager', 'matchmaker'] as const;
@@ -38,3 +38,5 @@ export type Invitation = z.infer<typeof invitation>;
 
 export const managerEmailPrefs = z.object({ newGala: z.boolean(), fightersWanted: z.boolean() });
 export type ManagerEmailPrefs = z.infer<typeof managerEmailPrefs>;
+
+export const managerEmailChanges = someSwitchesOf(managerEmailPrefs);

@@ -27,6 +27,7 @@ export type MatchInput = z.infer<typeof matchInput>;
 
 export const bout = z.object({
   id,
+  version: z.int(),
   eventId: id,
   redRegId: id,
   blueRegId: id,

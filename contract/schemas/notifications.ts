@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { subjects } from './codes';
-import { id, instant, pageOf, pageQuery } from './common';
+import { id, instant, pageOf, pageQuery, someSwitchesOf } from './common';
 
 export const channels = ['push', 'email'] as const;
 export type Channel = (typeof channels)[number];
@@ -41,6 +41,8 @@ export const readAllInput = z.object({ upTo: seq });
 export const subjectParams = z.object({ subject });
 export const switches = z.object({ push: z.boolean(), email: z.boolean() });
 export type Switches = z.infer<typeof switches>;
+
+export const switchChanges = someSwitchesOf(switches);
 
 export const notificationPref = switches.extend({ subject });
 export type NotificationPref = z.infer<typeof notificationPref>;

@@ -25,6 +25,7 @@ export type PromoterInput = z.infer<typeof promoterInput>;
 
 export const promoterProfile = z.object({
   id,
+  version: z.int(),
   userId: id.nullable(),
   federation: z.string(),
   iban: z.string().nullable(),
@@ -35,18 +36,25 @@ export const promoterProfile = z.object({
   ticketLogoUrl: z.string().nullable(),
   scannerCode: z.string(),
   approved: z.boolean(),
+  /** Set while the application stands refused; empty if no reason was given. The next save applies again. */
+  refusalReason: z.string().nullable(),
 });
 export type PromoterProfile = z.infer<typeof promoterProfile>;
+
+export const refusalInput = z.object({ reason: paragraphs(500).optional() });
+export type RefusalInput = z.infer<typeof refusalInput>;
 
 export const promoterForReview = promoterProfile
   .pick({
     id: true,
+    version: true,
     federation: true,
     iban: true,
     accountHolder: true,
     address: true,
     vatNumber: true,
     approved: true,
+    refusalReason: true,
   })
   .extend({ email: z.string(), emailVerified: z.boolean(), createdAt: instant });
 export type PromoterForReview = z.infer<typeof promoterForReview>;

@@ -20,6 +20,7 @@ export type RegistrationsQuery = z.infer<typeof registrationsQuery>;
 /** A registration as the board and the opponent see it. The person is null once their account is deleted. */
 export const entrant = z.object({
   id,
+  version: z.int(),
   fighterId: id.nullable(),
   name: z.string().nullable(),
   gender: z.enum(genders).nullable(),

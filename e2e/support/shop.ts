@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { ok } from '../../backend/test/support/client';
-import { galaFields, promoterFields } from '../../backend/test/support/galas';
+import { type Client, ok } from '../../backend/test/support/client';
+import { editGala, galaFields, promoterFields } from '../../backend/test/support/galas';
 import { newAddress, type Site } from './site';
 
 /** A new, approved promoter with one published gala: 100 Standing at €30 and 10 Ringside at €75. */
@@ -10,6 +10,14 @@ export async function openShop(site: Site, changes: object = {}) {
   const { id, approved } = await ok(promoter.put('/promoter', promoterFields));
   if (!approved) await ok((await site.operator()).post(`/operator/promoters/${id}/approve`));
   return { promoter, gala: await ok(promoter.post('/galas', galaFields(new Date(), changes))) };
+}
+
+/** No call puts a start in the past, so this sets it a moment ahead and waits for it. */
+export async function letGalaBegin(promoter: Client, { id }: { id: string }) {
+  await expect(() =>
+    ok(editGala(promoter, id, { startsAt: new Date(Date.now() + 1500).toISOString() })),
+  ).toPass();
+  await expect.poll(async () => (await ok(promoter.get(`/galas/${id}`))).past).toBe(true);
 }
 
 /** Fills in the open checkout and sends it. Answers the buyer's address. */

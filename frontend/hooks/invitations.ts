@@ -57,7 +57,7 @@ export const useEmailPrefs = (gymId: string): UseQueryResult<ManagerEmailPrefs> 
     meta: { stored: true },
   });
 
-export const useSaveEmailPrefs = (gymId: string): Write<ManagerEmailPrefs, ManagerEmailPrefs> =>
+export const useSaveEmailPrefs = (gymId: string): Write<Partial<ManagerEmailPrefs>, ManagerEmailPrefs> =>
   useWrite((body) => call('PUT /gyms/:id/email-prefs', { params: { id: gymId }, body }), {
     onSuccess: (saved) => queryClient.setQueryData(prefsKey(gymId), saved),
   });

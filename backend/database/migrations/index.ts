@@ -16,6 +16,7 @@ import { registryImports } from './0015-registry-imports';
 import { mail } from './0016-mail';
 import { sessions } from './0017-sessions';
 import { idempotency } from './0018-idempotency';
+import { versions } from './0019-versions';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '0016-mail': mail,
   '0017-sessions': sessions,
   '0018-idempotency': idempotency,
+  '0019-versions': versions,
 };

@@ -1,13 +1,14 @@
 import type { Category, FightClass, MatchStatus, RegistrationState } from '@csm/contract/schemas/codes';
 import type { Generated, Selectable } from 'kysely';
 
-import type { Json, Moment } from './columns';
+import type { Json, Moment, Version } from './columns';
 import type { Invited } from './gyms';
 
 export interface BoardTables {
   galaMatchmakers: Invited & { eventId: string };
   registrations: {
     id: Generated<string>;
+    version: Version;
     eventId: string;
     fighterId: string | null;
     gymId: string;
@@ -24,6 +25,7 @@ export interface BoardTables {
   };
   matches: {
     id: Generated<string>;
+    version: Version;
     eventId: string;
     redRegId: string;
     blueRegId: string;

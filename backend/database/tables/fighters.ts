@@ -9,7 +9,7 @@ import type {
 import type { RegistryKind } from '@csm/contract/schemas/registry';
 import type { Generated, Selectable } from 'kysely';
 
-import type { Day, Moment } from './columns';
+import type { Day, Moment, Version } from './columns';
 
 interface Person {
   firstName: string;
@@ -43,6 +43,7 @@ export interface FighterTables {
   undoneClaims: { userId: string; licenceNumber: string };
   fighters: Person & {
     id: Generated<string>;
+    version: Version;
     userId: string | null;
     weightTenths: number | null;
     class: FightClass | null;

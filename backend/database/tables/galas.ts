@@ -1,7 +1,7 @@
 import type { Category, GalaStatus } from '@csm/contract/schemas/codes';
 import type { Generated, Selectable } from 'kysely';
 
-import type { Json, Moment } from './columns';
+import type { Json, Moment, Version } from './columns';
 
 /** A change to a gala that its orders are still following, a slice at a time. */
 export interface FollowUp {
@@ -15,6 +15,7 @@ export interface FollowUp {
 export interface GalaTables {
   promoters: {
     id: Generated<string>;
+    version: Version;
     userId: string | null;
     federation: string;
     iban: string | null;
@@ -25,6 +26,8 @@ export interface GalaTables {
     ticketLogo: string | null;
     scannerCode: string;
     approvedAt: Moment | null;
+    /** Set, perhaps empty, from a refusal until the promoter applies again. */
+    refusalReason: string | null;
     createdAt: Moment;
   };
   promoterIbans: { promoterId: string; iban: string };

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { Day, Moment } from './columns';
+import type { Day, Moment, Version } from './columns';
 
 export interface Invited {
   id: Generated<string>;
@@ -13,6 +13,7 @@ export interface Invited {
 export interface GymTables {
   gyms: {
     id: Generated<string>;
+    version: Version;
     name: string;
     searchName: Generated<string>;
     logo: string | null;

@@ -21,6 +21,6 @@ export const galaRoutes: Routes = (api, ctx) => {
   });
 
   route(api, 'POST /galas/:id/cancel', async (request) =>
-    cancelGala(ctx, (await ownGala(ctx, actorOf(request), request.params.id)).id),
+    cancelGala(ctx, (await ownGala(ctx, actorOf(request), request.params.id)).id, request.body),
   );
 };

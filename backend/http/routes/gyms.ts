@@ -32,6 +32,6 @@ export const gymRoutes: Routes = (api, ctx) => {
   route(api, 'GET /operator/gyms', (request) => searchGyms(ctx, request.query));
 
   route(api, 'PUT /operator/gyms/:id/certification', (request) =>
-    certifyGym(ctx, request.params.id, request.body.certifiedUntil),
+    certifyGym(ctx, request.params.id, request.body.certifiedUntil, request.body),
   );
 };

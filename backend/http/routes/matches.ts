@@ -38,7 +38,11 @@ export const matchRoutes: Routes = (api, ctx) => {
 
   route(api, 'PUT /matches/:id', (request) => change(request, (bout) => editMatch(ctx, bout, request.body)));
 
-  route(api, 'POST /matches/:id/confirm', (request) => change(request, (bout) => confirmMatch(ctx, bout)));
+  route(api, 'POST /matches/:id/confirm', (request) =>
+    change(request, (bout) => confirmMatch(ctx, bout, request.body)),
+  );
 
-  route(api, 'POST /matches/:id/cancel', (request) => change(request, (bout) => cancelMatch(ctx, bout)));
+  route(api, 'POST /matches/:id/cancel', (request) =>
+    change(request, (bout) => cancelMatch(ctx, bout, request.body)),
+  );
 };

@@ -1,5 +1,9 @@
 import { asProfile, ensurePromoter } from '../../services/promoters/promoter-profile';
-import { approvePromoter, listWaitingPromoters } from '../../services/promoters/review-promoters';
+import {
+  approvePromoter,
+  listWaitingPromoters,
+  refusePromoter,
+} from '../../services/promoters/review-promoters';
 import { savePromoter } from '../../services/promoters/save-promoter';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
@@ -12,5 +16,11 @@ export const promoterRoutes: Routes = (api, ctx) => {
 
   route(api, 'GET /operator/promoters', (request) => listWaitingPromoters(ctx, request.query));
 
-  route(api, 'POST /operator/promoters/:id/approve', (request) => approvePromoter(ctx, request.params.id));
+  route(api, 'POST /operator/promoters/:id/approve', ({ params, body }) =>
+    approvePromoter(ctx, params.id, body),
+  );
+
+  route(api, 'POST /operator/promoters/:id/refuse', ({ params, body }) =>
+    refusePromoter(ctx, params.id, body),
+  );
 };

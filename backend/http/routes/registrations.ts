@@ -49,15 +49,15 @@ export const registrationRoutes: Routes = (api, ctx) => {
   );
 
   route(api, 'POST /registrations/:id/withdraw', (request) =>
-    change(request, ['gym'], (entry) => withdrawEntry(ctx, entry)),
+    change(request, ['gym'], (entry) => withdrawEntry(ctx, entry, request.body)),
   );
 
   route(api, 'POST /registrations/:id/restore', (request) =>
-    change(request, ['gym'], (entry) => restoreEntry(ctx, entry)),
+    change(request, ['gym'], (entry) => restoreEntry(ctx, entry, request.body)),
   );
 
   route(api, 'POST /registrations/:id/remove', (request) =>
-    change(request, ['board'], (entry) => removeEntry(ctx, entry)),
+    change(request, ['board'], (entry) => removeEntry(ctx, entry, request.body)),
   );
 
   route(api, 'POST /registrations/:id/song', (request) =>

@@ -14,16 +14,16 @@ export const rosterRoutes: Routes = (api, ctx) => {
 
   route(api, 'GET /gyms/:id/roster', (request) => listRoster(ctx, request.params.id, request.query));
 
-  route(api, 'POST /gyms/:id/roster/:fighterId/confirm', ({ params }) =>
-    decideOnMember(ctx, params.id, params.fighterId, 'confirm'),
+  route(api, 'POST /gyms/:id/roster/:fighterId/confirm', ({ params, body }) =>
+    decideOnMember(ctx, params.id, params.fighterId, 'confirm', body),
   );
 
-  route(api, 'POST /gyms/:id/roster/:fighterId/reject', ({ params }) =>
-    decideOnMember(ctx, params.id, params.fighterId, 'reject'),
+  route(api, 'POST /gyms/:id/roster/:fighterId/reject', ({ params, body }) =>
+    decideOnMember(ctx, params.id, params.fighterId, 'reject', body),
   );
 
-  route(api, 'DELETE /gyms/:id/roster/:fighterId', ({ params }) =>
-    decideOnMember(ctx, params.id, params.fighterId, 'remove'),
+  route(api, 'DELETE /gyms/:id/roster/:fighterId', ({ params, body }) =>
+    decideOnMember(ctx, params.id, params.fighterId, 'remove', body),
   );
 
   route(api, 'GET /gyms/:id/registry', (request) =>

@@ -1,11 +1,13 @@
+import type { Seen } from '@csm/contract/schemas/common';
 import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
 import type { MatchRow } from '../../database/tables/board';
 import { notifyBoutsCancelled } from '../../notifications/bouts';
+import { mustBeAsSeen } from '../../support/versions';
 import { lockBoard } from './gala-guards';
 import { moveRegistrations } from './move-registrations';
-import { cornerIds } from './read-matches';
+import { cornerIds, matchRow } from './read-matches';
 
 /**
  * Calls off those bouts that are still on, and cancels the registrations in them, except for those whose withdrawal
@@ -29,9 +31,10 @@ export async function cancelBouts(tx: Context, matchIds: string[], withdrawn: st
 }
 
 /** Cancelling twice changes nothing, so nobody is told twice. */
-export const cancelMatch = (ctx: Context, { id, eventId }: MatchRow): Promise<void> =>
+export const cancelMatch = (ctx: Context, { id, eventId }: MatchRow, seen: Seen = {}): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
+    mustBeAsSeen(await matchRow(tx, id), seen);
     await cancelBouts(tx, [id]);
   });
 

@@ -1,5 +1,6 @@
 import { mayMove } from '@csm/contract/rules/registration-states';
 import { toTenths } from '@csm/contract/rules/weight';
+import type { Seen } from '@csm/contract/schemas/common';
 import type { RegistrationInput } from '@csm/contract/schemas/registrations';
 
 import { inTransaction, type Context } from '../../context';
@@ -8,6 +9,7 @@ import type { GalaRow } from '../../database/tables/galas';
 import { onViolation } from '../../database/violations';
 import { notFound, conflict } from '../../support/refusal';
 import { newShortCode } from '../../support/secrets';
+import { mustBeAsSeen } from '../../support/versions';
 import { mustBeEligible } from '../fighters/eligibility';
 import { lockForEntries, mustOffer } from './gala-guards';
 import { moveRegistrations, mustAllow, registrationRow } from './move-registrations';
@@ -85,11 +87,16 @@ export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationI
     return id;
   });
 
-export const restoreEntry = (ctx: Context, { id, eventId, gymId }: RegistrationRow): Promise<void> =>
+export const restoreEntry = (
+  ctx: Context,
+  { id, eventId, gymId }: RegistrationRow,
+  seen: Seen = {},
+): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     const gala = await lockForEntries(tx, eventId);
     const entry = await registrationRow(tx, { id, gymId });
     mustAllow(entry, 'restore');
+    mustBeAsSeen(entry, seen);
     await mustBeFitToEnter(tx, gala, entry);
     mustOffer(gala, entry.category);
     await moveRegistrations(tx, [id], 'restore');

@@ -50,7 +50,7 @@ const entrantRows = (ctx: Context, chosen: Expression<SqlBool>, bansSince: strin
       (join) => join.onTrue(),
     )
     .select(['registrations.id', 'eventId', 'fighterId', 'gymId', 'gyms.name as gymName'])
-    .select(['category', 'class', 'weightTenths', 'state', 'matchId'])
+    .select(['category', 'class', 'weightTenths', 'state', 'matchId', 'registrations.version'])
     .selectAll('person')
     .where(chosen)
     .execute();
@@ -85,6 +85,7 @@ export async function readEntrants(
     // Field by field: spreading the rows of a full board takes longer than reading them.
     return {
       id: row.id,
+      version: row.version,
       fighterId: row.fighterId,
       name: row.name,
       gender: row.gender,

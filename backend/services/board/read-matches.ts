@@ -30,6 +30,7 @@ export function boutOf(row: MatchRow, entrantOf: (id: string) => Entrant): Bout 
     over ? { ...entrantOf(id), eligible: true, licenceRunsOut: false } : entrantOf(id);
   const bout = {
     id: row.id,
+    version: row.version,
     eventId: row.eventId,
     redRegId: row.redRegId,
     blueRegId: row.blueRegId,

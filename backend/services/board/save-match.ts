@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { agesMayMeet, DEFAULT_ROUNDS, suggestedWeight } from '@csm/contract/rules/pairing';
 import { isOpen, mayMove } from '@csm/contract/rules/registration-states';
 import { toTenths } from '@csm/contract/rules/weight';
+import type { Seen } from '@csm/contract/schemas/common';
 import type { MatchInput, MatchTerms } from '@csm/contract/schemas/matches';
 import type { Entrant } from '@csm/contract/schemas/registrations';
 
@@ -11,6 +12,7 @@ import type { MatchRow } from '../../database/tables/board';
 import type { GalaRow } from '../../database/tables/galas';
 import { notifyBoutsConfirmed, notifyBoutsProposed } from '../../notifications/bouts';
 import { notFound, conflict, invalid } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 import { lockBoard, mustOffer } from './gala-guards';
 import { moveRegistrations } from './move-registrations';
 import { readEntrants, withIds } from './read-entrants';
@@ -71,10 +73,15 @@ export const proposeMatch = (ctx: Context, input: MatchInput): Promise<string> =
     return id;
   });
 
-async function lockProposal(tx: Context, { id, eventId }: MatchRow): Promise<[GalaRow, MatchRow]> {
+async function lockProposal(
+  tx: Context,
+  { id, eventId }: MatchRow,
+  seen: Seen,
+): Promise<[GalaRow, MatchRow]> {
   const gala = await lockBoard(tx, eventId);
   const bout = await matchRow(tx, id);
   if (bout.status !== 'proposed') throw conflict(`bout_${bout.status}`);
+  mustBeAsSeen(bout, seen);
   return [gala, bout];
 }
 
@@ -82,10 +89,10 @@ async function lockProposal(tx: Context, { id, eventId }: MatchRow): Promise<[Ga
 export const editMatch = (
   ctx: Context,
   match: MatchRow,
-  { matchWeightKg, ...terms }: MatchTerms,
+  { version, matchWeightKg, ...terms }: MatchTerms & Seen,
 ): Promise<void> =>
   inTransaction(ctx, async (tx) => {
-    const [gala, bout] = await lockProposal(tx, match);
+    const [gala, bout] = await lockProposal(tx, match, { version });
     if (cornerIds(terms).some((id) => !cornerIds(bout).includes(id))) throw conflict('opponent_fixed');
     if (terms.category && terms.category !== bout.category) mustOffer(gala, terms.category);
     await tx.db
@@ -95,9 +102,9 @@ export const editMatch = (
       .execute();
   });
 
-export const confirmMatch = (ctx: Context, match: MatchRow): Promise<void> =>
+export const confirmMatch = (ctx: Context, match: MatchRow, seen: Seen = {}): Promise<void> =>
   inTransaction(ctx, async (tx) => {
-    const [gala, bout] = await lockProposal(tx, match);
+    const [gala, bout] = await lockProposal(tx, match, seen);
     mustBeFitToMeet(await pairAt(tx, gala, bout));
     await tx.db.updateTable('matches').set({ status: 'confirmed' }).where('id', '=', bout.id).execute();
     await moveRegistrations(tx, cornerIds(bout), 'confirm', bout.id);

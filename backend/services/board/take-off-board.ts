@@ -1,27 +1,39 @@
 import { statusAt } from '@csm/contract/rules/gala-phase';
+import type { Seen } from '@csm/contract/schemas/common';
 
 import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
+import { mustBeAsSeen } from '../../support/versions';
 import { lockGalas } from '../galas/stock';
 import { cancelBouts } from './cancel-bouts';
 import { lockBoard } from './gala-guards';
 import { moveRegistrations, mustAllow, registrationRow } from './move-registrations';
 
 /** By the gym. A proposed bout falls with it. */
-export const withdrawEntry = (ctx: Context, { id, eventId, gymId }: RegistrationRow): Promise<void> =>
+export const withdrawEntry = (
+  ctx: Context,
+  { id, eventId, gymId }: RegistrationRow,
+  seen: Seen = {},
+): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
     const entry = await registrationRow(tx, { id, gymId });
     mustAllow(entry, 'withdraw');
+    mustBeAsSeen(entry, seen);
     await cancelBouts(tx, entry.matchId ? [entry.matchId] : [], [id]);
   });
 
 /** By the board. A proposed or confirmed bout falls with it. */
-export const removeEntry = (ctx: Context, { id, eventId, gymId }: RegistrationRow): Promise<void> =>
+export const removeEntry = (
+  ctx: Context,
+  { id, eventId, gymId }: RegistrationRow,
+  seen: Seen = {},
+): Promise<void> =>
   inTransaction(ctx, async (tx) => {
     await lockBoard(tx, eventId);
     const entry = await registrationRow(tx, { id, gymId });
     mustAllow(entry, 'cancel');
+    mustBeAsSeen(entry, seen);
     await (entry.matchId ? cancelBouts(tx, [entry.matchId]) : moveRegistrations(tx, [id], 'cancel'));
   });
 

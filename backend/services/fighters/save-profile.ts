@@ -1,12 +1,15 @@
 import { licenceKey } from '@csm/contract/rules/folding';
 import { toTenths } from '@csm/contract/rules/weight';
+import type { Seen } from '@csm/contract/schemas/common';
 import type { FighterInput, FighterProfile } from '@csm/contract/schemas/fighters';
 
 import { inTransaction, type Context } from '../../context';
+import { isRepeat } from '../../database/journal';
 import type { FighterRow } from '../../database/tables/fighters';
 import type { Actor } from '../../policies/actor';
 import { fighterOf } from '../../policies/fighters';
 import { notFound } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 import { flagBlockedFighters } from '../board/flag-blocked';
 import { chooseGym } from '../roster/choose-gym';
 import { countGuess } from '../registry/count-guess';
@@ -28,7 +31,11 @@ function columnsOf(input: FighterInput, own: FighterRow | undefined) {
 }
 
 /** Answers the photo files that the profile may have let go of. */
-async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: FighterInput): Promise<string[]> {
+async function writeProfile(
+  tx: Context,
+  actor: Pick<Actor, 'id'>,
+  input: FighterInput & Seen,
+): Promise<string[]> {
   const userId = actor.id;
   await holdRegistry(tx);
   // Two first saves at once would otherwise both insert.
@@ -38,14 +45,22 @@ async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: Fighte
     .where('id', '=', userId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notFound);
-  const own = await fighterOf(tx, actor);
+  const own = await tx.db
+    .selectFrom('fighters')
+    .selectAll()
+    .where('userId', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  mustBeAsSeen(own, input);
   const fields = columnsOf(input, own);
   const { passport, imported } = await claimPassport(tx, userId, fields, own);
   if (imported && own) await mergeInto(tx, imported, own);
 
   // The gym imported a passport, so the profile is no longer its import once it holds another.
   const importedBy = imported?.importedBy ?? (own?.passport === passport ? own.importedBy : null);
-  const columns = { ...fields, userId, passport, importedBy };
+  // Raised here, since a save may change only the photos, or go on in the imported profile's row.
+  const version = Math.max(own?.version ?? 0, imported?.version ?? 0) + 1;
+  const columns = { ...fields, userId, passport, importedBy, version };
   const { id } = await tx.db
     .insertInto('fighters')
     .values({ ...columns, id: (imported ?? own)?.id, createdAt: tx.clock.now() })
@@ -62,9 +77,11 @@ async function writeProfile(tx: Context, actor: Pick<Actor, 'id'>, input: Fighte
 export async function saveProfile(
   ctx: Context,
   actor: Pick<Actor, 'id'>,
-  input: FighterInput,
+  input: FighterInput & Seen,
 ): Promise<FighterProfile> {
   const before = await fighterOf(ctx, actor);
+  // Early too, so that an old form uses up no guess.
+  if (!isRepeat()) mustBeAsSeen(before, input);
   const claim = columnsOf(input, before);
   const isGuess = claim.namedLicence !== '' && !sameClaim(claim, before);
   const forgiveGuess = isGuess ? await countGuess(ctx, actor.id, claim.namedLicence) : undefined;

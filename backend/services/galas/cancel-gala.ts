@@ -1,9 +1,11 @@
 import { statusAt } from '@csm/contract/rules/gala-phase';
+import type { Seen } from '@csm/contract/schemas/common';
 import type { Gala } from '@csm/contract/schemas/galas';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
 import { conflict } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 import { clearBoard } from '../board/cancel-bouts';
 import { startFollowUp } from '../orders/follow-gala';
 import { changeGala } from './change-gala';
@@ -26,5 +28,8 @@ export async function callOffGala(tx: Context, before: GalaRow): Promise<GalaRow
   return gala;
 }
 
-export const cancelGala = (ctx: Context, eventId: string): Promise<Gala> =>
-  changeGala(ctx, eventId, callOffGala);
+export const cancelGala = (ctx: Context, eventId: string, seen: Seen = {}): Promise<Gala> =>
+  changeGala(ctx, eventId, (tx, before) => {
+    mustBeAsSeen(before, seen);
+    return callOffGala(tx, before);
+  });

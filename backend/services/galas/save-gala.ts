@@ -1,4 +1,5 @@
-import { statusAt } from '@csm/contract/rules/gala-phase';
+import { isPast, statusAt } from '@csm/contract/rules/gala-phase';
+import { atVenue } from '@csm/contract/rules/venue-time';
 import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
 
 import { inTransaction, type Context } from '../../context';
@@ -6,6 +7,7 @@ import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type { Actor } from '../../policies/actor';
 import { mustBeFitToPublish } from '../../policies/galas';
 import { conflict, invalid } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 import { lockOwnAccount } from '../accounts/lock-account';
 import { moveOrdersWith } from '../orders/follow-gala';
 import { inviteGymsToGala } from '../invitations/invite-gyms';
@@ -18,11 +20,24 @@ import { readGala, ticketTypesOf } from './read-galas';
 import { saveTicketTypes } from './save-ticket-types';
 import { figuresChanged } from './stock';
 
+/** A start that has passed would end the gala's sales and expire its unpaid orders, so it can only be kept. */
+function startOf(tx: Context, input: GalaInput, before?: GalaRow): string {
+  const startsAt = checkVenue(input);
+  // The app sends the wall clock, which has no fractions and shows one hour twice in autumn.
+  const kept =
+    before?.timeZone === input.timeZone && input.startsAt === atVenue(before.startsAt, before.timeZone);
+  if (kept) return before.startsAt;
+  if (startsAt !== before?.startsAt && isPast({ startsAt }, tx.clock.now())) {
+    throw invalid('start_passed', { field: 'startsAt' });
+  }
+  return startsAt;
+}
+
 /** What a save writes as it was sent. The status and the ticket types have steps of their own. */
-const columnsOf = async (tx: Context, input: GalaInput) => ({
+const columnsOf = async (tx: Context, input: GalaInput, before?: GalaRow) => ({
   name: input.name,
   poster: await pictureNamedBy(tx, input.posterUrl, 'posterUrl'),
-  startsAt: checkVenue(input),
+  startsAt: startOf(tx, input, before),
   timeZone: input.timeZone,
   venueName: input.venueName,
   city: input.city,
@@ -86,7 +101,7 @@ export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promis
 export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: GalaUpdate): Promise<Gala> =>
   changeGala(ctx, eventId, async (tx, before) => {
     if (before.status === 'cancelled') throw conflict('gala_cancelled');
-    if (before.version !== input.version) throw conflict('saved_meanwhile');
+    mustBeAsSeen(before, input);
     if (input.status === 'cancelled') return callOffGala(tx, before);
     if (input.status === 'finished' && statusAt(before, tx.clock.now()) !== 'finished') {
       throw invalid('status_not_allowed', { field: 'status' });
@@ -99,7 +114,7 @@ export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: G
     await saveTicketTypes(tx, eventId, types, input.ticketTypes);
     let saved = await tx.db
       .updateTable('events')
-      .set({ ...(await columnsOf(tx, input)), version: before.version + 1 })
+      .set({ ...(await columnsOf(tx, input, before)), version: before.version + 1 })
       .where('id', '=', eventId)
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -1,8 +1,11 @@
 import { fold } from '@csm/contract/rules/folding';
+import type { Seen } from '@csm/contract/schemas/common';
 import type { Gym, GymInput } from '@csm/contract/schemas/gyms';
 
 import { inTransaction, type Context } from '../../context';
 import type { Actor } from '../../policies/actor';
+import { notFound } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { readGym } from './read-gyms';
@@ -30,20 +33,30 @@ export const createGym = (ctx: Context, actor: Pick<Actor, 'id' | 'email'>, inpu
     return readGym(tx, id);
   });
 
-export async function editGym(ctx: Context, gymId: string, input: GymInput): Promise<Gym> {
-  await inTransaction(ctx, async (tx) =>
-    tx.db
+async function lockGym(tx: Context, gymId: string, seen: Seen): Promise<void> {
+  const gym = tx.db.selectFrom('gyms').select('version').where('id', '=', gymId).forNoKeyUpdate();
+  mustBeAsSeen(await gym.executeTakeFirstOrThrow(notFound), seen);
+}
+
+export const editGym = (ctx: Context, gymId: string, { version, ...input }: GymInput & Seen): Promise<Gym> =>
+  inTransaction(ctx, async (tx) => {
+    await lockGym(tx, gymId, { version });
+    await tx.db
       .updateTable('gyms')
       .set(await columnsOf(tx, input))
       .where('id', '=', gymId)
-      .execute(),
-  );
-  return readGym(ctx, gymId);
-}
+      .execute();
+    return readGym(tx, gymId);
+  });
 
-export async function certifyGym(ctx: Context, gymId: string, certifiedUntil: string | null): Promise<Gym> {
-  await inTransaction(ctx, (tx) =>
-    tx.db.updateTable('gyms').set({ certifiedUntil }).where('id', '=', gymId).execute(),
-  );
-  return readGym(ctx, gymId);
-}
+export const certifyGym = (
+  ctx: Context,
+  gymId: string,
+  certifiedUntil: string | null,
+  seen: Seen = {},
+): Promise<Gym> =>
+  inTransaction(ctx, async (tx) => {
+    await lockGym(tx, gymId, seen);
+    await tx.db.updateTable('gyms').set({ certifiedUntil }).where('id', '=', gymId).execute();
+    return readGym(tx, gymId);
+  });

@@ -19,7 +19,7 @@ export async function saveEmailPrefs(
   ctx: Context,
   userId: string,
   gymId: string,
-  prefs: ManagerEmailPrefs,
+  prefs: Partial<ManagerEmailPrefs>,
 ): Promise<ManagerEmailPrefs> {
   await inTransaction(ctx, (tx) =>
     tx.db

@@ -5,7 +5,7 @@ import { newScannerCode } from './promoter-profile';
 export async function clearPayoutDetails(tx: Context, userId: string): Promise<void> {
   const promoter = await tx.db
     .updateTable('promoters')
-    .set({ iban: null, accountHolder: '', scannerCode: newScannerCode() })
+    .set({ iban: null, accountHolder: '', refusalReason: null, scannerCode: newScannerCode() })
     .where('userId', '=', userId)
     .returning('id')
     .executeTakeFirst();

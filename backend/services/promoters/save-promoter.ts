@@ -1,9 +1,12 @@
+import type { Seen } from '@csm/contract/schemas/common';
 import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promoters';
 
 import { inTransaction, type Context } from '../../context';
+import { isRepeat } from '../../database/journal';
 import { queueMail } from '../../mail/queue-mail';
 import type { Actor } from '../../policies/actor';
 import { conflict, invalid } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 import { mayBeMailed } from '../accounts/may-be-mailed';
 import { lockOwnAccount } from '../accounts/lock-account';
 import { confirmPassword } from '../accounts/passwords';
@@ -14,9 +17,11 @@ import { asProfile, ensurePromoter } from './promoter-profile';
 export async function savePromoter(
   ctx: Context,
   actor: Actor,
-  { password, ticketLogoUrl, ...fields }: PromoterInput,
+  { version, password, ticketLogoUrl, ...fields }: PromoterInput & Seen,
 ): Promise<PromoterProfile> {
   const before = await ensurePromoter(ctx, actor);
+  // Before the password is asked for an IBAN that only differs because the form is old.
+  if (!isRepeat()) mustBeAsSeen(before, { version });
   const newIban = before.iban !== null && before.iban !== fields.iban;
   if (newIban) {
     if (!password) throw invalid('password_needed', { field: 'password' });
@@ -28,14 +33,25 @@ export async function savePromoter(
   return inTransaction(ctx, async (tx) => {
     // A reset or a deletion takes the bank account off, and a save that was under way must not put one back.
     await lockOwnAccount(tx, actor);
+    const current = await tx.db
+      .selectFrom('promoters')
+      .selectAll()
+      .where('id', '=', before.id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    mustBeAsSeen(current, { version });
+    // The password was asked, or not, for this IBAN.
+    if (current.iban !== before.iban) throw conflict('promoter_changed');
     const saved = await tx.db
       .updateTable('promoters')
-      .set({ ...fields, ticketLogo: await pictureNamedBy(tx, ticketLogoUrl, 'ticketLogoUrl') })
+      .set({
+        ...fields,
+        refusalReason: null,
+        ticketLogo: await pictureNamedBy(tx, ticketLogoUrl, 'ticketLogoUrl'),
+      })
       .where('id', '=', before.id)
-      // The password was asked, or not, for this IBAN.
-      .where('iban', 'is not distinct from', before.iban)
       .returningAll()
-      .executeTakeFirstOrThrow(() => conflict('promoter_changed'));
+      .executeTakeFirstOrThrow();
     await tx.db
       .insertInto('promoterIbans')
       .values({ promoterId: saved.id, iban: fields.iban })
@@ -47,7 +63,8 @@ export async function savePromoter(
         { to: actor.email, language: actor.language, lastDigits: fields.iban.slice(-4) },
       ]);
     }
-    if (before.iban === null && !saved.approvedAt) {
+    const applies = current.iban === null || current.refusalReason !== null;
+    if (applies && !saved.approvedAt) {
       await queueMail(
         tx,
         'promoterWaiting',

@@ -1,9 +1,11 @@
 import type { MemberState } from '@csm/contract/schemas/codes';
+import type { Seen } from '@csm/contract/schemas/common';
 import type { Membership } from '@csm/contract/schemas/roster';
 
 import { inTransaction, type Context } from '../../context';
 import { notifyJoinConfirmed } from '../../notifications/roster';
 import { notFound, conflict } from '../../support/refusal';
+import { mustBeAsSeen } from '../../support/versions';
 
 const decisions = {
   confirm: { from: 'pending', to: 'active' },
@@ -17,16 +19,25 @@ export const decideOnMember = (
   gymId: string,
   fighterId: string,
   decision: keyof typeof decisions,
+  seen: Seen = {},
 ): Promise<Membership> =>
   inTransaction(ctx, async (tx) => {
     const { from, to } = decisions[decision];
     const key = { gymId, fighterId };
+    // The fighter comes before their place on the roster, as in a save of their profile.
+    const fighter = await tx.db
+      .selectFrom('fighters')
+      .select('version')
+      .where('id', '=', fighterId)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
     const member = await tx.db
       .selectFrom('gymMembers')
       .selectAll()
       .where((eb) => eb.and(key))
       .forUpdate()
       .executeTakeFirstOrThrow(notFound);
+    mustBeAsSeen(fighter, seen);
     if (member.state === to) return member;
     if (member.state !== from) throw conflict('roster_changed');
 

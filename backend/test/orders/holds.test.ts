@@ -1,11 +1,10 @@
 import { randomInt } from 'node:crypto';
 
-import { addHours } from 'date-fns';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { makeAccount, newAddress } from '../support/accounts';
 import { ok, refusal } from '../support/client';
-import { editGala, IBAN, makeGala, makePromoter } from '../support/galas';
+import { backdateGala, editGala, IBAN, makeGala, makePromoter } from '../support/galas';
 import { confirmToken, openOrder, orderFields, placeOrder, stockOf, withKey } from '../support/orders';
 import { expectFiguresToMatchOrders } from '../support/recount';
 import { useServer } from '../support/server';
@@ -304,7 +303,7 @@ describe('the promoter', () => {
     const expire = () => promoter.post(`/galas/${gala.id}/expire-unpaid`);
     expect(await refusal(expire())).toBe('409 expire_too_early');
 
-    await ok(editGala(promoter, gala.id, { startsAt: addHours(server.clock.now(), -1).toISOString() }));
+    await backdateGala(server, gala);
     expect(await refusal(promoter.post(`/galas/${gala.id}/cancel-unpaid`))).toBe('409 cancel_too_late');
     expect(await ok(expire())).toEqual({ changed: 1, skipped: 1 });
     expect(await read(absent)).toMatchObject({ status: 'failed', failureReason: 'expired' });

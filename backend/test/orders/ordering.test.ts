@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { makeAccount, newAddress, PASSWORD } from '../support/accounts';
 import { ok, refusal } from '../support/client';
-import { editGala, IBAN, makeGala, makePromoter, promoterFields } from '../support/galas';
+import { backdateGala, editGala, IBAN, makeGala, makePromoter, promoterFields } from '../support/galas';
 import { openOrder, orderFields, paidOrder, placeOrder, stockOf, withKey } from '../support/orders';
 import { useServer } from '../support/server';
 
@@ -166,9 +166,9 @@ describe('an order is refused', () => {
     expect(await refusal(order(orderFields(gala)))).toBe('409 type_paused');
     expect(await refusal(order(orderFields(gala, { type: 1 })))).toBe('422 unknown_ticket_type');
     expect(await attempt({ ticketsOnSale: false })).toBe('409 sales_closed');
-    expect(await attempt({ startsAt: addHours(server.clock.now(), -1).toISOString() })).toBe(
-      '409 sales_closed',
-    );
+    const running = await makeGala(server, promoter);
+    await backdateGala(server, running);
+    expect(await refusal(order(orderFields(running)))).toBe('409 sales_closed');
     expect(await attempt({ status: 'draft' })).toBe('404 not_found');
   });
 

@@ -189,6 +189,7 @@ describe('an unpaid order', () => {
 });
 
 it('payments at 22:00Z on 30 October and 22:59Z the next day both count on 31 October in Amsterdam', async () => {
+  server.clock.set('2027-10-01');
   await ok(editGala(shop.promoter, shop.gala.id, { startsAt: '2027-12-04T19:00:00' }));
   for (const moment of ['2027-10-30T22:00:00Z', '2027-10-31T22:59:00Z']) {
     server.clock.set(moment);

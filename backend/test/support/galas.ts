@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays, subHours } from 'date-fns';
 
 import { makeAccount, makeOperator } from './accounts';
 import { ok, type Client } from './client';
@@ -12,12 +12,18 @@ export const promoterFields = {
   accountHolder: 'Brandvoort Events',
 };
 
-/** An approved promoter with an IBAN. */
-export async function makePromoter(server: TestServer, traits: Parameters<typeof makeAccount>[1] = {}) {
+/** A promoter with an IBAN, who waits for approval. */
+export async function makeApplicant(server: TestServer, traits: Parameters<typeof makeAccount>[1] = {}) {
   const promoter = await makeAccount(server, { roles: ['promoter'], ...traits });
   const { id, scannerCode } = await ok(promoter.put('/promoter', promoterFields));
-  await ok((await makeOperator(server)).post(`/operator/promoters/${id}/approve`));
   return Object.assign(promoter, { promoterId: id as string, scannerCode: scannerCode as string });
+}
+
+/** An approved promoter with an IBAN. */
+export async function makePromoter(server: TestServer, traits: Parameters<typeof makeAccount>[1] = {}) {
+  const promoter = await makeApplicant(server, traits);
+  await ok((await makeOperator(server)).post(`/operator/promoters/${promoter.promoterId}/approve`));
+  return promoter;
 }
 
 /** A published gala in a month, with 100 seats at €30 and 10 at €75. */
@@ -46,3 +52,11 @@ export const makeGala = (server: TestServer, promoter: Client, changes: object =
 /** Reads the gala and saves it with these changes, as the edit page does. */
 export const editGala = async (promoter: Client, eventId: string, changes: object) =>
   promoter.put(`/galas/${eventId}`, { ...(await ok(promoter.get(`/galas/${eventId}`))), ...changes });
+
+/** Puts a gala's start in the past, which no call can, and leaves the clock alone for the tests that follow. */
+export const backdateGala = (server: TestServer, { id }: { id: string }, hours = 1) =>
+  server.ctx.db
+    .updateTable('events')
+    .set({ startsAt: subHours(server.clock.now(), hours) })
+    .where('id', '=', id)
+    .execute();

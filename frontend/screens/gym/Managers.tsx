@@ -12,8 +12,8 @@ function MailSwitches({ gymId }: { gymId: string }): ReactNode {
   const online = useOnline();
   const saved = useEmailPrefs(gymId).data;
   const save = useSaveEmailPrefs(gymId);
-  const prefs = save.isPending ? save.variables : saved;
-  if (!prefs) return null;
+  if (!saved) return null;
+  const prefs = { ...saved, ...(save.isPending && save.variables) };
   return (
     <Card icon="mail-outline" title={t('account.team.mail.title')} subtitle={t('account.team.mail.subtitle')}>
       {(['newGala', 'fightersWanted'] as const).map((mail) => (
@@ -22,7 +22,7 @@ function MailSwitches({ gymId }: { gymId: string }): ReactNode {
           label={t(`account.team.mail.${mail}`)}
           value={prefs[mail]}
           disabled={!online}
-          onChange={(on) => save.mutate({ ...prefs, [mail]: on })}
+          onChange={(on) => save.mutate({ [mail]: on })}
         />
       ))}
     </Card>

@@ -1,6 +1,6 @@
 import { makeOperator } from '../../support/accounts';
 import { ok } from '../../support/client';
-import { galaFields, makeGala, makePromoter, promoterFields } from '../../support/galas';
+import { galaFields, makeApplicant, makeGala, makePromoter, promoterFields } from '../../support/galas';
 import { picture, subject } from '../table';
 
 export default subject(
@@ -39,6 +39,14 @@ export default subject(
       'operator',
       'same',
       async (_scene, server) => ({ by: await makeOperator(server) }),
+    ],
+    'POST /operator/promoters/{id}/refuse': [
+      'operator',
+      'same',
+      async (_scene, server) => ({
+        by: await makeOperator(server),
+        params: [(await makeApplicant(server)).promoterId],
+      }),
     ],
     'POST /operator/promoters/{id}/approve': [
       'operator',
