@@ -10,6 +10,7 @@ x-api: &api
     SMTP_URL: ${SMTP_URL:?}
     MAIL_FROM: ${MAIL_FROM:-}
     OPERATOR_EMAILS: ${OPERATOR_EMAILS:?}
+    PRIVACY_URL: ${PRIVACY_URL:-}
     DATABASE_URL: postgres://csm:${POSTGRES_PASSWORD:?}@database/csm
     BACKUP_DIR: /backups
     TRUST_PROXY: '1'

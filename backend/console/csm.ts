@@ -13,7 +13,8 @@ const USAGE = `Usage: csm COMMAND
   restore FILE   read FILE into an empty database
 
 Settings are environment variables, described in docs/server.md: HOST, PORT, PUBLIC_URL, DATA_DIR,
-DATABASE_URL, BACKUP_DIR, SMTP_URL, MAIL_FROM, OPERATOR_EMAILS, TRUST_PROXY, LOG_LEVEL and DEMO_PAY_MS.`;
+DATABASE_URL, BACKUP_DIR, SMTP_URL, MAIL_FROM, OPERATOR_EMAILS, TRUST_PROXY, PRIVACY_URL, LOG_LEVEL
+and DEMO_PAY_MS.`;
 
 async function run(words: string[]): Promise<void> {
   const [command, ...rest] = words;

@@ -19,6 +19,7 @@ export interface Settings extends StorageSettings {
   port: number;
   /** An origin, without a closing slash. */
   publicUrl: string;
+  privacyUrl: string | undefined;
   backupDir: string;
   smtpUrl: string | undefined;
   mailFrom: string;
@@ -33,8 +34,8 @@ type Environment = Record<string, string | undefined>;
 const wholeUpTo = (max: number): z.ZodType<number> =>
   z.string().regex(/^\d+$/).transform(Number).pipe(z.int().max(max));
 
-const origin = z.url({ protocol: /^https?$/, abort: true }).transform((text) => new URL(text));
-const publicUrl = origin.refine(
+const webAddress = z.url({ protocol: /^https?$/, abort: true }).transform((text) => new URL(text));
+const publicUrl = webAddress.refine(
   (url) => url.href === `${url.origin}/` && (url.protocol === 'https:' || isLoopback(url.hostname)),
 );
 const addressList = z
@@ -99,6 +100,7 @@ export function readSettings(mode: Mode, env: Environment): Settings {
     host,
     port,
     publicUrl: url.origin,
+    privacyUrl: read(env, 'PRIVACY_URL', webAddress, 'an http or https address')?.href,
     smtpUrl,
     mailFrom:
       read(

@@ -6,6 +6,8 @@ export const health = z.object({
   /** Under `disk_full` the server still reads, signs people in and scans tickets, but refuses other writes. */
   status: z.enum(['ok', 'starting', 'down', 'disk_full']),
   mode: z.enum(['demo', 'serve']),
+  /** The operator's privacy policy, which the app links to. */
+  privacyUrl: z.string().optional(),
   mail: mailCount.optional(),
   disk: z.object({ freeBytes: z.int() }).optional(),
   backup: z.object({ lastGoodAt: z.string().nullable() }).optional(),

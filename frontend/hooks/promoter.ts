@@ -10,6 +10,7 @@ import { useWrite, type Write } from './shared/use-write';
 
 export const promoterKey = ['promoter'] as const;
 const scannerCodeKey = [...promoterKey, 'scanner-code'];
+const APPROVAL_POLL_MS = 10_000;
 
 /** The scanner code is a secret, so it is read and stored apart from the profile. */
 export type Promoter = Omit<PromoterProfile, 'scannerCode'>;
@@ -21,6 +22,8 @@ export const usePromoter = (): UseQueryResult<Promoter> =>
     queryKey: promoterKey,
     queryFn: () => call('GET /promoter').then(withoutCode),
     meta: { stored: true },
+    // The operator's decision comes by mail, and no notification says to read again.
+    refetchInterval: ({ state: { data } }) => (data?.iban && !data.approved ? APPROVAL_POLL_MS : false),
   });
 
 export const useSavePromoter = (): Write<PromoterInput, PromoterProfile> =>

@@ -1,13 +1,16 @@
+import type { Health } from '@csm/contract/schemas/server';
 import { useQuery } from '@tanstack/react-query';
 
 import { call } from '@/api/client';
 
-export function useIsDemo(): boolean {
-  const { data } = useQuery({
+const useServer = (): Health | undefined =>
+  useQuery({
     queryKey: ['server'],
     queryFn: () => call('GET /health'),
     meta: { stored: true },
     staleTime: 60 * 60 * 1000,
-  });
-  return data?.mode === 'demo';
-}
+  }).data;
+
+export const useIsDemo = (): boolean => useServer()?.mode === 'demo';
+
+export const usePrivacyUrl = (): string | undefined => useServer()?.privacyUrl;

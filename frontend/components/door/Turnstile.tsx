@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card } from '@/components/common';
 import { Input } from '@/components/forms';
 import { CodeScanner } from '@/components/shared/CodeScanner';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { useScan } from '@/hooks/door';
 import { useOnline } from '@/api/use-online';
 import { useStayAwake } from '@/platform/use-stay-awake';
@@ -14,6 +15,7 @@ export function Turnstile({ scannerCode, eventId }: { scannerCode: string; event
   const { t } = useTranslation();
   const online = useOnline();
   const scan = useScan(scannerCode, eventId);
+  const failure = useFailureText(scan.error);
   const [scanning, setScanning] = useState(false);
   const [typed, setTyped] = useState('');
   useStayAwake();
@@ -28,7 +30,7 @@ export function Turnstile({ scannerCode, eventId }: { scannerCode: string; event
   return (
     <>
       {online ? (
-        <ScanAnswer verdict={scan.data?.result ?? waiting} outcome={scan.data} reason={scan.error?.message} />
+        <ScanAnswer verdict={scan.data?.result ?? waiting} outcome={scan.data} reason={failure} />
       ) : (
         <ScanAnswer verdict="offline" />
       )}

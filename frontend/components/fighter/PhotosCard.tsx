@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack } from '@/components/common';
 import { choosePicture, FieldNote, type FormHandle } from '@/components/forms';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { usePhotoUpload } from '@/hooks/fighter';
 
 import { Photo } from './Photo';
@@ -13,6 +14,7 @@ export function PhotosCard({ form }: { form: FormHandle<FighterInput> }): ReactN
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'photos' });
   const upload = usePhotoUpload();
+  const failure = useFailureText(upload.error);
   const photos = field.value ?? [];
 
   async function add(): Promise<void> {
@@ -62,7 +64,7 @@ export function PhotosCard({ form }: { form: FormHandle<FighterInput> }): ReactN
           />
         </Row>
       )}
-      <FieldNote error={upload.error?.message ?? fieldState.error?.message} />
+      <FieldNote error={failure ?? fieldState.error?.message} />
     </Card>
   );
 }

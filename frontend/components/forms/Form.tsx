@@ -6,6 +6,7 @@ import { Button, type ButtonProps, Row, Stack } from '@/components/common';
 import { confirmDiscard, Notice, Sheet, useLeaveGuard } from '@/components/shared';
 import { PageFrameContext } from '@/components/shared/page-frame';
 import { useAnnouncement } from '@/components/shared/use-announcement';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { useLayout } from '@/components/theme';
 
 import { WHOLE_FORM } from './resolver';
@@ -49,7 +50,8 @@ export function SubmitButton<Input extends FieldValues, Output>({
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const fault = errors.root ?? (errors[WHOLE_FORM] as FieldError | undefined);
   const outOfSight = Object.keys(errors).some((name) => !form.alwaysShown.includes(name));
-  const failure = fault?.message ?? (outOfSight && t('common.checkFields'));
+  const faultText = useFailureText(fault && { kind: fault.type, message: fault.message });
+  const failure = faultText ?? (outOfSight && t('common.checkFields'));
   useAnnouncement(failure);
   const notice = !!failure && <Notice tone="danger" message={failure} />;
   const submit = <Button writes {...button} busy={isSubmitting} onPress={form.submit} />;

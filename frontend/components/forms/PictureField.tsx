@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { Stack } from '@/components/common';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { usePictureUpload } from '@/hooks/pictures';
 
 import { FieldNote } from './FieldFrame';
@@ -17,6 +18,7 @@ export function PictureField<Values extends FieldValues, Output>({
   Pick<PicturePickerProps, 'label' | 'hint' | 'square' | 'aspectRatio'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const upload = usePictureUpload();
+  const failure = useFailureText(upload.error);
   return (
     <Stack gap="xs">
       <PicturePicker
@@ -26,7 +28,7 @@ export function PictureField<Values extends FieldValues, Output>({
         onPick={(file) => upload.mutate(file, { onSuccess: ({ url }) => field.onChange(url) })}
         onRemove={() => field.onChange(null)}
       />
-      <FieldNote error={upload.error?.message ?? fieldState.error?.message} />
+      <FieldNote error={failure ?? fieldState.error?.message} />
     </Stack>
   );
 }

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { Stack } from '@/components/common';
+
+import { AddressSuggestion } from './AddressSuggestion';
 import { Input, type InputProps } from './Input';
 import type { FormBinding } from './use-form';
 
@@ -13,7 +16,7 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  return (
+  const box = (
     <Input
       ref={ref}
       value={value ?? ''}
@@ -22,5 +25,12 @@ export function TextField<Values extends FieldValues, Output>({
       error={fieldState.error?.message}
       {...input}
     />
+  );
+  if (input.kind !== 'email') return box;
+  return (
+    <Stack gap="xs">
+      {box}
+      {fieldState.isDirty && <AddressSuggestion typed={value ?? ''} onAccept={onChange} />}
+    </Stack>
   );
 }

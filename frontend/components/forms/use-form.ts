@@ -12,6 +12,7 @@ import type { ZodType } from 'zod';
 
 import { isUploadingPicture } from '@/hooks/pictures';
 import { ApiError } from '@/api/api-error';
+import { offlineError } from '@/api/transport';
 import { haptics } from '@/platform/haptics';
 import { i18n } from '@/i18n/i18n';
 
@@ -61,11 +62,12 @@ export function useForm<Input extends FieldValues, Output>({
     const shownUnderField = fields.some(
       ([name, text]) => text === message && alwaysShown.includes(name as FieldPath<Input>),
     );
-    if (!shownUnderField) form.setError('root', { message });
+    if (!shownUnderField)
+      form.setError('root', { type: failure instanceof ApiError ? failure.kind : undefined, message });
   }
 
   async function save(values: Output): Promise<void> {
-    if (!onlineManager.isOnline()) throw new Error(i18n.t('common.offline'));
+    if (!onlineManager.isOnline()) throw offlineError();
     if (isUploadingPicture()) throw new Error(i18n.t('common.picture.uploading'));
     if ((await onSubmit(values)) !== false) form.reset(form.getValues(), { keepValues: true });
   }

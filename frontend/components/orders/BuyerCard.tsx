@@ -2,6 +2,7 @@ import type { OrderInput } from '@csm/contract/schemas/orders';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { Card } from '@/components/common';
 import { Form, type FormHandle, TextField } from '@/components/forms';
 import { useAccount } from '@/session';
@@ -49,6 +50,7 @@ export function BuyerCard({ form }: { form: FormHandle<Buyer> }): ReactNode {
           hint={t('checkout.codeHint')}
         />
       </Form>
+      <PrivacyLink />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountCards } from '@/components/account/AccountCards';
 import { languageOptions } from '@/components/account/languages';
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { askToSignOut } from '@/components/account/sign-out';
 import { Button, Card, ChipRow } from '@/components/common';
 import { ListRow, Page } from '@/components/shared';
@@ -55,6 +56,7 @@ export function Settings({ navigation }: ScreenProps<'Settings'>): ReactNode {
       {account && (
         <Button variant="outline" icon="logout" label={t('account.signOut.label')} onPress={askToSignOut} />
       )}
+      <PrivacyLink />
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { roles, type Role } from '@csm/contract/schemas/codes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PrivacyLink } from '@/components/account/PrivacyLink';
 import { AuthPage } from '@/components/auth/AuthPage';
 import { CredentialFields } from '@/components/auth/CredentialFields';
 import { Button, Chip, Grid, Stack, Text } from '@/components/common';
@@ -31,12 +32,15 @@ export function SignUp({ navigation }: ScreenProps<'SignUp'>): ReactNode {
       subtitle={t('auth.signUp.subtitle')}
       action={<SubmitButton form={form} label={t('auth.signUp.submit')} />}
       others={
-        <Button
-          small
-          variant="quiet"
-          label={t('auth.signUp.haveAccount')}
-          onPress={() => navigation.navigate('Login')}
-        />
+        <Stack gap="none">
+          <Button
+            small
+            variant="quiet"
+            label={t('auth.signUp.haveAccount')}
+            onPress={() => navigation.navigate('Login')}
+          />
+          <PrivacyLink />
+        </Stack>
       }
     >
       <CredentialFields form={form} isNew />

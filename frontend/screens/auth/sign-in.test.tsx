@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Platform, ScrollView } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Linking, Platform, ScrollView } from 'react-native';
 
 import { navigationRef } from '@/routing/actions';
 import { anAccount } from '@/test/accounts';
@@ -80,4 +80,20 @@ test('with the keyboard open, the button leaves the scrolling card to stand abov
   expect(button('Sign in')).toBeEnabled();
   await keyboard('keyboardDidHide');
   expect(inCard()).not.toBeNull();
+});
+
+test('a slip in a provider’s name is offered its correction, which one tap takes', async () => {
+  await renderApp('/signup');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'lotte@gmial.com');
+  fireEvent.press(await screen.findByRole('button', { name: 'Did you mean lotte@gmail.com?' }));
+  expect(screen.getByLabelText('E-mail address').props.value).toBe('lotte@gmail.com');
+  expect(screen.queryByText(/Did you mean/)).toBeNull();
+});
+
+test.each(['/signup', '/settings'])('%s links to the server’s privacy policy', async (path) => {
+  const open = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
+  server.on('GET /health', { status: 'ok', mode: 'serve', privacyUrl: 'https://example.org/privacy' });
+  await renderApp(path);
+  fireEvent.press(await screen.findByRole('link', { name: 'Privacy policy' }));
+  expect(open.mock.calls).toEqual([['https://example.org/privacy']]);
 });
