@@ -18,11 +18,14 @@ const takesKey = (route: string) => !route.startsWith('GET ') && endpointOf(rout
 /** These end the sign-in that their repeat would need. */
 const SIGNS_OUT = ['POST /auth/logout', 'DELETE /me'];
 
-/** A digest of each table, once all that a call set off has happened, and the number of mails. */
+/** A digest of each table but the one that the nightly backup writes, and the number of mails, once all is quiet. */
 async function everything() {
+  await server.sweep();
   await server.mailSent();
   const { rows: tables } = await sql<{ name: string }>`
-    select tablename as name from pg_tables where schemaname = 'public'`.execute(server.ctx.db);
+    select tablename as name from pg_tables where schemaname = 'public' and tablename <> 'backup_state'`.execute(
+    server.ctx.db,
+  );
   const digests = tables.map(
     ({ name }) =>
       sql`select ${name}::text as name, md5(string_agg(t::text, '' order by t::text)) from ${sql.table(name)} t`,
