@@ -136,6 +136,19 @@ test('a coach hears of a cancelled bout, and a tap opens that bout in the right 
   await expect.poll(async () => (await inboxOf(bout.coach, 'bout_cancelled'))[0].readAt).not.toBeNull();
 });
 
+test('a toast lies over the dimming of an open question', async ({ page, site }) => {
+  const person = await site.makeAccount();
+  await listenAs(page, person, '/settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await sendTest(person, 'suspension');
+  await expect(toast(page, /^Suspension/)).toBeVisible();
+  // A click needs its target to be on top.
+  await button(page, 'Dismiss').click();
+  await expect(toast(page, /^Suspension/)).toHaveCount(0);
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test('a mailed link to a bout opens it after sign-in', async ({ page, site }) => {
   const { coach, id } = await aBout(site);
   await page.goto(await site.mailedLink(coach.email, '/gym/matches'));

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { anAccount, signIn } from '@/test/accounts';
@@ -15,6 +15,39 @@ test('the header and the tabs give way to the keyboard', async () => {
   expect(bars()).toHaveLength(0);
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboard));
   expect(bars()).toHaveLength(2);
+});
+
+/** Android has a button of its own. An iPhone has the one in the header. */
+const goBack = () =>
+  act(async () =>
+    Platform.OS === 'android'
+      ? DeviceEventEmitter.emit('hardwareBackPress')
+      : fireEvent.press(screen.getByRole('button', { name: 'Back' })),
+  );
+
+test('going back from a screen that a link opened leads to its parent, not out of the app', async () => {
+  const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  await renderApp('/events/harbour');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('EventDetail');
+  await goBack();
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Events');
+  expect(exit).not.toHaveBeenCalled();
+});
+
+test('going back from a form with typing asks first', async () => {
+  await signIn(anAccount(['promoter']));
+  await renderApp('/promoter/galas');
+  await act(async () => navigationRef.navigate('GalaEdit'));
+  const name = await screen.findByLabelText('Gala name');
+  await act(async () => fireEvent.changeText(name, 'Harbour Night'));
+  for (const [answer, shown] of [
+    ['Keep editing', 'GalaEdit'],
+    ['Discard', 'Galas'],
+  ]) {
+    await goBack();
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: answer })));
+    expect(navigationRef.getCurrentRoute()?.name).toBe(shown);
+  }
 });
 
 if (Platform.OS === 'android') {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space, themed, useLayout } from '@/components/theme';
 
+import { Overlay } from './Overlay';
 import { SlideIn } from './SlideIn';
 
 interface DialogProps {
@@ -22,13 +23,7 @@ export function Dialog({ label, onClose, sheet, above, children }: DialogProps):
   const insets = useSafeAreaInsets();
   const docked = useLayout().phone && sheet;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[docked ? styles.bottom : styles.middle, { paddingTop: insets.top + space.page }]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -44,7 +39,7 @@ export function Dialog({ label, onClose, sheet, above, children }: DialogProps):
         </View>
       </KeyboardAvoidingView>
       {above}
-    </Modal>
+    </Overlay>
   );
 }
 

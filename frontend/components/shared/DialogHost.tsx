@@ -6,6 +6,7 @@ import { Button, Dialog, Heading, IconTile, Row, Stack, Text } from '@/component
 import { space } from '@/components/theme';
 
 import { usePrompt } from './prompts';
+import { ToastHost } from './ToastHost';
 import { useTopHost } from './use-top-host';
 
 /** Shows what `confirm` and `chooseAction` ask. */
@@ -30,7 +31,7 @@ export function DialogHost(): ReactNode {
     <Button key={choice.label} small grow={pair} {...choice} onPress={() => answer(place)} />
   ));
   return (
-    <Dialog label={title} onClose={() => answer()}>
+    <Dialog label={title} onClose={() => answer()} above={<ToastHost />}>
       <ScrollView contentContainerStyle={{ padding: space.page, gap: space.page }}>
         <Stack align="center" gap="sm">
           <IconTile

@@ -5,7 +5,7 @@ const useHosts = create<Record<'dialog' | 'toast', string[]>>(() => ({ dialog: [
 
 /**
  * Whether this host was mounted last. A phone draws nothing over an open modal from outside it, so each
- * sheet brings hosts of its own, and only the topmost speaks.
+ * dialog brings hosts of its own, and only the topmost speaks.
  */
 export function useTopHost(kind: 'dialog' | 'toast'): boolean {
   const id = useId();
