@@ -1,4 +1,5 @@
-import { downloadAsync } from 'expo-file-system/legacy';
+import { onlineManager } from '@tanstack/react-query';
+import { FileSystemSessionType } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
 import { signIn } from '@/test/accounts';
@@ -7,9 +8,17 @@ import { server } from '@/test/server';
 import { download, upload } from './files';
 
 const mockDisk = new Map<string, string>();
+const mockDownload = jest.fn();
+const mockCancel = jest.fn();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system/legacy', () => ({ downloadAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({
+  FileSystemSessionType: jest.requireActual('expo-file-system/legacy').FileSystemSessionType,
+  createDownloadResumable: (...request: unknown[]) => ({
+    downloadAsync: () => mockDownload(...request),
+    cancelAsync: mockCancel,
+  }),
+}));
 jest.mock('expo-file-system', () => {
   class Entry {
     uri: string;
@@ -24,9 +33,9 @@ jest.mock('expo-file-system', () => {
 });
 
 const answerDownload = (status: number, content: string) =>
-  jest.mocked(downloadAsync).mockImplementationOnce(async (_, uri) => {
+  mockDownload.mockImplementationOnce(async (_, uri) => {
     mockDisk.set(uri, content);
-    return { status } as never;
+    return { status };
   });
 
 const downloadInvoice = () =>
@@ -45,11 +54,12 @@ test('a download with an expired token is refreshed, and shared under a safe nam
     params: { id: '1', name: 'fighters.csv' },
     fileName: 'Night 1/2 [final].csv',
   });
-  expect(downloadAsync).toHaveBeenLastCalledWith(
+  expect(mockDownload).toHaveBeenLastCalledWith(
     expect.stringMatching(/\/api\/galas\/1\/downloads\/fighters.csv$/),
     expect.any(String),
     {
       headers: expect.objectContaining({ Authorization: 'Bearer access-2' }),
+      sessionType: FileSystemSessionType.FOREGROUND,
     },
   );
   const [uri] = jest.mocked(shareAsync).mock.calls[0];
@@ -66,8 +76,19 @@ test("a refused download gives the server's reason, and shares nothing", async (
 });
 
 test('a download that breaks off means offline', async () => {
-  jest.mocked(downloadAsync).mockRejectedValueOnce(new Error('connection lost'));
+  mockDownload.mockRejectedValueOnce(new Error('connection lost'));
   await expect(downloadInvoice()).rejects.toMatchObject({ kind: 'offline' });
+});
+
+test('a download that hangs is given up and stopped, and the app stays online', async () => {
+  jest.useFakeTimers();
+  mockDownload.mockReturnValueOnce(new Promise(() => undefined));
+  const outcome = downloadInvoice().catch((error) => error);
+  await jest.advanceTimersByTimeAsync(10 * 60 * 1000);
+  jest.useRealTimers();
+  expect(await outcome).toMatchObject({ kind: 'timeout' });
+  expect(mockCancel).toHaveBeenCalledTimes(1);
+  expect(onlineManager.isOnline()).toBe(true);
 });
 
 test("an upload's body is the file itself", async () => {

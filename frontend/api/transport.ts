@@ -6,6 +6,13 @@ import { ApiError } from './api-error';
 import { noteAnswered, noteUnreachable } from './connection';
 import { currentLanguage, i18n } from '@/i18n/i18n';
 
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** When the request's time-out runs out, in milliseconds since 1970. */
+    deadline?: number;
+  }
+}
+
 const gatewayFailures = [502, 503, 504];
 
 export const offlineError = (): ApiError =>
@@ -22,6 +29,10 @@ export function refusalOf({ status, data }: AxiosResponse<unknown>): ApiError {
   const message = data.code === 'role_missing' ? i18n.t('common.failure.role') : data.message;
   return new ApiError('refused', { ...data, message }, status);
 }
+
+/** React Native on Android reports a request that ran out of time as a network error, so the clock decides too. */
+const timedOut = ({ code, config }: AxiosError): boolean =>
+  code === AxiosError.ETIMEDOUT || Date.now() >= (config?.deadline ?? Infinity);
 
 function unreachable(): never {
   noteUnreachable();
@@ -40,6 +51,7 @@ export function createTransport(): AxiosInstance {
   });
   transport.interceptors.request.use((request) => {
     request.headers.set('Accept-Language', currentLanguage());
+    request.deadline = request.timeout ? Date.now() + request.timeout : undefined;
     return request;
   });
   transport.interceptors.response.use(
@@ -51,7 +63,7 @@ export function createTransport(): AxiosInstance {
     },
     (error: unknown) => {
       if (!isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
-      if (error.code !== AxiosError.ETIMEDOUT) unreachable();
+      if (!timedOut(error)) unreachable();
       throw new ApiError('timeout', { code: 'timeout', message: i18n.t('common.failure.timeout') });
     },
   );

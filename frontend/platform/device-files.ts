@@ -1,6 +1,11 @@
-import axios, { AxiosError, type AxiosAdapter, type AxiosRequestConfig } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
-import { downloadAsync } from 'expo-file-system/legacy';
+import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
 import { newUuid } from './uuid';
@@ -17,6 +22,25 @@ export interface DeviceFiles {
 
 const received = (): Directory => new Directory(Paths.cache, 'received');
 
+/** Resolves with the reply's status, and fails as axios's own adapters do. */
+async function downloadTo(file: File, config: InternalAxiosRequestConfig): Promise<number> {
+  const download = createDownloadResumable(axios.getUri(config), file.uri, {
+    headers: config.headers.toJSON(true) as Record<string, string>,
+    // A background session, the default on iOS, never fails for lack of a network: it waits for one.
+    sessionType: FileSystemSessionType.FOREGROUND,
+  });
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeUp = new Promise<undefined>((resolve) => {
+    if (config.timeout) timer = setTimeout(() => resolve(undefined), config.timeout);
+  });
+  const reply = await Promise.race([download.downloadAsync(), timeUp])
+    .catch((cause: unknown) => Promise.reject(AxiosError.from(cause, AxiosError.ERR_NETWORK, config)))
+    .finally(() => clearTimeout(timer));
+  if (reply) return reply.status;
+  await download.cancelAsync();
+  throw new AxiosError('The download ran out of time.', AxiosError.ETIMEDOUT, config);
+}
+
 /** Streams to disk, since a gala's songs would not fit in memory. */
 const intoFile =
   (name: string): AxiosAdapter =>
@@ -24,10 +48,7 @@ const intoFile =
     const folder = new Directory(received(), newUuid());
     folder.create({ intermediates: true });
     const file = new File(folder, name);
-    const headers = config.headers.toJSON(true) as Record<string, string>;
-    const { status } = await downloadAsync(axios.getUri(config), file.uri, { headers }).catch(
-      (cause: unknown) => Promise.reject(AxiosError.from(cause, AxiosError.ERR_NETWORK, config)),
-    );
+    const status = await downloadTo(file, config);
     const data = status < 300 ? file.uri : await file.text();
     return { status, statusText: '', headers: {}, config, data };
   };
