@@ -61,6 +61,12 @@ const zones = [
 
 const translation = "CallExpression[callee.object.name='i18n'][callee.property.name='t']";
 const hook = ':matches(FunctionDeclaration, VariableDeclarator)[id.name=/^use[A-Z]/]';
+const textHolder = 'JSXElement[openingElement.name.name=/(Text|Heading)$/]';
+const rawText = [
+  'JSXText[value=/\\S|^ +$/]',
+  'JSXExpressionContainer[expression.type=/Literal$/]',
+  "JSXExpressionContainer[expression.callee.name='t']",
+].join(', ');
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'frontend/{ios,android}/', 'test-results/']),
@@ -115,6 +121,10 @@ export default defineConfig(
         {
           selector: `${translation}:not(:function *), ${hook} ${translation}:not(:function :function *)`,
           message: 'This text would keep an earlier language. Pass its key, or use `t` of `useTranslation`.',
+        },
+        {
+          selector: `JSXElement:not(${textHolder}) > :matches(${rawText})`,
+          message: 'A phone draws text, even a space, only inside `Text`.',
         },
       ],
     },

@@ -1,18 +1,29 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  PermissionStatus,
+} from 'expo-image-picker';
 
 import type { PickedFile } from './pick-file';
 
 const LONGEST_SIDE = 1600;
 
+/** Looks at the permission without asking for it. */
+async function deniedOrThrow(failure: unknown): Promise<'denied'> {
+  if ((await getMediaLibraryPermissionsAsync()).status === PermissionStatus.DENIED) return 'denied';
+  throw failure;
+}
+
 /** A picture from the library, scaled down so that it uploads quickly from a hall's network. */
 export async function pickPicture(square: boolean): Promise<PickedFile | 'denied' | undefined> {
-  if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
+  // The system's picker hands over just the one picture, and needs no access to the library.
   const picked = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsEditing: square,
     aspect: [1, 1],
-  });
+  }).catch(deniedOrThrow);
+  if (picked === 'denied') return picked;
   const asset = picked.assets?.[0];
   if (!asset) return undefined;
 

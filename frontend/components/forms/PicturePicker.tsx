@@ -63,7 +63,6 @@ export function PicturePicker({
     <Frame gap="md">
       {/* The button beside it does the same for keyboards and screen readers. */}
       <Pressable accessible={false} tabIndex={-1} disabled={busy} onPress={() => void pick()}>
-        {' '}
         <Picture
           uri={uri}
           label={uri ? label : undefined}

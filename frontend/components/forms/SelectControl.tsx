@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { typography, useTheme } from '@/components/theme';
 
@@ -24,9 +24,15 @@ export function SelectControl({
   ...rest
 }: SelectControlProps): ReactNode {
   const { colors } = useTheme();
+  const android = Platform.OS === 'android';
+  const chosen = options.find((option) => option.value === value)?.label;
+  // TalkBack skips a view that is wholly transparent.
+  const opacity = android ? 0.01 : 0;
   return (
     <Picker
       {...rest}
+      // Android's picker drops `aria-label`, and this label is read in place of its value.
+      {...(android && { accessibilityLabel: chosen ? `${label}: ${chosen}` : label })}
       prompt={label}
       enabled={!disabled}
       selectedValue={value}
@@ -34,7 +40,7 @@ export function SelectControl({
       style={[
         StyleSheet.absoluteFill,
         typography.body,
-        { width: '100%', height: '100%', opacity: 0, color: colors.text, backgroundColor: colors.card },
+        { width: '100%', height: '100%', opacity, color: colors.text, backgroundColor: colors.card },
       ]}
     >
       {options.map((option) => (

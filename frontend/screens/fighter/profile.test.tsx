@@ -41,7 +41,8 @@ async function open(changes: object = {}) {
 }
 
 test('a denied photo permission is explained, and leads to the settings', async () => {
-  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted: false } as never);
+  jest.mocked(ImagePicker.launchImageLibraryAsync).mockRejectedValue(new Error('refused'));
+  jest.mocked(ImagePicker.getMediaLibraryPermissionsAsync).mockResolvedValue({ status: 'denied' } as never);
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await open();
   fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));
