@@ -10,6 +10,11 @@ import brand from './assets/brand/colors.json';
 import firebaseFiles from './firebase-files';
 
 const appId = process.env.APP_ID ?? 'org.example.combatsports';
+const buildNumber = process.env.BUILD_NUMBER || '1';
+// Google Play's limit.
+if (!/^[1-9]\d*$/.test(buildNumber) || Number(buildNumber) > 2_100_000_000) {
+  throw new Error(`BUILD_NUMBER must be a whole number from 1 to 2100000000, not "${buildNumber}".`);
+}
 const server = process.env.EXPO_PUBLIC_SERVER_URL ? new URL(process.env.EXPO_PUBLIC_SERVER_URL) : undefined;
 // Phones open a link in the app only for an https address.
 const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
@@ -48,12 +53,14 @@ const config: ExpoConfig = {
   locales,
   ios: {
     bundleIdentifier: appId,
+    buildNumber,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : undefined,
     googleServicesFile: firebaseFiles?.ios,
   },
   android: {
     package: appId,
+    versionCode: Number(buildNumber),
     // A backup would copy cached orders and tickets off the phone.
     allowBackup: false,
     // Without it, Android may hold a reminder back to save power.

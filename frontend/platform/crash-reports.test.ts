@@ -26,3 +26,31 @@ test('without them, Crashlytics is never loaded', () => {
   reports.record(new Error('uncaught'));
   expect(load).not.toHaveBeenCalled();
 });
+
+describe('a promise that is rejected with no handler', () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  beforeEach(() => {
+    enablePromiseRejectionTracker.mockClear();
+    Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+  });
+  afterEach(() => Object.assign(globalThis, { HermesInternal: undefined, __DEV__: true }));
+
+  test('is reported by a release build, whatever it was rejected with', () => {
+    Object.assign(globalThis, { __DEV__: false });
+    const { firebase } = startWith(true);
+    const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+    const error = new Error('nobody waited');
+    onUnhandled(1, error);
+    onUnhandled(2, 'a bare text');
+    expect(allRejections).toBe(true);
+    expect(firebase.recordError.mock.calls).toEqual([
+      ['reporter', error],
+      ['reporter', new Error('a bare text')],
+    ]);
+  });
+
+  test("is left to React Native's warning in development", () => {
+    startWith(true);
+    expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
+  });
+});
