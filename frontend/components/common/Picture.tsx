@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -6,6 +5,7 @@ import { fixedColors, radius, useTheme } from '@/components/theme';
 import { absoluteUrl } from '@/api/api-address';
 
 import { Icon, type IconName } from './Icon';
+import { ImageLayer } from './ImageLayer';
 
 interface PictureProps {
   /** A path from the API, or a full address. */
@@ -34,17 +34,6 @@ export function Picture({
   const { tones } = useTheme();
   const framed = fit === 'framed';
   const shape = size ? { width: size, height: size } : { aspectRatio };
-  const layer = (contentFit: 'cover' | 'contain', blurRadius?: number): ReactNode =>
-    !!uri && (
-      <Image
-        source={absoluteUrl(uri)}
-        recyclingKey={uri}
-        accessibilityLabel=""
-        contentFit={contentFit}
-        blurRadius={blurRadius}
-        style={[StyleSheet.absoluteFill, !!blurRadius && styles.backdrop]}
-      />
-    );
   return (
     <View
       {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
@@ -55,9 +44,13 @@ export function Picture({
         style,
       ]}
     >
-      {framed && layer('cover', 24)}
+      {framed && !!uri && (
+        <View style={styles.backdrop}>
+          <ImageLayer url={absoluteUrl(uri)} fit="cover" blurRadius={24} />
+        </View>
+      )}
       {uri ? (
-        layer(fit === 'cover' ? 'cover' : 'contain')
+        <ImageLayer url={absoluteUrl(uri)} fit={fit === 'cover' ? 'cover' : 'contain'} />
       ) : (
         <Icon
           name={icon}
@@ -72,6 +65,6 @@ export function Picture({
 
 const styles = StyleSheet.create({
   // A blur fades out at its edges, so they are pushed out of the frame.
-  backdrop: { transform: [{ scale: 1.4 }] },
+  backdrop: { ...StyleSheet.absoluteFill, transform: [{ scale: 1.4 }] },
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.control },
 });
