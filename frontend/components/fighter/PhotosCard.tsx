@@ -4,7 +4,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack } from '@/components/common';
-import { choosePicture, FieldNote, type FormHandle } from '@/components/forms';
+import { FieldNote, type FormHandle } from '@/components/forms';
+import { choosePicture } from '@/components/forms/PicturePicker';
 import { useFailureText } from '@/components/shared/use-failure-text';
 import { usePhotoUpload } from '@/hooks/fighter';
 

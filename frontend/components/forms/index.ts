@@ -1,11 +1,10 @@
+// PictureField and PicturePicker are imported from their own files, which keeps them out of a guest's first load.
 export * from './ChipsField';
 export * from './DateField';
 export { FieldNote } from './FieldFrame';
 export { Form, FormSheet, SubmitButton } from './Form';
 export * from './Input';
 export * from './NumberField';
-export * from './PictureField';
-export * from './PicturePicker';
 export * from './SearchBox';
 export * from './Select';
 export * from './TextField';

@@ -11,11 +11,11 @@ import {
   DateField,
   type FormHandle,
   NumberField,
-  PictureField,
   SelectField,
   TextField,
   ToggleField,
 } from '@/components/forms';
+import { PictureField } from '@/components/forms/PictureField';
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
 import { useFormat } from '@/i18n/use-format';
 import { usePromoter } from '@/hooks/promoter';

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common';
-import { Form, PictureField, SubmitButton, useForm } from '@/components/forms';
+import { Form, SubmitButton, useForm } from '@/components/forms';
+import { PictureField } from '@/components/forms/PictureField';
 import { GymFields } from '@/components/gym/GymFields';
 import { GymGate } from '@/components/gym/GymGate';
 import { FormPage, Page } from '@/components/shared';

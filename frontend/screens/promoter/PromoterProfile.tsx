@@ -5,7 +5,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Grid } from '@/components/common';
-import { Form, PictureField, SubmitButton, TextField, useForm } from '@/components/forms';
+import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
+import { PictureField } from '@/components/forms/PictureField';
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
 import { FormPage, Page } from '@/components/shared';
 import { toast } from '@/store/toast';
