@@ -163,6 +163,36 @@ describe('linking a passport', () => {
     expect(await linked(fighter, { lastName: 'De Ruiter' })).toBe(true);
   });
 
+  it.each([{ gender: 'm' }, { firstName: 'Joris' }])('refuses %j while it is linked', async (change) => {
+    const fighter = await makeFighter(server);
+    const { status, body } = await fighter.put('/fighter', { ...fighterFields, ...change });
+    expect([status, body.code, Object.keys(body.fields)]).toEqual([
+      422,
+      'differs_from_passport',
+      Object.keys(change),
+    ]);
+    expect(await ok(fighter.get('/fighter'))).toMatchObject(person);
+  });
+
+  it('takes first name and gender from the passport, also when that is registered later', async () => {
+    const [known, coming] = [await savePassport(server), newLicence()];
+    const fighters = [await newcomer(), await newcomer()];
+    const other = { firstName: 'Joris', gender: 'm' };
+    await linked(fighters[0], { ...other, licenceNumber: known });
+    await linked(fighters[1], { ...other, licenceNumber: coming });
+    await savePassport(server, { licenceNumber: coming });
+    for (const fighter of fighters)
+      expect(await ok(fighter.get('/fighter'))).toMatchObject({ ...person, passportLinked: true });
+  });
+
+  it('follows a new gender in the registry, and lets the fighter take a new first name from it', async () => {
+    const fighter = await makeFighter(server);
+    await savePassport(server, { licenceNumber: fighter.licenceNumber, firstName: 'Joris', gender: 'm' });
+    expect(await ok(fighter.get('/fighter'))).toMatchObject({ firstName: 'Yara', gender: 'm' });
+    expect(await linked(fighter, { gender: 'm', weightKg: 69 })).toBe(true);
+    expect(await linked(fighter, { gender: 'm', firstName: 'Joris' })).toBe(true);
+  });
+
   it('passes a corrected birth date on to the profile', async () => {
     const fighter = await makeFighter(server);
     await savePassport(server, { licenceNumber: fighter.licenceNumber, birthDate: '2011-04-17' });
@@ -255,7 +285,7 @@ describe('claiming a profile that a gym imported', () => {
     await ok(
       impostor.put('/fighter', {
         ...fighterFields,
-        firstName: 'Mallory',
+        weightKg: 99,
         licenceNumber,
         gymId: elsewhere.gymId,
       }),
@@ -265,10 +295,10 @@ describe('claiming a profile that a gym imported', () => {
 
     expect((await ok(operator.delete(`/operator/passports/${licenceNumber}/claim`))).claimedBy).toBeNull();
     expect((await ok(gym.get(`/gyms/${gym.gymId}/roster`))).items).toMatchObject([
-      { fighterId, firstName: 'Yara', state: 'active', hasAccount: false },
+      { fighterId, weightKg: null, state: 'active', hasAccount: false },
     ]);
     expect(await ok(impostor.get('/fighter'))).toMatchObject({
-      firstName: 'Mallory',
+      weightKg: 99,
       passportLinked: false,
       gym: null,
     });

@@ -167,3 +167,14 @@ describe('the mail about a new gala', () => {
     expect(galaMails(manager)[0]!.text).toContain(`/gym/entries?eventId=${gala.id}`);
   });
 });
+
+it('a cancelled gala sends no invitation and lets none be accepted, but one can still be revoked', async () => {
+  const [promoter, guest] = [await makePromoter(server), await makeAccount(server)];
+  const gala = await makeGala(server, promoter);
+  const path = `/galas/${gala.id}/matchmakers`;
+  const { membership, token } = await invitationToken(server, promoter, path, guest.email);
+  await ok(promoter.post(`/galas/${gala.id}/cancel`));
+  expect(await refusal(promoter.post(path, { email: newAddress() }))).toBe('409 gala_cancelled');
+  expect(await refusal(accept(guest, token))).toBe('409 gala_cancelled');
+  await ok(promoter.delete(`${path}/${membership.id}`));
+});

@@ -86,7 +86,7 @@ it('a guest is admitted by hand while their address is corrected', async () => {
   expect(outcome.result).toBe('ok');
 });
 
-it('a gym cannot withdraw an entry that another gym took over after its right was checked', async () => {
+it('a gym cannot withdraw the entry that another gym made after its right was checked', async () => {
   const { id, gym, fighter, body } = await makeEntry(server, shop.gala);
   const seen = await registrationRow(server.ctx, { id });
   await withdrawEntry(server.ctx, seen);
@@ -96,7 +96,8 @@ it('a gym cannot withdraw an entry that another gym took over after its right wa
   await ok(other.post('/registrations', { ...body, gymId: other.gymId }));
 
   expect(seen.gymId).toBe(gym.gymId);
-  await expect(withdrawEntry(server.ctx, seen)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(withdrawEntry(server.ctx, seen)).rejects.toMatchObject({ code: 'entry_withdrawn' });
+  expect((await ok(other.get('/registrations'))).items).toMatchObject([{ state: 'entered' }]);
 });
 
 describe('an account that is being deleted', () => {

@@ -1,6 +1,7 @@
 import {
   banInput,
   banParams,
+  banTerms,
   licenceParams,
   passportInput,
   REGISTRY_FILE_MB,
@@ -8,6 +9,8 @@ import {
   registryImport,
   registryParams,
   registryStatus,
+  resultParams,
+  resultTerms,
 } from '../schemas/registry';
 import type { EndpointTable } from './endpoint';
 
@@ -26,7 +29,7 @@ export const registryEndpoints = {
   },
   'GET /operator/passports/:licenceNumber': {
     access: 'operator',
-    summary: 'One passport with its open bans',
+    summary: 'One passport with its open bans and its results',
     params: licenceParams,
     reply: registryEntry,
   },
@@ -42,10 +45,30 @@ export const registryEndpoints = {
     body: banInput,
     reply: registryEntry,
   },
+  'PUT /operator/passports/:licenceNumber/bans/:from': {
+    access: 'operator',
+    summary: 'Correct a ban, also its first day',
+    params: banParams,
+    body: banTerms,
+    reply: registryEntry,
+  },
   'DELETE /operator/passports/:licenceNumber/bans/:from': {
     access: 'operator',
     summary: 'Lift a ban',
     params: banParams,
+    reply: registryEntry,
+  },
+  'PUT /operator/passports/:licenceNumber/results/:id': {
+    access: 'operator',
+    summary: 'Correct an official result',
+    params: resultParams,
+    body: resultTerms,
+    reply: registryEntry,
+  },
+  'DELETE /operator/passports/:licenceNumber/results/:id': {
+    access: 'operator',
+    summary: 'Delete an official result',
+    params: resultParams,
     reply: registryEntry,
   },
   'DELETE /operator/passports/:licenceNumber/claim': {

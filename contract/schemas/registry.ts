@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { licenceKey } from '../rules/folding';
 import { medicalStatuses } from './codes';
-import { day, instant, line, optionalLine, says } from './common';
+import { day, id, instant, line, optionalLine, says } from './common';
 import { ban, personInput } from './fighters';
 import { recordInput } from './records';
 
@@ -32,6 +32,7 @@ const licenceNumber = line(40)
 
 export const licenceParams = z.object({ licenceNumber });
 export const banParams = licenceParams.extend({ from: day });
+export const resultParams = licenceParams.extend({ id });
 export const registryParams = z.object({ kind: z.enum(registryKinds) });
 
 export const passportInput = licenceParams.extend({
@@ -41,22 +42,34 @@ export const passportInput = licenceParams.extend({
 });
 export type PassportInput = z.infer<typeof passportInput>;
 
-export const banInput = banParams
-  .extend({ to: day.nullable().default(null), reason: optionalLine(300).default('') })
+export const banTerms = z
+  .object({ from: day, to: day.nullable().default(null), reason: optionalLine(300).default('') })
   .refine(({ from, to }) => to === null || from <= to, says('endBeforeStart', ['to']));
+export type BanTerms = z.infer<typeof banTerms>;
+
+export const banInput = banTerms.safeExtend(licenceParams.shape);
 export type BanInput = z.infer<typeof banInput>;
 
-export const resultInput = licenceParams.extend({
-  date: day,
+export const resultTerms = z.object({
+  date: recordInput.shape.date,
   opponent: recordInput.shape.opponentName,
   event: recordInput.shape.eventName,
   result: recordInput.shape.result,
   method: recordInput.shape.method,
 });
+export type ResultTerms = z.infer<typeof resultTerms>;
+
+export const resultInput = licenceParams.extend(resultTerms.shape);
 export type ResultInput = z.infer<typeof resultInput>;
+
+/** A stored date may lie in the future, and must show so that it can be corrected. */
+const officialResult = resultTerms.extend({ id, date: day });
+export type OfficialResult = z.infer<typeof officialResult>;
 
 export const registryEntry = passportInput.extend({
   bans: z.array(ban),
+  /** Newest first. */
+  results: z.array(officialResult),
   /** The e-mail address of the account that holds this passport. */
   claimedBy: z.string().nullable(),
 });

@@ -17,6 +17,7 @@ import { mail } from './0016-mail';
 import { sessions } from './0017-sessions';
 import { idempotency } from './0018-idempotency';
 import { versions } from './0019-versions';
+import { history } from './0020-history';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -39,4 +40,5 @@ export const migrations: Record<string, string> = {
   '0017-sessions': sessions,
   '0018-idempotency': idempotency,
   '0019-versions': versions,
+  '0020-history': history,
 };

@@ -1,8 +1,12 @@
 import type { Category, FightClass, MatchStatus, RegistrationState } from '@csm/contract/schemas/codes';
-import type { Generated, Selectable } from 'kysely';
+import type { Entrant } from '@csm/contract/schemas/registrations';
+import type { ColumnType, Generated, Selectable } from 'kysely';
 
 import type { Json, Moment, Version } from './columns';
 import type { Invited } from './gyms';
+
+/** What a corner of a cancelled bout keeps, whatever becomes of its registration. */
+type CancelledCorner = Pick<Entrant, 'category' | 'class' | 'weightKg' | 'state'>;
 
 export interface BoardTables {
   galaMatchmakers: Invited & { eventId: string };
@@ -20,6 +24,7 @@ export interface BoardTables {
     linkCode: string;
     song: string | null;
     matchId: string | null;
+    duplicate: Generated<boolean>;
     listingKey: Generated<string>;
     createdAt: Moment;
   };
@@ -37,6 +42,8 @@ export interface BoardTables {
     status: MatchStatus;
     createdAt: Moment;
     liveId: string | null;
+    redAsCancelled: ColumnType<CancelledCorner | null, never, string>;
+    blueAsCancelled: ColumnType<CancelledCorner | null, never, string>;
   };
   blockedNotices: { matchId: string; registrationId: string };
 }

@@ -52,6 +52,7 @@ export interface FighterTables {
     vaNumber: Generated<string>;
     namedLicence: Generated<string>;
     passport: string | null;
+    formerPassport: string | null;
     importedBy: string | null;
     createdAt: Moment;
   };

@@ -1,4 +1,11 @@
-import { enterBan, enterPassport, liftBan } from '../../services/registry/edit-registry';
+import {
+  correctBan,
+  correctResult,
+  enterBan,
+  enterPassport,
+  liftBan,
+  removeResult,
+} from '../../services/registry/edit-registry';
 import { importRegistry } from '../../services/registry/import-registry';
 import { readEntry } from '../../services/registry/read-entry';
 import { readRegistryStatus } from '../../services/registry/registry-lock';
@@ -26,8 +33,23 @@ export const registryRoutes: Routes = (api, ctx) => {
     return readEntry(ctx, body.licenceNumber);
   });
 
+  route(api, 'PUT /operator/passports/:licenceNumber/bans/:from', async ({ params, body }) => {
+    await correctBan(ctx, params.from, { ...body, licenceNumber: params.licenceNumber });
+    return readEntry(ctx, params.licenceNumber);
+  });
+
   route(api, 'DELETE /operator/passports/:licenceNumber/bans/:from', async ({ params }) => {
     await liftBan(ctx, params.licenceNumber, params.from);
+    return readEntry(ctx, params.licenceNumber);
+  });
+
+  route(api, 'PUT /operator/passports/:licenceNumber/results/:id', async ({ params, body }) => {
+    await correctResult(ctx, params.id, { ...body, licenceNumber: params.licenceNumber });
+    return readEntry(ctx, params.licenceNumber);
+  });
+
+  route(api, 'DELETE /operator/passports/:licenceNumber/results/:id', async ({ params }) => {
+    await removeResult(ctx, params.licenceNumber, params.id);
     return readEntry(ctx, params.licenceNumber);
   });
 

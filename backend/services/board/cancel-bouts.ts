@@ -9,6 +9,10 @@ import { lockBoard } from './gala-guards';
 import { moveRegistrations } from './move-registrations';
 import { cornerIds, matchRow } from './read-matches';
 
+const enteredAs = (corner: 'redRegId' | 'blueRegId') => sql<string>`(
+  select jsonb_build_object('category', category, 'class', class, 'weightKg', weight_tenths / 10.0, 'state', state)
+  from registrations where id = ${sql.ref(corner)})`;
+
 /**
  * Calls off those bouts that are still on, and cancels the registrations in them, except for those whose withdrawal
  * is the cause. The caller holds the galas' locks.
@@ -24,10 +28,13 @@ export async function cancelBouts(tx: Context, matchIds: string[], withdrawn: st
   const others = bouts.flatMap(cornerIds).filter((id) => !withdrawn.includes(id));
   await moveRegistrations(tx, others, 'cancel');
   await moveRegistrations(tx, withdrawn, 'withdraw');
-  await notifyBoutsCancelled(
-    tx,
-    bouts.map(({ id }) => id),
-  );
+  const boutIds = bouts.map(({ id }) => id);
+  await tx.db
+    .updateTable('matches')
+    .set({ redAsCancelled: enteredAs('redRegId'), blueAsCancelled: enteredAs('blueRegId') })
+    .where('id', '=', sql<string>`any(${boutIds})`)
+    .execute();
+  await notifyBoutsCancelled(tx, boutIds);
 }
 
 /** Cancelling twice changes nothing, so nobody is told twice. */

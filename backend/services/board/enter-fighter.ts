@@ -1,4 +1,4 @@
-import { mayMove } from '@csm/contract/rules/registration-states';
+import { openStates } from '@csm/contract/rules/registration-states';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { Seen } from '@csm/contract/schemas/common';
 import type { RegistrationInput } from '@csm/contract/schemas/registrations';
@@ -19,6 +19,29 @@ const LINK_CODE_LENGTH = 6;
 /** A board is read whole, so it has a largest size. */
 const ENTRIES_PER_GALA = 2000;
 
+/** A profile that let go of a passport is the same person as the one that holds it now. */
+async function mustNotBeOnBoard(
+  tx: Context,
+  eventId: string,
+  { gymId, fighterId, passport }: { gymId: string; fighterId: string; passport: string | null },
+): Promise<void> {
+  const profiles = tx.db
+    .selectFrom('fighters')
+    .select('id')
+    .where((eb) => eb('id', '=', fighterId).or('formerPassport', '=', passport));
+  const open = await tx.db
+    .selectFrom('registrations')
+    .select(['fighterId', 'gymId', 'state'])
+    .where('eventId', '=', eventId)
+    .where('fighterId', 'in', profiles)
+    .where('state', 'in', openStates)
+    .executeTakeFirst();
+  if (!open) return;
+  if (open.fighterId !== fighterId) throw conflict('entered_under_other_profile');
+  if (open.gymId !== gymId) throw conflict('entered_by_other_gym');
+  mustAllow(open, 'reenter');
+}
+
 async function mustBeFitToEnter(
   tx: Context,
   gala: GalaRow,
@@ -27,12 +50,13 @@ async function mustBeFitToEnter(
   const member = await tx.db
     .selectFrom('gymMembers')
     .innerJoin('fighters', 'fighters.id', 'gymMembers.fighterId')
-    .select(['state', 'firstName', 'lastName', 'passport'])
+    .select(['gymId', 'fighterId', 'state', 'firstName', 'lastName', 'passport'])
     .where('gymId', '=', gymId)
     .where('fighterId', '=', fighterId)
     .executeTakeFirstOrThrow(notFound);
   if (member.state !== 'active') throw conflict('not_on_roster');
   await mustBeEligible(tx, member, gala);
+  await mustNotBeOnBoard(tx, gala.id, member);
 }
 
 async function freeLinkCode(tx: Context, eventId: string): Promise<string> {
@@ -48,42 +72,60 @@ async function freeLinkCode(tx: Context, eventId: string): Promise<string> {
   }
 }
 
-/** Answers the registration's id. A fighter who was withdrawn or cancelled keeps their history and link code. */
+/** The walk-out song is the fighter's, so it follows them from a former gym's entry. */
+async function bringSong(tx: Context, id: string, entries: RegistrationRow[]): Promise<void> {
+  const holder = entries.find(({ song }) => song);
+  if (!holder || entries.some((entry) => entry.id === id && entry.song)) return;
+  await tx.db.updateTable('registrations').set({ song: null }).where('id', '=', holder.id).execute();
+  await tx.db.updateTable('registrations').set({ song: holder.song }).where('id', '=', id).execute();
+}
+
+type Terms = Omit<RegistrationInput, 'weightKg'> & { weightTenths: number };
+
+async function addEntry(tx: Context, terms: Terms): Promise<string> {
+  const now = tx.clock.now();
+  const { id } = await tx.db
+    .insertInto('registrations')
+    .values({
+      ...terms,
+      state: 'entered',
+      history: JSON.stringify([{ state: 'entered', at: now }]),
+      linkCode: await freeLinkCode(tx, terms.eventId),
+      createdAt: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow()
+    .catch(onViolation({ registrations_fighter_id_fkey: notFound }));
+  return id;
+}
+
+async function reopenEntry(tx: Context, id: string, terms: Terms): Promise<string> {
+  await tx.db.updateTable('registrations').set(terms).where('id', '=', id).execute();
+  await moveRegistrations(tx, [id], 'reenter');
+  return id;
+}
+
+/**
+ * Answers the registration's id. A gym that enters a fighter again goes on with its history and link code. Another gym
+ * gets a registration of its own, so that the former keeps its bouts and sales.
+ */
 export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationInput): Promise<string> =>
   inTransaction(ctx, async (tx) => {
     const gala = await lockForEntries(tx, input.eventId);
     await mustBeFitToEnter(tx, gala, input);
     mustOffer(gala, input.category);
 
-    const columns = { ...input, weightTenths: toTenths(weightKg) };
+    const terms = { ...input, weightTenths: toTenths(weightKg) };
     const earlier = await tx.db
       .selectFrom('registrations')
-      .select(['id', 'state', 'gymId'])
+      .selectAll()
       .where('eventId', '=', gala.id)
       .where('fighterId', '=', input.fighterId)
-      .executeTakeFirst();
-    if (earlier) {
-      if (earlier.gymId !== input.gymId && !mayMove(earlier.state, 'reenter'))
-        throw conflict('entered_by_other_gym');
-      mustAllow(earlier, 'reenter');
-      await tx.db.updateTable('registrations').set(columns).where('id', '=', earlier.id).execute();
-      await moveRegistrations(tx, [earlier.id], 'reenter');
-      return earlier.id;
-    }
-
-    const now = tx.clock.now();
-    const { id } = await tx.db
-      .insertInto('registrations')
-      .values({
-        ...columns,
-        state: 'entered',
-        history: JSON.stringify([{ state: 'entered', at: now }]),
-        linkCode: await freeLinkCode(tx, gala.id),
-        createdAt: now,
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow()
-      .catch(onViolation({ registrations_fighter_id_fkey: notFound }));
+      .orderBy('createdAt')
+      .execute();
+    const own = earlier.find(({ gymId }) => gymId === input.gymId);
+    const id = await (own ? reopenEntry(tx, own.id, terms) : addEntry(tx, terms));
+    await bringSong(tx, id, earlier);
     return id;
   });
 

@@ -1,4 +1,4 @@
-import { dayInUtc } from '@csm/contract/rules/expiry';
+import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { WantedFighter, WantedQuery } from '@csm/contract/schemas/board';
 import type { Page } from '@csm/contract/schemas/common';
@@ -8,8 +8,26 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { Actor } from '../../policies/actor';
 import { tiedTo } from '../../policies/board';
+import { fitToFight } from '../fighters/eligibility';
 import { factsOf } from '../galas/event-facts';
 import { galasOf, lookUp } from './read-entrants';
+
+/** Today and the gala's day at the venue of the query's `events` row. The database may not know a venue's zone. */
+function venueDays(galas: { id: string; startsAt: string; timeZone: string }[], now: Date) {
+  const lookUpBy = (key: 'id' | 'timeZone', days: string[][]) =>
+    sql<string>`(${JSON.stringify(Object.fromEntries(days))}::jsonb ->> ${sql.ref(`events.${key}`)}::text)::date`;
+  const zones = [...new Set(galas.map(({ timeZone }) => timeZone))];
+  return {
+    today: lookUpBy(
+      'timeZone',
+      zones.map((zone) => [zone, dayAtVenue(now, zone)]),
+    ),
+    galaDay: lookUpBy(
+      'id',
+      galas.map(({ id, startsAt, timeZone }) => [id, dayAtVenue(startsAt, timeZone)]),
+    ),
+  };
+}
 
 /** Filters and the cursor see only the shown values, so that neither narrows down an exact weight or birth date. */
 export async function listFightersWanted(
@@ -20,20 +38,23 @@ export async function listFightersWanted(
   const { eventId, category, gender, class: fightClass } = query;
   const { minWeightKg = 0, maxWeightKg = 200, minAge = 0, maxAge = 200 } = query;
   const now = ctx.clock.now();
-  const today = sql`${dayInUtc(now)}::timestamp`;
-  const age = sql<number>`date_part('year', age(${today}, birth_date::timestamp))::int`;
-  const bornBy = (years: number) => sql<string>`(${today} - make_interval(years => ${years}))::date`;
-  const wanted = ctx.db
+  const coming = ctx.db
     .selectFrom('events')
+    .where('events.status', '=', 'published')
+    .where('startsAt', '>', now.toISOString())
+    .where((eb) => eb.and({ 'events.id': eventId }));
+  const { today, galaDay } = venueDays(await coming.select(['id', 'startsAt', 'timeZone']).execute(), now);
+  const age = sql<number>`date_part('year', age(${galaDay}::timestamp, birth_date::timestamp))::int`;
+  const bornBy = (years: number) => sql<string>`(${galaDay} - make_interval(years => ${years}))::date`;
+  const wanted = coming
     .innerJoin('registrations', 'registrations.eventId', 'events.id')
     .innerJoin('fighters', 'fighters.id', 'registrations.fighterId')
     .select(['events.id as eventId', 'startsAt', 'category', 'registrations.class', 'gender', 'listingKey'])
     .select([age.as('age'), sql<number>`(registrations.weight_tenths + 5) / 10`.as('weightKg')])
-    .where('events.status', '=', 'published')
-    .where('startsAt', '>', now.toISOString())
     .where('state', '=', 'entered')
+    .where(fitToFight(today, galaDay))
     .where((eb) => eb.not(tiedTo(actor, ['gym'])))
-    .where((eb) => eb.and({ eventId, category, gender, 'registrations.class': fightClass }))
+    .where((eb) => eb.and({ category, gender, 'registrations.class': fightClass }))
     // Bounds on the stored columns, unlike on the shown values, have statistics and indexes.
     .where('registrations.weightTenths', '>=', toTenths(Math.ceil(minWeightKg) - 0.5))
     .where('registrations.weightTenths', '<', toTenths(Math.floor(maxWeightKg) + 0.5))

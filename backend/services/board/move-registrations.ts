@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import { notFound, conflict } from '../../support/refusal';
 
-/** Read it under the gala's lock: what a policy loaded before may have changed since, or passed to another gym. */
+/** Read it under the gala's lock: what a policy loaded before may have changed since. */
 export const registrationRow = (
   tx: Context,
   seen: { id: string; gymId?: string },

@@ -26,16 +26,18 @@ export const cornerIds = ({ redRegId, blueRegId }: Pick<MatchRow, 'redRegId' | '
 export function boutOf(row: MatchRow, entrantOf: (id: string) => Entrant): Bout {
   const over = row.status === 'cancelled';
   // Once a bout is off, the papers of a former opponent are nobody's business.
-  const corner = (id: string): Entrant =>
-    over ? { ...entrantOf(id), eligible: true, licenceRunsOut: false } : entrantOf(id);
+  const corner = (id: string, asCancelled: MatchRow['redAsCancelled']): Entrant =>
+    over
+      ? { ...entrantOf(id), ...asCancelled, matchId: null, eligible: true, licenceRunsOut: false }
+      : entrantOf(id);
   const bout = {
     id: row.id,
     version: row.version,
     eventId: row.eventId,
     redRegId: row.redRegId,
     blueRegId: row.blueRegId,
-    red: corner(row.redRegId),
-    blue: corner(row.blueRegId),
+    red: corner(row.redRegId, row.redAsCancelled),
+    blue: corner(row.blueRegId, row.blueAsCancelled),
     category: row.category,
     class: row.class,
     maxWeightOn: row.maxWeightOn,
@@ -56,7 +58,7 @@ async function describe(ctx: Context, rows: MatchRow[]): Promise<Match[]> {
 export const readMatch = async (ctx: Context, id: string): Promise<Match> =>
   lookUp(await describe(ctx, [await matchRow(ctx, id)]))(id);
 
-/** The bouts with one of the chosen registrations in a corner, each once. */
+/** The bouts with one of the chosen registrations in a corner, each once. A gala's cancelled ones come last. */
 async function listMatches(ctx: Context, chosen: Expression<SqlBool>, page: PageQuery): Promise<Page<Match>> {
   const inCorner = (corner: 'redRegId' | 'blueRegId') =>
     ctx.db
@@ -64,13 +66,15 @@ async function listMatches(ctx: Context, chosen: Expression<SqlBool>, page: Page
       .innerJoin('matches as own', `own.${corner}`, 'registrations.id')
       .select('own.id')
       .where(chosen);
+  const bouts = ctx.db
+    .selectFrom('matches')
+    .innerJoin(galaOrder(ctx), 'galas.id', 'matches.eventId')
+    .selectAll('matches')
+    .select(['galas.place', sql<boolean>`status = 'cancelled'`.as('off')])
+    .where('matches.id', 'in', inCorner('redRegId').unionAll(inCorner('blueRegId')));
   const { items, next } = await readPage(
-    ctx.db
-      .selectFrom('matches')
-      .innerJoin(galaOrder(ctx), 'galas.id', 'matches.eventId')
-      .selectAll('matches')
-      .where('matches.id', 'in', inCorner('redRegId').unionAll(inCorner('blueRegId'))),
-    { by: ['galas.place', 'galas.id', 'matches.createdAt', 'matches.id'] },
+    ctx.db.selectFrom(bouts.as('bouts')).selectAll(),
+    { by: ['place', 'eventId', 'off', 'createdAt', 'id'] },
     page,
   );
   return { items: await describe(ctx, items), next };

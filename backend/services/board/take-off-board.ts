@@ -4,9 +4,9 @@ import type { Seen } from '@csm/contract/schemas/common';
 import { inTransaction, type Context } from '../../context';
 import type { RegistrationRow } from '../../database/tables/board';
 import { mustBeAsSeen } from '../../support/versions';
-import { lockGalas } from '../galas/stock';
 import { cancelBouts } from './cancel-bouts';
 import { lockBoard } from './gala-guards';
+import { lockFighters } from './lock-fighters';
 import { moveRegistrations, mustAllow, registrationRow } from './move-registrations';
 
 /** By the gym. A proposed bout falls with it. */
@@ -43,25 +43,14 @@ export const removeEntry = (
  * songs, to discard after the commit.
  */
 export async function withdrawFighter(tx: Context, fighterId: string): Promise<string[]> {
-  const entries = tx.db.selectFrom('registrations').selectAll().where('fighterId', '=', fighterId);
-  const lockEnteredGalas = async () =>
-    lockGalas(
-      tx,
-      (await entries.execute()).map(({ eventId }) => eventId),
-    );
-  // Galas come before the fighter, as in an entry. The fighter's lock then keeps new entries out, and the second round
-  // finds one that came in between.
-  await lockEnteredGalas();
-  await tx.db.selectFrom('fighters').select('id').where('id', '=', fighterId).forUpdate().execute();
-  const galas = await lockEnteredGalas();
+  const { galas, entries } = await lockFighters(tx, [fighterId]);
   const coming = galas.filter((gala) => statusAt(gala, tx.clock.now()) === 'published').map(({ id }) => id);
-  const locked = await entries.execute();
-  const open = locked.filter(({ eventId }) => coming.includes(eventId));
+  const open = entries.filter(({ eventId }) => coming.includes(eventId));
   await cancelBouts(
     tx,
     open.flatMap(({ matchId }) => matchId ?? []),
     open.filter(({ state }) => state !== 'confirmed').map(({ id }) => id),
   );
   await tx.db.updateTable('registrations').set({ song: null }).where('fighterId', '=', fighterId).execute();
-  return locked.flatMap(({ song }) => song ?? []);
+  return entries.flatMap(({ song }) => song ?? []);
 }

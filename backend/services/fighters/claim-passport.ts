@@ -1,6 +1,9 @@
+import { fold } from '@csm/contract/rules/folding';
+
 import type { Context } from '../../context';
 import type { FighterRow } from '../../database/tables/fighters';
 import { conflict, invalid } from '../../support/refusal';
+import { mergeEntries } from '../board/merge-entries';
 import { sameProof } from '../registry/proof';
 import { gymMemberOf, putOnRoster } from '../roster/gym-members';
 
@@ -9,19 +12,39 @@ type Claim = Pick<FighterRow, 'namedLicence' | 'lastName' | 'birthDate'>;
 export const sameClaim = (one: Claim, other: Claim | undefined): boolean =>
   one.namedLicence === other?.namedLicence && sameProof(one, other);
 
+type Identity = Pick<FighterRow, 'firstName' | 'gender'>;
+
 interface Outcome {
   passport: string | null;
+  /** What a newly linked profile takes from the passport. */
+  registered?: Identity;
   /** The profile without an account that holds the passport, which the claimant takes over. */
   imported?: FighterRow;
+}
+
+/** What the profile already says may stay, since the registry can change after it was linked. */
+async function mustFollowPassport(tx: Context, wanted: Identity, own: FighterRow): Promise<void> {
+  const changed = (['firstName', 'gender'] as const).filter(
+    (field) => fold(wanted[field]) !== fold(own[field]),
+  );
+  if (changed.length === 0) return;
+  const passport = await tx.db
+    .selectFrom('passports')
+    .select(changed)
+    .where('licenceNumber', '=', own.passport)
+    .executeTakeFirstOrThrow();
+  const field = changed.find((name) => fold(wanted[name]) !== fold(passport[name]));
+  if (field) throw invalid('differs_from_passport', { field });
 }
 
 /** An unknown number and a wrong proof end alike, without a passport, so that neither tells what the registry holds. */
 export async function claimPassport(
   tx: Context,
   userId: string,
-  claim: Claim,
+  claim: Claim & Identity,
   own: FighterRow | undefined,
 ): Promise<Outcome> {
+  if (own?.passport === claim.namedLicence) await mustFollowPassport(tx, claim, own);
   if (own?.passport && sameClaim(claim, own)) return { passport: own.passport };
 
   const field = 'licenceNumber';
@@ -54,7 +77,13 @@ export async function claimPassport(
     .where('passport', '=', licence)
     .executeTakeFirst();
   if (undone || (holder?.userId && holder.userId !== userId)) throw conflict('passport_taken', { field });
-  return { passport: licence, imported: holder?.userId === null ? holder : undefined };
+  if (own?.passport === licence) return { passport: licence };
+  const firstName = fold(claim.firstName) === fold(passport.firstName) ? claim.firstName : passport.firstName;
+  return {
+    passport: licence,
+    registered: { firstName, gender: passport.gender },
+    imported: holder?.userId === null ? holder : undefined,
+  };
 }
 
 /** Moves what an account added itself, its photos and own records, to another profile. */
@@ -64,15 +93,9 @@ export async function moveBelongings(tx: Context, fromId: string, toId: string):
   }
 }
 
-/** The imported profile survives, since entries point to it. Another gym that the fighter chose comes along. */
+/** The imported profile survives, with the entries of both. Another gym that the fighter chose comes along. */
 export async function mergeInto(tx: Context, imported: FighterRow, own: FighterRow): Promise<void> {
-  const entry = await tx.db
-    .selectFrom('registrations')
-    .select('id')
-    .where('fighterId', '=', own.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (entry) throw conflict('profile_has_entries', { field: 'licenceNumber' });
+  await mergeEntries(tx, own.id, imported.id);
   await moveBelongings(tx, own.id, imported.id);
   const chosen = await gymMemberOf(tx, own.id);
   if (chosen && chosen.gymId !== (await gymMemberOf(tx, imported.id))?.gymId)

@@ -53,14 +53,15 @@ async function writeProfile(
     .executeTakeFirst();
   mustBeAsSeen(own, input);
   const fields = columnsOf(input, own);
-  const { passport, imported } = await claimPassport(tx, userId, fields, own);
+  const { passport, registered, imported } = await claimPassport(tx, userId, fields, own);
   if (imported && own) await mergeInto(tx, imported, own);
 
   // The gym imported a passport, so the profile is no longer its import once it holds another.
   const importedBy = imported?.importedBy ?? (own?.passport === passport ? own.importedBy : null);
+  const formerPassport = passport ? null : (own?.passport ?? own?.formerPassport);
   // Raised here, since a save may change only the photos, or go on in the imported profile's row.
   const version = Math.max(own?.version ?? 0, imported?.version ?? 0) + 1;
-  const columns = { ...fields, userId, passport, importedBy, version };
+  const columns = { ...fields, ...registered, userId, passport, formerPassport, importedBy, version };
   const { id } = await tx.db
     .insertInto('fighters')
     .values({ ...columns, id: (imported ?? own)?.id, createdAt: tx.clock.now() })

@@ -7,15 +7,16 @@ import type { Actor } from '../../policies/actor';
 import { conflict, invalid, type Refusal } from '../../support/refusal';
 import { takeRole } from '../accounts/update-account';
 import { readInvitation } from './read-invitation';
-import { membershipTables } from './memberships';
+import { membershipTables, mustTakeMembers } from './memberships';
 
 const alreadyMember = (): Refusal => conflict('already_seated');
 
 export const acceptInvitation = (ctx: Context, actor: Actor, token: string): Promise<Account> =>
   inTransaction(ctx, async (tx) => {
-    const { role, membershipId, inviteEmail } = await readInvitation(tx, token);
+    const { role, placeId, membershipId, inviteEmail } = await readInvitation(tx, token);
     if (inviteEmail !== actor.email) throw invalid('link_for_other_account');
     mustBeVerified(actor);
+    await mustTakeMembers(tx, { role, placeId });
     const account = await takeRole(tx, actor.id, role);
     await tx.db
       .updateTable(membershipTables[role].table)

@@ -6,7 +6,7 @@ import { mustBeVerified } from '../../policies/accounts';
 import type { Actor } from '../../policies/actor';
 import { conflict } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { activeMemberships, lockTeam, membershipTables } from './memberships';
+import { activeMemberships, lockTeam, membershipTables, mustTakeMembers } from './memberships';
 
 async function addMembership(tx: Context, { role, placeId }: Team, inviteEmail: string): Promise<Membership> {
   const { table, column } = membershipTables[role];
@@ -23,6 +23,7 @@ export const invite = (ctx: Context, actor: Actor, team: Team, email: string): P
   inTransaction(ctx, async (tx) => {
     mustBeVerified(actor);
     await lockTeam(tx, team);
+    await mustTakeMembers(tx, team);
     const held = await tx.db
       .selectFrom(activeMemberships(tx, team).as('live'))
       .selectAll()

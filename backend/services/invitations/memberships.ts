@@ -50,6 +50,16 @@ export async function lockTeam(tx: Context, { role, placeId }: Team): Promise<vo
     .executeTakeFirstOrThrow(notFound);
 }
 
+export async function mustTakeMembers(ctx: Context, { role, placeId }: Team): Promise<void> {
+  if (role !== 'matchmaker') return;
+  const gala = await ctx.db
+    .selectFrom('events')
+    .select('status')
+    .where('id', '=', placeId)
+    .executeTakeFirst();
+  if (gala?.status === 'cancelled') throw conflict('gala_cancelled');
+}
+
 export const listMemberships = (ctx: Context, team: Team, page: PageQuery): Promise<Page<Membership>> =>
   readPage(activeMemberships(ctx, team), { by: ['memberships.createdAt', 'memberships.id'] }, page);
 

@@ -16,12 +16,18 @@ import { enter, remainingOf, type Ledger } from './ledger';
 type Credit = Pick<OrderRow, 'fighterLinkId' | 'gymId'>;
 type LinkCode = OrderInput['fighterLinkCode'];
 
-/** Gives a function that says whom one of these link codes credits, and refuses a code that the gala does not have. */
+/**
+ * Gives a function that says whom one of these link codes credits, and refuses a code that the gala does not have.
+ * The code of an entry with a former gym credits the one that the fighter is on the board with.
+ */
 export const linkCredits = (eventId: string, linkCodes: LinkCode[]): Lookup<(linkCode: LinkCode) => Credit> =>
   lookup(
     sql<{ linkCode: string; id: string; gymId: string }>`
-      select link_code, id, gym_id from registrations
-      where event_id = ${eventId} and link_code = any(${linkCodes.filter(Boolean)})`,
+      select named.link_code, coalesce(present.id, named.id) as id, coalesce(present.gym_id, named.gym_id) as gym_id
+      from registrations named
+      left join registrations present on (present.event_id, present.fighter_id) = (named.event_id, named.fighter_id)
+        and present.state in ('entered', 'matched', 'confirmed') and not present.duplicate
+      where named.event_id = ${eventId} and named.link_code = any(${linkCodes.filter(Boolean)})`,
     (entries) => (linkCode) => {
       const entry = entries.find((each) => each.linkCode === linkCode);
       if (linkCode && !entry) throw invalid('unknown_link_code', { field: 'fighterLinkCode' });

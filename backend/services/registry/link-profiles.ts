@@ -35,7 +35,9 @@ export async function linkWaitingProfiles(tx: Context, licences: string[]): Prom
       .filter((profile) => sameProof(profile, { ...profile, lastName: profile.registeredName }))
       .map(({ namedLicence, id }) => [namedLicence, id]),
   );
-  await sql`update fighters set passport = named_licence where id = any(${[...winners.values()]})`.execute(
-    tx.db,
-  );
+  await sql`
+    update fighters
+    set passport = named_licence, former_passport = null, first_name = passports.first_name, gender = passports.gender
+    from passports
+    where passports.licence_number = named_licence and id = any(${[...winners.values()]})`.execute(tx.db);
 }

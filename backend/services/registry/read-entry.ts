@@ -16,5 +16,12 @@ export async function readEntry(ctx: Context, licence: string): Promise<Registry
     .where('passports.licenceNumber', '=', licence)
     .executeTakeFirstOrThrow(notFound);
   const papers = await papersOf(ctx, [licence], today);
-  return { ...passport, bans: standingOf(papers.get(licence), today).bans };
+  const results = await ctx.db
+    .selectFrom('officialResults')
+    .select(['id', 'date', 'opponentName as opponent', 'eventName as event', 'result', 'method'])
+    .where('licenceNumber', '=', licence)
+    .orderBy('date', 'desc')
+    .orderBy('opponentKey')
+    .execute();
+  return { ...passport, bans: standingOf(papers.get(licence), today).bans, results };
 }

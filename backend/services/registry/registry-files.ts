@@ -6,6 +6,7 @@ import {
   resultInput,
   type BanInput,
   type RegistryKind,
+  type ResultInput,
 } from '@csm/contract/schemas/registry';
 import type { ZodType } from 'zod';
 
@@ -30,6 +31,13 @@ export const passportKey = ({ licenceNumber }: Licensed): string => licenceNumbe
 export const banKey = ({ licenceNumber, from }: Pick<BanInput, 'licenceNumber' | 'from'>): string =>
   `${licenceNumber} ${from}`;
 
+export const resultKey = ({
+  licenceNumber,
+  date,
+  opponent,
+}: Pick<ResultInput, 'licenceNumber' | 'date' | 'opponent'>): string =>
+  `${licenceNumber} ${date} ${fold(opponent)}`;
+
 const file = <Entry extends Licensed>(kind: RegistryFile<Entry>): RegistryFile => kind;
 
 export const registryFiles: Record<RegistryKind, RegistryFile> = {
@@ -51,7 +59,7 @@ export const registryFiles: Record<RegistryKind, RegistryFile> = {
     columns: registryColumns.results,
     schema: resultInput,
     needsPassport: true,
-    keyOf: ({ licenceNumber, date, opponent }) => `${licenceNumber} ${date} ${fold(opponent)}`,
+    keyOf: resultKey,
     save: saveResults,
   }),
 };

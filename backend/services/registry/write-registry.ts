@@ -4,8 +4,9 @@ import type { BanInput, PassportInput, ResultInput } from '@csm/contract/schemas
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { onViolation } from '../../database/violations';
 import { notifyBansChanged } from '../../notifications/suspensions';
-import { notFound } from '../../support/refusal';
+import { conflict, notFound } from '../../support/refusal';
 import { linkWaitingProfiles } from './link-profiles';
 import { changeRegistry } from './registry-lock';
 import { upsertRows } from './upsert-rows';
@@ -36,6 +37,9 @@ export const savePassports = (ctx: Context, passports: PassportInput[]): Promise
     const registered = sql`(select birth_date from passports where licence_number = fighters.passport)`;
     await sql`update fighters set birth_date = ${registered}
               where passport = any(${licencesOf(passports)}) and birth_date <> ${registered}`.execute(tx.db);
+    await sql`update fighters set gender = passports.gender from passports
+              where passports.licence_number = passport and passport = any(${licencesOf(passports)})
+                and user_id is not null and fighters.gender <> passports.gender`.execute(tx.db);
   });
 
 export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void> =>
@@ -58,6 +62,23 @@ export const saveResults = (ctx: Context, results: ResultInput[]): Promise<void>
       },
       results,
     ),
+  );
+
+export const replaceResult = (ctx: Context, id: string, result: ResultInput): Promise<void> =>
+  changeRegistry(ctx, [result.licenceNumber], (tx) => {
+    const { opponent, event, ...rest } = result;
+    return tx.db
+      .updateTable('officialResults')
+      .set({ ...rest, opponentKey: fold(opponent), opponentName: opponent, eventName: event })
+      .where('licenceNumber', '=', result.licenceNumber)
+      .where('id', '=', id)
+      .execute()
+      .catch(onViolation({ official_results_pkey: () => conflict('result_exists', { field: 'date' }) }));
+  });
+
+export const deleteResult = (ctx: Context, licence: string, id: string): Promise<void> =>
+  changeRegistry(ctx, [licence], (tx) =>
+    tx.db.deleteFrom('officialResults').where('licenceNumber', '=', licence).where('id', '=', id).execute(),
   );
 
 /** For each of these licences that a profile holds, its bans that have not ended, as one text to compare. */
@@ -98,6 +119,19 @@ export const saveBans = (ctx: Context, bans: BanInput[]): Promise<void> =>
       },
       bans,
     ),
+  );
+
+/** One change, so that the fighter hears once and is at no moment without the ban. */
+export const replaceBan = (ctx: Context, formerFrom: string, ban: BanInput): Promise<void> =>
+  changeBans(ctx, [ban.licenceNumber], (tx) =>
+    tx.db
+      .updateTable('bans')
+      .set({ startsOn: ban.from, endsOn: ban.to, reason: ban.reason })
+      .where('licenceNumber', '=', ban.licenceNumber)
+      .where('startsOn', '=', formerFrom)
+      .returning('startsOn')
+      .executeTakeFirstOrThrow(notFound)
+      .catch(onViolation({ bans_pkey: () => conflict('ban_exists', { field: 'from' }) })),
   );
 
 export const deleteBan = (ctx: Context, licence: string, from: string): Promise<void> =>

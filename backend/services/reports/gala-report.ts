@@ -50,7 +50,7 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
           .leftJoin('fighters', 'fighters.id', 'registrations.fighterId')
           .select(['fighters.id as fighterId', nameOf('fighters').$castTo<string | null>().as('name')])
           .select(summedTakings)
-          .groupBy(['registrations.id', 'fighters.id'])
+          .groupBy((eb) => [eb.fn.coalesce('fighters.id', 'registrations.id'), 'fighters.id'])
           .orderBy('revenueCents', 'desc')
           .orderBy('name'),
       ).as('fighters'),

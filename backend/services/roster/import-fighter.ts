@@ -1,10 +1,13 @@
 import { licenceKey } from '@csm/contract/rules/folding';
 import type { Membership, RegistryHit, RosterImport } from '@csm/contract/schemas/roster';
+import { sql, type Selectable } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
+import type { Tables } from '../../database/tables';
 import { conflict, forbidden, invalid } from '../../support/refusal';
 import { readGym } from '../gyms/read-gyms';
 import { countGuess } from '../registry/count-guess';
+import { sameProof } from '../registry/proof';
 import { holdRegistry } from '../registry/registry-lock';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { gymMemberOf, putOnRoster } from './gym-members';
@@ -44,6 +47,39 @@ export async function searchRegistry(
   return { licenceNumber, initials, importable };
 }
 
+/** One of the gym's own fighters who let go of this passport gets it back, in place of a second profile. */
+async function relinkMember(
+  tx: Context,
+  gymId: string,
+  passport: Selectable<Tables['passports']>,
+): Promise<Membership | undefined> {
+  const { licenceNumber: licence, firstName, gender } = passport;
+  const members = await tx.db
+    .selectFrom('fighters')
+    .innerJoin('gymMembers', 'gymMembers.fighterId', 'fighters.id')
+    .selectAll('gymMembers')
+    .select(['lastName', 'birthDate'])
+    .where((eb) => eb.and({ formerPassport: licence, gymId, state: 'active' }))
+    .where(sql<boolean>`not exists (select from fighters holder where holder.passport = ${licence})`)
+    .forNoKeyUpdate('fighters')
+    .execute();
+  const member = members.find((profile) => sameProof(profile, passport));
+  if (!member) return undefined;
+  await tx.db
+    .updateTable('fighters')
+    .set({
+      firstName,
+      gender,
+      licenceNumber: licence,
+      namedLicence: licence,
+      passport: licence,
+      formerPassport: null,
+    })
+    .where('id', '=', member.fighterId)
+    .execute();
+  return member;
+}
+
 /** Makes a profile without an account, or takes on one that another gym made and let go. */
 export const addToRoster = (ctx: Context, gymId: string, input: RosterImport): Promise<Membership> =>
   inTransaction(ctx, async (tx) => {
@@ -52,6 +88,8 @@ export const addToRoster = (ctx: Context, gymId: string, input: RosterImport): P
     if (!importable) throw conflict('not_importable');
     const { licenceNumber: licence, firstName, lastName, birthDate, gender } = passport;
     if (birthDate !== input.birthDate) throw invalid('wrong_birth_date', { field: 'birthDate' });
+    const member = await relinkMember(tx, gymId, passport);
+    if (member) return member;
 
     const columns = {
       firstName,

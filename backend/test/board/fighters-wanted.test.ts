@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 
 import { makeBout, makeEntry, makeMatchmaker, type Entry } from '../support/board';
 import { ok, refusal } from '../support/client';
-import { makeFighter, makeGym, type TestGym } from '../support/fighters';
+import { addBan, inDays, makeFighter, makeGym, savePassport, type TestGym } from '../support/fighters';
 import { makeGala, makePromoter } from '../support/galas';
 import { useServer } from '../support/server';
 import { linkIn } from '../support/smtp-sink';
@@ -88,6 +88,51 @@ describe('fighters wanted', () => {
       cursor = `&cursor=${next}`;
     }
     expect(seen).toEqual([57, 71, 71, 84]);
+  });
+});
+
+describe('at one gala, fighters wanted', () => {
+  const wantedAt = async ({ id }: { id: string }, query = '') =>
+    (await ok(reader.get(`/fighters-wanted?eventId=${id}&${query}`))).items;
+
+  it('offers those whom the board can pair, and nobody else', async () => {
+    const [own, gym] = [await makeGala(server, promoter), await makeGym(server)];
+    const [past, soon] = [inDays(server, -2), inDays(server, 3)];
+    const changes: ((fighter: Entry['fighter']) => Promise<unknown>)[] = [
+      (fighter) => addBan(server, fighter, { from: inDays(server, -9), to: past }),
+      (fighter) => addBan(server, fighter, { from: soon, to: soon }),
+      ({ licenceNumber }) => savePassport(server, { licenceNumber, licenceValidUntil: soon }),
+      (fighter) => addBan(server, fighter, { to: soon }),
+      (fighter) => addBan(server, fighter, { from: soon }),
+      ({ licenceNumber }) => savePassport(server, { licenceNumber, licenceValidUntil: past }),
+      ({ licenceNumber }) => savePassport(server, { licenceNumber, medicalStatus: 'expired' }),
+      (fighter) => ok(fighter.put('/fighter', { ...fighter.fields, licenceNumber: '' })),
+    ];
+    for (const [index, change] of changes.entries())
+      await change((await makeEntry(server, own, { gym, weightKg: 60 + index })).fighter);
+
+    const { registrations } = await ok(promoter.get(`/galas/${own.id}/board`));
+    for (const offered of [await wantedAt(own), registrations.filter(({ eligible }) => eligible)])
+      expect(offered.map(({ weightKg }) => weightKg)).toEqual([60, 61, 62]);
+  });
+
+  it('gives and filters the age on the gala’s day at its venue', async () => {
+    // In Tokyo this is the next morning.
+    const own = await makeGala(server, promoter, {
+      startsAt: `${inDays(server, 20)}T20:00:00Z`,
+      timeZone: 'Asia/Tokyo',
+    });
+    const gym = await makeGym(server);
+    for (const [days, weightKg] of [
+      [21, 60],
+      [22, 61],
+    ] as const) {
+      const birthDate = inDays(server, days).replace(/^\d+/, (year) => String(Number(year) - 20));
+      await makeEntry(server, own, { gym, weightKg, fighter: await makeFighter(server, { gym, birthDate }) });
+    }
+    expect(await wantedAt(own)).toMatchObject([{ age: 20 }, { age: 19 }]);
+    expect(await wantedAt(own, 'minAge=20')).toMatchObject([{ weightKg: 60 }]);
+    expect(await wantedAt(own, 'maxAge=19')).toMatchObject([{ weightKg: 61 }]);
   });
 });
 
