@@ -46,7 +46,11 @@ describe.each(['gym_manager', 'matchmaker'] as const)('an invitation as %s', (ro
     expect((await guest.get(opens)).status).toBe(403);
 
     const answers = await Promise.all([accept(guest, token), accept(guest, token)]);
-    expect(answers.map(({ status }) => status).sort()).toEqual([200, 422]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200]);
+    expect(await ok(guest.post('/invitations/preview', { token }))).toMatchObject({ accepted: true });
+    const stranger = await makeAccount(server);
+    expect(await refusal(stranger.post('/invitations/preview', { token }))).toBe('422 link_dead');
+    expect(await refusal(accept(stranger, token))).toBe('422 link_dead');
     expect(await ok(guest.get('/me'))).toMatchObject({ roles: [role], mainRole: role });
     await ok(guest.get(opens));
     expect((await ok(sender.get(path))).items.at(-1)).toMatchObject({
@@ -92,6 +96,7 @@ describe.each(['gym_manager', 'matchmaker'] as const)('an invitation as %s', (ro
     await ok(accept(guest, token));
     await ok(sender.delete(`${path}/${membership.id}`));
     expect((await guest.get(opens)).status).toBe(404);
+    expect(await refusal(accept(guest, token))).toBe('422 link_dead');
     expect((await ok(sender.get(path))).items).not.toContainEqual(
       expect.objectContaining({ id: membership.id }),
     );

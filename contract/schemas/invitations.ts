@@ -33,6 +33,8 @@ export const invitation = z.object({
   placeId: id,
   placeName: z.string(),
   inviteEmail: z.string(),
+  /** By the caller. To any other account, an accepted invitation is a dead link. */
+  accepted: z.boolean(),
 });
 export type Invitation = z.infer<typeof invitation>;
 

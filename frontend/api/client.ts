@@ -3,7 +3,7 @@ import type { EndpointName, EndpointWith, ReplyOf, RequestOf } from '@csm/contra
 import type { AxiosRequestConfig } from 'axios';
 
 import { exchange, send } from './http';
-import { withIdempotencyKey } from './idempotency';
+import { EarlierTryCounted, withIdempotencyKey } from './idempotency';
 
 interface Parts {
   params?: object;
@@ -49,14 +49,22 @@ export function axiosRequest(name: EndpointName, request: object = {}): AxiosReq
   };
 }
 
-/** Sends a write so that it acts once. For a file, `input` is what tells it from another. */
-export function sendOnce<Reply>(config: AxiosRequestConfig, input: unknown = config.data): Promise<Reply> {
+const versionOf = (record: unknown): number | undefined => (record as { version?: number } | undefined)?.version;
+
+/** Sends a write so that it acts once. `file` tells an upload from another. */
+export async function sendOnce<Reply>(config: AxiosRequestConfig, file?: unknown): Promise<Reply> {
   const { method = '', url = '', headers, data } = config;
-  // An edited PUT replaces what its earlier try saved, and another file is another upload.
-  const editable = method === 'POST' && input === data;
-  return withIdempotencyKey({ method, url, input, editable }, (key) =>
-    exchange<Reply>({ ...config, headers: { ...headers, 'Idempotency-Key': key } as Parts['headers'] }),
-  );
+  try {
+    return await withIdempotencyKey({ method, url, input: file ?? data, editable: !file }, (key) =>
+      exchange<Reply>({ ...config, headers: { ...headers, 'Idempotency-Key': key } as Parts['headers'] }),
+    );
+  } catch (error) {
+    if (!(error instanceof EarlierTryCounted) || (method === 'POST' && !file)) throw error;
+    // An edited save replaces its own earlier try, which must not pass for someone else's change.
+    const version = versionOf(error.reply);
+    const onlyOwnChange = version !== undefined && version - 1 === versionOf(data);
+    return sendOnce(onlyOwnChange ? { ...config, data: { ...data, version } } : config, file);
+  }
 }
 
 /** Calls an endpoint of the contract, and a write acts once. Resolves with its reply or throws an `ApiError`. */

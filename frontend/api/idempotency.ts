@@ -127,10 +127,9 @@ export async function withIdempotencyKey<Reply>(write: Write, send: Send<Reply>)
   } catch (error) {
     const { status, code } = error instanceof ApiError ? error : { status: 0, code: '' };
     if (code === 'key_reused' && follows !== 'nothing') {
-      const reply = write.editable ? await replyToEarlierTry(key) : undefined;
+      const reply = await replyToEarlierTry(key);
       await release();
-      if (write.editable) throw new EarlierTryCounted(reply);
-      return await withIdempotencyKey(write, send);
+      throw new EarlierTryCounted(reply);
     }
     if (status === 0 || status >= 500) lostTries.set(key, [send, ...(lostTries.get(key) ?? [])]);
     // Only 409 and 422 say that the write itself was judged. After any other refusal an earlier try may have counted.

@@ -46,7 +46,10 @@ export const useSaveRecord = (id?: string): Write<RecordInput, FightRecord> =>
       id
         ? call('PUT /fighter/records/:id', { params: { id }, body })
         : call('POST /fighter/records', { body }),
-    { invalidates: [recordsKey] },
+    {
+      invalidates: [recordsKey],
+      amend: (created, body) => call('PUT /fighter/records/:id', { params: { id: created.id }, body }),
+    },
   );
 
 export const useDeleteRecord = (): Write<string, FightRecord> =>

@@ -14,6 +14,7 @@ import { useWrite, type Write } from './shared/use-write';
 const teamPaths = { gym_manager: '/gyms/:id/managers', matchmaker: '/galas/:id/matchmakers' } as const;
 
 const membershipsKey = ['seats'] as const;
+const invitationKey = ['invitation'] as const;
 const prefsKey = (gymId: string): string[] => ['manager-mail', gymId];
 
 export const useMemberships = ({ role, placeId: id }: Team): Paged<Membership> =>
@@ -40,14 +41,14 @@ export const useRevokeMembership = ({ role, placeId: id }: Team): Write<string, 
 
 export const useInvitation = (token: string): UseQueryResult<Invitation> =>
   useQuery({
-    queryKey: ['invitation', token],
+    queryKey: [...invitationKey, token],
     queryFn: () => call('POST /invitations/preview', { body: { token } }),
   });
 
 export const useAcceptInvitation = (): Write<string, Account> =>
   useWrite((token) => call('POST /invitations/accept', { body: { token } }), {
     onSuccess: rememberAccount,
-    invalidates: [gymsKey, boardKey],
+    invalidates: [gymsKey, boardKey, invitationKey],
   });
 
 export const useEmailPrefs = (gymId: string): UseQueryResult<ManagerEmailPrefs> =>

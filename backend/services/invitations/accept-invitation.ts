@@ -5,15 +5,21 @@ import { onViolation } from '../../database/violations';
 import { mustBeVerified } from '../../policies/accounts';
 import type { Actor } from '../../policies/actor';
 import { conflict, invalid, type Refusal } from '../../support/refusal';
+import { asAccount } from '../accounts/actor';
+import { lockOwnAccount } from '../accounts/lock-account';
 import { takeRole } from '../accounts/update-account';
 import { readInvitation } from './read-invitation';
 import { membershipTables, mustTakeMembers } from './memberships';
 
 const alreadyMember = (): Refusal => conflict('already_seated');
 
+/** Accepting it again changes nothing. */
 export const acceptInvitation = (ctx: Context, actor: Actor, token: string): Promise<Account> =>
   inTransaction(ctx, async (tx) => {
-    const { role, placeId, membershipId, inviteEmail } = await readInvitation(tx, token);
+    // Of two at once, the second then sees what the first did.
+    const user = await lockOwnAccount(tx, actor);
+    const { role, placeId, membershipId, inviteEmail, accepted } = await readInvitation(tx, actor.id, token);
+    if (accepted) return asAccount(tx, user);
     if (inviteEmail !== actor.email) throw invalid('link_for_other_account');
     mustBeVerified(actor);
     await mustTakeMembers(tx, { role, placeId });

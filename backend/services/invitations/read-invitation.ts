@@ -11,21 +11,23 @@ const DAYS = 14;
 
 export type OpenInvitation = Invitation & { membershipId: string };
 
-/** Undefined once it has been accepted or revoked. */
+/** Undefined once it has been revoked, or accepted by another account than `readerId`. */
 export async function openInvitation(
   ctx: Context,
   role: InvitedRole,
   membershipId: string,
+  readerId: string | null = null,
 ): Promise<OpenInvitation | undefined> {
   const { column, places } = membershipTables[role];
   const found = await membershipsOf(ctx, role)
     .select([
       'inviteEmail',
+      sql<boolean>`state = 'accepted'`.as('accepted'),
       sql.ref<string>(column).as('placeId'),
       sql<string>`(select name from ${sql.table(places)} where id = ${sql.ref(column)})`.as('placeName'),
     ])
     .where('id', '=', membershipId)
-    .where('state', '=', 'invited')
+    .where(sql<boolean>`(state = 'invited' or (state = 'accepted' and user_id = ${readerId}))`)
     .executeTakeFirst();
   return found && { ...found, role, membershipId };
 }
@@ -42,7 +44,7 @@ export async function issueInvitationToken(
   return token;
 }
 
-export async function readInvitation(ctx: Context, token: string): Promise<OpenInvitation> {
+export async function readInvitation(ctx: Context, readerId: string, token: string): Promise<OpenInvitation> {
   const link = await ctx.db
     .selectFrom('invitationTokens')
     .select(['role', 'membershipId'])
@@ -50,7 +52,7 @@ export async function readInvitation(ctx: Context, token: string): Promise<OpenI
     .where('expiresAt', '>', ctx.clock.now().toISOString())
     .executeTakeFirst();
   return (
-    (link && (await openInvitation(ctx, link.role, link.membershipId))) ??
+    (link && (await openInvitation(ctx, link.role, link.membershipId, readerId))) ??
     Promise.reject(invalid('link_dead'))
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -6,6 +6,7 @@ import { radius, sizes, space, type Theme, useTheme } from '@/components/theme';
 import { useOnline } from '@/api/use-online';
 
 import { Icon, type IconName } from './Icon';
+import { ListShiftContext } from './list-shift';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -64,13 +65,14 @@ export function Button({
   const { fontScale } = useWindowDimensions();
   const online = useOnline();
   const blocked = writes && !online;
+  const moved = use(ListShiftContext) && writes;
   const { text, fill, border } = paint(useTheme(), variant, disabled || blocked);
   const name = spokenLabel ?? label;
   return (
     <Touchable
       aria-label={blocked ? `${name}: ${t('common.offline')}` : name}
       aria-busy={busy}
-      disabled={disabled || blocked || busy}
+      disabled={disabled || blocked || moved || busy}
       onPress={() => void onPress()}
       style={[
         styles.button,

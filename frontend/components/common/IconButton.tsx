@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { radius, type Tone, useTheme } from '@/components/theme';
 import { useOnline } from '@/api/use-online';
 
 import { Icon, type IconName } from './Icon';
+import { ListShiftContext } from './list-shift';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -32,6 +33,7 @@ export function IconButton({
   const { t } = useTranslation();
   const online = useOnline();
   const blocked = writes && !online;
+  const moved = use(ListShiftContext) && writes;
   const fills = {
     plain: undefined,
     washed: tones[tone ?? 'neutral'].wash,
@@ -41,7 +43,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={blocked ? `${label}: ${t('common.offline')}` : label}
-      disabled={disabled || blocked}
+      disabled={disabled || blocked || moved}
       onPress={() => void onPress()}
       style={{
         alignItems: 'center',

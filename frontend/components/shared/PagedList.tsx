@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Stack } from '@/components/common';
+import { ListShiftContext, useListShift } from '@/components/common/list-shift';
 import { type Space, space } from '@/components/theme';
 import { isWithheld } from '@/api/api-error';
 
@@ -61,6 +62,7 @@ export function PagedList<Item>({
   const shown = isWithheld(query.error)
     ? undefined
     : (items ?? paged?.data?.pages.flatMap((page) => page.items));
+  const shifted = useListShift(shown?.map(keyOf) ?? []);
   const gutter = space[gap] / 2;
   // A recycled row keeps its old place in a browser's page, where Tab would pass it by. So Tab ends the recycling.
   const [tabbed, setTabbed] = useState(false);
@@ -84,7 +86,7 @@ export function PagedList<Item>({
       getItemType={kindOf}
       renderItem={({ item }) => (
         <View style={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom: space[gap] }}>
-          {renderItem(item)}
+          <ListShiftContext value={shifted}>{renderItem(item)}</ListShiftContext>
         </View>
       )}
       ListHeaderComponent={

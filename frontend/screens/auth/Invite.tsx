@@ -14,15 +14,19 @@ import { goHome, openLink } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/session';
 
-function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: string }): ReactNode {
+function NextStep({ token, role, placeId, inviteEmail, accepted }: Invitation & { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   // The address may be confirmed in another window or on another device while this one waits.
-  useAccountSync(account?.emailVerified ? undefined : 3000);
+  // An acceptance whose reply was lost has given the account a role that this device has not heard of.
+  useAccountSync(account?.emailVerified && (!accepted || account.roles.includes(role)) ? undefined : 3000);
   const accept = useAcceptInvitation();
   const resend = useResendButton();
   const otherAccount = useOtherAccountButton(links.invite(token));
+  const openPlace = (): void =>
+    openLink(role === 'gym_manager' ? links.roster(placeId, 'active') : links.board(placeId));
 
+  if (accepted && !accept.isPending) return <Button label={t('auth.invite.open')} onPress={openPlace} />;
   if (account?.email !== inviteEmail) {
     return (
       <Notice
@@ -34,15 +38,13 @@ function NextStep({ token, role, placeId, inviteEmail }: Invitation & { token: s
   }
   if (!account.emailVerified)
     return <Notice tone="warning" message={t('auth.invite.confirmFirst')} action={resend} />;
-  const onSuccess = (): void =>
-    openLink(role === 'gym_manager' ? links.roster(placeId, 'active') : links.board(placeId));
   return (
     <Button
       writes
       icon="check"
       label={t('auth.invite.accept')}
       busy={accept.isPending}
-      onPress={() => accept.mutate(token, { onSuccess })}
+      onPress={() => accept.mutate(token, { onSuccess: openPlace })}
     />
   );
 }
@@ -72,7 +74,7 @@ function OpenInvitation({ token }: { token: string }): ReactNode {
           <Empty
             icon={roleIcons[invitation.role]}
             title={invitation.placeName}
-            message={t(`auth.invite.${invitation.role}`)}
+            message={t(`auth.invite.${invitation.accepted ? 'accepted' : invitation.role}`)}
           />
           <NextStep token={token} {...invitation} />
         </Card>
