@@ -24,3 +24,7 @@ export class ApiError extends Error {
 /** The record is gone or no longer this user's, so a cached copy must not be shown or kept. */
 export const isWithheld = (error: Error | null): boolean =>
   error instanceof ApiError && [403, 404].includes(error.status);
+
+/** The server gave no verdict, so a write may or may not have counted. */
+export const isUnanswered = (error: unknown): boolean =>
+  !(error instanceof ApiError) || error.status === 0 || error.status >= 500;

@@ -49,7 +49,8 @@ export function axiosRequest(name: EndpointName, request: object = {}): AxiosReq
   };
 }
 
-const versionOf = (record: unknown): number | undefined => (record as { version?: number } | undefined)?.version;
+const versionOf = (record: unknown): number | undefined =>
+  (record as { version?: number } | undefined)?.version;
 
 /** Sends a write so that it acts once. `file` tells an upload from another. */
 export async function sendOnce<Reply>(config: AxiosRequestConfig, file?: unknown): Promise<Reply> {

@@ -2,7 +2,7 @@ import { REPLAYED_HEADER } from '@csm/contract/endpoints/endpoint';
 import type { AxiosResponse } from 'axios';
 import pLimit from 'p-limit';
 
-import { ApiError } from './api-error';
+import { ApiError, isUnanswered } from './api-error';
 import { i18n } from '@/i18n/i18n';
 import { storage } from '@/platform/storage';
 import { newUuid } from '@/platform/uuid';
@@ -28,6 +28,9 @@ interface Unanswered {
   key: string;
   at: number;
 }
+
+/** The unanswered try that a write shares its key with. */
+type Follows = 'nothing' | 'same' | 'edited';
 
 type Send<Reply> = (key: string) => Promise<AxiosResponse<Reply>>;
 
@@ -67,12 +70,17 @@ const addressOf = ({ call }: Unanswered): [method: string, url: string] =>
   JSON.parse(call) as [string, string];
 
 /** Stores the write's key: that of the same write, that of a lost try which it edits, or a new one. */
-async function takeKey({ method, url, input, editable }: Write) {
+async function takeKey({
+  method,
+  url,
+  input,
+  editable,
+}: Write): Promise<{ entry: Unanswered; follows: Follows }> {
   const call = JSON.stringify([method, url, input], (field, value: unknown) =>
     secretField.test(field) ? undefined : value,
   );
   const entry: Unanswered = { call, key: newUuid(), at: Date.now() };
-  let follows: 'nothing' | 'same' | 'edited' = 'nothing';
+  let follows: Follows = 'nothing';
   await change((calls) => {
     const same = calls.find((other) => other.call === call);
     const edited = calls.find((other) => {
@@ -84,7 +92,7 @@ async function takeKey({ method, url, input, editable }: Write) {
     underWay.add(entry);
     return same ? calls : [...calls, entry];
   });
-  return { entry, follows: follows as 'nothing' | 'same' | 'edited' };
+  return { entry, follows };
 }
 
 /**
@@ -107,7 +115,7 @@ async function replyToEarlierTry(key: string): Promise<unknown> {
     try {
       return (await send(key)).data;
     } catch (error) {
-      if (!(error instanceof ApiError && error.kind === 'refused' && error.status < 500)) throw error;
+      if (isUnanswered(error)) throw error;
     }
   }
   return undefined;
@@ -131,7 +139,7 @@ export async function withIdempotencyKey<Reply>(write: Write, send: Send<Reply>)
       await release();
       throw new EarlierTryCounted(reply);
     }
-    if (status === 0 || status >= 500) lostTries.set(key, [send, ...(lostTries.get(key) ?? [])]);
+    if (isUnanswered(error)) lostTries.set(key, [send, ...(lostTries.get(key) ?? [])]);
     // Only 409 and 422 say that the write itself was judged. After any other refusal an earlier try may have counted.
     else if (follows === 'nothing' || (follows === 'same' && [409, 422].includes(status))) await release();
     throw error;

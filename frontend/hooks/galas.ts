@@ -1,3 +1,4 @@
+import { withIdsOf } from '@csm/contract/rules/ticket-type-ids';
 import type { Gala, GalaInput, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -44,7 +45,17 @@ async function saveGala({ input, base }: Edit): Promise<{ theirs?: Gala }> {
   }
 }
 
-export const useSaveGala = (): Write<Edit, { theirs?: Gala }> => useWrite(saveGala, { invalidates });
+/** The form of a new gala knows its ticket types only by name. */
+function amendGala(created: Gala, { input }: Edit): Promise<{ theirs?: Gala }> {
+  const ticketTypes = withIdsOf(created.ticketTypes, input.ticketTypes);
+  return call('PUT /galas/:id', {
+    params: { id: created.id },
+    body: { ...input, ticketTypes, version: created.version },
+  }).then(() => ({}));
+}
+
+export const useSaveGala = (): Write<Edit, { theirs?: Gala }> =>
+  useWrite(saveGala, { invalidates, amend: amendGala });
 
 export const useCancelGala = (): Write<string, Gala> =>
   useWrite((id) => call('POST /galas/:id/cancel', { params: { id } }), { invalidates });

@@ -35,7 +35,11 @@ export const useSaveMatch = (eventId: string, matchId?: string): Write<MatchTerm
       matchId
         ? call('PUT /matches/:id', { params: { id: matchId }, body: terms })
         : call('POST /matches', { body: { ...terms, eventId } }),
-    changesBoard,
+    {
+      ...changesBoard,
+      amend: ({ id, version }, terms) =>
+        call('PUT /matches/:id', { params: { id }, body: { ...terms, version } }),
+    },
   );
 
 export const useConfirmMatch = (): Write<string, Match> =>

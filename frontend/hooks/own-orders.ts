@@ -1,11 +1,12 @@
 import { finishesAt } from '@csm/contract/rules/gala-phase';
 import { isOpen } from '@csm/contract/rules/order-money';
 import type { Page } from '@csm/contract/schemas/common';
-import type { Order, OrderInput } from '@csm/contract/schemas/orders';
+import type { Order, OrderInput, PlacedOrder } from '@csm/contract/schemas/orders';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { call } from '@/api/client';
+import { EarlierTryCounted } from '@/api/idempotency';
 import { useAccount, useSession } from '@/session';
 import { keepOrder, keptOrders, useWallet, type KeptOrder } from '@/store/wallet';
 
@@ -53,9 +54,15 @@ export const usePlaceOrder = (): Write<OrderInput, Order> =>
   useWrite(
     async (body) => {
       const keep = keeper();
-      const { secret, ...order } = await call('POST /orders', { body });
-      await keep(order, { secret, code: body.fighterLinkCode || undefined });
-      return order;
+      async function keepPlaced({ secret, ...order }: PlacedOrder): Promise<Order> {
+        await keep(order, { secret, code: body.fighterLinkCode || undefined });
+        return order;
+      }
+      return call('POST /orders', { body }).then(keepPlaced, async (error: unknown) => {
+        // The buyer is told to check that order, so it must be in My tickets.
+        if (error instanceof EarlierTryCounted && error.reply) await keepPlaced(error.reply as PlacedOrder);
+        throw error;
+      });
     },
     { invalidates: [eventsKey] },
   );

@@ -49,7 +49,9 @@ export const invitationRoutes: Routes = (api, ctx) => {
     policy: ownGala,
   });
 
-  route(api, 'POST /invitations/preview', (request) => readInvitation(ctx, actorOf(request).id, request.body.token));
+  route(api, 'POST /invitations/preview', (request) =>
+    readInvitation(ctx, actorOf(request).id, request.body.token),
+  );
 
   route(api, 'POST /invitations/accept', (request) =>
     acceptInvitation(ctx, actorOf(request), request.body.token),

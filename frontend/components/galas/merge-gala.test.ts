@@ -59,3 +59,13 @@ test('a type that one side edited and the other deleted stays', () => {
   const { merged } = merge({ ticketTypes: [myEdit] }, { ticketTypes: [theirEdit] });
   expect(merged.ticketTypes).toEqual([{ ...myEdit, id: undefined }, theirEdit]);
 });
+
+test('a type that both sides added is one type', () => {
+  const balcony = { name: 'Balcony', priceCents: 2000, capacity: 50 };
+  const { merged, clashes } = merge(
+    { ticketTypes: [standing, ringside, { ...balcony, capacity: 60 }] },
+    { ticketTypes: [standing, ringside, { ...balcony, id: 'balcony' }] },
+  );
+  expect(merged.ticketTypes).toEqual([standing, ringside, { ...balcony, id: 'balcony', capacity: 60 }]);
+  expect(clashes).toEqual([{ field: 'capacity', type: { place: 2, name: 'Balcony' }, mine: 60, theirs: 50 }]);
+});

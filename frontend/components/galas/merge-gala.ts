@@ -1,3 +1,4 @@
+import { withIdsOf } from '@csm/contract/rules/ticket-type-ids';
 import type { GalaInput, TicketTypeInput } from '@csm/contract/schemas/galas';
 
 export type GalaField = Exclude<keyof GalaInput, 'ticketTypes'>;
@@ -40,8 +41,8 @@ function mergeTypes(
   const merged: TicketTypeInput[] = [];
   for (const type of mine) {
     const [before, other] = [within(base, type), within(theirs, type)];
-    if (before && other) {
-      const [both, clashing] = mergeFields(before, type, other);
+    if (other) {
+      const [both, clashing] = mergeFields(before ?? ({} as TicketTypeInput), type, other);
       for (const field of clashing as TypeField[]) {
         clashes.push({
           field,
@@ -70,5 +71,7 @@ export function mergeGala(
 ): { merged: GalaInput; clashes: Clash[] } {
   const [fields, clashing] = mergeFields(base, mine, theirs);
   const clashes = clashing.map((field): Clash => ({ field, mine: mine[field], theirs: theirs[field] }));
-  return { merged: { ...fields, ticketTypes: mergeTypes(baseTypes, myTypes, theirTypes, clashes) }, clashes };
+  const added = theirTypes.filter(({ id }) => !baseTypes.some((type) => type.id === id));
+  const ticketTypes = mergeTypes(baseTypes, withIdsOf(added, myTypes), theirTypes, clashes);
+  return { merged: { ...fields, ticketTypes }, clashes };
 }

@@ -55,3 +55,19 @@ test('a toast speaks the language that was chosen after its screen opened', asyn
   await act(() => showLanguage('en'));
   expect(useShownToast.getState().shown?.message).toBe('Gespeichert');
 });
+
+test('a double tap writes once, and a later tap or another input writes again', async () => {
+  const send = jest.fn(async (_to: string) => undefined);
+  const { result } = renderHook(() => useWrite(send), { wrapper });
+  const tap = (to: string) => act(async () => result.current.mutate(to));
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await tap('anouk');
+  await waitFor(() => expect(result.current.isSuccess).toBe(true));
+  await tap('anouk');
+  now.mockReturnValue(Date.now() + 1000);
+  await tap('anouk');
+  await tap('bram');
+  await waitFor(() => expect(send.mock.calls).toEqual([['anouk'], ['anouk'], ['bram']]));
+  now.mockRestore();
+});

@@ -14,7 +14,13 @@ import { goHome, openLink } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/session';
 
-function NextStep({ token, role, placeId, inviteEmail, accepted }: Invitation & { token: string }): ReactNode {
+function NextStep({
+  token,
+  role,
+  placeId,
+  inviteEmail,
+  accepted,
+}: Invitation & { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   // The address may be confirmed in another window or on another device while this one waits.
