@@ -193,3 +193,34 @@ test('a board of 500 draws only the rows in view, and scrolls to its last fighte
   await choose(page, 'Fighter 500', 'Remove');
   await expect(shown(page, 'Remove Fighter 500 from the board?')).toBeVisible();
 });
+
+test('a long board keeps its place after pairing', async ({ page, site }) => {
+  const { promoter, gala, enter } = await stageGala(site, 'Long Gala');
+  const [red, blue] = [await enter('Timo Vlietstra', 80), await enter('Rayan Elbouri', 81)];
+  // The board is padded in the browser, which spares the server a hundred sign-ups.
+  await page.route(`**/api/galas/${gala.id}/board`, async (route) => {
+    const board = await ok(promoter.get(`/galas/${gala.id}/board`));
+    const others = (from: number) =>
+      Array.from({ length: 50 }, (_, index) => ({
+        ...board.registrations[0],
+        ...{ id: `other${from + index}`, name: `Other ${from + index}`, state: 'entered', matchId: null },
+      }));
+    await route.fulfill({
+      json: { ...board, registrations: [...others(0), ...board.registrations, ...others(50)] },
+    });
+  });
+  await signIn(page, promoter, `/boards/${gala.id}`);
+  await group(page, 'Other 0').hover();
+  const row = group(page, 'Timo Vlietstra');
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(row).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await choose(page, 'Timo Vlietstra', 'Pair');
+  await page.getByRole('combobox', { name: 'Blue corner' }).selectOption(blue.id);
+  await button(page, 'Save and propose').click();
+  await expect(row).toContainText('vs Rayan Elbouri');
+  await expect(row).toBeInViewport();
+  expect((await ok(promoter.get(`/registrations/${red.id}`))).state).toBe('matched');
+});

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { silentMp3 } from '../backend/test/support/board';
 import { button, expect, expectAccessible, ok, pickFile, shown, signIn, test } from './support';
 import { stageGala } from './support/board';
+import { dayFromNow } from './support/fighters';
 import { group } from './support/locators';
 
 const uploadSong = (page: Page, buffer: Buffer) =>
@@ -130,7 +131,7 @@ test('withdrawing a paired fighter asks first, and the opponent can be entered a
   // The roster arrives before the earlier entries do.
   await page.route('**/api/registrations?*', (route) => setTimeout(() => route.fallback(), 1000));
   await button(page, 'Enter again: Rayan Elbouri').click();
-  await page.getByRole('checkbox', { name: 'Rayan Elbouri' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Rayan Elbouri' })).toBeChecked();
   await expect(page.getByRole('combobox', { name: 'Category' })).toHaveValue('mma');
   await button(page, 'Register 1 fighter').click();
   await expect(button(page, 'Withdraw: Rayan Elbouri')).toBeVisible();
@@ -206,4 +207,13 @@ test('fighters wanted shows no names, and filters by category, class, gender, we
   await page.getByRole('textbox', { name: 'Max. age' }).fill('');
   await button(page, 'Show fighters').click();
   await expect(rows).toHaveText([/^71 kg/]);
+});
+
+test('a coming ban has a badge before the fighter is selected', async ({ page, site }) => {
+  const { coach, gala, addFighter, ban } = await stageGala(site, 'Badge Gala');
+  await ban(await addFighter('Timo Vlietstra'), dayFromNow(3));
+  await ban(await addFighter('Rayan Elbouri'), dayFromNow(300));
+  await signIn(page, coach, `/gym/enter?eventId=${gala.id}`);
+  await expect(group(page, 'Timo Vlietstra')).toContainText('Banned on the day of the gala');
+  await expect(group(page, 'Rayan Elbouri')).toContainText('Coming ban');
 });

@@ -30,6 +30,11 @@ test('the operator approves a promoter and certifies a gym', async ({ page, site
   await button(page, 'Save').click();
   await expect(row).toContainText('Valid ·');
   await expectAccessible(page);
+
+  await row.click();
+  await button(page, 'Remove certification').click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(row).toContainText('Not certified');
 });
 
 test('the operator enters a passport, bans it and lifts the ban', async ({ page, site }) => {
@@ -50,9 +55,14 @@ test('the operator enters a passport, bans it and lifts the ban', async ({ page,
   await button(page, 'Save').click();
   await expect(shown(page, /no end date\s+Cut above the eye/)).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Correct ban').click();
+  await page.getByLabel('First day').fill(dayFromNow(5));
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Coming ban')).toBeVisible();
+  await expect(shown(page, 'Active ban')).toBeHidden();
   await button(page, 'Lift ban').click();
   await page.getByLabel('Lift this ban of Yara Stolwijk?').getByRole('button', { name: 'Lift ban' }).click();
-  await expect(shown(page, 'Active ban')).toBeHidden();
+  await expect(shown(page, 'Coming ban')).toBeHidden();
 });
 
 test('the operator undoes a wrong claim', async ({ page, site }) => {
@@ -91,6 +101,16 @@ test('the operator uploads the three files, and is told what is wrong with one',
   await lookUp(page, licence);
   await expect(page.getByRole('group', { name: 'Valid until: 3 Apr 2031' })).toBeVisible();
   await expect(shown(page, /Doping/)).toBeVisible();
+
+  await button(page, 'Edit: Bea Holt, 5 May 2019').click();
+  await page.getByLabel('Date', { exact: true }).fill('2062-05-06');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'This date lies in the future.')).toBeVisible();
+  await page.getByLabel('Date', { exact: true }).fill('2019-05-06');
+  await button(page, 'Save').click();
+  await button(page, 'Delete: Bea Holt, 6 May 2019').click();
+  await page.getByLabel('Delete this result?').getByRole('button', { name: 'Delete' }).click();
+  await expect(shown(page, 'Official results')).toBeHidden();
 });
 
 test('the operator sees the server’s state, and its problems above every tab', async ({ page, site }) => {

@@ -35,3 +35,7 @@ export const licenceKey = (typed: string): string =>
     .replace(/^(\d+(?:[.,]\d{3})*)[.,]00?$/, '$1')
     .replace(/\.|,(?=\d{3}\b)/g, '')
     .replace(/^0+(?=\d)/, '');
+
+/** The licence that a profile names: its licence number, or without one its VA number. */
+export const namedLicenceOf = (profile: { licenceNumber: string; vaNumber: string }): string =>
+  licenceKey(profile.licenceNumber) || licenceKey(profile.vaNumber);

@@ -55,11 +55,11 @@ export async function stageGala(site: Site, name: string) {
   const pair = (red: { id: string }, blue: { id: string }) =>
     ok(promoter.post('/matches', { eventId: gala.id, redRegId: red.id, blueRegId: blue.id }));
 
-  const ban = ({ fields }: { fields: { licenceNumber: string } }) =>
+  const ban = ({ fields }: { fields: { licenceNumber: string } }, from = '2020-01-01') =>
     ok(
       operator.post('/operator/bans', {
         licenceNumber: fields.licenceNumber,
-        from: '2020-01-01',
+        from,
         reason: 'Knockout',
       }),
     );

@@ -7,6 +7,7 @@ import type {
   RegistryImport,
   RegistryKind,
   RegistryStatus,
+  ResultTerms,
 } from '@csm/contract/schemas/registry';
 import type { ServerStatus } from '@csm/contract/schemas/server';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -85,12 +86,30 @@ export const useRegistryEntry = (licenceNumber: string): UseQueryResult<Registry
 export const useSavePassport = (): Write<PassportInput, RegistryEntry> =>
   useOperatorWrite((body) => call('POST /operator/passports', { body }));
 
-export const useSaveBan = (): Write<BanInput, RegistryEntry> =>
-  useOperatorWrite((body) => call('POST /operator/bans', { body }));
+/** Corrects the ban that begins on `from`, or without it adds one. */
+export const useSaveBan = (from?: string): Write<BanInput, RegistryEntry> =>
+  useOperatorWrite((body) =>
+    from
+      ? call('PUT /operator/passports/:licenceNumber/bans/:from', {
+          params: { licenceNumber: body.licenceNumber, from },
+          body,
+        })
+      : call('POST /operator/bans', { body }),
+  );
 
 export const useLiftBan = (licenceNumber: string): Write<string, RegistryEntry> =>
   useOperatorWrite((from) =>
     call('DELETE /operator/passports/:licenceNumber/bans/:from', { params: { licenceNumber, from } }),
+  );
+
+export const useCorrectResult = (licenceNumber: string, id: string): Write<ResultTerms, RegistryEntry> =>
+  useOperatorWrite((body) =>
+    call('PUT /operator/passports/:licenceNumber/results/:id', { params: { licenceNumber, id }, body }),
+  );
+
+export const useDeleteResult = (licenceNumber: string): Write<string, RegistryEntry> =>
+  useOperatorWrite((id) =>
+    call('DELETE /operator/passports/:licenceNumber/results/:id', { params: { licenceNumber, id } }),
   );
 
 export const useUndoClaim = (): Write<string, RegistryEntry> =>

@@ -1,4 +1,4 @@
-import { licenceKey } from '@csm/contract/rules/folding';
+import { namedLicenceOf } from '@csm/contract/rules/folding';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { Seen } from '@csm/contract/schemas/common';
 import type { FighterInput, FighterProfile } from '@csm/contract/schemas/fighters';
@@ -26,7 +26,7 @@ function columnsOf(input: FighterInput, own: FighterRow | undefined) {
     ...{ firstName, lastName, birthDate, gender, style, licenceNumber, vaNumber },
     class: input.class,
     weightTenths: toTenths(input.weightKg),
-    namedLicence: licenceKey(licenceNumber) || licenceKey(vaNumber),
+    namedLicence: namedLicenceOf({ licenceNumber, vaNumber }),
   };
 }
 

@@ -2,13 +2,12 @@ import { isOpen } from '@csm/contract/rules/registration-states';
 import type { EventFacts } from '@csm/contract/schemas/events';
 import { registrationInput } from '@csm/contract/schemas/registrations';
 import type { RosterFighter } from '@csm/contract/schemas/roster';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Card, Checkbox, Row, Stack } from '@/components/common';
-import { BlockBadge } from '@/components/fighter/Standing';
 import { Form, SubmitButton, useForm } from '@/components/forms';
 import { Notice, NotLoaded, Page, type PageProps } from '@/components/shared';
 import { toast } from '@/store/toast';
@@ -16,6 +15,7 @@ import { type EntryOutcome, useEnterFighters, useEntries } from '@/hooks/registr
 import { useAllPages } from '@/hooks/shared/use-paged';
 
 import { StateBadge } from './badges';
+import { FitnessBadge } from './FitnessBadge';
 import { TermFields } from './TermFields';
 import { useBoardLabels } from './use-board-labels';
 
@@ -29,12 +29,22 @@ interface EnterFormProps {
   event: EventFacts;
   roster: RosterFighter[];
   gymId: string;
+  /** The fighter who starts out selected, and first. */
+  preselectedId?: string;
   onAllEntered: () => void;
   /** Above the roster. */
   children: (unsaved: boolean) => ReactNode;
 }
 
-export function EnterForm({ page, event, roster, gymId, onAllEntered, children }: EnterFormProps): ReactNode {
+export function EnterForm({
+  page,
+  event,
+  roster,
+  gymId,
+  preselectedId,
+  onAllEntered,
+  children,
+}: EnterFormProps): ReactNode {
   const { t } = useTranslation();
   const words = useBoardLabels();
   const entriesQuery = useAllPages(useEntries(gymId, event.id));
@@ -67,9 +77,27 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
   const entered = new Map(
     entries.filter(({ state }) => isOpen(state)).map((entry) => [entry.fighterId, entry]),
   );
-  const stillToEnterFirst = [false, true].flatMap((done) =>
-    roster.filter(({ fighterId }) => entered.has(fighterId) === done),
-  );
+  const rankOf = ({ fighterId }: RosterFighter): number =>
+    fighterId === preselectedId ? 0 : entered.has(fighterId) ? 2 : 1;
+  const stillToEnterFirst = [...roster].sort((one, other) => rankOf(one) - rankOf(other));
+
+  // Their terms come from the earlier entry, so this waits for the entries as well as the roster.
+  const waiting =
+    entriesQuery.data &&
+    !entriesQuery.hasNextPage &&
+    roster.find(({ fighterId }) => fighterId === preselectedId && !entered.has(fighterId));
+  const preselected = useRef(false);
+  const preselect = useEffectEvent((fighter: RosterFighter) => {
+    if (fields.length === 0) form.reset({ entries: [termsOf(fighter)] });
+    else if (!fields.some(({ fighterId }) => fighterId === preselectedId))
+      append(termsOf(fighter), { shouldFocus: false });
+  });
+  useEffect(() => {
+    if (!waiting || preselected.current) return;
+    preselected.current = true;
+    preselect(waiting);
+  }, [waiting]);
+
   const refusedNames = roster
     .filter(({ fighterId }) => refused.some((refusal) => refusal.fighterId === fighterId))
     .map(nameOf)
@@ -99,7 +127,7 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
           {!entriesQuery.data && <NotLoaded query={entriesQuery} />}
           {entriesQuery.data &&
             stillToEnterFirst.map((fighter) => {
-              const { fighterId, blockedBy } = fighter;
+              const { fighterId } = fighter;
               const name = nameOf(fighter);
               const entry = entered.get(fighterId);
               const place = fields.findIndex((field) => field.fighterId === fighterId);
@@ -120,7 +148,7 @@ export function EnterForm({ page, event, roster, gymId, onAllEntered, children }
                     </Stack>
                     {entry && <StateBadge state={entry.state} />}
                   </Row>
-                  {blockedBy && !reason && <BlockBadge reason={blockedBy} />}
+                  {!reason && <FitnessBadge fighter={fighter} event={event} />}
                   {!!reason && <Notice tone="danger" message={reason} />}
                   {place >= 0 && (
                     <TermFields

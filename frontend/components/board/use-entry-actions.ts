@@ -52,7 +52,7 @@ export function useEntryActions(): (entry: Registration) => (ButtonProps | false
         !event.past && {
           ...button(t('board.entries.again')),
           variant: 'outline',
-          onPress: () => navigation.navigate('EnterFighters', { gymId, eventId: event.id }),
+          onPress: () => navigation.navigate('EnterFighters', { gymId, eventId: event.id, fighterId }),
         },
     ];
   };

@@ -3,7 +3,7 @@ import type { Ban } from '@csm/contract/schemas/fighters';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, type BadgeLook, type ButtonProps } from '@/components/common';
+import { Badge, type BadgeLook } from '@/components/common';
 import { Notice } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
@@ -25,7 +25,7 @@ export function BlockBadge({ reason }: { reason: BlockReason }): ReactNode {
   return <Badge tone="danger" icon="block" label={t(`codes.blockReason.${reason}`)} />;
 }
 
-export function BanNotice({ ban, action }: { ban: Ban; action?: ButtonProps }): ReactNode {
+export function BanNotice({ ban }: { ban: Ban }): ReactNode {
   const { t } = useTranslation();
   const { day } = useFormat();
   const from = day(ban.from);
@@ -38,7 +38,6 @@ export function BanNotice({ ban, action }: { ban: Ban; action?: ButtonProps }): 
       icon="block"
       title={t(ban.active ? 'fighter.ban.active' : 'fighter.ban.coming')}
       message={[period, ban.reason].filter(Boolean).join('\n')}
-      action={action}
     />
   );
 }

@@ -8,7 +8,15 @@ import { chooseAction, confirm, ListRow, ShortList } from '@/components/shared';
 import { useInvite, useRevokeMembership, useMemberships } from '@/hooks/invitations';
 import { useAccount } from '@/session';
 
-function MembershipRow({ team, membership }: { team: Team; membership: Membership }): ReactNode {
+function MembershipRow({
+  team,
+  membership,
+  closed,
+}: {
+  team: Team;
+  membership: Membership;
+  closed: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const own = useAccount()?.id === membership.userId;
   const invite = useInvite(team);
@@ -25,12 +33,13 @@ function MembershipRow({ team, membership }: { team: Team; membership: Membershi
   const offer = (): Promise<void> =>
     chooseAction(
       [
-        waiting && {
-          label: t('auth.verify.resend'),
-          icon: 'send',
-          writes: true,
-          onPress: () => invite.mutate(membership.inviteEmail),
-        },
+        waiting &&
+          !closed && {
+            label: t('auth.verify.resend'),
+            icon: 'send',
+            writes: true,
+            onPress: () => invite.mutate(membership.inviteEmail),
+          },
         {
           label: t('account.team.revoke'),
           icon: 'person-remove',
@@ -89,8 +98,8 @@ function InviteCard({ team }: { team: Team }): ReactNode {
   );
 }
 
-/** A gym's managers or a gala's matchmakers, with the form that invites another. */
-export function TeamCards(team: Team): ReactNode {
+/** A gym's managers or a gala's matchmakers, with the form that invites another unless it is `closed`. */
+export function TeamCards({ closed = false, ...team }: Team & { closed?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -98,12 +107,12 @@ export function TeamCards(team: Team): ReactNode {
         <ShortList
           query={useMemberships(team)}
           renderItem={(membership) => (
-            <MembershipRow key={membership.id} team={team} membership={membership} />
+            <MembershipRow key={membership.id} team={team} membership={membership} closed={closed} />
           )}
           empty={{ icon: 'group', title: t('account.team.empty') }}
         />
       </Card>
-      <InviteCard team={team} />
+      {!closed && <InviteCard team={team} />}
     </>
   );
 }

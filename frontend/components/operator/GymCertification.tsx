@@ -2,21 +2,28 @@ import { certificationInput, type Gym } from '@csm/contract/schemas/gyms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card } from '@/components/common';
+import { Badge, Button, Card } from '@/components/common';
 import { standingLooks } from '@/components/fighter/Standing';
 import { DateField, FormSheet, SearchBox, useForm } from '@/components/forms';
-import { ListRow, ShortList } from '@/components/shared';
+import { confirm, ListRow, ShortList } from '@/components/shared';
 import { useAllGyms, useCertifyGym } from '@/hooks/operator';
 import { useFormat } from '@/i18n/use-format';
 
 function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { mutateAsync } = useCertifyGym(gym.id);
+  const certify = useCertifyGym(gym.id);
   const form = useForm({
     schema: certificationInput,
     defaultValues: { certifiedUntil: gym.certifiedUntil ?? '' },
-    onSubmit: ({ certifiedUntil }) => mutateAsync(certifiedUntil).then(onClose),
+    onSubmit: ({ certifiedUntil }) => certify.mutateAsync(certifiedUntil).then(onClose),
   });
+
+  async function askToClear(): Promise<void> {
+    const question = { title: gym.name, message: t('operator.gyms.clearMessage'), danger: true };
+    if (await confirm({ ...question, confirmLabel: t('common.remove') }))
+      certify.mutate(null, { onSuccess: onClose });
+  }
+
   return (
     <FormSheet form={form} title={gym.name} submit={{ label: t('common.save') }} onClose={onClose}>
       <DateField
@@ -25,6 +32,9 @@ function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): Reac
         label={t('operator.gyms.until')}
         hint={t('operator.gyms.untilHint')}
       />
+      {!!gym.certifiedUntil && (
+        <Button writes variant="danger" label={t('operator.gyms.clear')} onPress={askToClear} />
+      )}
     </FormSheet>
   );
 }

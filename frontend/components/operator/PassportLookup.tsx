@@ -1,17 +1,19 @@
+import type { Ban } from '@csm/contract/schemas/fighters';
 import { licenceParams, type RegistryEntry } from '@csm/contract/schemas/registry';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/common';
+import { Button, Card, Row, Stack } from '@/components/common';
 import { BanNotice } from '@/components/fighter/Standing';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { confirm, Loaded, Notice, RecordCard } from '@/components/shared';
 import { useLiftBan, useRegistryEntry, useUndoClaim } from '@/hooks/operator';
 import { useFormat } from '@/i18n/use-format';
 
+import { OfficialResults } from './OfficialResults';
 import { BanSheet, PassportSheet } from './RegistrySheets';
 
-type Open = 'passport' | 'ban';
+type Open = { sheet: 'passport' } | { sheet: 'ban'; saved?: Ban };
 
 function EntryCard({ entry, open }: { entry: RegistryEntry; open: (sheet: Open) => void }): ReactNode {
   const { t } = useTranslation();
@@ -50,8 +52,18 @@ function EntryCard({ entry, open }: { entry: RegistryEntry; open: (sheet: Open) 
         { caption: t('fighter.field.medicalStatus'), value: t(`codes.medical.${entry.medicalStatus}`) },
       ]}
       actions={[
-        { label: t('common.edit'), variant: 'outline', writes: true, onPress: () => open('passport') },
-        { label: t('operator.ban.add'), variant: 'outline', writes: true, onPress: () => open('ban') },
+        {
+          label: t('common.edit'),
+          variant: 'outline',
+          writes: true,
+          onPress: () => open({ sheet: 'passport' }),
+        },
+        {
+          label: t('operator.ban.add'),
+          variant: 'outline',
+          writes: true,
+          onPress: () => open({ sheet: 'ban' }),
+        },
         !!claimedBy && {
           label: t('operator.claim.undo'),
           variant: 'danger',
@@ -61,11 +73,25 @@ function EntryCard({ entry, open }: { entry: RegistryEntry; open: (sheet: Open) 
       ]}
     >
       {entry.bans.map((ban) => (
-        <BanNotice
-          key={ban.from}
-          ban={ban}
-          action={{ label: t('operator.ban.lift'), writes: true, onPress: () => askToLift(ban.from) }}
-        />
+        <Stack key={ban.from} gap="sm">
+          <BanNotice ban={ban} />
+          <Row wrap justify="end">
+            <Button
+              small
+              writes
+              variant="quiet"
+              label={t('operator.ban.edit')}
+              onPress={() => open({ sheet: 'ban', saved: ban })}
+            />
+            <Button
+              small
+              writes
+              variant="quiet"
+              label={t('operator.ban.lift')}
+              onPress={() => askToLift(ban.from)}
+            />
+          </Row>
+        </Stack>
       ))}
     </RecordCard>
   );
@@ -85,11 +111,16 @@ function Entry({ licenceNumber }: { licenceNumber: string }): ReactNode {
           ) : (
             <Notice
               message={t('operator.passport.unknown', { licenceNumber })}
-              action={{ label: t('operator.passport.add'), writes: true, onPress: () => setOpen('passport') }}
+              action={{
+                label: t('operator.passport.add'),
+                writes: true,
+                onPress: () => setOpen({ sheet: 'passport' }),
+              }}
             />
           )}
-          {open === 'passport' && <PassportSheet {...sheet} saved={entry} />}
-          {open === 'ban' && <BanSheet {...sheet} />}
+          {entry && <OfficialResults entry={entry} />}
+          {open?.sheet === 'passport' && <PassportSheet {...sheet} saved={entry} />}
+          {open?.sheet === 'ban' && <BanSheet {...sheet} saved={open.saved} />}
         </>
       )}
     </Loaded>

@@ -1,9 +1,11 @@
 import type { Page } from '@csm/contract/schemas/common';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type KeyboardEvent, type ReactNode, use, useEffect, useState } from 'react';
+import { Freeze } from 'react-freeze';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Button, Stack } from '@/components/common';
 import { ListShiftContext, useListShift } from '@/components/common/list-shift';
@@ -68,13 +70,14 @@ export function PagedList<Item>({
   const [tabbed, setTabbed] = useState(false);
   const keys = { onKeyDown: ({ key }: KeyboardEvent) => key === 'Tab' && setTabbed(true) };
 
+  const focused = useIsFocused();
   useRefetchOnReturn(query);
   useEffect(() => {
     offerRefresh?.({ refresh: refetch });
     return () => offerRefresh?.(undefined);
   }, [offerRefresh, refetch]);
 
-  return (
+  const list = (
     <FlashList
       key={columns}
       tabIndex={0}
@@ -123,4 +126,6 @@ export function PagedList<Item>({
       contentContainerStyle={{ ...column(width), paddingHorizontal: space.page - gutter }}
     />
   );
+  // A browser gives a covered screen no size. A list that measured its rows then would shrink, and lose its place.
+  return <Freeze freeze={!focused && Platform.OS === 'web'}>{list}</Freeze>;
 }

@@ -5,7 +5,7 @@ export type GymParams = {
   GymHome: { gymId?: string } | undefined;
   Roster: { gymId?: string; tab?: string } | undefined;
   Entries: { gymId?: string; eventId?: string } | undefined;
-  EnterFighters: { gymId?: string; eventId?: string } | undefined;
+  EnterFighters: { gymId?: string; eventId?: string; fighterId?: string } | undefined;
   EntryDetail: { registrationId: string };
   GymMatches: { gymId?: string } | undefined;
   GymBout: { matchId: string };

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Grid } from '@/components/common';
+import { confirmUnlinking } from '@/components/fighter/confirm-unlinking';
 import { GymCard } from '@/components/fighter/GymCard';
 import { useFighterOptions } from '@/components/fighter/options';
 import { PersonFields } from '@/components/fighter/PersonFields';
@@ -45,7 +46,8 @@ function ProfileForm({ profile }: { profile: Profile | null }): ReactNode {
     label: t(`fighter.field.${name}`),
   });
 
-  async function save(input: FighterInput): Promise<void> {
+  async function save(input: FighterInput): Promise<false | void> {
+    if (!(await confirmUnlinking(profile, input))) return false;
     const saved = await mutateAsync(input);
     form.reset(draftOf(saved));
     toast(

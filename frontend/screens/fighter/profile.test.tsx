@@ -68,3 +68,24 @@ test('saving a weight does not ask a gym again that said no in the meantime', as
   const [{ body }] = server.callsTo('PUT /fighter');
   expect([body.weightKg, body.gymId]).toEqual([71.1, undefined]);
 });
+
+test('a changed licence number is saved only after a warning, and another spelling needs none', async () => {
+  await open();
+  const saveNumber = (typed: string) => {
+    fireEvent.changeText(screen.getByLabelText('Licence number'), typed);
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  };
+  const saved = () => server.callsTo('PUT /fighter').map(({ body }) => body.licenceNumber);
+  saveNumber('NL2410');
+  await screen.findByText('Unlink passport NL2401?');
+  fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy());
+  expect(saved()).toEqual([]);
+
+  saveNumber('nl 2401');
+  await screen.findByText('Saved');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).not.toBeBusy());
+  saveNumber('NL2410');
+  fireEvent.press(await screen.findByRole('button', { name: 'Unlink and save' }));
+  await waitFor(() => expect(saved()).toEqual(['nl 2401', 'NL2410']));
+});

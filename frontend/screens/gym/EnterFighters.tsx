@@ -19,7 +19,7 @@ function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { 
   const roster = useAllPages(useRoster(gym.id, 'active'));
   const page = { banner: true, title: t('board.entries.add'), subtitle: gym.name };
   async function choose(chosen: string | undefined, unsaved: boolean): Promise<void> {
-    if (!unsaved || (await confirmDiscard())) navigation.setParams({ eventId: chosen });
+    if (!unsaved || (await confirmDiscard())) navigation.setParams({ eventId: chosen, fighterId: undefined });
   }
   const choice = (unsaved: boolean): ReactNode => (
     <>
@@ -35,6 +35,7 @@ function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { 
         {...{ page, event }}
         roster={roster.items}
         gymId={gym.id}
+        preselectedId={route.params?.fighterId}
         onAllEntered={() => navigation.navigate('Entries', { eventId })}
       >
         {choice}
