@@ -117,6 +117,32 @@ test('a pending order is found by its number and paid what is still due, once', 
   expect(await ok(promoter.get(`/orders/${id}`))).toMatchObject({ status: 'paid', receivedCents: 6000 });
 });
 
+test('a part payment during the look-up is shown first, and the rest counts once when its answer is lost', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala } = await openTill(page, site);
+  const { id, number } = await placeOrder(site, gala);
+  await page.getByRole('tab', { name: 'Pay an order' }).click();
+  await page.getByRole('textbox', { name: 'Order number' }).fill(number);
+  await press(page, 'Find order');
+  await expect(button(page, 'Cash')).toBeVisible();
+  await ok(promoter.post(`/orders/${id}/payments`, { amountCents: 2000 }));
+  await press(page, 'Cash');
+  await expect(shown(page, /Received so far: €20.00 of €60.00/)).toBeVisible();
+  await press(page, 'Continue');
+
+  await page.route('**/payments', (route) => route.fetch().then(() => route.fulfill({ status: 500 })), {
+    times: 1,
+  });
+  await press(page, 'Cash');
+  await expect(shown(page, /Keep the money and try again/)).toBeVisible();
+  await press(page, 'Try again');
+  await expect(topDialog(page).getByText('€40.00', { exact: true })).toBeVisible();
+  await expect(topDialog(page)).toContainText('€20.00 of the €60.00 had been paid before');
+  expect(await ok(promoter.get(`/orders/${id}`))).toMatchObject({ status: 'paid', receivedCents: 6000 });
+});
+
 test('the camera reads a pending order’s QR code, with a decoder from our own server', async ({
   page,
   site,

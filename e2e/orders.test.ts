@@ -95,7 +95,7 @@ test('acceptance check 11: €20 of a €60 order is refunded, and €50 more is
 }) => {
   const { card, read } = await openPaidOrder(page, site);
   await refundPart(page, '20,00');
-  await expect(card).toContainText('Partly refunded');
+  await expect(card).toContainText('Partial refund due');
   await expectAccessible(page);
 
   await refundPart(page, '50');
@@ -108,7 +108,7 @@ test('a refund in full voids every ticket', async ({ page, site }) => {
   const { card } = await openPaidOrder(page, site);
   await press(page, 'Refund');
   await press(topDialog(page), 'Refund €60.00');
-  await expect(card).toContainText('Refunded');
+  await expect(card).toContainText('Refund due');
   await expect(shown(page, 'No longer valid')).toHaveCount(2);
 });
 
@@ -118,7 +118,7 @@ test('a refund whose answer was lost counts once, and the promoter is told so', 
     times: 1,
   });
   await refundPart(page, '20');
-  await expect(card).toContainText('Partly refunded');
+  await expect(card).toContainText('Partial refund due');
   await press(topDialog(page), /^Refund €/);
   await expect(shown(page, 'This was already recorded')).toHaveCount(1);
   expect((await read()).refundedCents).toBe(2000);
@@ -229,6 +229,9 @@ test('a payment that is short, too much or made already is pointed out before it
   await ok(promoter.post(`/orders/${order.id}/payments`, { amountCents: 4500 }));
 
   await press(page, `Mark paid: ${order.number}`);
+  await expect(topDialog(page)).toContainText('Received so far: €45.00 of €60.00');
+  await press(topDialog(page), 'Continue');
+  await expect(page.getByLabel('Amount received')).toHaveValue('15.00');
   await page.getByLabel('Amount received').fill('60');
   await expect(topDialog(page)).toContainText('€45.00 more than this order still needs');
   await page.getByLabel('Amount received').fill('10');
@@ -243,6 +246,46 @@ test('a payment that is short, too much or made already is pointed out before it
   await press(page, 'Assign');
   await press(topDialog(page), new RegExp(order.number));
   await expect(topDialog(page)).toContainText('€45.00 more than this order still needs');
+});
+
+test('money that comes in while Mark paid, a selection or Cancel is open is named first', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala } = await openShop(site);
+  const order = await placeOrder(site, gala);
+  const payTen = () => ok(promoter.post(`/orders/${order.id}/payments`, { amountCents: 1000 }));
+  await signIn(page, promoter, '/promoter/orders');
+
+  await press(page, `Mark paid: ${order.number}`);
+  await page.getByLabel('Amount received').fill('5');
+  await payTen();
+  await page.getByLabel('Amount received').press('Enter');
+  await expect(topDialog(page)).toContainText('Received so far: €10.00 of €60.00');
+  await expectAccessible(page);
+  await press(topDialog(page), 'Continue');
+  await expect(page.getByLabel('Amount received')).toHaveValue('5');
+  await press(page, 'Record payment');
+  await expect(group(page, order.number)).toContainText('Received€15.00Still to pay€45.00');
+
+  await page.getByRole('checkbox', { name: `Select order ${order.number}` }).click();
+  await press(page, 'Cancel orders');
+  await expect(topDialog(page)).toContainText('€15.00 has already been paid');
+  await payTen();
+  await press(topDialog(page), 'Cancel orders');
+  await expect(shown(page, `Received so far: €25.00 (${order.number})`)).toBeVisible();
+
+  await page.goto(`/promoter/orders/${order.id}`);
+  await expect(group(page, order.number)).toContainText('Received€25.00');
+  await press(page, 'Cancel order');
+  await expect(topDialog(page)).toContainText('you owe the buyer €25.00');
+  await payTen();
+  await press(topDialog(page), 'Cancel order');
+  await expect(shown(page, `Received so far: €35.00 (${order.number})`)).toBeVisible();
+  expect(await ok(promoter.get(`/orders/${order.id}`))).toMatchObject({
+    status: 'pending',
+    receivedCents: 3500,
+  });
 });
 
 test('a statement pays what it names, and the rest is assigned or dismissed', async ({ page, site }) => {

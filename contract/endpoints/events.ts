@@ -1,5 +1,5 @@
 import { idParams, pageOf } from '../schemas/common';
-import { eventDetail, eventsQuery, eventSummary } from '../schemas/events';
+import { eventDetail, eventsQuery, eventSummary, linkCodeCheck, linkCodeQuery } from '../schemas/events';
 import type { EndpointTable } from './endpoint';
 
 export const eventEndpoints = {
@@ -14,5 +14,12 @@ export const eventEndpoints = {
     summary: 'A gala with the tickets in its shop',
     params: idParams,
     reply: eventDetail,
+  },
+  'GET /events/:id/link-code': {
+    access: 'public',
+    summary: 'Whether an order with this code would credit a fighter',
+    params: idParams,
+    query: linkCodeQuery,
+    reply: linkCodeCheck,
   },
 } as const satisfies EndpointTable;

@@ -2,6 +2,7 @@ import { mailedToken } from '../schemas/accounts';
 import { idParams, pageOf, pageQuery } from '../schemas/common';
 import {
   bulkOutcome,
+  cancelInput,
   order,
   orderForCaller,
   orderInput,
@@ -92,6 +93,7 @@ export const orderEndpoints = {
     access: ['promoter'],
     summary: 'Cancel an order and refund the rest',
     params: idParams,
+    body: cancelInput,
     reply: promoterOrder,
   },
   'POST /orders/:id/resend': {

@@ -1,5 +1,5 @@
 import type { OrderStatus } from '../schemas/codes';
-import type { OrderFacts } from '../schemas/orders';
+import type { ExpectedMoney, OrderFacts } from '../schemas/orders';
 import { mayMoveOrder, orderMoves } from './order-states';
 import { splitInProportion, sum } from './split';
 
@@ -47,6 +47,21 @@ export const revenueOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refund
 
 /** One rule for refunds and for money that came twice, too late or for a cancelled order. */
 export const owedOn = (order: Balance): number => (holdsSeats(order) ? 0 : inHand(order) - revenueOf(order));
+
+type Money = Required<ExpectedMoney>;
+
+export const moneyOf = ({ receivedCents, refundedCents, repaidCents }: Money): Money => ({
+  receivedCents,
+  refundedCents,
+  repaidCents,
+});
+
+/** What has happened to an order's money since it was seen. A figure that was not seen is not compared. */
+export function moneyChange(seen: ExpectedMoney, now: Money): 'payment' | 'refund' | undefined {
+  const differs = (figure: keyof Money): boolean => (seen[figure] ?? now[figure]) !== now[figure];
+  if (differs('receivedCents')) return 'payment';
+  return differs('refundedCents') || differs('repaidCents') ? 'refund' : undefined;
+}
 
 interface RefundedLine {
   /** The line's revenue before this refund. */

@@ -38,6 +38,7 @@ const latestOrder = z.object({
   needsConfirmation: z.boolean(),
   seats: z.int(),
   totalCents: z.int(),
+  owedCents: z.int(),
   createdAt: instant,
 });
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { foldCode } from '../rules/folding';
 import { categories, galaStatuses } from './codes';
-import { id, instant, pageQuery, venueTime } from './common';
+import { id, instant, line, pageQuery, venueTime } from './common';
 
 export const eventsQuery = pageQuery.extend({
   category: z.enum(categories).optional(),
@@ -57,3 +58,7 @@ export const eventDetail = eventSummary.extend({
   }),
 });
 export type EventDetail = z.infer<typeof eventDetail>;
+
+export const linkCodeQuery = z.object({ code: line(40).overwrite(foldCode) });
+export const linkCodeCheck = z.object({ known: z.boolean() });
+export type LinkCodeCheck = z.infer<typeof linkCodeCheck>;

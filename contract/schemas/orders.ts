@@ -47,12 +47,22 @@ const linesOfAtMost = (qty: number) =>
       says('repeatedType'),
     );
 
+/** The total that the buyer or cashier saw. Another one is 409 `price_changed`. */
+const expectedTotalCents = z.int().min(0).optional();
+
+/** An order's money as its sender saw it. If a figure is another by now, the call is 409 and changes nothing. */
+const expectedMoney = z
+  .object({ receivedCents: z.int().min(0), refundedCents: z.int().min(0), repaidCents: z.int().min(0) })
+  .partial();
+export type ExpectedMoney = z.infer<typeof expectedMoney>;
+
 export const orderInput = z.object({
   eventId: id,
   buyerName: line(120),
   buyerEmail: emailAddress,
   lines: linesOfAtMost(MAX_PER_TYPE),
   fighterLinkCode: optionalLine(40).overwrite(foldCode).nullish(),
+  expectedTotalCents,
 });
 export type OrderInput = z.infer<typeof orderInput>;
 
@@ -65,6 +75,7 @@ export const saleInput = z.object({
   buyerName: optionalLine(120).optional(),
   buyerEmail: z.preprocess(blankAsAbsent, emailAddress.optional()),
   fighterLinkCode: orderInput.shape.fighterLinkCode,
+  expectedTotalCents,
 });
 export type SaleInput = z.infer<typeof saleInput>;
 
@@ -72,6 +83,7 @@ export const paymentInput = z.object({
   amountCents: amount,
   /** A transfer, the default, is always recorded. Cash and card are refused if the order cannot get its tickets. */
   method: z.enum(paymentMethods).extract(['transfer', 'cash', 'card']).optional(),
+  expected: expectedMoney.optional(),
 });
 export type PaymentInput = z.infer<typeof paymentInput>;
 
@@ -79,8 +91,11 @@ export const refundInput = z.object({
   amountCents: amount,
   /** The tickets to void. A full refund voids all. */
   ticketIds: z.array(id).max(MAX_SEATS).optional(),
+  expected: expectedMoney.optional(),
 });
 export type RefundInput = z.infer<typeof refundInput>;
+
+export const cancelInput = z.object({ expected: expectedMoney.optional() }).nullish();
 
 /** Another address than the order's corrects it, which replaces the secret and the ticket codes. */
 export const resendInput = z.object({ buyerEmail: saleInput.shape.buyerEmail });
@@ -91,7 +106,12 @@ export const repaymentInput = z.object({ amountCents: z.int().min(1) });
 export type RepaymentInput = z.infer<typeof repaymentInput>;
 
 /** Only the pending ones change: each is paid what is still due, or cancelled. So a repeat does no harm. */
-export const orderSelection = z.object({ orderIds: z.array(id).min(1).max(MAX_SELECTED_ORDERS) });
+export const orderSelection = z.object({
+  orderIds: z.array(id).min(1).max(MAX_SELECTED_ORDERS),
+  /** By order id. One order whose money has moved stops the whole call. */
+  expected: z.record(id, expectedMoney).optional(),
+});
+export type OrderSelection = z.infer<typeof orderSelection>;
 
 export const bulkOutcome = z.object({ changed: z.int(), skipped: z.int() });
 export type BulkOutcome = z.infer<typeof bulkOutcome>;
@@ -160,7 +180,7 @@ const orderFacts = z.object({
   /** Both may be empty for a box-office sale. */
   buyerName: z.string(),
   buyerEmail: z.string(),
-  /** The last mail about it was refused for good. Resending clears this. */
+  /** The last mail about it was refused for good, and resending still helps: its gala is not over. */
   mailRefused: z.boolean(),
   lines: z.array(orderLine),
   currency: z.string(),
@@ -169,7 +189,10 @@ const orderFacts = z.object({
   receivedCents: z.int(),
   /** Still to pay on an order that holds its seats. */
   dueCents: z.int(),
+  /** Refunds that were granted, whether or not they are sent yet. */
   refundedCents: z.int(),
+  /** What the promoter has sent back, for refunds or for a surplus. */
+  repaidCents: z.int(),
   /** For the promoter to pay back. */
   owedCents: z.int(),
   fighterLinkId: id.nullable(),

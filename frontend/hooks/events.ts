@@ -23,3 +23,11 @@ export const useEvent = (eventId: string): UseQueryResult<EventDetail> =>
     queryFn: () => call('GET /events/:id', { params: { id: eventId } }),
     meta: { stored: true },
   });
+
+/** Whether a link's code credits a fighter, or undefined while that is not known. */
+export const useIsKnownLinkCode = (eventId: string, code = ''): boolean | undefined =>
+  useQuery({
+    queryKey: [...eventsKey, eventId, 'link-code', code],
+    queryFn: () => call('GET /events/:id/link-code', { params: { id: eventId }, query: { code } }),
+    enabled: code !== '',
+  }).data?.known;

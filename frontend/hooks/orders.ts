@@ -1,5 +1,9 @@
+import { moneyOf } from '@csm/contract/rules/order-money';
 import type {
   BulkOutcome,
+  ExpectedMoney,
+  OrderFacts,
+  OrderSelection,
   OrdersQuery,
   OrderSummary,
   OwedOrder,
@@ -122,8 +126,11 @@ export const useResend = (orderId: string): Write<ResendInput, PromoterOrder> =>
     'orders.resend.done',
   );
 
-export const useCancelOrder = (orderId: string): Write<void, PromoterOrder> =>
-  useOrderWrite(() => call('POST /orders/:id/cancel', { params: { id: orderId } }), 'orders.cancel.done');
+export const useCancelOrder = (orderId: string): Write<ExpectedMoney, PromoterOrder> =>
+  useOrderWrite(
+    (expected) => call('POST /orders/:id/cancel', { params: { id: orderId }, body: { expected } }),
+    'orders.cancel.done',
+  );
 
 export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOrder> =>
   useMoneyWrite(
@@ -157,8 +164,13 @@ export const useBulkWrite = <Input>(
     },
   });
 
-export const useMarkAllPaid = (): Write<string[], BulkOutcome> =>
-  useBulkWrite((orderIds) => call('POST /orders/payments', { body: { orderIds } }));
+const selectionOf = (orders: OrderFacts[]): OrderSelection => ({
+  orderIds: orders.map(({ id }) => id),
+  expected: Object.fromEntries(orders.map((order) => [order.id, moneyOf(order)])),
+});
 
-export const useCancelAll = (): Write<string[], BulkOutcome> =>
-  useBulkWrite((orderIds) => call('POST /orders/cancellations', { body: { orderIds } }));
+export const useMarkAllPaid = (): Write<OrderFacts[], BulkOutcome> =>
+  useBulkWrite((orders) => call('POST /orders/payments', { body: selectionOf(orders) }));
+
+export const useCancelAll = (): Write<OrderFacts[], BulkOutcome> =>
+  useBulkWrite((orders) => call('POST /orders/cancellations', { body: selectionOf(orders) }));

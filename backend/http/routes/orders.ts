@@ -50,7 +50,9 @@ export const orderRoutes: Routes = (api, ctx) => {
     change(request, (ref) => repayOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
   );
 
-  route(api, 'POST /orders/:id/cancel', (request) => change(request, (ref) => cancelOrder(ctx, ref)));
+  route(api, 'POST /orders/:id/cancel', (request) =>
+    change(request, (ref) => cancelOrder(ctx, ref, request.body?.expected)),
+  );
 
   route(api, 'POST /orders/:id/resend', (request) =>
     change(request, (ref) => resendOrder(ctx, ref, request.body)),
@@ -58,12 +60,12 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /orders/payments', async (request) => {
     const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
-    return outcomeOf(refs, await payInFull(ctx, refs, 'transfer'));
+    return outcomeOf(refs, await payInFull(ctx, refs, 'transfer', request.body.expected));
   });
 
   route(api, 'POST /orders/cancellations', async (request) => {
     const refs = await soldOrders(ctx, actorOf(request), request.body.orderIds);
-    return outcomeOf(refs, await cancelUnpaid(ctx, refs));
+    return outcomeOf(refs, await cancelUnpaid(ctx, refs, request.body.expected));
   });
 
   route(api, 'POST /galas/:id/sales', async (request) => {

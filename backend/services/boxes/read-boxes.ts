@@ -46,7 +46,16 @@ const readFigures = (ctx: Context, eventId: string, hourStart: Date) =>
       ).as('days'),
       jsonArrayFrom(
         selectFrom('orders')
-          .select(['id', 'number', 'buyerName', 'orders.status', 'seats', 'totalCents', 'createdAt'])
+          .select([
+            'id',
+            'number',
+            'buyerName',
+            'orders.status',
+            'seats',
+            'totalCents',
+            'owedCents',
+            'createdAt',
+          ])
           .select((eb) =>
             eb
               .and([eb('orders.status', '=', 'pending'), eb.ref('needsConfirmation')])

@@ -1,10 +1,12 @@
 import { isPast } from '@csm/contract/rules/gala-phase';
 import { isOpen } from '@csm/contract/rules/order-money';
+import type { ExpectedMoney, OrderSelection } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
 import { callOff } from './catch-up';
+import { mustHaveExpectedMoney } from './expected-money';
 import { amend, known, type Ledger } from './ledger';
 import { changeOrdersAtOnce, isPending, withOrders, type OrderRef } from './open-ledger';
 
@@ -22,14 +24,19 @@ export function cancelInBulk(ledger: Ledger, order: OrderRow): void {
 }
 
 /** Cancelling twice changes nothing, so a retry is safe. */
-export const cancelOrder = (ctx: Context, ref: OrderRef): Promise<string> =>
+export const cancelOrder = (ctx: Context, ref: OrderRef, expected?: ExpectedMoney): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) => {
     const order = known(orders, ref.id);
-    if (isOpen(order)) cancel(ledger, order);
-    else if (order.status !== 'cancelled') throw conflict('order_closed');
+    if (order.status === 'cancelled') return order.id;
+    mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
+    if (!isOpen(order)) throw conflict('order_closed');
+    cancel(ledger, order);
     return order.id;
   });
 
 /** Leaves alone an order that was paid since it was chosen. Says how many were cancelled. */
-export const cancelUnpaid = (ctx: Context, refs: OrderRef[]): Promise<number> =>
-  changeOrdersAtOnce(ctx, refs, isPending, cancel);
+export const cancelUnpaid = (
+  ctx: Context,
+  refs: OrderRef[],
+  expected?: OrderSelection['expected'],
+): Promise<number> => changeOrdersAtOnce(ctx, refs, [isPending, cancel], expected);

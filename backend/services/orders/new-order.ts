@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { fold } from '@csm/contract/rules/folding';
+import { formatMoney } from '@csm/contract/rules/money';
 import { ORDER_NUMBER_LENGTH } from '@csm/contract/rules/order-codes';
 import { seatsOf, totalOf } from '@csm/contract/rules/order-money';
 import type { OrderInput } from '@csm/contract/schemas/orders';
@@ -49,20 +50,41 @@ export function mustBeOnSale(
   if (qty > remaining) throw conflict('sold_out', { values: { name, remaining } });
 }
 
-/** The wanted lines at today's prices, if their seats are free. The box office also sells hidden and paused types. */
+/**
+ * The wanted lines at today's prices, if their seats are free. The box office also sells hidden and paused types.
+ * For a sender who saw them on sale, a type that is gone is a change and not a mistake.
+ */
 export const priceLines = (
   ledger: Ledger,
   wanted: OrderInput['lines'],
   channel: OrderRow['channel'],
+  sawPrices = false,
 ): StoredLine[] =>
   wanted.map(({ ticketTypeId, qty }, index) => {
     const type = ledger.types.get(ticketTypeId);
-    if (!type || (channel === 'online' && type.hidden))
+    if (!type || (channel === 'online' && type.hidden)) {
+      if (sawPrices) throw conflict('type_withdrawn');
       throw invalid('unknown_ticket_type', { field: `lines.${index}.ticketTypeId` });
+    }
     mustBeOnSale(ledger, type, qty, channel);
     const { name, priceCents } = type;
     return { ticketTypeId, name, qty, priceCents, voided: 0, refundedCents: 0 };
   });
+
+export function mustCost(
+  expectedCents: number | undefined,
+  lines: StoredLine[],
+  { currency }: GalaRow,
+): void {
+  const totalCents = totalOf(lines);
+  if (expectedCents === undefined || expectedCents === totalCents) return;
+  throw conflict('price_changed', {
+    values: (language) => ({
+      total: formatMoney(totalCents, currency, language),
+      expected: formatMoney(expectedCents, currency, language),
+    }),
+  });
+}
 
 /** The leading space lets a search ask for the start of any word. */
 export const searchTextOf = (order: Pick<OrderRow, 'number' | 'buyerName' | 'buyerEmail'>): string =>

@@ -1,3 +1,4 @@
+import type { OrderSelection } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
@@ -5,6 +6,7 @@ import type { OrderRow } from '../../database/tables/orders';
 import { lockAllButStock, lockGalas, lockStock } from '../galas/stock';
 import { inSlices } from '../slices';
 import { catchUp } from './catch-up';
+import { mustHaveExpectedMoney } from './expected-money';
 import { newLedger, type Ledger } from './ledger';
 import { ordersById } from './read-orders';
 import { mailBuyers, notifyBuyers } from './tell-buyers';
@@ -78,9 +80,11 @@ type Change = [wanted: (order: OrderRow) => boolean, change: (ledger: Ledger, or
 export function changeOrdersAtOnce(
   ctx: Context,
   refs: OrderRef[],
-  ...[wanted, change]: Change
+  [wanted, change]: Change,
+  expected?: OrderSelection['expected'],
 ): Promise<number> {
   function decide(ledger: Ledger, orders: Map<string, OrderRow>): number {
+    if (expected) mustHaveExpectedMoney(ledger, [...orders.values()], expected);
     const chosen = [...orders.values()].filter(wanted);
     for (const order of chosen) change(ledger, order);
     return chosen.length;
@@ -90,7 +94,7 @@ export function changeOrdersAtOnce(
 
 /** The same in slices, for any number of orders. */
 export async function changeOrders(ctx: Context, refs: OrderRef[], ...change: Change): Promise<number> {
-  const changed = await inSlices(ctx, refs, (tx, slice) => changeOrdersAtOnce(tx, slice, ...change));
+  const changed = await inSlices(ctx, refs, (tx, slice) => changeOrdersAtOnce(tx, slice, change));
   return changed.reduce((sum, count) => sum + count, 0);
 }
 

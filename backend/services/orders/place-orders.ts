@@ -15,7 +15,7 @@ import { holdCounter, holdLookups } from './hold-limits';
 import { usedKeys, storeKey, repeatedOrder, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { known, type Ledger } from './ledger';
-import { linkCredits, openOrder, priceLines, shopClosed } from './new-order';
+import { linkCredits, mustCost, openOrder, priceLines, shopClosed } from './new-order';
 import { inLedger } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';
@@ -68,12 +68,13 @@ async function takeOrders(
   const present = presenterFor(tx, gala, promoter);
 
   function take(request: OrderRequest): Placed {
-    const { buyer, buyerName, buyerEmail, language, network, idempotencyKey } = request;
+    const { buyer, buyerName, buyerEmail, language, network, idempotencyKey, expectedTotalCents } = request;
     const repeats = repeatedOrder(earlier, idempotencyKey);
     if (repeats) return { repeats };
     if (!open) throw shopClosed(gala);
     const credit = creditFor(request.fighterLinkCode);
-    const lines = priceLines(ledger, request.lines, 'online');
+    const lines = priceLines(ledger, request.lines, 'online', expectedTotalCents !== undefined);
+    mustCost(expectedTotalCents, lines, gala);
     const { mailbox, needsConfirmation } = countHold(request, seatsOf(lines));
 
     const free = totalOf(lines) === 0;

@@ -12,11 +12,16 @@ import type { Actor } from '../../policies/actor';
 import { isBuyerOf } from '../../policies/orders';
 import { factsOf } from '../galas/event-facts';
 import { shopfrontOf, type Shopfront } from '../promoters/shopfront';
+import { showsMailRefused } from './resendable';
 
 export type Viewer = Actor | null;
 
 /** Names each field, so that the secret cannot slip into a reply. */
-export const orderFactsOf = (order: OrderRow, currency: string): OrderFacts => ({
+export const orderFactsOf = (
+  order: OrderRow,
+  gala: Pick<GalaRow, 'currency' | 'startsAt'>,
+  now: Date,
+): OrderFacts => ({
   id: order.id,
   number: order.number,
   eventId: order.eventId,
@@ -27,13 +32,14 @@ export const orderFactsOf = (order: OrderRow, currency: string): OrderFacts => (
   channel: order.channel,
   buyerName: order.buyerName,
   buyerEmail: order.buyerEmail,
-  mailRefused: order.mailRefusedAt !== null,
+  mailRefused: showsMailRefused(order, gala, now),
   lines: order.lines,
-  currency,
+  currency: gala.currency,
   totalCents: order.totalCents,
   receivedCents: order.receivedCents,
   dueCents: dueOn(order),
   refundedCents: order.refundedCents,
+  repaidCents: order.repaidCents,
   owedCents: order.owedCents,
   fighterLinkId: order.fighterLinkId,
   gymId: order.gymId,
@@ -53,9 +59,10 @@ type Presenter = (order: OrderRow, tickets: TicketRow[], viewer: Viewer) => Orde
 
 /** Shows the orders of one gala. Converting a time to the venue's is dear, so they share that work. */
 export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller: Shopfront): Presenter {
-  const event = factsOf(gala, clock.now());
+  const now = clock.now();
+  const event = factsOf(gala, now);
   const promoter = shopfrontOf(seller);
-  const instantTransfer = needsInstantTransfer(gala, clock.now());
+  const instantTransfer = needsInstantTransfer(gala, now);
   const simulated = settings.mode === 'demo';
   const localTimes = new Map<string, string>();
 
@@ -73,7 +80,7 @@ export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller
   }
 
   return (order, tickets, viewer) => {
-    const facts = orderFactsOf(order, gala.currency);
+    const facts = orderFactsOf(order, gala, now);
     return Object.assign(facts, {
       event,
       promoter,

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { statusAt } from '@csm/contract/rules/gala-phase';
 import { dueOn, holdsSeats, inHand, paysLate } from '@csm/contract/rules/order-money';
-import type { PaymentInput, MeansOfPayment } from '@csm/contract/schemas/orders';
+import type { MeansOfPayment, OrderSelection, PaymentInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { OrderRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
+import { mustHaveExpectedMoney } from './expected-money';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
 import { amend, known, remainingOf, type Ledger } from './ledger';
@@ -69,12 +70,13 @@ export async function recordPayments(
 export const payOrder = (
   ctx: Context,
   ref: OrderRef,
-  { amountCents, method = 'transfer' }: PaymentInput,
+  { amountCents, method = 'transfer', expected }: PaymentInput,
   idempotencyKey?: IdempotencyKey,
 ): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) =>
     idempotently(ledger, idempotencyKey, () => {
       const order = known(orders, ref.id);
+      mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
       // At the box office the money is still in the buyer's hand.
       if (method !== 'transfer' && !canGetTickets(ledger, order)) {
         throw conflict(order.paidAt ? 'already_paid' : 'not_payable');
@@ -85,7 +87,15 @@ export const payOrder = (
   );
 
 /** Pays each order that holds its seats what is still due on it, and says how many there were. */
-export const payInFull = (ctx: Context, refs: OrderRef[], method: MeansOfPayment): Promise<number> =>
-  changeOrdersAtOnce(ctx, refs, holdsSeats, (ledger, order) =>
-    receive(ledger, order, { amountCents: dueOn(order), method }),
+export const payInFull = (
+  ctx: Context,
+  refs: OrderRef[],
+  method: MeansOfPayment,
+  expected?: OrderSelection['expected'],
+): Promise<number> =>
+  changeOrdersAtOnce(
+    ctx,
+    refs,
+    [holdsSeats, (ledger, order) => receive(ledger, order, { amountCents: dueOn(order), method })],
+    expected,
   );

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { conflict, invalid } from '../../support/refusal';
 import { bookRefund, type Chosen } from './book-refund';
+import { mustHaveExpectedMoney } from './expected-money';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { known, moveOrder, type Ledger } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
@@ -25,12 +26,13 @@ async function chosenTickets({ tx }: Ledger, orderId: string, ticketIds: string[
 export const refundOrder = (
   ctx: Context,
   ref: OrderRef,
-  { amountCents, ticketIds = [] }: RefundInput,
+  { amountCents, ticketIds = [], expected }: RefundInput,
   idempotencyKey?: IdempotencyKey,
 ): Promise<string> =>
   withOrders(ctx, [ref], (ledger, orders) =>
     idempotently(ledger, idempotencyKey, async () => {
       const order = known(orders, ref.id);
+      mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
       const limit = revenueOf(order);
       if (!order.paidAt) throw conflict('not_paid');
       if (amountCents > limit) {

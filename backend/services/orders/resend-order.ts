@@ -16,6 +16,7 @@ import { amend, known, type Ledger } from './ledger';
 import { searchTextOf } from './new-order';
 import { isPending, withOrders, type OrderRef } from './open-ledger';
 import { ticketsOf } from './read-orders';
+import { isResendable } from './resendable';
 
 /** Whoever got the earlier mail keeps nothing that opens the order or the door. */
 async function correctAddress(ledger: Ledger, order: OrderRow, buyerEmail: string): Promise<void> {
@@ -36,6 +37,7 @@ export const resendOrder = (ctx: Context, ref: OrderRef, input: ResendInput): Pr
     const order = known(orders, ref.id);
     const address = input.buyerEmail ?? order.buyerEmail;
     if (!isOpen(order)) throw conflict('order_closed');
+    if (!isResendable(order)) throw conflict('nothing_to_resend');
     if (!address) throw invalid('address_needed', { field: 'buyerEmail' });
     await enforceRateLimit(ledger.tx, {
       key: `resend ${order.id}`,

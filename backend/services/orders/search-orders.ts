@@ -12,6 +12,7 @@ import { notFound } from '../../support/refusal';
 import { networkBehind } from '../holds/origins';
 import { orderFactsOf } from './present-order';
 import { NEWEST_FIRST } from './read-orders';
+import { whereMailRefused } from './resendable';
 import { searchConditions } from './search-words';
 
 const NOTHING = { items: [], next: null };
@@ -26,14 +27,17 @@ async function ordersSoldBy(ctx: Context, actor: Actor, eventId: string | undefi
     .selectFrom('orders')
     .innerJoin('events', 'events.id', 'orders.eventId')
     .selectAll('orders')
-    .select(['events.name as eventName', 'events.currency'])
+    .select(['events.name as eventName', 'events.currency', 'events.startsAt'])
     .where('orders.promoterId', '=', promoterId);
   // Wrapped, because awaiting a query builder is an error.
   return { query: eventId ? query.where('orders.eventId', '=', eventId) : query };
 }
 
-const summaryOf = (row: OrderRow & { eventName: string; currency: string }): OrderSummary => ({
-  ...orderFactsOf(row, row.currency),
+const summaryOf = (
+  { clock }: Context,
+  row: OrderRow & { eventName: string; currency: string; startsAt: string },
+): OrderSummary => ({
+  ...orderFactsOf(row, row, clock.now()),
   eventName: row.eventName,
 });
 
@@ -49,14 +53,14 @@ export async function searchOrders(
     (query, condition) => query.where(condition),
     status ? sold.query.where('orders.status', '=', status) : sold.query,
   );
-  if (mail) matching = matching.where('mailRefusedAt', 'is not', null);
+  if (mail) matching = matching.where(whereMailRefused(ctx.clock.now()));
   if (origin) {
     const network = eventId && (await networkBehind(ctx, eventId, origin));
     if (!network) return NOTHING;
     matching = matching.where('network', '=', network);
   }
   const { items, next } = await readPage(matching, NEWEST_FIRST, page);
-  return { items: items.map(summaryOf), next };
+  return { items: items.map((row) => summaryOf(ctx, row)), next };
 }
 
 export async function listOwed(
@@ -83,7 +87,11 @@ export async function listOwed(
     .selectAll('payer');
   const { items, next } = await readPage(owed, { ...NEWEST_FIRST, direction: 'asc' }, page);
   return {
-    items: items.map((row) => ({ ...summaryOf(row), payerName: row.payerName, payerIban: row.payerIban })),
+    items: items.map((row) => ({
+      ...summaryOf(ctx, row),
+      payerName: row.payerName,
+      payerIban: row.payerIban,
+    })),
     next,
   };
 }

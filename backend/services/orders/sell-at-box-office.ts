@@ -7,7 +7,7 @@ import { readTogether } from '../../database/lookup';
 import { conflict } from '../../support/refusal';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { known } from './ledger';
-import { linkCredits, openOrder, priceLines } from './new-order';
+import { linkCredits, mustCost, openOrder, priceLines } from './new-order';
 import { inLedger } from './open-ledger';
 import { receive } from './record-payments';
 
@@ -32,7 +32,9 @@ export const sellAtBoxOffice = (ctx: Context, sale: Sale, idempotencyKey?: Idemp
       if (status !== 'published') throw conflict(CLOSED[status]);
 
       const [creditFor] = await readTogether(ledger.tx.db, linkCredits(eventId, [fighterLinkCode]));
-      const lines = priceLines(ledger, sale.lines, 'box_office');
+      const priced = priceLines(ledger, sale.lines, 'box_office', sale.expectedTotalCents !== undefined);
+      const lines = method === 'complimentary' ? priced.map((line) => ({ ...line, priceCents: 0 })) : priced;
+      mustCost(sale.expectedTotalCents, lines, gala);
       const order = openOrder(ledger, gala, {
         channel: 'box_office',
         userId: null,
@@ -40,7 +42,7 @@ export const sellAtBoxOffice = (ctx: Context, sale: Sale, idempotencyKey?: Idemp
         buyerEmail,
         language,
         network: null,
-        lines: method === 'complimentary' ? lines.map((line) => ({ ...line, priceCents: 0 })) : lines,
+        lines,
         iban: null,
         accountHolder: '',
         dueAt: ledger.now,

@@ -1,5 +1,4 @@
 import { foldCode } from '@csm/contract/rules/folding';
-import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,10 +10,11 @@ import { useOrderByNumber } from '@/hooks/orders';
 import { isWithheld } from '@/api/api-error';
 
 import { TakePayment } from './TakePayment';
+import type { Sold } from './use-sale';
 
 interface PendingOrderProps {
   eventId: string;
-  onPaid: (order: PromoterOrder) => void;
+  onPaid: (sold: Sold) => void;
 }
 
 function FoundOrder({ eventId, number, onPaid }: PendingOrderProps & { number: string }): ReactNode {
@@ -38,9 +38,9 @@ export function PendingOrder({ eventId, onPaid }: PendingOrderProps): ReactNode 
     setScanning(false);
   }
 
-  function finish(order: PromoterOrder): void {
+  function finish(sold: Sold): void {
     find('');
-    onPaid(order);
+    onPaid(sold);
   }
 
   return (

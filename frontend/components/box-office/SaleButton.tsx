@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Segments } from '@/components/common';
 import { SubmitButton } from '@/components/forms';
+import { BasketChanges } from '@/components/orders/BasketChanges';
 import { useFormat } from '@/i18n/use-format';
 
 import type { Sale } from './use-sale';
@@ -14,6 +15,15 @@ export function SaleButton({ sale, currency }: { sale: Sale; currency: string })
   const { t } = useTranslation();
   const { money } = useFormat();
   const count = sumOf(sale.lines, 'qty');
+  if (sale.basket.changes.length > 0) {
+    return (
+      <BasketChanges
+        basket={sale.basket}
+        currency={currency}
+        onAccepted={() => sale.form.clearErrors('root')}
+      />
+    );
+  }
   return (
     <>
       <Segments

@@ -21,8 +21,8 @@ export function SaleChoices({ snapshot, sale }: { snapshot: BoxesSnapshot; sale:
             key={box.ticketTypeId}
             box={box}
             currency={snapshot.currency}
-            qty={sale.lines.find((line) => line.ticketTypeId === box.ticketTypeId)?.qty ?? 0}
-            onChange={(qty) => sale.setQty(box.ticketTypeId, qty)}
+            qty={sale.basket.qtyOf(box.ticketTypeId)}
+            onChange={(qty) => sale.basket.setQty(box.ticketTypeId, qty)}
           />
         ))}
       </EvenColumns>

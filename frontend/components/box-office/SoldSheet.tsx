@@ -15,7 +15,12 @@ import type { Sold } from './use-sale';
 const ADMITS_FROM_HOURS = 24;
 
 /** The tickets of the sale that was just made, to photograph or to let in at once. */
-export function SoldSheet({ order: sold, repeated, onClose }: Sold & { onClose: () => void }): ReactNode {
+export function SoldSheet({
+  order: sold,
+  takenCents,
+  repeated,
+  onClose,
+}: Sold & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { clock, money } = useFormat();
   const order = usePromoterOrder(sold.id).data ?? sold;
@@ -28,10 +33,18 @@ export function SoldSheet({ order: sold, repeated, onClose }: Sold & { onClose: 
       <Row gap="md">
         <SuccessTick />
         <Stack gap="none" grow>
-          <Text variant="page">{money(order.totalCents, order.currency)}</Text>
+          <Text variant="page">{money(takenCents, order.currency)}</Text>
           <Text tone="muted">{linesOf(order)}</Text>
         </Stack>
       </Row>
+      {takenCents < order.totalCents && (
+        <Notice
+          message={t('boxes.till.paidEarlier', {
+            earlier: money(order.totalCents - takenCents, order.currency),
+            total: money(order.totalCents, order.currency),
+          })}
+        />
+      )}
       {repeated && (
         <Notice tone="warning" message={t('boxes.till.repeated', { time: clock(order.createdAt) })} />
       )}

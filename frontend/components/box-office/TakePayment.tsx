@@ -1,62 +1,91 @@
 import { missingOn } from '@csm/contract/rules/order-money';
-import type { PromoterOrder } from '@csm/contract/schemas/orders';
+import type { PaymentInput, PromoterOrder } from '@csm/contract/schemas/orders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/common';
+import { MoneyChanged } from '@/components/orders/MoneyChanged';
 import { OrderFrame } from '@/components/orders/OrderFrame';
 import { OrderSum } from '@/components/orders/OrderSum';
+import { useSeenOrder } from '@/components/orders/use-seen-order';
 import { Fact, Notice } from '@/components/shared';
 import { useTakePayment } from '@/hooks/orders';
+import { isInDoubt, isUnanswered } from '@/hooks/shared/in-doubt';
 import { useFormat } from '@/i18n/use-format';
+
+import type { Sold } from './use-sale';
 
 const icons = { cash: 'payments', card: 'credit-card' } as const;
 
-export function TakePayment({
-  order,
-  onPaid,
-}: {
+interface TakePaymentProps {
   order: PromoterOrder;
-  onPaid: (order: PromoterOrder) => void;
-}): ReactNode {
+  onPaid: (sold: Sold) => void;
+}
+
+export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
   const navigation = useNavigation();
-  const take = useTakePayment(order.id);
+  const take = useTakePayment(latest.id);
+  const { order, expected, change, accept } = useSeenOrder(latest, isInDoubt(take));
   const amountCents = missingOn(order);
+  const unanswered = isUnanswered(take.error) ? take.variables : undefined;
+
+  const pay = (payment: PaymentInput): void =>
+    take.mutate(payment, { onSuccess: (paid) => onPaid({ order: paid, takenCents: payment.amountCents }) });
+
+  function nextStep(): ReactNode {
+    if (unanswered) {
+      return (
+        <>
+          <Notice tone="warning" message={t('boxes.till.unanswered')} />
+          <Button writes icon="refresh" label={t('common.retry')} onPress={() => pay(unanswered)} />
+        </>
+      );
+    }
+    if (amountCents === 0) {
+      const open = (): void => navigation.navigate('OrderDetail', { orderId: order.id });
+      return (
+        <>
+          {change && <MoneyChanged order={order} change={change} />}
+          <Notice
+            tone="warning"
+            message={t('boxes.till.nothingDue')}
+            action={{ label: t('orders.open'), onPress: open }}
+          />
+        </>
+      );
+    }
+    if (change) return <MoneyChanged order={order} change={change} onAccept={accept} />;
+    return (
+      <Row wrap align="stretch">
+        {(['cash', 'card'] as const).map((method) => (
+          <Button
+            key={method}
+            grow
+            writes
+            icon={icons[method]}
+            label={t(`orders.method.${method}`)}
+            busy={take.isPending}
+            onPress={() => pay({ amountCents, method, expected })}
+          />
+        ))}
+      </Row>
+    );
+  }
 
   return (
     <OrderFrame order={order}>
       <OrderSum {...order}>
+        {order.receivedCents > 0 && (
+          <Fact label={t('orders.received')} value={money(order.receivedCents, order.currency)} />
+        )}
         {amountCents > 0 && amountCents < order.totalCents && (
           <Fact total label={t('orders.due')} value={money(amountCents, order.currency)} />
         )}
       </OrderSum>
-      {amountCents > 0 ? (
-        <Row wrap align="stretch">
-          {(['cash', 'card'] as const).map((method) => (
-            <Button
-              key={method}
-              grow
-              writes
-              icon={icons[method]}
-              label={t(`orders.method.${method}`)}
-              busy={take.isPending}
-              onPress={() => take.mutate({ amountCents, method }, { onSuccess: onPaid })}
-            />
-          ))}
-        </Row>
-      ) : (
-        <Notice
-          tone="warning"
-          message={t('boxes.till.nothingDue')}
-          action={{
-            label: t('orders.open'),
-            onPress: () => navigation.navigate('OrderDetail', { orderId: order.id }),
-          }}
-        />
-      )}
+      {nextStep()}
     </OrderFrame>
   );
 }

@@ -47,7 +47,7 @@ export function Till({ snapshot, notice }: { snapshot: BoxesSnapshot; notice: Re
           {task === 'sale' ? (
             <SaleChoices snapshot={snapshot} sale={sale} />
           ) : (
-            <PendingOrder eventId={eventId} onPaid={(order) => setSold({ order })} />
+            <PendingOrder eventId={eventId} onPaid={setSold} />
           )}
         </Stack>
         {!phone && (

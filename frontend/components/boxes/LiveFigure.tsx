@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Figure, type FigureProps } from '@/components/shared';
 import { useFormat } from '@/i18n/use-format';
 
+import { ChangeMark } from './ChangeMark';
 import { useFigureScale } from './use-figure-scale';
-import { useAnimatedNumber } from './use-animated-number';
 
 interface LiveFigureProps extends Omit<FigureProps, 'value'> {
   value: number;
@@ -15,6 +15,9 @@ interface LiveFigureProps extends Omit<FigureProps, 'value'> {
 export function LiveFigure({ value, currency, ...figure }: LiveFigureProps): ReactNode {
   const { money, number } = useFormat();
   const { far } = useFigureScale();
-  const shown = useAnimatedNumber(value);
-  return <Figure {...figure} far={far} value={currency ? money(shown, currency) : number(shown)} />;
+  return (
+    <ChangeMark value={value}>
+      <Figure {...figure} far={far} value={currency ? money(value, currency) : number(value)} />
+    </ChangeMark>
+  );
 }

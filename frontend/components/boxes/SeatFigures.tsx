@@ -7,16 +7,15 @@ import type { FigureProps } from '@/components/shared';
 
 import { LiveFigure } from './LiveFigure';
 import { useFigureScale } from './use-figure-scale';
-import { useAnimatedNumber } from './use-animated-number';
 
 function SeatBar({ stock: { sold, held, capacity } }: { stock: Stock }): ReactNode {
   const { t } = useTranslation();
   return (
     <FillBar
       label={t('boxes.soldOf', { sold, capacity })}
-      value={useAnimatedNumber(sold)}
-      pending={useAnimatedNumber(held)}
-      max={useAnimatedNumber(capacity)}
+      value={sold}
+      pending={held}
+      max={capacity}
       height={useFigureScale().bar}
     />
   );

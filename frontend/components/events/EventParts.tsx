@@ -61,7 +61,8 @@ function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row gap="xs">
       <Icon name={icon} size="small" tone="accent" />
-      <Text variant="small" tone="muted">
+      {/* In a row, a browser lets text shrink no further than its longest word. */}
+      <Text variant="small" tone="muted" style={{ minWidth: 0 }}>
         {text}
       </Text>
     </Row>

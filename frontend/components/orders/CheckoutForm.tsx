@@ -12,11 +12,15 @@ import { TicketTypes } from '@/components/events/TicketTypes';
 import { SubmitButton, useForm } from '@/components/forms';
 import { Empty, Fact, Notice, Page, type PageProps } from '@/components/shared';
 import { useLayout } from '@/components/theme';
+import { useIsKnownLinkCode } from '@/hooks/events';
 import { usePlaceOrder } from '@/hooks/own-orders';
+import { isInDoubt } from '@/hooks/shared/in-doubt';
 import { useFormat } from '@/i18n/use-format';
 import { useSignInReturn } from '@/routing/use-sign-in-return';
 
+import { BasketChanges } from './BasketChanges';
 import { type Buyer, BuyerCard } from './BuyerCard';
+import { useBasket } from './use-basket';
 
 const buyerInput = orderInput.omit({ eventId: true, lines: true });
 
@@ -31,8 +35,13 @@ export function CheckoutForm({ page, event, code, onPlaced }: CheckoutFormProps)
   const { t } = useTranslation();
   const { money } = useFormat();
   const { desktop } = useLayout();
-  const { mutateAsync } = usePlaceOrder();
-  const [quantities, setQuantities] = useState<Record<string, number>>({});
+  const placeOrder = usePlaceOrder();
+  // A choice is never trimmed to the stock: after a time-out the missing seats may be this very order's.
+  const basket = useBasket(
+    event.ticketTypes.map((type) => ({ ...type, ticketTypeId: type.id })),
+    isInDoubt(placeOrder),
+  );
+  const changed = basket.changes.length > 0;
   const form = useForm({
     schema: buyerInput,
     defaultValues: { buyerName: '', buyerEmail: '', fighterLinkCode: code ?? '' },
@@ -40,22 +49,22 @@ export function CheckoutForm({ page, event, code, onPlaced }: CheckoutFormProps)
   });
   const named = useWatch({ control: form.control, name: 'buyerName', compute: Boolean });
   const [reachedBuyer, setReachedBuyer] = useState(false);
+  const typedCode = useWatch({ control: form.control, name: 'fighterLinkCode' });
+  const unknownCode = useIsKnownLinkCode(event.id, code) === false && typedCode === code;
 
-  // A choice is never trimmed to the stock: after a time-out the missing seats may be this very order's.
-  const chosen = event.ticketTypes
-    .map((type) => ({ type, priceCents: type.priceCents, qty: quantities[type.id] ?? 0 }))
-    .filter(({ qty }) => qty > 0);
-  const count = seatsOf(chosen);
-  const total = totalOf(chosen);
+  const count = seatsOf(basket.lines);
+  const total = totalOf(basket.lines);
   useSignInReturn(count > 0);
 
-  async function place(buyer: Buyer): Promise<void> {
+  async function place(buyer: Buyer): Promise<false | void> {
+    if (changed) return false;
     if (count === 0) throw new Error(t('checkout.chooseFirst'));
-    const lines = chosen.map(({ type, qty }) => ({ ticketTypeId: type.id, qty }));
-    onPlaced((await mutateAsync({ ...buyer, eventId: event.id, lines })).id);
+    const lines = basket.lines.map(({ ticketTypeId, qty }) => ({ ticketTypeId, qty }));
+    const order = { ...buyer, eventId: event.id, lines, expectedTotalCents: total };
+    onPlaced((await placeOrder.mutateAsync(order)).id);
   }
 
-  if (!isForSale(event) && count === 0) {
+  if (!isForSale(event) && count === 0 && !changed) {
     return (
       <Page {...page}>
         <Empty
@@ -74,7 +83,13 @@ export function CheckoutForm({ page, event, code, onPlaced }: CheckoutFormProps)
         label={count > 0 ? t('checkout.tickets', { count }) : t('checkout.total')}
         value={money(total, event.currency)}
       />
-      {desktop || reachedBuyer || named ? (
+      {changed ? (
+        <BasketChanges
+          basket={basket}
+          currency={event.currency}
+          onAccepted={() => form.clearErrors('root')}
+        />
+      ) : desktop || reachedBuyer || named ? (
         <SubmitButton
           form={form}
           label={t(count > 0 && total === 0 ? 'checkout.getFree' : 'checkout.place')}
@@ -112,10 +127,10 @@ export function CheckoutForm({ page, event, code, onPlaced }: CheckoutFormProps)
               control={(type) => (
                 <Stepper
                   label={type.name}
-                  value={quantities[type.id] ?? 0}
+                  value={basket.qtyOf(type.id)}
                   max={type.paused ? 0 : Math.min(MAX_PER_TYPE, type.remaining)}
                   onChange={(qty) => {
-                    setQuantities({ ...quantities, [type.id]: qty });
+                    basket.setQty(type.id, qty);
                     form.clearErrors('root');
                   }}
                 />
@@ -125,6 +140,7 @@ export function CheckoutForm({ page, event, code, onPlaced }: CheckoutFormProps)
         </Stack>
         <Stack gap="lg" grow={desktop}>
           <BuyerCard form={form} />
+          {unknownCode && <Notice tone="warning" message={t('events.unknownCode', { code })} />}
           {desktop && <Card>{sum}</Card>}
           {total > 0 && <Notice icon="account-balance" message={t('checkout.howToPay')} />}
           {total > 0 && event.instantTransfer && (

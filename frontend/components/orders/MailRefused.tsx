@@ -1,5 +1,3 @@
-import { isOpen } from '@csm/contract/rules/order-money';
-import type { OrderFacts } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,14 +12,14 @@ export function MailRefusedBadge(): ReactNode {
   return <Badge {...mailRefusedLook} label={t('orders.mailRefused.title')} />;
 }
 
-/** Goes above the order's actions, which put it right. A closed order cannot be mailed again. */
-export function MailRefusedNotice({ order }: { order: OrderFacts }): ReactNode {
+/** Goes above the order's actions, which put it right. */
+export function MailRefusedNotice(): ReactNode {
   const { t } = useTranslation();
   return (
     <Notice
       {...mailRefusedLook}
       title={t('orders.mailRefused.title')}
-      message={t(isOpen(order) ? 'orders.mailRefused.open' : 'orders.mailRefused.closed')}
+      message={t('orders.mailRefused.open')}
     />
   );
 }
@@ -36,7 +34,7 @@ interface FilterProps {
 export function MailRefusedFilter({ eventId, value, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const { items } = useOrders({ eventId, mail: 'refused' });
-  if (!value && !items.some(isOpen)) return null;
+  if (!value && items.length === 0) return null;
   return (
     <Notice
       {...mailRefusedLook}

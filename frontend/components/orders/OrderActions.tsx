@@ -1,4 +1,4 @@
-import { paysLate, revenueOf } from '@csm/contract/rules/order-money';
+import { moneyOf, paysLate, revenueOf } from '@csm/contract/rules/order-money';
 import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +25,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
 
   const pending = order.status === 'pending';
   const paid = order.status === 'paid' || order.status === 'partially_refunded';
+  const resendable = pending || (paid && order.tickets.some((ticket) => !ticket.void));
   const refundable = revenueOf(order);
 
   async function askToCancel(): Promise<void> {
@@ -39,7 +40,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
       confirmLabel: t('orders.cancel.action'),
       cancelLabel: t('orders.cancel.keep'),
     });
-    if (agreed) cancel.mutate();
+    if (agreed) cancel.mutate(moneyOf(order));
   }
 
   const actions: (ButtonProps | false)[] = [
@@ -49,14 +50,14 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
       variant: 'filled',
       onPress: () => setSheet('payment'),
     },
-    (pending || paid) &&
+    resendable &&
       order.buyerEmail !== '' && {
         label: t('orders.resend.action'),
         icon: 'forward-to-inbox',
         busy: resend.isPending,
         onPress: async () => (await confirmResend(order).catch(toast)) && resend.mutate({}),
       },
-    (pending || paid) && {
+    resendable && {
       label: t('orders.resend.correct'),
       icon: 'alternate-email',
       onPress: () => setSheet('address'),

@@ -1,9 +1,10 @@
 import type { OrderStatus } from '@csm/contract/schemas/codes';
-import type { OrderFacts } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeLook } from '@/components/common';
+
+import { type Standing, statusLabel } from './order-labels';
 
 export const orderLooks: Record<OrderStatus, BadgeLook> = {
   pending: { tone: 'warning', icon: 'schedule' },
@@ -14,13 +15,10 @@ export const orderLooks: Record<OrderStatus, BadgeLook> = {
   partially_refunded: { tone: 'info', icon: 'undo' },
 };
 
-type Standing = Pick<OrderFacts, 'status' | 'needsConfirmation'>;
-
 export const lookOf = ({ status, needsConfirmation }: Standing): BadgeLook =>
   needsConfirmation ? { tone: 'info', icon: 'mark-email-unread' } : orderLooks[status];
 
 export function OrderBadge({ order }: { order: Standing }): ReactNode {
   const { t } = useTranslation();
-  const label = t(order.needsConfirmation ? 'checkout.confirm.badge' : `codes.orderStatus.${order.status}`);
-  return <Badge label={label} {...lookOf(order)} />;
+  return <Badge label={statusLabel(t, order)} {...lookOf(order)} />;
 }

@@ -28,6 +28,12 @@ export function OrderCard({ order, selected, onSelect, onOpen, onPay }: OrderCar
       {order.mailRefused && <MailRefusedBadge />}
       <Panel gap="xs">
         <Fact label={order.eventName} value={linesOf(order)} />
+        {pending && order.receivedCents > 0 && (
+          <Fact label={t('orders.received')} value={money(order.receivedCents, order.currency)} />
+        )}
+        {order.dueCents > 0 && order.dueCents < order.totalCents && (
+          <Fact tone="warning" label={t('orders.due')} value={money(order.dueCents, order.currency)} />
+        )}
         {order.owedCents > 0 && (
           <Fact
             tone="warning"

@@ -6,13 +6,16 @@ import { View } from 'react-native';
 
 import { Button, Heading, IconTile, Stack, Text } from '@/components/common';
 import { lookOf } from '@/components/orders/OrderBadge';
+import { statusLabel } from '@/components/orders/order-labels';
 import { SuccessTick } from '@/components/shared';
+import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 import { useWallet } from '@/store/wallet';
 
 /** Where the order stands. A ticket that was paid earlier gets none, so that its code is on top at the door. */
 export function OrderOutcome({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const { money } = useFormat();
   const navigation = useNavigation();
   const { status, needsConfirmation, payment, event } = order;
   const code = useWallet((wallet) => wallet[order.id]?.code);
@@ -24,14 +27,16 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
   }, [justPaid]);
 
   function explanation(): string | undefined {
+    if (event.status === 'cancelled' && status !== 'refunded') return t('events.cancelled');
     if (order.mailRefused && (justPaid || status === 'pending'))
       return t('checkout.mailRefused', { email: order.buyerEmail });
     if (justPaid) return t('checkout.outcome.paid', { email: order.buyerEmail });
     if (needsConfirmation) return t('checkout.confirm.message', { email: order.buyerEmail });
     if (status === 'failed') return t(`checkout.outcome.${order.failureReason ?? 'expired'}`);
+    if (status === 'refunded' && order.owedCents > 0)
+      return t('checkout.outcome.refundDue', { amount: money(order.owedCents, order.currency) });
     if (status === 'refunded') return t('checkout.outcome.refunded');
-    if (status === 'cancelled')
-      return t(event.status === 'cancelled' ? 'events.cancelled' : 'checkout.outcome.cancelled');
+    if (status === 'cancelled') return t('checkout.outcome.cancelled');
     if (status !== 'pending' || !payment) return undefined;
     if (payment.simulated) return t('checkout.outcome.simulated');
     return t('checkout.outcome.pending', { email: order.buyerEmail });
@@ -39,7 +44,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
 
   const message = explanation();
   if (!message) return null;
-  const title = t(needsConfirmation ? 'checkout.confirm.title' : `codes.orderStatus.${status}`);
+  const title = needsConfirmation ? t('checkout.confirm.title') : statusLabel(t, order);
   return (
     <Stack align="center">
       {justPaid ? <SuccessTick /> : <IconTile large {...lookOf(order)} />}
@@ -56,7 +61,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
           {t('checkout.confirm.noMail')}
         </Text>
       )}
-      {(status === 'failed' || needsConfirmation) && !event.past && (
+      {(status === 'failed' || needsConfirmation) && event.status === 'published' && !event.past && (
         <Button
           variant={needsConfirmation ? 'quiet' : 'filled'}
           label={t('checkout.outcome.again')}

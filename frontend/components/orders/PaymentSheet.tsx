@@ -8,28 +8,50 @@ import { Text } from '@/components/common';
 import { ChipsField, FormSheet, NumberField, useForm } from '@/components/forms';
 import { Notice } from '@/components/shared';
 import { usePromoterOrder, useRecordPayment } from '@/hooks/orders';
+import { isInDoubt } from '@/hooks/shared/in-doubt';
 
+import { MoneyChanged } from './MoneyChanged';
 import { orderTitle, paymentWarning } from './order-labels';
+import { useSeenOrder } from './use-seen-order';
 
-export function PaymentSheet({ order, onClose }: { order: OrderFacts; onClose: () => void }): ReactNode {
+export function PaymentSheet({
+  order: listed,
+  onClose,
+}: {
+  order: OrderFacts;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
-  const record = useRecordPayment(order.id);
+  const record = useRecordPayment(listed.id);
+  // A statement or the box office may have paid the order since the list was read.
+  const { data, isFetchedAfterMount } = usePromoterOrder(listed.id);
+  const latest = (isFetchedAfterMount && data) || listed;
+  const { order, expected, change, accept } = useSeenOrder<OrderFacts>(latest, isInDoubt(record), listed);
   const form = useForm({
     schema: paymentInput,
-    defaultValues: { amountCents: missingOn(order), method: 'transfer' },
-    onSubmit: (payment) => record.mutateAsync(payment).then(onClose),
+    defaultValues: { amountCents: missingOn(listed), method: 'transfer' },
+    onSubmit: (payment) => !change && record.mutateAsync({ ...payment, expected }).then(onClose),
   });
-  // A statement or the box office may have paid the order since the list was read.
-  const latest = usePromoterOrder(order.id).data ?? order;
-  const warning = paymentWarning(latest, useWatch({ control: form.control, name: 'amountCents' }));
+  const warning = paymentWarning(order, useWatch({ control: form.control, name: 'amountCents' }));
+
+  function goOn(): void {
+    accept();
+    form.clearErrors('root');
+    // An amount that was typed stays.
+    if (!form.getFieldState('amountCents').isDirty) {
+      form.resetField('amountCents', { defaultValue: missingOn(order) });
+    }
+  }
+
   return (
     <FormSheet
       form={form}
       title={t('orders.pay.action')}
-      submit={{ label: t('orders.pay.submit') }}
+      submit={{ label: t('orders.pay.submit'), disabled: !!change }}
       onClose={onClose}
     >
       <Text tone="muted">{orderTitle(order)}</Text>
+      {change && <MoneyChanged order={order} change={change} onAccept={goOn} />}
       {paysLate(order) && <Notice message={t('orders.pay.late')} />}
       <NumberField
         control={form.control}
@@ -37,7 +59,7 @@ export function PaymentSheet({ order, onClose }: { order: OrderFacts; onClose: (
         currency={order.currency}
         label={t('orders.pay.amount')}
       />
-      {!!warning && !record.isPending && <Notice tone="warning" message={warning} />}
+      {!!warning && !change && !record.isPending && <Notice tone="warning" message={warning} />}
       <ChipsField
         single
         control={form.control}

@@ -30,9 +30,7 @@ export function Receipt({ order }: { order: Order }): ReactNode {
         ))}
         <Divider />
         <Fact total label={t('checkout.total')} value={money(order.totalCents)} />
-        {order.refundedCents > 0 && (
-          <Fact label={t('codes.orderStatus.refunded')} value={money(order.refundedCents)} />
-        )}
+        {order.repaidCents > 0 && <Fact label={t('checkout.repaid')} value={money(order.repaidCents)} />}
         {order.owedCents > 0 && (
           <Fact tone="warning" label={t('checkout.owed')} value={money(order.owedCents)} />
         )}

@@ -9,21 +9,32 @@ import { Checkbox, Segments, Stack, Text } from '@/components/common';
 import { FormSheet, NumberField, useForm } from '@/components/forms';
 import { Fact, Notice } from '@/components/shared';
 import { useRefund } from '@/hooks/orders';
+import { isInDoubt } from '@/hooks/shared/in-doubt';
 import { useFormat } from '@/i18n/use-format';
+
+import { MoneyChanged } from './MoneyChanged';
+import { useSeenOrder } from './use-seen-order';
 
 const extents = ['full', 'part'] as const;
 
-export function RefundSheet({ order, onClose }: { order: PromoterOrder; onClose: () => void }): ReactNode {
+export function RefundSheet({
+  order: latest,
+  onClose,
+}: {
+  order: PromoterOrder;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const refund = useRefund(order.id);
+  const refund = useRefund(latest.id);
+  const { order, expected, change, accept } = useSeenOrder(latest, isInDoubt(refund));
   const refundable = revenueOf(order);
   const valid = order.tickets.filter((ticket) => !ticket.void);
   const [extent, setExtent] = useState<(typeof extents)[number]>('full');
   const form = useForm({
     schema: refundInput,
     defaultValues: { amountCents: refundable, ticketIds: [] },
-    onSubmit: (input) => refund.mutateAsync(input).then(onClose),
+    onSubmit: (input) => !change && refund.mutateAsync({ ...input, expected }).then(onClose),
   });
   const [amountCents, ticketIds = []] = useWatch({
     control: form.control,
@@ -47,6 +58,16 @@ export function RefundSheet({ order, onClose }: { order: PromoterOrder; onClose:
     if (!amountCents || amountCents === priceOf(ticketIds)) form.setValue('amountCents', priceOf(ticked));
   }
 
+  function goOn(): void {
+    accept();
+    if (extent === 'full') return choose('full');
+    form.clearErrors();
+    form.setValue(
+      'ticketIds',
+      ticketIds.filter((id) => valid.some((ticket) => ticket.id === id)),
+    );
+  }
+
   const label =
     amountCents > 0
       ? t('orders.refund.submit', { amount: money(amountCents, order.currency) })
@@ -55,9 +76,10 @@ export function RefundSheet({ order, onClose }: { order: PromoterOrder; onClose:
     <FormSheet
       form={form}
       title={t('orders.refund.action')}
-      submit={{ label, variant: 'dangerFilled' }}
+      submit={{ label, variant: 'dangerFilled', disabled: !!change }}
       onClose={onClose}
     >
+      {change && <MoneyChanged order={order} change={change} onAccept={goOn} />}
       <Segments
         label={t('orders.refund.action')}
         options={extents.map((value) => ({ value, label: t(`orders.refund.${value}`) }))}

@@ -1,7 +1,10 @@
 import { formatMoney } from '@csm/contract/rules/money';
 import { missingOn } from '@csm/contract/rules/order-money';
+import { sumOf } from '@csm/contract/rules/split';
+import type { OrderStatus } from '@csm/contract/schemas/codes';
 import type { GalaHolds, Origin } from '@csm/contract/schemas/holds';
 import type { OrderFacts } from '@csm/contract/schemas/orders';
+import type { TFunction } from 'i18next';
 
 import { currentLanguage, i18n } from '@/i18n/i18n';
 
@@ -10,6 +13,23 @@ export const buyerOf = (order: Pick<OrderFacts, 'buyerName'>): string =>
   order.buyerName || i18n.t('boxes.boxOffice');
 
 export const orderTitle = (order: OrderFacts): string => `${order.number} · ${buyerOf(order)}`;
+
+const hasRefund = (status: OrderStatus): status is 'refunded' | 'partially_refunded' =>
+  status === 'refunded' || status === 'partially_refunded';
+
+export type Standing = Pick<OrderFacts, 'status' | 'needsConfirmation' | 'owedCents'>;
+
+/** An order is called refunded only once the money has been sent. */
+export function statusLabel(t: TFunction, { status, needsConfirmation, owedCents }: Standing): string {
+  if (needsConfirmation) return t('checkout.confirm.badge');
+  return t(
+    hasRefund(status) && owedCents > 0 ? `checkout.refundDue.${status}` : `codes.orderStatus.${status}`,
+  );
+}
+
+/** A status finds refunds whether or not they are sent. */
+export const statusFilterLabel = (t: TFunction, status: OrderStatus): string =>
+  t(hasRefund(status) ? `orders.filter.${status}` : `codes.orderStatus.${status}`);
 
 export const linesOf = (order: OrderFacts): string =>
   order.lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
@@ -21,6 +41,18 @@ export function paymentWarning(order: OrderFacts, cents: number): string | undef
   const amount = formatMoney(Math.abs(surplus), order.currency, currentLanguage());
   return i18n.t(surplus > 0 ? 'orders.pay.surplus' : 'orders.pay.short', { amount });
 }
+
+/** One amount per currency, since galas may differ in theirs. */
+export const amountsOf = (orders: OrderFacts[], figure: 'dueCents' | 'receivedCents'): string =>
+  [...new Set(orders.map((order) => order.currency))]
+    .map((currency) => {
+      const cents = sumOf(
+        orders.filter((order) => order.currency === currency),
+        figure,
+      );
+      return formatMoney(cents, currency, currentLanguage());
+    })
+    .join(' + ');
 
 /** Enough of its code to tell the groups on one screen apart. */
 export const originName = (origin: string): string =>

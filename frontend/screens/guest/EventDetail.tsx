@@ -15,7 +15,7 @@ import { PromoterCard } from '@/components/events/PromoterCard';
 import { TicketTypes } from '@/components/events/TicketTypes';
 import { ListRow, Loaded, Notice, Page } from '@/components/shared';
 import { radius, useLayout } from '@/components/theme';
-import { useEvent } from '@/hooks/events';
+import { useEvent, useIsKnownLinkCode } from '@/hooks/events';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/routing/types';
 
@@ -44,6 +44,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
   const { t } = useTranslation();
   const { desktop } = useLayout();
   const query = useEvent(eventId);
+  const known = useIsKnownLinkCode(eventId, code);
 
   const offer = query.data && isForSale(query.data) && (
     <Row wrap justify="between">
@@ -51,7 +52,7 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
       <Button
         icon="confirmation-number"
         label={t('events.buy')}
-        onPress={() => navigation.navigate('Checkout', { eventId, code })}
+        onPress={() => navigation.navigate('Checkout', { eventId, code: known === false ? undefined : code })}
       />
     </Row>
   );
@@ -85,7 +86,8 @@ export function EventDetail({ route, navigation }: ScreenProps<'EventDetail'>): 
                   <Notice tone="danger" title={t('events.cancelled')} message={t('events.cancelledHint')} />
                 ) : (
                   <Card title={t('events.tickets')} icon="confirmation-number">
-                    {!!code && <Notice icon="sports-mma" message={t('events.linked', { code })} />}
+                    {known && <Notice icon="sports-mma" message={t('events.linked', { code })} />}
+                    {known === false && <Notice tone="warning" message={t('events.unknownCode', { code })} />}
                     {desktop && offer && <Panel>{offer}</Panel>}
                     <TicketTypes types={event.ticketTypes} />
                     {!isForSale(event) && (

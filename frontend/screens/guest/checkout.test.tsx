@@ -146,6 +146,87 @@ test("ordering again after a failed payment keeps the fighter's code", async () 
   expect(await screen.findByLabelText('Fighter code (optional)')).toHaveDisplayValue('AB12');
 });
 
+async function fillIn() {
+  server.on('GET /events/harbour', event);
+  await renderApp('/events/harbour/checkout');
+  fireEvent.changeText(await screen.findByLabelText('Full name'), 'Sanne Bakker');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'sanne@example.org');
+  await press('More: Standing');
+  await press('More: Standing');
+}
+const dearer = { ...event, ticketTypes: [{ ...standing, priceCents: 4500 }] };
+const sentTotals = () => server.callsTo('POST /orders').map(({ body }) => body.expectedTotalCents);
+
+test('a price that rose is shown, and ordered only once it is accepted', async () => {
+  await fillIn();
+  server.on('GET /events/harbour', dearer);
+  server.on('POST /orders', refusal(409, 'price_changed'));
+  await press('Order and pay');
+  await screen.findByText('Standing now costs €45.00 instead of €30.00.');
+  expect(screen.queryByRole('button', { name: 'Order and pay' })).toBeNull();
+
+  await press('Accept the change');
+  expect(screen.getByText('€90.00')).toBeOnTheScreen();
+  await press('Order and pay');
+  await waitFor(() => expect(sentTotals()).toEqual([6000, 9000]));
+  expect(server.callsTo('POST /orders')[1].body.buyerName).toBe('Sanne Bakker');
+});
+
+test('a type that was hidden is named before its tickets leave the order', async () => {
+  await fillIn();
+  server.on('GET /events/harbour', {
+    ...event,
+    ticketTypes: [{ ...standing, id: 'ring', name: 'Ringside' }],
+  });
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText(/^Standing is no longer on sale, so the 2/);
+  await press('Accept the change');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Sanne Bakker');
+  expect(screen.getByText('€0.00')).toBeOnTheScreen();
+});
+
+test('an order that timed out is sent again at its own price after a rise', async () => {
+  await fillIn();
+  server.on('GET /events/harbour', dearer);
+  server.on('POST /orders', timedOut);
+  await press('Order and pay');
+  await screen.findByText('€45.00');
+  await press('Order and pay');
+  await waitFor(() => expect(sentTotals()).toEqual([6000, 6000]));
+});
+
+test.each([
+  [true, /^Your order will count/, /^No fighter/],
+  [false, /^No fighter at this gala has the code AB12/, /^Your order will count/],
+])('a link promises credit only for a known code: %s', async (known, said, unsaid) => {
+  server.on('GET /events/harbour', { ...event, timeZone: 'Europe/Amsterdam' });
+  server.on('GET /events/harbour/link-code', { known });
+  await renderApp('/events/harbour?code=AB12');
+  await screen.findByText(said);
+  expect(screen.queryByText(unsaid)).toBeNull();
+});
+
+test.each([
+  ['cancelled', 3000, 'Still to be paid back to you', /refunded|^Paid back/i],
+  ['refunded', 3000, /^The promoter will pay you back €30.00/, /refunded|^Paid back/i],
+  ['partially_refunded', 3000, 'Partial refund due', /refunded|^Paid back/i],
+  ['refunded', 0, /^This order was refunded/, /due|Still to be/],
+])('a %s order that is owed %i says only what was sent', async (status, owedCents, said, unsaid) => {
+  const money = { refundedCents: 3000, repaidCents: 3000 - owedCents, owedCents };
+  server.on('GET /orders/own', paidOrder('own', { status, tickets: [], ...money }));
+  await renderApp('/orders/own#hush');
+  await screen.findByText(said);
+  expect(screen.queryAllByText(unsaid)).toEqual([]);
+});
+
+test('an expired order of a cancelled gala says so, and offers no new one', async () => {
+  const cancelled = { ...event, status: 'cancelled' };
+  server.on('GET /orders/own', paidOrder('own', { status: 'failed', tickets: [], event: cancelled }));
+  await renderApp('/orders/own#hush');
+  await screen.findByText('This gala has been cancelled');
+  expect(screen.queryByRole('button', { name: 'Order again' })).toBeNull();
+});
+
 test('polling starts within a second and slows to 30 seconds', () => {
   expect([0, 11, 10_000].map(pollDelay)).toEqual([1000, 30_000, 30_000]);
 });

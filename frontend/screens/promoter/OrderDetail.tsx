@@ -30,6 +30,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
         {amount(t('orders.received'), order.receivedCents)}
         {amount(t('orders.due'), order.dueCents)}
         {amount(t('orders.refunded'), order.refundedCents)}
+        {amount(t('orders.step.repaid'), order.repaidCents)}
       </OrderSum>
       {order.needsConfirmation && <Notice message={t('orders.holds.notConfirmed')} />}
       {payment && <Fact label={t('checkout.pay.reference')} value={inFours(payment.reference)} />}
@@ -42,7 +43,7 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
           <MarkRepaid order={order} />
         </Panel>
       )}
-      {order.mailRefused && <MailRefusedNotice order={order} />}
+      {order.mailRefused && <MailRefusedNotice />}
       <OrderActions order={order} />
       <InvoiceButtons order={order} />
     </OrderFrame>

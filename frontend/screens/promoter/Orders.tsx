@@ -7,7 +7,7 @@ import { Button, ChipRow, Grid, Row } from '@/components/common';
 import { SearchBox } from '@/components/forms';
 import { GalaFilter } from '@/components/orders/GalaFilter';
 import { MailRefusedFilter } from '@/components/orders/MailRefused';
-import { originName } from '@/components/orders/order-labels';
+import { originName, statusFilterLabel } from '@/components/orders/order-labels';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { PaymentSheet } from '@/components/orders/PaymentSheet';
 import { ReleaseUnpaid } from '@/components/orders/ReleaseUnpaid';
@@ -38,7 +38,14 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
       scroll={false}
       width="browse"
       title={t('common.nav.orders')}
-      foot={selected.length > 0 && <SelectionBar orderIds={selected} onClear={() => setTicked([])} />}
+      foot={
+        selected.length > 0 && (
+          <SelectionBar
+            orders={orders.items.filter(({ id }) => selected.includes(id))}
+            onClear={() => setTicked([])}
+          />
+        )
+      }
     >
       <PagedList
         query={orders}
@@ -79,7 +86,7 @@ export function Orders({ route, navigation }: ScreenProps<'Orders'>): ReactNode 
               label={t('orders.status')}
               options={[undefined, ...orderStatuses].map((value) => ({
                 value,
-                label: value ? t(`codes.orderStatus.${value}`) : t('common.all'),
+                label: value ? statusFilterLabel(t, value) : t('common.all'),
               }))}
               value={status}
               onChange={setStatus}

@@ -12,8 +12,6 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
-jest.mock('@/components/theme/use-reduced-motion', () => ({ useReducedMotion: () => true }));
-
 const READ = 'GET /galas/harbour/boxes';
 const gala = {
   id: 'harbour',
@@ -69,6 +67,15 @@ describe('the ticket boxes', () => {
     expect(activateKeepAwakeAsync).toHaveBeenCalled();
   });
 
+  it('show a new figure in the same frame as the rest, and none in between', async () => {
+    const send = await open();
+    await send(92);
+    await screen.findByText('Nearly sold out');
+    const box = within(screen.getByLabelText('Standing'));
+    expect(box.getByLabelText('Sold: 92 / 100')).toBeOnTheScreen();
+    expect(box.getByLabelText('Revenue: €2,760.00')).toBeOnTheScreen();
+  });
+
   it('do not step back to an older version from the stream', async () => {
     const send = await open();
     await send(9);
@@ -116,6 +123,21 @@ describe('the ticket boxes', () => {
 });
 
 describe('the box office', () => {
+  it('shows a price that rose during a sale before it can be sold', async () => {
+    const send = await open('box-office');
+    fireEvent.press(screen.getByRole('button', { name: /^More: Standing/ }));
+    await send(6, { priceCents: 4500 });
+    await screen.findByText('Standing now costs €45.00 instead of €30.00.');
+    expect(screen.queryByRole('button', { name: /^Sell/ })).toBeNull();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Accept the change' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Sell 1 ticket · €45.00' }));
+    await waitFor(() =>
+      expect(server.callsTo('POST /galas/:id/sales')[0]?.body.expectedTotalCents).toBe(4500),
+    );
+    await screen.findByRole('button', { name: /^Sell/, busy: false });
+  });
+
   it('keeps a sale that timed out, and sends it again under the same key', async () => {
     await open('box-office');
     const SELL = 'POST /galas/harbour/sales';

@@ -44,6 +44,11 @@ export default subject(
     ],
     'POST /orders/{id}/cancel': [['promoter'], 404, ({ by, paid }) => ({ by, params: [paid.id] })],
     'POST /orders/{id}/resend': [['promoter'], 404, ({ by, paid }) => ({ by, params: [paid.id] })],
+    'GET /events/{id}/link-code': [
+      'public',
+      'same',
+      ({ by, gala }) => ({ by, params: [gala.id], query: { code: 'AB12' } }),
+    ],
     'POST /orders/payments': [
       ['promoter'],
       404,
