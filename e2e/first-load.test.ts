@@ -2,10 +2,10 @@ import type { Request } from '@playwright/test';
 
 import { expect, test } from './support';
 
-const limitBytes = 600_000;
+const limitBytes = 566_000;
 
 for (const locale of ['en-GB', 'de-DE']) {
-  test(`the first load of Events in ${locale} is under 600 kB, compressed and without posters`, async ({
+  test(`the first load of Events in ${locale} is under 566 kB, compressed and without posters`, async ({
     newWindow,
   }) => {
     const page = await newWindow({ locale });
