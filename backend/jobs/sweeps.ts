@@ -4,6 +4,7 @@ import { warnOfHeldSeats } from '../notifications/held-seats';
 import { sendReminders } from '../notifications/reminders';
 import { purgeNotifications } from '../services/notifications/purge-notifications';
 import { purgeExpiredSecrets } from '../services/accounts/purge-secrets';
+import { forgetOrigins } from '../services/holds/forget-origins';
 import { resumeReleases } from '../services/holds/release-holds';
 import { purgeIdempotencyKeys } from '../services/idempotency-keys';
 import { expireUnconfirmedOrders } from '../services/orders/confirm-orders';
@@ -25,6 +26,7 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 10, run: expireOrders },
   { everySeconds: 60, run: expireUnconfirmedOrders },
   { everySeconds: 3, run: warnOfHeldSeats },
+  { everySeconds: 3600, run: forgetOrigins },
   { everySeconds: 600, run: purgeIdempotencyKeys },
   { everySeconds: 600, run: purgeRateLimits },
   { everySeconds: 3600, run: discardUnusedUploads },

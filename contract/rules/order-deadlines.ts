@@ -28,6 +28,12 @@ export function deadlinesFor(placedAt: string, gala: Scheduled): { dueAt: string
   };
 }
 
+export const CONFIRM_HOURS = 24;
+
+/** Until when an order can be confirmed. A link that is mailed again lasts no longer, and the shop closes at the start. */
+export const confirmBy = (placedAt: string, gala: Scheduled): string =>
+  sooner(addHours(placedAt, CONFIRM_HOURS), new Date(gala.startsAt));
+
 /** In the last two bank days before the gala, an ordinary transfer may arrive too late. */
 export const needsInstantTransfer = ({ startsAt, timeZone }: Scheduled, now: Date): boolean =>
   now >= startOfDay(addBankDays(new TZDate(new Date(startsAt), timeZone), -2));

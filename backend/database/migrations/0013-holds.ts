@@ -6,12 +6,12 @@ alter table orders
 
 drop index orders_network_idx, orders_buyer_email_idx1;
 
--- Orders that already count get their mailbox, and their IPv6 /64 becomes its /48.
+-- Orders that already count get their mailbox's digest in base64url, and their IPv6 /64 becomes its /48.
 update orders set
-  mailbox = case
+  mailbox = translate(encode(sha256(convert_to(case
     when buyer_email ~ '@(gmail|googlemail)\.com$'
       then replace(substring(buyer_email from '^[^+@]*'), '.', '') || '@gmail.com'
-    else regexp_replace(buyer_email, '\+[^@]*@', '@') end,
+    else regexp_replace(buyer_email, '\+[^@]*@', '@') end, 'utf8')), 'base64'), '+/=', '-_'),
   network = case
     when network ~ '^([0-9a-f]{1,4}(:[0-9a-f]{1,4}){0,3})?::/64$' then set_masklen(network::cidr, 48)::text
     else network end

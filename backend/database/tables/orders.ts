@@ -41,9 +41,9 @@ export interface OrderTables {
     secret: string;
     /** Number, name and address, folded. */
     search: string;
-    /** The buyer's IPv4 address or IPv6 /48, for as long as the order is unpaid or free. */
+    /** The buyer's IPv4 address or IPv6 /48, while the order is unpaid or free and its gala is not finished. */
     network: string | null;
-    /** Whose limit the order counts against, for just as long. */
+    /** The digest of the mailbox whose limit the order counts against, for just as long. */
     mailbox: string | null;
     /** Its buyer never opened the mailed link, so it holds no seats. It stays set when the order ends so. */
     needsConfirmation: boolean;

@@ -1,5 +1,5 @@
 import { isShopOpen } from '@csm/contract/rules/gala-phase';
-import { mailboxOf } from '@csm/contract/rules/mailbox';
+import { CONFIRM_HOURS } from '@csm/contract/rules/order-deadlines';
 import { inHand, isOpen } from '@csm/contract/rules/order-money';
 import type { PlacedOrder } from '@csm/contract/schemas/orders';
 import { subHours } from 'date-fns/subHours';
@@ -13,15 +13,13 @@ import { conflict, invalid, refusalOr, type Refusal } from '../../support/refusa
 import { digestOf } from '../../support/secrets';
 import { signerOf } from '../signer';
 import { fail } from './fail-orders';
-import { mailboxRefusal, mailboxUses } from './hold-limits';
+import { mailboxKeyOf, mailboxRefusal, mailboxUses } from './hold-limits';
 import { issueTickets } from './issue-tickets';
 import { amend, known, type Ledger } from './ledger';
 import { mustBeOnSale, shopClosed } from './new-order';
 import { changeOrders, isPending, withOrders, type OrderRef } from './open-ledger';
 import type { Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';
-
-const LINK_HOURS = 24;
 
 /** Unlike the order's secret, only the mail holds it. Correcting the address makes it worthless. */
 export const confirmTokenOf = async (
@@ -39,7 +37,7 @@ async function takeSeats(
     ledger.tx.db,
     mailboxUses(
       eventId,
-      orders.map((order) => mailboxOf(order.buyerEmail)),
+      orders.map((order) => mailboxKeyOf(order.buyerEmail)),
     ),
   );
 
@@ -49,7 +47,7 @@ async function takeSeats(
     if (!isShopOpen(gala, new Date(ledger.now))) throw shopClosed(gala);
     for (const { ticketTypeId, qty } of order.lines)
       mustBeOnSale(ledger, known(ledger.types, ticketTypeId), qty, 'online');
-    const use = known(uses, mailboxOf(order.buyerEmail));
+    const use = known(uses, mailboxKeyOf(order.buyerEmail));
     const full = mailboxRefusal(use, order.seats);
     if (full) throw full;
 
@@ -96,7 +94,7 @@ export async function expireUnconfirmedOrders(ctx: Context): Promise<void> {
     .selectFrom('orders')
     .select(['id', 'eventId'])
     .where(sql<boolean>`network is not null and needs_confirmation`)
-    .where('createdAt', '<=', subHours(ctx.clock.now(), LINK_HOURS).toISOString())
+    .where('createdAt', '<=', subHours(ctx.clock.now(), CONFIRM_HOURS).toISOString())
     .execute();
   await changeOrders(
     ctx,

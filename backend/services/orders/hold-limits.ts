@@ -7,6 +7,7 @@ import { lookup, type Lookup } from '../../database/lookup';
 import type { GalaRow } from '../../database/tables/galas';
 import type { OrderRow } from '../../database/tables/orders';
 import { throttled, type Refusal } from '../../support/refusal';
+import { digestOf } from '../../support/secrets';
 import { known, type Ledger } from './ledger';
 import type { Viewer } from './present-order';
 
@@ -17,6 +18,9 @@ export const UNCONFIRMED_AN_HOUR = 3000;
 
 /** Room comes when an order is paid or confirmed, which has no set time. */
 const RETRY_SECONDS = { mailbox: 3600, network: 600 };
+
+/** A digest, because an order may count against the mailbox of an account that it does not name, and outlive it. */
+export const mailboxKeyOf = (address: string): string => digestOf(mailboxOf(address));
 
 /** A mailbox's unpaid and free orders at one gala. */
 interface MailboxUse {
@@ -72,7 +76,7 @@ interface Claim {
 }
 
 const provedMailboxOf = (buyer: Viewer): string | undefined =>
-  buyer?.emailVerified ? mailboxOf(buyer.email) : undefined;
+  buyer?.emailVerified ? mailboxKeyOf(buyer.email) : undefined;
 
 /** What `holdCounter` needs to know about a batch of orders. */
 export const holdLookups = (
@@ -82,7 +86,9 @@ export const holdLookups = (
 ): [Lookup<Map<string, MailboxUse>>, Lookup<Map<string, NetworkUse>>] => [
   mailboxUses(
     eventId,
-    claims.flatMap(({ buyer, buyerEmail }) => [mailboxOf(buyerEmail), provedMailboxOf(buyer) ?? []].flat()),
+    claims.flatMap(({ buyer, buyerEmail }) =>
+      [mailboxKeyOf(buyerEmail), provedMailboxOf(buyer) ?? []].flat(),
+    ),
   ),
   networkUses(
     eventId,
@@ -104,7 +110,7 @@ export function holdCounter(
   const share = gala.confirmByMail ? 0 : networkShareOf([...types.values()]);
 
   return ({ buyer, buyerEmail, network }, seats) => {
-    const own = known(mailboxes, mailboxOf(buyerEmail));
+    const own = known(mailboxes, mailboxKeyOf(buyerEmail));
     const origin = known(networks, network);
     const full = mailboxRefusal(own, seats);
     if (full) throw full;

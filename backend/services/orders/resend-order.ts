@@ -1,4 +1,3 @@
-import { mailboxOf } from '@csm/contract/rules/mailbox';
 import { isOpen } from '@csm/contract/rules/order-money';
 import type { ResendInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
@@ -11,6 +10,7 @@ import { conflict, invalid } from '../../support/refusal';
 import { newSecret } from '../../support/secrets';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { releaseClaim } from './claim-orders';
+import { mailboxKeyOf } from './hold-limits';
 import { newTicketCodes } from './issue-tickets';
 import { amend, known, type Ledger } from './ledger';
 import { searchTextOf } from './new-order';
@@ -21,7 +21,7 @@ import { isResendable } from './resendable';
 /** Whoever got the earlier mail keeps nothing that opens the order or the door. */
 async function correctAddress(ledger: Ledger, order: OrderRow, buyerEmail: string): Promise<void> {
   const search = searchTextOf({ ...order, buyerEmail });
-  const mailbox = order.mailbox && mailboxOf(buyerEmail);
+  const mailbox = order.mailbox && mailboxKeyOf(buyerEmail);
   amend(ledger, order, { buyerEmail, mailbox, search, secret: newSecret() }, { step: 'address_corrected' });
   await releaseClaim(ledger.tx, order.id);
   const tickets = (await ticketsOf(ledger.tx, [order])).map(({ id }) => ({ id, ...newTicketCodes() }));

@@ -1,9 +1,9 @@
-import { mailboxOf } from '@csm/contract/rules/mailbox';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { connect } from '../../database/connect';
 import { migrate } from '../../database/migrate';
+import { mailboxKeyOf } from '../../services/orders/hold-limits';
 import { createLog } from '../../support/log';
 import { networkOf, siteOf } from '../../support/network-address';
 import { readStorageSettings } from '../../support/settings';
@@ -39,7 +39,7 @@ it('orders of release 0.1.0 count against the mailbox and network that a new ord
     .orderBy('number');
   expect(await orders.execute()).toEqual([
     ...buyers.map(([address, ip]) => ({
-      mailbox: mailboxOf(address),
+      mailbox: mailboxKeyOf(address),
       network: siteOf(ip),
       needsConfirmation: false,
     })),
