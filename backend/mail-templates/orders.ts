@@ -1,4 +1,5 @@
 import { links } from '@csm/contract/rules/links';
+import { confirmBy } from '@csm/contract/rules/order-deadlines';
 import { isOpen } from '@csm/contract/rules/order-money';
 import { friendlyFormatIBAN } from 'ibantools';
 
@@ -24,22 +25,24 @@ const galaFacts = ({ order: { event, number, lines }, t, time, money }: OrderVie
 const owedBack = ({ t, about, money }: OrderView, cents: number): Block[] =>
   cents > 0 ? [{ text: t('mail.orders.owed', { ...about, amount: money(cents) }) }] : [];
 
+async function askToConfirm(view: OrderView): Promise<Block[]> {
+  const { ctx, order, t, time } = view;
+  const path = links.confirmOrder(order.id, await confirmTokenOf(ctx, order));
+  return [
+    { text: t('mail.orders.confirm.text') },
+    { button: t('mail.orders.confirm.button'), path },
+    galaFacts(view),
+    { note: t('mail.orders.confirm.note', { when: time(confirmBy(order.createdAt, order.event)) }) },
+  ];
+}
+
 /** It leaves out the buyer's name, so that nobody can use it to write to a stranger. */
 const confirmOrder = orderMail('confirmOrder', {
   applies: (order) => order.status === 'pending' && order.needsConfirmation,
-  async body(view) {
-    const { ctx, order, t, about } = view;
-    const path = links.confirmOrder(order.id, await confirmTokenOf(ctx, order));
-    return {
-      subject: t('mail.orders.confirm.subject', about),
-      blocks: [
-        { text: t('mail.orders.confirm.text') },
-        { button: t('mail.orders.confirm.button'), path },
-        galaFacts(view),
-        { note: t('mail.orders.confirm.note') },
-      ],
-    };
-  },
+  body: async (view) => ({
+    subject: view.t('mail.orders.confirm.subject', view.about),
+    blocks: await askToConfirm(view),
+  }),
 });
 
 const paymentDue = orderMail('paymentDue', {
@@ -159,11 +162,16 @@ const galaCancelled = orderMail('galaCancelled', {
 
 /** Dropped if the date has changed again, since a mail for that one follows. */
 const galaMoved = orderMail('galaMoved', {
-  body({ order: { event }, t, about, time, button }, { startsAt }) {
-    if (event.startsAt !== startsAt || event.status === 'cancelled') return null;
+  applies: (order) => isOpen(order) || !order.needsConfirmation,
+  async body(view, { startsAt }) {
+    const { order, t, about, time, button } = view;
+    if (order.event.startsAt !== startsAt || order.event.status === 'cancelled') return null;
+    const facts = { ...about, when: time(startsAt) };
     return {
       subject: t('mail.orders.galaMoved.subject', about),
-      blocks: [{ text: t('mail.orders.galaMoved.text', { ...about, when: time(startsAt) }) }, button],
+      blocks: order.needsConfirmation
+        ? [{ text: t('mail.orders.galaMoved.date', facts) }, ...(await askToConfirm(view))]
+        : [{ text: t('mail.orders.galaMoved.text', facts) }, button],
     };
   },
 });

@@ -24,7 +24,7 @@ function wasOpen(order: 'slice' | 'later', { change, at }: FollowUp): RawBuilder
 
 type Listed = OrderRef & Pick<OrderRow, 'status'> & { latestOfBuyer: boolean };
 
-/** Newest first. A buyer hears of a gala's change once, with the latest open order of their address. */
+/** Newest first. A buyer hears of a gala's change once, with their latest open order, and a confirmed one if any. */
 async function nextOrders(tx: Context, eventId: string, followUp: FollowUp): Promise<Listed[]> {
   const { at, lastOrderId: last } = followUp;
   const beyondLast = sql`(created_at, id) < ((select created_at from orders where id = ${last}), ${last})`;
@@ -33,8 +33,9 @@ async function nextOrders(tx: Context, eventId: string, followUp: FollowUp): Pro
     select id, event_id, status, case when buyer_email <> '' and ${wasOpen('slice', followUp)} then not exists (
       select from (select * from orders where buyer_email = slice.buyer_email offset 0) later
       where later.event_id = slice.event_id and later.created_at <= ${at} and ${wasOpen('later', followUp)}
-        and (later.created_at, later.id) > (slice.created_at, slice.id)) else false end as latest_of_buyer
-    from (select id, event_id, status, buyer_email, history, created_at from orders
+        and (not later.needs_confirmation, later.created_at, later.id)
+          > (not slice.needs_confirmation, slice.created_at, slice.id)) else false end as latest_of_buyer
+    from (select id, event_id, status, buyer_email, needs_confirmation, history, created_at from orders
           where event_id = ${eventId} and ${last ? beyondLast : sql`true`}
           order by created_at desc, id desc limit ${sliceSize(tx)}) slice
     order by created_at desc, id desc`.execute(tx.db);

@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 
+import { formatAtVenue } from '@csm/contract/rules/venue-time';
+import { addDays, addHours } from 'date-fns';
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { makeAccount, newAddress } from '../support/accounts';
+import { makeAccount, newAddress, PASSWORD } from '../support/accounts';
 import { ok, refusal } from '../support/client';
 import { backdateGala, editGala, IBAN, makeGala, makePromoter } from '../support/galas';
 import { confirmToken, openOrder, orderFields, placeOrder, stockOf, withKey } from '../support/orders';
@@ -154,6 +156,35 @@ describe('past its network’s share, an order', () => {
     await expectFiguresToMatchOrders(server.ctx.db, gala.id);
   });
 
+  it('is mailed the end of its link, which a near start brings forward', async () => {
+    const gala = await strictGala();
+    const until = (moment: Date) => `until ${formatAtVenue(moment.toISOString(), gala.timeZone, 'en')}`;
+    const mailOf = async (order: Placed) =>
+      (await server.mail.waitFor(order.buyerEmail, /Confirm your order/)).text?.replaceAll('\n', ' ');
+    const early = await placeOrder(server, gala);
+    expect(await mailOf(early)).toContain(until(addHours(early.createdAt, 24)));
+
+    const start = addHours(server.clock.now(), 2);
+    await ok(editGala(promoter, gala.id, { startsAt: start.toISOString() }));
+    expect(await mailOf(await placeOrder(server, gala))).toContain(until(start));
+  });
+
+  it('is not called valid when its gala moves, and hides no order that is', async () => {
+    const gala = await galaWith({});
+    const held = await placeOrder(server, gala);
+    await askEveryone(gala);
+    await placeOrder(server, gala, { buyerEmail: held.buyerEmail });
+    const waiting = await placeOrder(server, gala);
+    await ok(editGala(promoter, gala.id, { startsAt: addDays(server.clock.now(), 90).toISOString() }));
+    await server.mailSent();
+    const news = ({ buyerEmail }: Placed) =>
+      server.mail.to(buyerEmail).flatMap(({ subject, text }) => (subject?.includes('new date') ? text : []));
+
+    expect(news(held)).toEqual([expect.stringContaining(`/orders/${held.id}#`)]);
+    expect(news(waiting)).toEqual([expect.stringContaining(`/orders/${waiting.id}/confirm#`)]);
+    expect(news(waiting)[0]).not.toContain('stays valid');
+  });
+
   it('skips the step for an account with a confirmed address, five times', async () => {
     const gala = await strictGala();
     const [verified, unverified] = [
@@ -214,6 +245,32 @@ describe('one mailbox', () => {
 
     const answers = await Promise.all(waiting.map((order) => refusal(confirm(order))));
     expect(answers.sort()).toEqual([...Array(4).fill('200 undefined'), '429 too_many_unpaid_orders']);
+  });
+});
+
+describe('what the limits remember', () => {
+  const stored = ({ id }: Placed) =>
+    server.ctx.db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+
+  it('does not name a deleted account that ordered for a friend', async () => {
+    const email = newAddress();
+    const account = await makeAccount(server, { email });
+    const order = await placeOrder(account, await strictGala({ priceCents: 0 }));
+    await ok(account.delete('/me', { password: PASSWORD }));
+
+    expect(order.status).toBe('paid');
+    expect(JSON.stringify(await stored(order))).not.toContain(email);
+  });
+
+  it('leaves a free order once its gala is finished', async () => {
+    const [over, coming] = [await galaWith({ priceCents: 0 }), await galaWith({ priceCents: 0 })];
+    const [spent, kept] = [await placeOrder(server, over), await placeOrder(server, coming)];
+    await backdateGala(server, over, 25);
+    await server.sweep();
+
+    expect(await stored(spent)).toMatchObject({ status: 'paid', network: null, mailbox: null });
+    expect(await stored(kept)).toMatchObject({ network: expect.any(String), mailbox: expect.any(String) });
+    await expectFiguresToMatchOrders(server.ctx.db, over.id);
   });
 });
 

@@ -29,7 +29,9 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
   function explanation(): string | undefined {
     if (event.status === 'cancelled' && status !== 'refunded') return t('events.cancelled');
     if (order.mailRefused && (justPaid || status === 'pending'))
-      return t('checkout.mailRefused', { email: order.buyerEmail });
+      return t(needsConfirmation ? 'checkout.confirm.refused' : 'checkout.mailRefused', {
+        email: order.buyerEmail,
+      });
     if (justPaid) return t('checkout.outcome.paid', { email: order.buyerEmail });
     if (needsConfirmation) return t('checkout.confirm.message', { email: order.buyerEmail });
     if (status === 'failed') return t(`checkout.outcome.${order.failureReason ?? 'expired'}`);
@@ -42,6 +44,16 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
     return t('checkout.outcome.pending', { email: order.buyerEmail });
   }
 
+  function advice(): string | undefined {
+    if (needsConfirmation) return order.mailRefused ? undefined : t('checkout.confirm.noMail');
+    // Otherwise a buyer whose transfer is on its way orders and pays again.
+    const awaitedMoney = order.failureReason === 'expired' || order.cancelledUnpaid;
+    return awaitedMoney && order.receivedCents < order.totalCents && event.status === 'published'
+      ? t('checkout.outcome.inTransit')
+      : undefined;
+  }
+
+  const note = advice();
   const message = explanation();
   if (!message) return null;
   const title = needsConfirmation ? t('checkout.confirm.title') : statusLabel(t, order);
@@ -56,9 +68,9 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
       <Text tone="muted" align="center" style={{ maxWidth: 480 }}>
         {message}
       </Text>
-      {needsConfirmation && (
+      {note && (
         <Text variant="small" tone="muted" align="center" style={{ maxWidth: 480 }}>
-          {t('checkout.confirm.noMail')}
+          {note}
         </Text>
       )}
       {(status === 'failed' || needsConfirmation) && event.status === 'published' && !event.past && (

@@ -227,6 +227,20 @@ test('an expired order of a cancelled gala says so, and offers no new one', asyn
   expect(screen.queryByRole('button', { name: 'Order again' })).toBeNull();
 });
 
+test.each([
+  [{ status: 'failed', failureReason: 'expired' }, /^Already sent the money/],
+  [{ status: 'cancelled', cancelledUnpaid: true }, /^Already sent the money/],
+  [
+    { status: 'pending', needsConfirmation: true, mailRefused: true },
+    /refused, so this order holds no seats/,
+  ],
+])('an order that is %j says what its buyer can expect', async (standing, advice) => {
+  server.on('GET /orders/guest', paidOrder('guest', { ...standing, receivedCents: 0, tickets: [] }));
+  await renderApp('/orders/guest#hush');
+  expect(await screen.findByText(advice)).toBeOnTheScreen();
+  expect(screen.queryByText(/spam folder/)).toBeNull();
+});
+
 test('polling starts within a second and slows to 30 seconds', () => {
   expect([0, 11, 10_000].map(pollDelay)).toEqual([1000, 30_000, 30_000]);
 });
