@@ -10,6 +10,7 @@ import {
   ok,
   shown,
   signIn,
+  smallPhone,
   test,
   wide,
   type Site,
@@ -42,6 +43,18 @@ test('a card sale takes three taps, shows its ticket, and resets for the next', 
   await expect(page.getByRole('tab', { name: 'Cash' })).toHaveAttribute('aria-selected', 'true');
   await expect(shown(page, '9 left')).toBeVisible();
   await expect.poll(totals).toMatchObject({ sold: 1, scanned: 1, revenueCents: 7500 });
+});
+
+test('the tickets of a sale stay clear of the status bar', async ({ page, site }) => {
+  const insets = { top: 59, bottom: 34 };
+  await (await page.context().newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(smallPhone);
+  await openTill(page, site);
+  await button(page, /^More: Standing/).click({ clickCount: 2 });
+  await press(page, /^Sell 2/);
+  await expect(ticketCodes(page)).toHaveCount(2);
+  await expectAccessible(page);
+  expect((await button(topDialog(page), 'Close').boundingBox())!.y).toBeGreaterThan(insets.top);
 });
 
 test('complimentary tickets cost nothing, and are mailed when an address is given', async ({

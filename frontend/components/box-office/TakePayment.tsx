@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isUnanswered } from '@/api/api-error';
 import { Button, Row } from '@/components/common';
 import { MoneyChanged } from '@/components/orders/MoneyChanged';
 import { OrderFrame } from '@/components/orders/OrderFrame';
@@ -11,7 +12,7 @@ import { OrderSum } from '@/components/orders/OrderSum';
 import { useSeenOrder } from '@/components/orders/use-seen-order';
 import { Fact, Notice } from '@/components/shared';
 import { useTakePayment } from '@/hooks/orders';
-import { isInDoubt, isUnanswered } from '@/hooks/shared/in-doubt';
+import { isInDoubt } from '@/hooks/shared/in-doubt';
 import { useFormat } from '@/i18n/use-format';
 
 import type { Sold } from './use-sale';
@@ -30,7 +31,7 @@ export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactN
   const take = useTakePayment(latest.id);
   const { order, expected, change, accept } = useSeenOrder(latest, isInDoubt(take));
   const amountCents = missingOn(order);
-  const unanswered = isUnanswered(take.error) ? take.variables : undefined;
+  const unanswered = take.isError && isUnanswered(take.error) ? take.variables : undefined;
 
   const pay = (payment: PaymentInput): void =>
     take.mutate(payment, { onSuccess: (paid) => onPaid({ order: paid, takenCents: payment.amountCents }) });

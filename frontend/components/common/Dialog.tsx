@@ -18,28 +18,34 @@ interface DialogProps {
 }
 
 /** The modal frame under `Sheet`, `confirm` and `chooseAction`. It is open for as long as it is rendered. */
-export function Dialog({ label, onClose, sheet, above, children }: DialogProps): ReactNode {
+export function Dialog({ label, above, ...box }: DialogProps): ReactNode {
+  return (
+    <Overlay label={label} onClose={box.onClose}>
+      <DialogBox {...box} />
+      {above}
+    </Overlay>
+  );
+}
+
+function DialogBox({ onClose, sheet, children }: Omit<DialogProps, 'label' | 'above'>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const docked = useLayout().phone && sheet;
   return (
-    <Overlay label={label} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[docked ? styles.bottom : styles.middle, { paddingTop: insets.top + space.page }]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <SlideIn
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.box,
-              docked ? [styles.docked, { paddingBottom: insets.bottom }] : { maxWidth: sheet ? 520 : 340 },
-            ]}
-          >
-            {children}
-          </SlideIn>
-        </View>
-      </KeyboardAvoidingView>
-      {above}
-    </Overlay>
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View style={[docked ? styles.bottom : styles.middle, { paddingTop: insets.top + space.page }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <SlideIn
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.box,
+            docked ? [styles.docked, { paddingBottom: insets.bottom }] : { maxWidth: sheet ? 520 : 340 },
+          ]}
+        >
+          {children}
+        </SlideIn>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, use, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 interface OverlayProps {
   label: string;
@@ -40,18 +41,21 @@ function LayeredModal({ label, onClose, children }: OverlayProps): ReactNode {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <OpenModalContext value={setLayers}>
-        {stack.map(([id, layer], place) => (
-          <View
-            key={id}
-            collapsable={false}
-            aria-hidden={place < stack.length - 1}
-            style={StyleSheet.absoluteFill}
-          >
-            {layer}
-          </View>
-        ))}
-      </OpenModalContext>
+      {/* The screen beneath has no insets, since its frame keeps clear of them. A modal must measure its own. */}
+      <SafeAreaProvider>
+        <OpenModalContext value={setLayers}>
+          {stack.map(([id, layer], place) => (
+            <View
+              key={id}
+              collapsable={false}
+              aria-hidden={place < stack.length - 1}
+              style={StyleSheet.absoluteFill}
+            >
+              {layer}
+            </View>
+          ))}
+        </OpenModalContext>
+      </SafeAreaProvider>
     </Modal>
   );
 }

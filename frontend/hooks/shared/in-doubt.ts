@@ -1,9 +1,4 @@
-import type { ApiError } from '@/api/api-error';
-
 import type { Write } from './use-write';
-
-export const isUnanswered = (error: ApiError | null): boolean =>
-  error !== null && (error.status === 0 || error.status >= 500);
 
 /**
  * Whether the last try may count without the screen knowing. A change that shows up meanwhile may then be its own
