@@ -14,6 +14,7 @@ import { Fact, Notice } from '@/components/shared';
 import { useTakePayment } from '@/hooks/orders';
 import { isInDoubt } from '@/hooks/shared/in-doubt';
 import { useFormat } from '@/i18n/use-format';
+import { haptics } from '@/platform/haptics';
 
 import type { Sold } from './use-sale';
 
@@ -33,8 +34,16 @@ export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactN
   const amountCents = missingOn(order);
   const unanswered = take.isError && isUnanswered(take.error) ? take.variables : undefined;
 
-  const pay = (payment: PaymentInput): void =>
-    take.mutate(payment, { onSuccess: (paid) => onPaid({ order: paid, takenCents: payment.amountCents }) });
+  // A failure shows in the card. A toast would still lie over the tickets of the next try.
+  const pay = (payment: PaymentInput): Promise<void> =>
+    take
+      .mutateAsync(payment)
+      .then((paid) => onPaid({ order: paid, takenCents: payment.amountCents }), haptics.error);
+
+  function goOn(): void {
+    accept();
+    take.reset();
+  }
 
   function nextStep(): ReactNode {
     if (unanswered) {
@@ -58,7 +67,7 @@ export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactN
         </>
       );
     }
-    if (change) return <MoneyChanged order={order} change={change} onAccept={accept} />;
+    if (change) return <MoneyChanged order={order} change={change} onAccept={goOn} />;
     return (
       <Row wrap align="stretch">
         {(['cash', 'card'] as const).map((method) => (
@@ -86,6 +95,7 @@ export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactN
           <Fact total label={t('orders.due')} value={money(amountCents, order.currency)} />
         )}
       </OrderSum>
+      {take.error && !unanswered && !change && <Notice tone="danger" message={take.error.message} />}
       {nextStep()}
     </OrderFrame>
   );

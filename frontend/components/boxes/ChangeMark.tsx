@@ -31,7 +31,7 @@ export function ChangeMark({ value, children }: { value: number; children: React
 }
 
 const styles = StyleSheet.create({
-  frame: { maxWidth: '100%' },
+  frame: { alignSelf: 'flex-start', maxWidth: '100%' },
   mark: {
     position: 'absolute',
     top: -space.xs,

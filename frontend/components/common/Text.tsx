@@ -11,6 +11,9 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
+/** For users' text in a row, where a browser would let it shrink no further than its longest word. */
+export const breakable = { minWidth: 0 } as const;
+
 export function Text({ variant = 'body', tone, color, align, style, ...rest }: TextProps): ReactNode {
   const { colors, tones } = useTheme();
   const toned = tone === 'muted' ? colors.muted : tone && tones[tone].text;

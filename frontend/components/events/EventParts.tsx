@@ -2,7 +2,7 @@ import type { EventFacts, EventSummary } from '@csm/contract/schemas/events';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Icon, type IconName, Picture, Row, Stack, Text } from '@/components/common';
+import { Badge, breakable, Icon, type IconName, Picture, Row, Stack, Text } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
 
 import { categoryIcons } from './categories';
@@ -61,8 +61,7 @@ function Line({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row gap="xs">
       <Icon name={icon} size="small" tone="accent" />
-      {/* In a row, a browser lets text shrink no further than its longest word. */}
-      <Text variant="small" tone="muted" style={{ minWidth: 0 }}>
+      <Text variant="small" tone="muted" style={breakable}>
         {text}
       </Text>
     </Row>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, Row, Stack, Text } from '@/components/common';
+import { breakable, IconButton, Row, Stack, Text } from '@/components/common';
 import type { Tone } from '@/components/theme';
 import { copyText } from '@/platform/clipboard';
 import { haptics } from '@/platform/haptics';
@@ -32,7 +32,7 @@ interface FactProps {
 /** A label with its value. */
 export function Fact({ label, value, tone, total, copy }: FactProps): ReactNode {
   const name = (
-    <Text variant={total ? 'card' : 'small'} tone={total ? undefined : 'muted'}>
+    <Text variant={total ? 'card' : 'small'} tone={total ? undefined : 'muted'} style={breakable}>
       {label}
     </Text>
   );
@@ -52,7 +52,7 @@ export function Fact({ label, value, tone, total, copy }: FactProps): ReactNode 
   return (
     <Row wrap justify="between" gap="xs">
       {name}
-      <Text selectable variant={total ? 'section' : 'label'} tone={tone}>
+      <Text selectable variant={total ? 'section' : 'label'} tone={tone} style={breakable}>
         {value}
       </Text>
     </Row>
