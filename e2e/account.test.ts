@@ -64,6 +64,33 @@ test('a change of address is confirmed with the link at the new one', async ({ p
   await expect(shown(page, email, { exact: true })).toBeVisible();
 });
 
+test('a new password warns that it cancels a change of address, and the link then says so', async ({
+  page,
+  site,
+}) => {
+  const person = await site.makeAccount();
+  const email = newAddress().replace(/@.*/, '@müller.de');
+  await signIn(page, person, '/settings/email');
+  await field(page, 'New e-mail address').pressSequentially('lotte@gmial.com');
+  await button(page, 'Did you mean lotte@gmail.com?').click();
+  await expect(field(page, 'New e-mail address')).toHaveValue('lotte@gmail.com');
+  await field(page, 'New e-mail address').fill(email);
+  await field(page, 'Current password').fill(person.password);
+  await button(page, 'Send confirmation link').click();
+  const link = await site.mailedLink(email, '/verify');
+
+  await page.goto('/settings/password');
+  await expect(shown(page, `A new password cancels the change of address to ${email}.`)).toBeVisible();
+  await field(page, 'Current password').fill(person.password);
+  await field(page, 'New password').fill('gravel otter pylon mango');
+  await button(page, 'Change password').click();
+  await expect(shown(page, 'Your new password is saved.')).toBeVisible();
+  await page.goto(link);
+  await expect(
+    shown(page, `The change to ${email} was cancelled when the password was changed.`),
+  ).toBeVisible();
+});
+
 test('the device list signs out everywhere else', async ({ page, site }) => {
   const person = await site.makeAccount();
   await signIn(page, person, '/settings/devices');

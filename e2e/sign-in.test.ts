@@ -187,6 +187,10 @@ test('a mail scanner opens the reset link three times before its owner: it works
   await expectTitle(scanner, 'This link does not work');
   await button(scanner, 'Ask for a new link').click();
   await expectTitle(scanner, 'Forgot your password?');
+
+  await scanner.goto(link);
+  await expect(shown(scanner, 'This link has already been used.')).toBeVisible();
+  await expect(field(scanner, 'New password')).toHaveCount(0);
 });
 
 test('two tabs stay signed in through each other’s refreshes, with no token that a script can read, and sign out together', async ({

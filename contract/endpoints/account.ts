@@ -4,6 +4,7 @@ import {
   currentPassword,
   device,
   emailChange,
+  emailChangeCancel,
   passwordChange,
   roleInput,
 } from '../schemas/accounts';
@@ -34,9 +35,15 @@ export const accountEndpoints = {
     body: roleInput,
     reply: account,
   },
+  'DELETE /me/roles/:role': {
+    access: 'account',
+    summary: 'Give up a role, with its places in gyms or on boards; 409 while others count on it',
+    params: roleInput,
+    reply: account,
+  },
   'POST /me/password': {
     access: 'account',
-    summary: 'Change the password and end every other session',
+    summary: 'Change the password, and end every other session and any change of address',
     body: passwordChange,
     reply: 'none',
   },
@@ -44,6 +51,12 @@ export const accountEndpoints = {
     access: 'account',
     summary: 'Mail a confirmation link to a new address',
     body: emailChange,
+    reply: account,
+  },
+  'POST /me/email/cancel': {
+    access: 'account',
+    summary: 'Cancel a change of address that has not been confirmed',
+    body: emailChangeCancel,
     reply: account,
   },
   'GET /me/devices': {

@@ -1,6 +1,7 @@
 import {
   account,
   loginInput,
+  mailedLink,
   mailedToken,
   refreshInput,
   resetInput,
@@ -48,6 +49,13 @@ export const authEndpoints = {
     access: 'account',
     summary: 'Mail the confirmation link again',
     reply: 'accepted',
+  },
+  'POST /auth/link': {
+    access: 'public',
+    summary: 'Whether a confirmation or reset link works, or why not; asking uses nothing up',
+    body: mailedToken,
+    reply: mailedLink,
+    idempotency: 'none',
   },
   'POST /auth/reset': {
     access: 'public',

@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
 import { languages, roles } from './codes';
-import { emailAddress, id, instant, optionalLine } from './common';
+import { emailAddress, id, instant, optionalLine, shownAddress } from './common';
 
 export const account = z.object({
   id,
-  email: z.string(),
+  email: shownAddress,
   displayName: z.string(),
   language: z.enum(languages),
   roles: z.array(z.enum(roles)),
   mainRole: z.enum(roles).nullable(),
   emailVerified: z.boolean(),
   /** A new address that has not been confirmed yet. */
-  pendingEmail: z.string().nullable(),
+  pendingEmail: shownAddress.nullable(),
   operator: z.boolean(),
   createdAt: instant,
 });
@@ -51,6 +51,19 @@ export type SignedIn = z.infer<typeof signedIn>;
 
 export const mailedToken = z.object({ token: z.string().trim().min(1).max(200) });
 
+/** Why a link stopped working before its time. */
+export const linkEndings = ['used', 'replaced', 'cancelled', 'password_changed'] as const;
+export type LinkEnding = (typeof linkEndings)[number];
+
+export const mailedLink = z.object({
+  state: z.enum(['valid', 'expired', 'unknown', ...linkEndings]),
+  /** Where it was sent. */
+  email: shownAddress.nullable(),
+  /** Of a valid link: a change of address is waiting, which a new password would cancel. */
+  changingEmail: z.boolean(),
+});
+export type MailedLink = z.infer<typeof mailedLink>;
+
 export const resetRequest = z.object({ email: emailAddress });
 
 export const resetInput = mailedToken.extend({ password: newPassword, client });
@@ -63,6 +76,9 @@ export type PasswordChange = z.infer<typeof passwordChange>;
 
 export const emailChange = currentPassword.extend({ email: emailAddress });
 export type EmailChange = z.infer<typeof emailChange>;
+
+/** Names the new address that the sender saw waiting. */
+export const emailChangeCancel = emailChange.pick({ email: true });
 
 export const device = z.object({
   id,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { FieldText } from '../locales/field-text';
+import { readableForm, storedForm } from '../rules/address-forms';
 
 /** Options for `.refine` that name the translated text shown under the field. */
 export const says = (text: FieldText, path?: PropertyKey[]): { params: object; path?: PropertyKey[] } => ({
@@ -20,7 +21,22 @@ export const optionalLine = (max: number): z.ZodString =>
 
 export const line = (max: number): z.ZodString => optionalLine(max).min(1);
 
-export const emailAddress = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
+/** HTML's rule for an address, with a top-level domain, no stray dots, and a domain in any script. */
+const addressPattern =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9\u0080-\uffff][a-z0-9\u0080-\uffff-]*\.)+([a-z\u0080-\uffff]{2,}|xn--[a-z0-9-]+)$/;
+
+export const emailAddress = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1)
+  .max(254, { abort: true })
+  .overwrite(storedForm)
+  .max(254)
+  .check(z.email({ pattern: addressPattern }));
+
+/** A stored address in a reply. */
+export const shownAddress = z.string().overwrite(readableForm);
 
 /** The database ignores an id's case, and the code that compares ids does not. */
 export const id = z.uuid().toLowerCase();

@@ -2,7 +2,17 @@ import { z } from 'zod';
 
 import { asTyped } from '../rules/folding';
 import { expiryStates } from './codes';
-import { day, emailAddress, id, line, optionalLine, pageQuery, paragraphs, says } from './common';
+import {
+  day,
+  emailAddress,
+  id,
+  line,
+  optionalLine,
+  pageQuery,
+  paragraphs,
+  says,
+  shownAddress,
+} from './common';
 import { pictureField } from './uploads';
 
 const phone = optionalLine(40)
@@ -32,7 +42,7 @@ export type GymListing = z.infer<typeof gymListing>;
 export const gym = gymListing.extend({
   version: z.int(),
   contactPhone: z.string(),
-  contactEmail: z.string(),
+  contactEmail: shownAddress,
   certifiedUntil: day.nullable(),
   certificationState: z.enum(expiryStates).nullable(),
   certificationDaysLeft: z.int().nullable(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, instant } from './common';
+import { id, instant, shownAddress } from './common';
 
 /** Stands for one network at one gala. The promoter never learns the address itself. */
 export const originCode = z.string().regex(/^[0-9A-F]{16}$/);
@@ -18,7 +18,7 @@ const origin = z.object({
   /** Those of `orders` that hold nothing, because their buyers have not confirmed them. */
   unconfirmedOrders: z.int(),
   /** A few of the buyers' addresses, the latest first. */
-  buyerEmails: z.array(z.string()),
+  buyerEmails: z.array(shownAddress),
   firstAt: instant,
   lastAt: instant,
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { emailAddress, id, idParams, instant, someSwitchesOf } from './common';
+import { emailAddress, id, idParams, instant, shownAddress, someSwitchesOf } from './common';
 
 /** A manager is invited to a gym, and a matchmaker to a gala. */
 const invitedRoles = ['gym_manager', 'matchmaker'] as const;
@@ -20,7 +20,7 @@ export const membershipParams = idParams.extend({ membershipId: id });
 export const membership = z.object({
   id,
   userId: id.nullable(),
-  inviteEmail: z.string(),
+  inviteEmail: shownAddress,
   displayName: z.string().nullable(),
   state: z.enum(['invited', 'accepted', 'revoked']),
   createdAt: instant,
@@ -32,7 +32,7 @@ export const invitation = z.object({
   /** Of the gym or the gala, as is the name. */
   placeId: id,
   placeName: z.string(),
-  inviteEmail: z.string(),
+  inviteEmail: shownAddress,
   /** By the caller. To any other account, an accepted invitation is a dead link. */
   accepted: z.boolean(),
 });

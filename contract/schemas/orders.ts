@@ -3,7 +3,18 @@ import { z } from 'zod';
 import { foldCode } from '../rules/folding';
 import { seatsOf } from '../rules/order-money';
 import { orderStatuses } from './codes';
-import { cents, emailAddress, id, instant, line, optionalLine, pageQuery, says, venueTime } from './common';
+import {
+  cents,
+  emailAddress,
+  id,
+  instant,
+  line,
+  optionalLine,
+  pageQuery,
+  says,
+  shownAddress,
+  venueTime,
+} from './common';
 import { eventDetail, eventFacts } from './events';
 import { MAX_TICKET_TYPES } from './galas';
 import { originCode } from './holds';
@@ -179,7 +190,7 @@ const orderFacts = z.object({
   channel: z.enum(['online', 'box_office']),
   /** Both may be empty for a box-office sale. */
   buyerName: z.string(),
-  buyerEmail: z.string(),
+  buyerEmail: shownAddress,
   /** The last mail about it was refused for good, and resending still helps: its gala is not over. */
   mailRefused: z.boolean(),
   lines: z.array(orderLine),

@@ -21,6 +21,7 @@ interface Options {
 
 /** The app does not load the endpoint table, so the compiler keeps this equal to it. */
 const takesNoKey: Record<EndpointWith<{ idempotency: 'none' }>, true> = {
+  'POST /auth/link': true,
   'POST /auth/login': true,
   'POST /auth/refresh': true,
   'POST /auth/reset/confirm': true,

@@ -1,4 +1,5 @@
 import { subjects } from '@csm/contract/schemas/codes';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { AppState, Platform } from 'react-native';
@@ -6,8 +7,11 @@ import { AppState, Platform } from 'react-native';
 import { Bell } from '@/components/notifications/Bell';
 import { useShownToast } from '@/store/toast';
 import { usePassport } from '@/hooks/fighter';
+import { openMessage, syncOpened } from '@/hooks/inbox';
 import { useOwnMatches } from '@/hooks/matches';
 import { closedApp } from '@/push/closed-app';
+import { readInboxState } from '@/push/server-channel';
+import { Inbox } from '@/screens/account/Inbox';
 import { queryClient } from '@/api/query-cache';
 import { useWaitingLink } from '@/routing/actions';
 import { anAccount, signIn } from '@/test/accounts';
@@ -210,6 +214,59 @@ describe('with the app closed', () => {
       inbox.store({ subject: 'event_reminder', tag, body });
     await phone.wakeApp();
     expect([bodies(), phone.scheduled.size]).toEqual([['About phone-first', 'About server-first'], 0]);
+  });
+});
+
+describe('a message that is opened', () => {
+  const unreadOnServer = async () => (await readInboxState()).unread;
+  const connect = (online: boolean) => act(() => onlineManager.setOnline((server.reachable = online)));
+
+  test('offline shows as read at once, and the server is told later, also after a restart', async () => {
+    inbox.store();
+    const app = await openApp(<Inbox />);
+    await screen.findByText('1 unread');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    connect(false);
+    fireEvent.press(screen.getByText('Bout 4 is off.'));
+    await waitFor(() => expect(screen.queryByText('1 unread')).toBeNull());
+    expect(screen.queryByLabelText('Notifications, 1 unread')).toBeNull();
+    expect(server.callsTo('POST /notifications/4/read')).toEqual([]);
+
+    app.unmount();
+    queryClient.clear();
+    connect(true);
+    await openApp();
+    await waitFor(async () => expect(await unreadOnServer()).toBe(0));
+    expect(server.callsTo('POST /notifications/4/read')).toHaveLength(1);
+  });
+
+  test.each(['before', 'after'])(
+    'through a scheduled reminder, %s the server writes it, becomes read',
+    async (when) => {
+      const write = () => inbox.send({ subject: 'event_reminder', tag: 'a:6' });
+      inbox.store();
+      inbox.reminders = [reminder('a:6')];
+      await openApp();
+      await waitFor(() => expect(phone.scheduled.size).toBe(1));
+      phone.ring('a:6');
+      if (when === 'after') write();
+      await act(async () => phone.tap(phone.shown.find(({ identifier }) => identifier === 'a:6')!));
+      await waitFor(() => expect(useWaitingLink.getState().path).toBe('/orders/1'));
+      if (when === 'before') write();
+      await waitFor(() => expect(server.callsTo('POST /notifications/5/read')).toHaveLength(1));
+      expect(await unreadOnServer()).toBe(1);
+    },
+  );
+
+  test('offline is never marked for the next account', async () => {
+    await openApp();
+    connect(false);
+    await act(async () => openMessage(inbox.store()));
+    await act(signOut);
+    connect(true);
+    await act(() => signIn(anAccount([], { id: 'b' })));
+    await act(syncOpened);
+    expect(server.callsTo('POST /notifications/:seq/read')).toEqual([]);
   });
 });
 

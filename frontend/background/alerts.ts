@@ -5,16 +5,18 @@ import { AppState } from 'react-native';
 import { toast, useShownToast } from '@/store/toast';
 import { i18n } from '@/i18n/i18n';
 import { useLiveFeed } from '@/api/live-feed';
+import { useOnline } from '@/api/use-online';
 import { forgetAlertLog, withAlertLog } from '@/push/alert-log';
 import { localChannel, pushChannel } from '@/push/chosen-channel';
 import { closedApp } from '@/push/closed-app';
+import { reportOpened } from '@/push/opened-messages';
 import { readPermission } from '@/push/permission';
 import type { PushMessage } from '@/push/push-channel';
 import { fetchMissed, readInboxState } from '@/push/server-channel';
 import { systemAlerts } from '@/push/system-alerts';
 import { onSessionEnd, useAccount, useSession } from '@/session';
 
-import { openMessage, refreshInbox, useUnread } from '@/hooks/inbox';
+import { openMessage, refreshInbox, syncOpened, useUnread } from '@/hooks/inbox';
 import { usePermission } from '@/hooks/notification-permission';
 import { refetchAbout } from '@/hooks/shared/refetch-on';
 import { readComingReminders, useComingReminders } from '@/hooks/reminders';
@@ -73,6 +75,7 @@ export async function checkWhileClosed(): Promise<void> {
   const accountId = useSession.getState().account?.id;
   if (!accountId || localChannel) return;
   await showAlert(accountId, (await fetchMissed()).missed);
+  await reportOpened();
   const [{ unread }, reminders] = await Promise.all([readInboxState(), readComingReminders()]);
   if ((await readPermission()) !== 'granted' || !isSignedIn(accountId)) return;
   await Promise.all([systemAlerts.setBadge(unread), closedApp?.scheduleReminders(reminders)]);
@@ -106,8 +109,11 @@ function useClosedAppTasks(): void {
 export function useAlerts(): void {
   const accountId = useAccount()?.id;
   const unread = useUnread();
+  const online = useOnline();
   useClosedAppTasks();
 
+  // A rise of `unread` may be the reminder that was opened before the server wrote it.
+  useEffect(() => void syncOpened(), [accountId, online, unread]);
   useEffect(() => (accountId ? alertWhileOpen(accountId) : undefined), [accountId]);
   useEffect(() => systemAlerts.onTap(openMessage), []);
   useEffect(

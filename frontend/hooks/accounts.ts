@@ -4,13 +4,14 @@ import type {
   Device,
   EmailChange,
   LoginInput,
+  MailedLink,
   PasswordChange,
   ResetInput,
   SignedIn,
   SignUpInput,
 } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { call } from '@/api/client';
 import { currentLanguage } from '@/i18n/i18n';
@@ -23,6 +24,8 @@ import { useWrite, type Write } from './shared/use-write';
 /** Invalidate this after a call that changes the account and does not answer with it. */
 export const accountKey = ['account'] as const;
 const devicesKey = ['devices'] as const;
+const linkKey = ['mailed-link'] as const;
+const everyRead = [] as const;
 
 /** Keeps the session's snapshot fresh: at start, on return to the app and when the connection is back. */
 export function useAccountSync(refetchInterval?: number): void {
@@ -55,16 +58,26 @@ export const useSignUp = (): Write<SignUpInput, SignedIn> =>
 export const useRequestReset = (): Write<string> =>
   useWrite((email) => call('POST /auth/reset', { body: { email } }));
 
+/** What became of a confirmation or reset link. Asking uses nothing up. */
+export const useMailedLink = (token: string): UseQueryResult<MailedLink> =>
+  useQuery({
+    queryKey: [...linkKey, token],
+    queryFn: () => call('POST /auth/link', { body: { token } }),
+    enabled: token !== '',
+    gcTime: 0,
+  });
+
 export const useResetPassword = (): Write<ResetInput, SignedIn> =>
   useWrite(async (input) => call('POST /auth/reset/confirm', { body: await signInBody(input) }), {
     onSuccess: enter,
+    invalidates: [linkKey],
     done: 'account.password.changed',
   });
 
 export const useVerifyEmail = (): Write<string, Account> =>
   useWrite((token) => call('POST /auth/verify', { body: { token } }), {
     onSuccess: rememberAccount,
-    invalidates: [accountKey],
+    invalidates: [accountKey, linkKey],
   });
 
 export const useResendVerification = (): Write =>
@@ -72,6 +85,13 @@ export const useResendVerification = (): Write =>
 
 export const useTakeRole = (): Write<Role, Account> =>
   useWrite((role) => call('POST /me/roles', { body: { role } }), { onSuccess: rememberAccount });
+
+export const useRemoveRole = (): Write<Role, Account> =>
+  useWrite((role) => call('DELETE /me/roles/:role', { params: { role } }), {
+    onSuccess: rememberAccount,
+    invalidates: [everyRead],
+    done: 'account.home.removed',
+  });
 
 export const useChangeAccount = (): Write<AccountChanges, Account> =>
   useWrite((body) => call('PATCH /me', { body }), { onSuccess: rememberAccount, done: 'common.saved' });
@@ -84,6 +104,13 @@ export const useChangePassword = (): Write<PasswordChange> =>
 
 export const useChangeEmail = (): Write<EmailChange, Account> =>
   useWrite((body) => call('POST /me/email', { body }), { onSuccess: rememberAccount });
+
+export const useCancelEmailChange = (): Write<string, Account> =>
+  useWrite((email) => call('POST /me/email/cancel', { body: { email } }), {
+    onSuccess: rememberAccount,
+    invalidates: [accountKey],
+    done: 'account.email.cancelled',
+  });
 
 export const useDeleteAccount = (): Write<string> =>
   useWrite((password) => call('DELETE /me', { body: { password } }), {

@@ -49,6 +49,13 @@ test('a guarded link asks for sign-in, and after sign-up opens in the role that 
   expect(useSession.getState().role).toBe('gym_manager');
 });
 
+test('an account that is made on a screen which it may not see lands on its Home', async () => {
+  await renderApp(links.bout('a1', 'gym_manager'));
+  act(() => navigationRef.navigate('SignUp'));
+  await act(() => signIn(anAccount(['fighter'])));
+  await expectOpen({ name: 'Passport' });
+});
+
 test('an alert is tapped with the app killed: it opens that bout, once', async () => {
   await signIn(anAccount(['promoter', 'fighter']));
   openLink(links.bout('a1', 'fighter'));

@@ -2,6 +2,13 @@ import pLimit from 'p-limit';
 
 import { storage } from '@/platform/storage';
 
+/** Opened here, which the server has not heard yet. */
+export interface OpenedMessage {
+  seq?: number;
+  tag?: string;
+  at: number;
+}
+
 /** What this device has already told its owner. It outlives the app, and the background task and other tabs share it. */
 export interface AlertLog {
   /** The newest message that was dealt with. Absent until the account's inbox is first seen here. */
@@ -9,6 +16,7 @@ export interface AlertLog {
   /** Tags of the reminders that were handed to the system. */
   reminders: string[];
   lastTap?: string;
+  opened?: OpenedMessage[];
 }
 
 const key = 'alert-log';

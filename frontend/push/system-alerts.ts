@@ -7,7 +7,7 @@ import { withAlertLog } from './alert-log';
 import type { Permission } from './permission';
 import type { PushMessage } from './push-channel';
 
-export type Tap = Pick<PushMessage, 'link' | 'seq'>;
+export type Tap = Pick<PushMessage, 'link' | 'seq' | 'tag'>;
 
 /** The notifications of the phone or the browser. */
 export interface SystemAlerts {
@@ -75,7 +75,7 @@ export const systemAlerts: SystemAlerts = {
     await nameChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: tag,
-      content: { title, body, sound: true, data: { link, seq } satisfies Tap },
+      content: { title, body, sound: true, data: { link, seq, tag } satisfies Tap },
       trigger: at
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
         : Platform.OS === 'android'

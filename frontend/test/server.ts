@@ -34,6 +34,8 @@ const handlers = new Map<string, unknown>();
 /** Stands in for the API, at the place where axios would use the network. */
 export const server = {
   calls: [] as Call[],
+  /** While false, no call arrives. */
+  reachable: true,
   /** Sets the reply to a route: a body, or a function of the call. Other endpoints answer 404. */
   on(route: Route, reply: object | null | ((call: Call) => unknown)) {
     endpointOf(route);
@@ -46,6 +48,7 @@ export const server = {
   reset() {
     handlers.clear();
     server.calls = [];
+    server.reachable = true;
   },
 };
 
@@ -56,6 +59,7 @@ export const noNetwork = new AxiosError('Network Error', AxiosError.ERR_NETWORK)
 export const timedOut = new AxiosError('timeout', AxiosError.ETIMEDOUT);
 
 export async function receive(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+  if (!server.reachable) throw noNetwork;
   const route = `${config.method?.toUpperCase()} ${config.url}`;
   const { name: endpoint, params } = endpointOf(route);
   const call = {

@@ -18,6 +18,7 @@ import { sessions } from './0017-sessions';
 import { idempotency } from './0018-idempotency';
 import { versions } from './0019-versions';
 import { history } from './0020-history';
+import { endedLinks } from './0022-accounts';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -41,4 +42,5 @@ export const migrations: Record<string, string> = {
   '0018-idempotency': idempotency,
   '0019-versions': versions,
   '0020-history': history,
+  '0022-accounts': endedLinks,
 };

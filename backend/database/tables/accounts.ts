@@ -1,4 +1,4 @@
-import type { Revocation } from '@csm/contract/schemas/accounts';
+import type { LinkEnding, Revocation } from '@csm/contract/schemas/accounts';
 import type { Language, Role } from '@csm/contract/schemas/codes';
 import type { InvitedRole } from '@csm/contract/schemas/invitations';
 import type { Generated, Selectable } from 'kysely';
@@ -37,7 +37,14 @@ export interface AccountTables {
   revokedSessions: { familyDigest: string; reason: Revocation; revokedAt: Moment };
   claimedOrders: { orderId: string };
   accessTokens: { digest: string; sessionId: string; expiresAt: Moment };
-  mailedTokens: { digest: string; purpose: TokenPurpose; userId: string; sentTo: string; expiresAt: Moment };
+  mailedTokens: {
+    digest: string;
+    purpose: TokenPurpose;
+    userId: string;
+    sentTo: string;
+    expiresAt: Moment;
+    ending: LinkEnding | null;
+  };
   invitationTokens: { digest: string; role: InvitedRole; membershipId: string; expiresAt: Moment };
   wrongPasswords: {
     emailDigest: string;

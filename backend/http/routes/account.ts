@@ -1,7 +1,8 @@
-import { changeEmail } from '../../services/accounts/change-email';
+import { cancelEmailChange, changeEmail } from '../../services/accounts/change-email';
 import { changePassword } from '../../services/accounts/change-password';
 import { deleteAccount } from '../../services/accounts/delete-account';
 import { listDevices, signOutDevice, signOutOtherDevices } from '../../services/accounts/devices';
+import { removeRole } from '../../services/accounts/remove-role';
 import { takeRole, updateAccount } from '../../services/accounts/update-account';
 import { actorOf } from '../access';
 import type { Routes } from '../api';
@@ -20,9 +21,15 @@ export const accountRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /me/roles', (request) => takeRole(ctx, actorOf(request).id, request.body.role));
 
+  route(api, 'DELETE /me/roles/:role', (request) => removeRole(ctx, actorOf(request), request.params.role));
+
   route(api, 'POST /me/password', (request) => changePassword(ctx, actorOf(request), request.body));
 
   route(api, 'POST /me/email', (request) => changeEmail(ctx, actorOf(request), request.body));
+
+  route(api, 'POST /me/email/cancel', (request) =>
+    cancelEmailChange(ctx, actorOf(request), request.body.email),
+  );
 
   route(api, 'GET /me/devices', (request) => listDevices(ctx, actorOf(request), request.query));
 

@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { logOut } from '../../services/accounts/devices';
 import { logIn } from '../../services/accounts/log-in';
+import { describeLink } from '../../services/accounts/mailed-tokens';
 import type { Caller } from '../../services/accounts/sign-in';
 import { abandonSession, refreshSession } from '../../services/accounts/refresh-session';
 import { requestReset, resetPassword } from '../../services/accounts/reset-password';
@@ -55,6 +56,8 @@ export const authRoutes: Routes = (api, ctx) => {
   route(api, 'POST /auth/verify', (request) => verifyEmail(ctx, actorOf(request), request.body.token));
 
   route(api, 'POST /auth/verify/resend', (request) => resendVerification(ctx, actorOf(request)));
+
+  route(api, 'POST /auth/link', (request) => describeLink(ctx, request.body.token));
 
   route(api, 'POST /auth/reset', (request) => requestReset(ctx, request.body.email));
 

@@ -3,10 +3,11 @@ import type { Account, EmailChange } from '@csm/contract/schemas/accounts';
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import type { Actor } from '../../policies/actor';
-import { invalid } from '../../support/refusal';
+import { conflict, invalid } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { asAccount } from './actor';
 import { lockOwnAccount } from './lock-account';
+import { revokeMailedTokens } from './mailed-tokens';
 import { mayBeMailed } from './may-be-mailed';
 import { confirmPassword } from './passwords';
 import { emailTaken } from './sign-up';
@@ -26,6 +27,7 @@ export async function changeEmail(
     const user = await lockOwnAccount(tx, actor);
     if (await tx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
       throw emailTaken();
+    if (user.pendingEmail !== email) await revokeMailedTokens(tx, user.id, 'move', 'replaced');
     await tx.db.updateTable('users').set({ pendingEmail: email }).where('id', '=', user.id).execute();
     await askToConfirm(tx, user.id, email);
     if (await mayBeMailed(tx, user)) {
@@ -34,3 +36,14 @@ export async function changeEmail(
     return asAccount(tx, { ...user, pendingEmail: email });
   });
 }
+
+/** Needs no password, since it leaves the account as it was. */
+export const cancelEmailChange = (ctx: Context, actor: Actor, email: string): Promise<Account> =>
+  inTransaction(ctx, async (tx) => {
+    const user = await lockOwnAccount(tx, actor);
+    if (user.email === email) throw conflict('email_change_done');
+    if (user.pendingEmail && user.pendingEmail !== email) throw conflict('other_email_change');
+    await revokeMailedTokens(tx, user.id, 'move', 'cancelled');
+    await tx.db.updateTable('users').set({ pendingEmail: null }).where('id', '=', user.id).execute();
+    return asAccount(tx, { ...user, pendingEmail: null });
+  });

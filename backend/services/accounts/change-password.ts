@@ -21,8 +21,8 @@ export async function replacePassword(
   keptSession?: string,
 ): Promise<UserRow> {
   await endSessions(tx, user.id, { except: keptSession, reason: 'password_changed' });
-  await revokeMailedTokens(tx, user.id, 'reset');
-  await revokeMailedTokens(tx, user.id, 'move');
+  await revokeMailedTokens(tx, user.id, 'reset', 'password_changed');
+  await revokeMailedTokens(tx, user.id, 'move', 'password_changed');
   await forgiveGuesses(tx, user.email);
   if (await mayBeMailed(tx, user)) {
     await queueMail(tx, 'passwordChanged', [{ to: user.email, language: user.language }]);

@@ -7,7 +7,7 @@ import { clearPayoutDetails } from '../promoters/clear-payout-details';
 import { resetRateLimit, hitRateLimit } from '../rate-limits/rate-limit';
 import { replacePassword } from './change-password';
 import { lockAccount } from './lock-account';
-import { readMailedToken } from './mailed-tokens';
+import { readMailedToken, spendMailedToken } from './mailed-tokens';
 import { mustBeHardToGuess } from './password-strength';
 import { hashPassword } from './passwords';
 import { signIn, type Caller } from './sign-in';
@@ -35,6 +35,7 @@ export async function resetPassword(
     const before = await lockAccount(tx, owner.id);
     // Again under the lock, so that the link works once.
     await readMailedToken(tx, token, ['reset']);
+    await spendMailedToken(tx, token);
     if (!before.emailVerified) {
       // Whoever signed up never showed that the address was theirs.
       await clearPayoutDetails(tx, owner.id);

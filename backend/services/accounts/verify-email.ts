@@ -10,7 +10,7 @@ import { claimGuestOrders } from '../orders/claim-orders';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { asAccount } from './actor';
 import { lockOwnAccount } from './lock-account';
-import { readMailedToken, revokeMailedTokens } from './mailed-tokens';
+import { readMailedToken, revokeMailedTokens, spendMailedToken } from './mailed-tokens';
 import { emailTaken } from './sign-up';
 
 /** Limited by recipient, since the address may be a stranger's, and by sender, who may try many. */
@@ -39,6 +39,7 @@ export const verifyEmail = (ctx: Context, actor: Actor, token: string): Promise<
       .returningAll()
       .executeTakeFirstOrThrow()
       .catch(onViolation({ email_taken: emailTaken }));
-    await revokeMailedTokens(tx, id, purpose);
+    await spendMailedToken(tx, token);
+    await revokeMailedTokens(tx, id, purpose, 'replaced');
     return asAccount(tx, user);
   });

@@ -5,8 +5,8 @@ import { managedGymIds } from '../../policies/gyms';
 import { conflict } from '../../support/refusal';
 
 /**
- * Before an account is deleted. A gym that it runs alone must have no fighters, and goes with it unless entries or
- * orders refer to it. Call it after the account's own fighter profile is gone.
+ * Before an account is deleted or gives up the role. A gym that it runs alone must have no fighters, and is closed unless
+ * entries or orders refer to it. A deletion calls it after the account's own fighter profile is gone.
  */
 export async function leaveGyms(tx: Context, userId: string): Promise<void> {
   const gymIds = await managedGymIds(tx, { id: userId });

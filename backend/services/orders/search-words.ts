@@ -1,3 +1,4 @@
+import { storedForm } from '@csm/contract/rules/address-forms';
 import { fold, foldCode } from '@csm/contract/rules/folding';
 import { orderNumberIn } from '@csm/contract/rules/order-codes';
 import { sql, type RawBuilder } from 'kysely';
@@ -20,7 +21,8 @@ function holds(word: string): RawBuilder<boolean> {
 function wordsIn(q: string): string[] {
   const code = foldCode(q);
   const number = orderNumberIn(code);
-  return fold(number === code ? q.replace(/^#/, '') : number)
+  const text = q.toLowerCase().replace(/^#/, '').replace(/\S+/g, storedForm);
+  return fold(number === code ? text : number)
     .split(' ')
     .filter(Boolean);
 }

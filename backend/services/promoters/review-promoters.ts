@@ -21,7 +21,8 @@ export const listWaitingPromoters = (ctx: Context, page: PageQuery): Promise<Pag
     forReview(ctx)
       .where('approvedAt', 'is', null)
       .where('iban', 'is not', null)
-      .where('refusalReason', 'is', null),
+      .where('refusalReason', 'is', null)
+      .where(sql<boolean>`'promoter' = any (users.roles)`),
     { by: ['promoters.createdAt', 'promoters.id'] },
     page,
   );

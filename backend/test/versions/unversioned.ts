@@ -21,6 +21,7 @@ export const unversioned: Record<string, EndpointName[]> = {
   'It only reads, or only sends a message': [
     'POST /door/galas',
     'POST /invitations/preview',
+    'POST /auth/link',
     'POST /auth/reset',
     'POST /auth/verify/resend',
     'POST /me/notification-prefs/:subject/test',
@@ -43,6 +44,7 @@ export const unversioned: Record<string, EndpointName[]> = {
   'It sets only the values that it names, and the app names only the one that was changed': [
     'PATCH /me',
     'POST /me/roles',
+    'POST /me/email/cancel',
     'PUT /me/notification-prefs/:subject',
     'PUT /gyms/:id/email-prefs',
     'PATCH /galas/:id/boxes/:ticketTypeId',
@@ -53,6 +55,7 @@ export const unversioned: Record<string, EndpointName[]> = {
     'PUT /demo/buyers',
   ],
   'It removes or replaces one thing whole, whatever that held': [
+    'DELETE /me/roles/:role',
     'DELETE /me/devices',
     'DELETE /me/devices/:id',
     'DELETE /galas/:id/matchmakers/:membershipId',

@@ -62,6 +62,9 @@ export function AccountCards({ account }: { account: Account }): ReactNode {
           {!account.emailVerified && (
             <Badge tone="warning" icon="schedule" label={t('account.email.unconfirmed')} />
           )}
+          {!!account.pendingEmail && (
+            <Badge tone="warning" icon="schedule" label={t('account.email.changing')} />
+          )}
         </ListRow>
         <ListRow
           icon="lock-outline"

@@ -17,5 +17,5 @@ test.each([
 
 test.each(
   `gmail.com libero.it gmx.at gmx.li web.de mail.de email.it hotmail.es live.nl home.nl kpn.nl tim.it line.nl
-   müller.de example.com example.org boxe.lu gym.amsterdam wkn.de mma.com`.split(/\s+/),
+   müller.de example.com example.org boxe.lu gym.amsterdam wkn.de mma.com orange.be hotmail.lu`.split(/\s+/),
 )('%s is left alone', (domain) => expect(correctAddress(`kasse@${domain}`)).toBeUndefined());

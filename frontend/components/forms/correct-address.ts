@@ -12,6 +12,7 @@ const providers = [
 const inManyCountries = [...POPULAR_SLDS, 'gmx'];
 /** Real, and a letter or two from a better-known one. */
 const lookalikes = /^(e?mail\.(com|de|it|fr)|protonmail\.ch|gmx\.\w+)$/;
+const otherCountry = /\.(?!co$|cm$|om$)[a-z]{2}$/;
 
 /** The address that was probably meant. A domain that resembles no provider is left alone, unless `.com` is misspelt. */
 export function correctAddress(typed: string): string | undefined {
@@ -26,8 +27,10 @@ export function correctAddress(typed: string): string | undefined {
     domainThreshold: threshold,
     secondLevelThreshold: domain.indexOf('.') > 5 ? 2 : 0.5,
   })?.domain;
-  if (meant && (providers.includes(meant) || inManyCountries.includes(meant.split('.')[0] ?? '')))
-    return `${name}@${meant}`;
+  const [provider = ''] = meant?.split('.') ?? [];
+  // `orange.be` is no slip for `orange.fr`.
+  if (domain.startsWith(`${provider}.`) && otherCountry.test(domain)) return undefined;
+  if (meant && (providers.includes(meant) || inManyCountries.includes(provider))) return `${name}@${meant}`;
   const withCom = domain.replace(/\.(con|cmo|ocm|vom|comm)$/, '.com');
   return withCom === domain ? undefined : `${name}@${withCom}`;
 }

@@ -5,11 +5,29 @@ import { useTranslation } from 'react-i18next';
 import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { Card, Text } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
-import { Page } from '@/components/shared';
+import { Notice, Page } from '@/components/shared';
 import { toast } from '@/store/toast';
-import { useChangeEmail } from '@/hooks/accounts';
+import { useCancelEmailChange, useChangeEmail } from '@/hooks/accounts';
 import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/session';
+
+function WaitingChange({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const cancel = useCancelEmailChange();
+  return (
+    <Notice
+      tone="warning"
+      icon="schedule"
+      message={t('account.email.waiting', { email })}
+      action={{
+        label: t('account.email.cancel'),
+        writes: true,
+        busy: cancel.isPending,
+        onPress: () => cancel.mutate(email),
+      }}
+    />
+  );
+}
 
 export function ChangeEmail({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {
   const { t } = useTranslation();
@@ -31,6 +49,7 @@ export function ChangeEmail({ navigation }: ScreenProps<'ChangeEmail'>): ReactNo
       title={t('account.email.title')}
       foot={<SubmitButton form={form} label={t('account.email.submit')} />}
     >
+      {!!account?.pendingEmail && <WaitingChange email={account.pendingEmail} />}
       <Card>
         <Form form={form}>
           <Text tone="muted">{t('account.email.text', { email: account?.email })}</Text>

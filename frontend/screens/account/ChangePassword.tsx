@@ -5,12 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { Button, Card, Text } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
-import { Page } from '@/components/shared';
-import { useChangePassword } from '@/hooks/accounts';
+import { Notice, Page } from '@/components/shared';
+import { useAccountSync, useChangePassword } from '@/hooks/accounts';
 import type { ScreenProps } from '@/routing/types';
+import { useAccount } from '@/session';
 
 export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();
+  // The change of address may have been asked for on another device.
+  useAccountSync();
+  const email = useAccount()?.pendingEmail;
   const change = useChangePassword();
   const form = useForm({
     schema: passwordChange,
@@ -21,6 +25,7 @@ export function ChangePassword({ navigation }: ScreenProps<'ChangePassword'>): R
   const title = t('account.password.title');
   return (
     <Page width="narrow" title={title} foot={<SubmitButton form={form} label={title} />}>
+      {!!email && <Notice tone="warning" message={t('account.password.cancelsChange', { email })} />}
       <Card>
         <Form form={form}>
           <Text tone="muted">{t('account.password.others')}</Text>

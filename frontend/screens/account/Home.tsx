@@ -2,13 +2,36 @@ import { roles, type Role } from '@csm/contract/schemas/codes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Divider, Grid, Heading, Stack, Text } from '@/components/common';
-import { ListRow, Page } from '@/components/shared';
+import { Button, Card, Divider, Grid, Heading, IconButton, Row, Stack, Text } from '@/components/common';
+import { confirm, ListRow, Page } from '@/components/shared';
 import { roleIcons } from '@/components/shell/role-icons';
-import { useTakeRole } from '@/hooks/accounts';
+import { useRemoveRole, useTakeRole } from '@/hooks/accounts';
 import { goHome } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
 import { useAccount } from '@/session';
+
+function RemoveRoleButton({ role }: { role: Role }): ReactNode {
+  const { t } = useTranslation();
+  const remove = useRemoveRole();
+  const name = t(`codes.role.${role}`);
+  const label = t('account.home.remove');
+  const question = {
+    title: t('account.home.removeQuestion', { role: name }),
+    message: t(`account.home.removal.${role}`),
+    confirmLabel: label,
+    danger: true,
+  };
+  return (
+    <IconButton
+      writes
+      icon="remove-circle-outline"
+      tone="neutral"
+      label={`${label}: ${name}`}
+      disabled={remove.isPending}
+      onPress={async () => (await confirm(question)) && remove.mutate(role)}
+    />
+  );
+}
 
 function RoleCard({ role, held }: { role: Role; held: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -23,15 +46,18 @@ function RoleCard({ role, held }: { role: Role; held: boolean }): ReactNode {
         title={name}
         subtitle={t(`account.home.role.${role}`)}
         trailing={
-          <Button
-            small
-            variant={held ? 'quiet' : 'outline'}
-            label={label}
-            aria-label={`${label}: ${name}`}
-            writes={!held}
-            busy={take.isPending}
-            onPress={() => (held ? goHome(role) : take.mutate(role, { onSuccess: () => goHome(role) }))}
-          />
+          <Row gap="none">
+            <Button
+              small
+              variant={held ? 'quiet' : 'outline'}
+              label={label}
+              aria-label={`${label}: ${name}`}
+              writes={!held}
+              busy={take.isPending}
+              onPress={() => (held ? goHome(role) : take.mutate(role, { onSuccess: () => goHome(role) }))}
+            />
+            {held && <RemoveRoleButton role={role} />}
+          </Row>
         }
       />
     </Card>

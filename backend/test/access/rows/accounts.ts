@@ -29,6 +29,14 @@ export default subject(
       },
     ],
     'POST /auth/verify/resend': ['account', 'own', ({ by }) => ({ by })],
+    'POST /auth/link': [
+      'public',
+      'same',
+      async ({ by, email }, server) => {
+        await ok(by.post('/auth/reset', { email }));
+        return { by, body: { token: await mailedToken(server, email, '/reset') } };
+      },
+    ],
     'POST /auth/reset': ['public', 'same', ({ by, email }) => ({ by, body: { email } })],
     'POST /auth/reset/confirm': [
       'public',
@@ -42,6 +50,14 @@ export default subject(
     'PATCH /me': ['account', 'own', ({ by }) => ({ by, body: { language: 'nl' } })],
     'DELETE /me': ['account', 'own', ({ by }) => ({ by, body: { password } })],
     'POST /me/roles': ['account', 'own', ({ by }) => ({ by, body: { role: 'fighter' } })],
+    'DELETE /me/roles/{role}': [
+      'account',
+      'own',
+      async ({ by }) => {
+        await ok(by.post('/me/roles', { role: 'fighter' }));
+        return { by, params: ['fighter'] };
+      },
+    ],
     'POST /me/password': ['account', 'own', ({ by }) => ({ by, body: { password, newPassword } })],
     'POST /me/email': [
       'account',
@@ -52,6 +68,15 @@ export default subject(
           return { password, email: newAddress() };
         },
       }),
+    ],
+    'POST /me/email/cancel': [
+      'account',
+      'own',
+      async ({ by }) => {
+        const email = newAddress();
+        await ok(by.post('/me/email', { password, email }));
+        return { by, body: { email } };
+      },
     ],
     'GET /me/devices': ['account', 'own', ({ by }) => ({ by })],
     'DELETE /me/devices': ['account', 'own', ({ by }) => ({ by })],
