@@ -144,7 +144,7 @@ test.describe('where no payment is simulated', () => {
     await expect(shown(page, /Take no money/)).toBeHidden();
     await press(page, 'Try again');
     await expect(ticketCodes(page)).toHaveCount(2);
-    await expect(shown(page, /already recorded/).first()).toBeVisible();
+    await expect(shown(page, WENT_THROUGH)).toBeVisible();
     expect(await ok(promoter.get(`/orders/${id}`))).toMatchObject({ status: 'paid', receivedCents: 6000 });
   });
 

@@ -34,6 +34,11 @@ export class Journal {
     return this.earlier !== undefined;
   }
 
+  /** Only the first transaction is known to be stored before it is reached. */
+  get willReplay(): boolean {
+    return this.isRepeat && this.transactions === 0;
+  }
+
   /** Says if a call with this key has committed, with whatever input. */
   async findEarlier(): Promise<boolean> {
     this.earlier = await this.db
@@ -103,8 +108,11 @@ export function currentJournal(): Journal | undefined {
   return journal && running.has(journal) ? journal : undefined;
 }
 
-/** Whether the call that is being answered has passed its guards and made its change before. */
+/** Whether the call that is being answered has made its change before. */
 export const isRepeat = (): boolean => currentJournal()?.isRepeat ?? false;
+
+/** Whether the transaction ahead will not run again, so that its guards, which the original passed, can be skipped. */
+export const willReplay = (): boolean => currentJournal()?.willReplay ?? false;
 
 /** For transactions beside the call's own change, which a repeat may run more or less often than its original did. */
 export const outsideJournal = <Result>(work: () => Result): Result =>

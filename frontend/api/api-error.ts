@@ -27,4 +27,4 @@ export const isWithheld = (error: Error | null): boolean =>
 
 /** The server gave no verdict, so a write may or may not have counted. */
 export const isUnanswered = (error: unknown): boolean =>
-  !(error instanceof ApiError) || error.status === 0 || error.status >= 500;
+  error instanceof ApiError && (error.status === 0 || error.status >= 500);

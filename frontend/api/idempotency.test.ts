@@ -80,3 +80,13 @@ test('withdrawing again after a restore is a new withdrawal', async () => {
   await settle(call('POST /registrations/:id/withdraw', entry));
   expect(new Set(keys()).size).toBe(3);
 });
+
+test('a full disk neither stops a write nor loses its key', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+  const resend = () => settle(call('POST /auth/verify/resend'));
+  loseFirstReply('POST /auth/verify/resend', {});
+  expect(await resend()).toMatchObject({ kind: 'timeout' });
+  expect(await stored()).toBeNull();
+  expect(await resend()).toEqual({});
+  expect(keys()[1]).toBe(keys()[0]);
+});

@@ -53,15 +53,20 @@ let repeats = 0;
 export const repeatCount = (): number => repeats;
 
 const inTurn = pLimit(1);
+/** What a full disk has refused. It must not stop a write, nor make one that counted look failed. */
+let unsaved: string | undefined;
 
 /** Changes run one after another, so that a double tap finds the key of the first tap. */
 function change(edit: (calls: Unanswered[]) => Unanswered[]): Promise<void> {
   return inTurn(async () => {
-    const stored = JSON.parse((await storage.getItem(storageKey)) ?? '[]') as Unanswered[];
+    const stored = JSON.parse(unsaved ?? (await storage.getItem(storageKey)) ?? '[]') as Unanswered[];
     const calls = edit(stored.filter(({ at }) => Date.now() - at < keptByServerMs));
-    await (calls.length > 0
-      ? storage.setItem(storageKey, JSON.stringify(calls))
-      : storage.removeItem(storageKey));
+    const text = JSON.stringify(calls);
+    const saving = calls.length > 0 ? storage.setItem(storageKey, text) : storage.removeItem(storageKey);
+    unsaved = await saving.then(
+      () => undefined,
+      () => text,
+    );
     for (const key of lostTries.keys()) if (!calls.some((call) => call.key === key)) lostTries.delete(key);
   });
 }

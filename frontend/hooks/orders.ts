@@ -78,33 +78,26 @@ export const useOrderByNumber = (eventId: string, number: string): UseQueryResul
 const useOrderWrite = <Input = void>(
   send: (input: Input) => Promise<PromoterOrder>,
   done?: AppText,
+  repeated?: AppText,
 ): Write<Input, PromoterOrder> =>
   useWrite(send, {
     done,
+    repeated,
     invalidates: ordersAndGalasKeys,
     onSuccess: (order) => queryClient.setQueryData(orderKey(order.id), order),
   });
 
-/** A call whose answer was lost counts once. If the screen already showed it, the promoter may have meant another. */
+/** The promoter may have meant a second one, so a repeat says how to enter that. */
 const useMoneyWrite = <Input>(
-  orderId: string,
   send: (input: Input) => Promise<PromoterOrder>,
   done: AppText,
-): Write<Input, PromoterOrder> =>
-  useOrderWrite(async (input: Input) => {
-    const shown = queryClient.getQueryData<PromoterOrder>(orderKey(orderId));
-    const order = await send(input);
-    const repeated = order.history.length === shown?.history.length;
-    toast(repeated ? { tone: 'warning', message: i18n.t('orders.repeated') } : i18n.t(done));
-    return order;
-  });
+): Write<Input, PromoterOrder> => useOrderWrite(send, done, 'orders.repeated');
 
 export const useSell = (eventId: string): Write<SaleInput, PromoterOrder> =>
   useOrderWrite((body) => call('POST /galas/:id/sales', { params: { id: eventId }, body }));
 
 export const useRecordPayment = (orderId: string): Write<PaymentInput, PromoterOrder> =>
   useMoneyWrite(
-    orderId,
     (body) => call('POST /orders/:id/payments', { params: { id: orderId }, body }),
     'orders.pay.done',
   );
@@ -115,7 +108,6 @@ export const useTakePayment = (orderId: string): Write<PaymentInput, PromoterOrd
 
 export const useRefund = (orderId: string): Write<RefundInput, PromoterOrder> =>
   useMoneyWrite(
-    orderId,
     (body) => call('POST /orders/:id/refund', { params: { id: orderId }, body }),
     'orders.refund.done',
   );
@@ -134,7 +126,6 @@ export const useCancelOrder = (orderId: string): Write<ExpectedMoney, PromoterOr
 
 export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOrder> =>
   useMoneyWrite(
-    orderId,
     (body) => call('POST /orders/:id/repayments', { params: { id: orderId }, body }),
     'orders.owed.done',
   );

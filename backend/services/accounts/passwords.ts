@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 
 import { inTransaction, type Context } from '../../context';
-import { isRepeat, outsideJournal } from '../../database/journal';
+import { outsideJournal, willReplay } from '../../database/journal';
 import type { Actor } from '../../policies/actor';
 import { boundedQueue } from '../../support/bounded-queue';
 import { withinSite } from '../../support/network-address';
@@ -47,7 +47,7 @@ export const ifPasswordFits = <Result>(
 /** For a change that needs the current password. Call it outside a transaction. */
 export async function confirmPassword(ctx: Context, actor: Actor, password: string): Promise<void> {
   // The same password fitted the first time, and the change may have replaced it.
-  if (isRepeat()) return;
+  if (willReplay()) return;
   const { passwordHash } = await ctx.db
     .selectFrom('users')
     .select('passwordHash')

@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import { isRepeat } from '../../database/journal';
+import { isRepeat, willReplay } from '../../database/journal';
 import { rowsLike } from '../../database/rows';
 import { throttled, type RefusalCode } from '../../support/refusal';
 
@@ -51,7 +51,7 @@ export const hitRateLimit = async (ctx: Context, rateLimit: RateLimit): Promise<
 
 /** Refuses once the limit is reached. A rollback takes the hit back, so count guesses outside a transaction. */
 export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit): Promise<void> {
-  if (isRepeat()) return;
+  if (willReplay()) return;
   const wait = await hitRateLimit(ctx, rateLimit);
   if (wait > 0) throw throttled(wait, rateLimit.code);
 }

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Row, Stack } from '@/components/common';
+import { useListShift } from '@/components/common/list-shift';
 import { FieldNote, type FormHandle } from '@/components/forms';
 import { choosePicture } from '@/components/forms/PicturePicker';
 import { useFailureText } from '@/components/shared/use-failure-text';
@@ -17,6 +18,7 @@ export function PhotosCard({ form }: { form: FormHandle<FighterInput> }): ReactN
   const upload = usePhotoUpload();
   const failure = useFailureText(upload.error);
   const photos = field.value ?? [];
+  const shifted = useListShift(photos);
 
   async function add(): Promise<void> {
     const file = await choosePicture({ square: true });
@@ -45,6 +47,7 @@ export function PhotosCard({ form }: { form: FormHandle<FighterInput> }): ReactN
                   variant="quiet"
                   label={t('common.remove')}
                   aria-label={`${t('common.remove')}: ${label}`}
+                  disabled={shifted}
                   onPress={() => field.onChange(photos.filter((other) => other !== url))}
                 />
               </Stack>
