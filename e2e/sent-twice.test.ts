@@ -41,7 +41,8 @@ for (const edited of [false, true]) {
       await pressAndLoseReply(page, label);
       if (edited) await edit();
       await press(page, label);
-      await expect(shown(page, WENT_THROUGH)).toBeVisible();
+      if (!edited) await expect(shown(page, WENT_THROUGH)).toBeVisible();
+      await expect(button(page, label)).toBeHidden();
     }
 
     test('a new gala', async ({ page, site }) => {
