@@ -2,7 +2,7 @@ import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { WantedFighter, WantedQuery } from '@csm/contract/schemas/board';
 import type { Page } from '@csm/contract/schemas/common';
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
@@ -12,22 +12,25 @@ import { fitToFight } from '../fighters/eligibility';
 import { factsOf } from '../galas/event-facts';
 import { galasOf, lookUp } from './read-entrants';
 
-/** Today and the gala's day at the venue of the query's `events` row. The database may not know a venue's zone. */
+/** The days at the venue of the query's `events` row, and their range. The database may not know a venue's zone. */
 function venueDays(galas: { id: string; startsAt: string; timeZone: string }[], now: Date) {
-  const lookUpBy = (key: 'id' | 'timeZone', days: string[][]) =>
-    sql<string>`(${JSON.stringify(Object.fromEntries(days))}::jsonb ->> ${sql.ref(`events.${key}`)}::text)::date`;
+  const dayBy = (key: 'id' | 'timeZone', days: Record<string, string>) =>
+    sql<string>`(${JSON.stringify(days)}::jsonb ->> ${sql.ref(`events.${key}`)}::text)::date`;
   const zones = [...new Set(galas.map(({ timeZone }) => timeZone))];
+  const galaDays = Object.fromEntries(
+    galas.map(({ id, startsAt, timeZone }) => [id, dayAtVenue(startsAt, timeZone)]),
+  );
+  const inOrder = Object.values(galaDays).sort();
   return {
-    today: lookUpBy(
-      'timeZone',
-      zones.map((zone) => [zone, dayAtVenue(now, zone)]),
-    ),
-    galaDay: lookUpBy(
-      'id',
-      galas.map(({ id, startsAt, timeZone }) => [id, dayAtVenue(startsAt, timeZone)]),
-    ),
+    today: dayBy('timeZone', Object.fromEntries(zones.map((zone) => [zone, dayAtVenue(now, zone)]))),
+    galaDay: dayBy('id', galaDays),
+    firstDay: sql<string>`${inOrder[0] ?? null}::date`,
+    lastDay: sql<string>`${inOrder.at(-1) ?? null}::date`,
   };
 }
+
+const bornBy = (day: Expression<string>, years: number) =>
+  sql<string>`(${day} - make_interval(years => ${years}))::date`;
 
 /** Filters and the cursor see only the shown values, so that neither narrows down an exact weight or birth date. */
 export async function listFightersWanted(
@@ -43,9 +46,10 @@ export async function listFightersWanted(
     .where('events.status', '=', 'published')
     .where('startsAt', '>', now.toISOString())
     .where((eb) => eb.and({ 'events.id': eventId }));
-  const { today, galaDay } = venueDays(await coming.select(['id', 'startsAt', 'timeZone']).execute(), now);
+  const galas = await coming.select(['id', 'startsAt', 'timeZone']).execute();
+  const { today, galaDay, firstDay, lastDay } = venueDays(galas, now);
   const age = sql<number>`date_part('year', age(${galaDay}::timestamp, birth_date::timestamp))::int`;
-  const bornBy = (years: number) => sql<string>`(${galaDay} - make_interval(years => ${years}))::date`;
+  const [youngest, oldest] = [Math.ceil(minAge), Math.floor(maxAge)];
   const wanted = coming
     .innerJoin('registrations', 'registrations.eventId', 'events.id')
     .innerJoin('fighters', 'fighters.id', 'registrations.fighterId')
@@ -58,8 +62,10 @@ export async function listFightersWanted(
     // Bounds on the stored columns, unlike on the shown values, have statistics and indexes.
     .where('registrations.weightTenths', '>=', toTenths(Math.ceil(minWeightKg) - 0.5))
     .where('registrations.weightTenths', '<', toTenths(Math.floor(maxWeightKg) + 0.5))
-    .where('birthDate', '<=', bornBy(Math.ceil(minAge)))
-    .where('birthDate', '>', bornBy(Math.floor(maxAge) + 1));
+    .where('birthDate', '<=', bornBy(lastDay, youngest))
+    .where('birthDate', '>', bornBy(firstDay, oldest + 1))
+    .where('birthDate', '<=', bornBy(galaDay, youngest))
+    .where('birthDate', '>', bornBy(galaDay, oldest + 1));
   const { items, next } = await readPage(
     ctx.db.selectFrom(wanted.as('wanted')).selectAll(),
     { by: ['startsAt', 'eventId', 'weightKg', 'listingKey'] },
