@@ -53,7 +53,7 @@ describe('a passports file', () => {
     ).toEqual({ imported: 1 });
     expect(await ok(entry(licenceNumber))).toEqual({
       ...{ licenceNumber, firstName: 'Çağrı', lastName: 'Müller', birthDate: '1999-12-01', gender: 'm' },
-      ...{ licenceValidUntil: '2027-12-31', medicalStatus: 'valid', bans: [], claimedBy: null },
+      ...{ licenceValidUntil: '2027-12-31', medicalStatus: 'valid', bans: [], results: [], claimedBy: null },
     });
   });
 

@@ -72,6 +72,15 @@ async function freeLinkCode(tx: Context, eventId: string): Promise<string> {
   }
 }
 
+const entriesOf = (tx: Context, { eventId, fighterId }: Pick<RegistrationRow, 'eventId' | 'fighterId'>) =>
+  tx.db
+    .selectFrom('registrations')
+    .selectAll()
+    .where('eventId', '=', eventId)
+    .where('fighterId', '=', fighterId)
+    .orderBy('createdAt')
+    .execute();
+
 /** The walk-out song is the fighter's, so it follows them from a former gym's entry. */
 async function bringSong(tx: Context, id: string, entries: RegistrationRow[]): Promise<void> {
   const holder = entries.find(({ song }) => song);
@@ -116,13 +125,7 @@ export const enterFighter = (ctx: Context, { weightKg, ...input }: RegistrationI
     mustOffer(gala, input.category);
 
     const terms = { ...input, weightTenths: toTenths(weightKg) };
-    const earlier = await tx.db
-      .selectFrom('registrations')
-      .selectAll()
-      .where('eventId', '=', gala.id)
-      .where('fighterId', '=', input.fighterId)
-      .orderBy('createdAt')
-      .execute();
+    const earlier = await entriesOf(tx, input);
     const own = earlier.find(({ gymId }) => gymId === input.gymId);
     const id = await (own ? reopenEntry(tx, own.id, terms) : addEntry(tx, terms));
     await bringSong(tx, id, earlier);
@@ -142,4 +145,5 @@ export const restoreEntry = (
     await mustBeFitToEnter(tx, gala, entry);
     mustOffer(gala, entry.category);
     await moveRegistrations(tx, [id], 'restore');
+    await bringSong(tx, id, await entriesOf(tx, entry));
   });

@@ -82,7 +82,7 @@ it('a fighter who changes gyms takes their song along, and is on the board once'
     '409 entered_by_other_gym',
   );
   await ok(next.post(`/registrations/${second.id}/withdraw`));
-  expect(await ok(entry.gym.post('/registrations', entry.body))).toMatchObject({
+  expect(await ok(entry.gym.post(`/registrations/${entry.id}/restore`))).toMatchObject({
     id: entry.id,
     songFormat: 'mp3',
   });

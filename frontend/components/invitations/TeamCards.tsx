@@ -109,7 +109,7 @@ export function TeamCards({ closed = false, ...team }: Team & { closed?: boolean
           renderItem={(membership) => (
             <MembershipRow key={membership.id} team={team} membership={membership} closed={closed} />
           )}
-          empty={{ icon: 'group', title: t('account.team.empty') }}
+          empty={{ icon: 'group', title: t(closed ? 'account.team.onlyYou' : 'account.team.empty') }}
         />
       </Card>
       {!closed && <InviteCard team={team} />}
