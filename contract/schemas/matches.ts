@@ -8,6 +8,7 @@ import { weightKg } from './weight';
 import { entrant } from './registrations';
 
 const MAX_ROUNDS = 12;
+const rounds = z.int().min(1).max(MAX_ROUNDS);
 
 export const matchTerms = z
   .object({
@@ -17,10 +18,14 @@ export const matchTerms = z
     class: z.enum(fightClasses).optional(),
     maxWeightOn: z.boolean().optional(),
     matchWeightKg: weightKg.optional(),
-    rounds: z.int().min(1).max(MAX_ROUNDS).optional(),
+    rounds: rounds.optional(),
   })
   .refine(({ redRegId, blueRegId }) => redRegId !== blueRegId, says('sameFighter', ['blueRegId']));
 export type MatchTerms = z.infer<typeof matchTerms>;
+
+/** The API keeps or suggests a term that is left out. In a form, that would hide that the field was emptied. */
+export const completeTerms = matchTerms.safeExtend({ matchWeightKg: weightKg, rounds });
+export type CompleteTerms = z.infer<typeof completeTerms>;
 
 export const matchInput = matchTerms.safeExtend({ eventId: id });
 export type MatchInput = z.infer<typeof matchInput>;

@@ -33,6 +33,11 @@ const takesNoKey: Record<EndpointWith<{ idempotency: 'none' }>, true> = {
   'PUT /demo/faults': true,
 };
 
+export type Versioned<Fields> = Fields & { version: number };
+
+/** The API lets a caller leave the version out, but the app always says which one it showed. */
+type SeenBy<Name> = Name extends EndpointWith<{ versionOf: string }> ? { body: Versioned<unknown> } : unknown;
+
 const SLOW_TIMEOUT_MS = 5 * 60 * 1000;
 
 /** The request may be left out where the endpoint needs nothing. */
@@ -72,7 +77,7 @@ export async function sendOnce<Reply>(config: AxiosRequestConfig, file?: unknown
 /** Calls an endpoint of the contract, and a write acts once. Resolves with its reply or throws an `ApiError`. */
 export function call<Name extends EndpointName>(
   name: Name,
-  ...[request]: Arguments<Name, Options>
+  ...[request]: Arguments<Name, Options & SeenBy<Name>>
 ): Promise<ReplyOf<Name>> {
   const config = axiosRequest(name, request);
   return config.method === 'GET' || name in takesNoKey || request?.keyless ? send(config) : sendOnce(config);

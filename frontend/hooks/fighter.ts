@@ -3,7 +3,7 @@ import type { FightRecord, RecordInput } from '@csm/contract/schemas/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-cache';
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 
 import { gymsKey } from './gyms';
 import { usePictureUpload } from './pictures';
@@ -19,7 +19,7 @@ const recordsKey = [...fighterKey, 'records'];
 export const useFighter = (): UseQueryResult<FighterProfile | null> =>
   useQuery({ queryKey: profileKey, queryFn: () => call('GET /fighter'), meta: { stored: true } });
 
-export const useSaveFighter = (): Write<FighterInput, FighterProfile> =>
+export const useSaveFighter = (): Write<Versioned<FighterInput>, FighterProfile> =>
   useWrite((body) => call('PUT /fighter', { body }), {
     invalidates: [fighterKey, gymsKey],
     onSuccess: (profile) => queryClient.setQueryData(profileKey, profile),

@@ -2,8 +2,7 @@ import { withIdsOf } from '@csm/contract/rules/ticket-type-ids';
 import type { Gala, GalaInput, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/api-error';
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 
 import { eventsKey } from './events';
 import { refetchOn } from './shared/refetch-on';
@@ -19,43 +18,35 @@ export const useGalas = (when?: GalasQuery['when'], { polled = false } = {}): Pa
     refetchInterval: polled ? 5000 : undefined,
   });
 
-const readGala = (id: string): Promise<Gala> => call('GET /galas/:id', { params: { id } });
-
 export const useGala = (eventId: string): UseQueryResult<Gala> =>
-  useQuery({ queryKey: [...galasKey, eventId], queryFn: () => readGala(eventId), meta: { stored: true } });
+  useQuery({
+    queryKey: [...galasKey, eventId],
+    queryFn: () => call('GET /galas/:id', { params: { id: eventId } }),
+    meta: { stored: true },
+  });
 
 const invalidates = [galasKey, eventsKey];
 
 interface Edit {
-  input: GalaInput;
-  /** The version that the edit started from. A new gala has none. */
-  base?: Gala;
-}
-
-/** When someone else saved first, it resolves with their version and nothing is saved. */
-async function saveGala({ input, base }: Edit): Promise<{ theirs?: Gala }> {
-  try {
-    await (base
-      ? call('PUT /galas/:id', { params: { id: base.id }, body: { ...input, version: base.version } })
-      : call('POST /galas', { body: input }));
-    return {};
-  } catch (error) {
-    if (!base || !(error instanceof ApiError) || error.code !== 'saved_meanwhile') throw error;
-    return { theirs: await readGala(base.id) };
-  }
+  /** A new gala has none. */
+  id?: string;
+  input: Versioned<GalaInput>;
 }
 
 /** The form of a new gala knows its ticket types only by name. */
-function amendGala(created: Gala, { input }: Edit): Promise<{ theirs?: Gala }> {
-  const ticketTypes = withIdsOf(created.ticketTypes, input.ticketTypes);
-  return call('PUT /galas/:id', {
-    params: { id: created.id },
-    body: { ...input, ticketTypes, version: created.version },
-  }).then(() => ({}));
+function amendGala({ id, version, ticketTypes: created }: Gala, { input }: Edit): Promise<Gala> {
+  const ticketTypes = withIdsOf(created, input.ticketTypes);
+  return call('PUT /galas/:id', { params: { id }, body: { ...input, ticketTypes, version } });
 }
 
-export const useSaveGala = (): Write<Edit, { theirs?: Gala }> =>
-  useWrite(saveGala, { invalidates, amend: amendGala });
+export const useSaveGala = (): Write<Edit, Gala> =>
+  useWrite(
+    ({ id, input }) =>
+      id ? call('PUT /galas/:id', { params: { id }, body: input }) : call('POST /galas', { body: input }),
+    { invalidates, amend: amendGala },
+  );
 
-export const useCancelGala = (): Write<string, Gala> =>
-  useWrite((id) => call('POST /galas/:id/cancel', { params: { id } }), { invalidates });
+export const useCancelGala = (): Write<Gala, Gala> =>
+  useWrite(({ id, version }) => call('POST /galas/:id/cancel', { params: { id }, body: { version } }), {
+    invalidates,
+  });

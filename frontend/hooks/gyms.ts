@@ -2,7 +2,7 @@ import type { Gym, GymInput, GymListing } from '@csm/contract/schemas/gyms';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-cache';
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 import { useChosenGym } from '@/store/current-gym';
 
 import { refetchOn } from './shared/refetch-on';
@@ -47,5 +47,8 @@ export const useCreateGym = (): Write<GymInput, Gym> =>
     },
   });
 
-export const useEditGym = (id: string): Write<GymInput, Gym> =>
-  useWrite((body) => call('PUT /gyms/:id', { params: { id }, body }), { invalidates: [gymsKey] });
+export const useEditGym = (id: string): Write<Versioned<GymInput>, Gym> =>
+  useWrite((body) => call('PUT /gyms/:id', { params: { id }, body }), {
+    invalidates: [gymsKey],
+    done: 'common.saved',
+  });

@@ -1,7 +1,7 @@
-import type { Match, MatchTerms } from '@csm/contract/schemas/matches';
+import type { Bout, Match, MatchTerms } from '@csm/contract/schemas/matches';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 
 import { boardKey, changesBoard } from './board';
 import { type Paged, usePaged } from './shared/use-paged';
@@ -29,27 +29,29 @@ export const useMatch = (id: string): UseQueryResult<Match> =>
   });
 
 /** Without `matchId` it proposes a new bout. */
-export const useSaveMatch = (eventId: string, matchId?: string): Write<MatchTerms, Match> =>
+export const useSaveMatch = (
+  eventId: string,
+): Write<{ matchId?: string; terms: Versioned<MatchTerms> }, Match> =>
   useWrite(
-    (terms) =>
+    ({ matchId, terms }) =>
       matchId
         ? call('PUT /matches/:id', { params: { id: matchId }, body: terms })
         : call('POST /matches', { body: { ...terms, eventId } }),
     {
       ...changesBoard,
-      amend: ({ id, version }, terms) =>
+      amend: ({ id, version }, { terms }) =>
         call('PUT /matches/:id', { params: { id }, body: { ...terms, version } }),
     },
   );
 
-export const useConfirmMatch = (): Write<string, Match> =>
-  useWrite((id) => call('POST /matches/:id/confirm', { params: { id } }), {
+export const useConfirmMatch = (): Write<Bout, Match> =>
+  useWrite(({ id, version }) => call('POST /matches/:id/confirm', { params: { id }, body: { version } }), {
     ...changesBoard,
     done: 'board.confirm.done',
   });
 
-export const useCancelMatch = (): Write<string, Match> =>
-  useWrite((id) => call('POST /matches/:id/cancel', { params: { id } }), {
+export const useCancelMatch = (): Write<Bout, Match> =>
+  useWrite(({ id, version }) => call('POST /matches/:id/cancel', { params: { id }, body: { version } }), {
     ...changesBoard,
     done: 'board.cancel.done',
   });

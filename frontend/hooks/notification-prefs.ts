@@ -30,11 +30,11 @@ export function useSetPref(): (before: NotificationPref, change: Partial<Switche
   const { mutate } = useMutation({
     mutationKey: prefsKey,
     scope: { id: 'notification-prefs' },
-    mutationFn: ({ after }: Record<'before' | 'after', NotificationPref>) =>
-      pushChannel.setPrefs(after.subject, after.push, after.email),
-    async onMutate({ after }) {
+    mutationFn: ({ before, change }: { before: NotificationPref; change: Partial<Switches> }) =>
+      pushChannel.setPrefs(before.subject, change.push, change.email),
+    async onMutate({ before, change }) {
       await queryClient.cancelQueries({ queryKey: prefsKey });
-      showPref(after);
+      showPref({ ...before, ...change });
     },
     onError(error, { before }) {
       showPref(before);
@@ -45,7 +45,7 @@ export function useSetPref(): (before: NotificationPref, change: Partial<Switche
       for (const queryKey of [prefsKey, remindersKey]) void queryClient.invalidateQueries({ queryKey });
     },
   });
-  return (before, change) => mutate({ before, after: { ...before, ...change } });
+  return (before, change) => mutate({ before, change });
 }
 
 export const useSendTest = (): Write<Subject, Switches> =>

@@ -1,5 +1,5 @@
 import type { Gym } from '@csm/contract/schemas/gyms';
-import type { PromoterForReview } from '@csm/contract/schemas/promoters';
+import type { PromoterForReview, RefusalInput } from '@csm/contract/schemas/promoters';
 import type {
   BanInput,
   PassportInput,
@@ -15,7 +15,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { PickedFile } from '@/platform/pick-file';
 import { queryClient } from '@/api/query-cache';
 import { ApiError } from '@/api/api-error';
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 import { upload } from '@/api/files';
 
 import { fighterKey } from './fighter';
@@ -36,8 +36,16 @@ const useOperatorWrite = <Input, Reply>(send: (input: Input) => Promise<Reply>):
 export const useWaitingPromoters = (): Paged<PromoterForReview> =>
   usePaged([...operatorKey, 'promoters'], (cursor) => call('GET /operator/promoters', { query: { cursor } }));
 
-export const useApprovePromoter = (): Write<string, PromoterForReview> =>
-  useOperatorWrite((id) => call('POST /operator/promoters/:id/approve', { params: { id } }));
+export const useApprovePromoter = (): Write<PromoterForReview, PromoterForReview> =>
+  useOperatorWrite(({ id, version }) =>
+    call('POST /operator/promoters/:id/approve', { params: { id }, body: { version } }),
+  );
+
+export const useRefusePromoter = (id: string): Write<Versioned<RefusalInput>, PromoterForReview> =>
+  useWrite((body) => call('POST /operator/promoters/:id/refuse', { params: { id }, body }), {
+    invalidates,
+    done: 'operator.promoters.refused',
+  });
 
 export const useAllGyms = (q: string): Paged<Gym> =>
   usePaged(
@@ -48,9 +56,9 @@ export const useAllGyms = (q: string): Paged<Gym> =>
     },
   );
 
-export const useCertifyGym = (id: string): Write<string | null, Gym> =>
+export const useCertifyGym = ({ id, version }: Gym): Write<string | null, Gym> =>
   useOperatorWrite((certifiedUntil) =>
-    call('PUT /operator/gyms/:id/certification', { params: { id }, body: { certifiedUntil } }),
+    call('PUT /operator/gyms/:id/certification', { params: { id }, body: { certifiedUntil, version } }),
   );
 
 export const useServerStatus = (): UseQueryResult<ServerStatus> =>

@@ -2,7 +2,7 @@ import type { PromoterInput, PromoterProfile } from '@csm/contract/schemas/promo
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 import { queryClient } from '@/api/query-cache';
 import { useStoredScannerCode } from '@/store/scanner-code';
 
@@ -26,9 +26,10 @@ export const usePromoter = (): UseQueryResult<Promoter> =>
     refetchInterval: ({ state: { data } }) => (data?.iban && !data.approved ? APPROVAL_POLL_MS : false),
   });
 
-export const useSavePromoter = (): Write<PromoterInput, PromoterProfile> =>
-  useWrite((body) => call('PUT /promoter', { body }), {
-    onSuccess: (profile) => queryClient.setQueryData(promoterKey, withoutCode(profile)),
+export const useSavePromoter = (): Write<Versioned<PromoterInput>, Promoter> =>
+  useWrite((body) => call('PUT /promoter', { body }).then(withoutCode), {
+    done: 'common.saved',
+    onSuccess: (profile) => queryClient.setQueryData(promoterKey, profile),
   });
 
 type ScannerCodeQuery = Pick<

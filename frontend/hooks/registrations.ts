@@ -1,5 +1,6 @@
 import { openStates } from '@csm/contract/rules/registration-states';
 import {
+  type Entrant,
   type EntryTerms,
   type Registration,
   type RegistrationInput,
@@ -11,7 +12,7 @@ import { toast } from '@/store/toast';
 import { ApiError } from '@/api/api-error';
 import { i18n } from '@/i18n/i18n';
 import { pickFile } from '@/platform/pick-file';
-import { call } from '@/api/client';
+import { call, type Versioned } from '@/api/client';
 import { download, upload } from '@/api/files';
 
 import { boardKey, changesBoard } from './board';
@@ -66,7 +67,7 @@ async function enterEach(inputs: RegistrationInput[]): Promise<EntryOutcome> {
 export const useEnterFighters = (): Write<RegistrationInput[], EntryOutcome> =>
   useWrite(enterEach, changesBoard);
 
-export const useEditRegistration = (id: string): Write<EntryTerms, Registration> =>
+export const useEditRegistration = (id: string): Write<Versioned<EntryTerms>, Registration> =>
   useWrite((body) => call('PUT /registrations/:id', { params: { id }, body }), {
     ...changesBoard,
     done: 'common.saved',
@@ -74,11 +75,14 @@ export const useEditRegistration = (id: string): Write<EntryTerms, Registration>
 
 export const useRegistrationAction = (
   action: 'withdraw' | 'restore' | 'remove',
-): Write<string, Registration> =>
-  useWrite((id) => call(`POST /registrations/:id/${action}`, { params: { id } }), {
-    ...changesBoard,
-    done: `board.${action}.done`,
-  });
+): Write<Entrant, Registration> =>
+  useWrite(
+    ({ id, version }) => call(`POST /registrations/:id/${action}`, { params: { id }, body: { version } }),
+    {
+      ...changesBoard,
+      done: `board.${action}.done`,
+    },
+  );
 
 const SONG_TYPES = ['audio/mpeg', 'audio/mp4', 'audio/x-m4a'];
 

@@ -33,11 +33,15 @@ const decisions = {
 } as const;
 
 export const useMemberDecision = (decision: keyof typeof decisions): Write<RosterFighter, Membership> =>
-  useWrite(({ gymId, fighterId }) => call(decisions[decision], { params: { id: gymId, fighterId } }), {
-    invalidates,
-    onSuccess: (_, { firstName, lastName }) =>
-      toast(i18n.t(`gym.roster.done.${decision}`, { name: `${firstName} ${lastName}` })),
-  });
+  useWrite(
+    ({ gymId, fighterId, version }) =>
+      call(decisions[decision], { params: { id: gymId, fighterId }, body: { version } }),
+    {
+      invalidates,
+      onSuccess: (_, { firstName, lastName }) =>
+        toast(i18n.t(`gym.roster.done.${decision}`, { name: `${firstName} ${lastName}` })),
+    },
+  );
 
 /** Asked for by a button and never cached, since searches are counted. */
 export const useRegistrySearch = (gymId: string): Write<string, RegistryHit> =>

@@ -70,10 +70,12 @@ export function Gate(props: ScreenProps<ScreenName>): ReactNode {
   const Screen = (admitted ? component : account ? NotAllowed : screens.Login.component) as ComponentType<
     typeof props
   >;
+  // What one account typed never shows to the next.
+  const owner = needsAccount(access) ? account?.id : '';
   return (
     <BackContext value={back}>
       <Suspense fallback={<ScreenLoading />}>
-        <Screen key={recordKey(path, route.params)} {...props} />
+        <Screen key={`${owner} ${recordKey(path, route.params)}`} {...props} />
       </Suspense>
     </BackContext>
   );

@@ -16,12 +16,15 @@ interface LocalChannel extends PushChannel {
 /** The stand-in that needs no server: the seven subjects in turn on a timer, and switches in memory. */
 export function createLocalChannel(): LocalChannel {
   const chosen = new Map<Subject, NotificationPref>();
-  const prefs = (): NotificationPref[] =>
-    subjects.map((subject) => chosen.get(subject) ?? defaultPref(subject));
+  const prefFor = (subject: Subject): NotificationPref => chosen.get(subject) ?? defaultPref(subject);
+  const prefs = (): NotificationPref[] => subjects.map(prefFor);
   return {
     prefs,
     register: registerDevice,
-    setPrefs: async (subject, push, email) => void chosen.set(subject, { subject, push, email }),
+    async setPrefs(subject, push, email) {
+      const before = prefFor(subject);
+      chosen.set(subject, { subject, push: push ?? before.push, email: email ?? before.email });
+    },
     onMessage: sharedSource((emit) => {
       let turn = 0;
       const timer = setInterval(() => {

@@ -10,7 +10,8 @@ export interface PushChannel {
   register(): Promise<string | null>;
   /** Hears each message once and in order, until the function that it answers is called. */
   onMessage(handler: (message: PushMessage) => void): () => void;
-  setPrefs(subject: Subject, push: boolean, email: boolean): Promise<void>;
+  /** A switch that is `undefined` stays as it is, since an unsubscribe link or another device may have moved it. */
+  setPrefs(subject: Subject, push: boolean | undefined, email: boolean | undefined): Promise<void>;
 }
 
 /** An `onMessage` whose source runs while anyone listens. */

@@ -50,7 +50,7 @@ export function serveInbox(earlier = 0) {
   server.on('GET /me/notification-prefs', () => ({ items: inbox.prefs, next: null }));
   for (const subject of subjects) {
     server.on(`PUT /me/notification-prefs/${subject}`, ({ body }) => {
-      inbox.prefs = inbox.prefs.map((pref) => (pref.subject === subject ? { subject, ...body } : pref));
+      inbox.prefs = inbox.prefs.map((pref) => (pref.subject === subject ? { ...pref, ...body } : pref));
     });
   }
   return inbox;

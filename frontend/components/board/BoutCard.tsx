@@ -36,13 +36,8 @@ interface BoutCardProps extends Omit<ComponentProps<typeof RecordCard>, 'facts'>
 
 /** Headed by its category and class, unless a list of several galas gives it a `title`. */
 export function BoutCard({ bout, title, ...card }: BoutCardProps): ReactNode {
-  const { t } = useTranslation();
   const words = useBoardLabels();
-  const weight = useFormat().weight(bout.matchWeightKg);
-  const terms = [
-    t(bout.maxWeightOn ? 'board.maxWeight' : 'board.agreedWeight', { weight }),
-    t('board.roundCount', { count: bout.rounds }),
-  ].join(' · ');
+  const terms = words.terms(bout);
   return (
     <RecordCard
       title={title ?? words.division(bout)}

@@ -59,8 +59,8 @@ export function EnterForm({
       setRefused(outcome.refused);
       form.reset({ entries: [] });
       if (outcome.entered > 0) toast(t('board.entries.entered', { count: outcome.entered }));
-      if (outcome.refused.length === 0) onAllEntered();
     },
+    onSaved: () => refused.length === 0 && onAllEntered(),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'entries' });
 

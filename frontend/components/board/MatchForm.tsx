@@ -7,14 +7,15 @@ import {
   warningsFor,
 } from '@csm/contract/rules/pairing';
 import type { EventFacts } from '@csm/contract/schemas/events';
-import { type Bout, type MatchTerms, matchTerms } from '@csm/contract/schemas/matches';
+import { type Bout, completeTerms, type CompleteTerms } from '@csm/contract/schemas/matches';
 import type { Entrant } from '@csm/contract/schemas/registrations';
 import { type ReactNode, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps, Card, Grid, Row, Stack } from '@/components/common';
-import { Form, NumberField, Select, SubmitButton, ToggleField, useForm } from '@/components/forms';
+import { Form, NumberField, Select, SubmitButton, ToggleField } from '@/components/forms';
+import { ChangesSheet, type FieldDescription, type Refetch, useEditForm } from '@/components/forms/editing';
 import { Notice, Page, type PageProps } from '@/components/shared';
 import { toast } from '@/store/toast';
 import { useSaveMatch } from '@/hooks/matches';
@@ -23,6 +24,7 @@ import { useFormat } from '@/i18n/use-format';
 import { Corner } from './BoutCard';
 import { TermFields } from './TermFields';
 import { useBoardLabels } from './use-board-labels';
+import { useTermDescriptions } from './use-term-descriptions';
 
 type Pair = Partial<Record<CornerName, Entrant>>;
 
@@ -46,6 +48,7 @@ interface MatchFormProps {
   event: EventFacts;
   /** The proposed bout that is being changed. */
   bout?: Bout;
+  refetch?: Refetch<Bout | undefined>;
   /** For a new bout: who can be chosen, and who starts in the red corner. */
   free?: Entrant[];
   red?: Entrant;
@@ -58,6 +61,7 @@ export function MatchForm({
   page,
   event,
   bout,
+  refetch,
   free,
   red: first,
   onSaved,
@@ -66,43 +70,52 @@ export function MatchForm({
   const { t } = useTranslation();
   const { weight } = useFormat();
   const words = useBoardLabels();
-  const save = useSaveMatch(event.id, bout?.id);
-  // Kept here, so that a fighter whom another matchmaker takes meanwhile does not vanish from the form.
-  const [pair, setPair] = useState<Pair>({ red: bout?.red ?? first, blue: bout?.blue });
-  const { red, blue } = pair;
-
-  const form = useForm<MatchTerms, MatchTerms>({
-    schema: matchTerms,
-    defaultValues: {
-      redRegId: red?.id,
-      blueRegId: blue?.id,
-      category: (bout ?? red)?.category,
-      class: (bout ?? red)?.class,
-      maxWeightOn: bout?.maxWeightOn ?? true,
-      matchWeightKg: bout?.matchWeightKg,
-      rounds: bout?.rounds ?? DEFAULT_ROUNDS,
-    },
-    async onSubmit(terms) {
-      const saved = await save.mutateAsync(terms);
+  const save = useSaveMatch(event.id);
+  const form = useEditForm({
+    schema: completeTerms,
+    record: bout,
+    refetch,
+    draftOf: (saved) => ({
+      redRegId: saved?.redRegId ?? first?.id,
+      blueRegId: saved?.blueRegId,
+      category: (saved ?? first)?.category,
+      class: (saved ?? first)?.class,
+      maxWeightOn: saved?.maxWeightOn ?? true,
+      matchWeightKg: saved?.matchWeightKg,
+      rounds: saved?.rounds ?? DEFAULT_ROUNDS,
+    }),
+    async onSubmit(terms, from) {
+      const saved = await save.mutateAsync({ matchId: from?.id, terms });
       const title = t('board.match.saved');
       const message = words.warnings(saved.warnings, saved);
       toast(message ? { tone: 'warning', title, message } : title);
-      onSaved();
+      return saved;
     },
+    onSaved,
   });
   const { control } = form;
   const { errors, isDirty } = useFormState({ control });
-  const [maxWeightOn = true, typedWeight] = useWatch({ control, name: ['maxWeightOn', 'matchWeightKg'] });
+  const [redRegId, blueRegId, maxWeightOn = true, typedWeight] = useWatch({
+    control,
+    name: ['redRegId', 'blueRegId', 'maxWeightOn', 'matchWeightKg'],
+  });
+
+  // Kept here, so that a fighter whom another matchmaker takes meanwhile does not vanish from the form.
+  const [assigned, setAssigned] = useState<Pair>({ red: first });
+  const entrantOf = (id?: string): Entrant | undefined =>
+    [bout?.red, bout?.blue, ...(free ?? []), assigned.red, assigned.blue].find((one) => one && one.id === id);
+  const [red, blue] = [entrantOf(redRegId), entrantOf(blueRegId)];
+  const pair: Pair = { red, blue };
   const suggested = red && blue && suggestedWeight(red.weightKg, blue.weightKg);
   const matchWeightKg = typedWeight ?? suggested ?? 0;
   const warnings =
     red && blue && words.warnings(warningsFor({ red, blue, maxWeightOn, matchWeightKg }), { red, blue });
 
   function assignCorners(next: Pair): void {
-    setPair(next);
+    setAssigned(next);
     for (const corner of corners) {
-      const assigned = next[corner];
-      if (assigned) form.setValue(`${corner}RegId`, assigned.id, { shouldDirty: true });
+      const entrant = next[corner];
+      if (entrant) form.setValue(`${corner}RegId`, entrant.id, { shouldDirty: true });
     }
     form.clearErrors();
   }
@@ -122,15 +135,23 @@ export function MatchForm({
   }
 
   function optionsFor(corner: CornerName, others: Entrant[]) {
-    const [assigned, rival] = corner === 'red' ? [red, blue] : [blue, red];
+    const [own, rival] = corner === 'red' ? [red, blue] : [blue, red];
     const offered = rival ? opponentsOf(rival, others) : others;
-    return [...(assigned && !offered.some(({ id }) => id === assigned.id) ? [assigned] : []), ...offered].map(
-      (entrant) => ({
-        value: entrant.id,
-        label: `${words.name(entrant)} · ${weight(entrant.weightKg)} · ${words.division(entrant)}`,
-      }),
-    );
+    return [...(own && !offered.some(({ id }) => id === own.id) ? [own] : []), ...offered].map((entrant) => ({
+      value: entrant.id,
+      label: `${words.name(entrant)} · ${weight(entrant.weightKg)} · ${words.division(entrant)}`,
+    }));
   }
+
+  const nameOf = (id: string): string => entrantOf(id)?.name ?? t('board.formerFighter');
+  const descriptions: Record<keyof CompleteTerms, FieldDescription> = {
+    ...useTermDescriptions(),
+    redRegId: { label: t('board.red'), inWords: nameOf },
+    blueRegId: { label: t('board.blue'), inWords: nameOf },
+    matchWeightKg: { label: t('board.match.weight'), inWords: weight },
+    rounds: { label: t('board.match.rounds') },
+    maxWeightOn: { label: t('board.match.maxWeight') },
+  };
 
   const foot =
     actions && !isDirty ? (
@@ -203,6 +224,7 @@ export function MatchForm({
           />
         </Card>
       </Form>
+      <ChangesSheet form={form} describe={(name) => descriptions[name]} />
     </Page>
   );
 }

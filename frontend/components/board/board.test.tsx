@@ -20,7 +20,7 @@ const event = {
 } as Registration['event'];
 
 const timo: Entrant = {
-  ...{ id: 'timo', fighterId: 'fighter', name: 'Timo Vlietstra', gender: 'm', age: 26 },
+  ...{ id: 'timo', version: 4, fighterId: 'fighter', name: 'Timo Vlietstra', gender: 'm', age: 26 },
   ...{ gymId: 'gym', gymName: 'Dockside Gym', category: 'kickboxing', class: 'b', weightKg: 70.2 },
   ...{ state: 'entered', matchId: null, eligible: true, licenceRunsOut: false },
 };

@@ -29,7 +29,7 @@ export function useFighterActions(eventId: string): (entrant: Entrant) => Promis
       message: t(entrant.matchId ? 'board.boutFalls' : 'board.remove.effect'),
       confirmLabel: t('common.remove'),
     });
-    if (agreed) remove.mutate(entrant.id);
+    if (agreed) remove.mutate(entrant);
   }
 
   return (entrant) => {
@@ -73,15 +73,16 @@ export function useBoutActions(): (bout: Bout) => (ButtonProps | false)[] {
     const button = (deed: 'confirm' | 'cancel', write: typeof confirmBout): ButtonProps => {
       const label = t(`board.${deed}.action`);
       const danger = deed === 'cancel';
-      const question = { title: names, message: t(`board.${deed}.effect`), confirmLabel: label, danger };
+      const message = `${words.division(bout)} · ${words.terms(bout)}\n\n${t(`board.${deed}.effect`)}`;
+      const question = { title: names, message, confirmLabel: label, danger };
       return {
         label,
         'aria-label': `${label}: ${names}`,
         variant: danger ? 'danger' : 'filled',
         writes: true,
-        busy: write.isPending && write.variables === bout.id,
+        busy: write.isPending && write.variables.id === bout.id,
         onPress: async () =>
-          (await confirm({ ...question, cancelLabel: t('common.back') })) && write.mutate(bout.id),
+          (await confirm({ ...question, cancelLabel: t('common.back') })) && write.mutate(bout),
       };
     };
     return [

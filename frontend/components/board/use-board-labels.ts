@@ -1,4 +1,5 @@
 import type { BoutWarning, CornerName } from '@csm/contract/rules/pairing';
+import type { Bout } from '@csm/contract/schemas/matches';
 import type { Entrant } from '@csm/contract/schemas/registrations';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,8 @@ interface BoardLabels {
   division: (terms: Pick<Entrant, 'category' | 'class'>) => string;
   /** `70.2 kg · Male · 24 years` */
   build: (person: Pick<Entrant, 'gender' | 'age'> & { weightKg?: number | null }) => string;
+  /** `Max. 76 kg · 5 rounds` */
+  terms: (bout: Bout) => string;
   /** A sentence a line. */
   warnings: (warnings: BoutWarning[], bout: Record<CornerName, Entrant>) => string;
 }
@@ -29,6 +32,13 @@ export function useBoardLabels(): BoardLabels {
       ]
         .filter(Boolean)
         .join(' · '),
+    terms: (bout) =>
+      [
+        t(bout.maxWeightOn ? 'board.maxWeight' : 'board.agreedWeight', {
+          weight: weight(bout.matchWeightKg),
+        }),
+        t('board.roundCount', { count: bout.rounds }),
+      ].join(' · '),
     warnings: (warnings, { red, blue }) =>
       warnings
         .map((warning) => t(`board.warning.${warning}`, { red: name(red), blue: name(blue) }))

@@ -37,16 +37,16 @@ export function useEntryActions(): (entry: Registration) => (ButtonProps | false
       mayMove(state, 'withdraw') && {
         ...button(t('board.withdraw.action')),
         variant: 'danger',
-        busy: withdraw.isPending && withdraw.variables === id,
-        onPress: async () => (await agreed()) && withdraw.mutate(id),
+        busy: withdraw.isPending && withdraw.variables.id === id,
+        onPress: async () => (await agreed()) && withdraw.mutate(entry),
       },
       mayMove(state, 'restore') &&
         !event.past && {
           ...button(t('board.restore.action')),
           variant: 'outline',
           icon: 'restore',
-          busy: restore.isPending && restore.variables === id,
-          onPress: () => restore.mutate(id),
+          busy: restore.isPending && restore.variables.id === id,
+          onPress: () => restore.mutate(entry),
         },
       state === 'cancelled' &&
         !event.past && {

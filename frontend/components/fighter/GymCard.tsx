@@ -40,20 +40,20 @@ function GymSearchSheet({
 
 interface GymCardProps {
   control: Control<FighterInput, unknown, FighterInput>;
+  /** The gym of the profile that the edits started from. */
   saved: FighterProfile['gym'];
 }
 
-/** The form holds a gym only once the fighter changes it, so a save never undoes what the gym decided meanwhile. */
 export function GymCard({ control, saved }: GymCardProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'gymId' });
   const [picked, setPicked] = useState<GymListing>();
   const [searching, setSearching] = useState(false);
-  const joining = field.value && field.value !== saved?.id ? picked : undefined;
-  const leaving = saved && field.value !== undefined && field.value !== saved.id;
+  const joining = field.value && field.value !== saved?.id;
+  const leaving = saved && field.value !== saved.id;
   const change = [
     leaving && t('fighter.gym.leaving', { gym: saved.name }),
-    joining && t('fighter.gym.joining', { gym: joining.name }),
+    joining && t('fighter.gym.joining', { gym: picked?.name ?? t('fighter.gym.other') }),
   ].filter(Boolean);
 
   function pick(gym: GymListing): void {

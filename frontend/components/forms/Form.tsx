@@ -3,7 +3,7 @@ import { type FieldError, type FieldValues, useFormState } from 'react-hook-form
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps, Row, Stack } from '@/components/common';
-import { confirmDiscard, Notice, Sheet, useLeaveGuard } from '@/components/shared';
+import { Notice, Sheet, useLeaveGuard, useLeaveQuestion } from '@/components/shared';
 import { PageFrameContext } from '@/components/shared/page-frame';
 import { useAnnouncement } from '@/components/shared/use-announcement';
 import { useFailureText } from '@/components/shared/use-failure-text';
@@ -21,11 +21,11 @@ interface OfForm<Input extends FieldValues, Output> {
 
 function LeaveGuard<Input extends FieldValues, Output>({ form }: OfForm<Input, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  useLeaveGuard(isDirty && !isSubmitting);
+  useLeaveGuard(isDirty, isSubmitting);
   return null;
 }
 
-/** Stacks fields and lets Enter submit them. With `guard` it asks before unsaved changes are left behind. */
+/** Stacks fields and lets Enter submit them. With `guard` it asks before unsaved changes, or a save under way, are left behind. */
 export function Form<Input extends FieldValues, Output>({
   form,
   guard,
@@ -85,9 +85,10 @@ export function FormSheet<Input extends FieldValues, Output>({
   onClose,
   children,
 }: OfForm<Input, Output> & FormSheetProps): ReactNode {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const mayLeave = useLeaveQuestion(isSubmitting);
   const close = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
+    if (!(isDirty || isSubmitting) || (await mayLeave())) onClose();
   };
   return (
     <Sheet title={title} onClose={() => void close()}>

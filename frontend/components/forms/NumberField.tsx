@@ -1,6 +1,6 @@
 import { parseDecimal } from '@csm/contract/rules/decimal';
 import { minorDigits } from '@csm/contract/rules/money';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,8 @@ interface NumberFieldProps extends InputProps {
   /** Makes it an amount of money, whose value is in the currency's minor unit. */
   currency?: string;
 }
+
+const MOST_MINOR_DIGITS = 4;
 
 /** Keeps the text as typed and gives the form its number: null when blank, and NaN when it cannot be read. */
 export function NumberField<Values extends FieldValues, Output>({
@@ -52,15 +54,22 @@ export function NumberField<Values extends FieldValues, Output>({
     return (currency ? value / 10 ** digits : value).toLocaleString(i18n.language, {
       useGrouping: false,
       minimumFractionDigits: currency ? digits : 0,
-      maximumFractionDigits: digits,
+      // An amount that was typed for another currency is shown whole, for its error to explain.
+      maximumFractionDigits: currency ? MOST_MINOR_DIGITS : digits,
     });
   }
 
   // The form wins once it holds another number than was typed, as after a reset.
-  const text = typed !== undefined && Object.is(read(typed), value) ? typed : print();
+  const text = typed !== undefined && (Number.isNaN(value) || read(typed) === value) ? typed : print();
+
+  // Text that one currency could not read may suit the next.
+  const reread = Number.isNaN(value) ? read(text) : null;
+  useEffect(() => {
+    if (reread !== null && !Number.isNaN(reread)) onChange(reread);
+  }, [reread, onChange]);
 
   function explain(): string | undefined {
-    if (error && Number.isNaN(value)) {
+    if (error && (Number.isNaN(value) || (currency && !Number.isInteger(value ?? 0)))) {
       if (unitsIn(text) === 'ambiguous') return t('fields.ambiguousNumber');
       return digits ? t('common.decimals', { count: digits }) : t('common.wholeNumber');
     }

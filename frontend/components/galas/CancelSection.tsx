@@ -19,7 +19,7 @@ export function CancelSection({ gala }: { gala: Gala }): ReactNode {
       confirmLabel: t('galas.cancel.action'),
       cancelLabel: t('galas.cancel.keep'),
     });
-    if (sure) cancel.mutate(gala.id);
+    if (sure) cancel.mutate(gala);
   }
 
   return (

@@ -1,61 +1,59 @@
 import { type Gala, galaInput, type GalaInput } from '@csm/contract/schemas/galas';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Grid } from '@/components/common';
-import { Form, SubmitButton, useForm } from '@/components/forms';
+import { Form, SubmitButton } from '@/components/forms';
+import { type Refetch, useEditForm } from '@/components/forms/editing';
 import { confirm, Page } from '@/components/shared';
 import { toast } from '@/store/toast';
 import { useSaveGala } from '@/hooks/galas';
 import { useFormat } from '@/i18n/use-format';
 
 import { CancelSection } from './CancelSection';
-import { ClashSheet } from './ClashSheet';
 import { blankDraft, draftOf } from './gala-draft';
+import { GalaChanges } from './GalaChanges';
 import { BasicsSection, PosterSection, PublicationSection, RatesSection, VenueSection } from './GalaSections';
-import { type Clash, mergeGala } from './merge-gala';
+import { mergeGala } from './merge-gala';
 import { TicketTypesSection } from './TicketTypesSection';
 
-export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
+export function GalaEditor({
+  gala,
+  refetch,
+}: {
+  gala?: Gala;
+  refetch?: Refetch<Gala | undefined>;
+}): ReactNode {
   const { t } = useTranslation();
   const { venueTime } = useFormat();
   const navigation = useNavigation();
   const { mutateAsync } = useSaveGala();
-  // The version that the edits started from. A newer one read in the background must not pass for it.
-  const [base, setBase] = useState(gala);
-  const [clashes, setClashes] = useState<Clash[]>();
-  const form = useForm({
+  const form = useEditForm({
     schema: galaInput,
-    defaultValues: base ? draftOf(base) : blankDraft(),
-    onSubmit: save,
+    record: gala,
+    refetch,
+    draftOf: (saved) => (saved ? draftOf(saved) : blankDraft()),
+    merge: mergeGala,
+    async onSubmit(input, from) {
+      if (from && !(await agreesToDate(input, from))) return false;
+      const saved = await mutateAsync({ id: from?.id, input });
+      toast(t('galas.saved'));
+      return saved;
+    },
+    onSaved: () => navigation.goBack(),
   });
+  const { base } = form;
 
-  async function agreesToDate({ startsAt, timeZone }: GalaInput): Promise<boolean> {
-    const moved = startsAt !== base?.startsAtLocal || timeZone !== base.timeZone;
-    if (!moved || !base || base.status === 'draft') return true;
+  async function agreesToDate({ startsAt, timeZone }: GalaInput, from: Gala): Promise<boolean> {
+    const moved = startsAt !== from.startsAtLocal || timeZone !== from.timeZone;
+    if (!moved || from.status === 'draft') return true;
     return confirm({
       icon: 'edit-calendar',
       title: t('galas.move.question', { date: venueTime(startsAt) }),
       message: t('galas.move.effect'),
       confirmLabel: t('galas.move.action'),
     });
-  }
-
-  async function save(input: GalaInput): Promise<boolean> {
-    if (!(await agreesToDate(input))) return false;
-    const { theirs } = await mutateAsync({ input, base });
-    if (base && theirs) {
-      const { merged, clashes: found } = mergeGala(draftOf(base), form.getValues(), draftOf(theirs));
-      form.reset(draftOf(theirs));
-      form.reset(merged, { keepDefaultValues: true });
-      setBase(theirs);
-      setClashes(found);
-      return false;
-    }
-    toast(t('galas.saved'));
-    navigation.goBack();
-    return true;
   }
 
   return (
@@ -75,8 +73,8 @@ export function GalaEditor({ gala }: { gala?: Gala }): ReactNode {
         <RatesSection form={form} />
         <PublicationSection form={form} gala={base} />
       </Form>
-      {base && base.status !== 'finished' && <CancelSection gala={base} />}
-      {clashes && <ClashSheet form={form} clashes={clashes} onClose={() => setClashes(undefined)} />}
+      {gala && gala.status !== 'finished' && <CancelSection gala={gala} />}
+      <GalaChanges form={form} />
     </Page>
   );
 }

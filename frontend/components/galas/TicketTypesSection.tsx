@@ -1,3 +1,4 @@
+import { minorDigits } from '@csm/contract/rules/money';
 import { type Gala, MAX_TICKET_TYPES } from '@csm/contract/schemas/galas';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -68,12 +69,25 @@ export function TicketTypesSection({ form, gala }: SectionProps): ReactNode {
   const { fields, append, remove, move } = useFieldArray({ control, name: 'ticketTypes', keyName: 'key' });
   const currency = useWatch({ control, name: 'currency' });
   const ordered = gala?.ticketTypes.some((type) => type.ordered);
+
+  /** Prices are held in the minor unit, and 5000 must stay 5000 when euros become yen. */
+  function keepAmounts(): void {
+    const { currency: picked, ticketTypes } = form.getValues();
+    const factor = 10 ** (minorDigits(picked) - minorDigits(currency));
+    ticketTypes.forEach(({ priceCents }, place) => {
+      if (!priceCents || factor === 1) return;
+      const scaled = Number((priceCents * factor).toFixed(4));
+      form.setValue(`ticketTypes.${place}.priceCents`, scaled, { shouldDirty: true, shouldValidate: true });
+    });
+  }
+
   return (
     <Card icon="confirmation-number" title={t('galas.section.ticketTypes')} gap="lg">
       <SelectField
         {...field('currency')}
         options={[...new Set([...currencies, currency])].map((value) => ({ value, label: value }))}
         disabled={ordered}
+        onPicked={keepAmounts}
         hint={ordered ? t('galas.hint.currency') : undefined}
       />
       {fields.map(({ key, id }, place) => (

@@ -17,18 +17,20 @@ const merge = (mine: Partial<GalaInput>, theirs: Partial<GalaInput>) =>
 test('edits of different fields are both kept', () => {
   expect(merge({ name: 'Dock Night' }, { categories: ['boxing'] })).toEqual({
     merged: { ...base, name: 'Dock Night', categories: ['boxing'] },
-    clashes: [],
+    changes: [{ name: 'categories', mine: ['mma'], theirs: ['boxing'], clash: false }],
   });
 });
 
 test('one field edited in two ways keeps my value and reports theirs, and edited alike is no clash', () => {
-  const { merged, clashes } = merge({ name: 'Mine', city: 'Delft' }, { name: 'Theirs', city: 'Delft' });
+  const { merged, changes } = merge({ name: 'Mine', city: 'Delft' }, { name: 'Theirs', city: 'Delft' });
   expect(merged).toMatchObject({ name: 'Mine', city: 'Delft' });
-  expect(clashes).toEqual([{ field: 'name', mine: 'Mine', theirs: 'Theirs' }]);
+  expect(changes.filter(({ clash }) => clash)).toEqual([
+    { name: 'name', mine: 'Mine', theirs: 'Theirs', clash: true },
+  ]);
 });
 
 test('ticket types are joined by id, whatever their order', () => {
-  const { merged, clashes } = merge(
+  const { merged, changes } = merge(
     { ticketTypes: [ringside, { ...standing, priceCents: 3500, capacity: 150 }] },
     {
       ticketTypes: [
@@ -41,8 +43,8 @@ test('ticket types are joined by id, whatever their order', () => {
     { ...ringside, name: 'Front row' },
     { ...standing, priceCents: 3500, capacity: 150 },
   ]);
-  expect(clashes).toEqual([
-    { field: 'capacity', type: { place: 1, name: 'Standing' }, mine: 150, theirs: 200 },
+  expect(changes.filter(({ clash }) => clash)).toEqual([
+    { name: 'ticketTypes.1.capacity', clash: true, mine: 150, theirs: 200 },
   ]);
 });
 
@@ -62,10 +64,22 @@ test('a type that one side edited and the other deleted stays', () => {
 
 test('a type that both sides added is one type', () => {
   const balcony = { name: 'Balcony', priceCents: 2000, capacity: 50 };
-  const { merged, clashes } = merge(
+  const { merged, changes } = merge(
     { ticketTypes: [standing, ringside, { ...balcony, capacity: 60 }] },
     { ticketTypes: [standing, ringside, { ...balcony, id: 'balcony' }] },
   );
   expect(merged.ticketTypes).toEqual([standing, ringside, { ...balcony, id: 'balcony', capacity: 60 }]);
-  expect(clashes).toEqual([{ field: 'capacity', type: { place: 2, name: 'Balcony' }, mine: 60, theirs: 50 }]);
+  expect(changes.filter(({ clash }) => clash)).toEqual([
+    { name: 'ticketTypes.2.capacity', clash: true, mine: 60, theirs: 50 },
+  ]);
+});
+
+test('their new order stands unless I changed it too', () => {
+  const edited = { ...standing, capacity: 1 };
+  const { merged, changes } = merge(
+    { ticketTypes: [edited, ringside] },
+    { ticketTypes: [ringside, standing] },
+  );
+  expect(merged.ticketTypes).toEqual([ringside, edited]);
+  expect(changes.map(({ name }) => name)).toEqual(['ticketTypes']);
 });

@@ -9,9 +9,22 @@ import { confirm, ListRow, ShortList } from '@/components/shared';
 import { useAllGyms, useCertifyGym } from '@/hooks/operator';
 import { useFormat } from '@/i18n/use-format';
 
+function CertificationBadge({ gym }: { gym: Gym }): ReactNode {
+  const { t } = useTranslation();
+  const { day } = useFormat();
+  return gym.certificationState && gym.certifiedUntil ? (
+    <Badge
+      {...standingLooks[gym.certificationState]}
+      label={`${t(`codes.expiry.${gym.certificationState}`)} · ${day(gym.certifiedUntil)}`}
+    />
+  ) : (
+    <Badge tone="neutral" icon="help-outline" label={t('gym.certification.none')} />
+  );
+}
+
 function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const certify = useCertifyGym(gym.id);
+  const certify = useCertifyGym(gym);
   const form = useForm({
     schema: certificationInput,
     defaultValues: { certifiedUntil: gym.certifiedUntil ?? '' },
@@ -26,6 +39,7 @@ function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): Reac
 
   return (
     <FormSheet form={form} title={gym.name} submit={{ label: t('common.save') }} onClose={onClose}>
+      <CertificationBadge gym={gym} />
       <DateField
         control={form.control}
         name="certifiedUntil"
@@ -41,14 +55,15 @@ function CertifySheet({ gym, onClose }: { gym: Gym; onClose: () => void }): Reac
 
 export function GymCertification(): ReactNode {
   const { t } = useTranslation();
-  const { day } = useFormat();
   const [q, setQ] = useState('');
-  const [open, setOpen] = useState<Gym>();
+  const gyms = useAllGyms(q);
+  const [openId, setOpenId] = useState<string>();
+  const open = gyms.items.find(({ id }) => id === openId);
   return (
     <>
       <SearchBox label={t('gym.field.name')} onSearch={setQ} />
       <ShortList
-        query={useAllGyms(q)}
+        query={gyms}
         empty={{ icon: 'search-off', title: t('gym.notFound') }}
         renderItem={(gym) => (
           <Card key={gym.id}>
@@ -56,21 +71,14 @@ export function GymCertification(): ReactNode {
               icon="fitness-center"
               title={gym.name}
               subtitle={`${gym.address.replaceAll('\n', ', ')}\n${gym.contactEmail}`}
-              onPress={() => setOpen(gym)}
+              onPress={() => setOpenId(gym.id)}
             >
-              {gym.certificationState && gym.certifiedUntil ? (
-                <Badge
-                  {...standingLooks[gym.certificationState]}
-                  label={`${t(`codes.expiry.${gym.certificationState}`)} · ${day(gym.certifiedUntil)}`}
-                />
-              ) : (
-                <Badge tone="neutral" icon="help-outline" label={t('gym.certification.none')} />
-              )}
+              <CertificationBadge gym={gym} />
             </ListRow>
           </Card>
         )}
       />
-      {open && <CertifySheet gym={open} onClose={() => setOpen(undefined)} />}
+      {open && <CertifySheet gym={open} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }

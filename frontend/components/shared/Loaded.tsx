@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -61,9 +61,9 @@ export function StaleNotice({ query }: { query: QueryState }): ReactNode {
 }
 
 export interface LoadedProps<Data> {
-  query: QueryState & { data: Data | undefined; isFetchedAfterMount?: boolean };
+  query: QueryState & { data: Data | undefined };
   skeleton?: ReactNode;
-  /** Waits for the server's answer even when there is a cached one: a form takes its values only once. */
+  /** Waits for the server's answer even when there is a cached one, so that a form starts from it. */
   fresh?: boolean;
   children: (data: Data) => ReactNode;
 }
@@ -71,7 +71,9 @@ export interface LoadedProps<Data> {
 /** The data that may be shown, if any. */
 export function useShownData<Data>(query: LoadedProps<Data>['query'], fresh = false): Data | undefined {
   const [waiting, setWaiting] = useState(fresh);
-  if (waiting && (!query.isFetching || query.isFetchedAfterMount)) setWaiting(false);
+  // No read starts before the device's copy is back, and that copy is no answer.
+  const restoring = useIsRestoring();
+  if (waiting && !restoring && !query.isFetching) setWaiting(false);
   return waiting || isWithheld(query.error) ? undefined : query.data;
 }
 

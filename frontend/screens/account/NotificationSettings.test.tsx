@@ -28,6 +28,15 @@ test('a switch is saved as it is switched', async () => {
   expect(await toggle('Payment: Push')).not.toBeChecked();
 });
 
+test('moving push does not switch e-mail on again after an unsubscribe', async () => {
+  renderPart(<NotificationSettings />);
+  const push = await toggle('Payment: Push');
+  inbox.prefs = inbox.prefs.map((pref) => ({ ...pref, email: false }));
+  fireEvent.press(push);
+  await waitFor(async () => expect(await toggle('Payment: E-mail')).not.toBeChecked());
+  expect(inbox.prefs).toContainEqual({ subject: 'payment', push: false, email: false });
+});
+
 test('a switch whose save fails moves back, and says why', async () => {
   server.on(
     'PUT /me/notification-prefs/payment',

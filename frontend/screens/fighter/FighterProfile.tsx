@@ -12,8 +12,11 @@ import { GymCard } from '@/components/fighter/GymCard';
 import { useFighterOptions } from '@/components/fighter/options';
 import { PersonFields } from '@/components/fighter/PersonFields';
 import { PhotosCard } from '@/components/fighter/PhotosCard';
-import { Form, NumberField, SelectField, SubmitButton, TextField, useForm } from '@/components/forms';
+import { mergeProfile, ProfileChanges } from '@/components/fighter/ProfileChanges';
+import { Form, NumberField, SelectField, SubmitButton, TextField } from '@/components/forms';
+import { type Refetch, useEditForm } from '@/components/forms/editing';
 import { FormPage, Notice, Page } from '@/components/shared';
+import type { Versioned } from '@/api/client';
 import { toast } from '@/store/toast';
 import { useFighter, useSaveFighter } from '@/hooks/fighter';
 
@@ -28,17 +31,30 @@ const draftOf = (profile: Profile | null): Partial<FighterInput> => ({
   licenceNumber: profile?.licenceNumber ?? '',
   vaNumber: profile?.vaNumber ?? '',
   photos: profile?.photos ?? [],
-  gymId: undefined,
+  gymId: profile?.gymId ?? null,
 });
 
 const isUnconfirmed = (profile: Profile | null): boolean =>
   !!profile && !profile.passportLinked && !!(profile.licenceNumber || profile.vaNumber);
 
-function ProfileForm({ profile }: { profile: Profile | null }): ReactNode {
+function ProfileForm({
+  profile,
+  refetch,
+}: {
+  profile: Profile | null;
+  refetch: Refetch<Profile | null>;
+}): ReactNode {
   const { t } = useTranslation();
   const { classes, styles } = useFighterOptions();
   const { mutateAsync } = useSaveFighter();
-  const form = useForm({ schema: fighterInput, defaultValues: draftOf(profile), onSubmit: save });
+  const form = useEditForm({
+    schema: fighterInput,
+    record: profile,
+    refetch,
+    draftOf,
+    merge: mergeProfile,
+    onSubmit: save,
+  });
   const { control } = form;
   const field = (name: 'weightKg' | 'class' | 'style' | 'licenceNumber' | 'vaNumber') => ({
     control,
@@ -46,15 +62,15 @@ function ProfileForm({ profile }: { profile: Profile | null }): ReactNode {
     label: t(`fighter.field.${name}`),
   });
 
-  async function save(input: FighterInput): Promise<false | void> {
-    if (!(await confirmUnlinking(profile, input))) return false;
+  async function save(input: Versioned<FighterInput>, from: Profile | null): Promise<Profile | false> {
+    if (!(await confirmUnlinking(from, input))) return false;
     const saved = await mutateAsync(input);
-    form.reset(draftOf(saved));
     toast(
       isUnconfirmed(saved)
         ? { tone: 'warning', message: t('fighter.profile.savedUnlinked') }
         : t('common.saved'),
     );
+    return saved;
   }
 
   return (
@@ -86,18 +102,20 @@ function ProfileForm({ profile }: { profile: Profile | null }): ReactNode {
             <TextField {...field('vaNumber')} kind="code" hint={t('fighter.profile.vaHint')} />
           </Grid>
         </Card>
-        <GymCard control={control} saved={profile?.gym ?? null} />
+        <GymCard control={control} saved={form.base?.gym ?? null} />
         <PhotosCard form={form} />
       </Form>
+      <ProfileChanges form={form} />
     </Page>
   );
 }
 
 export function FighterProfile(): ReactNode {
   const { t } = useTranslation();
+  const query = useFighter();
   return (
-    <FormPage title={t('common.nav.profile')} query={useFighter()}>
-      {(profile) => <ProfileForm profile={profile} />}
+    <FormPage title={t('common.nav.profile')} query={query}>
+      {(profile) => <ProfileForm profile={profile} refetch={query.refetch} />}
     </FormPage>
   );
 }

@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import { queryClient } from '@/api/query-cache';
 import { anAccount, signIn } from '@/test/accounts';
 import { renderPart } from '@/test/render';
-import { server } from '@/test/server';
+import { refusal, server } from '@/test/server';
 
 import { FighterProfile } from './FighterProfile';
 
@@ -26,6 +25,7 @@ const profile = {
     licenceNumber: 'NL2401',
     vaNumber: '',
     photos: [],
+    version: 1,
     gymId: gym.id,
     gym,
     passportLinked: true,
@@ -57,16 +57,47 @@ test('a seventh photo is not offered', async () => {
   expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
 });
 
-test('saving a weight does not ask a gym again that said no in the meantime', async () => {
+/** The server has this newer profile, and refuses a save of any other version. */
+function changeElsewhere(changes: object) {
+  const newer = { ...profile, ...changes, version: 2 };
+  server.on('GET /fighter', newer);
+  server.on('PUT /fighter', ({ body }) =>
+    body.version === 2 ? { ...newer, ...body, version: 3 } : refusal(409, 'saved_meanwhile'),
+  );
+}
+
+async function saveOverTheChange() {
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Back to the form' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+  await screen.findByText('Saved');
+  return server.callsTo('PUT /fighter').at(-1)!.body;
+}
+
+test('a cancelled "Leave this gym" does not ask a gym again that said no in the meantime', async () => {
+  await open();
+  fireEvent.press(screen.getByRole('button', { name: 'Leave this gym' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+  fireEvent.changeText(screen.getByLabelText('Weight'), '71,1');
+  changeElsewhere({ gymId: null, gym: null });
+  expect(await saveOverTheChange()).toMatchObject({ weightKg: 71.1, gymId: null, version: 2 });
+});
+
+test('a photo that was added elsewhere stays, and one that was removed here goes', async () => {
+  const [first, second, theirs] = ['1', '2', '3'].map((name) => `/api/photos/${name}.jpg`);
+  await open({ photos: [first, second] });
+  fireEvent.press(screen.getByRole('button', { name: 'Remove: Photo 1' }));
+  changeElsewhere({ photos: [first, second, theirs] });
+  expect((await saveOverTheChange()).photos).toEqual([second, theirs]);
+});
+
+test('a change that the form does not hold, such as the gym’s yes, does not hold up the save', async () => {
   await open();
   fireEvent.changeText(screen.getByLabelText('Weight'), '71,1');
-  server.on('GET /fighter', { ...profile, gymId: null, gym: null });
-  void queryClient.invalidateQueries();
-  await screen.findByText('No gym yet');
+  changeElsewhere({ gym: { ...gym, state: 'active' } });
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Saved');
-  const [{ body }] = server.callsTo('PUT /fighter');
-  expect([body.weightKg, body.gymId]).toEqual([71.1, undefined]);
+  expect(server.callsTo('PUT /fighter').map(({ body }) => body.version)).toEqual([1, 2]);
 });
 
 test('a changed licence number is saved only after a warning, and another spelling needs none', async () => {

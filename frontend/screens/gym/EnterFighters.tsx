@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EnterForm } from '@/components/board/EnterForm';
 import { EventSelect } from '@/components/board/EventSelect';
 import { GymGate } from '@/components/gym/GymGate';
-import { Empty, NotLoaded, Page, StaleNotice } from '@/components/shared';
-import { confirmDiscard } from '@/components/shared/use-leave-guard';
+import { Empty, NotLoaded, Page, StaleNotice, useLeaveQuestion } from '@/components/shared';
 import { useEvents } from '@/hooks/events';
 import { useRoster } from '@/hooks/roster';
 import { useAllPages } from '@/hooks/shared/use-paged';
@@ -18,8 +17,9 @@ function Selection({ gym, route, navigation }: ScreenProps<'EnterFighters'> & { 
   const event = useEvents().items.find(({ id, past }) => id === eventId && !past);
   const roster = useAllPages(useRoster(gym.id, 'active'));
   const page = { banner: true, title: t('board.entries.add'), subtitle: gym.name };
+  const mayLeave = useLeaveQuestion();
   async function choose(chosen: string | undefined, unsaved: boolean): Promise<void> {
-    if (!unsaved || (await confirmDiscard())) navigation.setParams({ eventId: chosen, fighterId: undefined });
+    if (!unsaved || (await mayLeave())) navigation.setParams({ eventId: chosen, fighterId: undefined });
   }
   const choice = (unsaved: boolean): ReactNode => (
     <>

@@ -3,24 +3,33 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common';
-import { Form, SubmitButton, useForm } from '@/components/forms';
+import { Form, SubmitButton } from '@/components/forms';
+import { ChangesSheet, type Refetch, useEditForm } from '@/components/forms/editing';
 import { PictureField } from '@/components/forms/PictureField';
 import { GymFields } from '@/components/gym/GymFields';
 import { GymGate } from '@/components/gym/GymGate';
 import { FormPage, Page } from '@/components/shared';
-import { toast } from '@/store/toast';
 import { useEditGym, useGym } from '@/hooks/gyms';
 
+const draftOf = ({ name, address, contactEmail, contactPhone, logoUrl }: Gym): GymInput => ({
+  name,
+  address,
+  contactEmail,
+  contactPhone,
+  logoUrl,
+});
+
 // A plain page: switching gyms here would drop what was typed.
-function ProfileForm({ gym }: { gym: Gym }): ReactNode {
+function ProfileForm({ gym, refetch }: { gym: Gym; refetch: Refetch<Gym> }): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync } = useEditGym(gym.id);
-  const form = useForm({ schema: gymInput, defaultValues: gym, onSubmit: save });
-
-  async function save(input: GymInput): Promise<void> {
-    form.reset(await mutateAsync(input));
-    toast(t('common.saved'));
-  }
+  const form = useEditForm({
+    schema: gymInput,
+    record: gym,
+    refetch,
+    draftOf,
+    onSubmit: (input) => mutateAsync(input),
+  });
 
   return (
     <Page
@@ -42,14 +51,23 @@ function ProfileForm({ gym }: { gym: Gym }): ReactNode {
           />
         </Card>
       </Form>
+      <ChangesSheet
+        form={form}
+        describe={(name) =>
+          name === 'logoUrl'
+            ? { label: t('gym.profile.logo'), picture: true }
+            : { label: t(`gym.field.${name}`) }
+        }
+      />
     </Page>
   );
 }
 
 function FreshProfile({ gymId, title }: { gymId: string; title: string }): ReactNode {
+  const query = useGym(gymId);
   return (
-    <FormPage banner title={title} query={useGym(gymId)}>
-      {(gym) => <ProfileForm gym={gym} />}
+    <FormPage banner title={title} query={query}>
+      {(gym) => <ProfileForm gym={gym} refetch={query.refetch} />}
     </FormPage>
   );
 }

@@ -55,6 +55,7 @@ function SavedBout({ matchId, onSaved }: { matchId: string; onSaved: () => void 
             page={page}
             event={match.event}
             bout={match}
+            refetch={query.refetch}
             onSaved={onSaved}
             actions={actionsFor(match)}
           />

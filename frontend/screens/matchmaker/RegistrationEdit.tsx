@@ -5,20 +5,32 @@ import { useTranslation } from 'react-i18next';
 import { StateBadge } from '@/components/board/badges';
 import { TermFields } from '@/components/board/TermFields';
 import { useBoardLabels } from '@/components/board/use-board-labels';
+import { useTermDescriptions } from '@/components/board/use-term-descriptions';
 import { Card } from '@/components/common';
-import { Form, SubmitButton, useForm } from '@/components/forms';
+import { Form, SubmitButton } from '@/components/forms';
+import { ChangesSheet, type Refetch, useEditForm } from '@/components/forms/editing';
 import { Loaded, Notice, Page } from '@/components/shared';
 import { useEditRegistration, useRegistration } from '@/hooks/registrations';
 import type { ScreenProps } from '@/routing/types';
 
-function TermsForm({ entry, onSaved }: { entry: Registration; onSaved: () => void }): ReactNode {
+interface TermsFormProps {
+  entry: Registration;
+  refetch: Refetch<Registration>;
+  onSaved: () => void;
+}
+
+function TermsForm({ entry, refetch, onSaved }: TermsFormProps): ReactNode {
   const { t } = useTranslation();
   const words = useBoardLabels();
+  const descriptions = useTermDescriptions();
   const edit = useEditRegistration(entry.id);
-  const form = useForm({
+  const form = useEditForm({
     schema: entryTerms,
-    defaultValues: { category: entry.category, class: entry.class, weightKg: entry.weightKg },
-    onSubmit: (terms) => edit.mutateAsync(terms).then(onSaved),
+    record: entry,
+    refetch,
+    draftOf: (saved) => ({ category: saved.category, class: saved.class, weightKg: saved.weightKg }),
+    onSubmit: (terms) => edit.mutateAsync(terms),
+    onSaved,
   });
   return (
     <Form form={form} guard>
@@ -27,6 +39,7 @@ function TermsForm({ entry, onSaved }: { entry: Registration; onSaved: () => voi
         {!!entry.matchId && <Notice message={t('board.registration.boutStays')} />}
       </Card>
       <SubmitButton form={form} label={t('common.save')} />
+      <ChangesSheet form={form} describe={(name) => descriptions[name]} />
     </Form>
   );
 }
@@ -38,7 +51,13 @@ export function RegistrationEdit({ route, navigation }: ScreenProps<'Registratio
   return (
     <Page banner width="narrow" title={t('board.registration.edit')} subtitle={query.data?.event.name}>
       <Loaded fresh query={query}>
-        {(entry) => <TermsForm entry={entry} onSaved={() => navigation.popTo('Board', { eventId })} />}
+        {(entry) => (
+          <TermsForm
+            entry={entry}
+            refetch={query.refetch}
+            onSaved={() => navigation.popTo('Board', { eventId })}
+          />
+        )}
       </Loaded>
     </Page>
   );

@@ -8,8 +8,9 @@ import type { ScreenProps } from '@/routing/types';
 
 function SavedGala({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation();
+  const query = useGala(eventId);
   return (
-    <FormPage banner title={t('galas.edit')} query={useGala(eventId)}>
+    <FormPage banner title={t('galas.edit')} query={query}>
       {(gala) =>
         gala.status === 'cancelled' ? (
           <Page banner title={t('galas.edit')} subtitle={gala.name}>
@@ -21,7 +22,7 @@ function SavedGala({ eventId }: { eventId: string }): ReactNode {
             />
           </Page>
         ) : (
-          <GalaEditor gala={gala} />
+          <GalaEditor gala={gala} refetch={query.refetch} />
         )
       }
     </FormPage>

@@ -5,11 +5,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Grid } from '@/components/common';
-import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
+import { Form, SubmitButton, TextField } from '@/components/forms';
+import { ChangesSheet, type Refetch, useEditForm } from '@/components/forms/editing';
 import { PictureField } from '@/components/forms/PictureField';
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
 import { FormPage, Page } from '@/components/shared';
-import { toast } from '@/store/toast';
 import { type Promoter, usePromoter, useSavePromoter } from '@/hooks/promoter';
 
 const draftOf = (profile: Promoter): PromoterInput => ({
@@ -23,24 +23,33 @@ const draftOf = (profile: Promoter): PromoterInput => ({
   password: '',
 });
 
-function ProfileForm({ profile }: { profile: Promoter }): ReactNode {
+function ProfileForm({ profile, refetch }: { profile: Promoter; refetch: Refetch<Promoter> }): ReactNode {
   const { t } = useTranslation();
   const { mutateAsync } = useSavePromoter();
-  const form = useForm({ schema: promoterInput, defaultValues: draftOf(profile), onSubmit: save });
-  const { control } = form;
+  const form = useEditForm({
+    schema: promoterInput,
+    record: profile,
+    refetch,
+    draftOf,
+    onSubmit: (input) => mutateAsync(input),
+  });
+  const { control, base } = form;
   const typedIban = promoterInput.shape.iban.safeParse(useWatch({ control, name: 'iban' })).data;
   const field = (name: keyof PromoterInput) => ({ control, name, label: t(`promoter.field.${name}`) });
 
-  async function save(input: PromoterInput): Promise<void> {
-    form.reset(draftOf(await mutateAsync(input)));
-    toast(t('common.saved'));
-  }
+  const refused = typeof profile.refusalReason === 'string';
 
   return (
     <Page
       banner
       title={t('promoter.title')}
-      foot={<SubmitButton form={form} icon="check" label={t('common.save')} />}
+      foot={
+        <SubmitButton
+          form={form}
+          icon="check"
+          label={t(refused ? 'promoter.approval.apply' : 'common.save')}
+        />
+      }
     >
       <ApprovalNotice promoter={profile} />
       <Form form={form} guard>
@@ -57,7 +66,7 @@ function ProfileForm({ profile }: { profile: Promoter }): ReactNode {
             <TextField {...field('iban')} kind="code" />
             <TextField {...field('accountHolder')} hint={t('promoter.hint.accountHolder')} />
           </Grid>
-          {!!profile.iban && typedIban !== profile.iban && (
+          {!!base.iban && typedIban !== base.iban && (
             <TextField
               {...field('password')}
               kind="password"
@@ -83,15 +92,20 @@ function ProfileForm({ profile }: { profile: Promoter }): ReactNode {
           <TextField {...field('terms')} multiline numberOfLines={8} hint={t('promoter.hint.terms')} />
         </Card>
       </Form>
+      <ChangesSheet
+        form={form}
+        describe={(name) => ({ label: field(name).label, picture: name === 'ticketLogoUrl' })}
+      />
     </Page>
   );
 }
 
 export function PromoterProfile(): ReactNode {
   const { t } = useTranslation();
+  const query = usePromoter();
   return (
-    <FormPage banner title={t('promoter.title')} query={usePromoter()}>
-      {(profile) => <ProfileForm profile={profile} />}
+    <FormPage banner title={t('promoter.title')} query={query}>
+      {(profile) => <ProfileForm profile={profile} refetch={query.refetch} />}
     </FormPage>
   );
 }

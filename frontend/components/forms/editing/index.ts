@@ -1,0 +1,3 @@
+export * from './ChangesSheet';
+export * from './merge';
+export * from './use-edit-form';
