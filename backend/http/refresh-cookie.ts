@@ -1,8 +1,11 @@
 import type { TokenPair } from '@csm/contract/schemas/accounts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { IDLE_SECONDS } from '../services/accounts/refresh-session';
+import { REVOCATION_DAYS } from '../services/accounts/end-sessions';
 import type { Settings } from '../support/settings';
+
+/** Outlasts the session, whose end the server decides: without its cookie, a revoked browser would keep its tickets. */
+const COOKIE_SECONDS = REVOCATION_DAYS * 86_400;
 
 interface RefreshCookie {
   read(request: FastifyRequest): string | undefined;
@@ -29,7 +32,7 @@ export function refreshCookie({ publicUrl }: Settings): RefreshCookie {
     read: (request) => request.server.parseCookie(request.headers.cookie ?? '')[name],
     handOver(reply, client, tokens) {
       if (client !== 'web' || !tokens.refreshToken) return tokens;
-      set(reply, tokens.refreshToken, IDLE_SECONDS);
+      set(reply, tokens.refreshToken, COOKIE_SECONDS);
       return { ...tokens, refreshToken: undefined };
     },
     clear: (reply) => set(reply, '', 0),

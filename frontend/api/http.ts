@@ -30,8 +30,9 @@ export const bearerToken = (refused?: string): Promise<string | undefined> => au
 const client = createTransport();
 
 client.interceptors.request.use(async (request) => {
-  const token = await bearerToken(request.refusedToken);
+  // Noted first, since someone else may sign in while the token is awaited.
   request.sentBy = await auth.currentSignIn();
+  const token = await bearerToken(request.refusedToken);
   request.headers.set('Authorization', token ? `Bearer ${token}` : false, true);
   return request;
 });

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 
 import { ApiError } from './api-error';
-import { persistOptions, queryClient, storedCharacters } from './query-cache';
+import { dropPrivateReads, persistOptions, queryClient, storedCharacters, wipeCache } from './query-cache';
 
 beforeAll(() => {
   for (const key of ['oldest', 'older', 'newer', 'too large', 'server fault', 'gone'])
@@ -56,4 +60,15 @@ test('records that version 0.1.0 stored without a mark stay on the device', asyn
   );
   await persistQueryClientRestore({ ...persistOptions, queryClient });
   expect(await keysAfterRestart()).toEqual(['unmarked']);
+});
+
+test.each([wipeCache, dropPrivateReads])('no save during %p holds a record of the account', async (drop) => {
+  for (const key of ['older', 'newer']) queryClient.setQueryData([key], 'private');
+  const persistClient = jest.fn();
+  const persister = { ...persistOptions.persister, persistClient };
+  const stop = persistQueryClientSubscribe({ ...persistOptions, persister, queryClient });
+  await drop();
+  stop();
+  expect(persistClient).toHaveBeenCalled();
+  expect(JSON.stringify(persistClient.mock.calls)).not.toContain('private');
 });

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type {
   AsyncStorage,
   PersistedClient,
@@ -61,6 +61,11 @@ function unpackCache(text: string): PersistedClient {
   return client;
 }
 
+/** Anyone may read the events. */
+const isPrivate = ({ queryKey }: Query): boolean => queryKey[0] !== 'events';
+
+let dropping = false;
+
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: storage as AsyncStorage,
@@ -72,21 +77,33 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   maxAge: keptMs,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined && meta?.stored === true && !isWithheld(state.error),
+    shouldDehydrateQuery: (query) =>
+      query.state.data !== undefined &&
+      query.meta?.stored === true &&
+      !isWithheld(query.state.error) &&
+      !(dropping && isPrivate(query)),
   },
 };
 
-/** Drops all but the events, which anyone may read: an open checkout would lose what was typed with its event. */
-export async function dropPrivateReads(): Promise<void> {
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'events' });
+/** The first record to go sets off a save, which must not put the others back on the device. */
+async function dropRecords(fromMemory: () => void): Promise<void> {
+  dropping = true;
+  try {
+    fromMemory();
+  } finally {
+    dropping = false;
+  }
   // The background task has no screen open, and nothing else then writes the device's copy.
   await persistOptions.persister.removeClient();
 }
 
+/** Drops all but the events: an open checkout would lose what was typed with its event. */
+export const dropPrivateReads = (): Promise<void> =>
+  dropRecords(() => queryClient.removeQueries({ predicate: isPrivate }));
+
 /** Drops every record from memory and from the device. Open screens read theirs again. */
-export async function wipeCache(): Promise<void> {
-  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-  void queryClient.resetQueries();
-  await persistOptions.persister.removeClient();
-}
+export const wipeCache = (): Promise<void> =>
+  dropRecords(() => {
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    void queryClient.resetQueries();
+  });

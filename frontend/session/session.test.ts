@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { getItemAsync } from 'expo-secure-store';
 
-import { sendPendingLogout, logoutSettled } from './tokens';
+import { currentSignIn, sendPendingLogout, logoutSettled } from './tokens';
 import { call } from '@/api/client';
 import { queryClient } from '@/api/query-cache';
 import { anAccount, signIn } from '@/test/accounts';
@@ -171,6 +171,20 @@ test('a write is never repeated as the account that signed in meanwhile', async 
   write.release(notSignedIn);
   await expect(sent).rejects.toMatchObject({ status: 401 });
   expect(server.calls).toHaveLength(1);
+});
+
+test("a write that waited for a page's first token is not repeated as the next account", async () => {
+  const refresh = held<object>();
+  (await currentSignIn())!.tokens = null;
+  server.on('POST /promoter/scanner-code', notSignedIn);
+  server.on('POST /auth/refresh', refresh.handler);
+  const sent = call('POST /promoter/scanner-code');
+  await refresh.arrived;
+  await signIn(someoneElse);
+  refresh.release(nextTokens);
+  await expect(sent).rejects.toMatchObject({ status: 401 });
+  const tries = server.callsTo('POST /promoter/scanner-code');
+  expect(tries.map(({ headers }) => headers.Authorization)).toEqual([undefined]);
 });
 
 test("a write that waited for a refresh is not sent with the next account's token", async () => {

@@ -3,6 +3,9 @@ import type { Revocation } from '@csm/contract/schemas/accounts';
 import { inTransaction, type Context } from '../../context';
 import { announce } from '../../database/signals';
 
+/** How long a device can still learn why its session was ended. */
+export const REVOCATION_DAYS = 365;
+
 interface Ending {
   only?: string;
   except?: string;

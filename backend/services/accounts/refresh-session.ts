@@ -10,7 +10,7 @@ import { digestOf, newSecret } from '../../support/secrets';
 import { endSessions } from './end-sessions';
 import { issueAccessToken } from './sign-in';
 
-export const IDLE_SECONDS = 30 * 86_400;
+const IDLE_SECONDS = 30 * 86_400;
 const GRACE_SECONDS = 60;
 
 /** A session that was last refreshed before this moment is over. */
