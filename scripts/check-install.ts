@@ -7,40 +7,42 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { Page } from '@csm/contract/schemas/common';
-import type { EventDetail, EventSummary } from '@csm/contract/schemas/events';
+import { addressOf } from '@csm/contract/endpoints/address';
+import type { EndpointName, ReplyOf, RequestOf } from '@csm/contract/endpoints/types';
 
 import { eventually } from '../backend/test/support/eventually';
 import { spawnServer } from '../backend/test/support/process';
 import { name, version } from '../package.json';
 
-async function call<Reply>(url: string, init?: RequestInit): Promise<Reply> {
-  const response = await fetch(url, init);
-  assert.ok(response.ok, `${url} answered ${response.status}`);
-  return (await response.json()) as Reply;
+async function call<Name extends EndpointName>(
+  origin: string,
+  name: Name,
+  request: RequestOf<Name>,
+): Promise<ReplyOf<Name>> {
+  const { params, headers, body } = request as { params?: object; headers?: object; body?: object };
+  const { method, url } = addressOf(name, params);
+  const response = await fetch(`${origin}/api${url}`, {
+    method,
+    headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
+    body: JSON.stringify(body),
+  });
+  assert.ok(response.ok, `${name} answered ${response.status}`);
+  return (await response.json()) as ReplyOf<Name>;
 }
 
 async function sellTicket(url: string): Promise<void> {
   const script = /<script src="([^"]+)"/.exec(await (await fetch(`${url}/events`)).text())?.[1];
   assert.match((await fetch(`${url}${script}`)).headers.get('content-type') ?? '', /javascript/);
 
-  const { items } = await call<Page<EventSummary>>(`${url}/api/events`);
-  const event = await call<EventDetail>(`${url}/api/events/${items.find((item) => item.ticketsOnSale)?.id}`);
-  const lines = [{ ticketTypeId: event.ticketTypes[0]?.id, qty: 1 }];
-  const { id, secret } = await call<{ id: string; secret: string }>(`${url}/api/orders`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({
-      eventId: event.id,
-      buyerName: 'Anouk Duinhoven',
-      buyerEmail: 'anouk@example.org',
-      lines,
-    }),
+  const { items } = await call(url, 'GET /events', {});
+  const eventId = items.find((item) => item.ticketsOnSale)?.id ?? assert.fail('Nothing is on sale');
+  const { ticketTypes } = await call(url, 'GET /events/:id', { params: { id: eventId } });
+  const lines = ticketTypes.slice(0, 1).map(({ id }) => ({ ticketTypeId: id, qty: 1 }));
+  const { id, secret } = await call(url, 'POST /orders', {
+    body: { eventId, buyerName: 'Anouk Duinhoven', buyerEmail: 'anouk@example.org', lines },
   });
   await eventually('the ticket', async () => {
-    const order = await call<{ tickets: unknown[] }>(`${url}/api/orders/${id}`, {
-      headers: { 'order-secret': secret },
-    });
+    const order = await call(url, 'GET /orders/:id', { params: { id }, headers: { 'order-secret': secret } });
     return order.tickets.length === 1;
   });
 }

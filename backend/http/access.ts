@@ -1,4 +1,5 @@
 import type { Access } from '@csm/contract/endpoints/endpoint';
+import type { EndpointName } from '@csm/contract/endpoints/types';
 import { languages, type Language } from '@csm/contract/schemas/codes';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
@@ -12,6 +13,7 @@ import type { Api } from './api';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
+    endpoint?: EndpointName;
     access?: Access;
   }
   interface FastifyRequest {

@@ -1,3 +1,4 @@
+import type { EndpointName } from '@csm/contract/endpoints/types';
 import type { RateLimitPluginOptions } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 
@@ -8,16 +9,20 @@ import { networkAddressOf } from './access';
  * Requests a minute, each kind counted apart and per process. A hall or a mobile carrier puts thousands of guests
  * behind one address, so what they all do at once is allowed far more often than the rest.
  */
-export const REQUESTS_A_MINUTE = { guestReads: 60_000, guestOrders: 12_000, others: 600 };
+const REQUESTS_A_MINUTE = { guestReads: 60_000, guestOrders: 12_000, others: 600 };
 
 /** A returning buyer renews their sign-in before they order. */
-const ORDERING = new Set(['/api/orders', '/api/orders/:id/confirm', '/api/auth/refresh']);
+const ORDERING = new Set<EndpointName | undefined>([
+  'POST /orders',
+  'POST /orders/:id/confirm',
+  'POST /auth/refresh',
+]);
 
 function kindOf({ actor, method, routeOptions }: FastifyRequest): keyof typeof REQUESTS_A_MINUTE {
   if (actor) return 'others';
   // Only `optional` reads do real work for a guest beyond the public pages, such as drawing an invoice.
   if (method === 'GET') return routeOptions.config.access === 'optional' ? 'others' : 'guestReads';
-  return ORDERING.has(routeOptions.url ?? '') ? 'guestOrders' : 'others';
+  return ORDERING.has(routeOptions.config.endpoint) ? 'guestOrders' : 'others';
 }
 
 export const requestLimits: RateLimitPluginOptions = {
