@@ -17,20 +17,20 @@ export const queues = [...mailLanes, MAIL_BUNDLES] as const;
 const DAY_SECONDS = 86_400;
 
 /** Lets pg-boss write through this handle, and so inside its transaction. */
-export const through = (db: Database): PgBoss.Db => ({
+export const asQueueDb = (db: Database): PgBoss.Db => ({
   executeSql: (text, values) => db.withoutPlugins().executeQuery(CompiledQuery.raw(text, values)),
 });
 
 /** Inside a transaction, the jobs commit or vanish with it. */
 export async function addJobs(queue: JobQueue, db: Database, jobs: PgBoss.JobInsert[]): Promise<void> {
   await queue.insert(jobs, {
-    db: { executeSql: (text, values) => through(db).executeSql(PREPARED + text, values) },
+    db: { executeSql: (text, values) => asQueueDb(db).executeSql(PREPARED + text, values) },
   });
 }
 
 export async function startJobQueue(db: Database, log: Logger): Promise<JobQueue> {
   const queue = new PgBoss({
-    db: through(db),
+    db: asQueueDb(db),
     schedule: false,
     maintenanceIntervalSeconds: 10,
     archiveCompletedAfterSeconds: 600,

@@ -5,7 +5,7 @@ import type { Database } from './connect';
 import { queues, type MailLane } from './job-queue';
 
 /** Puts jobs that were fetched but never tried back in their place in line. Unlike a failure, it uses up no retry. */
-export async function handBack(db: Database, lane: MailLane, ids: string[]): Promise<void> {
+export async function releaseJobs(db: Database, lane: MailLane, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await sql`
     update pgboss.job set state = 'created', started_on = null

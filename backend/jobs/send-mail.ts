@@ -4,7 +4,7 @@ import type PgBoss from 'pg-boss';
 
 import type { Context } from '../context';
 import { mailLanes, type MailLane } from '../database/job-queue';
-import { handBack, requeue } from '../database/job-table';
+import { releaseJobs, requeue } from '../database/job-table';
 import { templates } from '../mail-templates';
 import { unpackBundle } from '../mail/bundles';
 import type { MailJob, MailName } from '../mail/kinds';
@@ -113,7 +113,7 @@ async function sendBatch(
   if (ids.done.length > 0) await ctx.queue.deleteJob(lane, ids.done);
   if (ids.failed.length > 0) await ctx.queue.fail(lane, ids.failed);
   await requeue(ctx.db, lane, ids.throttled);
-  await handBack(ctx.db, lane, ids.untried);
+  await releaseJobs(ctx.db, lane, ids.untried);
   return jobs.length === BATCH;
 }
 

@@ -1,5 +1,5 @@
 import { inTransaction, type Context } from '../context';
-import { addJobs, MAIL_BUNDLES, through } from '../database/job-queue';
+import { addJobs, MAIL_BUNDLES, asQueueDb } from '../database/job-queue';
 import type { MailData, MailName } from './kinds';
 import { queueMail } from './queue-mail';
 
@@ -24,7 +24,7 @@ export async function bundleMail<Name extends MailName>(
 /** Turns the oldest bundle into a job per mail, so that each is retried alone. Says if there was one. */
 export const unpackBundle = (ctx: Context): Promise<boolean> =>
   inTransaction(ctx, async (tx) => {
-    const db = through(tx.db);
+    const db = asQueueDb(tx.db);
     const [job] = await tx.queue.fetch<Bundle<MailName>>(MAIL_BUNDLES, { db, priority: false });
     if (!job) return false;
     await queueMail(tx, job.data.name, job.data.items);

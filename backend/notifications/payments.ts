@@ -8,7 +8,7 @@ import type { OrderKind } from '../database/tables/messages';
 import { notify, type Notice } from './notify';
 
 /** What the order path already has in hand, so that the orders need no second read. */
-export interface OrderNews extends Pick<Notice, 'onlyBy'> {
+export interface OrderNotice extends Pick<Notice, 'onlyBy'> {
   id: string;
   number: string;
   eventId: string;
@@ -30,9 +30,9 @@ interface Buyer {
  * One statement serves a batch of guests whose promoter is in a pause, which is what a rush consists of. A guest
  * order counts for the account that has verified its address.
  */
-async function aboutOrders(tx: Context, kind: OrderKind, orders: OrderNews[]): Promise<Set<string>> {
+async function aboutOrders(tx: Context, kind: OrderKind, orders: OrderNotice[]): Promise<Set<string>> {
   if (orders.length === 0) return new Set();
-  const column = <Key extends keyof OrderNews>(key: Key): OrderNews[Key][] =>
+  const column = <Key extends keyof OrderNotice>(key: Key): OrderNotice[Key][] =>
     orders.map((order) => order[key]);
   const { rows } = await sql<{ buyers: Buyer[] | null; promoterDue: boolean }>`
     with sale as (
@@ -62,7 +62,7 @@ async function aboutOrders(tx: Context, kind: OrderKind, orders: OrderNews[]): P
               where ends_at is null or ends_at <= ${tx.clock.now()}) as promoter_due`.execute(tx.db);
 
   const told = (rows[0]?.buyers ?? []).map((buyer) => ({
-    ...(orders[buyer.place - 1] as OrderNews),
+    ...(orders[buyer.place - 1] as OrderNotice),
     ...buyer,
   }));
   await notify(
@@ -80,13 +80,13 @@ async function aboutOrders(tx: Context, kind: OrderKind, orders: OrderNews[]): P
 }
 
 /** Call it under the galas' lock. */
-export const notifyOrdersPaid = async (tx: Context, orders: OrderNews[]): Promise<void> =>
+export const notifyOrdersPaid = async (tx: Context, orders: OrderNotice[]): Promise<void> =>
   void (await aboutOrders(tx, 'orderPaid', orders));
 
 /** Answers the ids of the orders whose address hears by this route, and so needs no other mail about it. */
-export const notifyOrdersFailed = (tx: Context, orders: OrderNews[]): Promise<Set<string>> =>
+export const notifyOrdersFailed = (tx: Context, orders: OrderNotice[]): Promise<Set<string>> =>
   aboutOrders(tx, 'orderFailed', orders);
 
 /** Answers as `notifyOrdersFailed` does. */
-export const notifyOrdersRefunded = (tx: Context, orders: OrderNews[]): Promise<Set<string>> =>
+export const notifyOrdersRefunded = (tx: Context, orders: OrderNotice[]): Promise<Set<string>> =>
   aboutOrders(tx, 'orderRefunded', orders);

@@ -29,7 +29,7 @@ const boardGalas = (actor: Actor) =>
 export const boardIsOpenTo = (actor: Actor): Expression<SqlBool> => eb('events.id', 'in', boardGalas(actor));
 
 /** How an account can stand to a registration. Each is a condition on `registrations`. */
-const ties = {
+const relations = {
   fighter: (actor: Actor) =>
     eb(
       'registrations.fighterId',
@@ -49,12 +49,12 @@ const ties = {
   promoter: (actor: Actor) => eb('registrations.eventId', 'in', promotedGalas(actor)),
   board: (actor: Actor) => eb('registrations.eventId', 'in', boardGalas(actor)),
 };
-export type Tie = keyof typeof ties;
+export type Relation = keyof typeof relations;
 
-export const ANY_TIE: Tie[] = ['fighter', 'gym', 'board'];
+export const ANY_RELATION: Relation[] = ['fighter', 'gym', 'board'];
 
-export const tiedTo = (actor: Actor, as: Tie[]): Expression<SqlBool> =>
-  eb.or(as.map((tie) => ties[tie](actor)));
+export const relatedTo = (actor: Actor, as: Relation[]): Expression<SqlBool> =>
+  eb.or(as.map((relation) => relations[relation](actor)));
 
 export const openBoard = (ctx: Context, actor: Actor, eventId: string): Promise<GalaRow> =>
   ctx.db
@@ -68,17 +68,17 @@ export const ownRegistration = (
   ctx: Context,
   actor: Actor,
   id: string,
-  as: Tie[],
+  as: Relation[],
 ): Promise<RegistrationRow> =>
   ctx.db
     .selectFrom('registrations')
     .selectAll()
     .where('registrations.id', '=', id)
-    .where(tiedTo(actor, as))
+    .where(relatedTo(actor, as))
     .executeTakeFirstOrThrow(notFound);
 
-/** A bout belongs to whoever has such a tie to either corner. */
-export const ownMatch = (ctx: Context, actor: Actor, id: string, as: Tie[]): Promise<MatchRow> =>
+/** A bout belongs to whoever has such a relation to either corner. */
+export const ownMatch = (ctx: Context, actor: Actor, id: string, as: Relation[]): Promise<MatchRow> =>
   ctx.db
     .selectFrom('matches')
     .innerJoin('registrations', (join) =>
@@ -86,5 +86,5 @@ export const ownMatch = (ctx: Context, actor: Actor, id: string, as: Tie[]): Pro
     )
     .selectAll('matches')
     .where('matches.id', '=', id)
-    .where(tiedTo(actor, as))
+    .where(relatedTo(actor, as))
     .executeTakeFirstOrThrow(notFound);

@@ -3,7 +3,7 @@ import { statfsSync } from 'node:fs';
 export const MB = 1_000_000;
 
 /** Left to the embedded database, which cannot go on without room for its log. That grows by 16 MB at a time. */
-export const RESERVE_BYTES = 50 * MB;
+const RESERVE_BYTES = 50 * MB;
 
 /** Not through the thread pool, where the question would wait behind password hashes and pictures. */
 export function freeBytes(folder: string): number {

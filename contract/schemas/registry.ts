@@ -45,7 +45,6 @@ export type PassportInput = z.infer<typeof passportInput>;
 export const banTerms = z
   .object({ from: day, to: day.nullable().default(null), reason: optionalLine(300).default('') })
   .refine(({ from, to }) => to === null || from <= to, says('endBeforeStart', ['to']));
-export type BanTerms = z.infer<typeof banTerms>;
 
 export const banInput = banTerms.safeExtend(licenceParams.shape);
 export type BanInput = z.infer<typeof banInput>;

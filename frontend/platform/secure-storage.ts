@@ -38,7 +38,7 @@ async function read(key: string): Promise<string | null> {
   return plain;
 }
 
-export const secureStorage: KeyValueStore = {
+export const keychainStorage: KeyValueStore = {
   getItem: (key) => inTurn(read, key),
   setItem: (key, value) => inTurn(write, key, value),
   removeItem: (key) => inTurn(remove, key),

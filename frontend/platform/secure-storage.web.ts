@@ -1,2 +1,2 @@
 /** A browser has no keychain. */
-export { default as secureStorage } from '@react-native-async-storage/async-storage';
+export { default as keychainStorage } from '@react-native-async-storage/async-storage';

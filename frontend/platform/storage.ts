@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { secureStorage, type KeyValueStore } from './secure-storage';
+import { keychainStorage, type KeyValueStore } from './secure-storage';
 
 /**
  * Whose a stored value is, which decides how long it stays: the device's for good, the account's until the account
@@ -32,7 +32,7 @@ export type OrderKey = `${typeof orderPrefix}${string}`;
 const secrets: readonly string[] = ['scanner-code'] satisfies ScopedKey[];
 
 const storeFor = (key: string): KeyValueStore =>
-  scopes[key as ScopedKey] === 'door' || secrets.includes(key) ? secureStorage : AsyncStorage;
+  scopes[key as ScopedKey] === 'door' || secrets.includes(key) ? keychainStorage : AsyncStorage;
 
 export const storage: KeyValueStore<ScopedKey | OrderKey> = {
   getItem: (key) => storeFor(key).getItem(key),

@@ -2,7 +2,7 @@ import type { Match } from '@csm/contract/schemas/matches';
 import type { FastifyRequest } from 'fastify';
 
 import type { MatchRow } from '../../database/tables/board';
-import { ANY_TIE, openBoard, ownMatch } from '../../policies/board';
+import { ANY_RELATION, openBoard, ownMatch } from '../../policies/board';
 import { mustManageGym } from '../../policies/gyms';
 import { cancelMatch } from '../../services/board/cancel-bouts';
 import { listGymMatches, listOwnMatches, readMatch } from '../../services/board/read-matches';
@@ -28,7 +28,7 @@ export const matchRoutes: Routes = (api, ctx) => {
   });
 
   route(api, 'GET /matches/:id', async (request) =>
-    readMatch(ctx, (await ownMatch(ctx, actorOf(request), request.params.id, ANY_TIE)).id),
+    readMatch(ctx, (await ownMatch(ctx, actorOf(request), request.params.id, ANY_RELATION)).id),
   );
 
   route(api, 'POST /matches', async (request) => {

@@ -4,7 +4,7 @@ import type { Registration } from '@csm/contract/schemas/registrations';
 import type { FastifyRequest } from 'fastify';
 
 import type { RegistrationRow } from '../../database/tables/board';
-import { ANY_TIE, ownRegistration, type Tie } from '../../policies/board';
+import { ANY_RELATION, ownRegistration, type Relation } from '../../policies/board';
 import { mustManageGym } from '../../policies/gyms';
 import { editEntry } from '../../services/board/edit-entry';
 import { enterFighter, restoreEntry } from '../../services/board/enter-fighter';
@@ -22,7 +22,7 @@ import { receiveBytes } from '../uploads';
 export const registrationRoutes: Routes = (api, ctx) => {
   async function change(
     request: FastifyRequest<{ Params: { id: string } }>,
-    as: Tie[],
+    as: Relation[],
     work: (entry: RegistrationRow) => Promise<void>,
   ): Promise<Registration> {
     await work(await ownRegistration(ctx, actorOf(request), request.params.id, as));
@@ -71,7 +71,7 @@ export const registrationRoutes: Routes = (api, ctx) => {
   );
 
   route(api, 'GET /registrations/:id/song', async (request, reply) => {
-    const { song } = await ownRegistration(ctx, actorOf(request), request.params.id, ANY_TIE);
+    const { song } = await ownRegistration(ctx, actorOf(request), request.params.id, ANY_RELATION);
     if (!song) throw notFound();
     reply.header('content-disposition', `attachment; filename="walk-out${extname(song)}"`);
     return sendStoredFile(reply, uploadPath(ctx, song));

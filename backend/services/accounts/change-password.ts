@@ -6,7 +6,7 @@ import { queueMail } from '../../mail/queue-mail';
 import type { Actor } from '../../policies/actor';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { endSessions } from './end-sessions';
-import { forgiveGuesses } from './guesses';
+import { resetGuesses } from './guesses';
 import { lockOwnAccount } from './lock-account';
 import { revokeMailedTokens } from './mailed-tokens';
 import { mayBeMailed } from './may-be-mailed';
@@ -23,7 +23,7 @@ export async function replacePassword(
   await endSessions(tx, user.id, { except: keptSession, reason: 'password_changed' });
   await revokeMailedTokens(tx, user.id, 'reset', 'password_changed');
   await revokeMailedTokens(tx, user.id, 'move', 'password_changed');
-  await forgiveGuesses(tx, user.email);
+  await resetGuesses(tx, user.email);
   if (await mayBeMailed(tx, user)) {
     await queueMail(tx, 'passwordChanged', [{ to: user.email, language: user.language }]);
   }

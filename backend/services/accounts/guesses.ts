@@ -71,7 +71,7 @@ export async function countGuess(ctx: Context, { email, source, familiar }: Gues
 }
 
 /** From one source, or from all. */
-export async function forgiveGuesses(ctx: Context, email: string, source?: string): Promise<void> {
+export async function resetGuesses(ctx: Context, email: string, source?: string): Promise<void> {
   await ctx.db
     .deleteFrom('wrongPasswords')
     .where((eb) => eb.and({ emailDigest: digestOf(email), source }))

@@ -8,7 +8,7 @@ import type { Actor } from '../../policies/actor';
 import { boundedQueue } from '../../support/bounded-queue';
 import { withinSite } from '../../support/network-address';
 import { invalid, unauthenticated } from '../../support/refusal';
-import { countGuess, forgiveGuesses, type Guess } from './guesses';
+import { countGuess, resetGuesses, type Guess } from './guesses';
 
 /** The library's algorithm is Argon2id. This is the cost that OWASP recommends for it. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -38,7 +38,7 @@ export const ifPasswordFits = <Result>(
     return outsideJournal(() =>
       inTransaction(ctx, async (tx) => {
         const result = await admit(tx);
-        await forgiveGuesses(tx, guess.email, guess.source);
+        await resetGuesses(tx, guess.email, guess.source);
         return result;
       }),
     );

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Logger } from 'pino';
 
 import type { Database } from '../../database/connect';
-import { startJobQueue, through, type JobQueue } from '../../database/job-queue';
+import { startJobQueue, asQueueDb, type JobQueue } from '../../database/job-queue';
 import { madeBy, withSchemaAt } from '../../database/migrate';
 import { loadTable, tableNames, withoutForeignKeys } from '../../database/table-dump';
 import { isBadData } from '../../database/violations';
@@ -14,7 +14,7 @@ import { StartupError } from '../../support/startup-error';
 import { uploadsFolder } from '../uploads/store-upload';
 import type { Manifest } from './manifest';
 import { markDatabase, unmarkDatabase, unmarkFolder } from './unfinished-restore';
-import { notWhole, tableFile, unpackBackup } from './unpack-backup';
+import { damagedBackup, tableFile, unpackBackup } from './unpack-backup';
 
 interface Unpacked extends Manifest {
   file: string;
@@ -30,14 +30,14 @@ async function loadRows(tx: Database, queue: JobQueue, backup: Unpacked): Promis
   const { file, folder, tables, sequences, jobs } = backup;
   await withoutForeignKeys(tx, async () => {
     for (const table of await tableNames(tx)) {
-      if (!(table in tables)) throw notWhole(file, `the table ${table} is missing`);
+      if (!(table in tables)) throw damagedBackup(file, `the table ${table} is missing`);
       await loadTable(tx, table, tableFile(folder, table));
     }
   }).catch((error: unknown) => {
-    throw isBadData(error) ? notWhole(file, error.message) : error;
+    throw isBadData(error) ? damagedBackup(file, error.message) : error;
   });
   for (const { name, value } of sequences) await sql`select setval(${name}, ${value})`.execute(tx);
-  await queue.insert(jobs, { db: through(tx) });
+  await queue.insert(jobs, { db: asQueueDb(tx) });
   await sql`analyze`.execute(tx);
 }
 

@@ -12,7 +12,7 @@ import { countRows } from '../../database/table-dump';
 import { StartupError } from '../../support/startup-error';
 import { manifest, type Manifest } from './manifest';
 
-export const notWhole = (file: string, reason: string): StartupError =>
+export const damagedBackup = (file: string, reason: string): StartupError =>
   new StartupError(`${file} is not a whole csm backup: ${reason}.`);
 
 export const tableFile = (folder: string, table: string): string => join(folder, 'tables', `${table}.jsonl`);
@@ -27,21 +27,21 @@ async function extract(file: string, folder: string): Promise<void> {
   });
   await pipeline(createReadStream(file), createGunzip(), plainFiles).catch((error: NodeJS.ErrnoException) => {
     if (outageOf(error)) throw error;
-    throw notWhole(file, `it is cut off or damaged (${error.message})`);
+    throw damagedBackup(file, `it is cut off or damaged (${error.message})`);
   });
 }
 
 async function checkCounts(file: string, folder: string, { tables, uploads }: Manifest): Promise<void> {
   for (const [table, expected] of Object.entries(tables)) {
     const found = await countRows(tableFile(folder, table)).catch(() => undefined);
-    if (found === undefined) throw notWhole(file, `the table ${table} is missing`);
+    if (found === undefined) throw damagedBackup(file, `the table ${table} is missing`);
     if (found !== expected)
-      throw notWhole(file, `the table ${table} has ${found} rows instead of ${expected}`);
+      throw damagedBackup(file, `the table ${table} has ${found} rows instead of ${expected}`);
   }
   const found = await readdir(join(folder, 'uploads')).catch(() => undefined);
-  if (!found) throw notWhole(file, 'the uploads are missing');
+  if (!found) throw damagedBackup(file, 'the uploads are missing');
   if (uploads !== undefined && found.length !== uploads)
-    throw notWhole(file, `it has ${found.length} uploads instead of ${uploads}`);
+    throw damagedBackup(file, `it has ${found.length} uploads instead of ${uploads}`);
 }
 
 /** Unpacks into the folder, and refuses a file that does not hold all that its manifest promises. */
@@ -49,7 +49,7 @@ export async function unpackBackup(file: string, folder: string): Promise<Manife
   await extract(file, folder);
   const contents = await readFile(join(folder, 'manifest.json'), 'utf8')
     .then((text) => manifest.parse(JSON.parse(text)))
-    .catch(() => Promise.reject(notWhole(file, 'its manifest is missing or unreadable')));
+    .catch(() => Promise.reject(damagedBackup(file, 'its manifest is missing or unreadable')));
   if (!(contents.migration in migrations))
     throw new StartupError(`${file} was made by a newer version of csm. Upgrade csm to restore it.`);
   await checkCounts(file, folder, contents);

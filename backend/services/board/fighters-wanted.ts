@@ -7,7 +7,7 @@ import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { Actor } from '../../policies/actor';
-import { tiedTo } from '../../policies/board';
+import { relatedTo } from '../../policies/board';
 import { fitToFight } from '../fighters/eligibility';
 import { factsOf } from '../galas/event-facts';
 import { galasOf, lookUp } from './read-entrants';
@@ -57,7 +57,7 @@ export async function listFightersWanted(
     .select([age.as('age'), sql<number>`(registrations.weight_tenths + 5) / 10`.as('weightKg')])
     .where('state', '=', 'entered')
     .where(fitToFight(today, galaDay))
-    .where((eb) => eb.not(tiedTo(actor, ['gym'])))
+    .where((eb) => eb.not(relatedTo(actor, ['gym'])))
     .where((eb) => eb.and({ category, gender, 'registrations.class': fightClass }))
     // Bounds on the stored columns, unlike on the shown values, have statistics and indexes.
     .where('registrations.weightTenths', '>=', toTenths(Math.ceil(minWeightKg) - 0.5))

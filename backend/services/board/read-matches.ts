@@ -9,7 +9,7 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { MatchRow } from '../../database/tables/board';
 import type { Actor } from '../../policies/actor';
-import { tiedTo } from '../../policies/board';
+import { relatedTo } from '../../policies/board';
 import { notFound } from '../../support/refusal';
 import { factsOf } from '../galas/event-facts';
 import { galaOrder } from './gala-order';
@@ -81,7 +81,7 @@ async function listMatches(ctx: Context, chosen: Expression<SqlBool>, page: Page
 }
 
 export const listOwnMatches = (ctx: Context, actor: Actor, page: PageQuery): Promise<Page<Match>> =>
-  listMatches(ctx, tiedTo(actor, ['fighter']), page);
+  listMatches(ctx, relatedTo(actor, ['fighter']), page);
 
 export const listGymMatches = (ctx: Context, gymId: string, page: PageQuery): Promise<Page<Match>> =>
   listMatches(ctx, sql`registrations.gym_id = ${gymId}`, page);

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { Actor } from '../../policies/actor';
-import { ANY_TIE, tiedTo, type Tie } from '../../policies/board';
+import { ANY_RELATION, relatedTo, type Relation } from '../../policies/board';
 import { notFound } from '../../support/refusal';
 import { factsOf } from '../galas/event-facts';
 import { galaOrder } from './gala-order';
@@ -18,7 +18,7 @@ export async function listRegistrations(
   ctx: Context,
   actor: Actor,
   { id, eventId, gymId, ...page }: RegistrationsQuery & { id?: string },
-  as: Tie[] = ANY_TIE,
+  as: Relation[] = ANY_RELATION,
 ): Promise<Page<Registration>> {
   const visible = ctx.db
     .selectFrom('registrations')
@@ -27,11 +27,11 @@ export async function listRegistrations(
     .select(
       sql<
         number | null
-      >`case when ${tiedTo(actor, ['fighter', 'gym', 'promoter'])} then ${TICKETS_SOLD} end`.as(
+      >`case when ${relatedTo(actor, ['fighter', 'gym', 'promoter'])} then ${TICKETS_SOLD} end`.as(
         'ticketsSold',
       ),
     )
-    .where(tiedTo(actor, as))
+    .where(relatedTo(actor, as))
     .where((eb) => eb.and({ 'registrations.id': id, eventId, gymId }));
   const { items, next } = await readPage(
     visible,

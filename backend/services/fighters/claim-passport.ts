@@ -87,7 +87,7 @@ export async function claimPassport(
 }
 
 /** Moves what an account added itself, its photos and own records, to another profile. */
-export async function moveBelongings(tx: Context, fromId: string, toId: string): Promise<void> {
+export async function movePhotosAndRecords(tx: Context, fromId: string, toId: string): Promise<void> {
   for (const table of ['fighterPhotos', 'ownRecords'] as const) {
     await tx.db.updateTable(table).set({ fighterId: toId }).where('fighterId', '=', fromId).execute();
   }
@@ -96,7 +96,7 @@ export async function moveBelongings(tx: Context, fromId: string, toId: string):
 /** The imported profile survives, with the entries of both. Another gym that the fighter chose comes along. */
 export async function mergeInto(tx: Context, imported: FighterRow, own: FighterRow): Promise<void> {
   await mergeEntries(tx, own.id, imported.id);
-  await moveBelongings(tx, own.id, imported.id);
+  await movePhotosAndRecords(tx, own.id, imported.id);
   const chosen = await gymMemberOf(tx, own.id);
   if (chosen && chosen.gymId !== (await gymMemberOf(tx, imported.id))?.gymId)
     await putOnRoster(tx, chosen.gymId, imported.id, chosen.state);

@@ -9,7 +9,7 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { GalaRow } from '../../database/tables/galas';
 import { notFound } from '../../support/refusal';
-import { shopfrontColumns, shopfrontOf } from '../promoters/shopfront';
+import { publicProfileColumns, publicProfileOf } from '../promoters/public-profile';
 import { factsOf } from './event-facts';
 
 const eventsWithShop = ({ db }: Context) =>
@@ -57,7 +57,7 @@ export async function listEvents(
 export async function readEvent(ctx: Context, eventId: string): Promise<EventDetail> {
   const gala = await eventsWithShop(ctx)
     .innerJoin('promoters', 'promoters.id', 'events.promoterId')
-    .select(shopfrontColumns)
+    .select(publicProfileColumns)
     .where('events.id', '=', eventId)
     .where('status', '!=', 'draft')
     .where('firstPublishedAt', 'is not', null)
@@ -66,6 +66,6 @@ export async function readEvent(ctx: Context, eventId: string): Promise<EventDet
     ...summaryOf(gala, ctx.clock.now()),
     ticketTypes: gala.ticketTypes,
     instantTransfer: needsInstantTransfer(gala, ctx.clock.now()),
-    promoter: shopfrontOf(gala),
+    promoter: publicProfileOf(gala),
   };
 }

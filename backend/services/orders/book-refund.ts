@@ -5,14 +5,14 @@ import { splitRefund } from '@csm/contract/rules/order-money';
 import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import { amend, type Ledger } from './ledger';
 
-export type Chosen = Pick<TicketRow, 'id' | 'ticketTypeId'>[];
+export type RefundedTickets = Pick<TicketRow, 'id' | 'ticketTypeId'>[];
 
 /** Books a refund, which is owed from now on, and frees the seats of the tickets that it voids. The caller moves the status. */
 export function bookRefund(
   ledger: Ledger,
   order: OrderRow,
   amountCents: number,
-  voids: Chosen | 'all',
+  voids: RefundedTickets | 'all',
 ): void {
   const affected = order.lines.map((line) => {
     const voiding =

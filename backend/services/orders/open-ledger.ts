@@ -9,7 +9,7 @@ import { catchUp } from './catch-up';
 import { mustHaveExpectedMoney } from './expected-money';
 import { newLedger, type Ledger } from './ledger';
 import { ordersById } from './read-orders';
-import { mailBuyers, notifyBuyers } from './tell-buyers';
+import { mailBuyers, notifyBuyers } from './notify-buyers';
 import { writeLedger } from './write-ledger';
 
 const LOCKS = { all: lockGalas, stock: lockStock, allButStock: lockAllButStock };

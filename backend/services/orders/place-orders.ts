@@ -10,7 +10,7 @@ import { groupCommit } from '../../database/group-commit';
 import { lookup, readTogether, type Lookup } from '../../database/lookup';
 import type { GalaRow, PromoterRow } from '../../database/tables/galas';
 import { notFound, conflict, refusalOr, type Refusal } from '../../support/refusal';
-import { shopfrontColumns, type Shopfront } from '../promoters/shopfront';
+import { publicProfileColumns, type PublicProfile } from '../promoters/public-profile';
 import { holdCounter, holdLookups } from './hold-limits';
 import { usedKeys, storeKey, repeatedOrder, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
@@ -32,10 +32,10 @@ export interface OrderRequest extends OrderInput {
 
 type Placed = PlacedOrder | { repeats: string };
 
-const sellerOf = ({ promoterId }: GalaRow): Lookup<Shopfront & Pick<PromoterRow, 'iban'>> =>
+const sellerOf = ({ promoterId }: GalaRow): Lookup<PublicProfile & Pick<PromoterRow, 'iban'>> =>
   lookup(
-    sql<Shopfront & Pick<PromoterRow, 'iban'>>`
-      select iban, ${sql.join(shopfrontColumns.map((column) => sql.ref(column)))} from promoters where id = ${promoterId}`,
+    sql<PublicProfile & Pick<PromoterRow, 'iban'>>`
+      select iban, ${sql.join(publicProfileColumns.map((column) => sql.ref(column)))} from promoters where id = ${promoterId}`,
     ([promoter]) => {
       if (!promoter) throw notFound();
       return promoter;

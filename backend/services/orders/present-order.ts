@@ -11,7 +11,7 @@ import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
 import { isBuyerOf } from '../../policies/orders';
 import { factsOf } from '../galas/event-facts';
-import { shopfrontOf, type Shopfront } from '../promoters/shopfront';
+import { publicProfileOf, type PublicProfile } from '../promoters/public-profile';
 import { showsMailRefused } from './resendable';
 
 export type Viewer = Actor | null;
@@ -58,10 +58,10 @@ const ticketsIn = ({ lines }: OrderRow, tickets: TicketRow[]): Ticket[] =>
 type Presenter = (order: OrderRow, tickets: TicketRow[], viewer: Viewer) => Order;
 
 /** Shows the orders of one gala. Converting a time to the venue's is dear, so they share that work. */
-export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller: Shopfront): Presenter {
+export function presenterFor({ clock, settings }: Context, gala: GalaRow, seller: PublicProfile): Presenter {
   const now = clock.now();
   const event = factsOf(gala, now);
-  const promoter = shopfrontOf(seller);
+  const promoter = publicProfileOf(seller);
   const instantTransfer = needsInstantTransfer(gala, now);
   const simulated = settings.mode === 'demo';
   const localTimes = new Map<string, string>();

@@ -8,7 +8,7 @@ import { readPage } from '../../database/paging';
 import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
 import { notFound } from '../../support/refusal';
-import { shopfrontColumns } from '../promoters/shopfront';
+import { publicProfileColumns } from '../promoters/public-profile';
 import { asCaughtUp, isVoid } from './catch-up';
 import { byId, known } from './ledger';
 import type { OrderRef } from './open-ledger';
@@ -61,7 +61,7 @@ export async function viewOf(
     .selectFrom('events')
     .innerJoin('promoters', 'promoters.id', 'events.promoterId')
     .selectAll('events')
-    .select(shopfrontColumns)
+    .select(publicProfileColumns)
     .where('events.id', '=', sql<string>`any(${orders.map((order) => order.eventId)})`)
     .execute();
   const views = byId(galas.map((gala) => ({ id: gala.id, gala, present: presenterFor(ctx, gala, gala) })));

@@ -5,13 +5,13 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { conflict, invalid } from '../../support/refusal';
-import { bookRefund, type Chosen } from './book-refund';
+import { bookRefund, type RefundedTickets } from './book-refund';
 import { mustHaveExpectedMoney } from './expected-money';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { known, moveOrder, type Ledger } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
 
-async function chosenTickets({ tx }: Ledger, orderId: string, ticketIds: string[]): Promise<Chosen> {
+async function chosenTickets({ tx }: Ledger, orderId: string, ticketIds: string[]): Promise<RefundedTickets> {
   const tickets = await tx.db
     .selectFrom('tickets')
     .select(['id', 'ticketTypeId', 'void'])

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { conflict } from '../../support/refusal';
-import { moveBelongings } from '../fighters/claim-passport';
+import { movePhotosAndRecords } from '../fighters/claim-passport';
 import { putOnRoster } from '../roster/gym-members';
 import { copyFromRegistry } from '../roster/refresh-roster';
 import { changeRegistry } from './registry-lock';
@@ -47,6 +47,6 @@ export const undoClaim = (ctx: Context, licence: string): Promise<void> =>
       .values({ ...profile, ...NO_LICENCE })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await moveBelongings(tx, id, fresh.id);
+    await movePhotosAndRecords(tx, id, fresh.id);
     return putOnRoster(tx, importedBy, id, 'active');
   });

@@ -7,7 +7,7 @@ import { InboxRow } from '@/components/notifications/InboxRow';
 import { SwipeToRead } from '@/components/notifications/SwipeToRead';
 import { Page, PagedList } from '@/components/shared';
 import { useInbox, useMarkAllRead, useMarkRead } from '@/hooks/inbox';
-import { useNow } from '@/components/shared/use-now';
+import { useCurrentTime } from '@/components/shared/use-current-time';
 import type { ScreenProps } from '@/routing/types';
 
 export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
@@ -17,7 +17,7 @@ export function Inbox({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const markAllRead = useMarkAllRead();
   const unread = inbox.data?.pages[0]?.unread ?? 0;
   const [newest] = inbox.items;
-  const now = useNow(60_000);
+  const now = useCurrentTime(60_000);
   return (
     <Page
       title={t('common.shell.inbox')}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** The time, renewed at this pace, for a text such as "5 minutes ago". */
-export function useNow(everyMs: number): number {
+export function useCurrentTime(everyMs: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), everyMs);

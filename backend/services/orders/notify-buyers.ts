@@ -5,11 +5,11 @@ import {
   notifyOrdersFailed,
   notifyOrdersPaid,
   notifyOrdersRefunded,
-  type OrderNews,
+  type OrderNotice,
 } from '../../notifications/payments';
 import type { Ledger } from './ledger';
 
-function newsOf(order: OrderRow, cents = order.totalCents): OrderNews {
+function newsOf(order: OrderRow, cents = order.totalCents): OrderNotice {
   const { id, number, eventId, userId, buyerEmail } = order;
   return { id, number, eventId, userId, buyerEmail, cents };
 }

@@ -3,11 +3,11 @@ import type { EventDetail } from '@csm/contract/schemas/events';
 import type { PromoterRow } from '../../database/tables/galas';
 import { pictureUrl } from '../uploads/public-pictures';
 
-export const shopfrontColumns = ['accountHolder', 'federation', 'terms', 'ticketLogo'] as const;
-export type Shopfront = Pick<PromoterRow, (typeof shopfrontColumns)[number]>;
+export const publicProfileColumns = ['accountHolder', 'federation', 'terms', 'ticketLogo'] as const;
+export type PublicProfile = Pick<PromoterRow, (typeof publicProfileColumns)[number]>;
 
 /** What buyers see of a promoter. */
-export const shopfrontOf = (promoter: Shopfront): EventDetail['promoter'] => ({
+export const publicProfileOf = (promoter: PublicProfile): EventDetail['promoter'] => ({
   name: promoter.accountHolder,
   federation: promoter.federation,
   terms: promoter.terms,
