@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import type {
   AsyncStorage,
   PersistedClient,
@@ -62,7 +62,7 @@ function unpackCache(text: string): PersistedClient {
 }
 
 /** Anyone may read the events. */
-const isPrivate = ({ queryKey }: Query): boolean => queryKey[0] !== 'events';
+const isPrivate = ({ queryKey }: { queryKey: QueryKey }): boolean => queryKey[0] !== 'events';
 
 let dropping = false;
 
