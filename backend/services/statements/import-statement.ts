@@ -1,12 +1,13 @@
+import type { BankLayout } from '@csm/contract/schemas/bank-layouts';
 import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import { invalid } from '../../support/refusal';
 import { digestOf } from '../../support/secrets';
 import { inSlices } from '../slices';
 import { matchCredits } from './match-credits';
-import { readCamt, type Credit } from './read-camt';
+import { readStatements } from './read/read-statements';
+import type { Credit } from './read/statement';
 import { recordCredits } from './record-credits';
 
 type Known = Credit & { fingerprint: string };
@@ -27,16 +28,6 @@ function fingerprinter(promoterId: string): (credit: Credit) => Known {
     seen.set(digest, copy);
     return { ...credit, fingerprint: `${digest} ${copy}` };
   };
-}
-
-async function mustBeOwnAccounts(ctx: Context, promoterId: string, ibans: Set<string>): Promise<void> {
-  const saved = await ctx.db
-    .selectFrom('promoterIbans')
-    .select('iban')
-    .where('promoterId', '=', promoterId)
-    .execute();
-  const iban = [...ibans].find((named) => !saved.some((own) => own.iban === named));
-  if (iban) throw invalid('statement_other_account', { values: { iban } });
 }
 
 /** Stores the credits that are new, pays their orders, and answers them. */
@@ -76,9 +67,10 @@ export async function importStatement(
   ctx: Context,
   promoterId: string,
   file: Buffer,
+  layout?: BankLayout,
 ): Promise<ImportOutcome> {
-  const { ibans, credits } = await readCamt(file);
-  await mustBeOwnAccounts(ctx, promoterId, ibans);
+  const statements = await readStatements(ctx, promoterId, file, layout);
+  const credits = statements.flatMap((statement) => statement.credits);
 
   const outcome = { matched: 0, unmatched: 0, repeated: 0, takenBack: 0 };
   const reasons = await inSlices(ctx, credits.map(fingerprinter(promoterId)), async (tx, slice) =>

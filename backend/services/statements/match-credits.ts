@@ -4,7 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../../context';
 import { lockAllButStock } from '../galas/stock';
-import type { Credit } from './read-camt';
+import type { Credit } from './read/statement';
 
 type Match = Pick<BankCredit, 'orderId' | 'reason'>;
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { readCamt } from '../../services/statements/read-camt';
+import { readCamt } from '../../services/statements/read/read-camt';
 import { IBAN } from '../support/galas';
 import { camt, PAYER_IBAN } from '../support/statements';
 

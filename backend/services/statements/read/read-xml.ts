@@ -2,7 +2,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 
 import { SaxesParser } from 'saxes';
 
-import { invalid, type Refusal } from '../../support/refusal';
+import { invalid, type Refusal } from '../../../support/refusal';
 
 const SLICE_LENGTH = 32 * 1024;
 const MAX_DEPTH = 40;

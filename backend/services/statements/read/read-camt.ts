@@ -2,31 +2,10 @@ import { foldCode } from '@csm/contract/rules/folding';
 import { minorDigits } from '@csm/contract/rules/money';
 import { sumOf } from '@csm/contract/rules/split';
 import { day } from '@csm/contract/schemas/common';
-import type { ReviewReason } from '@csm/contract/schemas/statements';
 
-import { invalid } from '../../support/refusal';
+import { invalid } from '../../../support/refusal';
 import { readXml } from './read-xml';
-
-export interface Credit {
-  iban: string;
-  bookedOn: string | null;
-  amountCents: number;
-  currency: string;
-  payerName: string;
-  payerIban: string;
-  description: string;
-  /** The bank's own name for the booking, where it gives one. */
-  bankReference: string;
-  /** The payer's name for the transfer, where some banks put the payment reference. */
-  endToEndId: string;
-  /** Why it must not pay an order by itself, whatever its description says. */
-  doubt?: Extract<ReviewReason, 'returned' | 'taken_back' | 'batch'>;
-}
-
-export interface Statements {
-  ibans: Set<string>;
-  credits: Credit[];
-}
+import type { Credit, Statement } from './statement';
 
 /** The texts under one element, by their path from it. An amount is followed by its currency. */
 type Fields = Map<string, string[]>;
@@ -94,6 +73,8 @@ function creditsIn(entry: Fields, details: Fields[], iban: string, place: number
     iban,
     bookedOn: day.safeParse(first(entry, 'BookgDt/Dt', 'BookgDt/DtTm').slice(0, 10)).data ?? null,
     ...amount,
+    balanceCents: null,
+    position: place,
     ...transfer,
     description: transfer.description || first(entry, 'AddtlNtryInf'),
     ...(reversal && { doubt: direction === 'CRDT' ? 'returned' : 'taken_back' }),
@@ -103,8 +84,8 @@ function creditsIn(entry: Fields, details: Fields[], iban: string, place: number
 }
 
 /** The booked credits of a CAMT.053 file, and the credits that the bank took back. */
-export async function readCamt(file: Buffer): Promise<Statements> {
-  const read: Statements = { ibans: new Set(), credits: [] };
+export async function readCamt(file: Buffer): Promise<Statement> {
+  const read: Statement = { format: 'camt.053', accounts: new Set(), credits: [] };
   let iban = '';
   let entries = 0;
   let earlierEntries = 0;
@@ -133,7 +114,7 @@ export async function readCamt(file: Buffer): Promise<Statements> {
       entryBytes = 0;
     } else if (path === STATEMENT) {
       if (!iban) throw invalid('statement_without_account');
-      read.ibans.add(iban);
+      read.accounts.add(iban);
       iban = '';
       earlierEntries = entries;
     } else if (ACCOUNT.includes(path)) {
@@ -148,7 +129,7 @@ export async function readCamt(file: Buffer): Promise<Statements> {
       fields.set(key, texts);
     }
   });
-  if (read.ibans.size === 0) throw invalid('statement_missing');
+  if (read.accounts.size === 0) throw invalid('statement_missing');
   if (read.credits.some((credit) => !credit.iban)) throw invalid('statement_without_account');
   return read;
 }
