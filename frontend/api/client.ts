@@ -59,7 +59,7 @@ const versionOf = (record: unknown): number | undefined =>
   (record as { version?: number } | undefined)?.version;
 
 /** Sends a write so that it acts once. `file` tells an upload from another. */
-export async function sendOnce<Reply>(config: AxiosRequestConfig, file?: unknown): Promise<Reply> {
+export async function sendOnce<Reply>(config: AxiosRequestConfig<unknown>, file?: unknown): Promise<Reply> {
   const { method = '', url = '', headers, data } = config;
   try {
     return await withIdempotencyKey({ method, url, input: file ?? data, editable: !file }, (key) =>
@@ -70,7 +70,7 @@ export async function sendOnce<Reply>(config: AxiosRequestConfig, file?: unknown
     // An edited save replaces its own earlier try, which must not pass for someone else's change.
     const version = versionOf(error.reply);
     const onlyOwnChange = version !== undefined && version - 1 === versionOf(data);
-    return sendOnce(onlyOwnChange ? { ...config, data: { ...data, version } } : config, file);
+    return sendOnce(onlyOwnChange ? { ...config, data: { ...(data as object), version } } : config, file);
   }
 }
 

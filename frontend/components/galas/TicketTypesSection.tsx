@@ -5,6 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Grid, IconButton, Panel, Row, Stack, Text } from '@/components/common';
+import { useListShift } from '@/components/common/list-shift';
 import { NumberField, SelectField, TextField, ToggleField } from '@/components/forms';
 
 import { blankTicketType } from './gala-draft';
@@ -16,11 +17,21 @@ interface TypeEditorProps extends Pick<SectionProps, 'form'> {
   place: number;
   saved?: Gala['ticketTypes'][number];
   currency: string;
+  /** It has only just taken another's place, so a tap on Remove was meant for that one. */
+  shifted: boolean;
   onMoveUp: () => void;
   onRemove: () => void;
 }
 
-function TypeEditor({ form, place, saved, currency, onMoveUp, onRemove }: TypeEditorProps): ReactNode {
+function TypeEditor({
+  form,
+  place,
+  saved,
+  currency,
+  shifted,
+  onMoveUp,
+  onRemove,
+}: TypeEditorProps): ReactNode {
   const { t } = useTranslation();
   const title = t('galas.type.title', { place: place + 1 });
   const field = (name: TypeField) =>
@@ -42,7 +53,13 @@ function TypeEditor({ form, place, saved, currency, onMoveUp, onRemove }: TypeEd
         </Stack>
         {place > 0 && <IconButton icon="arrow-upward" label={t('galas.type.moveUp')} onPress={onMoveUp} />}
         {!saved?.ordered && (
-          <IconButton icon="delete-outline" tone="danger" label={t('common.remove')} onPress={onRemove} />
+          <IconButton
+            icon="delete-outline"
+            tone="danger"
+            label={t('common.remove')}
+            disabled={shifted}
+            onPress={onRemove}
+          />
         )}
       </Row>
       <Grid minWidth={280}>
@@ -68,6 +85,7 @@ export function TicketTypesSection({ form, gala }: SectionProps): ReactNode {
   const field = useGalaField(form);
   const { fields, append, remove, move } = useFieldArray({ control, name: 'ticketTypes', keyName: 'key' });
   const currency = useWatch({ control, name: 'currency' });
+  const shifted = useListShift(fields.map(({ key }) => key));
   const ordered = gala?.ticketTypes.some((type) => type.ordered);
 
   /** Prices are held in the minor unit, and 5000 must stay 5000 when euros become yen. */
@@ -97,6 +115,7 @@ export function TicketTypesSection({ form, gala }: SectionProps): ReactNode {
           place={place}
           saved={gala?.ticketTypes.find((type) => type.id === id)}
           currency={currency}
+          shifted={shifted}
           onMoveUp={() => move(place, place - 1)}
           onRemove={() => remove(place)}
         />
