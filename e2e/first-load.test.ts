@@ -20,7 +20,7 @@ for (const locale of ['en-GB', 'de-DE']) {
     const sizes = await Promise.all(counted.map((request) => request.sizes()));
     const bytes = sizes.reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
     console.log(`First load in ${locale}: ${Math.round(bytes / 1000)} kB in ${counted.length} requests`);
-    expect(counted.map((request) => request.url()).join()).not.toContain('lazy-screens');
+    expect(counted.map((request) => request.url()).join()).not.toMatch(/lazy-screens|correct-address/);
     expect(counted.map((request) => request.resourceType())).toEqual(
       expect.arrayContaining(['script', 'font']),
     );

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/common';
+import { webLink } from '@/components/shared/web-link';
 import { space } from '@/components/theme';
 import { usePrivacyUrl } from '@/hooks/server';
 
-/** Opens the operator's privacy policy beside the app, so that a half-filled form stays. */
+/** The operator's privacy policy, if the server names one. */
 export function PrivacyLink(): ReactNode {
   const { t } = useTranslation();
   const url = usePrivacyUrl();
   if (!url) return null;
   return (
     <Touchable
-      role="link"
-      onPress={() => void Linking.openURL(url)}
+      {...webLink(url)}
       style={{ flexDirection: 'row', alignItems: 'center', alignSelf: 'center', gap: space.xs }}
     >
       <Text variant="small" tone="accent">

@@ -1,11 +1,10 @@
 import type { EventDetail } from '@csm/contract/schemas/events';
-import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, Picture, Text } from '@/components/common';
 import { ListRow, Sheet } from '@/components/shared';
-import { toast } from '@/store/toast';
+import { webLink } from '@/components/shared/web-link';
 
 /** A web address, without the punctuation of the sentence around it. */
 const WEB_ADDRESS = /(https?:\/\/\S*[^\s.,;:!?)'"])/;
@@ -17,18 +16,7 @@ function Terms({ terms }: { terms: string }): ReactNode {
         place % 2 === 0 ? (
           part
         ) : (
-          <Text
-            key={place}
-            role="link"
-            // A browser answers Enter only on a link that has its address.
-            {...{ href: part }}
-            tone="accent"
-            style={{ textDecorationLine: 'underline' }}
-            onPress={(press) => {
-              press.preventDefault();
-              openBrowserAsync(part).catch(toast);
-            }}
-          >
+          <Text key={place} {...webLink(part)} tone="accent" style={{ textDecorationLine: 'underline' }}>
             {part}
           </Text>
         ),

@@ -6,5 +6,5 @@ import { useOnline } from '@/api/use-online';
 export function useFailureText(failure?: { kind?: unknown; message?: string } | null): string | undefined {
   const { t } = useTranslation();
   const online = useOnline();
-  return online && failure?.kind === 'offline' ? t('account.backOnline') : failure?.message;
+  return online && failure?.kind === 'offline' ? t('common.backOnline') : failure?.message;
 }

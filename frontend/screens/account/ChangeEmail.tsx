@@ -38,8 +38,8 @@ export function ChangeEmail({ navigation }: ScreenProps<'ChangeEmail'>): ReactNo
     defaultValues: { email: '', password: '' },
     alwaysShown: ['email', 'password'],
     async onSubmit(values) {
-      await change.mutateAsync(values);
-      toast(t('account.email.sent', { email: values.email }));
+      const { pendingEmail } = await change.mutateAsync(values);
+      toast(t('account.email.sent', { email: pendingEmail }));
       navigation.goBack();
     },
   });
