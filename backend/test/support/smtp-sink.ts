@@ -51,6 +51,7 @@ export async function startSmtpSink(options: SMTPServerOptions = {}) {
       eventually(`mail to ${address} matching ${pattern}`, () =>
         to(address).findLast((mail) => pattern.test(`${mail.subject}\n${mail.text}`)),
       ),
+    hangUp: () => server.connections.forEach((connection: { close(): void }) => connection.close()),
     close: () => new Promise<void>((closed) => server.close(closed)),
   };
 }
