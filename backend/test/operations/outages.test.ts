@@ -106,29 +106,34 @@ describe('with 14 MB left in the data folder', () => {
 
 // A limit on the size of its files makes the writes of a process fail for real, and needs no root.
 it.runIf(!postgresUrl && !spawnSync('prlimit', ['--version']).error)(
-  'an embedded database that crashes on a failed write says so, comes back by itself and has lost no order',
+  'an embedded database that crashes on a failed write comes back by itself, or else the process exits, and no order is lost',
   async () => {
     await server.stop();
     // Such a write also raises a signal, which a full disk does not.
     const NODE_OPTIONS = "--import=data:text/javascript,process.on('SIGXFSZ',()=>{})";
     const csm = await spawnServer('serve', { ...server.env, LOG_LEVEL: 'warn', NODE_OPTIONS });
     const limitFiles = (bytes: string) => execFileSync('prlimit', [`--pid=${csm.pid}`, `--fsize=${bytes}:`]);
-    try {
-      await ok(order());
+    async function crash() {
       // Tables can still grow, which would be an ordinary error. The log is further along, so its write fails.
       limitFiles('1000000');
       expect(await refusal(order())).toBe('503 unavailable');
       expect(await health()).toMatchObject({ status: 503, body: { status: 'down' } });
+    }
+    try {
+      await ok(order());
+      await crash();
       limitFiles('unlimited');
-
       await healthy();
       await ok(order());
-      expect(await shop.stock()).toEqual({ sold: 0, held: 2 });
       await eventually('the log', () => /database crashed[^]*has recovered/.test(csm.printed.output));
+
+      await crash();
+      expect(await csm.exited).toEqual({ code: 1, output: expect.stringContaining('does not recover') });
     } finally {
       await csm.stop();
       await server.start();
     }
+    expect(await shop.stock()).toEqual({ sold: 0, held: 2 });
   },
 );
 

@@ -37,6 +37,7 @@ export async function spawnServer(mode: 'demo' | 'serve', env: Record<string, st
     url,
     pid: child.pid!,
     printed,
+    exited,
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exited;
