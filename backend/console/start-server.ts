@@ -57,6 +57,8 @@ export async function startServer(asked: Settings, clock = systemClock): Promise
       const ctx: Context = { db, engine, queue, signals, clock, settings, log };
       return { ctx, demo: settings.mode === 'demo' ? await createDemo(ctx) : undefined };
     });
+    // Syncing the files of new tables takes a second, which would otherwise fall on the first buyers.
+    await engine.checkpoint().catch((err: unknown) => log.warn({ err }, 'the checkpoint failed'));
 
     const smtp = settings.smtpUrl ? smtpMailer(settings.smtpUrl) : undefined;
     const mailers = [smtp, demo?.mailbox].filter((mailer) => mailer !== undefined);

@@ -13,5 +13,7 @@ export interface Engine {
   exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Runs `work`, unless another process is running the work of that name. */
   unlessRunning(name: string, work: () => Promise<void>): Promise<void>;
+  /** Writes out what a start has changed. A server does that in the background; the embedded database stands still. */
+  checkpoint(): Promise<void>;
   close(): Promise<void>;
 }

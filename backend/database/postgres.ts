@@ -64,6 +64,7 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
         // Closing the connection would free it too, but only a moment later.
         if (rows[0]?.taken) await work().finally(() => client.query('select pg_advisory_unlock_all()'));
       }),
+    checkpoint: async () => undefined,
     async close() {
       await heartbeat.stop();
       await pool.end();

@@ -49,6 +49,7 @@ export async function openEmbedded(dataDir: string, log: Logger): Promise<Engine
     },
     exclusively: (work) => work(),
     unlessRunning: (_name, work) => work(),
+    checkpoint: async () => void (await pool.query('checkpoint')),
     async close() {
       await stopUpkeep();
       await pool.end();
