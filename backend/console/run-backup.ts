@@ -30,7 +30,7 @@ const mustAllow = (path: string, mode: number, fault: string): Promise<void> =>
 async function backUp(db: Database, settings: StorageSettings, file: string): Promise<void> {
   // The backup before an upgrade finds a database that has yet to be migrated.
   const keepsState = await hasTable(db, 'backup_state');
-  const missing = await writeBackup(db, settings, file, { keepReserve: false }).catch(
+  const missing = await writeBackup(db, settings, file, { besideServer: false }).catch(
     async (error: unknown) => {
       if (keepsState) await recordFailedBackup(db, error);
       throw error;

@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { sql } from 'kysely';
 
 import type { Database } from './connect';
+import type { RowPages } from './table-snapshot';
 
 const ROWS_AT_A_TIME = 2000;
 
@@ -19,27 +20,20 @@ export async function tableNames(db: Database): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** Gives `write` a row per line, as the JSON that PostgreSQL itself makes of it, and counts them. Needs an open transaction. */
+/** Gives `write` a row per line, and counts them. */
 export async function dumpTable(
-  tx: Database,
-  table: string,
+  pages: RowPages,
   write: (lines: AsyncIterable<Buffer>) => Promise<void>,
 ): Promise<number> {
   let count = 0;
   async function* lines(): AsyncIterable<Buffer> {
-    for (;;) {
-      const { rows } = await sql<{ line: string }>`fetch ${sql.lit(ROWS_AT_A_TIME)} from dump`.execute(tx);
+    for await (const rows of pages) {
       // Only a `json` column can hold a line break, and there it is mere spacing.
-      yield Buffer.from(rows.map(({ line }) => `${line.replace(/[\r\n]/g, ' ')}\n`).join(''));
+      yield Buffer.from(rows.map((row) => `${row.replace(/[\r\n]/g, ' ')}\n`).join(''));
       count += rows.length;
-      if (rows.length < ROWS_AT_A_TIME) return;
     }
   }
-  await sql`declare dump no scroll cursor for select to_json(t.*)::text as line from ${sql.id(table)} t`.execute(
-    tx,
-  );
   await write(lines());
-  await sql`close dump`.execute(tx);
   return count;
 }
 

@@ -4,7 +4,6 @@ import { accountMails } from './accounts';
 import { boardMails } from './board';
 import { invitationMails } from './invitations';
 import { notificationMails } from './notifications';
-import { operatorMails } from './operators';
 import { orderMails } from './orders';
 import { promoterMails } from './promoters';
 
@@ -13,7 +12,6 @@ export const templates: { [Name in MailName]: MailTemplate<Name> | BatchMailTemp
   ...boardMails,
   ...invitationMails,
   ...notificationMails,
-  ...operatorMails,
   ...orderMails,
   ...promoterMails,
 };

@@ -3,9 +3,8 @@ import { formatBytes } from '@csm/contract/rules/bytes';
 import type { Language } from '@csm/contract/schemas/codes';
 
 import type { Context } from '../context';
-import type { MailData } from '../mail/kinds';
-import type { Block, MailContent, MailTemplate } from '../mail/template';
-import type { Settings } from '../support/settings';
+import type { Block, MailContent } from '../mail/template';
+import type { ServerAlert } from '../services/operations/alert-operators';
 import { textsIn } from '../support/texts';
 
 const UPLOADS_NAMED = 10;
@@ -20,43 +19,39 @@ export async function operatorLanguage(ctx: Context, operator: string): Promise<
   return account?.language ?? 'en';
 }
 
-/** Tells what was the case `at` that time, since a mail about failing mail comes late. Needs no database. */
+/** Needs no database. */
 export function writeServerAlert(
-  { operator, at, disk, backup, mail }: MailData['serverAlert'],
+  { settings, clock }: Context,
+  operator: string,
   language: Language,
-  { publicUrl }: Settings,
+  { problems, disk, backup, mail }: ServerAlert,
 ): MailContent {
   const t = textsIn(language);
-  const host = new URL(publicUrl).host;
-  const time = (moment: string): string =>
+  const host = new URL(settings.publicUrl).host;
+  const time = (moment: string | Date): string =>
     `${new Date(moment).toLocaleString(language, { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' })} UTC`;
 
-  const blocks: Block[] = [{ text: t('mail.operators.alert.intro', { host, time: time(at) }) }];
-  if (disk) {
+  const blocks: Block[] = [{ text: t('mail.operators.alert.intro', { host, time: time(clock.now()) }) }];
+  if (problems.includes('disk')) {
     const free = formatBytes(disk.freeBytes, language);
     blocks.push({ text: t(`mail.operators.alert.${disk.full ? 'diskFull' : 'diskLow'}`, { free }) });
   }
-  if (backup?.failure) {
+  if (problems.includes('database_disk')) blocks.push({ text: t('mail.operators.alert.databaseFull') });
+  if (problems.includes('backup') && backup?.failure) {
     const last = backup.lastGoodAt ? time(backup.lastGoodAt) : t('mail.operators.alert.never');
     blocks.push({ text: t('mail.operators.alert.backupFailed', { failure: backup.failure, last }) });
   }
-  if (backup?.missingUploads.length) {
+  if (problems.includes('backup') && backup?.missingUploads.length) {
     const { length } = backup.missingUploads;
     const names =
       backup.missingUploads.slice(0, UPLOADS_NAMED).join(', ') + (length > UPLOADS_NAMED ? ', …' : '');
     blocks.push({ text: t('mail.operators.alert.uploadsMissing', { total: length, names }) });
   }
-  if (mail) blocks.push({ text: t('mail.operators.alert.mailFailing', { total: mail.stuck }) });
+  if (problems.includes('mail') && mail)
+    blocks.push({ text: t('mail.operators.alert.mailFailing', { total: mail.stuck }) });
   blocks.push(
     { button: t('mail.operators.alert.button'), path: links.operator() },
     { note: t('mail.operators.alert.note') },
   );
   return { to: operator, language, subject: t('mail.operators.alert.subject', { host }), blocks };
 }
-
-const serverAlert: MailTemplate<'serverAlert'> = {
-  write: async (ctx, alert) =>
-    writeServerAlert(alert, await operatorLanguage(ctx, alert.operator), ctx.settings),
-};
-
-export const operatorMails = { serverAlert };

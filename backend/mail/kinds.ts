@@ -1,6 +1,5 @@
 import type { Language, Subject } from '@csm/contract/schemas/codes';
 import type { InvitedRole } from '@csm/contract/schemas/invitations';
-import type { ServerStatus } from '@csm/contract/schemas/server';
 
 import type { MailLane } from '../database/job-queue';
 import type { Message } from '../database/tables/messages';
@@ -39,7 +38,6 @@ export interface MailData {
   promoterWaiting: { promoterId: string; operator: string };
   promoterApproved: { promoterId: string };
   promoterRefused: { promoterId: string };
-  serverAlert: { operator: string; at: string } & Partial<Omit<ServerStatus, 'problems'>>;
   ibanChanged: Addressed & { lastDigits: string };
 }
 
@@ -69,7 +67,6 @@ export const laneOf: Record<MailName, MailLane> = {
   promoterWaiting: 'bulk',
   promoterApproved: 'account',
   promoterRefused: 'account',
-  serverAlert: 'account',
   ibanChanged: 'account',
 };
 

@@ -14,7 +14,8 @@ export const health = z.object({
 });
 export type Health = z.infer<typeof health>;
 
-export const serverProblems = ['disk', 'backup', 'mail'] as const;
+/** `disk` is that of `DATA_DIR`, and `database_disk` that of a PostgreSQL server. */
+const serverProblems = ['disk', 'database_disk', 'backup', 'mail'] as const;
 export type ServerProblem = (typeof serverProblems)[number];
 
 /** What the operators are mailed about, and what their screen shows. */

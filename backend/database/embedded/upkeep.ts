@@ -8,7 +8,7 @@ const CHECKPOINT_AFTER_BYTES = 16 * 1024 * 1024;
 const UNTIDY_TABLES = `
   select stats.relid::regclass::text as name
   from pg_stat_user_tables stats join pg_class class on class.oid = stats.relid
-  where class.relkind = 'r'
+  where class.relkind = 'r' and class.relpersistence = 'p'
     and greatest(stats.n_mod_since_analyze, stats.n_dead_tup) > 200 + 0.2 * greatest(class.reltuples, 0)`;
 
 /** Analysing reads 300 rows for each of these. At the default of 100, every request would wait a second for a large table. */

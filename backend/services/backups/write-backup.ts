@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { constants, createWriteStream } from 'node:fs';
-import { access, copyFile, link, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { access, copyFile, link, mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -12,6 +12,14 @@ import type { Database } from '../../database/connect';
 import { openJobs } from '../../database/job-table';
 import { lastMigration } from '../../database/migrate';
 import { dumpTable, tableNames } from '../../database/table-dump';
+import {
+  copyTables,
+  dropCopies,
+  readCopy,
+  readTable,
+  sizeOfTables,
+  type RowPages,
+} from '../../database/table-snapshot';
 import { requireRoom } from '../../support/disk-space';
 import { withScratchFolder } from '../../support/scratch-folder';
 import type { StorageSettings } from '../../support/settings';
@@ -22,17 +30,23 @@ import type { Manifest } from './manifest';
 export const PARTIAL = '.partial';
 
 interface Options {
-  /** Beside a running server, the backup fails before it takes the space that the database needs. */
-  keepReserve: boolean;
+  /** The backup then fails before it takes the space that the database needs, and lets requests through as it goes. */
+  besideServer: boolean;
+}
+
+/** What the database held at one moment, but for its rows. */
+interface Snapshot extends Pick<Manifest, 'migration' | 'sequences' | 'jobs'> {
+  tables: string[];
+  uploads: string[];
 }
 
 async function* within<Chunk extends Buffer>(
   folder: string,
-  { keepReserve }: Options,
+  { besideServer }: Options,
   chunks: AsyncIterable<Chunk>,
 ): AsyncIterable<Chunk> {
   for await (const chunk of chunks) {
-    if (keepReserve) requireRoom(folder, chunk.length);
+    if (besideServer) requireRoom(folder, chunk.length);
     yield chunk;
   }
 }
@@ -44,13 +58,9 @@ const isReadable = (path: string): Promise<boolean> =>
   );
 
 /** Hard links cost no space, and keep a file that is deleted while the archive is being written. Answers the missing. */
-async function gatherUploads(tx: Database, from: string, to: string): Promise<string[]> {
+async function gatherUploads(names: string[], from: string, to: string): Promise<string[]> {
   const missing: string[] = [];
-  for (const { name, used } of await tx
-    .selectFrom('uploads')
-    .select(['name', inUse.as('used')])
-    .execute()) {
-    if (!used) continue;
+  for (const name of names) {
     const [source, target] = [join(from, name), join(to, name)];
     if (await isReadable(source)) await link(source, target).catch(() => copyFile(source, target));
     else missing.push(name);
@@ -58,37 +68,68 @@ async function gatherUploads(tx: Database, from: string, to: string): Promise<st
   return missing;
 }
 
-async function gather(
-  tx: Database,
-  settings: StorageSettings,
-  folder: string,
-  options: Options,
-): Promise<string[]> {
-  await Promise.all(['tables', 'uploads'].map((name) => mkdir(join(folder, name))));
-  const missing = await gatherUploads(tx, uploadsFolder(settings), join(folder, 'uploads'));
-
-  const tables: Manifest['tables'] = {};
-  for (const table of await tableNames(tx)) {
-    tables[table] = await dumpTable(tx, table, (lines) =>
-      writeFile(join(folder, 'tables', `${table}.jsonl`), within(folder, options, lines)),
-    );
-  }
+async function readSnapshot(tx: Database): Promise<Snapshot> {
+  const uploads = await tx
+    .selectFrom('uploads')
+    .select(['name', inUse.as('used')])
+    .execute();
   const sequences = await sql<Manifest['sequences'][number]>`
     select sequencename as name, last_value as value from pg_sequences
     where schemaname = 'public' and last_value is not null`.execute(tx);
-
-  const contents: Manifest = {
-    format: 1,
-    createdAt: new Date().toISOString(),
+  return {
     migration: await lastMigration(tx),
-    tables,
-    uploads: (await readdir(join(folder, 'uploads'))).length,
+    tables: await tableNames(tx),
+    uploads: uploads.filter(({ used }) => used).map(({ name }) => name),
     sequences: sequences.rows,
     jobs: await openJobs(tx),
   };
-  await writeFile(join(folder, 'manifest.json'), JSON.stringify(contents));
-  return missing;
 }
+
+async function withSnapshot<Result>(
+  db: Database,
+  { databaseUrl, dataDir }: StorageSettings,
+  { besideServer }: Options,
+  use: (snapshot: Snapshot, rowsOf: (table: string) => RowPages) => Promise<Result>,
+): Promise<Result> {
+  const moment = db.transaction().setIsolationLevel('repeatable read');
+  if (databaseUrl || !besideServer)
+    return moment.execute(async (tx) => use(await readSnapshot(tx), (table) => readTable(tx, table)));
+
+  const snapshot = await moment.execute(async (tx) => {
+    const taken = await readSnapshot(tx);
+    requireRoom(dataDir, await sizeOfTables(tx, taken.tables));
+    await copyTables(tx, taken.tables);
+    return taken;
+  });
+  return use(snapshot, (table) => readCopy(db, table)).finally(() => dropCopies(db));
+}
+
+const gather = (
+  db: Database,
+  settings: StorageSettings,
+  folder: string,
+  options: Options,
+): Promise<string[]> =>
+  withSnapshot(db, settings, options, async (snapshot, rowsOf) => {
+    await Promise.all(['tables', 'uploads'].map((name) => mkdir(join(folder, name))));
+    const missing = await gatherUploads(snapshot.uploads, uploadsFolder(settings), join(folder, 'uploads'));
+
+    const tables: Manifest['tables'] = {};
+    for (const table of snapshot.tables) {
+      tables[table] = await dumpTable(rowsOf(table), (lines) =>
+        writeFile(join(folder, 'tables', `${table}.jsonl`), within(folder, options, lines)),
+      );
+    }
+    const contents: Manifest = {
+      format: 1,
+      createdAt: new Date().toISOString(),
+      ...snapshot,
+      tables,
+      uploads: snapshot.uploads.length - missing.length,
+    };
+    await writeFile(join(folder, 'manifest.json'), JSON.stringify(contents));
+    return missing;
+  });
 
 async function pack(folder: string, file: string, options: Options): Promise<void> {
   const partial = `${file}.${randomUUID()}${PARTIAL}`;
@@ -116,11 +157,7 @@ export const writeBackup = (
   options: Options,
 ): Promise<string[]> =>
   withScratchFolder(settings, async (folder) => {
-    const missing = await db
-      .withoutPlugins()
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute((tx) => gather(tx, settings, folder, options));
+    const missing = await gather(db.withoutPlugins(), settings, folder, options);
     await pack(folder, file, options);
 
     // One that its owner removed just after the snapshot is no loss.

@@ -1,43 +1,60 @@
-import type { ServerProblem } from '@csm/contract/schemas/server';
+import type { ServerProblem, ServerStatus } from '@csm/contract/schemas/server';
+import { addSeconds } from 'date-fns/addSeconds';
 
-import { inTransaction, type Context } from '../../context';
-import { queueMail } from '../../mail/queue-mail';
-import { hitRateLimits, rateLimitResetsAt, type RateLimit } from '../rate-limits/rate-limit';
-import { readServerStatus } from './server-status';
+import type { Context } from '../../context';
+import { outageOf } from '../../database/outage';
+import { hitRateLimit, resetRateLimit } from '../rate-limits/rate-limit';
+import { readDiskStatus, readServerStatus } from './server-status';
 
-export const ALERT_EVERY_SECONDS = 86_400;
+const DAY_SECONDS = 86_400;
+const RETRY_SECONDS = 60;
 
-const onceADay = (problem: ServerProblem): RateLimit => ({
-  key: `operator-alert:${problem}`,
-  limit: 1,
-  perSeconds: ALERT_EVERY_SECONDS,
-});
+/** While the database is down, only the disks are known. */
+export type ServerAlert = Pick<ServerStatus, 'problems' | 'disk'> & Partial<ServerStatus>;
 
-/** Mails the operators about each problem once a day at most, however many processes look. Answers what was new. */
-export async function alertOperators(ctx: Context, except: ServerProblem[] = []): Promise<ServerProblem[]> {
-  const status = await readServerStatus(ctx);
-  const due: ServerProblem[] = [];
-  // Read first, so that a lasting problem costs a full disk no writes.
-  for (const problem of status.problems)
-    if (!except.includes(problem) && !(await rateLimitResetsAt(ctx, onceADay(problem)))) due.push(problem);
-  if (due.length === 0) return [];
+/**
+ * Makes a check that tells each operator of each problem once a day at most, however many processes run it. An alert
+ * that `send` throws for is tried again while its problem lasts.
+ */
+export function operatorAlerter(
+  ctx: Context,
+  send: (operator: string, alert: ServerAlert) => Promise<void>,
+): () => Promise<void> {
+  /** A database that is down or full cannot keep count, so this process does too. */
+  const quietUntil = new Map<string, Date>();
+  const keepQuiet = (key: string, seconds: number): void =>
+    void quietUntil.set(key, addSeconds(ctx.clock.now(), seconds));
 
-  return inTransaction(ctx, async (tx) => {
-    const waits = await hitRateLimits(tx, due.map(onceADay));
-    const problems = due.filter((_problem, index) => waits[index] === 0);
-    if (problems.length === 0) return [];
+  async function isDue(key: string): Promise<boolean> {
+    if (ctx.clock.now() < (quietUntil.get(key) ?? 0)) return false;
+    const wait = await hitRateLimit(ctx, { key, limit: 1, perSeconds: DAY_SECONDS }).catch(() => 0);
+    keepQuiet(key, wait || DAY_SECONDS);
+    return wait === 0;
+  }
+
+  async function alert(operator: string, status: ServerAlert): Promise<void> {
+    const keyOf = (problem: ServerProblem): string => `operator alert ${problem} ${operator}`;
+    const problems: ServerProblem[] = [];
+    for (const problem of status.problems) if (await isDue(keyOf(problem))) problems.push(problem);
+    if (problems.length === 0) return;
+
     ctx.log.warn({ problems, ...status.disk }, 'the server needs an operator');
-    const alert = {
-      at: ctx.clock.now().toISOString(),
-      ...(problems.includes('disk') && { disk: status.disk }),
-      ...(problems.includes('backup') && { backup: status.backup }),
-      ...(problems.includes('mail') && { mail: status.mail }),
-    };
-    await queueMail(
-      tx,
-      'serverAlert',
-      ctx.settings.operatorEmails.map((operator) => ({ operator, ...alert })),
-    );
-    return problems;
-  });
+    try {
+      await send(operator, { ...status, problems });
+    } catch (err) {
+      ctx.log.error({ err }, 'an operator could not be mailed');
+      for (const key of problems.map(keyOf)) {
+        keepQuiet(key, RETRY_SECONDS);
+        await resetRateLimit(ctx, key).catch(() => undefined);
+      }
+    }
+  }
+
+  return async () => {
+    const status = await readServerStatus(ctx).catch((error: unknown) => {
+      if (outageOf(error)) return readDiskStatus(ctx);
+      throw error;
+    });
+    for (const operator of ctx.settings.operatorEmails) await alert(operator, status);
+  };
 }

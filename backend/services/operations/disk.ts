@@ -18,10 +18,11 @@ export const readDisk = ({ dataDir }: StorageSettings): Disk => ({
 export const isLow = (disk: Disk): boolean => disk.freeBytes < LOW_BYTES;
 
 /** The disk of a PostgreSQL server cannot be measured from here, so it counts as full for a while after it said so. */
-export const isDatabaseFull = ({ settings, engine }: Context): boolean =>
-  settings.databaseUrl
-    ? performance.now() - (engine.outOfSpaceAt ?? -Infinity) < FULL_FOR_MS
-    : !hasRoom(settings.dataDir);
+export const wasPostgresFull = ({ settings, engine }: Context, withinMs: number): boolean =>
+  settings.databaseUrl !== undefined && performance.now() - (engine.outOfSpaceAt ?? -Infinity) < withinMs;
+
+export const isDatabaseFull = (ctx: Context): boolean =>
+  ctx.settings.databaseUrl ? wasPostgresFull(ctx, FULL_FOR_MS) : !hasRoom(ctx.settings.dataDir);
 
 /** A PostgreSQL server has a disk of its own, so there a full `DATA_DIR` stops only uploads and backups. */
 export function requireRoomToWrite({ databaseUrl, dataDir }: StorageSettings): void {

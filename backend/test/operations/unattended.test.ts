@@ -1,5 +1,5 @@
 import { mkdtempSync } from 'node:fs';
-import { readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
@@ -8,15 +8,18 @@ import { list } from 'tar';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startWatchingServer } from '../../jobs/watch-server';
+import { smtpMailer } from '../../mail/smtp';
 import { backUpNightly } from '../../services/backups/nightly-backup';
-import { alertOperators } from '../../services/operations/alert-operators';
+import { tableFile, unpackBackup } from '../../services/backups/unpack-backup';
+import { writeBackup } from '../../services/backups/write-backup';
+import { operatorAlerter } from '../../services/operations/alert-operators';
 import { picture } from '../access/table';
 import { makeAccount, makeOperator } from '../support/accounts';
 import { ok } from '../support/client';
 import { leaveFreeSpace } from '../support/disk';
 import { OPERATOR } from '../support/environment';
 import { eventually } from '../support/eventually';
-import { makeGala, makePromoter } from '../support/galas';
+import { backdateGala, makeGala, makePromoter } from '../support/galas';
 import { useServer } from '../support/server';
 import { postgresUrl } from '../support/storage';
 
@@ -34,10 +37,20 @@ async function backUpOn(day: number) {
   await backUpNightly(server.ctx);
 }
 
-/** As two processes would, side by side. */
+/** As two processes that have just started would, side by side. */
 async function look() {
-  await Promise.all([alertOperators(server.ctx), alertOperators(server.ctx)]);
-  await server.mailSent();
+  const { send, close } = smtpMailer(server.mail.url);
+  await Promise.all([1, 2].map(() => startWatchingServer(server.ctx, send)()));
+  close();
+}
+
+/** The server's own watcher may be the one that is sending the last of them. */
+async function expectAlerts(pattern: RegExp, count: number) {
+  await eventually(`${count} alerts matching ${pattern}`, async () => {
+    await look();
+    return alerts(pattern).length >= count;
+  });
+  expect(alerts(pattern)).toHaveLength(count);
 }
 
 const lockIsFree = () =>
@@ -92,8 +105,7 @@ describe('the nightly backup', () => {
       problems: ['backup'],
       backup: { ...backup, failure: expect.stringContaining('is full') },
     });
-    await look();
-    expect(alerts(/The backup failed/)).toHaveLength(1);
+    await expectAlerts(/The backup failed/, 1);
 
     await backUpOn(21);
     expect((await status()).problems).toEqual([]);
@@ -116,8 +128,42 @@ describe('the nightly backup', () => {
       problems: ['backup'],
       backup: { failure: null, missingUploads: [basename(lost.url)] },
     });
-    await look();
-    expect(alerts(new RegExp(basename(lost.url)))).toHaveLength(1);
+    await expectAlerts(new RegExp(basename(lost.url)), 1);
+  });
+});
+
+describe.skipIf(postgresUrl)('on the embedded database', () => {
+  it('a missed backup waits until a gala is over', async () => {
+    server.clock.set(new Date(2090, 0, 24, 20));
+    await backdateGala(server, await makeGala(server, await makePromoter(server)));
+    await backUpNightly(server.ctx);
+    expect(await kept()).not.toContain('2090-01-24.tar.gz');
+
+    server.clock.advance({ hours: 6 });
+    await backUpNightly(server.ctx);
+    expect(await kept()).toContain('2090-01-24.tar.gz');
+  });
+
+  it('writes go on during a backup, which holds the rows of one moment', async () => {
+    const { db, settings } = server.ctx;
+    await sql`create table scores as select n, repeat('x', 200) from generate_series(1, 10000) n`.execute(db);
+    onTestFinished(async () => void (await sql`drop table scores`.execute(db)));
+    const cwd = await mkdtemp(join(settings.dataDir, 'unpacked-'));
+    const file = join(cwd, 'backup.tar.gz');
+
+    const writing = writeBackup(db, settings, file, { besideServer: true });
+    const copies = async () =>
+      (await sql`select from pg_class where relpersistence = 't'`.execute(db)).rows.length;
+    await expect.poll(copies, { interval: 1, timeout: 45_000 }).toBeGreaterThan(0);
+    await sql`delete from scores`.execute(db);
+    await writing;
+
+    expect((await unpackBackup(file, cwd)).tables.scores).toBe(10_000);
+    expect(await copies()).toBe(0);
+    const events = await sql<{ line: string }>`select to_json(events)::text as line from events`.execute(db);
+    expect((await readFile(tableFile(cwd, 'events'), 'utf8')).trimEnd().split('\n').sort()).toEqual(
+      events.rows.map(({ line }) => line).sort(),
+    );
   });
 });
 
@@ -126,16 +172,15 @@ describe('the operators are mailed', () => {
     server.clock.advance({ days: 2 });
     leaveFreeSpace(300);
     await look();
+    await server.mail.waitFor(OPERATOR, /Disk space is low/);
     server.clock.advance({ hours: 23 });
     await server.stop();
     await server.start();
-    await look();
-    expect(alerts(/Disk space is low: 300\sMB/)).toHaveLength(1);
+    await expectAlerts(/Disk space is low: 300\sMB/, 1);
     expect((await status()).problems).toContain('disk');
 
     server.clock.advance({ hours: 2 });
-    await look();
-    expect(alerts(/Disk space is low/)).toHaveLength(2);
+    await expectAlerts(/Disk space is low/, 2);
   });
 
   it('when mail keeps failing, but not after one failure', async () => {
@@ -150,11 +195,39 @@ describe('the operators are mailed', () => {
 
     await sql`update pgboss.job set retry_count = 3 where state = 'retry'`.execute(server.ctx.db);
     expect((await status()).problems).toContain('mail');
-    await alertOperators(server.ctx);
-    await server.mail.waitFor(OPERATOR, /Mail keeps failing/);
+    await expectAlerts(/Mail keeps failing/, 1);
+    await sql`delete from pgboss.job`.execute(server.ctx.db);
   });
 
-  it.skipIf(postgresUrl)('past the queue when a full disk has stopped the database', async () => {
+  it('as soon as the mail server takes an alert that it had refused', async () => {
+    server.clock.advance({ days: 2 });
+    server.mail.state.refusing = true;
+    leaveFreeSpace(200);
+    await look();
+    server.mail.state.refusing = false;
+    await expectAlerts(/Disk space is low: 200\sMB/, 1);
+  });
+
+  it.runIf(postgresUrl)('when PostgreSQL’s own disk is too full even to note the alert', async () => {
+    const { db } = server.ctx;
+    await sql`
+      create function fill() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
+      create trigger fill before insert on throttles execute function fill()`.execute(db);
+    onTestFinished(async () => void (await sql`drop function fill cascade`.execute(db)));
+    await expect(sql`insert into throttles default values`.execute(db)).rejects.toThrow('disk_full');
+
+    const send = vi.fn(async () => undefined);
+    const check = operatorAlerter(server.ctx, send);
+    await check();
+    await check();
+    expect(send.mock.calls).toMatchObject([
+      [OPERATOR, { problems: expect.arrayContaining(['database_disk']) }],
+    ]);
+    await look();
+    expect(alerts(/The disk of the PostgreSQL server is full/)).not.toEqual([]);
+  });
+
+  it.skipIf(postgresUrl)('when a full disk has stopped the database', async () => {
     leaveFreeSpace(0);
     const state = vi.spyOn(server.ctx.engine, 'state').mockReturnValue('down');
     onTestFinished(() => state.mockRestore());

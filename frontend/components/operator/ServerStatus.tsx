@@ -29,6 +29,13 @@ export function ServerProblems(): ReactNode {
           message={t(`operator.server.${space}Hint`)}
         />
       )}
+      {problems.includes('database_disk') && (
+        <Notice
+          tone="danger"
+          title={t('operator.server.databaseFull')}
+          message={t('operator.server.databaseFullHint')}
+        />
+      )}
       {backup.failure !== null && (
         <Notice tone="danger" title={t('operator.server.backupFailed')} message={backup.failure} />
       )}
