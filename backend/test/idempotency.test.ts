@@ -128,7 +128,7 @@ it('an order’s key that version 0.1.0 stored still counts', async () => {
 
 describe.runIf(postgresUrl)('with two processes', () => {
   it('a write acts once through both, also if one is killed between its commit and its answer', async () => {
-    const second = await spawnServer('serve', { ...server.env, PORT: '0' });
+    const second = await spawnServer('serve', { ...server.env, PORT: '0', PUBLIC_URL: 'http://127.0.0.1:0' });
     try {
       const promoter = await makePromoter(server);
       const elsewhere = new Client(second.url, promoter.headers);
@@ -147,7 +147,7 @@ describe.runIf(postgresUrl)('with two processes', () => {
       const waiting = (count: number) =>
         eventually(`${count} to wait`, async () => {
           const { rows } = await sql`
-            select from pg_locks where not granted and relation in ('gyms'::regclass, 'gym_managers'::regclass)
+            select from pg_locks where not granted and relation = 'gym_managers'::regclass
               and database = (select oid from pg_database where datname = current_database())
               and mode in ('RowExclusiveLock', 'AccessExclusiveLock')`.execute(server.ctx.db);
           return rows.length >= count;

@@ -17,7 +17,7 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
   const server = useServer();
 
   test('with two API processes, 1,000 messages and a listener that is cut off at random, each arrives once and in order', async () => {
-    const second = await spawnServer('serve', { ...server.env, PORT: '0' });
+    const second = await spawnServer('serve', { ...server.env, PORT: '0', PUBLIC_URL: 'http://127.0.0.1:0' });
     const through = (person: Client, turn: number) =>
       new Client(turn % 2 ? second.url : server.url, person.headers);
     const buyer = await makeAccount(server);
