@@ -125,6 +125,18 @@ test('a new date for a running gala is asked about too, since its buyers are mai
   await expect(page.getByRole('dialog', { name: /^Move the gala to/ })).toBeVisible();
 });
 
+test('a new date for a finished gala is asked about too', async ({ page, site }) => {
+  const { promoter, gala } = await openShop(site);
+  await letGalaBegin(promoter, gala);
+  // No gala can be given a date in the past, and it takes hours to finish.
+  const finished = { ...(await ok(promoter.get(`/galas/${gala.id}`))), status: 'finished' };
+  await page.route(`**/api/galas/${gala.id}`, (route) => route.fulfill({ json: finished }));
+  await signIn(page, promoter, `/promoter/galas/edit/${gala.id}`);
+  await page.getByLabel('Date and time').fill('2099-03-07T19:00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog', { name: /^Move the gala to/ })).toBeVisible();
+});
+
 test('Save scrolls to a wrong field that takes no typing', async ({ page, site }) => {
   await openEditor(page, site);
   await page.getByRole('checkbox', { name: 'Kickboxing' }).click();

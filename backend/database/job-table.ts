@@ -13,7 +13,7 @@ export async function releaseJobs(db: Database, lane: MailLane, ids: string[]): 
 }
 
 /**
- * As `handBack`, but to the end of the line, so that a mail which the server will not take yet holds up no other. The
+ * As `releaseJobs`, but to the end of the line, so that a mail which the server will not take yet holds up no other. The
  * job remembers since when.
  */
 export async function requeue(db: Database, lane: MailLane, ids: string[]): Promise<void> {

@@ -16,7 +16,7 @@ import { type Paged, usePaged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
 /** The wallet is the copy of these reads on the device. */
-export const ownOrdersKey = ['own-orders'] as const;
+const ownOrdersKey = ['own-orders'] as const;
 refetchOn(['payment'], ownOrdersKey);
 
 const SLOWEST_POLL_MS = 30_000;

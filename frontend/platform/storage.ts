@@ -14,6 +14,7 @@ const scopes = {
   'push-token': 'device',
   session: 'device',
   'sign-in': 'device',
+  'teardown-pending': 'device',
   'alert-log': 'account',
   'chosen-gym': 'account',
   records: 'account',

@@ -12,7 +12,7 @@ import { claimOrders, followStoredOrder, openWallet } from '@/store/wallet';
 
 import { sendChoices } from './account';
 import { guest, signedIn, useSession, type Session } from './state';
-import { dropOrdersOfOthers, endSession, tearDown } from './teardown';
+import { endSession, finishTeardown, tearDown } from './teardown';
 import { currentSignIn, dropTokens, keepTokens, logoutSettled, sendPendingLogout } from './tokens';
 
 /** Brings back who was signed in and what the device holds, without waiting for the network. */
@@ -22,7 +22,7 @@ export async function restoreSession(): Promise<void> {
   // The app may have been killed halfway through a sign-in or a teardown.
   if (!credentials) await endSession('expired');
   else if (!account) await dropTokens();
-  await dropOrdersOfOthers(holderId);
+  await finishTeardown(holderId);
   if (account) await claimOrders(account);
 }
 

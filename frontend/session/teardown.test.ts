@@ -4,8 +4,10 @@ import { getItemAsync } from 'expo-secure-store';
 
 import { call } from '@/api/client';
 import { queryClient } from '@/api/query-cache';
+import { storage } from '@/platform/storage';
 import { useChosenGym } from '@/store/current-gym';
 import { useDoorPost } from '@/store/door';
+import { reloadStore } from '@/store/persisted';
 import { usePreferences } from '@/store/preferences';
 import { keepOrder, useWallet } from '@/store/wallet';
 import { anAccount, signIn } from '@/test/accounts';
@@ -13,6 +15,8 @@ import { plainStorage, restartApp } from '@/test/restart';
 import { refusal, server } from '@/test/server';
 
 import { rememberAccount, restoreSession, signOut, useSession } from '.';
+import { guest } from './state';
+import { tearDown } from './teardown';
 
 const lotte = anAccount(['promoter']);
 const someoneElse = anAccount([], { id: '0a0a0a0a-7d55-4c0b-9a57-0c9d1a2b3c4d', email: 'joris@example.com' });
@@ -101,4 +105,18 @@ test('the app is killed halfway through a teardown: the next start drops the tic
   useSession.setState(useSession.getInitialState(), true);
   const { wallet } = await restartApp();
   expect(Object.keys(wallet)).toEqual(['guest']);
+});
+
+test('the app is killed before anything was removed: the next start leaves the door and drops the records', async () => {
+  await restartApp();
+  const stuck = () => new Promise<void>(() => undefined);
+  const removal = jest.spyOn(storage, 'removeItem').mockImplementation(stuck);
+  const doorWrite = jest.spyOn(useDoorPost, 'setState').mockImplementation(() => undefined);
+  void tearDown(guest());
+  await reloadStore('session');
+  [removal, doorWrite].forEach((spy) => spy.mockRestore());
+  expect(await plainStorage()).toMatch(/lotte/);
+
+  expect(await restartApp()).toMatchObject({ session: { status: 'guest' }, door: noDoor });
+  expect(await plainStorage()).not.toMatch(/lotte|second-gym|teardown-pending/);
 });

@@ -42,7 +42,7 @@ export function storeKey(
   earlier.set(row.key, row);
 }
 
-/** Runs `work` unless this attempt was made before. Either way, answers the id of the order concerned. */
+/** Runs `work` unless this key was used before. Either way, answers the id of the order concerned. */
 export async function idempotently(
   ledger: Ledger,
   idempotencyKey: IdempotencyKey | undefined,

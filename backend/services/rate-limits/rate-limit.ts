@@ -58,14 +58,14 @@ export async function enforceRateLimit(ctx: Context, rateLimit: RateLimit): Prom
 
 /** When a limit that has been reached resets, or null if it has not been reached. */
 export async function rateLimitResetsAt(ctx: Context, { key, limit }: RateLimit): Promise<string | null> {
-  const spent = await ctx.db
+  const reached = await ctx.db
     .selectFrom('throttles')
     .select('resetsAt')
     .where('key', '=', key)
     .where('used', '>=', limit)
     .where('resetsAt', '>', ctx.clock.now().toISOString())
     .executeTakeFirst();
-  return spent?.resetsAt ?? null;
+  return reached?.resetsAt ?? null;
 }
 
 /** Takes back one hit, for a guess that turned out right. */
