@@ -20,7 +20,11 @@ export interface Context {
   clock: Clock;
   settings: Settings;
   log: Logger;
+  /** The account that an order's history names for a change. Missing for what a buyer or the clock does. */
+  actorId?: string;
 }
+
+export const actingAs = (ctx: Context, actor: { id: string }): Context => ({ ...ctx, actorId: actor.id });
 
 /**
  * Runs `work` in a transaction, or in the one that is already open. Use only the context that it receives, and no

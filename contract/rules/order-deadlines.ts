@@ -15,17 +15,31 @@ const DUE_AFTER_HOURS = 72;
 
 const sooner = (a: Date, b: Date): string => new Date(Math.min(a.getTime(), b.getTime())).toISOString();
 
+interface Deadlines {
+  dueAt: string;
+  expiresAt: string;
+}
+
+function fullTerm(from: string, { timeZone }: Scheduled): { due: Date; expires: Date } {
+  const due = addHours(from, DUE_AFTER_HOURS);
+  const graceDay = addBankDays(new TZDate(due, timeZone), 1);
+  return { due, expires: startOfDay(addDays(graceDay, 1)) };
+}
+
 /**
  * The seats stay held to the end of the bank day after the due date, at the venue: a transfer made on the last day
  * shows on the next day's statement. Server only, as all that converts time zones.
  */
-export function deadlinesFor(placedAt: string, gala: Scheduled): { dueAt: string; expiresAt: string } {
-  const due = addHours(placedAt, DUE_AFTER_HOURS);
-  const graceDay = addBankDays(new TZDate(due, gala.timeZone), 1);
-  return {
-    dueAt: sooner(due, new Date(gala.startsAt)),
-    expiresAt: sooner(startOfDay(addDays(graceDay, 1)), finishesAt(gala)),
-  };
+export function deadlinesFor(placedAt: string, gala: Scheduled): Deadlines {
+  const { due, expires } = fullTerm(placedAt, gala);
+  return { dueAt: sooner(due, new Date(gala.startsAt)), expiresAt: sooner(expires, finishesAt(gala)) };
+}
+
+/** Once the gala has started, a reopened order gets the full term, so that the books can be put right afterwards. */
+export function deadlinesOnReopening(reopenedAt: string, gala: Scheduled): Deadlines {
+  if (new Date(reopenedAt) < new Date(gala.startsAt)) return deadlinesFor(reopenedAt, gala);
+  const { due, expires } = fullTerm(reopenedAt, gala);
+  return { dueAt: due.toISOString(), expiresAt: new Date(expires).toISOString() };
 }
 
 export const CONFIRM_HOURS = 24;

@@ -32,21 +32,48 @@ export const totalOf = (lines: { qty: number; priceCents: number }[]): number =>
   sum(lines.map((line) => line.qty * line.priceCents));
 
 /** What the promoter has in hand for this order. */
-export const inHand = (order: Balance): number => order.receivedCents - order.repaidCents;
+export const inHand = (order: Pick<Balance, 'receivedCents' | 'repaidCents'>): number =>
+  order.receivedCents - order.repaidCents;
 
 export const dueOn = (order: Balance): number => (holdsSeats(order) ? order.totalCents - inHand(order) : 0);
 
 /** What must still come in for tickets. What an expired order is owed back counts again once the rest is paid. */
 export const missingOn = (
-  order: Standing & Pick<OrderFacts, 'totalCents' | 'dueCents' | 'owedCents'>,
-): number => (paysLate(order) ? Math.max(0, order.totalCents - order.owedCents) : order.dueCents);
+  order: Standing & Pick<OrderFacts, 'totalCents' | 'dueCents' | 'receivedCents' | 'repaidCents'>,
+): number => (paysLate(order) ? Math.max(0, order.totalCents - inHand(order)) : order.dueCents);
 
-/** Paid minus refunded, which is also the most that can still be refunded. */
-export const revenueOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refundedCents'>): number =>
+/** The price of the tickets less refunds, which is also the most that can still be refunded. */
+export const chargeOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refundedCents'>): number =>
   order.paidAt ? order.totalCents - order.refundedCents : 0;
 
+/** The charge as far as the promoter holds it. It is less only after a reversal on a partly refunded order. */
+export const revenueOf = (order: Omit<Balance, keyof Standing>): number =>
+  Math.min(chargeOf(order), Math.max(0, inHand(order)));
+
+/** The revenue of each of the order's lines. */
+export function revenueByLine(
+  order: Omit<Balance, keyof Standing> & {
+    lines: { qty: number; priceCents: number; refundedCents: number }[];
+  },
+): number[] {
+  const charged = order.lines.map((line) =>
+    order.paidAt ? line.qty * line.priceCents - line.refundedCents : 0,
+  );
+  const revenue = revenueOf(order);
+  return revenue === chargeOf(order) ? charged : splitInProportion(revenue, charged);
+}
+
 /** One rule for refunds and for money that came twice, too late or for a cancelled order. */
-export const owedOn = (order: Balance): number => (holdsSeats(order) ? 0 : inHand(order) - revenueOf(order));
+export const owedOn = (order: Balance): number =>
+  holdsSeats(order) ? 0 : Math.max(0, inHand(order) - chargeOf(order));
+
+/** What a reversal left missing on an order that it did not reopen: money that was sent back, or valid tickets. */
+export const shortfallOn = (order: Balance): number =>
+  holdsSeats(order) ? 0 : Math.max(0, chargeOf(order) - inHand(order));
+
+/** Whether an order is pending again once a payment of this amount is reversed. */
+export const reversalReopens = (order: Balance, cents: number): boolean =>
+  mayMoveOrder(order, 'reopen') && inHand(order) - cents < order.totalCents;
 
 type Money = Required<ExpectedMoney>;
 

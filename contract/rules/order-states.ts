@@ -4,6 +4,8 @@ import type { OrderStatus } from '../schemas/codes';
 export const orderMoves = {
   /** Of the cancelled ones, only those for which `paysLate` holds. */
   pay: { from: ['pending', 'failed', 'cancelled'], to: 'paid' },
+  /** A payment was reversed, and the rest does not cover the order. */
+  reopen: { from: ['paid'], to: 'pending' },
   fail: { from: ['pending'], to: 'failed' },
   refundPart: { from: ['paid', 'partially_refunded'], to: 'partially_refunded' },
   refundAll: { from: ['paid', 'partially_refunded'], to: 'refunded' },

@@ -39,6 +39,10 @@ const orderSteps = [
   'cancelled',
   'refund',
   'repaid',
+  'payment_reversed',
+  'reopened',
+  'repayment_undone',
+  'ticket_voided',
   'resent',
   'address_corrected',
   'mail_refused',
@@ -239,22 +243,36 @@ export type Order = z.infer<typeof order>;
 export const placedOrder = order.extend({ secret: z.string() });
 export type PlacedOrder = z.infer<typeof placedOrder>;
 
-const orderStep = z.object({ step: z.enum(orderSteps), at: instant, amountCents: z.int().optional() });
+const orderStep = z.object({
+  step: z.enum(orderSteps),
+  at: instant,
+  amountCents: z.int().optional(),
+  /** A reversal's reason, or the short code of a voided ticket. */
+  note: z.string().optional(),
+  /** Who took it. Missing for what the buyer or the clock did, and null once that account is deleted. */
+  byName: z.string().nullish(),
+});
 export type OrderStep = z.infer<typeof orderStep>;
+
+const payment = z.object({
+  id,
+  amountCents: z.int(),
+  method: z.enum(paymentMethods),
+  payerName: z.string().nullable(),
+  payerIban: z.string().nullable(),
+  /** The bank credit that it came from. */
+  creditId: id.nullable(),
+  createdAt: instant,
+  /** A reversed payment stays in the list, and counts for nothing. */
+  reversedAt: instant.nullable(),
+  reversalReason: z.string().nullable(),
+});
+export type Payment = z.infer<typeof payment>;
 
 export const promoterOrder = order.extend({
   /** Oldest first, as are the payments and refunds. */
   history: z.array(orderStep),
-  payments: z.array(
-    z.object({
-      id,
-      amountCents: z.int(),
-      method: z.enum(paymentMethods),
-      payerName: z.string().nullable(),
-      payerIban: z.string().nullable(),
-      createdAt: instant,
-    }),
-  ),
+  payments: z.array(payment),
   refunds: z.array(z.object({ id, amountCents: z.int(), createdAt: instant, sentAt: instant.nullable() })),
 });
 export type PromoterOrder = z.infer<typeof promoterOrder>;

@@ -19,6 +19,7 @@ import { idempotency } from './0018-idempotency';
 import { versions } from './0019-versions';
 import { history } from './0020-history';
 import { endedLinks } from './0022-accounts';
+import { payments } from './0023-payments';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrations: Record<string, string> = {
   '0019-versions': versions,
   '0020-history': history,
   '0022-accounts': endedLinks,
+  '0023-payments': payments,
 };

@@ -8,6 +8,8 @@ export interface FollowUp {
   /** A new time zone moves deadlines too, but nobody is mailed about it. */
   change: 'cancelled' | 'moved' | 'time_zone';
   at: string;
+  /** The account that made the change. */
+  by?: string;
   /** Where the last slice ended, going from the newest order to the oldest. */
   lastOrderId: string | null;
 }

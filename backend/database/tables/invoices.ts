@@ -22,8 +22,10 @@ interface Numbered {
 }
 
 export interface InvoiceTables {
-  invoices: Numbered & { orderId: string; logo: string | null; facts: Json<InvoiceFacts> };
-  creditNotes: Numbered & { refundId: string; vatCents: number };
+  /** `sale` counts from 1 the times that the order was paid. After a reversal, paying again makes another. */
+  invoices: Numbered & { orderId: string; sale: number; logo: string | null; facts: Json<InvoiceFacts> };
+  /** For a refund, or for the whole invoice of a sale that a reversal undid. */
+  creditNotes: Numbered & { refundId: string | null; invoiceNumber: number | null; vatCents: number };
 }
 
 export type InvoiceRow = Selectable<InvoiceTables['invoices']>;

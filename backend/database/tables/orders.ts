@@ -16,6 +16,9 @@ export interface StoredLine extends OrderLine {
   refundedCents: number;
 }
 
+/** `by` is the account that took the step. Its name is looked up, so a deleted account leaves none. */
+export type StoredStep = Omit<OrderStep, 'byName'> & { by?: string };
+
 /** Valid tickets, and paid minus refunded. A refund counts at the moment of its sale. */
 interface Takings {
   eventId: string;
@@ -65,9 +68,9 @@ export interface OrderTables {
     accountHolder: string;
     dueAt: Moment;
     expiresAt: Moment;
-    history: Json<OrderStep[]>;
+    history: Json<StoredStep[]>;
     createdAt: Moment;
-    /** When its tickets were issued. It stays through refunds and cancellation. */
+    /** When its tickets were issued. It stays through refunds and cancellation, and goes if the order is reopened. */
     paidAt: Moment | null;
     /** Set while the last mail about it was refused for good. */
     mailRefusedAt: Moment | null;
@@ -82,6 +85,8 @@ export interface OrderTables {
     /** The start of `code`. Its index finds a ticket by either. */
     shortCode: string;
     void: Generated<boolean>;
+    /** Voided by a reversal. Paying again issues another in its place, which takes over its scan. */
+    superseded: Generated<boolean>;
     scannedAt: Moment | null;
     scanId: string | null;
   };
@@ -92,7 +97,16 @@ export interface OrderTables {
     method: MeansOfPayment;
     payerName: string | null;
     payerIban: string | null;
+    /** Its place among the order's payments, from 0. */
+    position: Generated<number>;
+    /** The bank credit that it came from. One credit can pay several orders. */
+    creditId: string | null;
+    recordedBy: string | null;
     createdAt: Moment;
+    /** A reversed payment stays, and counts for nothing. */
+    reversedAt: Moment | null;
+    reversedBy: string | null;
+    reversalReason: string | null;
   };
   refunds: {
     id: string;

@@ -1,3 +1,5 @@
+import { timesPaid } from '@csm/contract/rules/order-history';
+
 import { inTransaction, type Context } from '../../context';
 import type { InvoiceFacts, InvoiceRow } from '../../database/tables/invoices';
 import type { OrderRow } from '../../database/tables/orders';
@@ -31,6 +33,7 @@ async function findOrIssue(tx: Context, order: OrderRow, paidAt: string): Promis
     .selectFrom('invoices')
     .selectAll()
     .where('orderId', '=', order.id)
+    .where('sale', '=', timesPaid(order))
     .executeTakeFirst();
   if (issued) return issued;
 
@@ -55,6 +58,7 @@ async function findOrIssue(tx: Context, order: OrderRow, paidAt: string): Promis
     .insertInto('invoices')
     .values({
       orderId: order.id,
+      sale: timesPaid(order),
       promoterId,
       number: await nextNumber(tx, 'invoices', promoterId),
       logo: ticketLogo,

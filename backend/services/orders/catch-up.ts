@@ -1,5 +1,6 @@
-import { deadlinesFor } from '@csm/contract/rules/order-deadlines';
-import { isOpen, revenueOf } from '@csm/contract/rules/order-money';
+import { deadlinesFor, deadlinesOnReopening } from '@csm/contract/rules/order-deadlines';
+import { reopenedAt } from '@csm/contract/rules/order-history';
+import { chargeOf, isOpen, revenueOf } from '@csm/contract/rules/order-money';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
@@ -7,10 +8,10 @@ import type { OrderRow, TicketRow } from '../../database/tables/orders';
 import { bookRefund } from './book-refund';
 import { amend, known, moveOrder, newLedger, type Ledger } from './ledger';
 
-/** Frees the seats, and answers what was left to refund. */
+/** Frees the seats, and answers how much more is owed back for its tickets. */
 export function callOff(ledger: Ledger, order: OrderRow): number {
   const cents = revenueOf(order);
-  if (order.paidAt) bookRefund(ledger, order, cents, 'all');
+  if (order.paidAt) bookRefund(ledger, order, chargeOf(order), 'all');
   moveOrder(ledger, order, 'cancel', {}, { step: 'cancelled' });
   return cents;
 }
@@ -20,11 +21,14 @@ export function catchUp(ledger: Ledger, order: OrderRow): void {
   const gala = known(ledger.galas, order.eventId);
   if (gala.followUp?.change === 'cancelled' && isOpen(order)) {
     // It bears the moment of the gala's cancellation, by which the follow-up knows whom to mail.
-    const cents = callOff({ ...ledger, now: gala.followUp.at }, order);
+    const cents = callOff({ ...ledger, now: gala.followUp.at, by: gala.followUp.by }, order);
     // The buyer is mailed about the gala, and not again about each order.
     if (cents > 0) ledger.news.refunded.push({ order, cents, onlyBy: 'push' });
   } else if (gala.followUp && order.status === 'pending') {
-    const { dueAt, expiresAt } = deadlinesFor(order.createdAt, gala);
+    const reopened = reopenedAt(order);
+    const { dueAt, expiresAt } = reopened
+      ? deadlinesOnReopening(reopened, gala)
+      : deadlinesFor(order.createdAt, gala);
     if (dueAt !== order.dueAt || expiresAt !== order.expiresAt) amend(ledger, order, { dueAt, expiresAt });
   }
 }

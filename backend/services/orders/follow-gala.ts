@@ -78,7 +78,8 @@ async function followUpOneSlice(tx: Context, eventId: string): Promise<boolean> 
 
 /** Call it under the gala's lock. It replaces a follow-up that is under way, and for a small gala it does all. */
 export async function startFollowUp(tx: Context, eventId: string, change: FollowUp['change']): Promise<void> {
-  await saveFollowUp(tx, eventId, { change, at: tx.clock.now().toISOString(), lastOrderId: null });
+  const at = tx.clock.now().toISOString();
+  await saveFollowUp(tx, eventId, { change, at, by: tx.actorId, lastOrderId: null });
   await followUpOneSlice(tx, eventId);
 }
 

@@ -1,10 +1,16 @@
-import { holdsSeats, owedOn, revenueOf } from '@csm/contract/rules/order-money';
+import { holdsSeats, owedOn, revenueByLine, revenueOf } from '@csm/contract/rules/order-money';
 import { mayMoveOrder, orderMoves, type OrderMove } from '@csm/contract/rules/order-states';
-import type { OrderStep } from '@csm/contract/schemas/orders';
 
 import type { Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
-import type { KeyRow, OrderRow, PaymentRow, RefundRow, TicketRow } from '../../database/tables/orders';
+import type {
+  KeyRow,
+  OrderRow,
+  PaymentRow,
+  RefundRow,
+  StoredStep,
+  TicketRow,
+} from '../../database/tables/orders';
 import { notFound } from '../../support/refusal';
 
 /** The fields of an order that can change. The ledger saves these, and `amend` and `moveOrder` accept no others. */
@@ -46,6 +52,8 @@ type StockMove = Pick<TicketTypeRow, 'id' | 'sold' | 'held' | 'revenueCents' | '
 export interface Ledger {
   tx: Context;
   now: string;
+  /** The account that acts: see `actingAs`. */
+  by: string | undefined;
   galas: Map<string, GalaRow>;
   /** As they were read. `moves` holds what has changed since. */
   types: Map<string, TicketTypeRow>;
@@ -54,11 +62,17 @@ export interface Ledger {
   takings: Map<string, Taking>;
   tickets: TicketRow[];
   voided: { ticketIds: string[]; orderIds: string[] };
+  /** The ids of the orders that a reversal made pending again, and of those that got new tickets after one. */
+  reopened: string[];
+  reissued: string[];
   payments: PaymentRow[];
+  /** Stored payments, as they are now that they are reversed. */
+  reversals: PaymentRow[];
   refunds: RefundRow[];
   keys: KeyRow[];
   /** What buyers must hear of. */
-  news: Record<'due' | 'paid' | 'failed' | 'cancelled', OrderRow[]> & {
+  news: Record<'due' | 'paid' | 'failed' | 'cancelled' | 'owed', OrderRow[]> & {
+    reversed: { order: OrderRow; cents: number; reopened: boolean }[];
     /** Only by push when another mail tells of it. */
     refunded: { order: OrderRow; cents: number; onlyBy?: 'push' }[];
   };
@@ -70,6 +84,7 @@ export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> 
 export const newLedger = (tx: Context, galas: GalaRow[], types: TicketTypeRow[]): Ledger => ({
   tx,
   now: tx.clock.now().toISOString(),
+  by: tx.actorId,
   galas: byId(galas),
   types: byId(types),
   moves: new Map(),
@@ -77,10 +92,13 @@ export const newLedger = (tx: Context, galas: GalaRow[], types: TicketTypeRow[])
   takings: new Map(),
   tickets: [],
   voided: { ticketIds: [], orderIds: [] },
+  reopened: [],
+  reissued: [],
   payments: [],
+  reversals: [],
   refunds: [],
   keys: [],
-  news: { due: [], paid: [], failed: [], cancelled: [], refunded: [] },
+  news: { due: [], paid: [], failed: [], cancelled: [], owed: [], reversed: [], refunded: [] },
 });
 
 export function known<Row>(rows: Map<string, Row>, id: string): Row {
@@ -113,13 +131,14 @@ function takingOf({ takings }: Ledger, { eventId, fighterLinkId, gymId }: OrderR
 function count(ledger: Ledger, order: OrderRow, sign: 1 | -1): void {
   const taking = order.paidAt ? takingOf(ledger, order, order.paidAt) : undefined;
   if (taking) taking.revenueCents += sign * revenueOf(order);
-  for (const { ticketTypeId, qty, priceCents, voided, refundedCents } of order.lines) {
+  const revenues = taking ? revenueByLine(order) : [];
+  for (const [index, { ticketTypeId, qty, voided, refundedCents }] of order.lines.entries()) {
     const move = moveOf(ledger, ticketTypeId);
-    if (holdsSeats(order)) move.held += sign * qty;
+    if (holdsSeats(order)) move.held += sign * (qty - voided);
     if (!taking) continue;
     taking.tickets += sign * (qty - voided);
     move.sold += sign * (qty - voided);
-    move.revenueCents += sign * (qty * priceCents - refundedCents);
+    move.revenueCents += sign * (revenues[index] ?? 0);
     move.refundedCents += sign * refundedCents;
   }
 }
@@ -129,7 +148,7 @@ export function enter(ledger: Ledger, order: OrderRow): void {
   ledger.orders.add(order);
 }
 
-type Step = Omit<OrderStep, 'at'>;
+type Step = Omit<StoredStep, 'at' | 'by'>;
 type SavedField = (typeof SAVED_FIELDS)[number];
 type AmendableField = Exclude<SavedField, 'status' | 'owedCents' | 'history'>;
 
@@ -142,7 +161,7 @@ function apply(ledger: Ledger, order: OrderRow, changes: Partial<OrderRow>, step
   set(changes);
   const capped = order.status === 'pending' || (order.status === 'paid' && order.totalCents === 0);
   set({ owedCents: owedOn(order), ...(!capped && { network: null, mailbox: null }) });
-  if (step) order.history.push({ ...step, at: ledger.now });
+  if (step) order.history.push({ ...step, at: ledger.now, by: ledger.by });
   enter(ledger, order);
 }
 

@@ -10,7 +10,7 @@ import { mustHaveExpectedMoney } from './expected-money';
 import { newLedger, type Ledger } from './ledger';
 import { ordersById } from './read-orders';
 import { mailBuyers, notifyBuyers } from './notify-buyers';
-import { writeLedger } from './write-ledger';
+import { carryOverScans, writeLedger } from './write-ledger';
 
 const LOCKS = { all: lockGalas, stock: lockStock, allButStock: lockAllButStock };
 
@@ -33,6 +33,7 @@ export const inLedger = <Result>(
     if (ledger.orders.size > 0) {
       await mailBuyers(ledger);
       await writeLedger(ledger, lock !== 'allButStock');
+      await carryOverScans(ledger);
       await notifyBuyers(ledger);
     }
     return result;

@@ -1,3 +1,4 @@
+import { timesPaid } from '@csm/contract/rules/order-history';
 import type { OrderStatus } from '@csm/contract/schemas/codes';
 import type { Page, PageQuery } from '@csm/contract/schemas/common';
 import type { Order, PromoterOrder } from '@csm/contract/schemas/orders';
@@ -41,7 +42,7 @@ export const ordersOfGala = (
     .execute();
 
 export async function ticketsOf({ db }: Context, orders: OrderRow[]): Promise<TicketRow[]> {
-  const ids = orders.filter((order) => order.paidAt).map((order) => order.id);
+  const ids = orders.filter((order) => order.paidAt || timesPaid(order) > 0).map((order) => order.id);
   if (ids.length === 0) return [];
   return db
     .selectFrom('tickets')
@@ -87,7 +88,7 @@ export async function readPromoterOrder(ctx: Context, order: OrderRow, actor: Ac
       .selectFrom('payments')
       .selectAll()
       .where('orderId', '=', order.id)
-      .orderBy('createdAt')
+      .orderBy('position')
       .execute(),
     refunds: await db
       .selectFrom('refunds')

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { statusAt } from '@csm/contract/rules/gala-phase';
-import { dueOn, holdsSeats, inHand, paysLate } from '@csm/contract/rules/order-money';
+import { countSteps } from '@csm/contract/rules/order-history';
+import { dueOn, holdsSeats, inHand, paysLate, shortfallOn } from '@csm/contract/rules/order-money';
 import type { MeansOfPayment, OrderSelection, PaymentInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
-import type { OrderRow } from '../../database/tables/orders';
+import type { OrderRow, PaymentRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
 import { mustHaveExpectedMoney } from './expected-money';
 import { idempotently, type IdempotencyKey } from './idempotency';
@@ -19,6 +20,7 @@ interface Payment {
   method: MeansOfPayment;
   payerName?: string | null;
   payerIban?: string | null;
+  creditId?: string | null;
 }
 
 /** An order that holds no seats is paid only if they are all still free. */
@@ -26,21 +28,28 @@ const canGetTickets = (ledger: Ledger, order: OrderRow): boolean =>
   holdsSeats(order) ||
   (paysLate(order) &&
     statusAt(known(ledger.galas, order.eventId), new Date(ledger.now)) === 'published' &&
-    order.lines.every((line) => line.qty <= remainingOf(ledger, line.ticketTypeId)));
+    order.lines.every((line) => line.qty - line.voided <= remainingOf(ledger, line.ticketTypeId)));
 
 /** Money that arrived is always recorded. What does not buy tickets is owed back. */
-export function receive(ledger: Ledger, order: OrderRow, payment: Payment): void {
-  const { amountCents, method, payerName = null, payerIban = null } = payment;
-  const createdAt = ledger.now;
-  ledger.payments.push({
+export function receive(ledger: Ledger, order: OrderRow, payment: Payment): PaymentRow {
+  const { amountCents, method, payerName = null, payerIban = null, creditId = null } = payment;
+  const owedBefore = order.owedCents;
+  const row = {
     id: randomUUID(),
     orderId: order.id,
     amountCents,
     method,
     payerName,
     payerIban,
-    createdAt,
-  });
+    position: countSteps(order, 'payment'),
+    creditId,
+    recordedBy: ledger.by ?? null,
+    createdAt: ledger.now,
+    reversedAt: null,
+    reversedBy: null,
+    reversalReason: null,
+  };
+  ledger.payments.push(row);
   amend(
     ledger,
     order,
@@ -49,6 +58,8 @@ export function receive(ledger: Ledger, order: OrderRow, payment: Payment): void
   );
   if (inHand(order) >= order.totalCents && canGetTickets(ledger, order)) issueTickets(ledger, order);
   else if (holdsSeats(order) && method === 'transfer') ledger.news.due.push(order);
+  else if (order.owedCents > owedBefore) ledger.news.owed.push(order);
+  return row;
 }
 
 /** Takes the locks of all galas concerned, in id order, so call it once in a transaction. */
@@ -78,7 +89,7 @@ export const payOrder = (
       const order = known(orders, ref.id);
       mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
       // At the box office the money is still in the buyer's hand.
-      if (method !== 'transfer' && !canGetTickets(ledger, order)) {
+      if (method !== 'transfer' && !canGetTickets(ledger, order) && shortfallOn(order) === 0) {
         throw conflict(order.paidAt ? 'already_paid' : 'not_payable');
       }
       receive(ledger, order, { amountCents, method });

@@ -61,16 +61,44 @@ function addRows({ tickets, payments, refunds, keys }: Ledger): Write[] {
     .map(([table, rows]) => sql`insert into ${sql.table(table)} select * from ${rowsLike(table, rows)}`);
 }
 
-const voidTickets = ({ voided: { ticketIds, orderIds } }: Ledger): Write[] =>
-  ticketIds.length + orderIds.length > 0
-    ? [sql`update tickets set void = true where id = any(${ticketIds}) or order_id = any(${orderIds})`]
-    : [];
+function voidTickets({ voided: { ticketIds, orderIds }, reopened }: Ledger): Write[] {
+  if (ticketIds.length + orderIds.length + reopened.length === 0) return [];
+  return [
+    sql`update tickets set void = true, superseded = order_id = any(${reopened})
+        where not void and (id = any(${ticketIds}) or order_id = any(${[...orderIds, ...reopened]}))`,
+  ];
+}
+
+function markReversed({ reversals }: Ledger): Write[] {
+  if (reversals.length === 0) return [];
+  return [
+    sql`update payments
+        set reversed_at = new.reversed_at, reversed_by = new.reversed_by, reversal_reason = new.reversal_reason
+        from ${rowsLike('payments', reversals)} new
+        where payments.id = any(${reversals.map(({ id }) => id)}) and payments.id = new.id`,
+  ];
+}
+
+/** Whoever came in on a superseded ticket has used the one that replaces it. The scan moves, so it counts once. */
+export async function carryOverScans({ tx, reissued }: Ledger): Promise<void> {
+  if (reissued.length === 0) return;
+  const numbered = (condition: string): Write => sql`
+    select *, row_number() over (partition by order_id, ticket_type_id order by position) as place
+    from tickets where order_id = any(${reissued}) and ${sql.raw(condition)}`;
+  await sql`
+    update tickets
+    set scanned_at = case tickets.id when new.id then old.scanned_at end,
+        scan_id = case tickets.id when new.id then old.scan_id end
+    from (${numbered('superseded and scanned_at is not null')}) old
+    join (${numbered('not void')}) new using (order_id, ticket_type_id, place)
+    where tickets.order_id = any(${reissued}) and tickets.id in (old.id, new.id)`.execute(tx.db);
+}
 
 /** Without the stock lock, the bulk is written first, so that new orders wait only for the figures. */
 export async function writeLedger(ledger: Ledger, stockLocked: boolean): Promise<void> {
   const { tx } = ledger;
   const eventIds = [...ledger.galas.keys()];
-  const rows = [saveOrders(ledger), ...addRows(ledger), ...voidTickets(ledger)];
+  const rows = [saveOrders(ledger), ...addRows(ledger), ...voidTickets(ledger), ...markReversed(ledger)];
   const figures = [moveStock(ledger), ...addTakings(ledger)];
   if (!stockLocked) {
     await inOneStatement(tx.db, rows);
