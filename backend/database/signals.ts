@@ -9,8 +9,9 @@ import { outsideJournal } from './journal';
 /**
  * `figures`: ids of galas whose ticket boxes changed. `outbox`: subjects with messages to deliver. `inbox`: ids of users
  * with a new notification. `read`: ids of users who read one. `sessions`: ids of sessions that ended.
+ * `memberships`: ids of users who lost one.
  */
-type Topic = 'figures' | 'outbox' | 'inbox' | 'read' | 'sessions';
+type Topic = 'figures' | 'outbox' | 'inbox' | 'read' | 'sessions' | 'memberships';
 
 /**
  * Hears what any process announced. Two stay within this one: `resumed` follows a lost connection, when anything may

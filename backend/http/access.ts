@@ -1,5 +1,6 @@
 import type { Access } from '@csm/contract/endpoints/endpoint';
 import type { EndpointName } from '@csm/contract/endpoints/types';
+import { PROMOTER_HEADER, type Permission } from '@csm/contract/rules/permissions';
 import { languages, type Language } from '@csm/contract/schemas/codes';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
@@ -15,6 +16,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     endpoint?: EndpointName;
     access?: Access;
+    permission?: Permission;
   }
   interface FastifyRequest {
     /** Null for a guest. Behind an access rule that needs an account, use `actorOf`. */
@@ -47,11 +49,17 @@ export function guardAccess(api: Api, ctx: Context): void {
     const access = route.config?.access;
     if (!access) throw new Error(`${String(route.method)} ${route.url} is not in the contract’s endpoints`);
     const security = access === 'public' ? [] : [{ bearer: [] }, ...(access === 'optional' ? [{}] : [])];
-    route.schema = Object.assign({ security, 'x-access': access }, route.schema);
+    route.schema = Object.assign(
+      { security, 'x-access': access, 'x-permission': route.config?.permission },
+      route.schema,
+    );
   });
   api.addHook('onRequest', async (request) => {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (token) request.actor = await actorFor(ctx, token);
+    const actor = token && (await actorFor(ctx, token));
+    if (!actor) return;
+    const { permission } = request.routeOptions.config;
+    request.actor = { ...actor, permission, chosenPromoterId: request.headers[PROMOTER_HEADER]?.toString() };
   });
   // After the rate limit, so that refused requests count too, and before the body is read.
   api.addHook('preParsing', async (request) =>

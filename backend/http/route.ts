@@ -65,7 +65,7 @@ export function route<Name extends EndpointName>(
     ...options,
     method,
     url: pattern,
-    config: { endpoint: name, access: endpoint.access, rateLimit },
+    config: { endpoint: name, access: endpoint.access, permission: endpoint.permission, rateLimit },
     schema: schemaOf({ ...endpoint, headers, body: bodyOf(endpoint) }),
     bodyLimit: endpoint.uploadBytes,
     exposeHeadRoute: endpoint.reply !== 'events',

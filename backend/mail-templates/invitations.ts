@@ -9,8 +9,8 @@ import { textsIn } from '../support/texts';
 
 /** In the sender's language, unless the address has an account. */
 const invitation: MailTemplate<'invitation'> = {
-  async write(ctx, { role, membershipId, sender, language: sendersLanguage }): Promise<MailContent | null> {
-    const open = await openInvitation(ctx, role, membershipId);
+  async write(ctx, { membershipId, sender, language: sendersLanguage }): Promise<MailContent | null> {
+    const open = await openInvitation(ctx, membershipId);
     if (!open) return null;
     const recipient = await ctx.db
       .selectFrom('users')
@@ -23,9 +23,9 @@ const invitation: MailTemplate<'invitation'> = {
     return {
       to: open.inviteEmail,
       language,
-      subject: t(`mail.accounts.invitation.${role}.subject`, values),
+      subject: t(`mail.accounts.invitation.${open.role}.subject`, values),
       blocks: [
-        { text: t(`mail.accounts.invitation.${role}.text`, values) },
+        { text: t(`mail.accounts.invitation.${open.role}.text`, values) },
         {
           button: t('mail.accounts.invitation.button'),
           path: links.invite(await issueInvitationToken(ctx, open)),

@@ -1,5 +1,4 @@
 import type { Language, Subject } from '@csm/contract/schemas/codes';
-import type { InvitedRole } from '@csm/contract/schemas/invitations';
 
 import type { MailLane } from '../database/job-queue';
 import type { Message } from '../database/tables/messages';
@@ -21,7 +20,7 @@ export interface MailData {
   emailChanging: Addressed & { newEmail: string };
   accountDeleted: Addressed;
 
-  invitation: { role: InvitedRole; membershipId: string; sender: string; language: Language };
+  invitation: { membershipId: string; sender: string; language: Language };
   newGala: { userId: string; eventId: string };
   fightersWanted: { userId: string; eventId: string };
   fighterBlocked: { matchId: string; registrationId: string };

@@ -109,6 +109,9 @@ export function startLiveInboxes(ctx: Context): LiveInboxes {
     .on('inbox', (userIds) => markDue(ofUsers(userIds)))
     .on('read', (userIds) => tellOfReading(ofUsers(userIds)))
     .on('resumed', () => markDue(everyone()))
+    .on('memberships', (userIds) => {
+      for (const { stream } of ofUsers(userIds)) stream.close();
+    })
     .on('sessions', (sessionIds) => {
       const ended = new Set(sessionIds);
       for (const { actor, stream } of everyone()) if (ended.has(actor.sessionId)) stream.close();

@@ -10,5 +10,5 @@ export const fightersAndManagers = (fighterIds: string, gymIds: string): RawBuil
   select user_id, min(role) as role from (
     select user_id, 'fighter' as role from fighters where id in (${sql.raw(fighterIds)}) and user_id is not null
     union all
-    select user_id, 'gym_manager' from gym_managers where gym_id in (${sql.raw(gymIds)}) and state = 'accepted'
+    select user_id, 'gym_manager' from memberships where gym_id in (${sql.raw(gymIds)}) and state = 'accepted'
   ) everyone group by user_id)`;

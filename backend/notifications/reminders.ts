@@ -40,7 +40,7 @@ const attendees = sql`(
   where entry.state = 'confirmed' and fighters.user_id is not null
   union all
   select entry.event_id, manager.user_id, 1, entry.event_id
-  from registrations entry join gym_managers manager using (gym_id)
+  from registrations entry join memberships manager using (gym_id)
   where entry.state = 'confirmed' and manager.state = 'accepted'
   union all
   select events.id, promoters.user_id, 2, events.id

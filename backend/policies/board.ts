@@ -6,27 +6,13 @@ import type { MatchRow, RegistrationRow } from '../database/tables/board';
 import type { GalaRow } from '../database/tables/galas';
 import { notFound } from '../support/refusal';
 import type { Actor } from './actor';
+import { permittedGalas, permittedPlaces } from './members';
 
 const eb = expressionBuilder<Tables, 'events' | 'registrations'>();
 
-const promotedGalas = (actor: Actor) =>
-  eb
-    .selectFrom('events as own')
-    .innerJoin('promoters', 'promoters.id', 'own.promoterId')
-    .select('own.id')
-    .where('promoters.userId', '=', actor.id);
-
-const boardGalas = (actor: Actor) =>
-  promotedGalas(actor).unionAll(
-    eb
-      .selectFrom('galaMatchmakers')
-      .select('galaMatchmakers.eventId as id')
-      .where('galaMatchmakers.userId', '=', actor.id)
-      .where('galaMatchmakers.state', '=', 'accepted'),
-  );
-
-/** A condition on `events`: a board is open to the gala's promoter and to the matchmakers they invited. */
-export const boardIsOpenTo = (actor: Actor): Expression<SqlBool> => eb('events.id', 'in', boardGalas(actor));
+/** A condition on `events`: a board is open to the gala's promoter, their managers and its matchmakers. */
+export const boardIsOpenTo = (actor: Actor): Expression<SqlBool> =>
+  eb('events.id', 'in', permittedGalas(actor, 'board.manage'));
 
 /** How an account can stand to a registration. Each is a condition on `registrations`. */
 const relations = {
@@ -36,18 +22,9 @@ const relations = {
       '=',
       eb.selectFrom('fighters as self').select('self.id').where('self.userId', '=', actor.id),
     ),
-  gym: (actor: Actor) =>
-    eb(
-      'registrations.gymId',
-      'in',
-      eb
-        .selectFrom('gymManagers')
-        .select('gymManagers.gymId')
-        .where('gymManagers.userId', '=', actor.id)
-        .where('gymManagers.state', '=', 'accepted'),
-    ),
-  promoter: (actor: Actor) => eb('registrations.eventId', 'in', promotedGalas(actor)),
-  board: (actor: Actor) => eb('registrations.eventId', 'in', boardGalas(actor)),
+  gym: (actor: Actor) => eb('registrations.gymId', 'in', permittedPlaces(actor, 'gym', 'gym.manage')),
+  promoter: (actor: Actor) => eb('registrations.eventId', 'in', permittedGalas(actor, 'reports.read')),
+  board: (actor: Actor) => eb('registrations.eventId', 'in', permittedGalas(actor, 'board.manage')),
 };
 export type Relation = keyof typeof relations;
 

@@ -1,29 +1,23 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../context';
-import type { GalaRow, PromoterRow } from '../database/tables/galas';
-import { notFound, forbidden } from '../support/refusal';
-import { mustBeVerified } from './accounts';
+import type { GalaRow } from '../database/tables/galas';
 import type { Actor } from './actor';
+import { mustBePermitted, roleAt, type WithRole } from './members';
 
-export const promoterOf = (ctx: Context, actor: Actor): Promise<PromoterRow | undefined> =>
-  ctx.db.selectFrom('promoters').selectAll().where('userId', '=', actor.id).executeTakeFirst();
-
-export const ownPromoter = async (ctx: Context, actor: Actor): Promise<PromoterRow> =>
-  (await promoterOf(ctx, actor)) ?? Promise.reject(notFound());
-
-export const ownGala = (ctx: Context, actor: Actor, eventId: string): Promise<GalaRow> =>
-  ctx.db
+/** A gala of a promoter for whom the actor may do what the endpoint declares, or else `permission`. */
+export async function ownGala(
+  ctx: Context,
+  actor: Actor,
+  eventId: string,
+  permission = actor.permission,
+): Promise<WithRole<GalaRow>> {
+  const gala = await ctx.db
     .selectFrom('events')
-    .innerJoin('promoters', 'promoters.id', 'events.promoterId')
-    .selectAll('events')
-    .where('events.id', '=', eventId)
-    .where('promoters.userId', '=', actor.id)
-    .executeTakeFirstOrThrow(notFound);
-
-/** Buyers pay straight to the promoter's IBAN, so an operator must have looked at it first. */
-export async function mustBeFitToPublish(ctx: Context, actor: Actor): Promise<void> {
-  mustBeVerified(actor);
-  const promoter = await ownPromoter(ctx, actor);
-  if (!promoter.iban) throw forbidden('profile_incomplete');
-  if (promoter.refusalReason !== null) throw forbidden('promoter_refused');
-  if (!promoter.approvedAt) throw forbidden('not_approved');
+    .selectAll()
+    .select(roleAt(actor, sql.ref('events.promoterId')).as('actorRole'))
+    .where('id', '=', eventId)
+    .executeTakeFirst();
+  mustBePermitted(gala, permission);
+  return gala;
 }

@@ -1,15 +1,17 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../context';
 import { notFound } from '../support/refusal';
 import type { Actor } from './actor';
+import { permittedPlaces } from './members';
 
-export async function managedGymIds(ctx: Context, actor: Pick<Actor, 'id'>): Promise<string[]> {
-  const rows = await ctx.db
-    .selectFrom('gymManagers')
-    .select('gymId')
-    .where('userId', '=', actor.id)
-    .where('state', '=', 'accepted')
-    .execute();
-  return rows.map(({ gymId }) => gymId);
+export async function managedGymIds(
+  ctx: Context,
+  actor: Pick<Actor, 'id' | 'permission'>,
+): Promise<string[]> {
+  const gyms = permittedPlaces(actor, 'gym', actor.permission);
+  const { rows } = await sql<{ id: string }>`select id from ${gyms} gym`.execute(ctx.db);
+  return rows.map(({ id }) => id);
 }
 
 export async function mustManageGym(ctx: Context, actor: Actor, gymId: string): Promise<void> {

@@ -147,19 +147,19 @@ describe.runIf(postgresUrl)('with two processes', () => {
       const waiting = (count: number) =>
         eventually(`${count} to wait`, async () => {
           const { rows } = await sql`
-            select from pg_locks where not granted and relation = 'gym_managers'::regclass
+            select from pg_locks where not granted and relation = 'memberships'::regclass
               and database = (select oid from pg_database where datname = current_database())
               and mode in ('RowExclusiveLock', 'AccessExclusiveLock')`.execute(server.ctx.db);
           return rows.length >= count;
         });
       const [first, killing] = await inTransaction(server.ctx, async (tx) => {
-        await sql`lock gym_managers in share mode`.execute(tx.db);
+        await sql`lock memberships in share mode`.execute(tx.db);
         const sent = new Client(second.url, coach.headers)
           .post('/gyms', gymFields, key)
           .catch(() => 'no answer');
         await waiting(1);
         const killed = inTransaction(server.ctx, async ({ db }) => {
-          await sql`lock gym_managers`.execute(db);
+          await sql`lock memberships`.execute(db);
           await second.stop('SIGKILL');
         });
         await waiting(2);

@@ -6,6 +6,7 @@ import type { EndpointTable } from './endpoint';
 export const documentEndpoints = {
   'GET /orders/:id/invoice': {
     access: 'optional',
+    permission: 'orders.manage',
     summary: 'A paid order’s invoice, as a PDF',
     params: idParams,
     headers: secretHeader,
@@ -13,6 +14,7 @@ export const documentEndpoints = {
   },
   'GET /orders/:id/credit-note': {
     access: 'optional',
+    permission: 'orders.manage',
     summary: 'A credit note for each refund, in one PDF',
     params: idParams,
     headers: secretHeader,
@@ -20,12 +22,14 @@ export const documentEndpoints = {
   },
   'GET /galas/:id/downloads': {
     access: ['promoter'],
+    permission: 'reports.read',
     summary: 'How many photos and walk-out songs a gala has to download',
     params: idParams,
     reply: archiveSizes,
   },
   'GET /galas/:id/downloads/:name': {
     access: ['promoter'],
+    permission: 'reports.read',
     summary: 'A gala’s list as CSV or PDF, or its photos or songs as ZIP',
     params: downloadParams,
     reply: 'file',

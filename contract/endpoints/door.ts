@@ -21,12 +21,14 @@ export const doorEndpoints = {
   },
   'POST /orders/:id/tickets/:ticketId/admit': {
     access: ['promoter'],
+    permission: 'door.scan',
     summary: 'Let a ticket in without its code',
     params: orderTicketParams,
     reply: scanOutcome,
   },
   'POST /promoter/scanner-code': {
     access: ['promoter'],
+    permission: 'door.manage',
     summary: 'Replace the scanner code',
     reply: promoterProfile,
   },

@@ -1,5 +1,6 @@
 import type { ZodObject, ZodType } from 'zod';
 
+import type { Permission } from '../rules/permissions';
 import type { Role } from '../schemas/codes';
 
 /**
@@ -15,6 +16,8 @@ export type VersionedRecord = 'gala' | 'promoter' | 'gym' | 'fighter' | 'registr
 
 export interface Endpoint {
   access: Access;
+  /** What a member needs at the gym, gala or promoter that the call is about. */
+  permission?: Permission;
   summary: string;
   params?: ZodType;
   query?: ZodType;

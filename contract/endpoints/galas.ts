@@ -5,24 +5,28 @@ import type { EndpointTable } from './endpoint';
 export const galaEndpoints = {
   'GET /galas': {
     access: ['promoter'],
+    permission: 'till.use',
     summary: 'The promoter’s galas with their totals',
     query: galasQuery,
     reply: pageOf(galaSummary),
   },
   'POST /galas': {
     access: ['promoter'],
+    permission: 'galas.manage',
     summary: 'Create a gala',
     body: galaInput,
     reply: gala,
   },
   'GET /galas/:id': {
     access: ['promoter'],
+    permission: 'galas.manage',
     summary: 'A gala as its promoter edits it',
     params: idParams,
     reply: gala,
   },
   'PUT /galas/:id': {
     access: ['promoter'],
+    permission: 'galas.manage',
     summary: 'Save a gala, all or nothing',
     params: idParams,
     body: galaUpdate,
@@ -31,6 +35,7 @@ export const galaEndpoints = {
   },
   'POST /galas/:id/cancel': {
     access: ['promoter'],
+    permission: 'galas.cancel',
     summary: 'Cancel a gala with its orders, bouts and registrations',
     params: idParams,
     versionOf: 'gala',

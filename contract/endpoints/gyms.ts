@@ -17,18 +17,21 @@ export const gymEndpoints = {
   },
   'GET /me/gyms': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'The gyms that the account manages',
     query: pageQuery,
     reply: pageOf(gym),
   },
   'GET /gyms/:id': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'A gym with its certification',
     params: idParams,
     reply: gym,
   },
   'PUT /gyms/:id': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Save a gym’s profile',
     params: idParams,
     body: gymInput,

@@ -7,12 +7,14 @@ import {
   managerEmailPrefs,
   membership,
   membershipParams,
+  teamInvitationInput,
 } from '../schemas/invitations';
 import type { EndpointTable } from './endpoint';
 
 export const invitationEndpoints = {
   'GET /galas/:id/matchmakers': {
     access: ['promoter'],
+    permission: 'galas.manage',
     summary: 'The invited and accepted matchmakers',
     params: idParams,
     query: pageQuery,
@@ -20,6 +22,7 @@ export const invitationEndpoints = {
   },
   'POST /galas/:id/matchmakers': {
     access: ['promoter'],
+    permission: 'galas.manage',
     summary: 'Invite a matchmaker by e-mail',
     params: idParams,
     body: invitationInput,
@@ -27,12 +30,14 @@ export const invitationEndpoints = {
   },
   'DELETE /galas/:id/matchmakers/:membershipId': {
     access: ['promoter'],
+    permission: 'galas.manage',
     summary: 'Revoke a matchmaker or their invitation',
     params: membershipParams,
     reply: membership,
   },
   'GET /gyms/:id/managers': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'The invited and accepted managers',
     params: idParams,
     query: pageQuery,
@@ -40,6 +45,7 @@ export const invitationEndpoints = {
   },
   'POST /gyms/:id/managers': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Invite a manager by e-mail',
     params: idParams,
     body: invitationInput,
@@ -47,9 +53,37 @@ export const invitationEndpoints = {
   },
   'DELETE /gyms/:id/managers/:membershipId': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Revoke a manager or their invitation',
     params: membershipParams,
     reply: membership,
+  },
+  'GET /promoter/team': {
+    access: ['promoter'],
+    permission: 'team.manage',
+    summary: 'The promoter’s invited and accepted managers and cashiers',
+    query: pageQuery,
+    reply: pageOf(membership),
+  },
+  'POST /promoter/team': {
+    access: ['promoter'],
+    permission: 'team.manage',
+    summary: 'Invite a manager or a cashier by e-mail',
+    body: teamInvitationInput,
+    reply: membership,
+  },
+  'DELETE /promoter/team/:id': {
+    access: ['promoter'],
+    permission: 'team.manage',
+    summary: 'Revoke a team member or their invitation',
+    params: idParams,
+    reply: membership,
+  },
+  'DELETE /me/promoters/:id': {
+    access: ['promoter'],
+    summary: 'Leave a promoter’s team',
+    params: idParams,
+    reply: 'none',
   },
   'POST /invitations/preview': {
     access: 'account',
@@ -66,12 +100,14 @@ export const invitationEndpoints = {
   },
   'GET /gyms/:id/email-prefs': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Which invitation e-mails this manager gets',
     params: idParams,
     reply: managerEmailPrefs,
   },
   'PUT /gyms/:id/email-prefs': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Choose one’s invitation e-mails',
     params: idParams,
     body: managerEmailChanges,

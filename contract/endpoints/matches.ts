@@ -12,6 +12,7 @@ export const matchEndpoints = {
   },
   'GET /gyms/:id/matches': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'A gym’s bouts',
     params: idParams,
     query: pageQuery,
@@ -25,12 +26,14 @@ export const matchEndpoints = {
   },
   'POST /matches': {
     access: BOARD_ROLES,
+    permission: 'board.manage',
     summary: 'Propose a bout',
     body: matchInput,
     reply: match,
   },
   'PUT /matches/:id': {
     access: BOARD_ROLES,
+    permission: 'board.manage',
     summary: 'Change a proposed bout',
     params: idParams,
     body: matchTerms,
@@ -39,6 +42,7 @@ export const matchEndpoints = {
   },
   'POST /matches/:id/confirm': {
     access: BOARD_ROLES,
+    permission: 'board.manage',
     summary: 'Confirm a bout',
     params: idParams,
     versionOf: 'match',
@@ -46,6 +50,7 @@ export const matchEndpoints = {
   },
   'POST /matches/:id/cancel': {
     access: BOARD_ROLES,
+    permission: 'board.manage',
     summary: 'Cancel a bout and both its registrations',
     params: idParams,
     versionOf: 'match',

@@ -42,6 +42,7 @@ export const orderEndpoints = {
   },
   'GET /orders/:id': {
     access: 'optional',
+    permission: 'till.use',
     summary: 'An order, with its history, payments and refunds for its promoter',
     params: idParams,
     headers: secretHeader,
@@ -55,18 +56,21 @@ export const orderEndpoints = {
   },
   'GET /orders': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Search the promoter’s orders by number, name or address',
     query: ordersQuery,
     reply: pageOf(orderSummary),
   },
   'GET /promoter/owed': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Orders with money to pay back',
     query: owedQuery,
     reply: pageOf(owedOrder),
   },
   'POST /orders/:id/payments': {
     access: ['promoter'],
+    permission: 'till.use',
     summary: 'Record a payment',
     params: idParams,
     idempotency: 'ledger',
@@ -75,6 +79,7 @@ export const orderEndpoints = {
   },
   'POST /orders/:id/refund': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Refund all or a part',
     params: idParams,
     idempotency: 'ledger',
@@ -83,6 +88,7 @@ export const orderEndpoints = {
   },
   'POST /orders/:id/repayments': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Mark what is owed as sent back',
     params: idParams,
     idempotency: 'ledger',
@@ -91,6 +97,7 @@ export const orderEndpoints = {
   },
   'POST /orders/:id/cancel': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Cancel an order and refund the rest',
     params: idParams,
     body: cancelInput,
@@ -98,6 +105,7 @@ export const orderEndpoints = {
   },
   'POST /orders/:id/resend': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Mail an order again, also to a corrected address',
     params: idParams,
     body: resendInput,
@@ -105,18 +113,21 @@ export const orderEndpoints = {
   },
   'POST /orders/payments': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Mark the chosen pending orders as paid by transfer',
     body: orderSelection,
     reply: bulkOutcome,
   },
   'POST /orders/cancellations': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Cancel the chosen pending orders',
     body: orderSelection,
     reply: bulkOutcome,
   },
   'POST /galas/:id/sales': {
     access: ['promoter'],
+    permission: 'till.use',
     summary: 'Sell at the box office',
     params: idParams,
     idempotency: 'ledger',
@@ -125,6 +136,7 @@ export const orderEndpoints = {
   },
   'GET /galas/:id/orders/:number': {
     access: ['promoter'],
+    permission: 'till.use',
     summary: 'An order by its number or reference',
     params: orderNumberParams,
     reply: promoterOrder,

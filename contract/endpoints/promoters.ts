@@ -1,19 +1,33 @@
 import { idParams, pageOf, pageQuery } from '../schemas/common';
-import { promoterForReview, promoterInput, promoterProfile, refusalInput } from '../schemas/promoters';
+import {
+  promoterForReview,
+  promoterInput,
+  promoterProfile,
+  refusalInput,
+  workplace,
+} from '../schemas/promoters';
 import type { EndpointTable } from './endpoint';
 
 export const promoterEndpoints = {
   'GET /promoter': {
     access: ['promoter'],
-    summary: 'The promoter’s own profile',
+    permission: 'door.scan',
+    summary: 'The promoter’s profile, with the caller’s scanner code',
     reply: promoterProfile,
   },
   'PUT /promoter': {
     access: ['promoter'],
+    permission: 'profile.edit',
     summary: 'Save the promoter’s profile',
     body: promoterInput,
     versionOf: 'promoter',
     reply: promoterProfile,
+  },
+  'GET /me/promoters': {
+    access: ['promoter'],
+    summary:
+      'The promoters that the account works for. A call without the header Promoter-Id is for the first',
+    reply: pageOf(workplace),
   },
   'GET /operator/promoters': {
     access: 'operator',

@@ -24,6 +24,7 @@ export const registrationEndpoints = {
   },
   'POST /registrations': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Enter a fighter for a gala',
     body: registrationInput,
     reply: registration,
@@ -36,6 +37,7 @@ export const registrationEndpoints = {
   },
   'PUT /registrations/:id': {
     access: BOARD_ROLES,
+    permission: 'board.manage',
     summary: 'Correct category, class and weight',
     params: idParams,
     body: entryTerms,
@@ -44,6 +46,7 @@ export const registrationEndpoints = {
   },
   'POST /registrations/:id/withdraw': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Withdraw an entry, which cancels its bout',
     params: idParams,
     versionOf: 'registration',
@@ -51,6 +54,7 @@ export const registrationEndpoints = {
   },
   'POST /registrations/:id/restore': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Restore a withdrawn entry',
     params: idParams,
     versionOf: 'registration',
@@ -58,6 +62,7 @@ export const registrationEndpoints = {
   },
   'POST /registrations/:id/remove': {
     access: BOARD_ROLES,
+    permission: 'board.manage',
     summary: 'Take a fighter and their bout off the board',
     params: idParams,
     versionOf: 'registration',

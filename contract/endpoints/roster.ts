@@ -14,6 +14,7 @@ import type { EndpointTable } from './endpoint';
 export const rosterEndpoints = {
   'GET /gyms/:id/roster': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'A gym’s pending and active fighters',
     params: idParams,
     query: rosterQuery,
@@ -21,6 +22,7 @@ export const rosterEndpoints = {
   },
   'POST /gyms/:id/roster/:fighterId/confirm': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Take on a fighter who asked to join',
     params: memberParams,
     versionOf: 'fighter',
@@ -28,6 +30,7 @@ export const rosterEndpoints = {
   },
   'POST /gyms/:id/roster/:fighterId/reject': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Turn down a fighter who asked to join',
     params: memberParams,
     versionOf: 'fighter',
@@ -35,6 +38,7 @@ export const rosterEndpoints = {
   },
   'DELETE /gyms/:id/roster/:fighterId': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Remove a fighter from the roster',
     params: memberParams,
     versionOf: 'fighter',
@@ -42,6 +46,7 @@ export const rosterEndpoints = {
   },
   'GET /gyms/:id/registry': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'The initials on a licence, for a certified gym',
     params: idParams,
     query: registrySearch,
@@ -49,6 +54,7 @@ export const rosterEndpoints = {
   },
   'POST /gyms/:id/roster/import': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Add a fighter from the passport registry',
     params: idParams,
     body: rosterImport,
@@ -56,6 +62,7 @@ export const rosterEndpoints = {
   },
   'POST /gyms/:id/roster/refresh': {
     access: ['gym_manager'],
+    permission: 'gym.manage',
     summary: 'Update imported fighters from the registry',
     params: idParams,
     reply: rosterRefresh,

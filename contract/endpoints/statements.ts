@@ -5,18 +5,21 @@ import type { EndpointTable } from './endpoint';
 export const statementEndpoints = {
   'POST /promoter/statements': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Import a CAMT.053 statement, sent as the request body',
     uploadBytes: STATEMENT_MEGABYTES * 2 ** 20,
     reply: importOutcome,
   },
   'GET /promoter/credits': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Bank credits that wait for review',
     query: pageQuery,
     reply: pageOf(bankCredit),
   },
   'POST /promoter/credits/:id/assign': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Let a credit pay an order',
     params: idParams,
     body: creditAssignment,
@@ -24,6 +27,7 @@ export const statementEndpoints = {
   },
   'POST /promoter/credits/:id/dismiss': {
     access: ['promoter'],
+    permission: 'orders.manage',
     summary: 'Take a credit off the review list',
     params: idParams,
     reply: bankCredit,

@@ -59,6 +59,12 @@ export const boxesSnapshot = z.object({
 });
 export type BoxesSnapshot = z.infer<typeof boxesSnapshot>;
 
+/** What selling needs, without any takings. */
+export const tillSnapshot = boxesSnapshot
+  .pick({ eventId: true, version: true, currency: true, gala: true })
+  .extend({ boxes: z.array(ticketBox.omit({ revenueCents: true })) });
+export type TillSnapshot = z.infer<typeof tillSnapshot>;
+
 export const boxParams = z.object({ id, ticketTypeId: id });
 
 /** A field that is left out keeps its value. */

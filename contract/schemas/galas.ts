@@ -87,6 +87,7 @@ export const galaSummary = eventFacts.extend({
   capacity: z.int(),
   sold: z.int(),
   held: z.int(),
-  revenueCents: z.int(),
+  /** Left out for a cashier. */
+  revenueCents: z.int().optional(),
 });
 export type GalaSummary = z.infer<typeof galaSummary>;

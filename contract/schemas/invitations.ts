@@ -1,24 +1,25 @@
 import { z } from 'zod';
 
+import { invitedRoles, teamRoles, type Place } from '../rules/permissions';
 import { emailAddress, id, idParams, instant, shownAddress, someSwitchesOf } from './common';
 
-/** A manager is invited to a gym, and a matchmaker to a gala. */
-const invitedRoles = ['gym_manager', 'matchmaker'] as const;
-export type InvitedRole = (typeof invitedRoles)[number];
-
-/** A gym with its managers, or a gala with its matchmakers. */
+/** A gym with its managers, a gala with its matchmakers, or a promoter with their managers and cashiers. */
 export interface Team {
-  role: InvitedRole;
+  place: Place;
   placeId: string;
 }
 
 export const invitationInput = z.object({ email: emailAddress });
 
+export const teamInvitationInput = invitationInput.extend({ role: z.enum(teamRoles) });
+export type TeamInvitationInput = z.infer<typeof teamInvitationInput>;
+
 export const membershipParams = idParams.extend({ membershipId: id });
 
-/** One person's place among a gym's managers or a gala's matchmakers. */
+/** One person's place in a team. */
 export const membership = z.object({
   id,
+  role: z.enum(invitedRoles),
   userId: id.nullable(),
   inviteEmail: shownAddress,
   displayName: z.string().nullable(),
@@ -29,7 +30,7 @@ export type Membership = z.infer<typeof membership>;
 
 export const invitation = z.object({
   role: z.enum(invitedRoles),
-  /** Of the gym or the gala, as is the name. */
+  /** Of the gym, gala or promoter, as is the name. */
   placeId: id,
   placeName: z.string(),
   inviteEmail: shownAddress,

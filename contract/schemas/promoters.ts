@@ -1,6 +1,7 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 
+import { promoterRoles } from '../rules/permissions';
 import { id, instant, line, optionalLine, paragraphs, says } from './common';
 import { pictureField } from './uploads';
 
@@ -34,12 +35,17 @@ export const promoterProfile = z.object({
   vatNumber: z.string(),
   terms: z.string(),
   ticketLogoUrl: z.string().nullable(),
+  /** The caller's own: each team member has another. */
   scannerCode: z.string(),
   approved: z.boolean(),
   /** Set while the application stands refused; empty if no reason was given. The next save applies again. */
   refusalReason: z.string().nullable(),
 });
 export type PromoterProfile = z.infer<typeof promoterProfile>;
+
+/** A promoter that the account works for, as its owner or in its team. */
+export const workplace = z.object({ id, name: z.string(), role: z.enum(promoterRoles) });
+export type Workplace = z.infer<typeof workplace>;
 
 export const refusalInput = z.object({ reason: paragraphs(500).optional() });
 export type RefusalInput = z.infer<typeof refusalInput>;

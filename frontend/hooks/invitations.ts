@@ -1,5 +1,11 @@
 import type { Account } from '@csm/contract/schemas/accounts';
-import type { Invitation, ManagerEmailPrefs, Membership, Team } from '@csm/contract/schemas/invitations';
+import type {
+  Invitation,
+  ManagerEmailPrefs,
+  Membership,
+  Team,
+  TeamInvitationInput,
+} from '@csm/contract/schemas/invitations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { queryClient } from '@/api/query-cache';
@@ -11,32 +17,40 @@ import { rememberAccount } from '@/session';
 import { usePaged, type Paged } from './shared/use-paged';
 import { useWrite, type Write } from './shared/use-write';
 
-const teamPaths = { gym_manager: '/gyms/:id/managers', matchmaker: '/galas/:id/matchmakers' } as const;
+const teamPaths = { gym: '/gyms/:id/managers', gala: '/galas/:id/matchmakers' } as const;
 
 const membershipsKey = ['seats'] as const;
 const invitationKey = ['invitation'] as const;
 const prefsKey = (gymId: string): string[] => ['manager-mail', gymId];
 
-export const useMemberships = ({ role, placeId: id }: Team): Paged<Membership> =>
+export const useMemberships = ({ place, placeId: id }: Team): Paged<Membership> =>
   usePaged(
     [...membershipsKey, id],
-    (cursor) => call(`GET ${teamPaths[role]}`, { params: { id }, query: { cursor } }),
+    (cursor) =>
+      place === 'promoter'
+        ? call('GET /promoter/team', { query: { cursor } })
+        : call(`GET ${teamPaths[place]}`, { params: { id }, query: { cursor } }),
     { meta: { stored: true } },
   );
 
-export const useInvite = ({ role, placeId: id }: Team): Write<string, Membership> =>
-  useWrite((email) => call(`POST ${teamPaths[role]}`, { params: { id }, body: { email } }), {
-    invalidates: [membershipsKey],
-    done: 'account.team.sent',
-  });
-
-// A manager can give up their own membership, and with it the gym.
-export const useRevokeMembership = ({ role, placeId: id }: Team): Write<string, Membership> =>
+/** Only a promoter's team has roles to choose from. */
+export const useInvite = ({ place, placeId: id }: Team): Write<TeamInvitationInput, Membership> =>
   useWrite(
-    (membershipId) => call(`DELETE ${teamPaths[role]}/:membershipId`, { params: { id, membershipId } }),
-    {
-      invalidates: [membershipsKey, gymsKey],
-    },
+    (body) =>
+      place === 'promoter'
+        ? call('POST /promoter/team', { body })
+        : call(`POST ${teamPaths[place]}`, { params: { id }, body: { email: body.email } }),
+    { invalidates: [membershipsKey], done: 'account.team.sent' },
+  );
+
+// A gym's manager can give up their own membership, and with it the gym.
+export const useRevokeMembership = ({ place, placeId: id }: Team): Write<string, Membership> =>
+  useWrite(
+    (membershipId) =>
+      place === 'promoter'
+        ? call('DELETE /promoter/team/:id', { params: { id: membershipId } })
+        : call(`DELETE ${teamPaths[place]}/:membershipId`, { params: { id, membershipId } }),
+    { invalidates: [membershipsKey, gymsKey] },
   );
 
 export const useInvitation = (token: string): UseQueryResult<Invitation> =>

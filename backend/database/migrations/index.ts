@@ -20,6 +20,7 @@ import { versions } from './0019-versions';
 import { history } from './0020-history';
 import { endedLinks } from './0022-accounts';
 import { payments } from './0023-payments';
+import { memberships } from './0024-memberships';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, string> = {
   '0020-history': history,
   '0022-accounts': endedLinks,
   '0023-payments': payments,
+  '0024-memberships': memberships,
 };

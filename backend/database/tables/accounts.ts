@@ -1,6 +1,5 @@
 import type { LinkEnding, Revocation } from '@csm/contract/schemas/accounts';
 import type { Language, Role } from '@csm/contract/schemas/codes';
-import type { InvitedRole } from '@csm/contract/schemas/invitations';
 import type { Generated, Selectable } from 'kysely';
 
 import type { Moment } from './columns';
@@ -45,7 +44,6 @@ export interface AccountTables {
     expiresAt: Moment;
     ending: LinkEnding | null;
   };
-  invitationTokens: { digest: string; role: InvitedRole; membershipId: string; expiresAt: Moment };
   wrongPasswords: {
     emailDigest: string;
     source: string;

@@ -3,13 +3,11 @@ import type { Entrant } from '@csm/contract/schemas/registrations';
 import type { ColumnType, Generated, Selectable } from 'kysely';
 
 import type { Json, Moment, Version } from './columns';
-import type { Invited } from './gyms';
 
 /** What a corner of a cancelled bout keeps, whatever becomes of its registration. */
 type CancelledCorner = Pick<Entrant, 'category' | 'class' | 'weightKg' | 'state'>;
 
 export interface BoardTables {
-  galaMatchmakers: Invited & { eventId: string };
   registrations: {
     id: Generated<string>;
     version: Version;

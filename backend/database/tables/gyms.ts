@@ -2,14 +2,6 @@ import type { Generated } from 'kysely';
 
 import type { Day, Moment, Version } from './columns';
 
-export interface Invited {
-  id: Generated<string>;
-  userId: string | null;
-  inviteEmail: string;
-  state: 'invited' | 'accepted' | 'revoked';
-  createdAt: Moment;
-}
-
 export interface GymTables {
   gyms: {
     id: Generated<string>;
@@ -22,10 +14,5 @@ export interface GymTables {
     contactEmail: string;
     certifiedUntil: Day | null;
     createdAt: Moment;
-  };
-  gymManagers: Invited & {
-    gymId: string;
-    mailNewGala: Generated<boolean>;
-    mailFightersWanted: Generated<boolean>;
   };
 }

@@ -5,6 +5,7 @@ import type { GalaTables } from './galas';
 import type { GroundworkTables } from './groundwork';
 import type { GymTables } from './gyms';
 import type { InvoiceTables } from './invoices';
+import type { MembershipTables } from './memberships';
 import type { NotificationTables } from './messages';
 import type { OrderTables } from './orders';
 import type { StatementTables } from './statements';
@@ -15,6 +16,7 @@ export interface Tables
     AccountTables,
     GalaTables,
     GymTables,
+    MembershipTables,
     FighterTables,
     BoardTables,
     OrderTables,

@@ -6,9 +6,11 @@ import type { Routes } from '../api';
 import { route } from '../route';
 
 export const boxRoutes: Routes = (api, ctx) => {
-  route(api, 'GET /galas/:id/boxes', async (request) =>
-    readBoxes(ctx, (await ownGala(ctx, actorOf(request), request.params.id)).id),
-  );
+  // The till's reply schema drops the takings.
+  for (const name of ['GET /galas/:id/boxes', 'GET /galas/:id/till'] as const)
+    route(api, name, async (request) =>
+      readBoxes(ctx, (await ownGala(ctx, actorOf(request), request.params.id)).id),
+    );
 
   route(api, 'PATCH /galas/:id/boxes/:ticketTypeId', async (request) => {
     const { id } = await ownGala(ctx, actorOf(request), request.params.id);

@@ -6,9 +6,9 @@ import { soldOrders } from '../../policies/orders';
 import { admitTicket } from '../../services/door/admit-ticket';
 import { listDoorGalas } from '../../services/door/door-galas';
 import { doorOwner } from '../../services/door/door-owner';
-import { replaceScannerCode } from '../../services/door/replace-scanner-code';
+import { replaceScannerCodes } from '../../services/door/replace-scanner-code';
 import { scanTicket } from '../../services/door/scan-ticket';
-import { ensurePromoter } from '../../services/promoters/promoter-profile';
+import { ensurePromoter, readProfile } from '../../services/promoters/promoter-profile';
 import { actorOf, networkAddressOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
@@ -49,7 +49,9 @@ export const doorRoutes: Routes = (api, ctx) => {
     return admitTicket(ctx, id, request.params.ticketId);
   });
 
-  route(api, 'POST /promoter/scanner-code', async (request) =>
-    replaceScannerCode(ctx, (await ensurePromoter(ctx, actorOf(request))).id),
-  );
+  route(api, 'POST /promoter/scanner-code', async (request) => {
+    const actor = actorOf(request);
+    await replaceScannerCodes(ctx, (await ensurePromoter(ctx, actor)).id);
+    return readProfile(ctx, actor, await ensurePromoter(ctx, actor));
+  });
 };

@@ -9,7 +9,12 @@ import { route } from '../route';
 export const galaRoutes: Routes = (api, ctx) => {
   route(api, 'GET /galas', (request) => listGalas(ctx, actorOf(request), request.query));
 
-  route(api, 'POST /galas', (request) => createGala(ctx, actorOf(request), request.body));
+  route(api, 'POST /galas', async (request) => {
+    const gala = await createGala(ctx, actorOf(request), request.body);
+    // A repeat may come from someone who has since left the team.
+    await ownGala(ctx, actorOf(request), gala.id);
+    return gala;
+  });
 
   route(api, 'GET /galas/:id', async (request) =>
     readGala(ctx, await ownGala(ctx, actorOf(request), request.params.id)),

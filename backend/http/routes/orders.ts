@@ -1,8 +1,9 @@
+import type { PromoterRole } from '@csm/contract/rules/permissions';
 import type { BulkOutcome, PromoterOrder } from '@csm/contract/schemas/orders';
 import type { FastifyRequest } from 'fastify';
 
 import { ownGala } from '../../policies/galas';
-import { soldOrders } from '../../policies/orders';
+import { mustTakeMoneyBy, shownTo, soldOrders, usualMethodOf } from '../../policies/orders';
 import { cancelOrder, cancelUnpaid } from '../../services/orders/cancel-orders';
 import type { OrderRef } from '../../services/orders/open-ledger';
 import { orderById, readPromoterOrder } from '../../services/orders/read-orders';
@@ -23,15 +24,15 @@ const outcomeOf = (refs: OrderRef[], changed: number): BulkOutcome => ({
 });
 
 export const orderRoutes: Routes = (api, ctx) => {
-  const show = async (request: FastifyRequest, orderId: string): Promise<PromoterOrder> =>
-    readPromoterOrder(ctx, await orderById(ctx, orderId), actorOf(request));
+  const show = async (request: FastifyRequest, role: PromoterRole, orderId: string): Promise<PromoterOrder> =>
+    shownTo(role, await readPromoterOrder(ctx, await orderById(ctx, orderId), actorOf(request)));
 
   async function change(
     request: FastifyRequest & { params: { id: string } },
-    service: (ref: OrderRef) => Promise<string>,
+    service: (ref: OrderRef, role: PromoterRole) => Promise<string>,
   ): Promise<PromoterOrder> {
     const [ref] = await soldOrders(ctx, actorOf(request), [request.params.id]);
-    return show(request, await service(ref));
+    return show(request, ref.actorRole, await service(ref, ref.actorRole));
   }
 
   route(api, 'GET /orders', (request) => searchOrders(ctx, actorOf(request), request.query));
@@ -39,7 +40,11 @@ export const orderRoutes: Routes = (api, ctx) => {
   route(api, 'GET /promoter/owed', (request) => listOwed(ctx, actorOf(request), request.query));
 
   route(api, 'POST /orders/:id/payments', (request) =>
-    change(request, (ref) => payOrder(ctx, ref, request.body, idempotencyKeyOf(request))),
+    change(request, (ref, role) => {
+      const { method = usualMethodOf(role) } = request.body;
+      mustTakeMoneyBy(role, method);
+      return payOrder(ctx, ref, { ...request.body, method }, idempotencyKeyOf(request));
+    }),
   );
 
   route(api, 'POST /orders/:id/refund', (request) =>
@@ -69,13 +74,14 @@ export const orderRoutes: Routes = (api, ctx) => {
   });
 
   route(api, 'POST /galas/:id/sales', async (request) => {
-    const { id } = await ownGala(ctx, actorOf(request), request.params.id);
+    const { id, actorRole } = await ownGala(ctx, actorOf(request), request.params.id);
+    mustTakeMoneyBy(actorRole, request.body.method);
     const sale = { ...request.body, eventId: id, language: languageOf(request) };
-    return show(request, await sellAtBoxOffice(ctx, sale, idempotencyKeyOf(request)));
+    return show(request, actorRole, await sellAtBoxOffice(ctx, sale, idempotencyKeyOf(request)));
   });
 
   route(api, 'GET /galas/:id/orders/:number', async (request) => {
-    const { id } = await ownGala(ctx, actorOf(request), request.params.id);
-    return readPromoterOrder(ctx, await orderByNumber(ctx, id, request.params.number), actorOf(request));
+    const { id, actorRole } = await ownGala(ctx, actorOf(request), request.params.id);
+    return show(request, actorRole, (await orderByNumber(ctx, id, request.params.number)).id);
   });
 };

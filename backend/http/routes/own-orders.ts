@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
-import { visibleOrder } from '../../policies/orders';
+import { shownTo, visibleOrder } from '../../policies/orders';
 import { createConfirmQueue } from '../../services/orders/confirm-orders';
 import { createOrderQueue } from '../../services/orders/place-orders';
 import { listOwnOrders, readOrder, readPromoterOrder } from '../../services/orders/read-orders';
@@ -40,8 +40,10 @@ export const ownOrderRoutes: Routes = (api, ctx) => {
     api,
     'GET /orders/:id',
     async ({ actor, params, headers }) => {
-      const { order, promoter } = await visibleOrder(ctx, actor, params.id, headers['order-secret']);
-      return promoter ? readPromoterOrder(ctx, order, promoter) : readOrder(ctx, order, actor);
+      const { order, seller } = await visibleOrder(ctx, actor, params.id, headers['order-secret']);
+      return seller
+        ? shownTo(seller.role, await readPromoterOrder(ctx, order, seller.actor))
+        : readOrder(ctx, order, actor);
     },
     { rateLimit: polling },
   );

@@ -1,4 +1,5 @@
-import { asProfile, ensurePromoter } from '../../services/promoters/promoter-profile';
+import { listWorkplaces } from '../../services/promoters/list-workplaces';
+import { ensurePromoter, readProfile } from '../../services/promoters/promoter-profile';
 import {
   approvePromoter,
   listWaitingPromoters,
@@ -10,7 +11,11 @@ import type { Routes } from '../api';
 import { route } from '../route';
 
 export const promoterRoutes: Routes = (api, ctx) => {
-  route(api, 'GET /promoter', async (request) => asProfile(await ensurePromoter(ctx, actorOf(request))));
+  route(api, 'GET /promoter', async (request) =>
+    readProfile(ctx, actorOf(request), await ensurePromoter(ctx, actorOf(request))),
+  );
+
+  route(api, 'GET /me/promoters', (request) => listWorkplaces(ctx, actorOf(request)));
 
   route(api, 'PUT /promoter', (request) => savePromoter(ctx, actorOf(request), request.body));
 

@@ -1,16 +1,15 @@
 import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
 import type { Account } from '@csm/contract/schemas/accounts';
 import type { Role } from '@csm/contract/schemas/codes';
-import type { InvitedRole } from '@csm/contract/schemas/invitations';
 import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
 import type { Actor } from '../../policies/actor';
 import { fighterOf } from '../../policies/fighters';
-import { promoterOf } from '../../policies/galas';
+import { promoterOf } from '../../policies/promoters';
 import { conflict } from '../../support/refusal';
 import { leaveGyms } from '../gyms/leave-gyms';
-import { membershipTables } from '../invitations/memberships';
+import { disbandTeam, giveUpMemberships } from '../invitations/memberships';
 import { asAccount } from './actor';
 import { lockAccount } from './lock-account';
 
@@ -42,7 +41,7 @@ async function mustHaveNoGymOrEntry(tx: Context, actor: Actor): Promise<void> {
   if (gym) throw conflict('role_has_gym', { values: { gym: gym.name } });
 }
 
-async function mustHaveNoGalaOrDebt(tx: Context, actor: Actor): Promise<void> {
+async function stopPromoting(tx: Context, actor: Actor): Promise<void> {
   const promoter = await promoterOf(tx, actor);
   if (!promoter) return;
   const gala = await unfinishedGalas(tx).where('promoterId', '=', promoter.id).executeTakeFirst();
@@ -55,25 +54,20 @@ async function mustHaveNoGalaOrDebt(tx: Context, actor: Actor): Promise<void> {
     .limit(1)
     .executeTakeFirst();
   if (owed) throw conflict('role_owes_refunds');
-}
-
-async function giveUpMemberships(tx: Context, actor: Actor, role: InvitedRole): Promise<void> {
-  await tx.db
-    .updateTable(membershipTables[role].table)
-    .set({ state: 'revoked' })
-    .where('userId', '=', actor.id)
-    .where('state', '=', 'accepted')
-    .execute();
+  await disbandTeam(tx, promoter.id);
 }
 
 /** Nobody may be left waiting for someone who no longer sees their screens. Profiles and past galas stay. */
 const windUp: Record<Role, (tx: Context, actor: Actor) => Promise<void>> = {
   fighter: mustHaveNoGymOrEntry,
-  promoter: mustHaveNoGalaOrDebt,
-  matchmaker: (tx, actor) => giveUpMemberships(tx, actor, 'matchmaker'),
+  async promoter(tx, actor) {
+    await stopPromoting(tx, actor);
+    await giveUpMemberships(tx, actor.id, 'promoter');
+  },
+  matchmaker: (tx, actor) => giveUpMemberships(tx, actor.id, 'matchmaker'),
   async gym_manager(tx, actor) {
     await leaveGyms(tx, actor.id);
-    await giveUpMemberships(tx, actor, 'gym_manager');
+    await giveUpMemberships(tx, actor.id, 'gym_manager');
   },
 };
 

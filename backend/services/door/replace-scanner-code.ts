@@ -1,16 +1,23 @@
-import type { PromoterProfile } from '@csm/contract/schemas/promoters';
-
 import { inTransaction, type Context } from '../../context';
-import { asProfile, newScannerCode } from '../promoters/promoter-profile';
+import { newScannerCode } from '../promoters/promoter-profile';
 
-/** Every door that uses the old code is signed out by this. */
-export const replaceScannerCode = (ctx: Context, promoterId: string): Promise<PromoterProfile> =>
-  inTransaction(ctx, (tx) =>
-    tx.db
+/** Replaces the team's codes too, so every door of the promoter is signed out by this. */
+export const replaceScannerCodes = (ctx: Context, promoterId: string): Promise<void> =>
+  inTransaction(ctx, async ({ db }) => {
+    await db
       .updateTable('promoters')
       .set({ scannerCode: newScannerCode() })
       .where('id', '=', promoterId)
-      .returningAll()
-      .executeTakeFirstOrThrow()
-      .then(asProfile),
-  );
+      .execute();
+    const members = await db
+      .selectFrom('memberships')
+      .select('id')
+      .where((eb) => eb.and({ promoterId, state: 'accepted' }))
+      .execute();
+    for (const { id } of members)
+      await db
+        .updateTable('memberships')
+        .set({ scannerCode: newScannerCode() })
+        .where('id', '=', id)
+        .execute();
+  });

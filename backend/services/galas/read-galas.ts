@@ -1,4 +1,5 @@
 import { lastFinishedStart } from '@csm/contract/rules/gala-phase';
+import { may } from '@csm/contract/rules/permissions';
 import type { Page } from '@csm/contract/schemas/common';
 import type { EventFacts } from '@csm/contract/schemas/events';
 import type { Gala, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
@@ -8,6 +9,7 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type { Actor } from '../../policies/actor';
+import { actingPromoter } from '../../policies/promoters';
 import { factsOf } from './event-facts';
 
 export const ticketTypesOf = (ctx: Context, eventId: string): Promise<TicketTypeRow[]> =>
@@ -35,12 +37,14 @@ export async function pageOfGalas<DB, From extends keyof DB, Row extends GalaRow
   return { items: items.map((gala) => ({ ...gala, ...factsOf(gala, now) })), next };
 }
 
-export function listGalas(ctx: Context, actor: Actor, query: GalasQuery): Promise<Page<GalaSummary>> {
+/** A cashier gets the galas that they can sell for, without their takings. */
+export async function listGalas(ctx: Context, actor: Actor, query: GalasQuery): Promise<Page<GalaSummary>> {
+  const promoter = await actingPromoter(ctx, actor);
+  if (!promoter) return { items: [], next: null };
   const total = <Column extends string>(column: Column) =>
     sql<number>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
   const own = ctx.db
     .selectFrom('events')
-    .innerJoin('promoters', 'promoters.id', 'events.promoterId')
     .innerJoinLateral(
       (eb) =>
         eb
@@ -51,6 +55,8 @@ export function listGalas(ctx: Context, actor: Actor, query: GalasQuery): Promis
       (join) => join.onTrue(),
     )
     .selectAll(['events', 'totals'])
-    .where('promoters.userId', '=', actor.id);
-  return pageOfGalas(ctx, own, query);
+    .where('events.promoterId', '=', promoter.id);
+  if (may(promoter.actorRole, 'reports.read')) return pageOfGalas(ctx, own, query);
+  const { items, next } = await pageOfGalas(ctx, own.where('events.status', '=', 'published'), query);
+  return { items: items.map((gala) => ({ ...gala, revenueCents: undefined })), next };
 }

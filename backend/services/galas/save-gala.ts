@@ -5,13 +5,13 @@ import type { Gala, GalaInput, GalaUpdate } from '@csm/contract/schemas/galas';
 import { inTransaction, type Context } from '../../context';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type { Actor } from '../../policies/actor';
-import { mustBeFitToPublish } from '../../policies/galas';
+import { ownGala } from '../../policies/galas';
+import { mustBeFitToPublish } from '../../policies/promoters';
 import { conflict, invalid } from '../../support/refusal';
 import { mustBeAsSeen } from '../../support/versions';
-import { lockOwnAccount } from '../accounts/lock-account';
 import { moveOrdersWith } from '../orders/follow-gala';
 import { inviteGymsToGala } from '../invitations/invite-gyms';
-import { ensurePromoter } from '../promoters/promoter-profile';
+import { lockActingPromoter } from '../promoters/promoter-profile';
 import { pictureNamedBy } from '../uploads/public-pictures';
 import { callOffGala } from './cancel-gala';
 import { changeGala } from './change-gala';
@@ -50,7 +50,7 @@ const columnsOf = async (tx: Context, input: GalaInput, before?: GalaRow) => ({
 });
 
 async function publish(tx: Context, actor: Actor, gala: GalaRow): Promise<GalaRow> {
-  await mustBeFitToPublish(tx, actor);
+  await mustBeFitToPublish(tx, actor, gala.promoterId);
   if (!gala.firstPublishedAt) await inviteGymsToGala(tx, 'newGala', gala.id);
   return tx.db
     .updateTable('events')
@@ -81,8 +81,7 @@ export const createGala = (ctx: Context, actor: Actor, input: GalaInput): Promis
     if (input.status !== 'draft' && input.status !== 'published')
       throw invalid('status_not_allowed', { field: 'status' });
     // Deleting the account cancels its galas, and must not miss this one.
-    await lockOwnAccount(tx, actor);
-    const promoter = await ensurePromoter(tx, actor);
+    const promoter = await lockActingPromoter(tx, actor);
     const draft = await tx.db
       .insertInto('events')
       .values({
@@ -102,7 +101,10 @@ export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: G
   changeGala(ctx, eventId, async (tx, before) => {
     if (before.status === 'cancelled') throw conflict('gala_cancelled');
     mustBeAsSeen(before, input);
-    if (input.status === 'cancelled') return callOffGala(tx, before);
+    if (input.status === 'cancelled') {
+      await ownGala(tx, actor, eventId, 'galas.cancel');
+      return callOffGala(tx, before);
+    }
     if (input.status === 'finished' && statusAt(before, tx.clock.now()) !== 'finished') {
       throw invalid('status_not_allowed', { field: 'status' });
     }

@@ -22,7 +22,7 @@ export async function leaveGyms(tx: Context, userId: string): Promise<void> {
     select id, name, exists (select from gym_members where gym_id = gyms.id and state = 'active') as has_fighters
     from gyms
     where id = any(${gymIds}) and not exists (
-      select from gym_managers where gym_id = gyms.id and state = 'accepted' and user_id <> ${userId})`.execute(
+      select from memberships where gym_id = gyms.id and state = 'accepted' and user_id <> ${userId})`.execute(
     tx.db,
   );
   const needed = alone.find(({ hasFighters }) => hasFighters);

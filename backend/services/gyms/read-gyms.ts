@@ -11,7 +11,7 @@ import { notFound } from '../../support/refusal';
 import { pictureUrl } from '../uploads/public-pictures';
 
 /** A gym whose last manager has left stays only for its past entries: nobody could confirm a fighter there. */
-export const isManaged = sql<boolean>`exists (select from gym_managers where gym_id = gyms.id and state = 'accepted')`;
+export const isManaged = sql<boolean>`exists (select from memberships where gym_id = gyms.id and state = 'accepted')`;
 
 const members = (state: MemberState) =>
   sql<number>`(select count(*)::int from gym_members where gym_id = gyms.id and state = ${state})`;

@@ -27,8 +27,15 @@ export const createGym = (ctx: Context, actor: Pick<Actor, 'id' | 'email'>, inpu
       .returning('id')
       .executeTakeFirstOrThrow();
     await tx.db
-      .insertInto('gymManagers')
-      .values({ gymId: id, userId: actor.id, inviteEmail: actor.email, state: 'accepted', createdAt })
+      .insertInto('memberships')
+      .values({
+        role: 'gym_manager',
+        gymId: id,
+        userId: actor.id,
+        inviteEmail: actor.email,
+        state: 'accepted',
+        createdAt,
+      })
       .execute();
     return readGym(tx, id);
   });

@@ -1,3 +1,4 @@
+import { memberKinds } from '@csm/contract/rules/permissions';
 import type { Account } from '@csm/contract/schemas/accounts';
 
 import { inTransaction, type Context } from '../../context';
@@ -8,8 +9,9 @@ import { conflict, invalid, type Refusal } from '../../support/refusal';
 import { asAccount } from '../accounts/actor';
 import { lockOwnAccount } from '../accounts/lock-account';
 import { takeRole } from '../accounts/update-account';
+import { newScannerCode } from '../promoters/promoter-profile';
 import { readInvitation } from './read-invitation';
-import { membershipTables, mustTakeMembers } from './memberships';
+import { lockTeam, mustTakeMember } from './memberships';
 
 const alreadyMember = (): Refusal => conflict('already_seated');
 
@@ -22,17 +24,21 @@ export const acceptInvitation = (ctx: Context, actor: Actor, token: string): Pro
     if (accepted) return asAccount(tx, user);
     if (inviteEmail !== actor.email) throw invalid('link_for_other_account');
     mustBeVerified(actor);
-    await mustTakeMembers(tx, { role, placeId });
-    const account = await takeRole(tx, actor.id, role);
+    const { place, accountRole } = memberKinds[role];
+    await lockTeam(tx, { place, placeId });
+    await mustTakeMember(tx, { place, placeId }, inviteEmail);
+    const account = await takeRole(tx, actor.id, accountRole);
     await tx.db
-      .updateTable(membershipTables[role].table)
-      .set({ state: 'accepted', userId: actor.id })
+      .updateTable('memberships')
+      .set({
+        state: 'accepted',
+        userId: actor.id,
+        scannerCode: place === 'promoter' ? newScannerCode() : null,
+      })
       .where('id', '=', membershipId)
       .where('state', '=', 'invited')
       .returning('id')
       .executeTakeFirstOrThrow(() => invalid('link_dead'))
-      .catch(
-        onViolation({ one_manager_membership: alreadyMember, one_matchmaker_membership: alreadyMember }),
-      );
+      .catch(onViolation({ one_membership: alreadyMember }));
     return account;
   });

@@ -10,7 +10,7 @@ const columns = { newGala: 'mailNewGala', fightersWanted: 'mailFightersWanted' }
 
 export const readEmailPrefs = (ctx: Context, userId: string, gymId: string): Promise<ManagerEmailPrefs> =>
   ctx.db
-    .selectFrom('gymManagers')
+    .selectFrom('memberships')
     .select(['mailNewGala as newGala', 'mailFightersWanted as fightersWanted'])
     .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
     .executeTakeFirstOrThrow(notFound);
@@ -23,7 +23,7 @@ export async function saveEmailPrefs(
 ): Promise<ManagerEmailPrefs> {
   await inTransaction(ctx, (tx) =>
     tx.db
-      .updateTable('gymManagers')
+      .updateTable('memberships')
       .set({ mailNewGala: prefs.newGala, mailFightersWanted: prefs.fightersWanted })
       .where((eb) => eb.and({ userId, gymId, state: 'accepted' }))
       .execute(),
@@ -38,10 +38,10 @@ export const managersWhoWant = (
   userId?: string,
 ): Promise<{ id: string; email: string; language: Language }[]> =>
   ctx.db
-    .selectFrom('gymManagers')
-    .innerJoin('users', 'users.id', 'gymManagers.userId')
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['users.id', 'email', 'language'])
     .distinct()
-    .where((eb) => eb.and({ userId, state: 'accepted', emailVerified: true }))
+    .where((eb) => eb.and({ userId, role: 'gym_manager', state: 'accepted', emailVerified: true }))
     .where(columns[mail], '=', true)
     .execute();

@@ -1,29 +1,27 @@
-import type { Membership, Team } from '@csm/contract/schemas/invitations';
+import { memberKinds, type InvitedRole } from '@csm/contract/rules/permissions';
+import type { Membership } from '@csm/contract/schemas/invitations';
 
 import { inTransaction, type Context } from '../../context';
 import { queueMail } from '../../mail/queue-mail';
 import { mustBeVerified } from '../../policies/accounts';
 import type { Actor } from '../../policies/actor';
+import { placeColumns } from '../../policies/members';
 import { conflict } from '../../support/refusal';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
-import { activeMemberships, lockTeam, membershipTables, mustTakeMembers } from './memberships';
+import { activeMemberships, lockTeam, mustTakeMember } from './memberships';
 
-async function addMembership(tx: Context, { role, placeId }: Team, inviteEmail: string): Promise<Membership> {
-  const { table, column } = membershipTables[role];
-  const membership = await tx.db
-    .insertInto(table)
-    .values({ [column]: placeId, inviteEmail, state: 'invited', createdAt: tx.clock.now() })
-    .returning(['id', 'userId', 'inviteEmail', 'state', 'createdAt'])
-    .executeTakeFirstOrThrow();
-  return { ...membership, displayName: null };
-}
-
-/** Inviting an address again sends another mail for the same membership. */
-export const invite = (ctx: Context, actor: Actor, team: Team, email: string): Promise<Membership> =>
+/** Inviting an address again sends another mail for the same membership, which then has the role given last. */
+export const invite = (
+  ctx: Context,
+  actor: Actor,
+  placeId: string,
+  { email, role }: { email: string; role: InvitedRole },
+): Promise<Membership> =>
   inTransaction(ctx, async (tx) => {
+    const team = { place: memberKinds[role].place, placeId };
     mustBeVerified(actor);
     await lockTeam(tx, team);
-    await mustTakeMembers(tx, team);
+    await mustTakeMember(tx, team, email);
     const held = await tx.db
       .selectFrom(activeMemberships(tx, team).as('live'))
       .selectAll()
@@ -38,9 +36,21 @@ export const invite = (ctx: Context, actor: Actor, team: Team, email: string): P
       code: 'too_many_invitations',
     });
 
-    const membership = held ?? (await addMembership(tx, team, email));
+    const membership = await tx.db
+      .insertInto('memberships')
+      .values({
+        id: held?.id,
+        role,
+        [placeColumns[team.place]]: placeId,
+        inviteEmail: email,
+        state: 'invited',
+        createdAt: tx.clock.now(),
+      })
+      .onConflict((again) => again.column('id').doUpdateSet({ role }))
+      .returning(['id', 'role', 'userId', 'inviteEmail', 'state', 'createdAt'])
+      .executeTakeFirstOrThrow();
     await queueMail(tx, 'invitation', [
-      { role: team.role, membershipId: membership.id, sender: actor.email, language: actor.language },
+      { membershipId: membership.id, sender: actor.email, language: actor.language },
     ]);
-    return membership;
+    return { ...membership, displayName: null };
   });

@@ -7,7 +7,8 @@ import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import type { OrderRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
-import { ownGala, promoterOf } from '../../policies/galas';
+import { ownGala } from '../../policies/galas';
+import { actingPromoter } from '../../policies/promoters';
 import { notFound } from '../../support/refusal';
 import { networkBehind } from '../holds/origins';
 import { orderFactsOf } from './present-order';
@@ -21,7 +22,7 @@ const NOTHING = { items: [], next: null };
 async function ordersSoldBy(ctx: Context, actor: Actor, eventId: string | undefined) {
   const promoterId = eventId
     ? (await ownGala(ctx, actor, eventId)).promoterId
-    : (await promoterOf(ctx, actor))?.id;
+    : (await actingPromoter(ctx, actor))?.id;
   if (!promoterId) return null;
   const query = ctx.db
     .selectFrom('orders')

@@ -1,7 +1,8 @@
 import type { Context } from '../../context';
+import { disbandTeam } from '../invitations/memberships';
 import { newScannerCode } from './promoter-profile';
 
-/** Takes the bank account and the door code off a promoter whose account changes hands or is deleted. */
+/** Takes the bank account, the door code and the team off a promoter whose account changes hands or is deleted. */
 export async function clearPayoutDetails(tx: Context, userId: string): Promise<void> {
   const promoter = await tx.db
     .updateTable('promoters')
@@ -9,5 +10,7 @@ export async function clearPayoutDetails(tx: Context, userId: string): Promise<v
     .where('userId', '=', userId)
     .returning('id')
     .executeTakeFirst();
-  if (promoter) await tx.db.deleteFrom('promoterIbans').where('promoterId', '=', promoter.id).execute();
+  if (!promoter) return;
+  await tx.db.deleteFrom('promoterIbans').where('promoterId', '=', promoter.id).execute();
+  await disbandTeam(tx, promoter.id);
 }

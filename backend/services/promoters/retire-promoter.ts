@@ -2,7 +2,7 @@ import { isPast } from '@csm/contract/rules/gala-phase';
 
 import type { Context } from '../../context';
 import type { Actor } from '../../policies/actor';
-import { promoterOf } from '../../policies/galas';
+import { promoterOf } from '../../policies/promoters';
 import { callOffGala } from '../galas/cancel-gala';
 import { lockGalas } from '../galas/stock';
 import { mustHaveSettledSales } from '../orders/settled-sales';

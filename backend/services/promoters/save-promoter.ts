@@ -5,14 +5,14 @@ import { inTransaction, type Context } from '../../context';
 import { isRepeat } from '../../database/journal';
 import { queueMail } from '../../mail/queue-mail';
 import type { Actor } from '../../policies/actor';
+import { mustBePermitted } from '../../policies/members';
 import { conflict, invalid } from '../../support/refusal';
 import { mustBeAsSeen } from '../../support/versions';
 import { mayBeMailed } from '../accounts/may-be-mailed';
-import { lockOwnAccount } from '../accounts/lock-account';
 import { confirmPassword } from '../accounts/passwords';
 import { enforceRateLimit } from '../rate-limits/rate-limit';
 import { pictureNamedBy } from '../uploads/public-pictures';
-import { asProfile, ensurePromoter } from './promoter-profile';
+import { ensurePromoter, lockActingPromoter, readProfile } from './promoter-profile';
 
 export async function savePromoter(
   ctx: Context,
@@ -22,6 +22,8 @@ export async function savePromoter(
   const before = await ensurePromoter(ctx, actor);
   // Before the password is asked for an IBAN that only differs because the form is old.
   if (!isRepeat()) mustBeAsSeen(before, { version });
+  if (!isRepeat() && (before.iban !== fields.iban || before.accountHolder !== fields.accountHolder))
+    mustBePermitted(before, 'iban.change');
   const newIban = before.iban !== null && before.iban !== fields.iban;
   if (newIban) {
     if (!password) throw invalid('password_needed', { field: 'password' });
@@ -32,7 +34,7 @@ export async function savePromoter(
 
   return inTransaction(ctx, async (tx) => {
     // A reset or a deletion takes the bank account off, and a save that was under way must not put one back.
-    await lockOwnAccount(tx, actor);
+    const { actorRole } = await lockActingPromoter(tx, { ...actor, chosenPromoterId: before.id });
     const current = await tx.db
       .selectFrom('promoters')
       .selectAll()
@@ -41,7 +43,8 @@ export async function savePromoter(
       .executeTakeFirstOrThrow();
     mustBeAsSeen(current, { version });
     // The password was asked, or not, for this IBAN.
-    if (current.iban !== before.iban) throw conflict('promoter_changed');
+    if (current.iban !== before.iban || current.accountHolder !== before.accountHolder)
+      throw conflict('promoter_changed');
     const saved = await tx.db
       .updateTable('promoters')
       .set({
@@ -71,6 +74,6 @@ export async function savePromoter(
         tx.settings.operatorEmails.map((operator) => ({ promoterId: saved.id, operator })),
       );
     }
-    return asProfile(saved);
+    return readProfile(tx, actor, { ...saved, actorRole });
   });
 }

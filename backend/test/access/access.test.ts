@@ -55,7 +55,7 @@ describe.each(subjects)('%s', (_name, { setUp, rows }) => {
   it.each(Object.entries(rows))('%s', async (route, [access, others, callFor]) => {
     // The new gala of each row would be mailed to the gyms of all earlier rows.
     await server.ctx.db
-      .updateTable('gymManagers')
+      .updateTable('memberships')
       .set({ mailNewGala: false, mailFightersWanted: false })
       .execute();
     const scene = await setUp(server);

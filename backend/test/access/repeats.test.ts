@@ -52,7 +52,7 @@ describe.each(subjects)('%s', (_name, { setUp, rows }) => {
   it.each(writes)('%s acts once', async (route, [, , callFor]) => {
     // The new gala of each row would be mailed to the gyms of all earlier rows.
     await server.ctx.db
-      .updateTable('gymManagers')
+      .updateTable('memberships')
       .set({ mailNewGala: false, mailFightersWanted: false })
       .execute();
     const row = await callFor(await setUp(server), server);

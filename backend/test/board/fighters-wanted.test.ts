@@ -143,7 +143,7 @@ describe('the fighters-wanted mail', () => {
   it('reaches the managers who want it, once a week per gala', async () => {
     const [matchmaker, uninterested] = [await makeMatchmaker(server, gala), await makeGym(server)];
     await server.ctx.db
-      .updateTable('gymManagers')
+      .updateTable('memberships')
       .set({ mailFightersWanted: false })
       .where('gymId', '=', uninterested.gymId)
       .execute();

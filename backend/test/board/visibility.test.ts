@@ -118,7 +118,7 @@ it('closes the board to a matchmaker who is revoked', async () => {
   const former = await makeMatchmaker(server, gala);
   expect(await idsAt(former, '/boards')).toEqual([gala.id]);
   await server.ctx.db
-    .updateTable('galaMatchmakers')
+    .updateTable('memberships')
     .set({ state: 'revoked' })
     .where('userId', '=', former.id)
     .execute();

@@ -24,8 +24,15 @@ const settings = [
 async function addManager(gymId: string, state: 'accepted' | 'revoked') {
   const person = await makeAccount(server, { roles: ['gym_manager'] });
   await server.ctx.db
-    .insertInto('gymManagers')
-    .values({ gymId, userId: person.id, inviteEmail: person.email, state, createdAt: server.clock.now() })
+    .insertInto('memberships')
+    .values({
+      role: 'gym_manager',
+      gymId,
+      userId: person.id,
+      inviteEmail: person.email,
+      state,
+      createdAt: server.clock.now(),
+    })
     .execute();
   return person;
 }

@@ -48,8 +48,9 @@ export async function makeBout(
 export async function makeMatchmaker(server: TestServer, gala: { id: string }) {
   const person = await makeAccount(server, { roles: ['matchmaker'] });
   await server.ctx.db
-    .insertInto('galaMatchmakers')
+    .insertInto('memberships')
     .values({
+      role: 'matchmaker',
       eventId: gala.id,
       userId: person.id,
       inviteEmail: person.email,

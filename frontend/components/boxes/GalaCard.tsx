@@ -35,11 +35,13 @@ export function GalaCard({ gala, onPress }: { gala: GalaSummary; onPress: () => 
       <Stack gap="sm">
         <Row wrap justify="between">
           <Figure caption={t('boxes.sold')} value={number(sold)} outOf={number(capacity)} />
-          <Figure
-            caption={t('boxes.revenue')}
-            tone="accent"
-            value={money(gala.revenueCents, gala.currency)}
-          />
+          {gala.revenueCents !== undefined && (
+            <Figure
+              caption={t('boxes.revenue')}
+              tone="accent"
+              value={money(gala.revenueCents, gala.currency)}
+            />
+          )}
         </Row>
         <View aria-hidden>
           <FillBar label={t('boxes.soldOf', { sold, capacity })} value={sold} pending={held} max={capacity} />

@@ -1,8 +1,10 @@
-import { invitationInput, type Membership, type Team } from '@csm/contract/schemas/invitations';
+import { teamRoles } from '@csm/contract/rules/permissions';
+import { teamInvitationInput, type Membership, type Team } from '@csm/contract/schemas/invitations';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, IconButton } from '@/components/common';
+import { Badge, Card, IconButton, Row, Segments, Text } from '@/components/common';
 import { Form, SubmitButton, TextField, useForm } from '@/components/forms';
 import { chooseAction, confirm, ListRow, ShortList } from '@/components/shared';
 import { useInvite, useRevokeMembership, useMemberships } from '@/hooks/invitations';
@@ -22,6 +24,7 @@ function MembershipRow({
   const invite = useInvite(team);
   const revoke = useRevokeMembership(team);
   const name = membership.displayName ?? membership.inviteEmail;
+  const teamRole = teamRoles.find((role) => role === membership.role);
   const waiting = membership.state === 'invited';
 
   async function askToRevoke(): Promise<void> {
@@ -38,7 +41,7 @@ function MembershipRow({
             label: t('auth.verify.resend'),
             icon: 'send',
             writes: true,
-            onPress: () => invite.mutate(membership.inviteEmail),
+            onPress: () => invite.mutate({ email: membership.inviteEmail, role: teamRole ?? 'manager' }),
           },
         {
           label: t('account.team.revoke'),
@@ -59,11 +62,14 @@ function MembershipRow({
       subtitle={membership.displayName ? membership.inviteEmail : undefined}
       trailing={<IconButton icon="more-horiz" label={t('common.more', { label: name })} onPress={offer} />}
     >
-      {waiting ? (
-        <Badge tone="warning" icon="schedule" label={t('account.team.invited')} />
-      ) : (
-        <Badge tone="accent" icon="check-circle" label={t('account.team.accepted')} />
-      )}
+      <Row wrap gap="xs">
+        {teamRole && <Badge tone="neutral" icon="badge" label={t(`account.team.${teamRole}.name`)} />}
+        {waiting ? (
+          <Badge tone="warning" icon="schedule" label={t('account.team.invited')} />
+        ) : (
+          <Badge tone="accent" icon="check-circle" label={t('account.team.accepted')} />
+        )}
+      </Row>
     </ListRow>
   );
 }
@@ -72,16 +78,18 @@ function InviteCard({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
   const invite = useInvite(team);
   const form = useForm({
-    schema: invitationInput,
-    defaultValues: { email: '' },
+    schema: teamInvitationInput,
+    defaultValues: { email: '', role: 'cashier' },
     alwaysShown: ['email'],
-    onSubmit: ({ email }): Promise<void> => invite.mutateAsync(email).then(() => form.setValue('email', '')),
+    onSubmit: (input): Promise<void> => invite.mutateAsync(input).then(() => form.setValue('email', '')),
   });
+  const role = useWatch({ control: form.control, name: 'role' });
+  const kind = ({ gym: 'gym_manager', gala: 'matchmaker', promoter: 'member' } as const)[team.place];
   return (
     <Card
       icon="person-add-alt"
-      title={t(`account.team.${team.role}.invite`)}
-      subtitle={t(`account.team.${team.role}.rights`)}
+      title={t(`account.team.${kind}.invite`)}
+      subtitle={t(`account.team.${kind}.rights`)}
     >
       <Form form={form}>
         <TextField
@@ -92,13 +100,24 @@ function InviteCard({ team }: { team: Team }): ReactNode {
           icon="mail-outline"
           label={t('auth.email')}
         />
+        {team.place === 'promoter' && (
+          <>
+            <Segments
+              label={t('account.team.role')}
+              options={teamRoles.map((value) => ({ value, label: t(`account.team.${value}.name`) }))}
+              value={role}
+              onChange={(chosen) => form.setValue('role', chosen)}
+            />
+            <Text tone="muted">{t(`account.team.${role}.rights`)}</Text>
+          </>
+        )}
         <SubmitButton form={form} icon="send" label={t('account.team.send')} />
       </Form>
     </Card>
   );
 }
 
-/** A gym's managers or a gala's matchmakers, with the form that invites another unless it is `closed`. */
+/** The members of a gym, a gala or a promoter, with the form that invites another unless it is `closed`. */
 export function TeamCards({ closed = false, ...team }: Team & { closed?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (

@@ -1,4 +1,5 @@
 import { links } from '@csm/contract/rules/links';
+import { memberKinds } from '@csm/contract/rules/permissions';
 import type { Invitation } from '@csm/contract/schemas/invitations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,14 +24,19 @@ function NextStep({
 }: Invitation & { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const { place, accountRole } = memberKinds[role];
   // The address may be confirmed in another window or on another device while this one waits.
   // An acceptance whose reply was lost has given the account a role that this device has not heard of.
-  useAccountSync(account?.emailVerified && (!accepted || account.roles.includes(role)) ? undefined : 3000);
+  useAccountSync(
+    account?.emailVerified && (!accepted || account.roles.includes(accountRole)) ? undefined : 3000,
+  );
   const accept = useAcceptInvitation();
   const resend = useResendButton();
   const otherAccount = useOtherAccountButton(links.invite(token));
   const openPlace = (): void =>
-    openLink(role === 'gym_manager' ? links.roster(placeId, 'active') : links.board(placeId));
+    place === 'promoter'
+      ? goHome('promoter')
+      : openLink(place === 'gym' ? links.roster(placeId, 'active') : links.board(placeId));
 
   if (accepted && !accept.isPending) return <Button label={t('auth.invite.open')} onPress={openPlace} />;
   if (account?.email !== inviteEmail) {
@@ -78,7 +84,7 @@ function OpenInvitation({ token }: { token: string }): ReactNode {
       {(invitation) => (
         <Card>
           <Empty
-            icon={roleIcons[invitation.role]}
+            icon={roleIcons[memberKinds[invitation.role].accountRole]}
             title={invitation.placeName}
             message={t(`auth.invite.${invitation.accepted ? 'accepted' : invitation.role}`)}
           />

@@ -35,7 +35,7 @@ export function Managers(): ReactNode {
     <GymGate title={title}>
       {({ id }) => (
         <GymPage title={title}>
-          <TeamCards role="gym_manager" placeId={id} />
+          <TeamCards place="gym" placeId={id} />
           <MailSwitches gymId={id} />
         </GymPage>
       )}

@@ -14,7 +14,7 @@ export function Matchmakers({ route }: ScreenProps<'Matchmakers'>): ReactNode {
   return (
     <Page banner title={t('account.team.matchmakers')} subtitle={gala?.name}>
       {cancelled && <Notice tone="neutral" message={t('board.board.closed.cancelled')} />}
-      <TeamCards role="matchmaker" placeId={eventId} closed={cancelled} />
+      <TeamCards place="gala" placeId={eventId} closed={cancelled} />
     </Page>
   );
 }
