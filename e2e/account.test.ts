@@ -69,11 +69,12 @@ test('a new password warns that it cancels a change of address, and the link the
   site,
 }) => {
   const person = await site.makeAccount();
-  const email = newAddress().replace(/@.*/, '@müller.de');
+  const email = newAddress().replace(/@.*/, '@müller-straße.de');
   await signIn(page, person, '/settings/email');
   await field(page, 'New e-mail address').pressSequentially('lotte@gmial.com');
   await button(page, 'Did you mean lotte@gmail.com?').click();
   await expect(field(page, 'New e-mail address')).toHaveValue('lotte@gmail.com');
+  await expect(field(page, 'New e-mail address')).toHaveAttribute('inputmode', 'email');
   await field(page, 'New e-mail address').fill(email);
   await field(page, 'Current password').fill(person.password);
   await button(page, 'Send confirmation link').click();

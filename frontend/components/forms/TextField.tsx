@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { Stack } from '@/components/common';
+import { addressInput } from '@/platform/address-input';
 
 import { AddressSuggestion } from './AddressSuggestion';
 import { Input, type InputProps } from './Input';
@@ -16,17 +17,22 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const address = input.kind === 'email' ? addressInput : undefined;
   const box = (
     <Input
-      ref={ref}
+      ref={(node) => {
+        ref(node);
+        address?.prepare?.(node);
+      }}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      {...address?.props}
       {...input}
     />
   );
-  if (input.kind !== 'email') return box;
+  if (!address) return box;
   return (
     <Stack gap="xs">
       {box}
