@@ -37,7 +37,7 @@ test('a gym’s form starts from the server, outlives its sign-in, and keeps a n
   await expectStored(page, '"one"');
   await saveElsewhere(gym, path, { contactPhone: '020 555 0101' });
   await page.reload();
-  await expect(field(page, 'Phone')).toHaveValue('020 555 0101');
+  await expect(field(page, 'Phone (optional)')).toHaveValue('020 555 0101');
 
   await field(page, 'Gym name').fill('Quayside Gym');
   await context.clearCookies();
