@@ -25,10 +25,17 @@ import { drawTable } from './pdf-table';
 import { moneyColumn, type Table } from './table';
 
 export type Invoice = InvoiceRow & { logoPath: string | null };
-export type CreditNote = Pick<RefundRow, 'lines'> & { number: number; vatCents: number; issuedAt: string };
+export type CreditNote = Pick<RefundRow, 'lines'> & {
+  /** The one that it corrects. */
+  invoice: Invoice;
+  number: number;
+  vatCents: number;
+  issuedAt: string;
+};
 
 /** What an invoice and a credit note each put in their common frame. */
 interface Bill {
+  invoice: Invoice;
   title: string;
   number: string;
   issuedAt: string;
@@ -96,11 +103,14 @@ function drawTotals(pdf: Pdf, { facts: { gala } }: Invoice, { totalCents, vatCen
   });
 }
 
-async function* writeBills(invoice: Invoice, bills: Bill[], language: Language): Bytes {
-  const logo = invoice.logoPath && (await drawLogo(invoice.logoPath, 'left'));
+async function* writeBills(bills: Bill[], language: Language): Bytes {
+  const logos: Record<string, Promise<Buffer>> = {};
   const pdf = await openPdf(bills.map(({ number }) => number).join(', '), language, 'portrait');
   const { doc } = pdf;
   for (const bill of bills) {
+    const { invoice } = bill;
+    const { logoPath } = invoice;
+    const logo = logoPath && (await (logos[logoPath] ??= drawLogo(logoPath, 'left')));
     Object.assign(pdf, { foot: `${bill.number} · ${invoice.facts.seller.name}`, pages: 0 });
     yield* startUnderBanner(pdf, `${bill.title} ${bill.number}`, galaLine(invoice.facts.gala, language));
     if (logo) {
@@ -134,6 +144,7 @@ export function writeInvoice(invoice: Invoice, language: Language): Bytes {
     inMajorUnits(qty * priceCents, currency),
   ]);
   const bill: Bill = {
+    invoice,
     title: t('documents.invoice.title'),
     number: serial('INV', invoice.number),
     issuedAt: invoice.issuedAt,
@@ -142,24 +153,25 @@ export function writeInvoice(invoice: Invoice, language: Language): Bytes {
     totalCents,
     vatCents: vatIn(totalCents, gala.vatPercent),
   };
-  return writeBills(invoice, [bill], language);
+  return writeBills([bill], language);
 }
 
 /** One file, in which each credit note starts a page. */
-export function writeCreditNotes(invoice: Invoice, notes: CreditNote[], language: Language): Bytes {
+export function writeCreditNotes(notes: CreditNote[], language: Language): Bytes {
   const t = textsIn(language);
-  const { currency } = invoice.facts.gala;
-  const names = new Map(invoice.facts.lines.map((line) => [line.ticketTypeId, line.name]));
-  const columns = [
-    { title: t('documents.column.ticketType'), share: 4 },
-    moneyColumn(t('documents.column.amount'), 1, currency),
-  ];
-  const bills = notes.map(({ number, issuedAt, lines, vatCents }): Bill => {
+  const bills = notes.map(({ invoice, number, issuedAt, lines, vatCents }): Bill => {
+    const { currency } = invoice.facts.gala;
+    const names = new Map(invoice.facts.lines.map((line) => [line.ticketTypeId, line.name]));
+    const columns = [
+      { title: t('documents.column.ticketType'), share: 4 },
+      moneyColumn(t('documents.column.amount'), 1, currency),
+    ];
     const rows = lines.map((line) => [
       names.get(line.ticketTypeId) ?? '',
       inMajorUnits(-line.amountCents, currency),
     ]);
     return {
+      invoice,
       title: t('documents.invoice.creditNote'),
       number: serial('CN', number),
       issuedAt,
@@ -170,5 +182,5 @@ export function writeCreditNotes(invoice: Invoice, notes: CreditNote[], language
       vatCents: 0 - vatCents,
     };
   });
-  return writeBills(invoice, bills, language);
+  return writeBills(bills, language);
 }

@@ -5,7 +5,7 @@ import { languages, type Language } from '@csm/contract/schemas/codes';
 import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
-import type { Context } from '../context';
+import { actingAs, type Context } from '../context';
 import type { Actor } from '../policies/actor';
 import { actorFor } from '../services/accounts/actor';
 import { networkOf } from '../support/network-address';
@@ -28,6 +28,9 @@ export function actorOf(request: FastifyRequest): Actor {
   if (!request.actor) throw unauthenticated();
   return request.actor;
 }
+
+/** For a service that changes orders, whose history then names the caller. */
+export const contextOf = (request: FastifyRequest): Context => actingAs(request.server.ctx, actorOf(request));
 
 export const languageOf = (request: FastifyRequest): Language =>
   request.actor?.language ??

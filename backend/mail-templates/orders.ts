@@ -2,6 +2,7 @@ import { links } from '@csm/contract/rules/links';
 import { confirmBy } from '@csm/contract/rules/order-deadlines';
 import { isOpen } from '@csm/contract/rules/order-money';
 import { friendlyFormatIBAN } from 'ibantools';
+import { sql } from 'kysely';
 
 import { qrPicture } from '../mail/qr-picture';
 import type { Block } from '../mail/template';
@@ -45,37 +46,37 @@ const confirmOrder = orderMail('confirmOrder', {
   }),
 });
 
+/** Nothing for a box-office sale, which has no account to pay into. */
+function howToPay({ order: { payment, dueCents }, t, money, time }: OrderView): Block[] {
+  if (!payment) return [];
+  const { iban, accountHolder, reference, dueAt, epcQr, instantTransfer } = payment;
+  const caption = t('mail.orders.due.scan');
+  return [
+    ...(instantTransfer ? [{ text: t('mail.orders.due.instant') }] : []),
+    {
+      facts: [
+        [t('mail.orders.due.amount'), money(dueCents)],
+        ['IBAN', friendlyFormatIBAN(iban) ?? iban],
+        [t('mail.orders.due.holder'), accountHolder],
+        [t('mail.orders.due.reference'), reference],
+        [t('mail.orders.due.before'), time(dueAt)],
+      ],
+    },
+    ...(epcQr ? [{ picture: qrPicture(epcQr), filename: 'transfer.png', caption, width: QR_WIDTH }] : []),
+  ];
+}
+
 const paymentDue = orderMail('paymentDue', {
   applies: (order) => order.status === 'pending',
   body(view) {
-    const { order, t, about, money, time, button } = view;
+    const { order, t, about, money, button } = view;
     if (!order.payment || order.status !== 'pending') return null;
-    const { iban, accountHolder, reference, dueAt, epcQr, instantTransfer } = order.payment;
     const intro = order.receivedCents > 0 ? 'mail.orders.due.short' : 'mail.orders.due.text';
     return {
       subject: t('mail.orders.due.subject', about),
       blocks: [
         { text: t(intro, { received: money(order.receivedCents) }) },
-        ...(instantTransfer ? [{ text: t('mail.orders.due.instant') }] : []),
-        {
-          facts: [
-            [t('mail.orders.due.amount'), money(order.dueCents)],
-            ['IBAN', friendlyFormatIBAN(iban) ?? iban],
-            [t('mail.orders.due.holder'), accountHolder],
-            [t('mail.orders.due.reference'), reference],
-            [t('mail.orders.due.before'), time(dueAt)],
-          ],
-        },
-        ...(epcQr
-          ? [
-              {
-                picture: qrPicture(epcQr),
-                filename: 'transfer.png',
-                caption: t('mail.orders.due.scan'),
-                width: QR_WIDTH,
-              },
-            ]
-          : []),
+        ...howToPay(view),
         galaFacts(view),
         button,
       ],
@@ -93,12 +94,13 @@ const tickets = orderMail('tickets', {
       subject: t('mail.orders.tickets.subject', about),
       blocks: [
         { text: t('mail.orders.tickets.text') },
+        ...owedBack(view, order.owedCents),
         galaFacts(view),
         ...(await view.logo()),
-        ...valid.map(({ code, shortCode, typeName }, index) => ({
+        ...valid.map(({ code, shortCode, typeName, scannedAt }, index) => ({
           picture: qrPicture(code),
           filename: `ticket-${index + 1}.png`,
-          caption: `${t('mail.orders.tickets.place', { place: index + 1, total: valid.length })}\n${typeName} · ${shortCode}`,
+          caption: `${t('mail.orders.tickets.place', { place: index + 1, total: valid.length })}\n${typeName} · ${shortCode}${scannedAt ? ` · ${t('mail.orders.tickets.used')}` : ''}`,
           width: QR_WIDTH,
         })),
         button,
@@ -139,13 +141,77 @@ const orderRefunded = orderMail('orderRefunded', {
   },
 });
 
+/** Where the order's money stands when the mail leaves, which may be after it was paid again. */
+function balance(view: OrderView): Block[] {
+  const { order, t, about, money } = view;
+  if (order.dueCents > 0) {
+    return [{ text: t('mail.orders.reversed.due', { amount: money(order.dueCents) }) }, ...howToPay(view)];
+  }
+  if (order.shortfallCents > 0) {
+    return [{ text: t('mail.orders.reversed.shortfall', { ...about, amount: money(order.shortfallCents) }) }];
+  }
+  return order.owedCents > 0
+    ? owedBack(view, order.owedCents)
+    : [{ text: t('mail.orders.reversed.settled') }];
+}
+
+/** It also corrects an earlier mail that promised money back. */
+const paymentReversed = orderMail('paymentReversed', {
+  body(view, { cents, reopened }) {
+    const { order, t, about, money, button } = view;
+    const hasTickets = order.tickets.some((ticket) => !ticket.void);
+    return {
+      subject: t('mail.orders.reversed.subject', about),
+      blocks: [
+        { text: t('mail.orders.reversed.text', { ...about, amount: money(cents) }) },
+        ...(reopened || hasTickets
+          ? [{ text: t(`mail.orders.reversed.${reopened ? 'void' : 'valid'}`) }]
+          : []),
+        ...balance(view),
+        button,
+      ],
+    };
+  },
+});
+
+/** For money that came twice, too late or for a cancelled order. */
+const moneyOwed = orderMail('moneyOwed', {
+  applies: (order) => order.owedCents > 0,
+  body(view) {
+    const { order, t, about, button } = view;
+    const why = order.tickets.some((ticket) => !ticket.void) ? 'surplus' : 'noTickets';
+    return {
+      subject: t('mail.orders.moneyOwed.subject', about),
+      blocks: [
+        { text: t(`mail.orders.moneyOwed.${why}`, about) },
+        ...owedBack(view, order.owedCents),
+        button,
+      ],
+    };
+  },
+});
+
+const ticketVoided = orderMail('ticketVoided', {
+  body({ order, t, about, button }, { shortCode }) {
+    const valid = order.tickets.filter((ticket) => !ticket.void);
+    return {
+      subject: t('mail.orders.voided.subject', about),
+      blocks: [
+        { text: t('mail.orders.voided.text', { ...about, code: shortCode }) },
+        { facts: [[t('mail.orders.refund.valid'), String(valid.length)]] },
+        button,
+      ],
+    };
+  },
+});
+
 const galaCancelled = orderMail('galaCancelled', {
   async body(view) {
     const { ctx, order, t, about, time, button } = view;
     // All that the promoter holds goes back. `owedCents` would miss the orders that are still to be cancelled.
     const { owed } = await ctx.db
       .selectFrom('orders')
-      .select((eb) => eb.fn.sum<number>(eb('receivedCents', '-', eb.ref('repaidCents'))).as('owed'))
+      .select(sql<number>`sum(greatest(0, received_cents - repaid_cents))`.as('owed'))
       .where('buyerEmail', '=', order.buyerEmail)
       .where('eventId', '=', order.eventId)
       .executeTakeFirstOrThrow();
@@ -182,6 +248,9 @@ export const orderMails = {
   tickets,
   orderEnded,
   orderRefunded,
+  paymentReversed,
+  moneyOwed,
+  ticketVoided,
   galaCancelled,
   galaMoved,
 };

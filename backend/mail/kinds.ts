@@ -31,6 +31,9 @@ export interface MailData {
   tickets: { orderId: string };
   orderEnded: { orderId: string };
   orderRefunded: { orderId: string; cents: number };
+  paymentReversed: { orderId: string; cents: number; reopened: boolean };
+  moneyOwed: { orderId: string };
+  ticketVoided: { orderId: string; shortCode: string };
   galaCancelled: { orderId: string };
   galaMoved: { orderId: string; startsAt: string };
 
@@ -60,6 +63,9 @@ export const laneOf: Record<MailName, MailLane> = {
   tickets: 'tickets',
   orderEnded: 'tickets',
   orderRefunded: 'tickets',
+  paymentReversed: 'tickets',
+  moneyOwed: 'tickets',
+  ticketVoided: 'tickets',
   galaCancelled: 'bulk',
   galaMoved: 'bulk',
 

@@ -90,3 +90,6 @@ export const notifyOrdersFailed = (tx: Context, orders: OrderNotice[]): Promise<
 /** Answers as `notifyOrdersFailed` does. */
 export const notifyOrdersRefunded = (tx: Context, orders: OrderNotice[]): Promise<Set<string>> =>
   aboutOrders(tx, 'orderRefunded', orders);
+
+export const notifyPaymentsReversed = async (tx: Context, orders: OrderNotice[]): Promise<void> =>
+  void (await aboutOrders(tx, 'paymentReversed', orders));

@@ -18,6 +18,7 @@ export function renderMessage(subject: Subject, message: Message, language: Lang
       ...message,
       ...('red' in message && { red: message.red ?? gone, blue: message.blue ?? gone }),
       ...('startsAt' in message && { when: formatAtVenue(message.startsAt, message.timeZone, language) }),
+      ...('percent' in message && { percent: message.percent.toLocaleString(language) }),
       ...('cents' in message && { amount: formatMoney(message.cents, message.currency, language) }),
     } as Record<string, string | number>),
     ...(message.kind === 'reminder' && {

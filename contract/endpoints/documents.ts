@@ -1,6 +1,6 @@
 import { idParams } from '../schemas/common';
 import { archiveSizes, downloadParams } from '../schemas/downloads';
-import { secretHeader } from '../schemas/orders';
+import { invoiceQuery, secretHeader } from '../schemas/orders';
 import type { EndpointTable } from './endpoint';
 
 export const documentEndpoints = {
@@ -9,13 +9,14 @@ export const documentEndpoints = {
     permission: 'orders.manage',
     summary: 'A paid order’s invoice, as a PDF',
     params: idParams,
+    query: invoiceQuery,
     headers: secretHeader,
     reply: 'file',
   },
   'GET /orders/:id/credit-note': {
     access: 'optional',
     permission: 'orders.manage',
-    summary: 'A credit note for each refund, in one PDF',
+    summary: 'A credit note for each refund and each reversed invoice, in one PDF',
     params: idParams,
     headers: secretHeader,
     reply: 'file',

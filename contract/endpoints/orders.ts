@@ -1,5 +1,6 @@
 import { mailedToken } from '../schemas/accounts';
 import { idParams, pageOf, pageQuery } from '../schemas/common';
+import { orderTicketParams } from '../schemas/door';
 import {
   bulkOutcome,
   cancelInput,
@@ -10,16 +11,20 @@ import {
   orderSelection,
   ordersQuery,
   orderSummary,
+  owedFileQuery,
   owedOrder,
   owedQuery,
   paymentInput,
+  paymentParams,
   placedOrder,
   promoterOrder,
   refundInput,
   repaymentInput,
   resendInput,
+  reversalInput,
   saleInput,
   secretHeader,
+  undoRepaymentInput,
 } from '../schemas/orders';
 import type { EndpointTable } from './endpoint';
 
@@ -68,6 +73,13 @@ export const orderEndpoints = {
     query: owedQuery,
     reply: pageOf(owedOrder),
   },
+  'GET /promoter/owed.csv': {
+    access: ['promoter'],
+    permission: 'orders.manage',
+    summary: 'The money to pay back, with a row for each transfer',
+    query: owedFileQuery,
+    reply: 'file',
+  },
   'POST /orders/:id/payments': {
     access: ['promoter'],
     permission: 'till.use',
@@ -75,6 +87,21 @@ export const orderEndpoints = {
     params: idParams,
     idempotency: 'ledger',
     body: paymentInput,
+    reply: promoterOrder,
+  },
+  'POST /orders/:id/payments/:paymentId/reverse': {
+    access: ['promoter'],
+    permission: 'orders.manage',
+    summary: 'Reverse a payment. A paid order that the rest does not cover is pending again',
+    params: paymentParams,
+    body: reversalInput.nullish(),
+    reply: promoterOrder,
+  },
+  'POST /orders/:id/tickets/:ticketId/void': {
+    access: ['promoter'],
+    permission: 'orders.manage',
+    summary: 'Void one ticket without a refund',
+    params: orderTicketParams,
     reply: promoterOrder,
   },
   'POST /orders/:id/refund': {
@@ -93,6 +120,14 @@ export const orderEndpoints = {
     params: idParams,
     idempotency: 'ledger',
     body: repaymentInput,
+    reply: promoterOrder,
+  },
+  'POST /orders/:id/repayments/undo': {
+    access: ['promoter'],
+    permission: 'orders.manage',
+    summary: 'Undo the last mark that money was sent back',
+    params: idParams,
+    body: undoRepaymentInput,
     reply: promoterOrder,
   },
   'POST /orders/:id/cancel': {

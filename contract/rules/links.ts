@@ -16,6 +16,7 @@ export const links = {
   roster: (gymId: string, tab: 'pending' | 'active'): string => `/gym/roster?gymId=${gymId}&tab=${tab}`,
   entries: (eventId: string): string => `/gym/entries?eventId=${eventId}`,
   fightersWanted: (eventId: string): string => `/gym/wanted?eventId=${eventId}`,
+  commission: (): string => '/gym/commission',
   promoterProfile: (): string => '/promoter/profile',
   galas: (): string => '/promoter/galas',
   boxes: (eventId: string): string => `/promoter/galas/${eventId}/boxes`,

@@ -1,4 +1,4 @@
-import type { OrderStep } from '../schemas/orders';
+import type { OrderStep, Ticket } from '../schemas/orders';
 
 interface WithHistory {
   history: Pick<OrderStep, 'step' | 'at' | 'amountCents'>[];
@@ -14,12 +14,16 @@ export const timesPaid = (order: WithHistory): number => countSteps(order, 'paid
 export const reopenedAt = ({ history }: WithHistory): string | undefined =>
   history.filter(({ step }) => step === 'reopened').at(-1)?.at;
 
-/** The latest "Mark as sent" that still stands, which is the one that can be undone. */
-export function lastRepayment({ history }: WithHistory): { at: string; amountCents: number } | undefined {
+/** The steps of "Mark as sent" that were not undone. Only the last one can be. */
+export function standingRepayments({ history }: WithHistory): WithHistory['history'] {
   const standing = [];
-  for (const { step, at, amountCents = 0 } of history) {
-    if (step === 'repaid') standing.push({ at, amountCents });
-    if (step === 'repayment_undone') standing.pop();
+  for (const entry of history) {
+    if (entry.step === 'repaid') standing.push(entry);
+    if (entry.step === 'repayment_undone') standing.pop();
   }
-  return standing.at(-1);
+  return standing;
 }
+
+/** Its tickets, but for those that a reversal voided. */
+export const currentTickets = ({ tickets }: { tickets: Ticket[] }): Ticket[] =>
+  tickets.filter((ticket) => !ticket.superseded);

@@ -38,9 +38,8 @@ export const inHand = (order: Pick<Balance, 'receivedCents' | 'repaidCents'>): n
 export const dueOn = (order: Balance): number => (holdsSeats(order) ? order.totalCents - inHand(order) : 0);
 
 /** What must still come in for tickets. What an expired order is owed back counts again once the rest is paid. */
-export const missingOn = (
-  order: Standing & Pick<OrderFacts, 'totalCents' | 'dueCents' | 'receivedCents' | 'repaidCents'>,
-): number => (paysLate(order) ? Math.max(0, order.totalCents - inHand(order)) : order.dueCents);
+export const missingOn = (order: Balance): number =>
+  paysLate(order) ? Math.max(0, order.totalCents - inHand(order)) : dueOn(order) + shortfallOn(order);
 
 /** The price of the tickets less refunds, which is also the most that can still be refunded. */
 export const chargeOf = (order: Pick<Balance, 'paidAt' | 'totalCents' | 'refundedCents'>): number =>

@@ -52,7 +52,11 @@ export const galaInput = z.object({
 });
 export type GalaInput = z.infer<typeof galaInput>;
 
-export const galaUpdate = galaInput.extend({ version: z.int() });
+export const galaUpdate = galaInput.extend({
+  version: z.int(),
+  /** Refuses a lower rate with 409 `commission_falls` once a gym has earned something, so that the app can ask. */
+  keepEarnedCommission: z.boolean().optional(),
+});
 export type GalaUpdate = z.infer<typeof galaUpdate>;
 
 export const gala = eventFacts.extend({

@@ -120,6 +120,19 @@ export type ResendInput = z.infer<typeof resendInput>;
 export const repaymentInput = z.object({ amountCents: z.int().min(1) });
 export type RepaymentInput = z.infer<typeof repaymentInput>;
 
+/** Names the amount of the last "Mark as sent", which is the one that is undone. */
+export const undoRepaymentInput = repaymentInput.extend({ expected: expectedMoney.optional() });
+export type UndoRepaymentInput = z.infer<typeof undoRepaymentInput>;
+
+export const paymentParams = z.object({ id, paymentId: id });
+
+export const reversalInput = z.object({
+  /** For the order's history. The buyer is not shown it. */
+  reason: optionalLine(200).optional(),
+  expected: expectedMoney.optional(),
+});
+export type ReversalInput = z.infer<typeof reversalInput>;
+
 /** Only the pending ones change: each is paid what is still due, or cancelled. So a repeat does no harm. */
 export const orderSelection = z.object({
   orderIds: z.array(id).min(1).max(MAX_SELECTED_ORDERS),
@@ -134,6 +147,8 @@ export type BulkOutcome = z.infer<typeof bulkOutcome>;
 export const owedQuery = pageQuery.extend({ eventId: id.optional() });
 export type OwedQuery = z.infer<typeof owedQuery>;
 
+export const owedFileQuery = owedQuery.pick({ eventId: true });
+
 export const ordersQuery = owedQuery.extend({
   q: optionalLine(254).optional(),
   status: z.enum(orderStatuses).optional(),
@@ -146,6 +161,9 @@ export type OrdersQuery = z.infer<typeof ordersQuery>;
 
 /** The number as it is typed, or as a pending order's QR code holds it. */
 export const orderNumberParams = z.object({ id, number: line(40).overwrite(foldCode) });
+
+/** One of the order's `reversedInvoices`, in place of its present invoice. */
+export const invoiceQuery = z.object({ number: z.coerce.number().pipe(z.int32().min(1)).optional() });
 
 export const secretHeader = z.object({ 'order-secret': z.string().optional() });
 
@@ -162,6 +180,8 @@ export const ticket = z.object({
   typeName: z.string(),
   priceCents: z.int(),
   void: z.boolean(),
+  /** Voided by a reversal. Paying again issues another in its place. */
+  superseded: z.boolean(),
   scannedAt: instant.nullable(),
 });
 export type Ticket = z.infer<typeof ticket>;
@@ -210,6 +230,8 @@ const orderFacts = z.object({
   repaidCents: z.int(),
   /** For the promoter to pay back. */
   owedCents: z.int(),
+  /** Missing after a reversal, on an order that kept its status. */
+  shortfallCents: z.int(),
   fighterLinkId: id.nullable(),
   gymId: id.nullable(),
   paymentRef: z.string(),
@@ -221,10 +243,20 @@ export type OrderFacts = z.infer<typeof orderFacts>;
 export const orderSummary = orderFacts.extend({ eventName: z.string() });
 export type OrderSummary = z.infer<typeof orderSummary>;
 
-/** With the account that last paid, if a bank statement named it. */
+const payee = z.object({
+  name: z.string(),
+  iban: z.string(),
+  amountCents: z.int(),
+  /** What a banking app scans to pay it back. Only for euros. */
+  epcQr: z.string().nullable(),
+});
+export type Payee = z.infer<typeof payee>;
+
+/** `payees` are the accounts that the money came from, as far as statements named them. The payer is the first. */
 export const owedOrder = orderSummary.extend({
   payerName: z.string().nullable(),
   payerIban: z.string().nullable(),
+  payees: z.array(payee),
 });
 export type OwedOrder = z.infer<typeof owedOrder>;
 
@@ -235,6 +267,8 @@ export const order = orderFacts.extend({
   tickets: z.array(ticket),
   /** Null for a free order, a box-office sale, and an order that was not confirmed. */
   payment: paymentInstructions.nullable(),
+  /** The numbers of its invoices that a reversal undid, if any. Each has a credit note. */
+  reversedInvoices: z.array(z.int()).optional(),
   /** It is listed under the caller's account. */
   mine: z.boolean(),
 });

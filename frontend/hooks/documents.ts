@@ -12,14 +12,17 @@ export type OrderDocument = 'invoice' | 'credit-note';
 const secretOf = (orderId: string): string | undefined => useWallet.getState()[orderId]?.secret;
 
 /** Takes the name to save the file under, as does `useGalaFile`. A guest's secret comes from the wallet. */
-export const useOrderDocument = (orderId: string, kind: OrderDocument): Write<string, void> =>
-  useWrite((fileName) =>
-    download(`GET /orders/:id/${kind}`, {
-      params: { id: orderId },
-      headers: { 'order-secret': secretOf(orderId) },
-      fileName,
-    }),
-  );
+export const useOrderDocument = (
+  orderId: string,
+  kind: OrderDocument,
+  number?: number,
+): Write<string, void> =>
+  useWrite((fileName) => {
+    const request = { params: { id: orderId }, headers: { 'order-secret': secretOf(orderId) }, fileName };
+    return kind === 'invoice'
+      ? download('GET /orders/:id/invoice', { ...request, query: { number } })
+      : download('GET /orders/:id/credit-note', request);
+  });
 
 export const useGalaFile = (eventId: string, name: DownloadName): Write<string, void> =>
   useWrite((fileName) =>

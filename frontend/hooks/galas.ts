@@ -1,8 +1,8 @@
 import { withIdsOf } from '@csm/contract/rules/ticket-type-ids';
-import type { Gala, GalaInput, GalasQuery, GalaSummary } from '@csm/contract/schemas/galas';
+import type { Gala, GalasQuery, GalaSummary, GalaUpdate } from '@csm/contract/schemas/galas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { call, type Versioned } from '@/api/client';
+import { call } from '@/api/client';
 
 import { eventsKey } from './events';
 import { refetchOn } from './shared/refetch-on';
@@ -30,7 +30,7 @@ const invalidates = [galasKey, eventsKey];
 interface Edit {
   /** A new gala has none. */
   id?: string;
-  input: Versioned<GalaInput>;
+  input: GalaUpdate;
 }
 
 /** The form of a new gala knows its ticket types only by name. */

@@ -12,7 +12,9 @@ import type {
   RefundInput,
   RepaymentInput,
   ResendInput,
+  ReversalInput,
   SaleInput,
+  UndoRepaymentInput,
 } from '@csm/contract/schemas/orders';
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -20,6 +22,7 @@ import { toast } from '@/store/toast';
 import { i18n, type AppText } from '@/i18n/i18n';
 import { queryClient } from '@/api/query-cache';
 import { call } from '@/api/client';
+import { download } from '@/api/files';
 
 import { galasKey } from './galas';
 import { refetchOn } from './shared/refetch-on';
@@ -129,6 +132,29 @@ export const useMarkRepaid = (orderId: string): Write<RepaymentInput, PromoterOr
     (body) => call('POST /orders/:id/repayments', { params: { id: orderId }, body }),
     'orders.owed.done',
   );
+
+export const useUndoRepayment = (orderId: string): Write<UndoRepaymentInput, PromoterOrder> =>
+  useOrderWrite(
+    (body) => call('POST /orders/:id/repayments/undo', { params: { id: orderId }, body }),
+    'orders.owed.undone',
+  );
+
+export const useReversePayment = (orderId: string, paymentId: string): Write<ReversalInput, PromoterOrder> =>
+  useOrderWrite(
+    (body) =>
+      call('POST /orders/:id/payments/:paymentId/reverse', { params: { id: orderId, paymentId }, body }),
+    'orders.reverse.done',
+  );
+
+export const useVoidTicket = (orderId: string): Write<string, PromoterOrder> =>
+  useOrderWrite(
+    (ticketId) => call('POST /orders/:id/tickets/:ticketId/void', { params: { id: orderId, ticketId } }),
+    'orders.step.ticket_voided',
+  );
+
+/** Takes the name to save the file under. */
+export const useOwedFile = (eventId?: string): Write<string, void> =>
+  useWrite((fileName) => download('GET /promoter/owed.csv', { query: { eventId }, fileName }));
 
 export const useAdmit = (orderId: string): Write<string[]> =>
   useWrite(

@@ -6,6 +6,7 @@ import { makeDocument } from '../../services/downloads/make-document';
 import { openDownload } from '../../services/downloads/open-download';
 import { issueCreditNotes } from '../../services/invoices/issue-credit-notes';
 import { issueInvoice } from '../../services/invoices/issue-invoice';
+import { reversedInvoice } from '../../services/invoices/reversed-invoices';
 import { actorOf, languageOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
@@ -19,7 +20,8 @@ export const documentRoutes: Routes = (api, ctx) => {
       request.params.id,
       request.headers['order-secret'],
     );
-    const invoice = await issueInvoice(ctx, order);
+    const { number } = request.query;
+    const invoice = await (number ? reversedInvoice(ctx, order, number) : issueInvoice(ctx, order));
     return sendDocument(reply, `invoice-${order.number}.pdf`, (reader) =>
       makeDocument(ctx, reader, writeInvoice(invoice, languageOf(request))),
     );
@@ -32,9 +34,9 @@ export const documentRoutes: Routes = (api, ctx) => {
       request.params.id,
       request.headers['order-secret'],
     );
-    const { invoice, notes } = await issueCreditNotes(ctx, order);
+    const notes = await issueCreditNotes(ctx, order);
     return sendDocument(reply, `credit-note-${order.number}.pdf`, (reader) =>
-      makeDocument(ctx, reader, writeCreditNotes(invoice, notes, languageOf(request))),
+      makeDocument(ctx, reader, writeCreditNotes(notes, languageOf(request))),
     );
   });
 

@@ -2,7 +2,7 @@ import { ownGala } from '../../policies/galas';
 import { cancelGala } from '../../services/galas/cancel-gala';
 import { listGalas, readGala } from '../../services/galas/read-galas';
 import { createGala, updateGala } from '../../services/galas/save-gala';
-import { actorOf } from '../access';
+import { actorOf, contextOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
 
@@ -22,10 +22,14 @@ export const galaRoutes: Routes = (api, ctx) => {
 
   route(api, 'PUT /galas/:id', async (request) => {
     const { id } = await ownGala(ctx, actorOf(request), request.params.id);
-    return updateGala(ctx, actorOf(request), id, request.body);
+    return updateGala(contextOf(request), actorOf(request), id, request.body);
   });
 
   route(api, 'POST /galas/:id/cancel', async (request) =>
-    cancelGala(ctx, (await ownGala(ctx, actorOf(request), request.params.id)).id, request.body),
+    cancelGala(
+      contextOf(request),
+      (await ownGala(ctx, actorOf(request), request.params.id)).id,
+      request.body,
+    ),
   );
 };

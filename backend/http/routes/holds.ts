@@ -5,7 +5,7 @@ import { ownGala } from '../../policies/galas';
 import { readHolds } from '../../services/holds/read-holds';
 import { cancelAllUnpaid, cancelOrigin, expireUnpaid } from '../../services/holds/release-holds';
 import { saveHoldSettings } from '../../services/holds/save-hold-settings';
-import { actorOf } from '../access';
+import { actorOf, contextOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
 
@@ -20,12 +20,14 @@ export const holdRoutes: Routes = (api, ctx) => {
   );
 
   route(api, 'POST /galas/:id/holds/:origin/cancel', async (request) =>
-    cancelOrigin(ctx, (await galaOf(request)).id, request.params.origin, request.body),
+    cancelOrigin(contextOf(request), (await galaOf(request)).id, request.params.origin, request.body),
   );
 
   route(api, 'POST /galas/:id/cancel-unpaid', async (request) =>
-    cancelAllUnpaid(ctx, (await galaOf(request)).id),
+    cancelAllUnpaid(contextOf(request), (await galaOf(request)).id),
   );
 
-  route(api, 'POST /galas/:id/expire-unpaid', async (request) => expireUnpaid(ctx, await galaOf(request)));
+  route(api, 'POST /galas/:id/expire-unpaid', async (request) =>
+    expireUnpaid(contextOf(request), await galaOf(request)),
+  );
 };

@@ -16,6 +16,7 @@ import { pictureNamedBy } from '../uploads/public-pictures';
 import { callOffGala } from './cancel-gala';
 import { changeGala } from './change-gala';
 import { checkVenue } from './check-venue';
+import { tellGymsOfLowerRate } from './lower-commission';
 import { readGala, ticketTypesOf } from './read-galas';
 import { saveTicketTypes } from './save-ticket-types';
 import { figuresChanged } from './stock';
@@ -114,6 +115,7 @@ export const updateGala = (ctx: Context, actor: Actor, eventId: string, input: G
       throw conflict('currency_fixed', { field: 'currency' });
     }
     await saveTicketTypes(tx, eventId, types, input.ticketTypes);
+    await tellGymsOfLowerRate(tx, before, input);
     let saved = await tx.db
       .updateTable('events')
       .set({ ...(await columnsOf(tx, input, before)), version: before.version + 1 })

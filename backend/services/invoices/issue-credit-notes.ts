@@ -1,3 +1,4 @@
+import { totalOf } from '@csm/contract/rules/order-money';
 import { sumOf } from '@csm/contract/rules/split';
 import { vatIn } from '@csm/contract/rules/vat';
 
@@ -6,10 +7,11 @@ import type { OrderRow } from '../../database/tables/orders';
 import type { CreditNote, Invoice } from '../../documents/invoice-pdf';
 import { conflict } from '../../support/refusal';
 import { issueInvoice } from './issue-invoice';
+import { reversedInvoicesOf } from './reversed-invoices';
 import { lockSeries, nextNumber } from './series';
 
-async function creditRefunds(tx: Context, { orderId, promoterId, facts }: Invoice): Promise<CreditNote[]> {
-  await lockSeries(tx, promoterId);
+async function creditRefunds(tx: Context, invoice: Invoice): Promise<CreditNote[]> {
+  const { orderId, promoterId, facts } = invoice;
   const refunds = await tx.db
     .selectFrom('refunds')
     .leftJoin('creditNotes', 'creditNotes.refundId', 'refunds.id')
@@ -34,17 +36,48 @@ async function creditRefunds(tx: Context, { orderId, promoterId, facts }: Invoic
         .insertInto('creditNotes')
         .values({ ...note, refundId, promoterId })
         .execute();
-    notes.push({ ...note, lines });
+    notes.push({ ...note, lines, invoice });
   }
   return notes;
 }
 
-/** One for each refund, with the invoice that they correct. */
-export async function issueCreditNotes(
-  ctx: Context,
-  order: OrderRow,
-): Promise<{ invoice: Invoice; notes: CreditNote[] }> {
-  if (order.refundedCents === 0) throw conflict('nothing_refunded');
-  const invoice = await issueInvoice(ctx, order);
-  return { invoice, notes: await inTransaction(ctx, (tx) => creditRefunds(tx, invoice)) };
+/** Takes back the whole invoice. */
+async function creditInvoice(tx: Context, invoice: Invoice): Promise<CreditNote> {
+  const { promoterId, number: invoiceNumber, facts } = invoice;
+  const note =
+    (await tx.db
+      .selectFrom('creditNotes')
+      .selectAll()
+      .where('promoterId', '=', promoterId)
+      .where('invoiceNumber', '=', invoiceNumber)
+      .executeTakeFirst()) ??
+    (await tx.db
+      .insertInto('creditNotes')
+      .values({
+        promoterId,
+        invoiceNumber,
+        number: await nextNumber(tx, 'creditNotes', promoterId),
+        vatCents: vatIn(totalOf(facts.lines), facts.gala.vatPercent),
+        issuedAt: tx.clock.now(),
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow());
+  const lines = facts.lines.map(({ ticketTypeId, qty, priceCents }) => ({
+    ticketTypeId,
+    amountCents: qty * priceCents,
+  }));
+  return { ...note, lines, invoice };
+}
+
+/** One for each invoice that a reversal undid, and one for each refund. */
+export async function issueCreditNotes(ctx: Context, order: OrderRow): Promise<CreditNote[]> {
+  const reversed = await reversedInvoicesOf(ctx, [order]);
+  const refunded = order.refundedCents > 0 && (await issueInvoice(ctx, order));
+  if (!refunded && reversed.length === 0) throw conflict('nothing_refunded');
+  return inTransaction(ctx, async (tx) => {
+    await lockSeries(tx, order.promoterId);
+    const notes = [];
+    for (const invoice of reversed) notes.push(await creditInvoice(tx, invoice));
+    return refunded ? [...notes, ...(await creditRefunds(tx, refunded))] : notes;
+  });
 }

@@ -72,6 +72,7 @@ export interface Ledger {
   keys: KeyRow[];
   /** What buyers must hear of. */
   news: Record<'due' | 'paid' | 'failed' | 'cancelled' | 'owed', OrderRow[]> & {
+    voided: { order: OrderRow; shortCode: string }[];
     reversed: { order: OrderRow; cents: number; reopened: boolean }[];
     /** Only by push when another mail tells of it. */
     refunded: { order: OrderRow; cents: number; onlyBy?: 'push' }[];
@@ -98,7 +99,7 @@ export const newLedger = (tx: Context, galas: GalaRow[], types: TicketTypeRow[])
   reversals: [],
   refunds: [],
   keys: [],
-  news: { due: [], paid: [], failed: [], cancelled: [], owed: [], reversed: [], refunded: [] },
+  news: { due: [], paid: [], failed: [], cancelled: [], owed: [], voided: [], reversed: [], refunded: [] },
 });
 
 export function known<Row>(rows: Map<string, Row>, id: string): Row {

@@ -1,7 +1,7 @@
 import { epcPayload } from '@csm/contract/rules/epc-qr';
 import { referenceOf } from '@csm/contract/rules/order-codes';
 import { needsInstantTransfer } from '@csm/contract/rules/order-deadlines';
-import { dueOn } from '@csm/contract/rules/order-money';
+import { dueOn, shortfallOn } from '@csm/contract/rules/order-money';
 import { atVenue } from '@csm/contract/rules/venue-time';
 import type { Order, OrderFacts, PaymentInstructions, Ticket } from '@csm/contract/schemas/orders';
 
@@ -41,6 +41,7 @@ export const orderFactsOf = (
   refundedCents: order.refundedCents,
   repaidCents: order.repaidCents,
   owedCents: order.owedCents,
+  shortfallCents: shortfallOn(order),
   fighterLinkId: order.fighterLinkId,
   gymId: order.gymId,
   paymentRef: referenceOf(order.number),

@@ -1,14 +1,15 @@
-import { timesPaid } from '@csm/contract/rules/order-history';
+import { reopenedAt, timesPaid } from '@csm/contract/rules/order-history';
 import type { OrderStatus } from '@csm/contract/schemas/codes';
 import type { Page, PageQuery } from '@csm/contract/schemas/common';
-import type { Order, PromoterOrder } from '@csm/contract/schemas/orders';
+import type { Order, OrderStep, PromoterOrder } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
-import type { OrderRow, TicketRow } from '../../database/tables/orders';
+import type { OrderRow, PaymentRow, TicketRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
 import { notFound } from '../../support/refusal';
+import { reversedInvoicesOf } from '../invoices/reversed-invoices';
 import { publicProfileColumns } from '../promoters/public-profile';
 import { asCaughtUp, isVoid } from './catch-up';
 import { byId, known } from './ledger';
@@ -52,6 +53,14 @@ export async function ticketsOf({ db }: Context, orders: OrderRow[]): Promise<Ti
     .execute();
 }
 
+export const paymentsOf = ({ db }: Context, orders: OrderRef[]): Promise<PaymentRow[]> =>
+  db
+    .selectFrom('payments')
+    .selectAll()
+    .where('orderId', '=', sql<string>`any(${orders.map((order) => order.id)})`)
+    .orderBy('position')
+    .execute();
+
 /** Loads what these orders need to be shown, and answers the function that shows one. */
 export async function viewOf(
   ctx: Context,
@@ -67,29 +76,45 @@ export async function viewOf(
     .execute();
   const views = byId(galas.map((gala) => ({ id: gala.id, gala, present: presenterFor(ctx, gala, gala) })));
   const tickets = await ticketsOf(ctx, orders);
+  const invoices = await reversedInvoicesOf(ctx, orders);
   return (order) => {
     const { gala, present } = known(views, order.eventId);
     const own = tickets
       .filter((ticket) => ticket.orderId === order.id)
       .map((ticket) => ({ ...ticket, void: isVoid(ticket, gala) }));
-    return present(asCaughtUp(ctx, gala, order), own, viewer);
+    const shown = present(asCaughtUp(ctx, gala, order), own, viewer);
+    if (!reopenedAt(order)) return shown;
+    const reversedInvoices = invoices
+      .filter(({ orderId }) => orderId === order.id)
+      .map(({ number }) => number);
+    return { ...shown, reversedInvoices };
   };
 }
 
 export const readOrder = async (ctx: Context, order: OrderRow, viewer: Viewer): Promise<Order> =>
   (await viewOf(ctx, [order], viewer))(order);
 
+async function namedHistory({ db }: Context, { history }: OrderRow): Promise<OrderStep[]> {
+  const accounts = byId(
+    await db
+      .selectFrom('users')
+      .select(['id', 'displayName', 'email'])
+      .where('id', '=', sql<string>`any(${history.flatMap(({ by }) => by ?? [])})`)
+      .execute(),
+  );
+  return history.map(({ by, ...step }) => {
+    if (!by) return step;
+    const account = accounts.get(by);
+    return { ...step, byName: account ? account.displayName || account.email : null };
+  });
+}
+
 export async function readPromoterOrder(ctx: Context, order: OrderRow, actor: Actor): Promise<PromoterOrder> {
   const { db } = ctx;
   return {
     ...(await readOrder(ctx, order, actor)),
-    history: order.history,
-    payments: await db
-      .selectFrom('payments')
-      .selectAll()
-      .where('orderId', '=', order.id)
-      .orderBy('position')
-      .execute(),
+    history: await namedHistory(ctx, order),
+    payments: await paymentsOf(ctx, [order]),
     refunds: await db
       .selectFrom('refunds')
       .selectAll()

@@ -1,5 +1,5 @@
 import { formatMoney } from '@csm/contract/rules/money';
-import { revenueOf } from '@csm/contract/rules/order-money';
+import { chargeOf, shortfallOn } from '@csm/contract/rules/order-money';
 import type { RefundInput } from '@csm/contract/schemas/orders';
 import { sql } from 'kysely';
 
@@ -33,8 +33,9 @@ export const refundOrder = (
     idempotently(ledger, idempotencyKey, async () => {
       const order = known(orders, ref.id);
       mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
-      const limit = revenueOf(order);
+      const limit = chargeOf(order);
       if (!order.paidAt) throw conflict('not_paid');
+      if (shortfallOn(order) > 0) throw conflict('refund_with_shortfall');
       if (amountCents > limit) {
         const { currency } = known(ledger.galas, order.eventId);
         throw conflict('refund_over_limit', {

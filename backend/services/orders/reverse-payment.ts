@@ -1,9 +1,13 @@
 import { deadlinesOnReopening } from '@csm/contract/rules/order-deadlines';
 import { reversalReopens } from '@csm/contract/rules/order-money';
+import type { ReversalInput } from '@csm/contract/schemas/orders';
 
+import type { Context } from '../../context';
 import type { OrderRow, PaymentRow } from '../../database/tables/orders';
-import { conflict } from '../../support/refusal';
+import { conflict, notFound } from '../../support/refusal';
+import { mustHaveExpectedMoney } from './expected-money';
 import { amend, known, moveOrder, type Ledger } from './ledger';
+import { withOrders, type OrderRef } from './open-ledger';
 
 /** Its sold seats become held ones, so it needs no free seat. */
 function reopen(ledger: Ledger, order: OrderRow): void {
@@ -36,3 +40,24 @@ export function reversePayment(ledger: Ledger, order: OrderRow, payment: Payment
   if (reopened) reopen(ledger, order);
   ledger.news.reversed.push({ order, cents: amountCents, reopened });
 }
+
+export const reverseOrderPayment = (
+  ctx: Context,
+  ref: OrderRef,
+  paymentId: string,
+  { reason, expected }: ReversalInput,
+): Promise<string> =>
+  withOrders(ctx, [ref], async (ledger, orders) => {
+    const order = known(orders, ref.id);
+    const payment = await ledger.tx.db
+      .selectFrom('payments')
+      .selectAll()
+      .where('id', '=', paymentId)
+      .where('orderId', '=', order.id)
+      .executeTakeFirstOrThrow(notFound);
+    if (payment.amountCents === 0) throw conflict('nothing_to_reverse');
+    // That it is reversed already says more than that the money has moved.
+    if (!payment.reversedAt) mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
+    reversePayment(ledger, order, payment, reason);
+    return order.id;
+  });

@@ -11,8 +11,9 @@ import { ownGala } from '../../policies/galas';
 import { actingPromoter } from '../../policies/promoters';
 import { notFound } from '../../support/refusal';
 import { networkBehind } from '../holds/origins';
+import { payeesOf } from './payees';
 import { orderFactsOf } from './present-order';
-import { NEWEST_FIRST } from './read-orders';
+import { NEWEST_FIRST, paymentsOf } from './read-orders';
 import { whereMailRefused } from './resendable';
 import { searchConditions } from './search-words';
 
@@ -71,28 +72,21 @@ export async function listOwed(
 ): Promise<Page<OwedOrder>> {
   const sold = await ordersSoldBy(ctx, actor, eventId);
   if (!sold) return NOTHING;
-  const owed = sold.query
-    .where('owedCents', '>', sql.lit(0))
-    .leftJoinLateral(
-      (eb) =>
-        eb
-          .selectFrom('payments')
-          .select(['payerName', 'payerIban'])
-          .whereRef('orderId', '=', 'orders.id')
-          .where('payerIban', 'is not', null)
-          .orderBy('payments.createdAt', 'desc')
-          .limit(1)
-          .as('payer'),
-      (join) => join.onTrue(),
-    )
-    .selectAll('payer');
+  const owed = sold.query.where('owedCents', '>', sql.lit(0));
   const { items, next } = await readPage(owed, { ...NEWEST_FIRST, direction: 'asc' }, page);
+  const payments = await paymentsOf(ctx, items);
   return {
-    items: items.map((row) => ({
-      ...summaryOf(ctx, row),
-      payerName: row.payerName,
-      payerIban: row.payerIban,
-    })),
+    items: items.map((row) => {
+      const own = payments.filter(({ orderId }) => orderId === row.id);
+      const payees = payeesOf(row, row.currency, own);
+      const [first] = payees;
+      return {
+        ...summaryOf(ctx, row),
+        payees,
+        payerName: first?.name ?? null,
+        payerIban: first?.iban ?? null,
+      };
+    }),
     next,
   };
 }

@@ -86,6 +86,8 @@ export const unversioned: Record<string, EndpointName[]> = {
     'POST /orders/:id/payments',
     'POST /orders/:id/refund',
     'POST /orders/:id/repayments',
+    'POST /orders/:id/repayments/undo',
+    'POST /orders/:id/payments/:paymentId/reverse',
     'POST /orders/:id/cancel',
     'POST /orders/payments',
     'POST /orders/cancellations',
@@ -98,6 +100,7 @@ export const unversioned: Record<string, EndpointName[]> = {
   'It takes one step that can be taken once, and says so if it was taken': [
     'POST /door/scans',
     'POST /orders/:id/tickets/:ticketId/admit',
+    'POST /orders/:id/tickets/:ticketId/void',
     'POST /promoter/credits/:id/assign',
     'POST /promoter/credits/:id/dismiss',
   ],

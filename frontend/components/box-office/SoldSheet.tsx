@@ -1,3 +1,4 @@
+import { currentTickets } from '@csm/contract/rules/order-history';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +63,7 @@ export function SoldSheet({
         <Button grow label={t('boxes.till.next')} onPress={onClose} />
       </Row>
       <Panel gap="md">
-        {order.tickets.map((ticket, place) => (
+        {currentTickets(order).map((ticket, place) => (
           <TicketCard key={ticket.id} order={order} ticket={ticket} place={place} />
         ))}
       </Panel>

@@ -1,8 +1,9 @@
-import { type Gala, galaInput, type GalaInput } from '@csm/contract/schemas/galas';
+import { type Gala, galaInput, type GalaInput, type GalaUpdate } from '@csm/contract/schemas/galas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError } from '@/api/api-error';
 import { Grid } from '@/components/common';
 import { Form, SubmitButton } from '@/components/forms';
 import { type Refetch, useEditForm } from '@/components/forms/editing';
@@ -37,13 +38,30 @@ export function GalaEditor({
     merge: mergeGala,
     async onSubmit(input, from) {
       if (from && !(await agreesToDate(input, from))) return false;
-      const saved = await mutateAsync({ id: from?.id, input });
-      toast(t('galas.saved'));
+      const saved = await (from ? update(input, from) : mutateAsync({ input }));
+      if (saved) toast(t('galas.saved'));
       return saved;
     },
     onSaved: () => navigation.goBack(),
   });
   const { base } = form;
+
+  /** Only the server knows what gyms have earned by now, so its refusal is the question. */
+  async function update(input: GalaUpdate, { id, commissionPercent }: Gala): Promise<Gala | false> {
+    if (input.commissionPercent >= commissionPercent) return mutateAsync({ id, input });
+    return mutateAsync({ id, input: { ...input, keepEarnedCommission: true } }).catch(
+      async (error: unknown) => {
+        if (!(error instanceof ApiError) || error.code !== 'commission_falls') throw error;
+        const agreed = await confirm({
+          icon: 'payments',
+          title: t('galas.lowerRate.question'),
+          message: error.message,
+          confirmLabel: t('galas.lowerRate.action'),
+        });
+        return agreed && mutateAsync({ id, input });
+      },
+    );
+  }
 
   async function agreesToDate({ startsAt, timeZone }: GalaInput, from: Gala): Promise<boolean> {
     const moved = startsAt !== from.startsAtLocal || timeZone !== from.timeZone;

@@ -5,9 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/common';
 import { type OrderDocument, useOrderDocument } from '@/hooks/documents';
 
-function DocumentButton({ order, kind }: { order: Order; kind: OrderDocument }): ReactNode {
+interface DocumentProps {
+  order: Order;
+  kind: OrderDocument;
+  /** The number of an invoice that a reversal undid. */
+  reversed?: number;
+}
+
+function DocumentButton({ order, kind, reversed }: DocumentProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate, isPending } = useOrderDocument(order.id, kind);
+  const { mutate, isPending } = useOrderDocument(order.id, kind, reversed);
+  const number = reversed ? `${order.number}-${reversed}` : order.number;
   return (
     <Button
       small
@@ -15,19 +23,25 @@ function DocumentButton({ order, kind }: { order: Order; kind: OrderDocument }):
       writes
       variant="outline"
       icon="picture-as-pdf"
-      label={t(`reports.invoice.${kind}`)}
+      label={reversed ? t('checkout.reversedInvoice', { number: reversed }) : t(`reports.invoice.${kind}`)}
       busy={isPending}
-      onPress={() => mutate(`${t(`reports.invoice.file.${kind}`, { number: order.number })}.pdf`)}
+      onPress={() => mutate(`${t(`reports.invoice.file.${kind}`, { number })}.pdf`)}
     />
   );
 }
 
 export function InvoiceButtons({ order }: { order: Order }): ReactNode {
-  if (!order.paidAt) return null;
+  const { paidAt, refundedCents, reversedInvoices = [] } = order;
+  if (!paidAt && reversedInvoices.length === 0) return null;
   return (
     <Row wrap align="stretch">
-      <DocumentButton order={order} kind="invoice" />
-      {order.refundedCents > 0 && <DocumentButton order={order} kind="credit-note" />}
+      {!!paidAt && <DocumentButton order={order} kind="invoice" />}
+      {reversedInvoices.map((number) => (
+        <DocumentButton key={number} order={order} kind="invoice" reversed={number} />
+      ))}
+      {(refundedCents > 0 || reversedInvoices.length > 0) && (
+        <DocumentButton order={order} kind="credit-note" />
+      )}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { moneyOf, paysLate, revenueOf } from '@csm/contract/rules/order-money';
+import { chargeOf, inHand, moneyOf, paysLate } from '@csm/contract/rules/order-money';
 import type { PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,10 +26,10 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
   const pending = order.status === 'pending';
   const paid = order.status === 'paid' || order.status === 'partially_refunded';
   const resendable = pending || (paid && order.tickets.some((ticket) => !ticket.void));
-  const refundable = revenueOf(order);
+  const short = order.shortfallCents > 0;
 
   async function askToCancel(): Promise<void> {
-    const owed = paid ? refundable + order.owedCents : order.receivedCents;
+    const owed = inHand(order);
     const agreed = await confirm({
       danger: true,
       title: t('orders.cancel.title', { number: order.number }),
@@ -44,7 +44,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
   }
 
   const actions: (ButtonProps | false)[] = [
-    (pending || paysLate(order)) && {
+    (pending || short || paysLate(order)) && {
       label: t('orders.pay.action'),
       icon: 'payments',
       variant: 'filled',
@@ -62,7 +62,8 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
       icon: 'alternate-email',
       onPress: () => setSheet('address'),
     },
-    refundable > 0 && { label: t('orders.refund.action'), icon: 'undo', onPress: () => setSheet('refund') },
+    chargeOf(order) > 0 &&
+      !short && { label: t('orders.refund.action'), icon: 'undo', onPress: () => setSheet('refund') },
     (pending || paid) &&
       !order.event.past && {
         label: t('orders.cancel.action'),

@@ -35,17 +35,18 @@ export function OrderHistory({
 }): ReactNode {
   const { t } = useTranslation();
   const { deviceTime, money } = useFormat();
-  const steps = history.map(({ step, at, amountCents }) => {
-    const payment =
-      step === 'payment' &&
-      payments.find((each) => each.createdAt === at && each.amountCents === amountCents);
+  const paymentSteps = history.filter(({ step }) => step === 'payment');
+  const steps = history.map((entry) => {
+    const { step, at, amountCents, note, byName } = entry;
+    const payment = payments[paymentSteps.indexOf(entry)];
     const paidBy = payment ? [t(`orders.method.${payment.method}`), payment.payerName] : [];
+    const by = byName === null ? t('orders.byDeleted') : byName && t('orders.by', { name: byName });
     return {
       ...looks[step],
       title: [t(`orders.step.${step}`), amountCents && money(amountCents, currency)]
         .filter(Boolean)
         .join(' · '),
-      detail: [deviceTime(at), ...paidBy].filter(Boolean).join(' · '),
+      detail: [deviceTime(at), ...paidBy, note, by].filter(Boolean).join(' · '),
     };
   });
   return (

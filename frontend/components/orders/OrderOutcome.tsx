@@ -39,6 +39,7 @@ export function OrderOutcome({ order }: { order: Order }): ReactNode {
       return t('checkout.outcome.refundDue', { amount: money(order.owedCents, order.currency) });
     if (status === 'refunded') return t('checkout.outcome.refunded');
     if (status === 'cancelled') return t('checkout.outcome.cancelled');
+    if (status === 'pending' && order.tickets.length > 0) return t('checkout.outcome.reopened');
     if (status !== 'pending' || !payment) return undefined;
     if (payment.simulated) return t('checkout.outcome.simulated');
     return t('checkout.outcome.pending', { email: order.buyerEmail });

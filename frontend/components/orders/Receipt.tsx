@@ -34,6 +34,9 @@ export function Receipt({ order }: { order: Order }): ReactNode {
         {order.owedCents > 0 && (
           <Fact tone="warning" label={t('checkout.owed')} value={money(order.owedCents)} />
         )}
+        {order.shortfallCents > 0 && (
+          <Fact tone="warning" label={t('checkout.shortfall')} value={money(order.shortfallCents)} />
+        )}
       </Panel>
       <InvoiceButtons order={order} />
     </Card>

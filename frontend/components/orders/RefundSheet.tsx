@@ -1,4 +1,4 @@
-import { revenueOf } from '@csm/contract/rules/order-money';
+import { chargeOf } from '@csm/contract/rules/order-money';
 import { sumOf } from '@csm/contract/rules/split';
 import { refundInput, type PromoterOrder } from '@csm/contract/schemas/orders';
 import { type ReactNode, useState } from 'react';
@@ -28,7 +28,7 @@ export function RefundSheet({
   const { money } = useFormat();
   const refund = useRefund(latest.id);
   const { order, expected, change, accept } = useSeenOrder(latest, isInDoubt(refund));
-  const refundable = revenueOf(order);
+  const refundable = chargeOf(order);
   const valid = order.tickets.filter((ticket) => !ticket.void);
   const [extent, setExtent] = useState<(typeof extents)[number]>('full');
   const form = useForm({

@@ -1,3 +1,4 @@
+import { currentTickets } from '@csm/contract/rules/order-history';
 import type { Order, Ticket } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function TicketCard({
   const { venueTime, clock } = useFormat();
   const styles = useStyles();
   const { event, promoter } = order;
-  const title = t('checkout.ticket.title', { place: place + 1, total: order.tickets.length });
+  const title = t('checkout.ticket.title', { place: place + 1, total: currentTickets(order).length });
   const ink = ticket.void ? colors.text : colors.onBanner;
   return (
     <Card flush role="article" aria-label={title} style={styles.ticket}>

@@ -34,10 +34,10 @@ export const statusFilterLabel = (t: TFunction, status: OrderStatus): string =>
 export const linesOf = (order: OrderFacts): string =>
   order.lines.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
 
-/** A payment cannot be taken back, so one that does not fit its order is pointed out beforehand. */
+/** A payment mails its buyer, so one that does not fit its order is pointed out beforehand. */
 export function paymentWarning(order: OrderFacts, cents: number): string | undefined {
   const surplus = cents - missingOn(order);
-  if (!cents || !surplus) return undefined;
+  if (!cents || !surplus || (surplus < 0 && order.shortfallCents > 0)) return undefined;
   const amount = formatMoney(Math.abs(surplus), order.currency, currentLanguage());
   return i18n.t(surplus > 0 ? 'orders.pay.surplus' : 'orders.pay.short', { amount });
 }

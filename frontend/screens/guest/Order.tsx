@@ -1,3 +1,4 @@
+import { currentTickets } from '@csm/contract/rules/order-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -44,7 +45,7 @@ export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
   return (
     <Page
       width="narrow"
-      title={t(query.data?.tickets.length ? 'checkout.yourTickets' : 'checkout.yourOrder')}
+      title={t(query.data?.paidAt ? 'checkout.yourTickets' : 'checkout.yourOrder')}
       onRefresh={query.isEnabled ? query.refetch : undefined}
     >
       {readable ? (
@@ -57,7 +58,7 @@ export function Order({ route, navigation }: ScreenProps<'Order'>): ReactNode {
               )}
               {order.tickets.some((ticket) => !ticket.void) && (
                 <Grid minWidth={300} gap="lg">
-                  {order.tickets.map((ticket, place) => (
+                  {currentTickets(order).map((ticket, place) => (
                     <TicketCard key={ticket.id} order={order} ticket={ticket} place={place} />
                   ))}
                 </Grid>

@@ -10,6 +10,7 @@ import { MarkRepaid } from '@/components/orders/MarkRepaid';
 import { OrderFrame } from '@/components/orders/OrderFrame';
 import { OrderActions } from '@/components/orders/OrderActions';
 import { OrderHistory } from '@/components/orders/OrderHistory';
+import { OrderPayments } from '@/components/orders/OrderPayments';
 import { OrderSum } from '@/components/orders/OrderSum';
 import { OrderTickets } from '@/components/orders/OrderTickets';
 import { Fact, Loaded, Notice, Page } from '@/components/shared';
@@ -43,6 +44,13 @@ function Summary({ order }: { order: PromoterOrder }): ReactNode {
           <MarkRepaid order={order} />
         </Panel>
       )}
+      {order.shortfallCents > 0 && (
+        <Notice
+          tone="warning"
+          title={`${t('orders.shortfall')}: ${money(order.shortfallCents, currency)}`}
+          message={t('orders.shortfallHint')}
+        />
+      )}
       {order.mailRefused && <MailRefusedNotice />}
       <OrderActions order={order} />
       <InvoiceButtons order={order} />
@@ -61,7 +69,10 @@ export function OrderDetail({ route }: ScreenProps<'OrderDetail'>): ReactNode {
       <Loaded query={query}>
         {(order) => (
           <Grid minWidth={360} gap="lg">
-            <Summary order={order} />
+            <Stack gap="lg">
+              <Summary order={order} />
+              <OrderPayments order={order} />
+            </Stack>
             <Stack gap="lg">
               {order.tickets.length > 0 && <OrderTickets order={order} />}
               <OrderHistory order={order} />

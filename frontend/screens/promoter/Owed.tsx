@@ -1,20 +1,22 @@
-import { inFours } from '@csm/contract/rules/grouping';
 import type { OwedOrder } from '@csm/contract/schemas/orders';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Panel, Row, Text } from '@/components/common';
+import { Button, Divider, Panel, Row, Stack, Text } from '@/components/common';
 import { GalaFilter } from '@/components/orders/GalaFilter';
 import { MarkRepaid } from '@/components/orders/MarkRepaid';
 import { OrderFrame } from '@/components/orders/OrderFrame';
+import { PayeeFacts } from '@/components/orders/PayeeFacts';
 import { Fact, Page, PagedList } from '@/components/shared';
-import { useOwed } from '@/hooks/orders';
+import { useOwed, useOwedFile } from '@/hooks/orders';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/routing/types';
 
 function Debt({ order, onOpen }: { order: OwedOrder; onOpen: () => void }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
+  // A copy that the device stored under an earlier version has none.
+  const { payees = [] } = order;
   return (
     <OrderFrame order={order}>
       <Panel>
@@ -22,10 +24,13 @@ function Debt({ order, onOpen }: { order: OwedOrder; onOpen: () => void }): Reac
           {order.eventName}
         </Text>
         <Fact total label={t('orders.owed.amount')} value={money(order.owedCents, order.currency)} />
-        {!!order.payerName && <Fact copy label={t('orders.owed.holder')} value={order.payerName} />}
-        {order.payerIban ? (
-          <Fact copy={order.payerIban} label="IBAN" value={inFours(order.payerIban)} />
-        ) : (
+        {payees.map((payee) => (
+          <Fragment key={`${order.id} ${payee.iban}`}>
+            {payees.length > 1 && <Divider />}
+            <PayeeFacts payee={payee} currency={order.currency} shared={payees.length > 1} />
+          </Fragment>
+        ))}
+        {payees.length === 0 && (
           <Text variant="small" tone="muted">
             {t('orders.owed.noAccount')}
           </Text>
@@ -49,6 +54,7 @@ export function Owed({ route, navigation }: ScreenProps<'Owed'>): ReactNode {
   const { t } = useTranslation();
   const eventId = route.params?.eventId;
   const owed = useOwed(eventId);
+  const file = useOwedFile(eventId);
   return (
     <Page banner scroll={false} title={t('common.nav.owed')} subtitle={t('orders.owed.subtitle')}>
       <PagedList
@@ -58,7 +64,22 @@ export function Owed({ route, navigation }: ScreenProps<'Owed'>): ReactNode {
           <Debt order={order} onOpen={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
         )}
         header={
-          <GalaFilter eventId={eventId} onChange={(chosen) => navigation.setParams({ eventId: chosen })} />
+          <Stack>
+            <GalaFilter eventId={eventId} onChange={(chosen) => navigation.setParams({ eventId: chosen })} />
+            {owed.items.length > 0 && (
+              <Row justify="end">
+                <Button
+                  small
+                  writes
+                  variant="outline"
+                  icon="download"
+                  label={t('orders.owed.download')}
+                  busy={file.isPending}
+                  onPress={() => file.mutate(`${t('orders.owed.file')}.csv`)}
+                />
+              </Row>
+            )}
+          </Stack>
         }
         empty={{ icon: 'task-alt', title: t('orders.owed.none'), message: t('orders.owed.noneHint') }}
       />

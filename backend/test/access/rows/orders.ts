@@ -32,6 +32,26 @@ export default subject(
       404,
       ({ by, pending }) => ({ by, params: [pending.id], body: { amountCents: 6000 } }),
     ],
+    'GET /promoter/owed.csv': [['promoter'], 'own', ({ by }) => ({ by })],
+    'POST /orders/{id}/payments/{paymentId}/reverse': [
+      ['promoter'],
+      404,
+      ({ by, paid }) => ({ by, params: [paid.id, paid.payments[0].id], body: { reason: 'Typing error' } }),
+    ],
+    'POST /orders/{id}/tickets/{ticketId}/void': [
+      ['promoter'],
+      404,
+      ({ by, paid }) => ({ by, params: [paid.id, paid.tickets[0].id] }),
+    ],
+    'POST /orders/{id}/repayments/undo': [
+      ['promoter'],
+      404,
+      async ({ by, paid }) => {
+        const body = { amountCents: 1000 };
+        await ok(by.post(`/orders/${paid.id}/repayments`, body));
+        return { by, params: [paid.id], body };
+      },
+    ],
     'POST /orders/{id}/refund': [
       ['promoter'],
       404,
