@@ -28,7 +28,7 @@ const invitation: MailTemplate<'invitation'> = {
         { text: t(`mail.accounts.invitation.${open.role}.text`, values) },
         {
           button: t('mail.accounts.invitation.button'),
-          path: links.invite(await issueInvitationToken(ctx, open)),
+          path: links.invite(await issueInvitationToken(ctx, membershipId)),
         },
         { note: t('mail.accounts.invitation.note') },
       ],

@@ -61,7 +61,7 @@ export type BoxesSnapshot = z.infer<typeof boxesSnapshot>;
 
 /** What selling needs, without any takings. */
 export const tillSnapshot = boxesSnapshot
-  .pick({ eventId: true, version: true, currency: true, gala: true })
+  .pick({ eventId: true, version: true, readAt: true, currency: true, gala: true })
   .extend({ boxes: z.array(ticketBox.omit({ revenueCents: true })) });
 export type TillSnapshot = z.infer<typeof tillSnapshot>;
 

@@ -91,6 +91,7 @@ export const tours = {
       ScannerCode: 'both',
       Statements: 'both',
       Owed: 'both',
+      Team: 'both',
       PromoterProfile: 'both',
     },
     async ids(promoter) {

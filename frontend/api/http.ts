@@ -1,3 +1,4 @@
+import { PROMOTER_HEADER } from '@csm/contract/rules/permissions';
 import type { ErrorReply } from '@csm/contract/schemas/common';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
@@ -16,6 +17,8 @@ interface Authenticator {
   /** The same object for as long as one sign-in lasts, and null for a guest. */
   currentSignIn: () => Promise<object | null>;
   accessToken: (refused?: string) => Promise<string | undefined>;
+  /** The promoter that the account has chosen to work for. */
+  promoterId?: () => string | undefined;
 }
 
 const auth: Authenticator = { currentSignIn: async () => null, accessToken: async () => undefined };
@@ -34,6 +37,7 @@ client.interceptors.request.use(async (request) => {
   request.sentBy = await auth.currentSignIn();
   const token = await bearerToken(request.refusedToken);
   request.headers.set('Authorization', token ? `Bearer ${token}` : false, true);
+  request.headers.set(PROMOTER_HEADER, (token && auth.promoterId?.()) || false, true);
   return request;
 });
 

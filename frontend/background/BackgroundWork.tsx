@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAlerts } from './alerts';
 import { useAccountSync } from '@/hooks/accounts';
 import { useWalletSync } from '@/hooks/own-orders';
+import { useWorkplaceSync } from '@/hooks/workplaces';
 import { crashReports } from '@/platform/crash-reports';
 import { useAccount } from '@/session';
 
@@ -11,6 +12,7 @@ export function BackgroundWork(): null {
   const accountId = useAccount()?.id;
   useEffect(() => crashReports.identify(accountId), [accountId]);
   useAccountSync();
+  useWorkplaceSync();
   useWalletSync();
   useAlerts();
   return null;

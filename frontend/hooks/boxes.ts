@@ -1,5 +1,5 @@
 import { newerOf } from '@csm/contract/rules/box-state';
-import type { BoxChange, BoxesSnapshot } from '@csm/contract/schemas/boxes';
+import type { BoxChange, BoxesSnapshot, TillSnapshot } from '@csm/contract/schemas/boxes';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -44,6 +44,17 @@ export function useBoxes(eventId: string): { query: UseQueryResult<BoxesSnapshot
   // Figures from the device's copy are not live, whatever the stream says.
   const unconfirmed = query.error !== null || !query.isFetchedAfterMount;
   return { query, status: stream === 'live' && unconfirmed ? 'reconnecting' : stream };
+}
+
+/** For a cashier, who gets no live stream because that holds the takings. */
+export function useTill(eventId: string): UseQueryResult<TillSnapshot> {
+  const focused = useIsFocused();
+  return useQuery({
+    queryKey: [...galasKey, 'till', eventId],
+    queryFn: () => call('GET /galas/:id/till', { params: { id: eventId } }),
+    meta: { stored: true },
+    refetchInterval: ({ state }) => focused && !isWithheld(state.error) && POLL_MS,
+  });
 }
 
 export const useChangeBox = (eventId: string, ticketTypeId: string): Write<BoxChange, BoxesSnapshot> =>

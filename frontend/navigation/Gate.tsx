@@ -2,11 +2,12 @@ import { StackActions, useFocusEffect, useIsFocused } from '@react-navigation/na
 import { Suspense, useCallback, useContext, useState, type ComponentType, type ReactNode } from 'react';
 
 import { ScreenLoading } from '@/components/shell/ScreenLoading';
-import { NotAllowed } from '@/components/shell/NotAllowed';
+import { NotAllowed, NotInTeamRole } from '@/components/shell/NotAllowed';
 import { useLayout } from '@/components/theme';
 import { switchRole, useAccount, useSession } from '@/session';
+import { useWorkplace } from '@/store/workplace';
 
-import { admits, needsAccount } from './access';
+import { admits, isPromotersOnly, needsAccount, opensTo } from './access';
 import { goHome, navigationRef } from '@/routing/actions';
 import { MenuContext } from '@/components/shell/menu-context';
 import { shownScreen } from './shown-screen';
@@ -48,6 +49,7 @@ export function Gate(props: ScreenProps<ScreenName>): ReactNode {
   const { access, path, menu, component } = screens[route.name];
   const account = useAccount();
   const admitted = admits(access, account);
+  const team = useWorkplace(({ current }) => (current?.role === 'owner' ? undefined : current));
   const { overflow } = useContext(MenuContext);
   const { desktop } = useLayout();
   const underMore = !desktop && overflow.some(({ name }) => name === route.name);
@@ -67,11 +69,12 @@ export function Gate(props: ScreenProps<ScreenName>): ReactNode {
   if (!seen || (!admitted && (!focused || access === 'guest'))) return null;
 
   const back = underMore ? () => navigation.navigate('More') : menu ? undefined : () => navigation.goBack();
-  const Screen = (admitted ? component : account ? NotAllowed : screens.Login.component) as ComponentType<
+  const permitted = opensTo(team?.role ?? 'owner', screens[route.name]) ? component : NotInTeamRole;
+  const Screen = (admitted ? permitted : account ? NotAllowed : screens.Login.component) as ComponentType<
     typeof props
   >;
-  // What one account typed never shows to the next.
-  const owner = needsAccount(access) ? account?.id : '';
+  // What one account typed never shows to the next, and neither does what it typed for another promoter.
+  const owner = [needsAccount(access) && account?.id, isPromotersOnly(access) && team?.id].join();
   return (
     <BackContext value={back}>
       <Suspense fallback={<ScreenLoading />}>

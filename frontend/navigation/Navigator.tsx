@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Frame } from '@/components/shell/Frame';
 import { useReducedMotion, useTheme } from '@/components/theme';
 import { onAccountLeft, useAccount, useRole, useSession } from '@/session';
+import { usePromoterRole } from '@/store/workplace';
 
 import { needsAccount } from './access';
 import { currentHome, homeOf, navigationRef, useWaitingLink } from '@/routing/actions';
@@ -42,12 +43,13 @@ function Tabs(): ReactNode {
 function Framed({ state, children }: { state: NavigationState; children: ReactNode }): ReactNode {
   const account = useAccount();
   const role = useRole();
+  const promoterRole = usePromoterRole();
   const shown = state.routes.map(shownScreen);
   const { access, bare = false, parent } = screens[shown[state.index] ?? 'Events'];
   // A screen that several roles share, such as the board, belongs under the Home of the active one.
   const active = parent ?? (Array.isArray(access) && state.index > 0 ? homeOf(account, role) : shown[0]);
   return (
-    <MenuContext value={menuFor(account, role)}>
+    <MenuContext value={menuFor(account, role, promoterRole)}>
       <Frame active={active} bare={bare || (!account && needsAccount(access))}>
         {children}
       </Frame>

@@ -47,6 +47,7 @@ export { Holds } from '@/screens/promoter/Holds';
 export { OrderDetail } from '@/screens/promoter/OrderDetail';
 export { ScannerCode } from '@/screens/promoter/ScannerCode';
 export { Statements } from '@/screens/promoter/Statements';
+export { Team } from '@/screens/promoter/Team';
 export { Owed } from '@/screens/promoter/Owed';
 export { PromoterProfile } from '@/screens/promoter/PromoterProfile';
 

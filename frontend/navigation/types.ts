@@ -1,3 +1,4 @@
+import type { Permission } from '@csm/contract/rules/permissions';
 import type { Role } from '@csm/contract/schemas/codes';
 import type { ComponentType } from 'react';
 
@@ -39,6 +40,8 @@ interface ScreenRow<Name extends ScreenName> {
   path: string;
   component: ComponentType<ScreenProps<Name>>;
   access: Access;
+  /** For a promoter's screen: what a team member needs to open it. Without one, it is closed to cashiers. */
+  permission?: Permission;
   /** Makes the screen a tab and a sidebar entry, in the order of its table. */
   menu?: { icon: IconName; label: AppText };
   /** The menu entry that this screen belongs to, and goes back to when a link opened it. */

@@ -20,6 +20,7 @@ const scopes = {
   records: 'account',
   'scanner-code': 'account',
   'unanswered-calls': 'account',
+  workplace: 'account',
   door: 'door',
 } as const satisfies Record<string, Scope>;
 

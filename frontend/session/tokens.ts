@@ -8,6 +8,7 @@ import { setAuthenticator } from '@/api/http';
 import { createTransport, refusalOf } from '@/api/transport';
 import { storage } from '@/platform/storage';
 import { vault } from '@/platform/token-vault';
+import { useWorkplace } from '@/store/workplace';
 
 import { endSession } from './teardown';
 
@@ -81,7 +82,7 @@ async function accessToken(refused?: string): Promise<string | undefined> {
   return isActive(credentials) ? credentials.tokens?.accessToken : undefined;
 }
 
-setAuthenticator({ currentSignIn, accessToken });
+setAuthenticator({ currentSignIn, accessToken, promoterId: () => useWorkplace.getState().current?.id });
 
 export async function keepTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
   await currentSignIn();

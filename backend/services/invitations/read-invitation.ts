@@ -35,7 +35,7 @@ export async function openInvitation(
   return found && { ...found, membershipId };
 }
 
-export async function issueInvitationToken(ctx: Context, { membershipId }: OpenInvitation): Promise<string> {
+export async function issueInvitationToken(ctx: Context, membershipId: string): Promise<string> {
   const token = newSecret();
   await ctx.db
     .insertInto('invitationTokens')

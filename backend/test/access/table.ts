@@ -20,7 +20,7 @@ export interface Call {
  * - `own`: it reads or changes the caller's own records, and the answer shows nothing of the owner's;
  * - `same`: it is meant for everyone who gets past the access rule.
  */
-type Others = 401 | 404 | 422 | 'own' | 'same';
+export type Others = 401 | 404 | 422 | 'own' | 'same';
 
 export type Row<Scene> = [
   access: Access,

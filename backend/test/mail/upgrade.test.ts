@@ -17,7 +17,7 @@ import { newStorage } from '../support/storage';
 const [INVITED, BUYER] = ['coach@example.com', 'buyer@example.org'];
 
 /** The first release's backup, with an open invitation and waiting mail in the shapes that it stored. */
-async function releasedBackup(token: string): Promise<string> {
+async function releasedBackup(token: string): Promise<{ file: string; memberships: object[] }> {
   const cwd = await mkdtemp(join(tmpdir(), 'csm-'));
   onTestFinished(() => rm(cwd, { recursive: true }));
   await extract({ cwd, file: join(import.meta.dirname, '../formats/backup-1.tar.gz') });
@@ -38,6 +38,16 @@ async function releasedBackup(token: string): Promise<string> {
     user_id: null,
     invite_email: INVITED,
     state: 'invited',
+    mail_new_gala: false,
+  });
+  manifest.tables.gala_matchmakers ??= 0;
+  await addRow('gala_matchmakers', {
+    id: randomUUID(),
+    event_id: (await firstRow('events')).id,
+    user_id: manager.user_id,
+    invite_email: manager.invite_email,
+    state: 'accepted',
+    created_at: manager.created_at,
   });
   await addRow('invitation_tokens', {
     digest: digestOf(token),
@@ -56,20 +66,39 @@ async function releasedBackup(token: string): Promise<string> {
 
   const file = join(cwd, 'backup.tar.gz');
   await create({ cwd, file, gzip: true }, ['manifest.json', 'tables', 'uploads']);
-  return file;
+  const rowsOf = async (table: string) =>
+    (await readFile(pathOf(table), 'utf8')).split('\n').flatMap((line) => (line ? JSON.parse(line) : []));
+  const memberships = [...(await rowsOf('gym_managers')), ...(await rowsOf('gala_matchmakers'))].map(
+    (row) => ({
+      id: row.id,
+      role: row.gym_id ? 'gym_manager' : 'matchmaker',
+      gymId: row.gym_id ?? null,
+      eventId: row.event_id ?? null,
+      userId: row.user_id,
+      inviteEmail: row.invite_email,
+      state: row.state,
+      mailNewGala: row.mail_new_gala ?? true,
+      mailFightersWanted: row.mail_fighters_wanted ?? true,
+    }),
+  );
+  return { file, memberships: memberships.sort((a, b) => (a.id < b.id ? -1 : 1)) };
 }
 
-it('mail that the first release queued still goes, and the invitations that it mailed still open', async () => {
+it('mail that the first release queued still goes, and its memberships and invitations still hold', async () => {
   const oldToken = newSecret();
+  const { file, memberships } = await releasedBackup(oldToken);
   const storage = await newStorage();
   onTestFinished(storage.remove);
   // A restore leaves the database as that release had it, and the next start migrates it.
-  expect(await runCsm(['restore', await releasedBackup(oldToken)], storage.env).exited).toMatchObject({
+  expect(await runCsm(['restore', file], storage.env).exited).toMatchObject({
     code: 0,
   });
   const server = await new TestServer('serve', storage.env).open();
   onTestFinished(() => server.close());
 
+  expect(await server.ctx.db.selectFrom('memberships').selectAll().orderBy('id').execute()).toMatchObject(
+    memberships,
+  );
   for (const text of [/\/reset#/, /12\.34/, /Your tickets/]) await server.mail.waitFor(BUYER, text);
   const newToken = await mailedToken(server, INVITED, '/invite');
   const coach = await makeAccount(server, { email: INVITED });

@@ -1,4 +1,5 @@
 import type { InvitedRole } from '@csm/contract/rules/permissions';
+import type { Role } from '@csm/contract/schemas/codes';
 
 import { newScannerCode } from '../../services/promoters/promoter-profile';
 import { makeAccount } from './accounts';
@@ -9,8 +10,9 @@ export async function makeMember(
   server: TestServer,
   promoterId: string,
   role: Extract<InvitedRole, 'manager' | 'cashier'>,
+  roles: Role[] = ['promoter'],
 ) {
-  const member = await makeAccount(server, { roles: ['promoter'] });
+  const member = await makeAccount(server, { roles });
   const { id: membershipId } = await server.ctx.db
     .insertInto('memberships')
     .values({

@@ -7,6 +7,7 @@ import { Segments } from '@/components/common';
 import { SubmitButton } from '@/components/forms';
 import { BasketChanges } from '@/components/orders/BasketChanges';
 import { useFormat } from '@/i18n/use-format';
+import { useMay } from '@/store/workplace';
 
 import type { Sale } from './use-sale';
 
@@ -14,6 +15,8 @@ import type { Sale } from './use-sale';
 export function SaleButton({ sale, currency }: { sale: Sale; currency: string }): ReactNode {
   const { t } = useTranslation();
   const { money } = useFormat();
+  const givesAway = useMay('orders.manage');
+  const methods = saleInput.shape.method.options.filter((method) => givesAway || method !== 'complimentary');
   const count = sumOf(sale.lines, 'qty');
   if (sale.basket.changes.length > 0) {
     return (
@@ -28,7 +31,7 @@ export function SaleButton({ sale, currency }: { sale: Sale; currency: string })
     <>
       <Segments
         label={t('orders.method.label')}
-        options={saleInput.shape.method.options.map((value) => ({
+        options={methods.map((value) => ({
           value,
           label: t(`orders.method.${value}`),
         }))}

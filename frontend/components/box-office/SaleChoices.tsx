@@ -1,4 +1,4 @@
-import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
+import type { TillSnapshot } from '@csm/contract/schemas/boxes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { Form, TextField } from '@/components/forms';
 import { TypeTile } from './TypeTile';
 import type { Sale } from './use-sale';
 
-export function SaleChoices({ snapshot, sale }: { snapshot: BoxesSnapshot; sale: Sale }): ReactNode {
+export function SaleChoices({ snapshot, sale }: { snapshot: TillSnapshot; sale: Sale }): ReactNode {
   const { t } = useTranslation();
   const [named, setNamed] = useState(false);
   const { control } = sale.form;

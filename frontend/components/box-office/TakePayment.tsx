@@ -15,6 +15,7 @@ import { useTakePayment } from '@/hooks/orders';
 import { isInDoubt } from '@/hooks/shared/in-doubt';
 import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
+import { useMay } from '@/store/workplace';
 
 import type { Sold } from './use-sale';
 
@@ -29,6 +30,7 @@ export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactN
   const { t } = useTranslation();
   const { money } = useFormat();
   const navigation = useNavigation();
+  const opensOrders = useMay('orders.manage');
   const take = useTakePayment(latest.id);
   const { order, expected, change, accept } = useSeenOrder(latest, isInDoubt(take));
   const amountCents = missingOn(order);
@@ -62,7 +64,7 @@ export function TakePayment({ order: latest, onPaid }: TakePaymentProps): ReactN
           <Notice
             tone="warning"
             message={t('boxes.till.nothingDue')}
-            action={{ label: t('orders.open'), onPress: open }}
+            action={opensOrders ? { label: t('orders.open'), onPress: open } : undefined}
           />
         </>
       );

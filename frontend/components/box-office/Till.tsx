@@ -1,4 +1,4 @@
-import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
+import type { BoxesSnapshot, TillSnapshot } from '@csm/contract/schemas/boxes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,13 +18,19 @@ const tasks = ['sale', 'pending'] as const;
 const RECENT_ORDERS = 4;
 
 /** The cashier's page: choices on the left, and the sum with the latest sales on the right or in the foot. */
-export function Till({ snapshot, notice }: { snapshot: BoxesSnapshot; notice: ReactNode }): ReactNode {
+export function Till({
+  snapshot,
+  notice,
+}: {
+  snapshot: TillSnapshot | BoxesSnapshot;
+  notice: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { phone } = useLayout();
   const [task, setTask] = useState<(typeof tasks)[number]>('sale');
   const [sold, setSold] = useState<Sold>();
   const sale = useSale(snapshot, setSold);
-  const { eventId, currency, latestOrders } = snapshot;
+  const { eventId, currency } = snapshot;
   const button = task === 'sale' && <SaleButton sale={sale} currency={currency} />;
 
   return (
@@ -58,7 +64,11 @@ export function Till({ snapshot, notice }: { snapshot: BoxesSnapshot; notice: Re
                 {button}
               </Card>
             )}
-            <LatestOrders snapshot={{ ...snapshot, latestOrders: latestOrders.slice(0, RECENT_ORDERS) }} />
+            {'latestOrders' in snapshot && (
+              <LatestOrders
+                snapshot={{ ...snapshot, latestOrders: snapshot.latestOrders.slice(0, RECENT_ORDERS) }}
+              />
+            )}
           </Stack>
         )}
       </Row>

@@ -1,4 +1,4 @@
-import type { TicketBox } from '@csm/contract/schemas/boxes';
+import type { TillSnapshot } from '@csm/contract/schemas/boxes';
 import { MAX_PER_TYPE_AT_BOX_OFFICE } from '@csm/contract/schemas/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useFormat } from '@/i18n/use-format';
 import { haptics } from '@/platform/haptics';
 
 interface TypeTileProps {
-  box: TicketBox;
+  box: TillSnapshot['boxes'][number];
   currency: string;
   qty: number;
   onChange: (qty: number) => void;

@@ -1,5 +1,5 @@
 import { totalOf } from '@csm/contract/rules/order-money';
-import type { BoxesSnapshot } from '@csm/contract/schemas/boxes';
+import type { TillSnapshot } from '@csm/contract/schemas/boxes';
 import { saleInput, type OrderLine, type PromoterOrder, type SaleInput } from '@csm/contract/schemas/orders';
 import { useState } from 'react';
 import type { z } from 'zod';
@@ -31,7 +31,7 @@ export interface Sold {
 }
 
 /** The sale that is being rung up. It empties itself once it is made. */
-export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold: Sold) => void): Sale {
+export function useSale({ eventId, boxes, readAt }: TillSnapshot, onSold: (sold: Sold) => void): Sale {
   const sell = useSell(eventId);
   const basket = useBasket(boxes, isInDoubt(sell));
   const [method, setMethod] = useState<SaleInput['method']>('cash');

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Row, Text } from '@/components/common';
 import { confirm } from '@/components/shared';
 import { useCancelGala } from '@/hooks/galas';
+import { useMay } from '@/store/workplace';
 
 export function CancelSection({ gala }: { gala: Gala }): ReactNode {
   const { t } = useTranslation();
   const cancel = useCancelGala();
+  if (!useMay('galas.cancel')) return null;
 
   async function ask(): Promise<void> {
     const sure = await confirm({

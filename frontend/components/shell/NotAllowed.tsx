@@ -18,3 +18,19 @@ export function NotAllowed(): ReactNode {
     </Page>
   );
 }
+
+/** Leads to the galas, where someone who also promotes can switch to their own. */
+export function NotInTeamRole(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page title={t('common.shell.notAllowed')}>
+      <Empty
+        icon="lock-outline"
+        tone="warning"
+        title={t('account.team.notYours')}
+        action={{ label: t('common.nav.galas'), onPress: () => navigation.navigate('Galas') }}
+      />
+    </Page>
+  );
+}

@@ -15,6 +15,7 @@ export type PromoterParams = {
   ScannerCode: undefined;
   Statements: undefined;
   Owed: { eventId?: string } | undefined;
+  Team: undefined;
   PromoterProfile: undefined;
 };
 
@@ -23,24 +24,28 @@ export const promoterTable: Table<PromoterParams> = {
     path: 'promoter/galas',
     component: lazyScreen('Galas'),
     access: ['promoter'],
+    permission: 'till.use',
     menu: { icon: 'stadium', label: 'common.nav.galas' },
   },
   GalaEdit: {
     path: 'promoter/galas/edit/:eventId?',
     component: lazyScreen('GalaEdit'),
     access: ['promoter'],
+    permission: 'galas.manage',
     parent: 'Galas',
   },
   Boxes: {
     path: 'promoter/galas/:eventId/boxes',
     component: lazyScreen('Boxes'),
     access: ['promoter'],
+    permission: 'reports.read',
     parent: 'Galas',
   },
   BoxOffice: {
     path: 'promoter/galas/:eventId/box-office',
     component: lazyScreen('BoxOffice'),
     access: ['promoter'],
+    permission: 'till.use',
     parent: 'Galas',
   },
   Holds: {
@@ -53,18 +58,21 @@ export const promoterTable: Table<PromoterParams> = {
     path: 'promoter/galas/:eventId/reports',
     component: lazyScreen('Reports'),
     access: ['promoter'],
+    permission: 'reports.read',
     parent: 'Galas',
   },
   Downloads: {
     path: 'promoter/galas/:eventId/downloads',
     component: lazyScreen('Downloads'),
     access: ['promoter'],
+    permission: 'reports.read',
     parent: 'Galas',
   },
   Matchmakers: {
     path: 'promoter/galas/:eventId/matchmakers',
     component: lazyScreen('Matchmakers'),
     access: ['promoter'],
+    permission: 'galas.manage',
     parent: 'Galas',
   },
   Orders: {
@@ -83,6 +91,7 @@ export const promoterTable: Table<PromoterParams> = {
     path: 'promoter/scanner',
     component: lazyScreen('ScannerCode'),
     access: ['promoter'],
+    permission: 'door.scan',
     menu: { icon: 'qr-code-2', label: 'common.nav.scanner' },
   },
   Statements: {
@@ -97,10 +106,18 @@ export const promoterTable: Table<PromoterParams> = {
     access: ['promoter'],
     menu: { icon: 'currency-exchange', label: 'common.nav.owed' },
   },
+  Team: {
+    path: 'promoter/team',
+    component: lazyScreen('Team'),
+    access: ['promoter'],
+    permission: 'team.manage',
+    menu: { icon: 'groups', label: 'common.nav.team' },
+  },
   PromoterProfile: {
     path: 'promoter/profile',
     component: lazyScreen('PromoterProfile'),
     access: ['promoter'],
+    permission: 'profile.edit',
     menu: { icon: 'business', label: 'common.nav.promoterProfile' },
   },
 };

@@ -10,6 +10,7 @@ import { Empty, Loaded, Notice, Page } from '@/components/shared';
 import { roleIcons } from '@/components/shell/role-icons';
 import { useAcceptInvitation, useInvitation } from '@/hooks/invitations';
 import { useAccountSync } from '@/hooks/accounts';
+import { switchWorkplace } from '@/hooks/workplaces';
 import { ApiError } from '@/api/api-error';
 import { goHome, openLink } from '@/routing/actions';
 import type { ScreenProps } from '@/routing/types';
@@ -19,12 +20,13 @@ function NextStep({
   token,
   role,
   placeId,
+  placeName,
   inviteEmail,
   accepted,
 }: Invitation & { token: string }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { place, accountRole } = memberKinds[role];
+  const { accountRole } = memberKinds[role];
   // The address may be confirmed in another window or on another device while this one waits.
   // An acceptance whose reply was lost has given the account a role that this device has not heard of.
   useAccountSync(
@@ -33,10 +35,13 @@ function NextStep({
   const accept = useAcceptInvitation();
   const resend = useResendButton();
   const otherAccount = useOtherAccountButton(links.invite(token));
-  const openPlace = (): void =>
-    place === 'promoter'
-      ? goHome('promoter')
-      : openLink(place === 'gym' ? links.roster(placeId, 'active') : links.board(placeId));
+
+  function openPlace(): void {
+    if (role === 'gym_manager') return openLink(links.roster(placeId, 'active'));
+    if (role === 'matchmaker') return openLink(links.board(placeId));
+    switchWorkplace({ id: placeId, name: placeName, role });
+    goHome('promoter');
+  }
 
   if (accepted && !accept.isPending) return <Button label={t('auth.invite.open')} onPress={openPlace} />;
   if (account?.email !== inviteEmail) {

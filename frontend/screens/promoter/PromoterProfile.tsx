@@ -11,6 +11,7 @@ import { PictureField } from '@/components/forms/PictureField';
 import { ApprovalNotice } from '@/components/promoter/ApprovalNotice';
 import { FormPage, Page } from '@/components/shared';
 import { type Promoter, usePromoter, useSavePromoter } from '@/hooks/promoter';
+import { useMay } from '@/store/workplace';
 
 const draftOf = (profile: Promoter): PromoterInput => ({
   federation: profile.federation,
@@ -37,6 +38,7 @@ function ProfileForm({ profile, refetch }: { profile: Promoter; refetch: Refetch
   const typedIban = promoterInput.shape.iban.safeParse(useWatch({ control, name: 'iban' })).data;
   const field = (name: keyof PromoterInput) => ({ control, name, label: t(`promoter.field.${name}`) });
 
+  const ownsAccount = useMay('iban.change');
   const refused = typeof profile.refusalReason === 'string';
 
   return (
@@ -56,15 +58,19 @@ function ProfileForm({ profile, refetch }: { profile: Promoter; refetch: Refetch
         <Card
           icon="account-balance"
           title={t('promoter.section.payment')}
-          subtitle={t('promoter.hint.payment')}
+          subtitle={t(ownsAccount ? 'promoter.hint.payment' : 'account.team.ownersAccount')}
           gap="lg"
         >
           {profile.approved && (
             <Badge tone="accent" icon="verified" label={t('promoter.approval.approved')} />
           )}
           <Grid minWidth={280} gap="lg">
-            <TextField {...field('iban')} kind="code" />
-            <TextField {...field('accountHolder')} hint={t('promoter.hint.accountHolder')} />
+            <TextField {...field('iban')} kind="code" disabled={!ownsAccount} />
+            <TextField
+              {...field('accountHolder')}
+              disabled={!ownsAccount}
+              hint={t('promoter.hint.accountHolder')}
+            />
           </Grid>
           {!!base.iban && typedIban !== base.iban && (
             <TextField

@@ -8,10 +8,13 @@ import { confirm, Fact, Loaded, Page } from '@/components/shared';
 import { useReplaceScannerCode, useScannerCode } from '@/hooks/promoter';
 import { absoluteUrl } from '@/api/api-address';
 import type { ScreenProps } from '@/routing/types';
+import { useMay, usePromoterRole } from '@/store/workplace';
 
 export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNode {
   const { t } = useTranslation();
   const code = useScannerCode();
+  const owner = usePromoterRole() === 'owner';
+  const mayReplace = useMay('door.manage');
   const replace = useReplaceScannerCode();
 
   async function askToReplace(): Promise<void> {
@@ -24,7 +27,11 @@ export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNo
     <Page banner width="narrow" title={t('door.code.title')} onRefresh={code.refetch}>
       <Loaded query={code}>
         {(scannerCode) => (
-          <Card icon="qr-code-2" title={t('door.code.forStaff')} subtitle={t('door.code.hint')}>
+          <Card
+            icon="qr-code-2"
+            title={t(owner ? 'door.code.forStaff' : 'account.team.yourCode')}
+            subtitle={t(owner ? 'door.code.hint' : 'account.team.yourCodeHint')}
+          >
             <QrCode size={240} value={absoluteUrl(links.door(scannerCode))} label={t('door.code.qr')} />
             <Panel>
               <Fact copy={scannerCode} label={t('door.code.title')} value={inFours(scannerCode)} />
@@ -35,14 +42,16 @@ export function ScannerCode({ navigation }: ScreenProps<'ScannerCode'>): ReactNo
                 label={t('door.code.scanHere')}
                 onPress={() => navigation.navigate('Door', { secret: scannerCode })}
               />
-              <Button
-                writes
-                variant="outline"
-                icon="autorenew"
-                label={t('door.code.replace')}
-                busy={replace.isPending}
-                onPress={askToReplace}
-              />
+              {mayReplace && (
+                <Button
+                  writes
+                  variant="outline"
+                  icon="autorenew"
+                  label={t('door.code.replace')}
+                  busy={replace.isPending}
+                  onPress={askToReplace}
+                />
+              )}
             </Grid>
           </Card>
         )}
