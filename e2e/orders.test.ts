@@ -301,7 +301,7 @@ test('a statement pays what it names, and the rest is assigned or dismissed', as
     pickFile(page, button(page, 'Choose file'), 'march.xml', 'text/xml', Buffer.from(text));
   await signIn(page, promoter, '/promoter/statements');
 
-  await upload('date;amount');
+  await upload('<Document>');
   await expect(page.getByRole('alert')).toContainText('not readable XML');
   await upload(statement);
   await expect(group(page, 'Matched: 1')).toBeVisible();

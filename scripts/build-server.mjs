@@ -14,6 +14,7 @@ export const serverBundle = {
     csm: 'backend/console/csm.ts',
     'pglite-worker': 'backend/database/embedded/pglite-worker.ts',
     'picture-worker': 'backend/services/uploads/picture-worker.ts',
+    'table-worker': 'backend/documents/read/table-worker.ts',
     'strength-worker': 'backend/services/accounts/strength-worker.ts',
   },
   outdir: 'dist',

@@ -6,7 +6,7 @@ import type { core, ZodType } from 'zod';
 
 import { outageOf } from '../database/outage';
 import { notFound, invalid, Refusal, tooLarge, type RefusalKind } from '../support/refusal';
-import { textsIn } from '../support/texts';
+import { refusalText, textsIn } from '../support/texts';
 import { languageOf } from './access';
 
 const STATUS: Record<RefusalKind, number> = {
@@ -52,11 +52,12 @@ function describeInput({ issues }: BadInput, language: Language): ErrorReply {
   return { code: 'bad_input', message: t('errors.bad_input'), fields: Object.fromEntries(fields) };
 }
 
-function describeRefusal({ code, details: { values, field } }: Refusal, language: Language): ErrorReply {
-  const message = textsIn(language)(
-    `errors.${code}`,
-    typeof values === 'function' ? values(language) : values,
-  );
+function describeRefusal(refusal: Refusal, language: Language): ErrorReply {
+  const {
+    code,
+    details: { field },
+  } = refusal;
+  const message = refusalText(refusal, language);
   return { code, message, ...(field && { fields: { [field]: message } }) };
 }
 

@@ -1,16 +1,18 @@
 import { createHash, type Hash } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 import { errorCodes, type FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
 import { currentJournal } from '../database/journal';
+import { isZip } from '../documents/read/unzip';
 import { boundedQueue } from '../support/bounded-queue';
 import { requireRoom } from '../support/disk-space';
-import { heavyWork } from '../support/heavy-work';
+import { heavyWork, LARGE_JOB_BYTES } from '../support/heavy-work';
 import { invalid } from '../support/refusal';
 import { withScratchFolder } from '../support/scratch-folder';
 import { actorOf } from './access';
@@ -19,7 +21,7 @@ import type { Api } from './api';
 const STALLED_MS = 30_000;
 
 /** How much memory a file takes while it is parsed, for each of its bytes. */
-const PARSED_GROWTH = 8;
+const PARSED_GROWTH = 24;
 
 /**
  * Bounds the disk that uploads take before they are stored. One that waits here is not yet read, so it is refused well
@@ -82,13 +84,19 @@ export const receiveFile = <Result>(
     }),
   );
 
-/** Hands over the request's body once it is whole and there is memory for it. Pass a `growth` of 1 if nothing parses it. */
+/** A small ZIP may hold a large file. */
+const memoryToParse = async (path: string, size: number): Promise<number> =>
+  isZip(await buffer(createReadStream(path, { end: 3 }))) ? LARGE_JOB_BYTES : size * PARSED_GROWTH;
+
+/** Hands over the request's body once it is whole and there is memory for it. Pass `parsed: false` if it is only stored. */
 export const receiveBytes = <Result>(
   ctx: Context,
   request: FastifyRequest,
   use: (bytes: Buffer) => Promise<Result>,
-  { growth = PARSED_GROWTH } = {},
+  { parsed = true } = {},
 ): Promise<Result> =>
-  receiveFile(ctx, request, (path, size) =>
-    heavyWork(actorOf(request).id, size * growth, async () => use(await readFile(path))),
+  receiveFile(ctx, request, async (path, size) =>
+    heavyWork(actorOf(request).id, parsed ? await memoryToParse(path, size) : size, async () =>
+      use(await readFile(path)),
+    ),
   );

@@ -7,6 +7,8 @@ import type { TextKey, TextValues } from '@csm/contract/locales/text-key';
 import type { Language } from '@csm/contract/schemas/codes';
 import { createInstance } from 'i18next';
 
+import type { Refusal } from './refusal';
+
 type ServerText = TextKey<typeof en>;
 export type Translate = (key: ServerText, values?: TextValues) => string;
 
@@ -25,3 +27,6 @@ export const textsIn =
   (language: Language): Translate =>
   (key, values) =>
     i18n.t(key, { lng: language, replace: values, count: values?.count as number | undefined });
+
+export const refusalText = ({ code, details: { values } }: Refusal, language: Language): string =>
+  textsIn(language)(`errors.${code}`, typeof values === 'function' ? values(language) : values);

@@ -1,7 +1,9 @@
+import iconv from 'iconv-lite';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { makeOperator } from './support/accounts';
+import { workbook } from './support/bank-downloads';
 import { makeBout } from './support/board';
 import { ok, refusal } from './support/client';
 import {
@@ -57,6 +59,20 @@ describe('a passports file', () => {
     });
   });
 
+  it.each<[string, (text: string) => Buffer]>([
+    ['Windows-1252', (text) => iconv.encode(text, 'cp1252')],
+    ['Unicode text', (text) => iconv.encode(text.replaceAll(',', '\t'), 'utf16')],
+    ['XLSX', (text) => workbook(text.split('\n').map((line) => line.split(',')))],
+  ])('that Excel saved as %s keeps its names and dates', async (_form, save) => {
+    const licence = newLicence();
+    await ok(uploadRegistry(server, 'passports', save(clean(licence).replace('Çağrı', 'Šárka'))));
+    expect(await ok(entry(licence))).toMatchObject({
+      firstName: 'Šárka',
+      lastName: 'Müller',
+      birthDate: '1999-12-01',
+    });
+  });
+
   it.each([
     [
       row('X1').replace('2027-12-31', '03/04/2031'),
@@ -87,7 +103,6 @@ describe('a passports file', () => {
       'Row 4 has a double quote that is never closed',
     ],
     [`${row('X1')}\n${row('x-1').replace('valid', 'missing')}`, 'Row 5 repeats row 4 with other values.'],
-    [Buffer.from('X1,René,Roy,1999-12-01,m,2027-12-31,valid', 'latin1'), 'Row 4 is not UTF-8 text.'],
   ])('is refused with row and cause, and changes nothing (%#)', async (bad, message) => {
     const licence = newLicence();
     const { status, body } = await uploadRegistry(
@@ -103,7 +118,7 @@ describe('a passports file', () => {
     ['empty', '', '422 sheet_columns_missing'],
     ['a bans file', `${BANS}\nX1,2027-01-01,,`, '422 sheet_columns_missing'],
     ['headed by one column twice', `${HEADER},Gender\n`, '422 sheet_column_twice'],
-    ['UTF-16', Buffer.from(clean('X1'), 'utf16le'), '422 sheet_not_utf8'],
+    ['no text', Buffer.from('d0cf11e0a1b11ae100000000', 'hex'), '422 sheet_unreadable'],
     ['one endless line', 'x'.repeat(2 ** 20), '422 sheet_columns_missing'],
     ['over 20 MB', Buffer.alloc(20 * 2 ** 20 + 1, 'x'), '413 too_large'],
   ])('that is %s is refused', async (_what, file, answer) => {

@@ -22,7 +22,7 @@ export const registryEndpoints = {
   },
   'POST /operator/registry/:kind': {
     access: 'operator',
-    summary: 'Import a CSV file of passports, bans or results, as the request body',
+    summary: 'Import a CSV or XLSX file of passports, bans or results, as the request body',
     params: registryParams,
     uploadBytes: REGISTRY_FILE_MB * 1024 * 1024,
     reply: registryImport,

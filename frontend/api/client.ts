@@ -20,7 +20,7 @@ interface Options {
 }
 
 /** The app does not load the endpoint table, so the compiler keeps this equal to it. */
-const takesNoKey: Record<EndpointWith<{ idempotency: 'none' }>, true> = {
+export const takesNoKey: Record<EndpointWith<{ idempotency: 'none' }>, true> = {
   'POST /auth/link': true,
   'POST /auth/login': true,
   'POST /auth/refresh': true,
@@ -29,6 +29,7 @@ const takesNoKey: Record<EndpointWith<{ idempotency: 'none' }>, true> = {
   'POST /door/galas': true,
   'POST /invitations/preview': true,
   'POST /orders/:id/confirm': true,
+  'POST /promoter/statements/preview': true,
   'PUT /demo/buyers': true,
   'PUT /demo/faults': true,
 };

@@ -2,7 +2,7 @@ import type { EndpointWith, ReplyOf, RequestOf } from '@csm/contract/endpoints/t
 
 import { deviceFiles } from '@/platform/device-files';
 
-import { axiosRequest, sendOnce } from './client';
+import { axiosRequest, sendOnce, takesNoKey } from './client';
 import { send } from './http';
 
 // Fifteen seconds do not carry a song over a hall's Wi-Fi.
@@ -16,6 +16,7 @@ export async function upload<Name extends EndpointWith<{ uploadBytes: number }>>
   const { uri, type } = request.file;
   const data = await deviceFiles.read(uri);
   const config = { ...axiosRequest(name, request), data, timeout, headers: { 'Content-Type': type } };
+  if (name in takesNoKey) return send(config);
   // A browser may give the whole file as its address, so only the end is stored.
   return sendOnce(config, [config.params, uri.length, uri.slice(-100)]);
 }

@@ -74,7 +74,10 @@ export const useRegistryStatus = (): UseQueryResult<RegistryStatus> =>
 export const useImportRegistry = (kind: RegistryKind): Write<PickedFile, RegistryImport> =>
   useWrite(
     ({ uri }) =>
-      upload('POST /operator/registry/:kind', { params: { kind }, file: { uri, type: 'text/csv' } }),
+      upload('POST /operator/registry/:kind', {
+        params: { kind },
+        file: { uri, type: 'application/octet-stream' },
+      }),
     { invalidates },
   );
 

@@ -1,7 +1,8 @@
-import { STATEMENT_MEGABYTES, type BankCredit, type ImportOutcome } from '@csm/contract/schemas/statements';
+import type { BankLayout, StatementPreview } from '@csm/contract/schemas/bank-layouts';
+import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { toast } from '@/store/toast';
-import { pickFile } from '@/platform/pick-file';
+import type { PickedFile } from '@/platform/pick-file';
 import { call } from '@/api/client';
 import { upload } from '@/api/files';
 
@@ -19,18 +20,28 @@ export const useOpenCredits = (): Paged<BankCredit> =>
     meta: { stored: true },
   });
 
-/** `choose` opens the file picker and sends the file. A refusal stays in `error`, since it takes reading. */
-export function useStatementUpload(): Write<string, ImportOutcome> & { choose: () => Promise<void> } {
-  const write = useWrite(
-    (uri: string) => upload('POST /promoter/statements', { file: { uri, type: 'application/xml' } }),
-    { invalidates },
-  );
-  async function choose(): Promise<void> {
-    const file = await pickFile(['application/xml', 'text/xml'], STATEMENT_MEGABYTES).catch(toast);
-    if (file) await write.mutateAsync(file.uri).catch(() => undefined);
-  }
-  return { ...write, choose };
+interface StatementFile {
+  file: PickedFile;
+  layout?: BankLayout;
 }
+
+const requestOf = ({ file, layout }: StatementFile) => ({ file, query: { layout: JSON.stringify(layout) } });
+
+export const useImportStatement = (): Write<StatementFile, ImportOutcome> =>
+  useWrite((input) => upload('POST /promoter/statements', requestOf(input)), { invalidates });
+
+/** Lasts only while it is on screen. The last reading stays there until that of a changed layout comes. */
+export const useStatementPreview = (
+  file: PickedFile,
+  layout?: BankLayout,
+): UseQueryResult<StatementPreview> =>
+  useQuery({
+    queryKey: ['statement-preview', file.name, layout],
+    queryFn: () => upload('POST /promoter/statements/preview', requestOf({ file, layout })),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 
 export const useAssignCredit = (creditId: string): Write<string, BankCredit> =>
   useWrite(

@@ -21,6 +21,7 @@ import { history } from './0020-history';
 import { endedLinks } from './0022-accounts';
 import { payments } from './0023-payments';
 import { memberships } from './0024-memberships';
+import { bankLayouts } from './0025-bank-layouts';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
 export const migrations: Record<string, string> = {
@@ -47,4 +48,5 @@ export const migrations: Record<string, string> = {
   '0022-accounts': endedLinks,
   '0023-payments': payments,
   '0024-memberships': memberships,
+  '0025-bank-layouts': bankLayouts,
 };

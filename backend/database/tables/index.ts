@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { BankLayoutTables } from './bank-layouts';
 import type { BoardTables } from './board';
 import type { FighterTables } from './fighters';
 import type { GalaTables } from './galas';
@@ -21,5 +22,6 @@ export interface Tables
     BoardTables,
     OrderTables,
     StatementTables,
+    BankLayoutTables,
     InvoiceTables,
     NotificationTables {}

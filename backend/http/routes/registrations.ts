@@ -62,7 +62,7 @@ export const registrationRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /registrations/:id/song', (request) =>
     change(request, ['fighter', 'gym'], (entry) =>
-      receiveBytes(ctx, request, (song) => saveSong(ctx, actorOf(request), entry, song), { growth: 1 }),
+      receiveBytes(ctx, request, (song) => saveSong(ctx, actorOf(request), entry, song), { parsed: false }),
     ),
   );
 

@@ -2,8 +2,9 @@ import type { FastifyRequest } from 'fastify';
 
 import { ensurePromoter } from '../../services/promoters/promoter-profile';
 import { importStatement } from '../../services/statements/import-statement';
+import { previewStatement } from '../../services/statements/read/preview-statement';
 import { assignCredit, dismissCredit, listOpenCredits } from '../../services/statements/review-credits';
-import { actorOf } from '../access';
+import { actorOf, languageOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
 import { receiveBytes } from '../uploads';
@@ -13,7 +14,18 @@ export const statementRoutes: Routes = (api, ctx) => {
     (await ensurePromoter(ctx, actorOf(request))).id;
 
   route(api, 'POST /promoter/statements', (request) =>
-    receiveBytes(ctx, request, async (file) => importStatement(ctx, await promoterId(request), file)),
+    receiveBytes(ctx, request, async (file) =>
+      importStatement(ctx, await promoterId(request), file, request.query.layout),
+    ),
+  );
+
+  route(api, 'POST /promoter/statements/preview', (request) =>
+    receiveBytes(ctx, request, async (file) =>
+      previewStatement(ctx, await promoterId(request), file, {
+        given: request.query.layout,
+        language: languageOf(request),
+      }),
+    ),
   );
 
   route(api, 'GET /promoter/credits', async (request) =>

@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import { disbandTeam } from '../invitations/memberships';
 import { newScannerCode } from './promoter-profile';
 
-/** Takes the bank account, the door code and the team off a promoter whose account changes hands or is deleted. */
+/** Takes the bank account with its layouts, the door code and the team off a promoter whose account changes hands or is deleted. */
 export async function clearPayoutDetails(tx: Context, userId: string): Promise<void> {
   const promoter = await tx.db
     .updateTable('promoters')
@@ -12,5 +12,6 @@ export async function clearPayoutDetails(tx: Context, userId: string): Promise<v
     .executeTakeFirst();
   if (!promoter) return;
   await tx.db.deleteFrom('promoterIbans').where('promoterId', '=', promoter.id).execute();
+  await tx.db.deleteFrom('bankLayouts').where('promoterId', '=', promoter.id).execute();
   await disbandTeam(tx, promoter.id);
 }

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 
 import { inTransaction, type Context } from '../../context';
 import { rowsLike } from '../../database/rows';
+import { tablesInFile } from '../../documents/read/table';
 import { invalid, type Refusal } from '../../support/refusal';
 import { finishRegistryImports } from './finish-imports';
 import { firstUnknown } from './first-unknown';
@@ -82,7 +83,8 @@ export async function importRegistry(
   // This file may name passports that an interrupted one has yet to add.
   await finishRegistryImports(ctx);
 
-  const slices = 1 + Math.floor(file.length / SLICE_BYTES);
+  const tables = await tablesInFile(file);
+  const slices = 1 + Math.floor((tables[0]?.size ?? 0) / SLICE_BYTES);
   const { id } = await ctx.db
     .insertInto('registryImports')
     .values({ kind, state: 'checking', slicesLeft: slices, changedAt: ctx.clock.now() })
@@ -90,7 +92,7 @@ export async function importRegistry(
     .executeTakeFirstOrThrow();
   let imported = 0;
   try {
-    for await (const rows of readRegistryFile(file, registryFiles[kind]))
+    for await (const rows of readRegistryFile(tables, registryFiles[kind]))
       imported += await stageRows(ctx, { id, kind, slices }, rows);
   } catch (error) {
     await decide(ctx, id, 'refused').execute();

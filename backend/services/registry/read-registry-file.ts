@@ -2,9 +2,10 @@ import { fieldFault } from '@csm/contract/locales/field-text';
 import { readWrittenDay } from '@csm/contract/rules/written-day';
 import type { core } from 'zod';
 
+import { readSheet } from '../../documents/read/sheet';
+import type { Table } from '../../documents/read/table';
 import { invalid, type Refusal } from '../../support/refusal';
 import { textsIn } from '../../support/texts';
-import { readSheet } from './read-sheet';
 import type { Licensed, RegistryFile } from './registry-files';
 
 const DAY_COLUMNS = ['birth_date', 'licence_valid_until', 'from', 'to', 'date'];
@@ -48,12 +49,12 @@ function refusalOf(issue: core.$ZodIssue, { row, column, value }: Place): Refusa
 
 /** The entries of a registry file in batches, up to a refusal that names the row at fault and the cause. */
 export async function* readRegistryFile(
-  file: Buffer,
+  tables: Table[],
   { columns, schema }: RegistryFile,
 ): AsyncGenerator<FileRow[]> {
   const fields = columns.map(fieldOf);
   const batch: FileRow[] = [];
-  for await (const { row, cells } of readSheet(file, columns)) {
+  for await (const { row, cells } of readSheet(tables, columns)) {
     const placeAt = (index: number): Place => ({
       row,
       column: columns[index] ?? '',

@@ -98,7 +98,7 @@ describe('a CAMT.053 file', () => {
       'statement_not_xml',
     ],
     ['endless nesting', '<a>'.repeat(100_000), 'statement_not_xml'],
-    ['another kind of report', plain.replaceAll('BkToCstmrStmt', 'BkToCstmrAcctRpt'), 'statement_missing'],
+    ['another kind of report', plain.replaceAll('BkToCstmrStmt', 'CstmrPmtStsRpt'), 'statement_missing'],
     ['no account', camt([{}], { iban: '' }), 'statement_without_account'],
     ['an entry without a status', camt([{ status: '' }]), 'statement_bad_entry'],
     ['half a cent', camt([{ amount: '8.855' }]), 'statement_bad_amount'],

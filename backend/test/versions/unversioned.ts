@@ -22,6 +22,7 @@ export const unversioned: Record<string, EndpointName[]> = {
   'It only reads, or only sends a message': [
     'POST /door/galas',
     'POST /invitations/preview',
+    'POST /promoter/statements/preview',
     'POST /auth/link',
     'POST /auth/reset',
     'POST /auth/verify/resend',

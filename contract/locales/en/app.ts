@@ -2,6 +2,7 @@ import codes from './codes.json';
 import fields from './fields.json';
 import account from './screens/account.json';
 import auth from './screens/auth.json';
+import bankFiles from './screens/bank-files.json';
 import board from './screens/board.json';
 import boxes from './screens/boxes.json';
 import checkout from './screens/checkout.json';
@@ -36,6 +37,7 @@ export default {
   fighter,
   gym,
   board,
+  bankFiles,
   operator,
   reports,
   door,

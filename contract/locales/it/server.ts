@@ -7,6 +7,7 @@ import accountsErrors from './errors/accounts.json';
 import galasErrors from './errors/galas.json';
 import orderErrors from './errors/orders.json';
 import statementsErrors from './errors/statements.json';
+import filesErrors from './errors/files.json';
 import doorErrors from './errors/door.json';
 import notificationsErrors from './errors/notifications.json';
 import fightersErrors from './errors/fighters.json';
@@ -33,6 +34,7 @@ export default {
     ...galasErrors,
     ...orderErrors,
     ...statementsErrors,
+    ...filesErrors,
     ...doorErrors,
     ...notificationsErrors,
     ...fightersErrors,

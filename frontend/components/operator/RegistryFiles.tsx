@@ -14,12 +14,13 @@ import { useFormat } from '@/i18n/use-format';
 import { pickFile } from '@/platform/pick-file';
 
 // Windows calls a CSV file an Excel sheet, and Android comma-separated values.
-const CSV_TYPES = [
+const TABLE_TYPES = [
   'text/csv',
   'text/comma-separated-values',
   'text/tab-separated-values',
   'text/plain',
   'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
 function FileRow({ kind }: { kind: RegistryKind }): ReactNode {
@@ -31,7 +32,7 @@ function FileRow({ kind }: { kind: RegistryKind }): ReactNode {
   const label = t('operator.files.upload');
 
   async function send(): Promise<void> {
-    const file = await pickFile(CSV_TYPES, REGISTRY_FILE_MB);
+    const file = await pickFile(TABLE_TYPES, REGISTRY_FILE_MB);
     if (!file) return;
     setOutcome(undefined);
     const { imported } = await mutateAsync(file);

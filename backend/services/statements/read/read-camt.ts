@@ -1,21 +1,25 @@
 import { foldCode } from '@csm/contract/rules/folding';
-import { minorDigits } from '@csm/contract/rules/money';
 import { sumOf } from '@csm/contract/rules/split';
 import { day } from '@csm/contract/schemas/common';
 
 import { invalid } from '../../../support/refusal';
+import { toCents } from './read-cells';
 import { readXml } from './read-xml';
-import type { Credit, Statement } from './statement';
+import { addCredit, emptyStatement, MAX_TEXT, plainText, type Credit, type Statement } from './statement';
 
 /** The texts under one element, by their path from it. An amount is followed by its currency. */
 type Fields = Map<string, string[]>;
 
-const STATEMENT = 'Document/BkToCstmrStmt/Stmt';
-const ENTRY = `${STATEMENT}/Ntry`;
+/** A day's report, a statement and a notification differ only in the names above their entries. */
+const MESSAGES = [
+  { format: 'camt.053', root: 'Document/BkToCstmrStmt/Stmt' },
+  { format: 'camt.052', root: 'Document/BkToCstmrAcctRpt/Rpt' },
+  { format: 'camt.054', root: 'Document/BkToCstmrDbtCdtNtfctn/Ntfctn' },
+];
+const ENTRY = '/Ntry';
 const DETAIL = `${ENTRY}/NtryDtls/TxDtls`;
-const ACCOUNT = [`${STATEMENT}/Acct/Id/IBAN`, `${STATEMENT}/Acct/Id/Othr/Id`];
+const ACCOUNT = ['/Acct/Id/IBAN', '/Acct/Id/Othr/Id'];
 const REMITTANCE = ['RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Ustrd', 'RmtInf/Strd/AddtlRmtInf', 'AddtlTxInf'];
-const MAX_TEXT = 1000;
 /** An entry is held until it ends. This is the memory of a batch of some 15,000 transfers. */
 const MAX_ENTRY_BYTES = 40e6;
 const BYTES_PER_FIELD = 250;
@@ -28,9 +32,8 @@ function amountAt(fields: Fields, path: string): Pick<Credit, 'amountCents' | 'c
   const [written = '', currency = ''] = fields.get(path) ?? [];
   const [, whole, fraction = ''] = /^\+?(\d{0,12})(?:\.(\d{0,18}))?$/.exec(written) ?? [];
   if (whole === undefined || !/\d/.test(written) || !/^[A-Z]{3}$/.test(currency)) return undefined;
-  const digits = minorDigits(currency);
-  if (/[1-9]/.test(fraction.slice(digits))) return undefined;
-  return { amountCents: Number(whole + fraction.slice(0, digits).padEnd(digits, '0')), currency };
+  const amountCents = toCents(whole, fraction, currency);
+  return amountCents === undefined ? undefined : { amountCents, currency };
 }
 
 const describe = (detail: Fields): string => REMITTANCE.flatMap((path) => detail.get(path) ?? []).join(' ');
@@ -57,14 +60,20 @@ function splitBatch(whole: Credit, entry: Fields, details: Fields[]): Credit[] {
   return [{ ...whole, ...transferIn(new Map(), entry), description, doubt: whole.doubt ?? 'batch' }];
 }
 
-function creditsIn(entry: Fields, details: Fields[], iban: string, place: number): Credit[] {
+function creditsIn(
+  entry: Fields,
+  details: Fields[],
+  iban: string,
+  place: number,
+): Credit[] | 'debits' | 'unbooked' {
   const direction = first(entry, 'CdtDbtInd');
   const status = first(entry, 'Sts', 'Sts/Cd', 'Sts/Prtry');
   if (!status || (direction !== 'CRDT' && direction !== 'DBIT')) {
     throw invalid('statement_bad_entry', { values: { place } });
   }
   const reversal = ['true', '1'].includes(first(entry, 'RvslInd'));
-  if (status !== 'BOOK' || (direction === 'DBIT' && !reversal)) return [];
+  if (status !== 'BOOK') return 'unbooked';
+  if (direction === 'DBIT' && !reversal) return 'debits';
 
   const amount = amountAt(entry, 'Amt');
   if (!amount) throw invalid('statement_bad_amount', { values: { place, amount: first(entry, 'Amt') } });
@@ -83,9 +92,9 @@ function creditsIn(entry: Fields, details: Fields[], iban: string, place: number
   return credits.filter((credit) => credit.amountCents > 0);
 }
 
-/** The booked credits of a CAMT.053 file, and the credits that the bank took back. */
+/** The booked credits of a CAMT file, and the credits that the bank took back. */
 export async function readCamt(file: Buffer): Promise<Statement> {
-  const read: Statement = { format: 'camt.053', accounts: new Set(), credits: [] };
+  const read = emptyStatement('');
   let iban = '';
   let entries = 0;
   let earlierEntries = 0;
@@ -99,7 +108,10 @@ export async function readCamt(file: Buffer): Promise<Statement> {
       throw invalid('statement_long_entry', { values: { place: entries + 1 } });
   };
 
-  await readXml(file, ({ path, text, attributes }) => {
+  await readXml(file, ({ path: fullPath, text, attributes }) => {
+    const message = MESSAGES.find(({ root }) => fullPath.startsWith(root));
+    if (!message) return;
+    const path = fullPath.slice(message.root.length);
     if (path === DETAIL) {
       hold(0);
       details.push(detail);
@@ -108,23 +120,26 @@ export async function readCamt(file: Buffer): Promise<Statement> {
       entries++;
       // Some banks only count a statement's entries here, so another download gives this booking another number.
       if (Number(first(entry, 'NtryRef')) === entries - earlierEntries) entry.delete('NtryRef');
-      for (const credit of creditsIn(entry, details, iban, entries)) read.credits.push(credit);
+      const credits = creditsIn(entry, details, iban, entries);
+      if (typeof credits === 'string') read[credits]++;
+      else for (const credit of credits) addCredit(read, credit);
       entry = new Map();
       details = [];
       entryBytes = 0;
-    } else if (path === STATEMENT) {
+    } else if (path === '') {
       if (!iban) throw invalid('statement_without_account');
+      read.format = message.format;
       read.accounts.add(iban);
       iban = '';
       earlierEntries = entries;
     } else if (ACCOUNT.includes(path)) {
       iban = foldCode(text).slice(0, 34);
     } else if (path.startsWith(ENTRY) && text.trim()) {
-      hold(path.length + text.length);
+      hold(fullPath.length + text.length);
       const [fields, root] = path.startsWith(DETAIL) ? [detail, DETAIL] : [entry, ENTRY];
       const key = path.slice(root.length + 1);
       const texts = fields.get(key) ?? [];
-      texts.push(text.trim().replace(/\s+/g, ' ').normalize('NFC').slice(0, MAX_TEXT));
+      texts.push(plainText(text));
       if (attributes.Ccy) texts.push(attributes.Ccy);
       fields.set(key, texts);
     }

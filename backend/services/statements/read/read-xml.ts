@@ -1,5 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 
+import { decodeBuffer } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 
 import { invalid, type Refusal } from '../../../support/refusal';
@@ -17,6 +18,9 @@ interface XmlElement {
   text: string;
   attributes: Record<string, string>;
 }
+
+/** In the encoding that its byte order mark or its declaration names. */
+export const decodeXml = (file: Buffer): string => decodeBuffer(file, { defaultEncoding: 'utf-8' });
 
 /**
  * Calls `closed` at the end of each element. No tree is built, no entity that the file defines is expanded, and other
@@ -49,7 +53,7 @@ export async function readXml(file: Buffer, closed: (element: XmlElement) => voi
   });
 
   // XML allows nothing before its declaration, but a file that went through an editor often starts with a blank line.
-  const text = new TextDecoder().decode(file).trimStart();
+  const text = decodeXml(file).trimStart();
   for (let start = 0; start < text.length; start += SLICE_LENGTH) {
     parser.write(text.slice(start, start + SLICE_LENGTH));
     if (start - lastTagAt > MAX_RUN) throw unreadable();

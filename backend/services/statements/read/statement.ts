@@ -1,5 +1,11 @@
 import type { ReviewReason } from '@csm/contract/schemas/statements';
 
+import { invalid } from '../../../support/refusal';
+
+export const MAX_TEXT = 1000;
+/** More than 20 MB of any bank's rows, and as many as fit in the memory of one large job. */
+const MAX_CREDITS = 300_000;
+
 /** Money that the bank booked into the account or, with the doubt `taken_back`, took out of it again. */
 export interface Credit {
   /** The promoter's account. Empty if the file does not name it. */
@@ -32,4 +38,23 @@ export interface Statement {
   accounts: Set<string>;
   /** In the order of the file, which may be newest first. */
   credits: Credit[];
+  /** Counts of what was left out. */
+  debits: number;
+  unbooked: number;
 }
+
+export const emptyStatement = (format: string): Statement => ({
+  format,
+  accounts: new Set(),
+  credits: [],
+  debits: 0,
+  unbooked: 0,
+});
+
+export function addCredit({ credits }: Statement, credit: Credit): void {
+  if (credits.push(credit) > MAX_CREDITS)
+    throw invalid('statement_too_long', { values: { limit: MAX_CREDITS } });
+}
+
+export const plainText = (text: string): string =>
+  text.trim().replace(/\s+/g, ' ').normalize('NFC').slice(0, MAX_TEXT);

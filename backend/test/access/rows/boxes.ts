@@ -1,10 +1,15 @@
 import { PASSWORD } from '../../support/accounts';
-import { ok } from '../../support/client';
+import { ok, type Client } from '../../support/client';
 import { makeGym } from '../../support/fighters';
 import { makeGala, makePromoter, promoterFields } from '../../support/galas';
 import { paidOrder } from '../../support/orders';
 import { camt, PAYER_IBAN, uploadStatement } from '../../support/statements';
 import { subject } from '../table';
+
+async function ownStatement({ by }: { by: Client }) {
+  await ok(by.put('/promoter', { ...promoterFields, iban: PAYER_IBAN, password: PASSWORD }));
+  return { by, body: Buffer.from(camt([{}], { iban: PAYER_IBAN })) };
+}
 
 export default subject(
   async (server) => {
@@ -28,14 +33,8 @@ export default subject(
       404,
       (_scene, server) => makeGym(server).then((by) => ({ by, params: [by.gymId] })),
     ],
-    'POST /promoter/statements': [
-      ['promoter'],
-      422,
-      async ({ by }) => {
-        await ok(by.put('/promoter', { ...promoterFields, iban: PAYER_IBAN, password: PASSWORD }));
-        return { by, body: Buffer.from(camt([{}], { iban: PAYER_IBAN })) };
-      },
-    ],
+    'POST /promoter/statements': [['promoter'], 422, ownStatement],
+    'POST /promoter/statements/preview': [['promoter'], 422, ownStatement],
     'GET /promoter/credits': [['promoter'], 'own', ({ by }) => ({ by })],
     'POST /promoter/credits/{id}/assign': [
       ['promoter'],
