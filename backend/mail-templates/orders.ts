@@ -94,7 +94,6 @@ const tickets = orderMail('tickets', {
       subject: t('mail.orders.tickets.subject', about),
       blocks: [
         { text: t('mail.orders.tickets.text') },
-        ...owedBack(view, order.owedCents),
         galaFacts(view),
         ...(await view.logo()),
         ...valid.map(({ code, shortCode, typeName, scannedAt }, index) => ({

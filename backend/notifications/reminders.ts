@@ -32,7 +32,8 @@ interface Attendee {
 }
 
 const holdsTickets = sql`orders.status in ('paid', 'partially_refunded')
-  and (orders.status = 'paid' or exists (select from tickets where order_id = orders.id and not void))`;
+  and (not jsonb_path_exists(orders.lines, '$[*] ? (@.voided > 0)')
+    or exists (select from tickets where order_id = orders.id and not void))`;
 
 const attendees = sql`(
   select entry.event_id, fighters.user_id, 0 as part, entry.match_id as target

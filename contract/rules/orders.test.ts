@@ -10,8 +10,15 @@ import { vatIn } from './vat';
 const seeded = { seed: 20270306, numRuns: 500 };
 
 it('an expired order misses its total less what had come in for it', () => {
-  const missing = (owedCents: number) =>
-    missingOn({ status: 'failed', totalCents: 6000, dueCents: 0, owedCents });
+  const missing = (receivedCents: number) =>
+    missingOn({
+      status: 'failed',
+      totalCents: 6000,
+      paidAt: null,
+      receivedCents,
+      refundedCents: 0,
+      repaidCents: 0,
+    });
   expect([0, 1000, 7000].map(missing)).toEqual([6000, 5000, 0]);
 });
 

@@ -58,7 +58,7 @@ export function receive(ledger: Ledger, order: OrderRow, payment: Payment): Paym
   );
   if (inHand(order) >= order.totalCents && canGetTickets(ledger, order)) issueTickets(ledger, order);
   else if (holdsSeats(order) && method === 'transfer') ledger.news.due.push(order);
-  else if (order.owedCents > owedBefore) ledger.news.owed.push(order);
+  if (order.owedCents > 0 && order.owedCents !== owedBefore) ledger.news.owed.push(order);
   return row;
 }
 

@@ -83,6 +83,11 @@ test('there is none for a buyer whose tickets are all void', async () => {
   expect([await coming(), await remindersAt(addHours(START, -5))]).toEqual([[], []]);
 });
 
+test('nor if they were voided one by one, and the order is still paid', async () => {
+  for (const { id } of order.tickets) await ok(promoter.post(`/orders/${order.id}/tickets/${id}/void`));
+  expect(await coming()).toEqual([]);
+});
+
 test('a phone gets the same words, link and tag to schedule, and nothing while push is off', async () => {
   const { id, red } = await makeBout(server, promoter, gala, { confirmed: true });
   await paidOrder(red.fighter, promoter, gala);

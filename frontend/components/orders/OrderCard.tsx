@@ -28,6 +28,13 @@ export function OrderCard({ order, selected, onSelect, onOpen, onPay }: OrderCar
       {order.mailRefused && <MailRefusedBadge />}
       <Panel gap="xs">
         <Fact label={order.eventName} value={linesOf(order)} />
+        {order.shortfallCents > 0 && (
+          <Fact
+            tone="warning"
+            label={t('orders.shortfall')}
+            value={money(order.shortfallCents, order.currency)}
+          />
+        )}
         {pending && order.receivedCents > 0 && (
           <Fact label={t('orders.received')} value={money(order.receivedCents, order.currency)} />
         )}

@@ -30,8 +30,8 @@ function LastRepayment({ order }: { order: PromoterOrder }): ReactNode {
 
   return (
     <ListRow
-      title={`${t('orders.step.repaid')} · ${amount}`}
-      subtitle={deviceTime(last.at)}
+      title={amount}
+      subtitle={`${t('orders.step.repaid')} · ${deviceTime(last.at)}`}
       trailing={
         <Button
           small
@@ -63,8 +63,10 @@ export function OrderPayments({ order }: { order: PromoterOrder }): ReactNode {
         return (
           <ListRow
             key={payment.id}
-            title={`${t(`orders.method.${payment.method}`)} · ${amount}`}
-            subtitle={[deviceTime(payment.createdAt), payment.payerName].filter(Boolean).join(' · ')}
+            title={amount}
+            subtitle={[t(`orders.method.${payment.method}`), payment.payerName, deviceTime(payment.createdAt)]
+              .filter(Boolean)
+              .join(' · ')}
             trailing={
               payment.reversedAt ? (
                 <Badge tone="neutral" icon="undo" label={t('orders.reverse.badge')} />
