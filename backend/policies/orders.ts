@@ -72,5 +72,10 @@ export const shownTo = (role: PromoterRole, order: PromoterOrder): PromoterOrder
         ...order,
         buyerEmail: order.channel === 'online' ? '' : order.buyerEmail,
         history: [],
-        payments: order.payments.map((payment) => ({ ...payment, payerName: null, payerIban: null })),
+        payments: order.payments.map((payment) => ({
+          ...payment,
+          payerName: null,
+          payerIban: null,
+          reversalReason: null,
+        })),
       };
