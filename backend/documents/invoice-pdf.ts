@@ -1,28 +1,19 @@
-import { formatMoney, inMajorUnits } from '@csm/contract/rules/money';
+import { formatMoney, inMajorUnits, minorDigits } from '@csm/contract/rules/money';
 import { totalOf } from '@csm/contract/rules/order-money';
-import { sumOf } from '@csm/contract/rules/split';
+import { splitInProportion, sumOf } from '@csm/contract/rules/split';
 import { vatIn } from '@csm/contract/rules/vat';
 import type { Language } from '@csm/contract/schemas/codes';
+import type { BillingDetails } from '@csm/contract/schemas/documents';
 
 import type { InvoiceRow } from '../database/tables/invoices';
 import type { RefundRow } from '../database/tables/orders';
-import { palette } from '../support/palette';
-import { textsIn } from '../support/texts';
+import { textsIn, type Translate } from '../support/texts';
 import { galaLine } from './list-pdf';
 import { drawLogo, LOGO_BOX } from './logo';
-import {
-  closePdf,
-  fits,
-  MARGIN,
-  openPdf,
-  pen,
-  startUnderBanner,
-  turnPage,
-  type Bytes,
-  type Pdf,
-} from './pdf';
+import { closePdf, MARGIN, openPdf, startUnderBanner, type Bytes, type Pdf } from './pdf';
+import { drawBlocks, drawTotals, linesOf, type Block, type Total } from './pdf-blocks';
 import { drawTable } from './pdf-table';
-import { moneyColumn, type Table } from './table';
+import { moneyColumn, type Column, type Table } from './table';
 
 export type Invoice = InvoiceRow & { logoPath: string | null };
 export type CreditNote = Pick<RefundRow, 'lines'> & {
@@ -45,10 +36,9 @@ interface Bill {
   vatCents: number;
 }
 
-const COLUMN = 235;
-const TOTALS_HEIGHT = 76;
+const UNIT_PRICE_EXTRA_DIGITS = 2;
 
-const serial = (series: 'INV' | 'CN', number: number): string =>
+export const serial = (series: 'INV' | 'CN', number: number): string =>
   `${series}-${String(number).padStart(6, '0')}`;
 
 const dayOf = (moment: string, { facts }: Invoice, language: Language): string =>
@@ -57,50 +47,94 @@ const dayOf = (moment: string, { facts }: Invoice, language: Language): string =
     timeZone: facts.gala.timeZone,
   });
 
-function drawParties(pdf: Pdf, invoice: Invoice, bill: Bill): void {
-  const { doc, language } = pdf;
-  const t = textsIn(language);
-  const { seller, buyerName, orderNumber } = invoice.facts;
-  function block(x: number, caption: string, name: string, ...lines: string[]): void {
-    pen(pdf, 'caption').text(caption.toLocaleUpperCase(language), x, doc.y, {
-      width: COLUMN,
-      paragraphGap: 3,
-    });
-    pen(pdf, 'strong').text(name, { width: COLUMN, paragraphGap: 2 });
-    for (const line of lines.filter(Boolean)) pen(pdf, 'body').text(line, { width: COLUMN, lineGap: 2 });
-    doc.y += 12;
-  }
-
-  const top = doc.y;
-  const vatNumber = seller.vatNumber && `${t('documents.invoice.vatNumber')} ${seller.vatNumber}`;
-  block(MARGIN, t('documents.invoice.from'), seller.name, ...seller.address.split(/\s*\n\s*/), vatNumber);
-  if (buyerName) block(MARGIN, t('documents.invoice.to'), buyerName);
-  const bottom = doc.y;
-
-  doc.y = top;
-  const right = MARGIN + pdf.width - COLUMN;
-  block(right, t('documents.invoice.date'), dayOf(bill.issuedAt, invoice, language));
-  block(right, t('documents.column.order'), orderNumber);
-  block(right, ...bill.reference);
-  doc.y = Math.max(bottom, doc.y) + 6;
+function drawParties(pdf: Pdf, { invoice, issuedAt, reference }: Bill): void {
+  const t = textsIn(pdf.language);
+  const { seller, billing, buyerName, orderNumber } = invoice.facts;
+  const details = ({ address, vatNumber = '' }: Omit<BillingDetails, 'company'>): string[] => [
+    ...linesOf(address),
+    vatNumber && `${t('documents.invoice.vatNumber')} ${vatNumber}`,
+  ];
+  const parties: Block[] = [[t('documents.invoice.from'), seller.name, ...details(seller)]];
+  const to = t('documents.invoice.to');
+  if (billing)
+    parties.push([to, billing.company, buyerName === billing.company ? '' : buyerName, ...details(billing)]);
+  else if (buyerName) parties.push([to, buyerName]);
+  drawBlocks(pdf, parties, [
+    [t('documents.invoice.date'), dayOf(issuedAt, invoice, pdf.language)],
+    [t('documents.column.order'), orderNumber],
+    reference,
+  ]);
 }
 
-function drawTotals(pdf: Pdf, { facts: { gala } }: Invoice, { totalCents, vatCents }: Bill): void {
-  const { doc, language } = pdf;
+function totalsOf({ invoice, totalCents, vatCents }: Bill, language: Language): Total[] {
   const t = textsIn(language);
-  const [x, top] = [MARGIN + pdf.width - COLUMN, doc.y];
-  doc.roundedRect(x, top, COLUMN, TOTALS_HEIGHT, 10).fill(palette.inset);
-  const totals = [
-    ['body', t('documents.invoice.net'), totalCents - vatCents],
-    ['body', t('documents.invoice.vat', { percent: gala.vatPercent.toLocaleString(language) }), vatCents],
-    ['strong', t('documents.invoice.total'), totalCents],
-  ] as const;
-  totals.forEach(([style, label, cents], row) => {
-    const y = top + 13 + row * 19;
-    pen(pdf, style)
-      .text(label, x + 14, y)
-      .text(formatMoney(cents, gala.currency, language), x, y, { width: COLUMN - 14, align: 'right' });
-  });
+  const { currency, vatPercent } = invoice.facts.gala;
+  const money = (cents: number): string => formatMoney(cents, currency, language);
+  return [
+    ['body', t('documents.invoice.net'), money(totalCents - vatCents)],
+    ['body', t('documents.invoice.vat', { percent: vatPercent.toLocaleString(language) }), money(vatCents)],
+    ['strong', t('documents.invoice.total'), money(totalCents)],
+  ];
+}
+
+/** Without VAT, the net prices are the prices. */
+const showsNetPrices = ({ facts }: Invoice): boolean => !!facts.netPrices && facts.gala.vatPercent > 0;
+
+/** The VAT is rounded once and then shared out, so that the lines add up to the net total. */
+function withNet<Line extends { amountCents: number }>(
+  lines: Line[],
+  vatCents: number,
+): (Line & { netCents: number })[] {
+  const shares = splitInProportion(
+    vatCents,
+    lines.map(({ amountCents }) => amountCents),
+  );
+  return lines.map((line, index) => ({ ...line, netCents: line.amountCents - (shares[index] ?? 0) }));
+}
+
+const amountColumns = (invoice: Invoice, share: number, t: Translate): Column[] =>
+  (showsNetPrices(invoice) ? (['net', 'withVat'] as const) : (['amount'] as const)).map((name) =>
+    moneyColumn(t(`documents.column.${name}`), share, invoice.facts.gala.currency),
+  );
+
+const amountCells = (invoice: Invoice, netCents: number, grossCents: number): number[] =>
+  (showsNetPrices(invoice) ? [netCents, grossCents] : [grossCents]).map((cents) =>
+    inMajorUnits(cents, invoice.facts.gala.currency),
+  );
+
+function invoiceTable(invoice: Invoice, vatCents: number, t: Translate): Table {
+  const { currency } = invoice.facts.gala;
+  const net = showsNetPrices(invoice);
+  const lines = withNet(
+    invoice.facts.lines.map((line) => ({ ...line, amountCents: line.qty * line.priceCents })),
+    vatCents,
+  );
+  // In whole cents, a net price times its quantity would miss the line's amount.
+  const uneven = net && lines.some(({ netCents, qty }) => netCents % qty !== 0);
+  const digits = minorDigits(currency) + (uneven ? UNIT_PRICE_EXTRA_DIGITS : 0);
+  const columns = [
+    { title: t('documents.column.ticketType'), share: net ? 3.2 : 5 },
+    { title: t('documents.column.quantity'), share: net ? 1.2 : 1.5, digits: 0 },
+    { ...moneyColumn(t(net ? 'documents.column.netPrice' : 'documents.column.price'), 2, currency), digits },
+    ...amountColumns(invoice, 2, t),
+  ];
+  const rows = lines.map(({ name, qty, priceCents, netCents, amountCents }) => [
+    name,
+    qty,
+    inMajorUnits(net ? netCents / qty : priceCents, currency),
+    ...amountCells(invoice, netCents, amountCents),
+  ]);
+  return { columns, batches: [rows] };
+}
+
+function creditNoteTable({ invoice, lines, vatCents }: CreditNote, t: Translate): Table {
+  const names = new Map(invoice.facts.lines.map((line) => [line.ticketTypeId, line.name]));
+  const ticketType = { title: t('documents.column.ticketType'), share: showsNetPrices(invoice) ? 3 : 4 };
+  const rows = withNet(lines, vatCents).map(({ ticketTypeId, netCents, amountCents }) => [
+    names.get(ticketTypeId) ?? '',
+    ...amountCells(invoice, 0 - netCents, 0 - amountCents),
+  ]);
+  return { columns: [ticketType, ...amountColumns(invoice, 1, t)], batches: [rows] };
 }
 
 async function* writeBills(bills: Bill[], language: Language): Bytes {
@@ -117,11 +151,9 @@ async function* writeBills(bills: Bill[], language: Language): Bytes {
       const top = doc.y;
       doc.image(logo, MARGIN, top, { fit: LOGO_BOX }).y = top + LOGO_BOX[1] + 18;
     }
-    drawParties(pdf, invoice, bill);
+    drawParties(pdf, bill);
     yield* drawTable(pdf, bill.table);
-    doc.y += 16;
-    if (!fits(pdf, TOTALS_HEIGHT)) yield* turnPage(pdf);
-    drawTotals(pdf, invoice, bill);
+    yield* drawTotals(pdf, totalsOf(bill, language));
   }
   yield* closePdf(pdf);
 }
@@ -129,29 +161,17 @@ async function* writeBills(bills: Bill[], language: Language): Bytes {
 export function writeInvoice(invoice: Invoice, language: Language): Bytes {
   const t = textsIn(language);
   const { lines, gala, paidAt } = invoice.facts;
-  const { currency } = gala;
   const totalCents = totalOf(lines);
-  const columns = [
-    { title: t('documents.column.ticketType'), share: 5 },
-    { title: t('documents.column.quantity'), share: 1.5, digits: 0 },
-    moneyColumn(t('documents.column.price'), 2, currency),
-    moneyColumn(t('documents.column.amount'), 2, currency),
-  ];
-  const rows = lines.map(({ name, qty, priceCents }) => [
-    name,
-    qty,
-    inMajorUnits(priceCents, currency),
-    inMajorUnits(qty * priceCents, currency),
-  ]);
+  const vatCents = vatIn(totalCents, gala.vatPercent);
   const bill: Bill = {
     invoice,
     title: t('documents.invoice.title'),
     number: serial('INV', invoice.number),
     issuedAt: invoice.issuedAt,
     reference: [t('documents.invoice.paidOn'), dayOf(paidAt, invoice, language)],
-    table: { columns, batches: [rows] },
+    table: invoiceTable(invoice, vatCents, t),
     totalCents,
-    vatCents: vatIn(totalCents, gala.vatPercent),
+    vatCents,
   };
   return writeBills([bill], language);
 }
@@ -159,24 +179,15 @@ export function writeInvoice(invoice: Invoice, language: Language): Bytes {
 /** One file, in which each credit note starts a page. */
 export function writeCreditNotes(notes: CreditNote[], language: Language): Bytes {
   const t = textsIn(language);
-  const bills = notes.map(({ invoice, number, issuedAt, lines, vatCents }): Bill => {
-    const { currency } = invoice.facts.gala;
-    const names = new Map(invoice.facts.lines.map((line) => [line.ticketTypeId, line.name]));
-    const columns = [
-      { title: t('documents.column.ticketType'), share: 4 },
-      moneyColumn(t('documents.column.amount'), 1, currency),
-    ];
-    const rows = lines.map((line) => [
-      names.get(line.ticketTypeId) ?? '',
-      inMajorUnits(-line.amountCents, currency),
-    ]);
+  const bills = notes.map((note): Bill => {
+    const { invoice, number, issuedAt, lines, vatCents } = note;
     return {
       invoice,
       title: t('documents.invoice.creditNote'),
       number: serial('CN', number),
       issuedAt,
       reference: [t('documents.invoice.corrects'), serial('INV', invoice.number)],
-      table: { columns, batches: [rows] },
+      table: creditNoteTable(note, t),
       totalCents: -sumOf(lines, 'amountCents'),
       // Not negated, which would print no VAT as -0.00.
       vatCents: 0 - vatCents,

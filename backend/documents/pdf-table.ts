@@ -16,7 +16,10 @@ export async function* drawTable(pdf: Pdf, { columns, batches }: Table): Bytes {
     align: digits === undefined ? ('left' as const) : ('right' as const),
     // pdfkit keeps the shape of every word that it sets, unless it is given font features.
     features: distinct ? [] : undefined,
-    numbers: new Intl.NumberFormat(pdf.language, { minimumFractionDigits: digits }),
+    numbers: new Intl.NumberFormat(pdf.language, {
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    }),
   }));
 
   /** Most cells are one line, and pdfkit's line breaking is the dear part. */

@@ -1,4 +1,5 @@
 import { idParams } from '../schemas/common';
+import { billingDetails, orderBilling } from '../schemas/documents';
 import { archiveSizes, downloadParams } from '../schemas/downloads';
 import { invoiceQuery, secretHeader } from '../schemas/orders';
 import type { EndpointTable } from './endpoint';
@@ -21,6 +22,31 @@ export const documentEndpoints = {
     headers: secretHeader,
     reply: 'file',
   },
+  'GET /orders/:id/billing': {
+    access: 'account',
+    permission: 'orders.manage',
+    summary: 'The company that an order’s invoice is made out to',
+    params: idParams,
+    headers: secretHeader,
+    reply: orderBilling,
+  },
+  'PUT /orders/:id/billing': {
+    access: 'account',
+    permission: 'orders.manage',
+    summary: 'Name a company for an invoice that is not issued yet',
+    params: idParams,
+    headers: secretHeader,
+    body: billingDetails,
+    reply: orderBilling,
+  },
+  'DELETE /orders/:id/billing': {
+    access: 'account',
+    permission: 'orders.manage',
+    summary: 'Remove the company from an invoice that is not issued yet',
+    params: idParams,
+    headers: secretHeader,
+    reply: orderBilling,
+  },
   'GET /galas/:id/downloads': {
     access: ['promoter'],
     permission: 'reports.read',
@@ -31,7 +57,7 @@ export const documentEndpoints = {
   'GET /galas/:id/downloads/:name': {
     access: ['promoter'],
     permission: 'reports.read',
-    summary: 'A gala’s list as CSV or PDF, or its photos or songs as ZIP',
+    summary: 'A gala’s list as CSV or PDF, its orders or payments as CSV, or its photos or songs as ZIP',
     params: downloadParams,
     reply: 'file',
   },

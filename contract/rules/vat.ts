@@ -5,3 +5,7 @@ export function vatIn(grossCents: number, percent: number): number {
   const rounded = (2n * BigInt(Math.abs(grossCents)) * rate + whole) / (2n * whole);
   return Number(grossCents < 0 ? -rounded : rounded);
 }
+
+/** The VAT in an order's revenue: that of its invoice, less that of its credit notes. */
+export const vatOnRevenue = (order: { totalCents: number; revenueCents: number }, percent: number): number =>
+  vatIn(order.totalCents, percent) - vatIn(order.totalCents - order.revenueCents, percent);

@@ -8,11 +8,16 @@ export type DownloadList = (typeof downloadLists)[number];
 export const listFormats = ['csv', 'pdf'] as const;
 export type ListFormat = (typeof listFormats)[number];
 
+/** For the bookkeeper, and only as CSV. */
+export const downloadBooks = ['orders', 'payments'] as const;
+export type DownloadBook = (typeof downloadBooks)[number];
+
 export const downloadArchives = ['photos', 'songs'] as const;
 export type DownloadArchive = (typeof downloadArchives)[number];
 
 const downloadName = z.enum([
   ...downloadLists.flatMap((list) => listFormats.map((format) => `${list}.${format}` as const)),
+  ...downloadBooks.map((book) => `${book}.csv` as const),
   ...downloadArchives.map((archive) => `${archive}.zip` as const),
 ]);
 export type DownloadName = z.infer<typeof downloadName>;

@@ -15,6 +15,7 @@ import {
   shownAddress,
   venueTime,
 } from './common';
+import { billingDetails } from './documents';
 import { eventDetail, eventFacts } from './events';
 import { MAX_TICKET_TYPES } from './galas';
 import { originCode } from './holds';
@@ -77,6 +78,8 @@ export const orderInput = z.object({
   buyerEmail: emailAddress,
   lines: linesOfAtMost(MAX_PER_TYPE),
   fighterLinkCode: optionalLine(40).overwrite(foldCode).nullish(),
+  /** For a company's invoice. */
+  billing: billingDetails.optional(),
   expectedTotalCents,
 });
 export type OrderInput = z.infer<typeof orderInput>;

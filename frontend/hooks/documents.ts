@@ -1,3 +1,4 @@
+import type { BillingDetails, OrderBilling } from '@csm/contract/schemas/documents';
 import type { ArchiveSizes, DownloadName } from '@csm/contract/schemas/downloads';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
@@ -9,20 +10,43 @@ import { useWrite, type Write } from './shared/use-write';
 
 export type OrderDocument = 'invoice' | 'credit-note';
 
-const secretOf = (orderId: string): string | undefined => useWallet.getState()[orderId]?.secret;
+/** A guest's secret comes from the wallet. */
+const ofOrder = (id: string) => ({
+  params: { id },
+  headers: { 'order-secret': useWallet.getState()[id]?.secret },
+});
 
-/** Takes the name to save the file under, as does `useGalaFile`. A guest's secret comes from the wallet. */
+/** Takes the name to save the file under, as does `useGalaFile`. */
 export const useOrderDocument = (
   orderId: string,
   kind: OrderDocument,
   number?: number,
 ): Write<string, void> =>
   useWrite((fileName) => {
-    const request = { params: { id: orderId }, headers: { 'order-secret': secretOf(orderId) }, fileName };
+    const request = { ...ofOrder(orderId), fileName };
     return kind === 'invoice'
       ? download('GET /orders/:id/invoice', { ...request, query: { number } })
       : download('GET /orders/:id/credit-note', request);
   });
+
+/** Read once for each opening of its form, so that no later read takes the form away from under what is typed. */
+export const useBilling = (orderId: string): UseQueryResult<OrderBilling> =>
+  useQuery({
+    queryKey: ['billing', orderId],
+    queryFn: () => call('GET /orders/:id/billing', ofOrder(orderId)),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+/** Null removes the company. */
+export const useSaveBilling = (orderId: string): Write<BillingDetails | null, OrderBilling> =>
+  useWrite(
+    (body) =>
+      body
+        ? call('PUT /orders/:id/billing', { ...ofOrder(orderId), body })
+        : call('DELETE /orders/:id/billing', ofOrder(orderId)),
+    { done: 'reports.billing.saved' },
+  );
 
 export const useGalaFile = (eventId: string, name: DownloadName): Write<string, void> =>
   useWrite((fileName) =>

@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { BankLayoutTables } from './bank-layouts';
 import type { BoardTables } from './board';
+import type { BookTables } from './books';
 import type { FighterTables } from './fighters';
 import type { GalaTables } from './galas';
 import type { GroundworkTables } from './groundwork';
@@ -24,4 +25,5 @@ export interface Tables
     StatementTables,
     BankLayoutTables,
     InvoiceTables,
+    BookTables,
     NotificationTables {}

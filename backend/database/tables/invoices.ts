@@ -1,3 +1,4 @@
+import type { BillingDetails } from '@csm/contract/schemas/documents';
 import type { OrderLine } from '@csm/contract/schemas/orders';
 import type { Selectable } from 'kysely';
 
@@ -9,6 +10,9 @@ export interface InvoiceFacts {
   seller: { name: string; address: string; vatNumber: string };
   gala: Pick<GalaRow, 'name' | 'startsAt' | 'timeZone' | 'venueName' | 'city' | 'currency' | 'vatPercent'>;
   buyerName: string;
+  billing?: BillingDetails;
+  /** Missing from the invoices that were issued with gross prices only, which stay as they were. */
+  netPrices?: true;
   orderNumber: string;
   paidAt: string;
   lines: OrderLine[];
@@ -23,7 +27,15 @@ interface Numbered {
 
 export interface InvoiceTables {
   /** `sale` counts from 1 the times that the order was paid. After a reversal, paying again makes another. */
-  invoices: Numbered & { orderId: string; sale: number; logo: string | null; facts: Json<InvoiceFacts> };
+  invoices: Numbered & {
+    orderId: string;
+    sale: number;
+    logo: string | null;
+    facts: Json<InvoiceFacts>;
+    /** These two are there for the report's index. */
+    eventId: string;
+    vatPercent: number;
+  };
   /** For a refund, or for the whole invoice of a sale that a reversal undid. */
   creditNotes: Numbered & { refundId: string | null; invoiceNumber: number | null; vatCents: number };
 }

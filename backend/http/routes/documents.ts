@@ -4,6 +4,7 @@ import { visibleOrder } from '../../policies/orders';
 import { readArchiveSizes } from '../../services/downloads/archives';
 import { makeDocument } from '../../services/downloads/make-document';
 import { openDownload } from '../../services/downloads/open-download';
+import { readBilling, saveBilling } from '../../services/invoices/billing';
 import { issueCreditNotes } from '../../services/invoices/issue-credit-notes';
 import { issueInvoice } from '../../services/invoices/issue-invoice';
 import { reversedInvoice } from '../../services/invoices/reversed-invoices';
@@ -38,6 +39,21 @@ export const documentRoutes: Routes = (api, ctx) => {
     return sendDocument(reply, `credit-note-${order.number}.pdf`, (reader) =>
       makeDocument(ctx, reader, writeCreditNotes(notes, languageOf(request))),
     );
+  });
+
+  route(api, 'GET /orders/:id/billing', async ({ actor, params, headers }) => {
+    const { order } = await visibleOrder(ctx, actor, params.id, headers['order-secret']);
+    return readBilling(ctx, order.id);
+  });
+
+  route(api, 'PUT /orders/:id/billing', async ({ actor, params, headers, body }) => {
+    const { order } = await visibleOrder(ctx, actor, params.id, headers['order-secret']);
+    return saveBilling(ctx, order, body);
+  });
+
+  route(api, 'DELETE /orders/:id/billing', async ({ actor, params, headers }) => {
+    const { order } = await visibleOrder(ctx, actor, params.id, headers['order-secret']);
+    return saveBilling(ctx, order, null);
   });
 
   route(api, 'GET /galas/:id/downloads', async (request) =>

@@ -1,11 +1,10 @@
-import { atVenue } from '@csm/contract/rules/venue-time';
 import type { Language } from '@csm/contract/schemas/codes';
 import type { ListFormat } from '@csm/contract/schemas/downloads';
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { GalaRow } from '../../database/tables/galas';
-import type { Cell, Table } from '../../documents/table';
+import { minuteCell, type Cell, type Table } from '../../documents/table';
 import { textsIn, type Translate } from '../../support/texts';
 import { byName } from './by-name';
 
@@ -58,7 +57,7 @@ function rowPerTicket(t: Translate, timeZone: string): Layout {
         position + 1,
         typeName,
         scannedAt ? yes : no,
-        scannedAt && atVenue(scannedAt, timeZone).slice(0, 16).replace('T', ' '),
+        minuteCell(scannedAt, timeZone),
       ]),
   };
 }

@@ -3,6 +3,7 @@ import type { Readable } from 'node:stream';
 import type { Language } from '@csm/contract/schemas/codes';
 import type {
   DownloadArchive,
+  DownloadBook,
   DownloadList,
   DownloadName,
   ListFormat,
@@ -16,10 +17,14 @@ import { writeZip } from '../../documents/zip';
 import { textsIn } from '../../support/texts';
 import { filesIn } from './archives';
 import { attendanceList } from './attendance-list';
+import { orderList, paymentList } from './books';
 import { makeDocument } from './make-document';
 import { fighterList, gymList } from './participant-lists';
 
 const lists = { gyms: gymList, fighters: fighterList, attendance: attendanceList };
+const books = { orders: orderList, payments: paymentList };
+
+const isBook = (subject: string): subject is DownloadBook => subject in books;
 
 /** The memory that a list takes while it is written. Measured on the attendance list as a PDF. */
 const BYTES_PER_ROW = 5000;
@@ -37,9 +42,13 @@ async function* writeList(
     : writeListPdf(table, { title, gala, now: ctx.clock.now() }, language);
 }
 
-async function countRows({ db }: Context, eventId: string, subject: DownloadList): Promise<number> {
+async function countRows(
+  { db }: Context,
+  eventId: string,
+  subject: DownloadList | DownloadBook,
+): Promise<number> {
   const { count } = await db
-    .selectFrom(subject === 'attendance' ? 'orders' : 'registrations')
+    .selectFrom(subject === 'gyms' || subject === 'fighters' ? 'registrations' : 'orders')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('eventId', '=', eventId)
     .executeTakeFirstOrThrow();
@@ -54,8 +63,12 @@ export async function openDownload(
   name: DownloadName,
   language: Language,
 ): Promise<Readable> {
-  const [subject, format] = name.split('.') as [DownloadArchive, 'zip'] | [DownloadList, ListFormat];
+  const [subject, format] = name.split('.') as
+    [DownloadArchive, 'zip'] | [DownloadBook, 'csv'] | [DownloadList, ListFormat];
   if (format === 'zip') return writeZip(await filesIn(ctx, gala.id, subject));
   const memory = BYTES_PER_ROW * (await countRows(ctx, gala.id, subject));
-  return makeDocument(ctx, reader, writeList(ctx, gala, [subject, format], language), memory);
+  const content = isBook(subject)
+    ? writeCsv(books[subject](ctx, gala, language), language)
+    : writeList(ctx, gala, [subject, format], language);
+  return makeDocument(ctx, reader, content, memory);
 }

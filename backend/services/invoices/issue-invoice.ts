@@ -6,6 +6,7 @@ import type { OrderRow } from '../../database/tables/orders';
 import type { Invoice } from '../../documents/invoice-pdf';
 import { conflict } from '../../support/refusal';
 import { uploadPath } from '../uploads/store-upload';
+import { readBilling } from './billing';
 import { lockSeries, nextNumber } from './series';
 
 /** The profile of a deleted account has no name left, and a box-office sale never had one. */
@@ -45,6 +46,8 @@ async function findOrIssue(tx: Context, order: OrderRow, paidAt: string): Promis
       .where('id', '=', order.eventId)
       .executeTakeFirstOrThrow(),
     buyerName: order.buyerName,
+    billing: (await readBilling(tx, order.id)).details ?? undefined,
+    netPrices: true,
     orderNumber: order.number,
     paidAt,
     lines: order.lines.map(({ ticketTypeId, name, qty, priceCents }) => ({
@@ -61,6 +64,8 @@ async function findOrIssue(tx: Context, order: OrderRow, paidAt: string): Promis
       sale: timesPaid(order),
       promoterId,
       number: await nextNumber(tx, 'invoices', promoterId),
+      eventId: order.eventId,
+      vatPercent: facts.gala.vatPercent,
       logo: ticketLogo,
       facts: JSON.stringify(facts),
       issuedAt: tx.clock.now(),

@@ -2,6 +2,7 @@ import { holdsSeats, owedOn, revenueByLine, revenueOf } from '@csm/contract/rule
 import { mayMoveOrder, orderMoves, type OrderMove } from '@csm/contract/rules/order-states';
 
 import type { Context } from '../../context';
+import type { BillingRow } from '../../database/tables/books';
 import type { GalaRow, TicketTypeRow } from '../../database/tables/galas';
 import type {
   KeyRow,
@@ -12,6 +13,7 @@ import type {
   TicketRow,
 } from '../../database/tables/orders';
 import { notFound } from '../../support/refusal';
+import { countOrder, newBookTotals, type BookTotals } from './book-totals';
 
 /** The fields of an order that can change. The ledger saves these, and `amend` and `moveOrder` accept no others. */
 export const SAVED_FIELDS = [
@@ -60,6 +62,7 @@ export interface Ledger {
   moves: Map<string, StockMove>;
   orders: Set<OrderRow>;
   takings: Map<string, Taking>;
+  books: BookTotals;
   tickets: TicketRow[];
   voided: { ticketIds: string[]; orderIds: string[] };
   /** The ids of the orders that a reversal made pending again, and of those that got new tickets after one. */
@@ -69,6 +72,7 @@ export interface Ledger {
   /** Stored payments, as they are now that they are reversed. */
   reversals: PaymentRow[];
   refunds: RefundRow[];
+  billing: BillingRow[];
   keys: KeyRow[];
   /** What buyers must hear of. */
   news: Record<'due' | 'paid' | 'failed' | 'cancelled' | 'owed', OrderRow[]> & {
@@ -91,6 +95,7 @@ export const newLedger = (tx: Context, galas: GalaRow[], types: TicketTypeRow[])
   moves: new Map(),
   orders: new Set(),
   takings: new Map(),
+  books: newBookTotals(),
   tickets: [],
   voided: { ticketIds: [], orderIds: [] },
   reopened: [],
@@ -98,6 +103,7 @@ export const newLedger = (tx: Context, galas: GalaRow[], types: TicketTypeRow[])
   payments: [],
   reversals: [],
   refunds: [],
+  billing: [],
   keys: [],
   news: { due: [], paid: [], failed: [], cancelled: [], owed: [], voided: [], reversed: [], refunded: [] },
 });
@@ -130,6 +136,7 @@ function takingOf({ takings }: Ledger, { eventId, fighterLinkId, gymId }: OrderR
 
 /** Adds an order's whole part in every figure, or takes it out. No other code moves a figure, so they cannot drift. */
 function count(ledger: Ledger, order: OrderRow, sign: 1 | -1): void {
+  countOrder(ledger.books, order, sign);
   const taking = order.paidAt ? takingOf(ledger, order, order.paidAt) : undefined;
   if (taking) taking.revenueCents += sign * revenueOf(order);
   const revenues = taking ? revenueByLine(order) : [];

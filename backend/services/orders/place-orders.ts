@@ -10,6 +10,7 @@ import { groupCommit } from '../../database/group-commit';
 import { lookup, readTogether, type Lookup } from '../../database/lookup';
 import type { GalaRow, PromoterRow } from '../../database/tables/galas';
 import { notFound, conflict, refusalOr, type Refusal } from '../../support/refusal';
+import { billingRow } from '../invoices/billing';
 import { publicProfileColumns, type PublicProfile } from '../promoters/public-profile';
 import { holdCounter, holdLookups } from './hold-limits';
 import { usedKeys, storeKey, repeatedOrder, type IdempotencyKey } from './idempotency';
@@ -94,6 +95,7 @@ async function takeOrders(
       ...deadlines,
     });
     storeKey(ledger, earlier, idempotencyKey, order.id);
+    if (request.billing) ledger.billing.push(billingRow(order.id, request.billing));
     if (needsConfirmation || (!free && tx.settings.mode === 'serve')) ledger.news.due.push(order);
     const tickets = free && !needsConfirmation ? issueTickets(ledger, order) : [];
     return Object.assign(present(order, tickets, buyer), { secret: order.secret });

@@ -5,6 +5,7 @@ import type { Order, OrderStep, PromoterOrder } from '@csm/contract/schemas/orde
 import { sql } from 'kysely';
 
 import type { Context } from '../../context';
+import { ACCOUNT_NAME } from '../../database/full-name';
 import { readPage } from '../../database/paging';
 import type { OrderRow, PaymentRow, TicketRow } from '../../database/tables/orders';
 import type { Actor } from '../../policies/actor';
@@ -98,14 +99,14 @@ async function namedHistory({ db }: Context, { history }: OrderRow): Promise<Ord
   const accounts = byId(
     await db
       .selectFrom('users')
-      .select(['id', 'displayName', 'email'])
+      .select(['id', ACCOUNT_NAME.as('name')])
       .where('id', '=', sql<string>`any(${history.flatMap(({ by }) => by ?? [])})`)
       .execute(),
   );
   return history.map(({ by, ...step }) => {
     if (!by) return step;
     const account = accounts.get(by);
-    return { ...step, byName: account ? account.displayName || account.email : null };
+    return { ...step, byName: account?.name ?? null };
   });
 }
 

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { OrderRow, PaymentRow } from '../../database/tables/orders';
 import { conflict } from '../../support/refusal';
+import { countPayment } from './book-totals';
 import { mustHaveExpectedMoney } from './expected-money';
 import { idempotently, type IdempotencyKey } from './idempotency';
 import { issueTickets } from './issue-tickets';
@@ -50,6 +51,7 @@ export function receive(ledger: Ledger, order: OrderRow, payment: Payment): Paym
     reversalReason: null,
   };
   ledger.payments.push(row);
+  countPayment(ledger.books, order, row, 1);
   amend(
     ledger,
     order,

@@ -6,6 +6,7 @@ import type { Context } from '../../context';
 import type { OrderRow, PaymentRow } from '../../database/tables/orders';
 import { conflict, notFound } from '../../support/refusal';
 import { mustHaveExpectedMoney } from './expected-money';
+import { countPayment } from './book-totals';
 import { amend, known, moveOrder, type Ledger } from './ledger';
 import { withOrders, type OrderRef } from './open-ledger';
 
@@ -34,6 +35,7 @@ export function reversePayment(ledger: Ledger, order: OrderRow, payment: Payment
     reversalReason: note ?? null,
   });
   if (!ledger.payments.includes(payment)) ledger.reversals.push(payment);
+  countPayment(ledger.books, order, payment, -1);
 
   const receivedCents = order.receivedCents - amountCents;
   amend(ledger, order, { receivedCents }, { step: 'payment_reversed', amountCents, note });

@@ -5,6 +5,7 @@ import { inOneStatement, rowsLike, snakeCase } from '../../database/rows';
 import { onViolation } from '../../database/violations';
 import { conflict } from '../../support/refusal';
 import { figuresChanged, lockStock } from '../galas/stock';
+import { addBookTotals } from './book-totals';
 import { known, SAVED_FIELDS, type Ledger } from './ledger';
 
 type Write = RawBuilder<unknown>;
@@ -49,11 +50,12 @@ function addTakings({ takings, galas }: Ledger): Write[] {
     );
 }
 
-function addRows({ tickets, payments, refunds, keys }: Ledger): Write[] {
+function addRows({ tickets, payments, refunds, billing, keys }: Ledger): Write[] {
   const added = [
     ['tickets', tickets],
     ['payments', payments],
     ['refunds', refunds],
+    ['billingDetails', billing],
     ['idempotencyKeys', keys],
   ] as const;
   return added
@@ -99,7 +101,7 @@ export async function writeLedger(ledger: Ledger, stockLocked: boolean): Promise
   const { tx } = ledger;
   const eventIds = [...ledger.galas.keys()];
   const rows = [saveOrders(ledger), ...addRows(ledger), ...voidTickets(ledger), ...markReversed(ledger)];
-  const figures = [moveStock(ledger), ...addTakings(ledger)];
+  const figures = [moveStock(ledger), ...addTakings(ledger), ...addBookTotals(ledger.books)];
   if (!stockLocked) {
     await inOneStatement(tx.db, rows);
     await lockStock(tx, eventIds);

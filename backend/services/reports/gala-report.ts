@@ -1,15 +1,17 @@
-import { commissionOn } from '@csm/contract/rules/commission';
 import { sumOf } from '@csm/contract/rules/split';
 import { dayAtVenue } from '@csm/contract/rules/venue-time';
-import type { GalaReport } from '@csm/contract/schemas/reports';
+import { reportedMethods, type GalaReport } from '@csm/contract/schemas/reports';
 import { min } from 'date-fns/min';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
-import { nameOf } from '../../database/full-name';
+import type { MoneyTotalRow } from '../../database/tables/books';
 import { notFound } from '../../support/refusal';
 import { factsOf } from '../galas/event-facts';
-import { summedTakings } from './summed-takings';
+import { balanceOf, payoutsOf } from './payouts';
+import { summedTakings, takingsByFighter } from './summed-takings';
+import { INVOICED_AT_OTHER_RATES, vatOfGala } from './vat';
 
 type Daily = GalaReport['daily'];
 
@@ -25,11 +27,25 @@ function withQuietDays(sold: Daily, until: string): Daily {
   return daily;
 }
 
+function moneyOf(
+  totals: Pick<MoneyTotalRow, 'kind' | 'cents'>[],
+): Pick<GalaReport, 'receivedCents' | 'byMethod' | 'repaidCents' | 'owedCents'> {
+  const total = (wanted: MoneyTotalRow['kind']): number =>
+    totals.find(({ kind }) => kind === wanted)?.cents ?? 0;
+  const methods = total('simulated') > 0 ? ([...reportedMethods, 'simulated'] as const) : reportedMethods;
+  const byMethod = methods.map((method) => ({ method, receivedCents: total(method) }));
+  return {
+    receivedCents: sumOf(byMethod, 'receivedCents'),
+    byMethod,
+    repaidCents: total('repaid'),
+    owedCents: total('owed'),
+  };
+}
+
 /** One statement over the running totals that the boxes read too, so its parts agree also during a rush. */
 export async function readReport(ctx: Context, eventId: string): Promise<GalaReport> {
   const now = ctx.clock.now();
-  const linked = ctx.db.selectFrom('salesByLink').where('salesByLink.eventId', '=', eventId);
-  const { types, days, fighters, gyms, ...gala } = await ctx.db
+  const { types, days, amounts, atOtherRates, money, fighters, gyms, ...gala } = await ctx.db
     .selectFrom('events')
     .selectAll()
     .select(({ selectFrom }) => [
@@ -45,20 +61,22 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
           .orderBy('day'),
       ).as('days'),
       jsonArrayFrom(
-        linked
-          .innerJoin('registrations', 'registrations.id', 'fighterLinkId')
-          .leftJoin('fighters', 'fighters.id', 'registrations.fighterId')
-          .select(['fighters.id as fighterId', nameOf('fighters').$castTo<string | null>().as('name')])
-          .select(summedTakings)
-          .groupBy((eb) => [eb.fn.coalesce('fighters.id', 'registrations.id'), 'fighters.id'])
-          .orderBy('revenueCents', 'desc')
-          .orderBy('name'),
-      ).as('fighters'),
+        selectFrom('salesByAmount')
+          .select(['totalCents', 'revenueCents', 'orders'])
+          .where('eventId', '=', eventId)
+          .where('orders', '>', 0),
+      ).as('amounts'),
+      INVOICED_AT_OTHER_RATES.as('atOtherRates'),
+      jsonArrayFrom(selectFrom('moneyTotals').select(['kind', 'cents']).where('eventId', '=', eventId)).as(
+        'money',
+      ),
+      jsonArrayFrom(takingsByFighter(ctx.db, eventId)).as('fighters'),
       jsonArrayFrom(
-        linked
+        selectFrom('salesByLink')
           .innerJoin('gyms', 'gyms.id', 'salesByLink.gymId')
-          .select(['gyms.id as gymId', 'gyms.name'])
+          .select(['gyms.id as gymId', 'gyms.name', payoutsOf(eventId, sql.ref('gyms.id')).as('payouts')])
           .select(summedTakings)
+          .where('salesByLink.eventId', '=', eventId)
           .groupBy('gyms.id')
           .orderBy('revenueCents', 'desc')
           .orderBy('name'),
@@ -71,7 +89,7 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
   const refundedCents = sumOf(types, 'refundedCents');
   const earning = gyms.map((gym) => ({
     ...gym,
-    commissionCents: commissionOn(gym.revenueCents, gala.commissionPercent),
+    ...balanceOf(gym, gala.commissionPercent),
   }));
   return {
     event: factsOf(gala, now),
@@ -80,6 +98,9 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
     grossCents: revenueCents + refundedCents,
     refundedCents,
     revenueCents,
+    vatPercent: gala.vatPercent,
+    vatCents: vatOfGala(gala.vatPercent, amounts, atOtherRates),
+    ...moneyOf(money),
     commissionPercent: gala.commissionPercent,
     commissionCents: sumOf(earning, 'commissionCents'),
     daily: withQuietDays(days, dayAtVenue(min([now, gala.startsAt]), gala.timeZone)),

@@ -1,10 +1,11 @@
-import { commissionOn } from '@csm/contract/rules/commission';
 import type { Page, PageQuery } from '@csm/contract/schemas/common';
 import type { GymCommission } from '@csm/contract/schemas/reports';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
 import { factsOf } from '../galas/event-facts';
+import { balanceOf, payoutsOf } from './payouts';
 import { summedTakings } from './summed-takings';
 
 /** Every gala that the gym entered or sold for, latest first. */
@@ -23,6 +24,7 @@ export async function listCommission(
       (join) => join.onTrue(),
     )
     .selectAll(['events', 'totals'])
+    .select(payoutsOf(sql.ref('events.id'), gymId).as('payouts'))
     .where('events.id', 'in', entries.union(sales.select('eventId')));
   const { items, next } = await readPage(galas, { by: ['startsAt', 'id'], direction: 'desc' }, page);
   return {
@@ -30,7 +32,7 @@ export async function listCommission(
       ...gala,
       eventId: gala.id,
       event: factsOf(gala, now),
-      commissionCents: commissionOn(gala.revenueCents, gala.commissionPercent),
+      ...balanceOf(gala, gala.commissionPercent),
     })),
     next,
   };

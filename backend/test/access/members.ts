@@ -31,7 +31,14 @@ const FOR_CASHIERS = [
   'POST /orders/{id}/tickets/{ticketId}/admit',
 ];
 /** Open to more than promoters, and to a manager as to the promoter. */
-const SHARED_WITH_MANAGERS = ['GET /orders/{id}', 'GET /orders/{id}/invoice', 'GET /orders/{id}/credit-note'];
+const SHARED_WITH_MANAGERS = [
+  'GET /orders/{id}',
+  'GET /orders/{id}/invoice',
+  'GET /orders/{id}/credit-note',
+  'GET /orders/{id}/billing',
+  'PUT /orders/{id}/billing',
+  'DELETE /orders/{id}/billing',
+];
 /** These span promoters, so someone without the permission gets a list without the owner's records. */
 const ACROSS_PROMOTERS = ['GET /boards'];
 

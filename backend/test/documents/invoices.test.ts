@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { ok, refusal } from '../support/client';
@@ -7,7 +8,7 @@ import { editGala, makeGala, makePromoter, promoterFields } from '../support/gal
 import { paidOrder } from '../support/orders';
 import { useServer } from '../support/server';
 import { useShop } from '../support/shop';
-import { PASSWORD } from '../support/accounts';
+import { makeAccount, PASSWORD } from '../support/accounts';
 
 const server = useServer();
 const shop = useShop(server);
@@ -35,7 +36,7 @@ describe('an invoice', () => {
     expect(text).toContain('Brandvoort Events Kade 4 1011 AB Amsterdam VAT number NL123456789B01');
     expect(text).toContain('Şahin Łukasz Иван');
     expect(text).toContain(
-      'Balcony 5 25.00 125.00 Excluding VAT €114.68 VAT 9% €10.32 Total including VAT €125.00',
+      'Balcony 5 22.9360 114.68 125.00 Excluding VAT €114.68 VAT 9% €10.32 Total including VAT €125.00',
     );
     expect(text).not.toContain(order.tickets[0].shortCode);
   });
@@ -109,6 +110,65 @@ describe('an invoice', () => {
   });
 });
 
+describe('an invoice’s net prices', () => {
+  it('add up to its net total, where rounding each line would not', async () => {
+    const ticketTypes = ['A', 'B', 'C'].map((name) => ({ name, priceCents: 2500, capacity: 1 }));
+    const gala = await makeGala(server, shop.promoter, { vatPercent: 9, ticketTypes });
+    const lines = gala.ticketTypes.map(({ id }) => ({ ticketTypeId: id, qty: 1 }));
+    const sale = await ok(shop.promoter.post(`/galas/${gala.id}/sales`, { lines, method: 'cash' }));
+    expect(await invoiceOf(sale)).toContain(
+      'A 1 22.93 22.93 25.00 B 1 22.94 22.94 25.00 C 1 22.94 22.94 25.00 Excluding VAT €68.81',
+    );
+  });
+
+  it('are not put on an invoice that was issued without them, or on its credit notes', async () => {
+    const order = await fiveAt25();
+    await invoiceOf(order);
+    await sql`update invoices set facts = facts - 'netPrices' where order_id = ${order.id}`.execute(
+      server.ctx.db,
+    );
+    await ok(shop.act(order, 'refund', { amountCents: 2500 }));
+    expect(await invoiceOf(order)).toContain('Price (EUR) Amount (EUR) Balcony 5 25.00 125.00 Excluding VAT');
+    expect((await notesOf(order))[0]).toContain('Amount (EUR) Balcony -25.00 Excluding VAT');
+  });
+});
+
+describe('a company’s details', () => {
+  const billing = { company: 'Kadewerk BV', address: 'Maaskade 12\nRotterdam', vatNumber: 'NL000099998B57' };
+  const pathOf = ({ id }) => `/orders/${id}/billing`;
+
+  it('go from a guest’s order onto the invoice and its credit notes, and then no longer change', async () => {
+    const order = await shop.sell({ billing });
+    const party = 'TO Kadewerk BV Anouk Duinhoven Maaskade 12 Rotterdam VAT number NL000099998B57';
+    expect(await textOf(await ok(asBuyer(order)))).toContain(party);
+    expect(await refusal(shop.promoter.put(pathOf(order), { ...billing, company: 'Other' }))).toBe(
+      '409 invoice_issued',
+    );
+    expect(await refusal(shop.promoter.delete(pathOf(order)))).toBe('409 invoice_issued');
+    expect(await ok(shop.promoter.get(pathOf(order)))).toEqual({ details: billing, issued: true });
+    await ok(shop.act(order, 'refund', { amountCents: 500 }));
+    expect((await notesOf(order))[0]).toContain(party);
+  });
+
+  it('can be given, corrected and removed later, by an account that has the order’s link', async () => {
+    const [order, buyer] = [await shop.sell(), await makeAccount(server)];
+    const link = { 'order-secret': order.secret };
+    await ok(buyer.put(pathOf(order), billing, link));
+    const corrected = await ok(buyer.put(pathOf(order), { company: 'Dijk BV', address: 'Dijk 9' }, link));
+    expect(corrected.details).toEqual({ company: 'Dijk BV', address: 'Dijk 9', vatNumber: '' });
+    const tall = await buyer.put(pathOf(order), { ...billing, address: 'a\n'.repeat(9) }, link);
+    expect(Object.keys(tall.body.fields)).toEqual(['address']);
+    await ok(shop.promoter.delete(pathOf(order)));
+    expect(await invoiceOf(order)).toContain('TO Anouk Duinhoven DATE');
+  });
+
+  it('are on the invoice if they were accepted while it was being issued', async () => {
+    const order = await shop.sell();
+    const [saved, text] = await Promise.all([shop.promoter.put(pathOf(order), billing), invoiceOf(order)]);
+    expect(saved.status).toBe(text.includes('Kadewerk BV') ? 200 : 409);
+  });
+});
+
 describe('a credit note', () => {
   it('is refused while nothing is refunded', async () => {
     const { id } = await shop.sell();
@@ -120,7 +180,9 @@ describe('a credit note', () => {
     const refund = () => ok(shop.act(order, 'refund', { amountCents: 2500 }));
     await refund();
     const [first] = await notesOf(order);
-    expect(first).toMatch(/Credit note CN-000001 .*CORRECTS INVOICE INV-000001 .*Balcony -25.00 .*-€25.00$/);
+    expect(first).toMatch(
+      /Credit note CN-000001 .*CORRECTS INVOICE INV-000001 .*Balcony -22.94 -25.00 .*-€25.00$/,
+    );
 
     for (let more = 0; more < 3; more++) await refund();
     await ok(shop.act(order, 'cancel'));

@@ -44,6 +44,19 @@ const pairs = (eventId: string) => ({
           (select coalesce(sum(amount_cents), 0) from refunds where order_id = orders.id) as refunded_cents
         from orders where event_id = ${eventId}`,
   ],
+  amounts: [
+    sql`select array[total_cents, revenue_cents] as id, orders from sales_by_amount where event_id = ${eventId} and orders <> 0`,
+    sql`select array[total_cents, ${sql.raw(REVENUE)}] as id, count(*) as orders
+        from orders where event_id = ${eventId} and paid_at is not null and ${sql.raw(REVENUE)} > 0 group by 1`,
+  ],
+  methods: [
+    sql`select kind as id, cents from money_totals where event_id = ${eventId} and cents <> 0`,
+    sql`select kind as id, sum(cents) as cents
+        from orders, lateral (
+          select method, amount_cents from payments where order_id = orders.id and reversed_at is null
+          union all values ('repaid', repaid_cents), ('owed', owed_cents)) money (kind, cents)
+        where event_id = ${eventId} and cents <> 0 group by 1`,
+  ],
   minutes: rollup(eventId, 'sales_by_minute', 'minute', "date_trunc('minute', paid_at)"),
   days: rollup(eventId, 'sales_by_day', 'day', '(paid_at at time zone time_zone)::date'),
   links: rollup(eventId, 'sales_by_link', 'fighter_link_id', 'fighter_link_id'),

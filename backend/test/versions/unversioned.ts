@@ -68,6 +68,8 @@ export const unversioned: Record<string, EndpointName[]> = {
     'POST /registrations/:id/song',
     'DELETE /registrations/:id/song',
     'DELETE /fighter/records/:id',
+    'PUT /orders/:id/billing',
+    'DELETE /orders/:id/billing',
   ],
   'The record is a few fields that only its author sees and edits': ['PUT /fighter/records/:id'],
   'It copies the federation’s word, of which the newest counts': [
@@ -92,6 +94,10 @@ export const unversioned: Record<string, EndpointName[]> = {
     'POST /orders/:id/cancel',
     'POST /orders/payments',
     'POST /orders/cancellations',
+  ],
+  'It names the amount or the mark that its sender saw, which is checked under the gala’s lock': [
+    'POST /galas/:id/commission/:gymId/payouts',
+    'POST /galas/:id/commission/:gymId/payouts/:payoutId/undo',
   ],
   'It skips every order that has money on it by then': [
     'POST /galas/:id/holds/:origin/cancel',

@@ -1,11 +1,14 @@
 import type { OrderInput } from '@csm/contract/schemas/orders';
 import { type ReactNode, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PrivacyLink } from '@/components/account/PrivacyLink';
-import { Card } from '@/components/common';
+import { Card, Toggle } from '@/components/common';
 import { Form, type FormHandle, TextField } from '@/components/forms';
 import { useAccount } from '@/session';
+
+import { billingFields, NO_COMPANY } from './billing-fields';
 
 export type Buyer = Omit<OrderInput, 'eventId' | 'lines'>;
 
@@ -13,6 +16,7 @@ export function BuyerCard({ form }: { form: FormHandle<Buyer> }): ReactNode {
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
   const { displayName, email } = useAccount() ?? {};
+  const forCompany = useWatch({ control, name: 'billing', compute: Boolean });
 
   // A buyer may also sign in halfway.
   useEffect(() => {
@@ -49,6 +53,24 @@ export function BuyerCard({ form }: { form: FormHandle<Buyer> }): ReactNode {
           label={t('checkout.code')}
           hint={t('checkout.codeHint')}
         />
+        <Toggle
+          label={t('reports.billing.ask')}
+          value={forCompany}
+          onChange={(on) => {
+            if (on) setValue('billing', { ...NO_COMPANY });
+            else form.unregister('billing');
+          }}
+        />
+        {forCompany &&
+          billingFields.map(({ name, ...input }) => (
+            <TextField
+              key={name}
+              control={control}
+              name={`billing.${name}`}
+              label={t(`reports.billing.${name}`)}
+              {...input}
+            />
+          ))}
       </Form>
       <PrivacyLink />
     </Card>

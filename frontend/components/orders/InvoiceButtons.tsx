@@ -1,9 +1,11 @@
 import type { Order } from '@csm/contract/schemas/orders';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '@/components/common';
 import { type OrderDocument, useOrderDocument } from '@/hooks/documents';
+
+import { BillingSheet } from './BillingSheet';
 
 interface DocumentProps {
   order: Order;
@@ -30,11 +32,31 @@ function DocumentButton({ order, kind, reversed }: DocumentProps): ReactNode {
   );
 }
 
+function BillingButton({ orderId }: { orderId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        grow
+        variant="quiet"
+        icon="business"
+        label={t('reports.billing.title')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <BillingSheet orderId={orderId} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 export function InvoiceButtons({ order }: { order: Order }): ReactNode {
   const { paidAt, refundedCents, reversedInvoices = [] } = order;
-  if (!paidAt && reversedInvoices.length === 0) return null;
+  const billable = order.totalCents > 0 && (!!paidAt || order.status === 'pending');
+  if (!billable && !paidAt && reversedInvoices.length === 0) return null;
   return (
     <Row wrap align="stretch">
+      {billable && <BillingButton orderId={order.id} />}
       {!!paidAt && <DocumentButton order={order} kind="invoice" />}
       {reversedInvoices.map((number) => (
         <DocumentButton key={number} order={order} kind="invoice" reversed={number} />

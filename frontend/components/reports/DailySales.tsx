@@ -21,6 +21,9 @@ function stepFor(highest: number): number {
   return Math.ceil(least / magnitude) * magnitude;
 }
 
+/** The chart's own empty label is as wide as a step, which with a single day reaches past the screen. */
+const noLabel = (): null => null;
+
 function Curve({ values, width }: { values: number[]; width: number }): ReactNode {
   const { colors } = useTheme();
   const { number } = useFormat();
@@ -30,7 +33,7 @@ function Curve({ values, width }: { values: number[]; width: number }): ReactNod
     <LineChart
       areaChart
       disableScroll
-      data={values.map((value) => ({ value }))}
+      data={values.map((value) => ({ value, labelComponent: noLabel }))}
       width={plot + 4}
       height={HEIGHT}
       initialSpacing={4}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/common';
 import { GymGate, GymPage } from '@/components/gym/GymGate';
+import { PaidBadge, PayoutHistory, StatementButton } from '@/components/reports/Payouts';
 import { PagedList, RecordCard } from '@/components/shared';
 import { useCommission } from '@/hooks/reports';
 import { useFormat } from '@/i18n/use-format';
 
-function PerGala({ gymId }: { gymId: string }): ReactNode {
+function PerGala({ gymId, gymName }: { gymId: string; gymName: string }): ReactNode {
   const { t } = useTranslation();
   const { money, number, venueTime } = useFormat();
   return (
@@ -18,7 +20,16 @@ function PerGala({ gymId }: { gymId: string }): ReactNode {
         title: t('reports.commission.none'),
         message: t('reports.commission.noneHint'),
       }}
-      renderItem={({ event, currency, tickets, revenueCents, commissionPercent, commissionCents }) => (
+      renderItem={({
+        eventId,
+        event,
+        currency,
+        tickets,
+        revenueCents,
+        commissionPercent,
+        payouts,
+        ...balance
+      }) => (
         <RecordCard
           icon="payments"
           title={event.name}
@@ -28,12 +39,18 @@ function PerGala({ gymId }: { gymId: string }): ReactNode {
             { caption: t('reports.revenue'), value: money(revenueCents, currency) },
             {
               caption: t('common.nav.commission'),
-              value: money(commissionCents, currency),
+              value: money(balance.commissionCents, currency),
               hint: t('reports.rate', { percent: number(commissionPercent) }),
               tone: 'accent',
             },
           ]}
-        />
+        >
+          <PaidBadge balance={balance} currency={currency} />
+          <PayoutHistory payouts={payouts} currency={currency} />
+          <Row>
+            <StatementButton of={{ reader: 'gym', eventId, gymId }} gym={gymName} gala={event.name} />
+          </Row>
+        </RecordCard>
       )}
     />
   );
@@ -43,9 +60,9 @@ export function Commission(): ReactNode {
   const title = useTranslation().t('common.nav.commission');
   return (
     <GymGate title={title}>
-      {({ id }) => (
+      {({ id, name }) => (
         <GymPage title={title} scroll={false}>
-          <PerGala gymId={id} />
+          <PerGala gymId={id} gymName={name} />
         </GymPage>
       )}
     </GymGate>

@@ -1,5 +1,6 @@
 import {
   downloadArchives,
+  downloadBooks,
   downloadLists,
   type DownloadName,
   listFormats,
@@ -18,6 +19,8 @@ const icons = {
   gyms: 'fitness-center',
   fighters: 'sports-mma',
   attendance: 'fact-check',
+  orders: 'receipt-long',
+  payments: 'account-balance-wallet',
   photos: 'photo-library',
   songs: 'library-music',
 } satisfies Record<string, IconName>;
@@ -49,13 +52,19 @@ function FileButton({ gala, title, name, disabled }: FileProps): ReactNode {
   );
 }
 
+const lists = [
+  ...downloadLists.map((list) => ({
+    list,
+    names: listFormats.map((format) => `${list}.${format}` as const),
+  })),
+  ...downloadBooks.map((list) => ({ list, names: [`${list}.csv` as const] })),
+];
+
 function Lists({ gala }: { gala: Gala }): ReactNode {
   const { t } = useTranslation();
-  return downloadLists.map((list) => {
+  return lists.map(({ list, names }) => {
     const title = t(`reports.downloads.${list}.title`);
-    const buttons = listFormats.map((format) => (
-      <FileButton key={format} gala={gala} title={title} name={`${list}.${format}`} />
-    ));
+    const buttons = names.map((name) => <FileButton key={name} gala={gala} title={title} name={name} />);
     return (
       <Card key={list}>
         <ListRow

@@ -1,22 +1,29 @@
 import type { GalaReport } from '@csm/contract/schemas/reports';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Grid, Panel } from '@/components/common';
+import { CommissionSheet } from '@/components/reports/CommissionSheet';
 import { Credits } from '@/components/reports/Credits';
 import { DailySales } from '@/components/reports/DailySales';
+import { MoneyReceived } from '@/components/reports/MoneyReceived';
+import { PaidBadge } from '@/components/reports/Payouts';
 import { Empty, Figure, Loaded, Page } from '@/components/shared';
 import { useReport } from '@/hooks/reports';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/routing/types';
 
-function Report({ report }: { report: GalaReport }): ReactNode {
+function Report({ eventId, report }: { eventId: string; report: GalaReport }): ReactNode {
   const { t } = useTranslation();
   const { money, number } = useFormat();
   const amount = (cents: number): string => money(cents, report.currency);
   const tickets = (count: number): string => t('reports.tickets', { count });
+  const [openGymId, setOpenGymId] = useState<string>();
+  const openGym = report.gyms.find(({ gymId }) => gymId === openGymId);
+  // A copy that version 0.1.0 stored on the device has neither VAT nor methods.
+  const hasBooks = Object.hasOwn(report, 'byMethod');
 
-  if (report.daily.length === 0)
+  if (report.daily.length === 0 && !report.receivedCents)
     return <Empty icon="show-chart" title={t('reports.none')} message={t('reports.noneHint')} />;
   return (
     <>
@@ -29,11 +36,20 @@ function Report({ report }: { report: GalaReport }): ReactNode {
           <Grid minWidth={120}>
             <Figure size="card" caption={t('reports.gross')} value={amount(report.grossCents)} />
             <Figure size="card" caption={t('reports.refunded')} value={amount(report.refundedCents)} />
+            {hasBooks && (
+              <Figure
+                size="card"
+                caption={t('reports.net')}
+                value={amount(report.revenueCents - report.vatCents)}
+              />
+            )}
+            {hasBooks && <Figure size="card" caption={t('reports.vat')} value={amount(report.vatCents)} />}
             <Figure size="card" caption={t('reports.gyms')} value={amount(report.commissionCents)} />
           </Grid>
         </Panel>
       </Card>
-      <DailySales daily={report.daily} currency={report.currency} />
+      {report.daily.length > 0 && <DailySales daily={report.daily} currency={report.currency} />}
+      {hasBooks && <MoneyReceived report={report} />}
       <Grid minWidth={320} gap="lg">
         <Credits
           icon="link"
@@ -52,9 +68,19 @@ function Report({ report }: { report: GalaReport }): ReactNode {
             name: row.name,
             detail: `${tickets(row.tickets)} · ${amount(row.revenueCents)}`,
             amount: amount(row.commissionCents),
+            badge: <PaidBadge balance={row} currency={report.currency} />,
+            onPress: () => setOpenGymId(row.gymId),
           }))}
         />
       </Grid>
+      {openGym && (
+        <CommissionSheet
+          eventId={eventId}
+          report={report}
+          gym={openGym}
+          onClose={() => setOpenGymId(undefined)}
+        />
+      )}
     </>
   );
 }
@@ -64,7 +90,7 @@ export function Reports({ route }: ScreenProps<'Reports'>): ReactNode {
   const query = useReport(route.params.eventId);
   return (
     <Page banner title={t('reports.title')} subtitle={query.data?.event.name} onRefresh={query.refetch}>
-      <Loaded query={query}>{(report) => <Report report={report} />}</Loaded>
+      <Loaded query={query}>{(report) => <Report eventId={route.params.eventId} report={report} />}</Loaded>
     </Page>
   );
 }

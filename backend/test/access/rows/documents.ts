@@ -15,6 +15,21 @@ export default subject(
   {
     'GET /orders/{id}/invoice': ['optional', 404, ({ buyer, order }) => ({ by: buyer, params: [order.id] })],
     'GET /orders/{id}/credit-note': ['optional', 404, ({ by, order }) => ({ by, params: [order.id] })],
+    'GET /orders/{id}/billing': ['account', 404, ({ by, order }) => ({ by, params: [order.id] })],
+    'PUT /orders/{id}/billing': [
+      'account',
+      404,
+      ({ by, order }) => ({
+        by,
+        params: [order.id],
+        body: { company: 'Kadewerk BV', address: 'Maaskade 12' },
+      }),
+    ],
+    'DELETE /orders/{id}/billing': [
+      'account',
+      404,
+      ({ buyer, order }) => ({ by: buyer, params: [order.id] }),
+    ],
     'GET /galas/{id}/downloads': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
     'GET /galas/{id}/downloads/{name}': [
       ['promoter'],
