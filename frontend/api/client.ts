@@ -3,7 +3,7 @@ import type { EndpointName, EndpointWith, ReplyOf, RequestOf } from '@csm/contra
 import type { AxiosRequestConfig } from 'axios';
 
 import { exchange, send } from './http';
-import { EarlierTryCounted, withIdempotencyKey } from './idempotency';
+import { EarlierTryCounted, versionOf, withIdempotencyKey } from './idempotency';
 
 interface Parts {
   params?: object;
@@ -54,9 +54,6 @@ export function axiosRequest(name: EndpointName, request: object = {}): AxiosReq
     ...(slow && { timeout: SLOW_TIMEOUT_MS }),
   };
 }
-
-const versionOf = (record: unknown): number | undefined =>
-  (record as { version?: number } | undefined)?.version;
 
 /** Sends a write so that it acts once. `file` tells an upload from another. */
 export async function sendOnce<Reply>(config: AxiosRequestConfig<unknown>, file?: unknown): Promise<Reply> {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { noNetwork, refusal, server, timedOut } from '@/test/server';
 
-import { call } from './client';
+import { call, sendOnce } from './client';
 
 const keys = () => server.calls.map(({ headers }) => headers['Idempotency-Key']);
 const stored = () => AsyncStorage.getItem('unanswered-calls');
@@ -79,6 +79,31 @@ test('withdrawing again after a restore is a new withdrawal', async () => {
   await call('POST /registrations/:id/restore', entry);
   await settle(call('POST /registrations/:id/withdraw', entry));
   expect(new Set(keys()).size).toBe(3);
+});
+
+test.each([
+  ['POST /operator/bans', 'DELETE /operator/passports/NL1/bans/2099-01-01', 'a new write'],
+  ['POST /orders/7/payments', 'POST /orders/7/refund', 'a new write'],
+  ['POST /orders/7/payments', 'POST /orders/8/payments', 'a repeat'],
+  ['POST /orders', 'POST /orders/7/cancel', 'a repeat'],
+  ['POST /galas/7/sales', 'PATCH /galas/7/boxes/8', 'a repeat'],
+  ['PUT /fighter', 'POST /fighter/photos', 'a repeat'],
+])('%s, lost and sent again after %s, is %s', async (lost, between, kind) => {
+  server.on(lost, timedOut);
+  server.on(between, {});
+  for (const route of [lost, between, lost]) {
+    const [method, url] = route.split(' ');
+    await settle(sendOnce({ method, url, data: method === 'PUT' ? { version: 3 } : {} }));
+  }
+  const [first, , last] = keys();
+  expect(last === first ? 'a repeat' : 'a new write').toBe(kind);
+});
+
+test('a code of any name stays off the device, but for a fighter’s', async () => {
+  server.on('POST /orders', timedOut);
+  const data = { recoveryCode: 'K7Q2', fighterLinkCode: 'TIMO' };
+  await settle(sendOnce({ method: 'POST', url: '/orders', data }));
+  expect(JSON.parse((await stored())!)[0].call).toBe('["POST","/orders",{"fighterLinkCode":"TIMO"}]');
 });
 
 test('a full disk neither stops a write nor loses its key', async () => {

@@ -10,8 +10,12 @@ import { newUuid } from '@/platform/uuid';
 const storageKey = 'unanswered-calls';
 const keptByServerMs = 24 * 60 * 60 * 1000;
 
-/** Never stored, not even as a hash. The server notices when a repeat brings another one. */
-const secretField = /password|token|secret|^(scanner)?code$/i;
+/**
+ * A secret is never stored, not even as a hash. Taking too much for one is safe, since the server notices when a repeat
+ * brings another value. A fighter's code is public, and part of the calls that version 0.1.0 stored.
+ */
+const isSecret = (field: string): boolean =>
+  /password|token|secret|code/i.test(field) && field !== 'fighterLinkCode';
 
 interface Write {
   method: string;
@@ -71,8 +75,11 @@ function change(edit: (calls: Unanswered[]) => Unanswered[]): Promise<void> {
   });
 }
 
-const addressOf = ({ call }: Unanswered): [method: string, url: string] =>
-  JSON.parse(call) as [string, string];
+const partsOf = ({ call }: Unanswered): [method: string, url: string, input: unknown] =>
+  JSON.parse(call) as [string, string, unknown];
+
+export const versionOf = (record: unknown): number | undefined =>
+  (record as { version?: number } | null | undefined)?.version;
 
 /** Stores the write's key: that of the same write, that of a lost try which it edits, or a new one. */
 async function takeKey({
@@ -82,14 +89,14 @@ async function takeKey({
   editable,
 }: Write): Promise<{ entry: Unanswered; follows: Follows }> {
   const call = JSON.stringify([method, url, input], (field, value: unknown) =>
-    secretField.test(field) ? undefined : value,
+    isSecret(field) ? undefined : value,
   );
   const entry: Unanswered = { call, key: newUuid(), at: Date.now() };
   let follows: Follows = 'nothing';
   await change((calls) => {
     const same = calls.find((other) => other.call === call);
     const edited = calls.find((other) => {
-      const [otherMethod, otherUrl] = addressOf(other);
+      const [otherMethod, otherUrl] = partsOf(other);
       return editable && lostTries.has(other.key) && otherMethod === method && otherUrl === url;
     });
     entry.key = (same ?? edited ?? entry).key;
@@ -100,18 +107,21 @@ async function takeKey({
   return { entry, follows };
 }
 
+/** The registry is one record, since a ban is added at one address and lifted at another. */
+const recordOf = (url: string): string => url.split('/', url.startsWith('/operator/') ? 2 : 3).join('/');
+
+/** Only its key tells a new order from a second one. A payment or a refund also names the money that it saw. */
+const makesOrder = (url: string): boolean => url === '/orders' || url.endsWith('/sales');
+
 /**
  * Whoever withdraws, restores and withdraws again means the second withdrawal, so a write ends the open keys of its
- * record. Those of money stay: a payment that counts twice does more harm than a tap that has to be made again.
+ * record. That of a new order stays, and so does that of a save with a version, which cannot be meant twice.
  */
 function isOvertaken(call: Unanswered, doneUrl: string): boolean {
-  const [, url] = addressOf(call);
-  const record = url.split('/').slice(0, 3).join('/');
-  return (
-    `${doneUrl}/`.startsWith(`${record}/`) &&
-    !/^\/orders|\/sales$/.test(url) &&
-    ![...underWay].some(({ key }) => key === call.key)
-  );
+  const [method, url, input] = partsOf(call);
+  const stays = makesOrder(url) || (method === 'PUT' && versionOf(input) !== undefined);
+  const isUnderWay = [...underWay].some(({ key }) => key === call.key);
+  return !stays && !isUnderWay && `${doneUrl}/`.startsWith(`${recordOf(url)}/`);
 }
 
 /** Only the try that counted is answered, and the server refuses the others. */
