@@ -4,6 +4,7 @@ import { saleInput, type OrderLine, type PromoterOrder, type SaleInput } from '@
 import { useState } from 'react';
 import type { z } from 'zod';
 
+import { repeatCount } from '@/api/idempotency';
 import { type FormHandle, useForm } from '@/components/forms';
 import { type Basket, useBasket } from '@/components/orders/use-basket';
 import { useSell } from '@/hooks/orders';
@@ -31,7 +32,7 @@ export interface Sold {
 }
 
 /** The sale that is being rung up. It empties itself once it is made. */
-export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold: Sold) => void): Sale {
+export function useSale({ eventId, boxes }: BoxesSnapshot, onSold: (sold: Sold) => void): Sale {
   const sell = useSell(eventId);
   const basket = useBasket(boxes, isInDoubt(sell));
   const [method, setMethod] = useState<SaleInput['method']>('cash');
@@ -44,13 +45,14 @@ export function useSale({ eventId, boxes, readAt }: BoxesSnapshot, onSold: (sold
     async onSubmit(details) {
       if (lines.length === 0 || basket.changes.length > 0) return false;
       const wanted = lines.map(({ ticketTypeId, qty }) => ({ ticketTypeId, qty }));
+      const repeats = repeatCount();
       const order = await sell.mutateAsync({
         ...details,
         method,
         lines: wanted,
         expectedTotalCents: totalCents,
       });
-      onSold({ order, takenCents: order.totalCents, repeated: order.createdAt < readAt });
+      onSold({ order, takenCents: order.totalCents, repeated: repeatCount() > repeats });
       basket.clear();
       setMethod('cash');
       form.reset(blankBuyer);
