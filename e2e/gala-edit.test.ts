@@ -167,10 +167,22 @@ test('ticket types can be reordered and removed', async ({ page, site }) => {
   ]);
 });
 
-test('cancelling a gala asks first, and its page then says so', async ({ page, site }) => {
-  const { gala } = await openEditor(page, site);
-  await button(page, 'Cancel gala').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel gala' }).click();
+test('cancelling a gala asks first, shows a newer save, and its page then says so', async ({
+  page,
+  site,
+}) => {
+  const { promoter, gala, saved } = await openEditor(page, site);
+  async function cancel() {
+    await button(page, 'Cancel gala').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Cancel gala' }).click();
+  }
+  await typeField(page, 1, 'Name').fill('Floor');
+  await ok(promoter.put(`/galas/${gala.id}`, { ...(await saved()), name: 'Quayside Night' }));
+  await cancel();
+  await expect(page.getByRole('dialog', { name: 'Changed in the meantime' })).toContainText('Quayside Night');
+  await button(page, 'Back to the form').click();
+  await expect(typeField(page, 1, 'Name')).toHaveValue('Floor');
+  await cancel();
   await expect(page.getByRole('heading', { name: 'This gala has been cancelled' })).toBeVisible();
   await page.goto(`/events/${gala.id}`);
   await expect(shown(page, 'This gala has been cancelled')).toBeVisible();

@@ -104,11 +104,19 @@ test('acceptance check 11: €20 of a €60 order is refunded, and €50 more is
   expect(await read()).toMatchObject({ status: 'partially_refunded', refundedCents: 2000 });
 });
 
-test('a refund in full voids every ticket', async ({ page, site }) => {
-  const { card } = await openPaidOrder(page, site);
+test('a refund in full shows one that was granted meanwhile, and voids every ticket', async ({
+  page,
+  site,
+}) => {
+  const { card, promoter, order, read } = await openPaidOrder(page, site);
   await press(page, 'Refund');
+  await ok(promoter.post(`/orders/${order.id}/refund`, { amountCents: 2000 }));
   await press(topDialog(page), 'Refund €60.00');
+  await expect(topDialog(page)).toContainText('Now owed back: €20.00');
+  await press(topDialog(page), 'Continue');
+  await press(topDialog(page), 'Refund €40.00');
   await expect(card).toContainText('Refund due');
+  expect((await read()).refundedCents).toBe(6000);
   await expect(shown(page, 'No longer valid')).toHaveCount(2);
 });
 

@@ -2,11 +2,18 @@ import type { Gala } from '@csm/contract/schemas/galas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ApiError } from '@/api/api-error';
 import { Button, Card, Row, Text } from '@/components/common';
 import { confirm } from '@/components/shared';
 import { useCancelGala } from '@/hooks/galas';
 
-export function CancelSection({ gala }: { gala: Gala }): ReactNode {
+export function CancelSection({
+  gala,
+  onRefused,
+}: {
+  gala: Gala;
+  onRefused: (error: ApiError) => unknown;
+}): ReactNode {
   const { t } = useTranslation();
   const cancel = useCancelGala();
 
@@ -19,7 +26,7 @@ export function CancelSection({ gala }: { gala: Gala }): ReactNode {
       confirmLabel: t('galas.cancel.action'),
       cancelLabel: t('galas.cancel.keep'),
     });
-    if (sure) cancel.mutate(gala);
+    if (sure) cancel.mutate(gala, { onError: onRefused });
   }
 
   return (

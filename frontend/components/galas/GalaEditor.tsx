@@ -73,7 +73,7 @@ export function GalaEditor({
         <RatesSection form={form} />
         <PublicationSection form={form} gala={base} />
       </Form>
-      {gala && gala.status !== 'finished' && <CancelSection gala={gala} />}
+      {base && base.status !== 'finished' && <CancelSection gala={base} onRefused={form.showChangesAfter} />}
       <GalaChanges form={form} />
     </Page>
   );

@@ -37,6 +37,8 @@ export interface EditHandle<Record, Input extends FieldValues, Output = Input> e
   /** What someone else saved meanwhile, until `dismissChanges`. */
   changes: Change[] | undefined;
   dismissChanges: () => void;
+  /** For another write that was sent with the version of `base`. If that was stale, this shows the newer save. */
+  showChangesAfter: (error: ApiError) => Promise<void>;
 }
 
 const versionOf = (record: Stored): number => record?.version ?? 0;
@@ -106,6 +108,14 @@ export function useEditForm<Record extends Stored, Input extends FieldValues, Ou
     }
   }
 
+  async function showChangesAfter({ code }: ApiError): Promise<void> {
+    if (code !== 'saved_meanwhile') return;
+    const theirs = (await refetch?.())?.data as Record;
+    if (versionOf(theirs) <= versionOf(base)) return;
+    const found = moveOnto(theirs, valuesOf(base));
+    if (found.length > 0) setChanges(found);
+  }
+
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const behind = versionOf(record) > versionOf(started) && !isDirty && !isSubmitting;
   const follow = useEffectEvent(() => moveOnto(record, valuesOf(started)));
@@ -113,5 +123,5 @@ export function useEditForm<Record extends Stored, Input extends FieldValues, Ou
     if (behind) follow();
   }, [behind, record]);
 
-  return { ...form, base, changes, dismissChanges: () => setChanges(undefined) };
+  return { ...form, base, changes, dismissChanges: () => setChanges(undefined), showChangesAfter };
 }
