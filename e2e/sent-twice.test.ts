@@ -174,6 +174,9 @@ for (const how of ['twice', 'with its reply lost']) {
     if (how === 'twice') {
       await button(page, 'Accept invitation').dblclick();
       await expect(page).toHaveURL(`/boards/${gala.id}`);
+      await page.goBack();
+      await expect(shown(page, 'You have accepted this invitation.')).toBeVisible();
+      await page.goForward();
       await page.goto(link);
     } else {
       await pressAndLoseReply(page, 'Accept invitation');
