@@ -217,7 +217,20 @@ test('a long board keeps its place after pairing', async ({ page, site }) => {
     await expect(row).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
 
-  await choose(page, 'Timo Vlietstra', 'Pair');
+  await button(page, 'Actions: Timo Vlietstra').click();
+  // The list is still scrolling when the form covers it, as after a flick.
+  await page
+    .getByText('Timo Vlietstra', { exact: true })
+    .first()
+    .evaluate((name) => {
+      let list = name;
+      while (list.scrollTop === 0) list = list.parentElement!;
+      const flick = setInterval(() => {
+        if (list.clientHeight === 0) clearInterval(flick);
+        else list.dispatchEvent(new Event('scroll'));
+      }, 10);
+    });
+  await button(page, 'Pair').click();
   await page.getByRole('combobox', { name: 'Blue corner' }).selectOption(blue.id);
   await button(page, 'Save and propose').click();
   await expect(row).toContainText('vs Rayan Elbouri');

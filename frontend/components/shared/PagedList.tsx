@@ -13,6 +13,7 @@ import { type Space, space } from '@/components/theme';
 import { isWithheld } from '@/api/api-error';
 
 import { Empty, type EmptyProps } from './Empty';
+import { ListScroller } from './ListScroller';
 import { NotLoaded, type QueryState, StaleNotice } from './Loaded';
 import { column, PageFrameContext } from './page-frame';
 import { PullToRefresh } from './Refresh';
@@ -83,6 +84,7 @@ export function PagedList<Item>({
       tabIndex={0}
       {...keys}
       drawDistance={tabbed ? WHOLE_LIST : undefined}
+      renderScrollComponent={ListScroller}
       data={shown}
       numColumns={columns}
       keyExtractor={keyOf}
