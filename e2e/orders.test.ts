@@ -95,7 +95,8 @@ test('acceptance check 11: €20 of a €60 order is refunded, and €50 more is
 }) => {
   const { card, read } = await openPaidOrder(page, site);
   await refundPart(page, '20,00');
-  await expect(card).toContainText('Partial refund due');
+  await expect(card).toContainText('Partly refunded');
+  await expect(card).toContainText('Not yet paid back');
   await expectAccessible(page);
 
   await refundPart(page, '50');
@@ -126,7 +127,7 @@ test('a refund whose answer was lost counts once, and the promoter is told so', 
     times: 1,
   });
   await refundPart(page, '20');
-  await expect(card).toContainText('Partial refund due');
+  await expect(card).toContainText('Not yet paid back');
   await press(topDialog(page), /^Refund €/);
   await expect(shown(page, 'This was already recorded')).toHaveCount(1);
   expect((await read()).refundedCents).toBe(2000);

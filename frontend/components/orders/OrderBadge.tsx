@@ -2,7 +2,7 @@ import type { OrderStatus } from '@csm/contract/schemas/codes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, type BadgeLook } from '@/components/common';
+import { Badge, type BadgeLook, Stack } from '@/components/common';
 
 import { type Standing, statusLabel } from './order-labels';
 
@@ -20,5 +20,12 @@ export const lookOf = ({ status, needsConfirmation }: Standing): BadgeLook =>
 
 export function OrderBadge({ order }: { order: Standing }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={statusLabel(t, order)} {...lookOf(order)} />;
+  const status = <Badge label={statusLabel(t, order)} {...lookOf(order)} />;
+  if (order.status !== 'partially_refunded' || !order.owedCents) return status;
+  return (
+    <Stack gap="xs">
+      {status}
+      <Badge tone="warning" icon="schedule" label={t('checkout.refundDue.notSent')} />
+    </Stack>
+  );
 }

@@ -19,11 +19,11 @@ const hasRefund = (status: OrderStatus): status is 'refunded' | 'partially_refun
 
 export type Standing = Pick<OrderFacts, 'status' | 'needsConfirmation' | 'owedCents'>;
 
-/** An order is called refunded only once the money has been sent. */
+/** An order is called refunded only once the money has been sent. A partly refunded one gets a second badge until then. */
 export function statusLabel(t: TFunction, { status, needsConfirmation, owedCents }: Standing): string {
   if (needsConfirmation) return t('checkout.confirm.badge');
   return t(
-    hasRefund(status) && owedCents > 0 ? `checkout.refundDue.${status}` : `codes.orderStatus.${status}`,
+    status === 'refunded' && owedCents > 0 ? 'checkout.refundDue.refunded' : `codes.orderStatus.${status}`,
   );
 }
 

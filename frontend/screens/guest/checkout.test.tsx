@@ -209,7 +209,8 @@ test.each([
 test.each([
   ['cancelled', 3000, 'Still to be paid back to you', /refunded|^Paid back/i],
   ['refunded', 3000, /^The promoter will pay you back €30.00/, /refunded|^Paid back/i],
-  ['partially_refunded', 3000, 'Partial refund due', /refunded|^Paid back/i],
+  ['partially_refunded', 3000, 'Not yet paid back', /^refunded|^Paid back/i],
+  ['partially_refunded', 0, 'Partly refunded', /Not yet|Still to be/],
   ['refunded', 0, /^This order was refunded/, /due|Still to be/],
 ])('a %s order that is owed %i says only what was sent', async (status, owedCents, said, unsaid) => {
   const money = { refundedCents: 3000, repaidCents: 3000 - owedCents, owedCents };
