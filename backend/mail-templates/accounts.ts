@@ -1,3 +1,4 @@
+import { readableForm } from '@csm/contract/rules/address-forms';
 import { links } from '@csm/contract/rules/links';
 import type { Language } from '@csm/contract/schemas/codes';
 
@@ -55,14 +56,15 @@ const resetPassword: MailTemplate<'resetPassword'> = {
 };
 
 const securityNotice = (kind: SecurityNotice): MailTemplate<SecurityNotice> => ({
-  async write(_ctx, { to, language, ...values }): Promise<MailContent> {
+  async write(_ctx, { to, language, ...change }): Promise<MailContent> {
     const t = textsIn(language);
+    const values = 'newEmail' in change ? { newEmail: readableForm(change.newEmail) } : undefined;
     return {
       to,
       language,
       subject: t(`mail.accounts.${kind}.subject`),
       blocks: [
-        { text: t(`mail.accounts.${kind}.text`, values as Record<string, string>) },
+        { text: t(`mail.accounts.${kind}.text`, values) },
         { text: t('mail.accounts.notYou') },
         { button: t('mail.accounts.reset.button'), path: links.forgotPassword() },
       ],

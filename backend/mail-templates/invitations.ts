@@ -1,3 +1,4 @@
+import { readableForm } from '@csm/contract/rules/address-forms';
 import { isPast } from '@csm/contract/rules/gala-phase';
 import { links } from '@csm/contract/rules/links';
 import { formatAtVenue } from '@csm/contract/rules/venue-time';
@@ -19,7 +20,7 @@ const invitation: MailTemplate<'invitation'> = {
       .executeTakeFirst();
     const language = recipient?.language ?? sendersLanguage;
     const t = textsIn(language);
-    const values = { sender, place: open.placeName };
+    const values = { sender: readableForm(sender), place: open.placeName };
     return {
       to: open.inviteEmail,
       language,

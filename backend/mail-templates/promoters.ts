@@ -1,3 +1,4 @@
+import { readableForm } from '@csm/contract/rules/address-forms';
 import { links } from '@csm/contract/rules/links';
 import type { Language } from '@csm/contract/schemas/codes';
 
@@ -34,7 +35,7 @@ const promoterWaiting: MailTemplate<'promoterWaiting'> = {
       blocks: [
         {
           text: t('mail.galas.promoterWaiting.text', {
-            email: promoter.email,
+            email: readableForm(promoter.email),
             federation: promoter.federation,
           }),
         },

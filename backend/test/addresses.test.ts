@@ -1,10 +1,10 @@
 import { emailAddress } from '@csm/contract/schemas/common';
 import { describe, expect, it } from 'vitest';
 
-import { makeAccount, PASSWORD } from './support/accounts';
+import { makeAccount, makeOperator, PASSWORD } from './support/accounts';
 import { ok, refusal } from './support/client';
 import { makeGym } from './support/fighters';
-import { makeGala, makePromoter } from './support/galas';
+import { makeApplicant, makeGala, makePromoter } from './support/galas';
 import { invitationToken } from './support/invitations';
 import { placeOrder } from './support/orders';
 import { useServer } from './support/server';
@@ -30,6 +30,27 @@ describe.each(['kasse@müller.de', 'r&d@example.com'])('%s', (email) => {
     await ok(person.post('/auth/verify', { token: await mailedToken(server, email, '/verify') }));
     expect((await ok(person.post('/invitations/accept', { token }))).roles).toEqual(['gym_manager']);
   });
+});
+
+it('mails quote a domain as its owner writes it, and the operator also sees its Punycode', async () => {
+  const operator = await makeOperator(server);
+  const applicant = await makeApplicant(server, { email: 'gala@xn--mller-kva.de' });
+  await server.mail.waitFor(operator.email, /gala@müller\.de/);
+  expect((await ok(operator.get('/operator/promoters'))).items).toMatchObject([
+    { email: 'gala@müller.de', punycodeDomain: 'xn--mller-kva.de' },
+  ]);
+
+  await ok(applicant.post('/me/email', { email: 'neu@müller.de', password: PASSWORD }));
+  await server.mail.waitFor('gala@müller.de', /neu@müller\.de/);
+
+  const gym = await makeGym(server);
+  await server.ctx.db
+    .updateTable('users')
+    .set({ email: 'coach@xn--mller-kva.de' })
+    .where('id', '=', gym.id)
+    .execute();
+  await ok(gym.post(`/gyms/${gym.gymId}/managers`, { email: 'second@example.org' }));
+  await server.mail.waitFor('second@example.org', /coach@müller\.de/);
 });
 
 it.each([

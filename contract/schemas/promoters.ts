@@ -1,7 +1,7 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 
-import { id, instant, line, optionalLine, paragraphs, says } from './common';
+import { id, instant, line, optionalLine, paragraphs, says, shownAddress } from './common';
 import { pictureField } from './uploads';
 
 const iban = line(60)
@@ -56,5 +56,11 @@ export const promoterForReview = promoterProfile
     approved: true,
     refusalReason: true,
   })
-  .extend({ email: z.string(), emailVerified: z.boolean(), createdAt: instant });
+  .extend({
+    email: shownAddress,
+    /** The address's domain, if it has letters beyond ASCII. In this form one that imitates another shows. */
+    punycodeDomain: z.string().nullable(),
+    emailVerified: z.boolean(),
+    createdAt: instant,
+  });
 export type PromoterForReview = z.infer<typeof promoterForReview>;

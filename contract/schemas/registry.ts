@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { licenceKey } from '../rules/folding';
 import { medicalStatuses } from './codes';
-import { day, id, instant, line, optionalLine, says } from './common';
+import { day, id, instant, line, optionalLine, says, shownAddress } from './common';
 import { ban, personInput } from './fighters';
 import { recordInput } from './records';
 
@@ -70,7 +70,7 @@ export const registryEntry = passportInput.extend({
   /** Newest first. */
   results: z.array(officialResult),
   /** The e-mail address of the account that holds this passport. */
-  claimedBy: z.string().nullable(),
+  claimedBy: shownAddress.nullable(),
 });
 export type RegistryEntry = z.infer<typeof registryEntry>;
 

@@ -1,3 +1,4 @@
+import { readableForm } from '@csm/contract/rules/address-forms';
 import { inMajorUnits } from '@csm/contract/rules/money';
 import { isOpen, openStates } from '@csm/contract/rules/registration-states';
 import type { Language } from '@csm/contract/schemas/codes';
@@ -54,7 +55,8 @@ export async function gymList(ctx: Context, { id, currency }: GalaRow, language:
     .map((gym) => {
       const { tickets, revenueCents, commissionCents } = sales.get(gym.id) ?? NO_SALES;
       const amounts = [revenueCents, commissionCents].map((cents) => inMajorUnits(cents, currency));
-      return [gym.name, gym.address, gym.contactPhone, gym.contactEmail, gym.fighters, tickets, ...amounts];
+      const email = readableForm(gym.contactEmail);
+      return [gym.name, gym.address, gym.contactPhone, email, gym.fighters, tickets, ...amounts];
     });
   const columns = [
     { title: t('documents.column.gym'), share: 18 },

@@ -14,7 +14,8 @@ const forReview = ({ db }: Context) =>
     .selectFrom('promoters')
     .innerJoin('users', 'users.id', 'promoters.userId')
     .selectAll('promoters')
-    .select(['email', 'emailVerified', sql<boolean>`approved_at is not null`.as('approved')]);
+    .select(['email', 'emailVerified', sql<boolean>`approved_at is not null`.as('approved')])
+    .select(sql<string | null>`substring(email from '@(.*xn--.*)$')`.as('punycodeDomain'));
 
 export const listWaitingPromoters = (ctx: Context, page: PageQuery): Promise<Page<PromoterForReview>> =>
   readPage(

@@ -8,7 +8,7 @@ import { uploadPath } from '../../services/uploads/store-upload';
 import { makeEntry, silentMp3 } from '../support/board';
 import { ok, refusal } from '../support/client';
 import { filesOf, pagesOf, rowsOf, textOf } from '../support/documents';
-import { addBan, addPhoto, makeFighter, makeGym } from '../support/fighters';
+import { addBan, addPhoto, gymFields, makeFighter, makeGym } from '../support/fighters';
 import { makeGala, makePromoter } from '../support/galas';
 import { placeOrder } from '../support/orders';
 import { useServer } from '../support/server';
@@ -127,6 +127,12 @@ describe('the lists of gyms and fighters', () => {
       revenueCents: 7000,
       commissionCents: 700,
     });
+  });
+
+  it('give a gym’s address as its owner writes it', async () => {
+    const { gym } = await enter();
+    await ok(gym.put(`/gyms/${gym.gymId}`, { ...gymFields, contactEmail: 'kasse@müller.de' }));
+    expect(await textOf(await ok(get('gyms.pdf')))).toContain('kasse@müller.de');
   });
 
   it('open in Dutch Excel: a byte order mark, semicolons and a decimal comma', async () => {

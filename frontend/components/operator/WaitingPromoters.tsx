@@ -69,7 +69,7 @@ function PromoterCard({ promoter }: { promoter: PromoterForReview }): ReactNode 
     <RecordCard
       icon="business"
       title={name}
-      subtitle={promoter.email}
+      subtitle={promoter.punycodeDomain ? `${promoter.email} (${promoter.punycodeDomain})` : promoter.email}
       trailing={
         !promoter.emailVerified && (
           <Badge tone="warning" icon="mail-outline" label={t('operator.promoters.unverified')} />
