@@ -2,7 +2,7 @@ import { dayAtVenue } from '@csm/contract/rules/venue-time';
 import { toTenths } from '@csm/contract/rules/weight';
 import type { WantedFighter, WantedQuery } from '@csm/contract/schemas/board';
 import type { Page } from '@csm/contract/schemas/common';
-import { sql, type Expression } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Context } from '../../context';
 import { readPage } from '../../database/paging';
@@ -32,6 +32,12 @@ function venueDays(galas: { id: string; startsAt: string; timeZone: string }[], 
 const bornBy = (day: Expression<string>, years: number) =>
   sql<string>`(${day} - make_interval(years => ${years}))::date`;
 
+/**
+ * For a condition that most rows meet. The planner would guess a third for each comparison with a venue's day, expect
+ * less than a page, and read every gala where the first few fill it. It takes `<>` to hold nearly always.
+ */
+const likely = (condition: Expression<SqlBool>) => sql<SqlBool>`(${condition})::int <> 0`;
+
 /** Filters and the cursor see only the shown values, so that neither narrows down an exact weight or birth date. */
 export async function listFightersWanted(
   ctx: Context,
@@ -56,7 +62,6 @@ export async function listFightersWanted(
     .select(['events.id as eventId', 'startsAt', 'category', 'registrations.class', 'gender', 'listingKey'])
     .select([age.as('age'), sql<number>`(registrations.weight_tenths + 5) / 10`.as('weightKg')])
     .where('state', '=', 'entered')
-    .where(fitToFight(today, galaDay))
     .where((eb) => eb.not(relatedTo(actor, ['gym'])))
     .where((eb) => eb.and({ category, gender, 'registrations.class': fightClass }))
     // Bounds on the stored columns, unlike on the shown values, have statistics and indexes.
@@ -64,8 +69,9 @@ export async function listFightersWanted(
     .where('registrations.weightTenths', '<', toTenths(Math.floor(maxWeightKg) + 0.5))
     .where('birthDate', '<=', bornBy(lastDay, youngest))
     .where('birthDate', '>', bornBy(firstDay, oldest + 1))
-    .where('birthDate', '<=', bornBy(galaDay, youngest))
-    .where('birthDate', '>', bornBy(galaDay, oldest + 1));
+    .where(likely(sql`birth_date <= ${bornBy(galaDay, youngest)}`))
+    .where(likely(sql`birth_date > ${bornBy(galaDay, oldest + 1)}`))
+    .where(fitToFight(today, galaDay));
   const { items, next } = await readPage(
     ctx.db.selectFrom(wanted.as('wanted')).selectAll(),
     { by: ['startsAt', 'eventId', 'weightKg', 'listingKey'] },
