@@ -9,28 +9,22 @@ alter table registrations drop constraint one_entry_per_gala,
 create unique index one_open_entry_per_gala on registrations (event_id, fighter_id)
   where state in ('entered', 'matched', 'confirmed') and not duplicate;
 
--- Registrations used to pass to a fighter's next gym. Orders and the roster tell which gym had one before.
+-- Registrations used to pass to a fighter's next gym. Only an order proves which gym had one before: the roster keeps
+-- just the last day of joining, so a fighter who left and came back looks like one who moved.
 create temporary table former_entries as
 select gen_random_uuid() as id, former.*, (
     select jsonb_agg(step order by place) from jsonb_array_elements(entry.history) with ordinality steps (step, place)
-    where place < reentry.last_place) as history
+    where place < reentry.place) as history
 from registrations entry
 left join gym_members present using (fighter_id, gym_id)
 cross join lateral (
-  select max(place) as last_place, max((step ->> 'at')::timestamptz) as at
+  -- The present gym's first step, since a restore is an 'entered' too.
+  select coalesce(min(place) filter (where (step ->> 'at')::timestamptz >= present.joined_at), max(place)) as place
   from jsonb_array_elements(entry.history) with ordinality steps (step, place)
-  where step ->> 'state' = 'entered') reentry
-join (
-  select fighter_link_id as entry_id, gym_id, true as has_orders from orders where fighter_link_id is not null
-  union
-  (select distinct on (entry.id) entry.id, member.gym_id,
-     exists (select from orders where event_id = entry.event_id and fighter_link_id = entry.id and gym_id = member.gym_id)
-   from registrations entry join gym_members member using (fighter_id)
-   where member.joined_at <= entry.created_at and jsonb_array_length(entry.history) > 2
-   order by entry.id, member.joined_at desc)
-) former on former.entry_id = entry.id and former.gym_id <> entry.gym_id
-where entry.fighter_id is not null and reentry.last_place > 1
-  and (former.has_orders or present.joined_at between entry.created_at and reentry.at);
+  where step ->> 'state' = 'entered' and place > 1) reentry
+join (select distinct fighter_link_id as entry_id, gym_id from orders where fighter_link_id is not null) former
+  on former.entry_id = entry.id and former.gym_id <> entry.gym_id
+where entry.fighter_id is not null and reentry.place is not null;
 
 insert into registrations (id, event_id, fighter_id, gym_id, category, class, weight_tenths, state, history, link_code, created_at)
 select former.id, event_id, fighter_id, former.gym_id, category, class, weight_tenths,
@@ -81,7 +75,4 @@ update fighters set former_passport = (
     and not exists (select from fighters holder where holder.passport = passports.licence_number and holder.user_id is not null)
   having count(*) = 1)
 where passport is null and exists (select from registrations where fighter_id = fighters.id);
-
-update fighters set gender = passports.gender
-from passports where passports.licence_number = passport and user_id is not null and fighters.gender <> passports.gender;
 `;

@@ -23,18 +23,26 @@ const BLUE = {
 };
 const NEXT_GYM = '00000000-0000-4000-8000-000000000001';
 
-/** As that release stored it: the bout is cancelled, both move to a third gym that enters them, and blue unlinks. */
+/**
+ * As that release stored it, after the bout is cancelled. Red moves to a third gym, which enters, withdraws and restores
+ * her. Blue, who was at that gym long ago, leaves his own, comes back, is entered again and unlinks.
+ */
 const LATER_EVENTS = `
   update matches set status = 'cancelled', live_id = null;
   insert into gyms (id, name, address, contact_email, created_at) values ('${NEXT_GYM}', 'Northside', '', '', now());
-  update gym_members set state = 'removed';
-  insert into gym_members select '${NEXT_GYM}', id, 'active', '2027-01-08' from fighters;
-  update registrations set state = 'entered', match_id = null, gym_id = '${NEXT_GYM}', history = history ||
+  update gym_members set state = 'removed' where fighter_id = '${RED.fighterId}';
+  update gym_members set joined_at = '2027-01-08' where fighter_id = '${BLUE.fighterId}';
+  insert into gym_members values
+    ('${NEXT_GYM}', '${RED.fighterId}', 'active', '2027-01-08'), ('${NEXT_GYM}', '${BLUE.fighterId}', 'removed', '2020-01-01');
+  update registrations set state = 'entered', match_id = null, history = history ||
     '[{"state": "cancelled", "at": "2027-01-07T12:00:00Z"}, {"state": "entered", "at": "2027-01-09T12:00:00Z"}]';
+  update registrations set gym_id = '${NEXT_GYM}', history = history ||
+    '[{"state": "withdrawn", "at": "2027-01-09T13:00:00Z"}, {"state": "entered", "at": "2027-01-09T14:00:00Z"}]'
+  where id = '${RED.entryId}';
   update fighters set gender = 'm' where id = '${RED.fighterId}';
   update fighters set passport = null, named_licence = 'NL1', licence_number = 'NL1' where id = '${BLUE.fighterId}'`;
 
-it('gives the first release’s cancelled bouts and sales back to their gyms, and knows who let go of a passport', async () => {
+it('gives the first release’s cancelled bouts and sales back to their gyms, guesses none, and knows who let go of a passport', async () => {
   const storage = await newStorage();
   onTestFinished(storage.remove);
   const backup = join(import.meta.dirname, '../formats/backup-1.tar.gz');
@@ -50,7 +58,7 @@ it('gives the first release’s cancelled bouts and sales back to their gyms, an
   const boutsOf = async (gymId: string) => (await listGymMatches(server.ctx, gymId, { limit: 9 })).items;
   const [bout] = await boutsOf(RED.gymId);
   expect(bout).toMatchObject({
-    red: { gymId: RED.gymId, weightKg: 70, state: 'cancelled', gender: 'f' },
+    red: { gymId: RED.gymId, weightKg: 70, state: 'cancelled', gender: 'm' },
     blue: { gymId: BLUE.gymId },
   });
   expect([await boutsOf(BLUE.gymId), await boutsOf(NEXT_GYM)]).toEqual([[bout], []]);
