@@ -170,3 +170,18 @@ test.describe('on a new server', () => {
     await expect(page.getByRole('radio', { name: 'All' })).toBeChecked();
   });
 });
+
+test('long words stay inside an event’s card', async ({ page, site }) => {
+  const word = 'Kampfsportweltmeisterschaftsqualifikationsturnierhalle';
+  await openShop(site, { name: word, venueName: word, city: word, startsAt: soon(20) });
+  await page.setViewportSize(smallPhone);
+  await page.goto('/');
+  const texts = card(page, word).getByText(word);
+  await expect(texts).toHaveCount(2);
+  const frame = (await card(page, word).boundingBox())!;
+  for (const text of await texts.all()) {
+    const { x, width } = (await text.boundingBox())!;
+    expect(x + width).toBeLessThanOrEqual(frame.x + frame.width);
+    expect(await text.evaluate((line) => line.scrollWidth - line.clientWidth)).toBe(0);
+  }
+});
