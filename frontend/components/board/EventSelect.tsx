@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Select } from '@/components/forms';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { useEvents } from '@/hooks/events';
 import { useFormat } from '@/i18n/use-format';
 import { useAllPages } from '@/hooks/shared/use-paged';
@@ -18,6 +19,7 @@ export function EventSelect({ value, onChange, optional }: EventSelectProps): Re
   const { t } = useTranslation();
   const { shortDay } = useFormat();
   const { items, error } = useAllPages(useEvents());
+  const failure = useFailureText(error);
   return (
     <Select
       icon="event"
@@ -28,7 +30,7 @@ export function EventSelect({ value, onChange, optional }: EventSelectProps): Re
         label: `${name} · ${shortDay(startsAtLocal)}`,
       }))}
       value={value}
-      error={items.length === 0 ? error?.message : undefined}
+      error={items.length === 0 ? failure : undefined}
       onChange={(eventId) => onChange(eventId ?? undefined)}
     />
   );

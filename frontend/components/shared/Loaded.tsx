@@ -9,6 +9,7 @@ import { isWithheld } from '@/api/api-error';
 
 import { Empty } from './Empty';
 import { Notice } from './Notice';
+import { useFailureText } from './use-failure-text';
 import { type Refetchable, useRefetchOnReturn } from './use-refetch-on-return';
 
 export type QueryState = Refetchable & Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'>;
@@ -24,6 +25,7 @@ export function NotOnDevice(): ReactNode {
 export function NotLoaded({ query, skeleton }: { query: QueryState; skeleton?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
+  const failure = useFailureText(query.error);
   if (!online) return <NotOnDevice />;
   if (query.error && !query.isFetching) {
     return (
@@ -31,7 +33,7 @@ export function NotLoaded({ query, skeleton }: { query: QueryState; skeleton?: R
         icon="error-outline"
         tone="danger"
         title={t('common.loadFailed')}
-        message={query.error.message}
+        message={failure}
         action={{ label: t('common.retry'), icon: 'refresh', onPress: () => query.refetch() }}
       />
     );
@@ -47,14 +49,15 @@ export function NotLoaded({ query, skeleton }: { query: QueryState; skeleton?: R
 export function StaleNotice({ query }: { query: QueryState }): ReactNode {
   const { t } = useTranslation();
   const online = useOnline();
+  const failure = useFailureText(query.error);
   const time = useFormat().clock(query.dataUpdatedAt);
   if (!online) return <Notice tone="warning" icon="cloud-off" message={t('common.offlineSince', { time })} />;
-  if (!query.error) return null;
+  if (!failure) return null;
   return (
     <Notice
       tone="warning"
       title={t('common.lastUpdated', { time })}
-      message={query.error.message}
+      message={failure}
       action={{ label: t('common.retry'), busy: query.isFetching, onPress: () => query.refetch() }}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Grid, Panel } from '@/components/common';
 import { Figure, Notice } from '@/components/shared';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { useStatementUpload } from '@/hooks/statements';
 import { useFormat } from '@/i18n/use-format';
 
@@ -10,9 +11,10 @@ export function StatementUpload(): ReactNode {
   const { t } = useTranslation();
   const { number } = useFormat();
   const { choose, isPending, data: outcome, error } = useStatementUpload();
+  const failure = useFailureText(error);
   return (
     <Card title={t('statements.uploadTitle')} subtitle={t('statements.uploadHint')} icon="upload-file">
-      {error && <Notice tone="danger" message={error.message} />}
+      {failure && <Notice tone="danger" message={failure} />}
       {outcome && (
         <Panel role="status">
           <Grid minWidth={90}>

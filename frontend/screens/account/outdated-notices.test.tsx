@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { anAccount, signIn } from '@/test/accounts';
 import { renderApp } from '@/test/render';
-import { noNetwork, server } from '@/test/server';
+import { noNetwork, refusal, server } from '@/test/server';
 
 afterEach(() => jest.useRealTimers());
 
@@ -18,6 +18,21 @@ test('a form that failed for want of a network stops saying so once it is back',
   act(() => onlineManager.setOnline(true));
   await screen.findByText('The connection was lost, and is back. Try again.');
   expect(screen.queryByText(/offline/)).toBeNull();
+});
+
+test.each([
+  ['a list', '/', 'GET /events'],
+  ['a record', '/events/harbour', 'GET /events/harbour'],
+  ['a mailed link’s page', '/orders/own/confirm#token', 'POST /orders/own/confirm'],
+] as const)('%s stops saying "offline" once the network is back', async (_, path, route) => {
+  server.reachable = false;
+  await renderApp(path);
+  await screen.findAllByText(/^You're offline/);
+
+  server.reachable = true;
+  server.on(route, refusal(404, 'not_found'));
+  act(() => onlineManager.setOnline(true));
+  await waitFor(() => expect(screen.queryAllByText(/offline/i)).toEqual([]));
 });
 
 test('"being checked" leaves the open screen once the promoter is approved', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common';
 import { Empty, Page, type EmptyProps } from '@/components/shared';
+import { useFailureText } from '@/components/shared/use-failure-text';
 import { useConfirmOrder } from '@/hooks/own-orders';
 import type { ScreenProps } from '@/routing/types';
 
@@ -14,6 +15,7 @@ export function ConfirmOrder({ route, navigation }: ScreenProps<'ConfirmOrder'>)
   const { t } = useTranslation();
   const { orderId, secret: token } = route.params;
   const { mutateAsync, error } = useConfirmOrder(orderId);
+  const failure = useFailureText(error);
 
   const confirm = useCallback(() => {
     if (!token) return;
@@ -30,7 +32,7 @@ export function ConfirmOrder({ route, navigation }: ScreenProps<'ConfirmOrder'>)
       icon: 'link-off',
       tone: 'warning',
       title: t(refused ? 'checkout.confirm.failed' : 'checkout.confirm.unknown'),
-      message: error?.message ?? t('common.shell.checkLink'),
+      message: failure ?? t('common.shell.checkLink'),
       action:
         error && !FINAL.includes(error.code)
           ? { label: t('common.retry'), onPress: confirm }
