@@ -313,11 +313,18 @@ test('a statement pays what it names, and the rest is assigned or dismissed', as
   await upload('<Document>');
   await expect(page.getByRole('alert')).toContainText('not readable XML');
   await upload(statement);
-  await expect(group(page, 'Matched: 1')).toBeVisible();
+  await expect(group(page, 'Orders paid: 1')).toBeVisible();
   await expect(group(page, /€500.00/)).toContainText('sponsor');
   await expectAccessible(page);
 
-  await press(group(page, /€60.00/), 'Assign');
+  await press(page, `Book €60.00: ${forgotten.number}`);
+  await expect(group(page, /€60.00/)).toBeHidden();
+  await page.getByRole('tab', { name: 'Dealt with' }).click();
+  await press(group(page, /€60.00/).filter({ hasText: 'my tickets' }), 'Undo');
+  await press(topDialog(page), 'Undo');
+  await expect(shown(page, 'It is back under “To review”.')).toBeVisible();
+  await page.getByRole('tab', { name: 'To review' }).click();
+  await press(group(page, /€60.00/).filter({ hasText: 'Its booking was undone' }), 'Assign');
   await press(topDialog(page), new RegExp(forgotten.number));
   await press(topDialog(page), 'Assign');
   await expect(group(page, /€60.00/)).toBeHidden();

@@ -10,6 +10,7 @@ import { purgeIdempotencyKeys } from '../services/idempotency-keys';
 import { expireUnconfirmedOrders } from '../services/orders/confirm-orders';
 import { expireOrders } from '../services/orders/fail-orders';
 import { continueFollowUps } from '../services/orders/follow-gala';
+import { purgePaymentReminders, remindOfPayments } from '../services/orders/remind-of-payments';
 import { purgeRateLimits } from '../services/rate-limits/rate-limit';
 import { resumeRegistryImports } from '../services/registry/finish-imports';
 import { discardUnusedUploads } from '../services/uploads/discard-uploads';
@@ -25,6 +26,8 @@ export const sweeps: { everySeconds: number; run: (ctx: Context) => Promise<unkn
   { everySeconds: 10, run: resumeReleases },
   { everySeconds: 10, run: expireOrders },
   { everySeconds: 60, run: expireUnconfirmedOrders },
+  { everySeconds: 60, run: remindOfPayments },
+  { everySeconds: 3600, run: purgePaymentReminders },
   { everySeconds: 3, run: warnOfHeldSeats },
   { everySeconds: 3600, run: forgetOrigins },
   { everySeconds: 600, run: purgeIdempotencyKeys },

@@ -84,6 +84,20 @@ const paymentDue = orderMail('paymentDue', {
   },
 });
 
+/** Says again how to pay, with another opening. */
+const stillToPay = (name: 'paymentReminder' | 'moreTime', text: 'reminder' | 'extended') =>
+  orderMail(name, {
+    applies: (order) => order.status === 'pending',
+    body(view) {
+      const { order, t, about, button } = view;
+      if (!order.payment || order.status !== 'pending') return null;
+      return {
+        subject: t(`mail.orders.due.${text}Subject`, about),
+        blocks: [{ text: t(`mail.orders.due.${text}`, about) }, ...howToPay(view), galaFacts(view), button],
+      };
+    },
+  });
+
 const tickets = orderMail('tickets', {
   applies: isOpen,
   async body(view) {
@@ -244,6 +258,8 @@ const galaMoved = orderMail('galaMoved', {
 export const orderMails = {
   confirmOrder,
   paymentDue,
+  paymentReminder: stillToPay('paymentReminder', 'reminder'),
+  moreTime: stillToPay('moreTime', 'extended'),
   tickets,
   orderEnded,
   orderRefunded,

@@ -28,6 +28,8 @@ export interface MailData {
 
   confirmOrder: { orderId: string };
   paymentDue: { orderId: string };
+  paymentReminder: { orderId: string };
+  moreTime: { orderId: string };
   tickets: { orderId: string };
   orderEnded: { orderId: string };
   orderRefunded: { orderId: string; cents: number };
@@ -60,6 +62,8 @@ export const laneOf: Record<MailName, MailLane> = {
 
   confirmOrder: 'tickets',
   paymentDue: 'tickets',
+  paymentReminder: 'tickets',
+  moreTime: 'tickets',
   tickets: 'tickets',
   orderEnded: 'tickets',
   orderRefunded: 'tickets',

@@ -91,5 +91,9 @@ export const notifyOrdersFailed = (tx: Context, orders: OrderNotice[]): Promise<
 export const notifyOrdersRefunded = (tx: Context, orders: OrderNotice[]): Promise<Set<string>> =>
   aboutOrders(tx, 'orderRefunded', orders);
 
+/** Answers as `notifyOrdersFailed` does. `cents` is what is still to pay. */
+export const notifyOrdersUnpaid = (tx: Context, orders: OrderNotice[]): Promise<Set<string>> =>
+  aboutOrders(tx, 'orderUnpaid', orders);
+
 export const notifyPaymentsReversed = async (tx: Context, orders: OrderNotice[]): Promise<void> =>
   void (await aboutOrders(tx, 'paymentReversed', orders));

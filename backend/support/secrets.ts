@@ -6,7 +6,7 @@ export const newSecret = (): string => randomBytes(24).toString('base64url');
 /** The stored form of a secret. A fast hash is enough, because a secret cannot be guessed. */
 export const digestOf = (secret: string): string => hash('sha256', secret, 'base64url');
 
-const UNMISTAKABLE = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const UNMISTAKABLE = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 /** A code to read out or type, without the letters and digits that look alike. */
 export const newShortCode = (length: number): string =>

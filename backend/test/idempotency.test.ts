@@ -64,10 +64,10 @@ it('an upload is known by its file', async () => {
 
 it('a repeated statement answers the counts of all its slices', async () => {
   const [promoter, key] = [await makePromoter(server), newKey()];
-  const file = Buffer.from(camt(Array.from({ length: 210 }, (_, place) => ({ text: `sponsor ${place}` }))));
+  const file = Buffer.from(camt(Array.from({ length: 1600 }, (_, place) => ({ text: `sponsor ${place}` }))));
   const upload = () => ok(promoter.post('/promoter/statements', file, key));
   for (const outcome of [...(await Promise.all([upload(), upload()])), await upload()]) {
-    expect(outcome).toMatchObject({ unmatched: 210, repeated: 0 });
+    expect(outcome).toMatchObject({ unmatched: 1600, repeated: 0 });
   }
 });
 

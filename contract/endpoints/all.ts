@@ -2,6 +2,7 @@ import { accountEndpoints } from './account';
 import { authEndpoints } from './auth';
 import { boardEndpoints } from './board';
 import { boxEndpoints } from './boxes';
+import { creditEndpoints } from './credits';
 import { demoEndpoints } from './demo';
 import { documentEndpoints } from './documents';
 import { doorEndpoints } from './door';
@@ -30,6 +31,7 @@ export const endpoints = {
   ...authEndpoints,
   ...boardEndpoints,
   ...boxEndpoints,
+  ...creditEndpoints,
   ...demoEndpoints,
   ...documentEndpoints,
   ...doorEndpoints,

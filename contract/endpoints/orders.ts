@@ -4,6 +4,7 @@ import { orderTicketParams } from '../schemas/door';
 import {
   bulkOutcome,
   cancelInput,
+  extensionInput,
   order,
   orderForCaller,
   orderInput,
@@ -136,6 +137,14 @@ export const orderEndpoints = {
     summary: 'Cancel an order and refund the rest',
     params: idParams,
     body: cancelInput,
+    reply: promoterOrder,
+  },
+  'POST /orders/:id/extend': {
+    access: ['promoter'],
+    permission: 'orders.manage',
+    summary: 'Give an unpaid order more time, at most until the start of its gala',
+    params: idParams,
+    body: extensionInput,
     reply: promoterOrder,
   },
   'POST /orders/:id/resend': {

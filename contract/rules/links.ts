@@ -21,6 +21,7 @@ export const links = {
   galas: (): string => '/promoter/galas',
   boxes: (eventId: string): string => `/promoter/galas/${eventId}/boxes`,
   holds: (eventId: string): string => `/promoter/galas/${eventId}/holds`,
+  statements: (): string => '/promoter/statements',
   board: (eventId: string): string => `/boards/${eventId}`,
   door: (scannerCode: string): string => `/door#${scannerCode}`,
   operator: (): string => '/operator',

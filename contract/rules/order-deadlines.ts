@@ -20,26 +20,26 @@ interface Deadlines {
   expiresAt: string;
 }
 
-function fullTerm(from: string, { timeZone }: Scheduled): { due: Date; expires: Date } {
-  const due = addHours(from, DUE_AFTER_HOURS);
-  const graceDay = addBankDays(new TZDate(due, timeZone), 1);
-  return { due, expires: startOfDay(addDays(graceDay, 1)) };
-}
+const expiryAfter = (due: Date, { timeZone }: Scheduled): Date =>
+  startOfDay(addDays(addBankDays(new TZDate(due, timeZone), 1), 1));
 
 /**
  * The seats stay held to the end of the bank day after the due date, at the venue: a transfer made on the last day
  * shows on the next day's statement. Server only, as all that converts time zones.
  */
-export function deadlinesFor(placedAt: string, gala: Scheduled): Deadlines {
-  const { due, expires } = fullTerm(placedAt, gala);
-  return { dueAt: sooner(due, new Date(gala.startsAt)), expiresAt: sooner(expires, finishesAt(gala)) };
-}
+export const deadlinesUntil = (due: Date, gala: Scheduled): Deadlines => ({
+  dueAt: sooner(due, new Date(gala.startsAt)),
+  expiresAt: sooner(expiryAfter(due, gala), finishesAt(gala)),
+});
+
+export const deadlinesFor = (placedAt: string, gala: Scheduled): Deadlines =>
+  deadlinesUntil(addHours(placedAt, DUE_AFTER_HOURS), gala);
 
 /** Once the gala has started, a reopened order gets the full term, so that the books can be put right afterwards. */
 export function deadlinesOnReopening(reopenedAt: string, gala: Scheduled): Deadlines {
   if (new Date(reopenedAt) < new Date(gala.startsAt)) return deadlinesFor(reopenedAt, gala);
-  const { due, expires } = fullTerm(reopenedAt, gala);
-  return { dueAt: due.toISOString(), expiresAt: new Date(expires).toISOString() };
+  const due = addHours(reopenedAt, DUE_AFTER_HOURS);
+  return { dueAt: due.toISOString(), expiresAt: new Date(expiryAfter(due, gala)).toISOString() };
 }
 
 export const CONFIRM_HOURS = 24;

@@ -44,6 +44,7 @@ const orderSteps = [
   'reopened',
   'repayment_undone',
   'ticket_voided',
+  'extended',
   'resent',
   'address_corrected',
   'mail_refused',
@@ -114,6 +115,13 @@ export const refundInput = z.object({
 export type RefundInput = z.infer<typeof refundInput>;
 
 export const cancelInput = z.object({ expected: expectedMoney.optional() }).nullish();
+
+export const extensionInput = z.object({
+  days: z.int().min(1).max(30),
+  /** The deadline that the sender saw. Another one is 409 `deadline_changed`. */
+  expectedDueAt: instant.optional(),
+});
+export type ExtensionInput = z.infer<typeof extensionInput>;
 
 /** Another address than the order's corrects it, which replaces the secret and the ticket codes. */
 export const resendInput = z.object({ buyerEmail: saleInput.shape.buyerEmail });
@@ -286,6 +294,8 @@ const orderStep = z.object({
   amountCents: z.int().optional(),
   /** A reversal's reason, or the short code of a voided ticket. */
   note: z.string().optional(),
+  /** The deadline that more time gave. */
+  until: instant.optional(),
   /** Who took it. Missing for what the buyer or the clock did, and null once that account is deleted. */
   byName: z.string().nullish(),
 });

@@ -2,6 +2,7 @@ import { moneyOf } from '@csm/contract/rules/order-money';
 import type {
   BulkOutcome,
   ExpectedMoney,
+  ExtensionInput,
   OrderFacts,
   OrderSelection,
   OrdersQuery,
@@ -119,6 +120,12 @@ export const useResend = (orderId: string): Write<ResendInput, PromoterOrder> =>
   useOrderWrite(
     (body) => call('POST /orders/:id/resend', { params: { id: orderId }, body }),
     'orders.resend.done',
+  );
+
+export const useExtendOrder = (orderId: string): Write<ExtensionInput, PromoterOrder> =>
+  useOrderWrite(
+    (body) => call('POST /orders/:id/extend', { params: { id: orderId }, body }),
+    'orders.extend.done',
   );
 
 export const useCancelOrder = (orderId: string): Write<ExpectedMoney, PromoterOrder> =>

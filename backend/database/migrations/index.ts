@@ -22,6 +22,7 @@ import { endedLinks } from './0022-accounts';
 import { payments } from './0023-payments';
 import { memberships } from './0024-memberships';
 import { bankLayouts } from './0025-bank-layouts';
+import { credits } from './0026-credits';
 import { books } from './0027-books';
 
 /** Applied in the order of their names. A released one never changes: add the next. */
@@ -50,5 +51,6 @@ export const migrations: Record<string, string> = {
   '0023-payments': payments,
   '0024-memberships': memberships,
   '0025-bank-layouts': bankLayouts,
+  '0026-credits': credits,
   '0027-books': books,
 };

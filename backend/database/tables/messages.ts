@@ -12,7 +12,7 @@ export interface GalaFacts {
 }
 
 export type BoutKind = 'boutProposed' | 'boutConfirmed' | 'boutCancelled' | 'galaCancelled';
-export type OrderKind = 'orderPaid' | 'orderFailed' | 'orderRefunded' | 'paymentReversed';
+export type OrderKind = 'orderPaid' | 'orderUnpaid' | 'orderFailed' | 'orderRefunded' | 'paymentReversed';
 
 /** The facts of a message. It gets its words when it is read, in the language of that moment. */
 export type Message =
@@ -22,6 +22,7 @@ export type Message =
   | { kind: 'sales'; gala: string; count: number; cents: number; currency: string }
   | { kind: 'commissionLowered'; gala: string; gym: string; percent: number; cents: number; currency: string }
   | { kind: 'lastSeatsHeld'; gala: string; type: string; seats: number }
+  | { kind: 'statementNeeded'; gala: string; count: number }
   | { kind: 'salesAtGalas'; count: number; galas: number }
   | { kind: 'joinRequested' | 'joinConfirmed'; fighter: string; gym: string }
   | { kind: 'banned' | 'banLifted' | 'ownBan' | 'ownBanLifted'; fighter: string }

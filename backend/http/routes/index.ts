@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { boardRoutes } from './board';
 import { ownOrderRoutes } from './own-orders';
 import { boxRoutes } from './boxes';
+import { creditRoutes } from './credits';
 import { documentRoutes } from './documents';
 import { doorRoutes } from './door';
 import { eventRoutes } from './events';
@@ -32,6 +33,7 @@ export const routes: Routes[] = [
   authRoutes,
   boardRoutes,
   boxRoutes,
+  creditRoutes,
   documentRoutes,
   doorRoutes,
   eventRoutes,

@@ -7,6 +7,7 @@ import { ownGala } from '../../policies/galas';
 import { mustTakeMoneyBy, shownTo, soldOrders, usualMethodOf } from '../../policies/orders';
 import { makeDocument } from '../../services/downloads/make-document';
 import { cancelOrder, cancelUnpaid } from '../../services/orders/cancel-orders';
+import { extendOrder } from '../../services/orders/extend-order';
 import type { OrderRef } from '../../services/orders/open-ledger';
 import { writeOwedCsv } from '../../services/orders/owed-csv';
 import { orderById, readPromoterOrder } from '../../services/orders/read-orders';
@@ -85,6 +86,10 @@ export const orderRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /orders/:id/cancel', (request) =>
     change(request, (ref) => cancelOrder(contextOf(request), ref, request.body?.expected)),
+  );
+
+  route(api, 'POST /orders/:id/extend', (request) =>
+    change(request, (ref) => extendOrder(contextOf(request), ref, request.body)),
   );
 
   route(api, 'POST /orders/:id/resend', (request) =>

@@ -3,8 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { ensurePromoter } from '../../services/promoters/promoter-profile';
 import { importStatement } from '../../services/statements/import-statement';
 import { previewStatement } from '../../services/statements/read/preview-statement';
-import { assignCredit, dismissCredit, listOpenCredits } from '../../services/statements/review-credits';
-import { actorOf, languageOf } from '../access';
+import { actorOf, contextOf, languageOf } from '../access';
 import type { Routes } from '../api';
 import { route } from '../route';
 import { receiveBytes } from '../uploads';
@@ -15,7 +14,7 @@ export const statementRoutes: Routes = (api, ctx) => {
 
   route(api, 'POST /promoter/statements', (request) =>
     receiveBytes(ctx, request, async (file) =>
-      importStatement(ctx, await promoterId(request), file, request.query.layout),
+      importStatement(contextOf(request), await promoterId(request), file, request.query.layout),
     ),
   );
 
@@ -26,17 +25,5 @@ export const statementRoutes: Routes = (api, ctx) => {
         language: languageOf(request),
       }),
     ),
-  );
-
-  route(api, 'GET /promoter/credits', async (request) =>
-    listOpenCredits(ctx, await promoterId(request), request.query),
-  );
-
-  route(api, 'POST /promoter/credits/:id/assign', async (request) =>
-    assignCredit(ctx, await promoterId(request), request.params.id, request.body.orderId),
-  );
-
-  route(api, 'POST /promoter/credits/:id/dismiss', async (request) =>
-    dismissCredit(ctx, await promoterId(request), request.params.id),
   );
 };

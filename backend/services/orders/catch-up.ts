@@ -1,5 +1,5 @@
-import { deadlinesFor, deadlinesOnReopening } from '@csm/contract/rules/order-deadlines';
-import { reopenedAt } from '@csm/contract/rules/order-history';
+import { deadlinesFor, deadlinesOnReopening, deadlinesUntil } from '@csm/contract/rules/order-deadlines';
+import { extendedUntil, reopenedAt } from '@csm/contract/rules/order-history';
 import { chargeOf, isOpen, revenueOf } from '@csm/contract/rules/order-money';
 
 import type { Context } from '../../context';
@@ -26,9 +26,9 @@ export function catchUp(ledger: Ledger, order: OrderRow): void {
     if (cents > 0) ledger.news.refunded.push({ order, cents, onlyBy: 'push' });
   } else if (gala.followUp && order.status === 'pending') {
     const reopened = reopenedAt(order);
-    const { dueAt, expiresAt } = reopened
-      ? deadlinesOnReopening(reopened, gala)
-      : deadlinesFor(order.createdAt, gala);
+    const usual = reopened ? deadlinesOnReopening(reopened, gala) : deadlinesFor(order.createdAt, gala);
+    const until = extendedUntil(order);
+    const { dueAt, expiresAt } = until && until > usual.dueAt ? deadlinesUntil(new Date(until), gala) : usual;
     if (dueAt !== order.dueAt || expiresAt !== order.expiresAt) amend(ledger, order, { dueAt, expiresAt });
   }
 }

@@ -1,65 +1,135 @@
+import { hash } from 'node:crypto';
+
+import { sumOf } from '@csm/contract/rules/split';
 import type { BankLayout } from '@csm/contract/schemas/bank-layouts';
-import type { BankCredit, ImportOutcome } from '@csm/contract/schemas/statements';
-import { sql } from 'kysely';
+import type { ImportOutcome } from '@csm/contract/schemas/statements';
 
 import type { Context } from '../../context';
-import { digestOf } from '../../support/secrets';
-import { inSlices } from '../slices';
-import { matchCredits } from './match-credits';
+import { byId } from '../orders/ledger';
+import { inSlice } from '../slices';
+import { bookCredits, leaveForReview } from './book-credits';
+import { mayBeTakenBack } from './find-original';
+import type { NamingCredit } from './named-orders';
+import { addUpEffects, type OrderEffect } from './order-effects';
+import { planImport, type Plan } from './plan-import';
 import { readStatements } from './read/read-statements';
-import type { Credit } from './read/statement';
-import { recordCredits } from './record-credits';
+import type { Credit, Statement } from './read/statement';
+import { creditsById, insertCredits, isDebit, lastPosition, lockCredits } from './store-credits';
+import { takeBack, type TakeBack } from './take-back';
 
-type Known = Credit & { fingerprint: string };
+/** The work of one transaction, in rows that are only stored. Paying an order is as much work as this many of them. */
+const SLICE_ROWS = 1500;
+const ROWS_PER_ORDER = 6;
 
-/**
- * A credit is known by what it says, since overlapping downloads give one booking different statement ids. Identical
- * credits in one file are different transfers, and are numbered.
- */
-function fingerprinter(promoterId: string): (credit: Credit) => Known {
-  const seen = new Map<string, number>();
-  return (credit) => {
-    const { iban, bookedOn, amountCents, currency, payerIban, description, bankReference, endToEndId } =
-      credit;
-    const takenBack = credit.doubt === 'taken_back';
-    const facts = [iban, bookedOn, amountCents, currency, payerIban, description, bankReference, endToEndId];
-    const digest = digestOf(JSON.stringify([promoterId, ...facts, takenBack]));
-    const copy = (seen.get(digest) ?? 0) + 1;
-    seen.set(digest, copy);
-    return { ...credit, fingerprint: `${digest} ${copy}` };
+interface SliceOutcome {
+  /** How many of the upload's credits it dealt with. */
+  size: number;
+  matched: number;
+  unmatched: number;
+  takenBack: number;
+  /** The new debits that it left for review, and the debits whose credit it found. */
+  openDebitIds: string[];
+  pairedDebitIds: string[];
+  effects: OrderEffect[];
+}
+
+const takesBack = ({ doubt }: Credit): boolean => doubt === 'taken_back';
+
+/** Debits first, and then file by file and day by day, also where a file has its newest row on top. */
+function inBookingOrder(statements: Statement[]): Credit[] {
+  const dayOf = ({ bookedOn }: Credit): string => bookedOn ?? '';
+  const all = statements.flatMap(({ credits }) =>
+    credits.toSorted((a, b) => Number(dayOf(a) > dayOf(b)) - Number(dayOf(a) < dayOf(b))),
+  );
+  return [...all.filter(takesBack), ...all.filter((credit) => !takesBack(credit))];
+}
+
+/** A slice holds either debits or credits, since each kind takes its galas' locks in one go. */
+function nextSlice(credits: Credit[], start: number, plan: Plan): { size: number; rows: NamingCredit[] } {
+  const rows: NamingCredit[] = [];
+  let [end, work] = [start, 0];
+  for (let credit = credits[end]; credit && work < SLICE_ROWS; credit = credits[++end]) {
+    const [row, first] = [plan.rows.get(credit), rows[0]];
+    if (!row) continue;
+    if (first && isDebit(first) !== isDebit(row)) break;
+    rows.push(row);
+    const orders = Math.max(row.orders.length, plan.takeBacks.has(row.id) ? 2 : 0);
+    work += row.state === 'duplicate' || orders === 0 ? 1 : orders * ROWS_PER_ORDER;
+  }
+  return { size: end - start, rows };
+}
+
+/** Those of the planned pairs that no review has changed since. */
+async function takeBacksIn(tx: Context, rows: NamingCredit[], plan: Plan): Promise<TakeBack[]> {
+  const planned = rows.flatMap(({ id }) => plan.takeBacks.get(id) ?? []);
+  if (planned.length === 0) return [];
+  const stored = await creditsById(
+    tx,
+    planned.flatMap(({ debitId, creditId }) => [debitId, creditId]),
+  );
+  const present = byId([...stored, ...rows]);
+  return planned.flatMap(({ debitId, creditId }) => {
+    const [debit, credit] = [present.get(debitId), present.get(creditId)];
+    return debit?.state === 'open' && credit && mayBeTakenBack(credit) ? { debit, credit } : [];
+  });
+}
+
+/** Answers null if another import has come in between, so that the plan is out of date. */
+async function importSlice(
+  tx: Context,
+  promoterId: string,
+  credits: Credit[],
+  start: number,
+  plan: Plan,
+): Promise<SliceOutcome | null> {
+  await lockCredits(tx, promoterId);
+  if ((await lastPosition(tx, promoterId)) !== plan.lastPosition) return null;
+  const { size, rows } = nextSlice(credits, start, plan);
+  for (const row of rows) row.position = ++plan.lastPosition;
+
+  const takeBacks = await takeBacksIn(tx, rows, plan);
+  const gone = new Set(takeBacks.map(({ credit }) => credit.id));
+  const fresh = rows.filter(({ state }) => state !== 'duplicate');
+  for (const row of fresh) leaveForReview(tx, row, row.reason ?? row.doubt ?? 'no_reference');
+  const bookable = fresh.filter(({ id, relatedId }) => !relatedId && !gone.has(id));
+  const effects = [
+    ...(await bookCredits(tx, bookable, () => insertCredits(tx, rows))),
+    ...(await takeBack(tx, takeBacks)),
+  ];
+
+  if (start + size === credits.length) {
+    const imported = { promoterId, importedAt: tx.clock.now() };
+    await tx.db
+      .insertInto('lastStatements')
+      .values(imported)
+      .onConflict((taken) => taken.column('promoterId').doUpdateSet(imported))
+      .execute();
+  }
+  const [debits, received] = [fresh.filter(isDebit), fresh.filter((row) => !isDebit(row))];
+  const unmatched = received.filter(({ state }) => state === 'open').length;
+  return {
+    size,
+    matched: received.length - unmatched,
+    unmatched,
+    takenBack: debits.length,
+    openDebitIds: debits.filter(({ state }) => state === 'open').map(({ id }) => id),
+    pairedDebitIds: takeBacks.map(({ debit }) => debit.id),
+    effects,
   };
 }
 
-/** Stores the credits that are new, pays their orders, and answers them. */
-async function keepNew(tx: Context, promoterId: string, credits: Known[]): Promise<BankCredit[]> {
-  // Two uploads of one file take turns, so the second finds what the first stored.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`statements ${promoterId}`}, 0))`.execute(tx.db);
-  const stored = await tx.db
-    .selectFrom('bankCredits')
-    .select('fingerprint')
-    .where('fingerprint', '=', sql<string>`any(${credits.map(({ fingerprint }) => fingerprint)})`)
-    .execute();
-  const repeated = new Set(stored.map(({ fingerprint }) => fingerprint));
-  const fresh = credits.filter(({ fingerprint }) => !repeated.has(fingerprint));
-  if (fresh.length === 0) return [];
-
-  const rows = (await matchCredits(tx, promoterId, fresh)).map((credit) => ({
-    promoterId,
-    fingerprint: credit.fingerprint,
-    bookedOn: credit.bookedOn,
-    amountCents: credit.amountCents,
-    currency: credit.currency,
-    payerName: credit.payerName,
-    payerIban: credit.payerIban,
-    description: credit.description,
-    orderId: credit.orderId,
-    reason: credit.reason,
-    state: credit.reason ? ('open' as const) : ('recorded' as const),
-    createdAt: tx.clock.now(),
-  }));
-  const kept = await tx.db.insertInto('bankCredits').values(rows).returningAll().execute();
-  await recordCredits(tx, kept);
-  return kept;
+function outcomeOf(credits: Credit[], slices: SliceOutcome[]): ImportOutcome {
+  const [matched, unmatched] = [sumOf(slices, 'matched'), sumOf(slices, 'unmatched')];
+  const paired = new Set(slices.flatMap(({ pairedDebitIds }) => pairedDebitIds));
+  const openDebits = slices.flatMap(({ openDebitIds }) => openDebitIds).filter((id) => !paired.has(id));
+  return {
+    matched,
+    unmatched,
+    repeated: credits.filter((credit) => !takesBack(credit)).length - matched - unmatched,
+    takenBack: sumOf(slices, 'takenBack'),
+    toReview: unmatched + openDebits.length,
+    ...addUpEffects(slices.flatMap(({ effects }) => effects)),
+  };
 }
 
 /** The whole file is checked first. If the import is cut short after that, the same file finishes it. */
@@ -70,15 +140,16 @@ export async function importStatement(
   layout?: BankLayout,
 ): Promise<ImportOutcome> {
   const statements = await readStatements(ctx, promoterId, file, layout);
-  const credits = statements.flatMap((statement) => statement.credits);
+  const upload = { promoterId, digest: hash('sha256', file), statements };
+  const credits = inBookingOrder(statements);
 
-  const outcome = { matched: 0, unmatched: 0, repeated: 0, takenBack: 0 };
-  const reasons = await inSlices(ctx, credits.map(fingerprinter(promoterId)), async (tx, slice) =>
-    (await keepNew(tx, promoterId, slice)).map(({ reason }) => reason),
-  );
-  for (const reason of reasons.flat()) {
-    outcome[reason === 'taken_back' ? 'takenBack' : reason ? 'unmatched' : 'matched'] += 1;
+  const slices: SliceOutcome[] = [];
+  let plan = await planImport(ctx, upload);
+  for (let start = 0; start < credits.length || slices.length === 0;) {
+    const slice = await inSlice(ctx, (tx) => importSlice(tx, promoterId, credits, start, plan));
+    if (slice) slices.push(slice);
+    else plan = await planImport(ctx, upload);
+    start += slice?.size ?? 0;
   }
-  const received = credits.filter(({ doubt }) => doubt !== 'taken_back').length;
-  return { ...outcome, repeated: received - outcome.matched - outcome.unmatched };
+  return outcomeOf(credits, slices);
 }

@@ -92,6 +92,7 @@ export const unversioned: Record<string, EndpointName[]> = {
     'POST /orders/:id/repayments/undo',
     'POST /orders/:id/payments/:paymentId/reverse',
     'POST /orders/:id/cancel',
+    'POST /orders/:id/extend',
     'POST /orders/payments',
     'POST /orders/cancellations',
   ],
@@ -110,5 +111,8 @@ export const unversioned: Record<string, EndpointName[]> = {
     'POST /orders/:id/tickets/:ticketId/void',
     'POST /promoter/credits/:id/assign',
     'POST /promoter/credits/:id/dismiss',
+    'POST /promoter/credits/:id/separate',
+    'POST /promoter/credits/:id/take-back',
+    'POST /promoter/credits/:id/reopen',
   ],
 };

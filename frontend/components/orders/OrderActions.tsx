@@ -13,6 +13,7 @@ import { AddressSheet } from './AddressSheet';
 import { confirmResend } from './prompts';
 import { PaymentSheet } from './PaymentSheet';
 import { RefundSheet } from './RefundSheet';
+import { useMoreTime } from './use-more-time';
 
 /** Only what the order's state allows. */
 export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
@@ -20,6 +21,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
   const { money } = useFormat();
   const resend = useResend(order.id);
   const cancel = useCancelOrder(order.id);
+  const moreTime = useMoreTime(order);
   const [sheet, setSheet] = useState<'payment' | 'refund' | 'address'>();
   const close = (): void => setSheet(undefined);
 
@@ -50,6 +52,7 @@ export function OrderActions({ order }: { order: PromoterOrder }): ReactNode {
       variant: 'filled',
       onPress: () => setSheet('payment'),
     },
+    moreTime,
     resendable &&
       order.buyerEmail !== '' && {
         label: t('orders.resend.action'),

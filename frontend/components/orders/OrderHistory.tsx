@@ -23,6 +23,7 @@ const looks: Record<OrderStep['step'], BadgeLook> = {
   reopened: orderLooks.pending,
   repayment_undone: { tone: 'warning', icon: 'undo' },
   ticket_voided: { tone: 'neutral', icon: 'block' },
+  extended: { tone: 'neutral', icon: 'more-time' },
   resent: { tone: 'neutral', icon: 'forward-to-inbox' },
   address_corrected: { tone: 'neutral', icon: 'alternate-email' },
   mail_refused: mailRefusedLook,
@@ -37,16 +38,17 @@ export function OrderHistory({
   const { deviceTime, money } = useFormat();
   const paymentSteps = history.filter(({ step }) => step === 'payment');
   const steps = history.map((entry) => {
-    const { step, at, amountCents, note, byName } = entry;
+    const { step, at, amountCents, note, until, byName } = entry;
     const payment = payments[paymentSteps.indexOf(entry)];
     const paidBy = payment ? [t(`orders.method.${payment.method}`), payment.payerName] : [];
     const by = byName === null ? t('orders.byDeleted') : byName && t('orders.by', { name: byName });
+    const deadline = until && t('orders.extend.until', { when: deviceTime(until) });
     return {
       ...looks[step],
       title: [t(`orders.step.${step}`), amountCents && money(amountCents, currency)]
         .filter(Boolean)
         .join(' · '),
-      detail: [deviceTime(at), ...paidBy, note, by].filter(Boolean).join(' · '),
+      detail: [deviceTime(at), ...paidBy, note, deadline, by].filter(Boolean).join(' · '),
     };
   });
   return (

@@ -1,3 +1,4 @@
+import { moneyOf } from '@csm/contract/rules/order-money';
 import type { OrderSummary } from '@csm/contract/schemas/orders';
 import type { BankCredit } from '@csm/contract/schemas/statements';
 import { type ReactNode, useState } from 'react';
@@ -9,7 +10,7 @@ import { OrderBadge } from '@/components/orders/OrderBadge';
 import { orderTitle, paymentWarning } from '@/components/orders/order-labels';
 import { confirm, ListRow, Sheet, ShortList } from '@/components/shared';
 import { useOrders, usePromoterOrder } from '@/hooks/orders';
-import { useAssignCredit } from '@/hooks/statements';
+import { useAssignCredit } from '@/hooks/credits';
 import { useFormat } from '@/i18n/use-format';
 
 interface ChoiceProps {
@@ -40,16 +41,19 @@ export function AssignSheet({ credit, onClose }: { credit: BankCredit; onClose: 
   const { money } = useFormat();
   const [q, setQ] = useState('');
   const orders = useOrders(q ? { q } : { status: 'pending' });
-  const assign = useAssignCredit(credit.id);
-  const amount = money(credit.amountCents, credit.currency);
+  const assign = useAssignCredit();
+  const amount = money(credit.leftCents, credit.currency);
   const namedId = q ? null : credit.orderId;
 
   async function ask(order: OrderSummary): Promise<void> {
-    const warning = credit.currency === order.currency && paymentWarning(order, credit.amountCents);
+    const warning = credit.currency === order.currency && paymentWarning(order, credit.leftCents);
     const message = [orderTitle(order), warning].filter(Boolean).join('\n');
     const question = { title: t('statements.assignQuestion', { amount }), message };
     if (await confirm({ ...question, icon: 'link', confirmLabel: t('statements.assign') }))
-      assign.mutate(order.id, { onSuccess: onClose });
+      assign.mutate(
+        { id: credit.id, orderId: order.id, amountCents: credit.leftCents, expected: moneyOf(order) },
+        { onSuccess: onClose },
+      );
   }
 
   return (

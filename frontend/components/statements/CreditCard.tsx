@@ -1,23 +1,28 @@
-import { inFours } from '@csm/contract/rules/grouping';
-import type { BankCredit } from '@csm/contract/schemas/statements';
+import type { ListedCredit } from '@csm/contract/schemas/statements';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Panel, Text } from '@/components/common';
-import { confirm, Notice, RecordCard } from '@/components/shared';
-import { useDismissCredit } from '@/hooks/statements';
+import { Button } from '@/components/common';
+import { confirm, Notice } from '@/components/shared';
+import { useDismissCredit, useKeepAsSeparate, useTakeBack } from '@/hooks/credits';
 import { useFormat } from '@/i18n/use-format';
 
-export function CreditCard({ credit, onAssign }: { credit: BankCredit; onAssign: () => void }): ReactNode {
+import { SuggestedOrder } from './SuggestedOrder';
+import { TransferCard, TransferRow } from './TransferCard';
+
+/** A credit that waits for review. */
+export function CreditCard({ credit, onAssign }: { credit: ListedCredit; onAssign: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { day, money } = useFormat();
+  const { money } = useFormat();
   const navigation = useNavigation();
   const dismiss = useDismissCredit();
-  const { orderId, reason } = credit;
-  const takenBack = reason === 'taken_back';
-  const amount = money(takenBack ? -credit.amountCents : credit.amountCents, credit.currency);
-  const payer = credit.payerName || t('statements.unknownPayer');
+  const separate = useKeepAsSeparate();
+  const takeBack = useTakeBack();
+  const { id, orderId, reason, debit, related, suggestions } = credit;
+  const amount = money(debit ? -credit.amountCents : credit.leftCents, credit.currency);
+  const doubled = reason === 'possible_duplicate';
+  const outline = { variant: 'outline', writes: true } as const;
 
   async function askToDismiss(): Promise<void> {
     const question = {
@@ -25,46 +30,57 @@ export function CreditCard({ credit, onAssign }: { credit: BankCredit; onAssign:
       message: t('statements.dismissEffect'),
     };
     if (await confirm({ ...question, icon: 'visibility-off', confirmLabel: t('statements.dismiss') }))
-      dismiss.mutate(credit.id);
+      dismiss.mutate(id);
+  }
+
+  async function askToTakeBack(creditId: string): Promise<void> {
+    const question = { title: t('statements.takeBackQuestion'), message: t('statements.takeBackEffect') };
+    if (await confirm({ ...question, danger: true, confirmLabel: t('statements.takeBack') }))
+      takeBack.mutate({ id, creditId });
   }
 
   return (
-    <RecordCard
-      role="group"
-      aria-label={`${payer}, ${amount}`}
-      icon="account-balance"
-      tone={takenBack ? 'danger' : 'warning'}
-      title={payer}
-      subtitle={[credit.bookedOn && day(credit.bookedOn), inFours(credit.payerIban)]
-        .filter(Boolean)
-        .join(' · ')}
-      trailing={<Text variant="section">{amount}</Text>}
+    <TransferCard
+      credit={credit}
       actions={[
-        { label: t('statements.dismiss'), variant: 'outline', writes: true, onPress: askToDismiss },
-        orderId !== null && {
-          label: t('statements.openOrder'),
-          variant: 'outline',
-          onPress: () => navigation.navigate('OrderDetail', { orderId }),
-        },
-        !takenBack && {
-          label: t('statements.assign'),
-          variant: 'outline',
-          icon: 'link',
-          writes: true,
-          onPress: onAssign,
-        },
+        doubled
+          ? { ...outline, label: t('statements.sameTransfer'), onPress: () => dismiss.mutate(id) }
+          : { ...outline, label: t('statements.dismiss'), onPress: askToDismiss },
+        doubled && { ...outline, label: t('statements.separate'), onPress: () => separate.mutate(id) },
+        orderId !== null &&
+          suggestions.length === 0 && {
+            label: t('statements.openOrder'),
+            variant: 'outline',
+            onPress: () => navigation.navigate('OrderDetail', { orderId }),
+          },
+        !debit && !doubled && { ...outline, label: t('statements.assign'), icon: 'link', onPress: onAssign },
       ]}
     >
-      {credit.description !== '' && (
-        <Panel>
-          <Text selectable variant="small">
-            {credit.description}
-          </Text>
-        </Panel>
-      )}
       {reason && (
-        <Notice tone={takenBack ? 'danger' : 'neutral'} message={t(`statements.reason.${reason}`)} />
+        <Notice tone={debit ? 'warning' : 'neutral'} message={t(`statements.reason.${reason}`, { amount })} />
       )}
-    </RecordCard>
+      {doubled && related && <TransferRow transfer={related} />}
+      {suggestions.map((suggestion) => (
+        <SuggestedOrder
+          key={`${id} ${suggestion.order.id} ${suggestion.marked}`}
+          creditId={id}
+          suggestion={suggestion}
+        />
+      ))}
+      {credit.originals.map((original) => (
+        <TransferRow
+          key={original.id}
+          transfer={original}
+          trailing={
+            <Button
+              small
+              {...outline}
+              label={t('statements.takeBack')}
+              onPress={() => askToTakeBack(original.id)}
+            />
+          }
+        />
+      ))}
+    </TransferCard>
   );
 }

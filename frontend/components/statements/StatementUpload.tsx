@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '@/api/api-error';
-import { Button, Card, Grid, Panel } from '@/components/common';
-import { Figure, Notice } from '@/components/shared';
+import { Button, Card } from '@/components/common';
+import { Notice } from '@/components/shared';
 import { useFailureText } from '@/components/shared/use-failure-text';
 import { useImportStatement } from '@/hooks/statements';
-import { useFormat } from '@/i18n/use-format';
 import { pickFile, type PickedFile } from '@/platform/pick-file';
 import { toast } from '@/store/toast';
 
+import { ImportResult } from './ImportResult';
 import { StatementPreviewSheet } from './StatementPreviewSheet';
 
 // Banks' files end in .tab and more, for which devices know no type. The server goes by the bytes.
@@ -20,7 +20,6 @@ const LAYOUT_MAY_HELP = /^statement_(layout_unknown|bad_day|bad_currency|\w+_fig
 
 export function StatementUpload(): ReactNode {
   const { t } = useTranslation();
-  const { number } = useFormat();
   const { mutateAsync: send, reset, isPending, data: outcome, error, variables } = useImportStatement();
   const failure = useFailureText(error);
   const [previewed, setPreviewed] = useState<PickedFile>();
@@ -53,18 +52,7 @@ export function StatementUpload(): ReactNode {
           }
         />
       )}
-      {outcome && (
-        <Panel role="status">
-          <Grid minWidth={90}>
-            {(['matched', 'unmatched', 'repeated'] as const).map((count) => (
-              <Figure key={count} caption={t(`statements.${count}`)} value={number(outcome[count])} />
-            ))}
-            {outcome.takenBack > 0 && (
-              <Figure tone="danger" caption={t('statements.takenBack')} value={number(outcome.takenBack)} />
-            )}
-          </Grid>
-        </Panel>
-      )}
+      {outcome && <ImportResult outcome={outcome} />}
       <Button writes icon="upload" label={t('statements.choose')} busy={isPending} onPress={choose} />
       <Button
         small

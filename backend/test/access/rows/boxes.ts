@@ -11,14 +11,16 @@ async function ownStatement({ by }: { by: Client }) {
   return { by, body: Buffer.from(camt([{}], { iban: PAYER_IBAN })) };
 }
 
+const latestCreditOf = async (by: Client): Promise<string> =>
+  (await ok(by.get('/promoter/credits'))).items[0].id;
+
 export default subject(
   async (server) => {
     const by = await makePromoter(server);
     const gala = await makeGala(server, by);
     const order = await paidOrder(server, by, gala);
     await ok(uploadStatement(by, camt([{ text: 'sponsor' }])));
-    const { items } = await ok(by.get('/promoter/credits'));
-    return { by, gala, order, creditId: items[0].id as string };
+    return { by, gala, order, creditId: await latestCreditOf(by) };
   },
   {
     'GET /galas/{id}/boxes': [['promoter'], 404, ({ by, gala }) => ({ by, params: [gala.id] })],
@@ -45,6 +47,32 @@ export default subject(
       ['promoter'],
       404,
       ({ by, creditId }) => ({ by, params: [creditId] }),
+    ],
+    'POST /promoter/credits/{id}/separate': [
+      ['promoter'],
+      404,
+      async ({ by }) => {
+        await ok(uploadStatement(by, camt([{ text: 'our sponsor' }])));
+        return { by, params: [await latestCreditOf(by)] };
+      },
+    ],
+    'POST /promoter/credits/{id}/take-back': [
+      ['promoter'],
+      404,
+      async ({ by }) => {
+        await ok(uploadStatement(by, camt([{ text: 'advert' }])));
+        const creditId = await latestCreditOf(by);
+        await ok(uploadStatement(by, camt([{ direction: 'DBIT', reversal: true }])));
+        return { by, params: [await latestCreditOf(by)], body: { creditId } };
+      },
+    ],
+    'POST /promoter/credits/{id}/reopen': [
+      ['promoter'],
+      404,
+      async ({ by, creditId }) => {
+        await ok(by.post(`/promoter/credits/${creditId}/dismiss`));
+        return { by, params: [creditId] };
+      },
     ],
     'POST /promoter/scanner-code': [['promoter'], 'own', ({ by }) => ({ by })],
     'POST /orders/{id}/tickets/{ticketId}/admit': [

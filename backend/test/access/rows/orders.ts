@@ -63,6 +63,11 @@ export default subject(
       ({ by, paid }) => ({ by, params: [paid.id], body: { amountCents: 1000 } }),
     ],
     'POST /orders/{id}/cancel': [['promoter'], 404, ({ by, paid }) => ({ by, params: [paid.id] })],
+    'POST /orders/{id}/extend': [
+      ['promoter'],
+      404,
+      ({ by, pending }) => ({ by, params: [pending.id], body: { days: 1 } }),
+    ],
     'POST /orders/{id}/resend': [['promoter'], 404, ({ by, paid }) => ({ by, params: [paid.id] })],
     'GET /events/{id}/link-code': [
       'public',

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { subDays } from 'date-fns/subDays';
+import { sql } from 'kysely';
+
+import type { Context } from '../../context';
+import { DAYS_APART } from './compare-credits';
+import { findDuplicates } from './find-duplicates';
+import { findOriginal } from './find-original';
+import { fingerprinter, firstFingerprinter } from './fingerprints';
+import { amountKey, KnownTransfers, type KnownTransfer } from './known-transfers';
+import { findNamedOrders, naming, type NamingCredit } from './named-orders';
+import type { Credit, Statement } from './read/statement';
+import { isDebit, lastPosition, setState } from './store-credits';
+
+const ROWS_AT_A_TIME = 1000;
+
+export interface Upload {
+  promoterId: string;
+  digest: string;
+  statements: Statement[];
+}
+
+/** What an upload adds. It holds for as long as no other import has stored a row after `lastPosition`. */
+export interface Plan {
+  lastPosition: number;
+  /** Without the credits whose fingerprint is stored. A row that is `open` without a reason is still to be booked. */
+  rows: Map<Credit, NamingCredit>;
+  /** Under the id of whichever of the two is stored last. */
+  takeBacks: Map<string, { debitId: string; creditId: string }>;
+}
+
+/** The stored rows that these credits could repeat, take back or be taken back by. */
+async function readStored(
+  ctx: Context,
+  promoterId: string,
+  credits: Credit[],
+  last: number,
+): Promise<NamingCredit[]> {
+  const amounts = [...new Set(credits.map(({ amountCents }) => amountCents))];
+  const days = new Set(
+    credits.map(({ bookedOn, doubt }) => (doubt === 'taken_back' ? '' : (bookedOn ?? ''))),
+  );
+  const [first] = [...days].sort();
+  const since = first
+    ? subDays(first, DAYS_APART + 1)
+        .toISOString()
+        .slice(0, 10)
+    : '0001-01-01';
+  const rows: NamingCredit[] = [];
+  for (let after = 0; after < last; after += ROWS_AT_A_TIME) {
+    const page = await ctx.db
+      .selectFrom('bankCredits')
+      .selectAll()
+      .where('promoterId', '=', promoterId)
+      .where((eb) => eb.between('position', after + 1, Math.min(last, after + ROWS_AT_A_TIME)))
+      .where('amountCents', '=', sql<number>`any(${amounts})`)
+      .where((eb) => eb('bookedOn', 'is', null).or('bookedOn', '>=', since))
+      .orderBy('position')
+      .execute();
+    rows.push(...page.map(naming));
+  }
+  return rows;
+}
+
+const newRow = (
+  credit: Credit,
+  origin: Pick<NamingCredit, 'promoterId' | 'format' | 'createdAt'>,
+  fingerprint: string,
+): NamingCredit => ({
+  id: randomUUID(),
+  promoterId: origin.promoterId,
+  position: 0,
+  fingerprint,
+  format: origin.format,
+  iban: credit.iban,
+  bookedOn: credit.bookedOn,
+  amountCents: credit.amountCents,
+  currency: credit.currency,
+  payerName: credit.payerName,
+  payerIban: credit.payerIban,
+  description: credit.description,
+  bankReference: credit.bankReference,
+  endToEndId: credit.endToEndId,
+  balanceCents: credit.balanceCents,
+  doubt: credit.doubt ?? null,
+  state: 'open',
+  reason: null,
+  orderId: null,
+  relatedId: null,
+  markedIds: [],
+  createdAt: origin.createdAt,
+  settledAt: null,
+  orders: [],
+});
+
+/** Debits are stored before credits, so a new credit that the bank has already taken back never pays. */
+async function pairTakeBacks(
+  stored: NamingCredit[],
+  fresh: NamingCredit[],
+  known: KnownTransfers,
+): Promise<Plan['takeBacks']> {
+  const isFresh = new Set(fresh);
+  const debits = [
+    ...stored.filter((row) => row.state === 'open' && row.reason === 'taken_back' && !row.relatedId),
+    ...fresh.filter((row) => isDebit(row) && !row.relatedId),
+  ];
+  const pairs: Plan['takeBacks'] = new Map();
+  const taken = new Set<string>();
+  for (const debit of debits) {
+    await nextTurn();
+    const transfers = known.byAmount.get(amountKey(debit, false)) ?? [];
+    const credit = findOriginal(
+      debit,
+      transfers.filter(({ id }) => !taken.has(id)),
+    );
+    if (!credit) continue;
+    taken.add(credit.id);
+    pairs.set(isFresh.has(credit) ? credit.id : debit.id, { debitId: debit.id, creditId: credit.id });
+  }
+  return pairs;
+}
+
+/** Reads and compares outside any transaction, so that nobody waits for it. */
+export async function planImport(ctx: Context, { promoterId, digest, statements }: Upload): Promise<Plan> {
+  const last = await lastPosition(ctx, promoterId);
+  const stored = await readStored(
+    ctx,
+    promoterId,
+    statements.flatMap(({ credits }) => credits),
+    last,
+  );
+  const known = new KnownTransfers();
+  for (const row of stored) known.add(row);
+  const hasFirstRows = stored.some(({ bankReference }) => bankReference === null);
+  const createdAt = ctx.clock.now().toISOString();
+  const rows: Plan['rows'] = new Map();
+
+  for (const [index, statement] of statements.entries()) {
+    const fingerprintOf = fingerprinter(promoterId, statement, `${digest} ${index}`);
+    const firstFingerprintOf = firstFingerprinter(promoterId);
+    const origin = { promoterId, format: statement.format, createdAt };
+    const shown = new Set<KnownTransfer>();
+    const fresh: NamingCredit[] = [];
+    const storedAreNamed = rows.size > 0;
+    for (const [place, credit] of statement.credits.entries()) {
+      if (place % ROWS_AT_A_TIME === 0) await nextTurn();
+      const fingerprint = fingerprintOf(credit);
+      const asFirstStored = hasFirstRows ? known.byFingerprint.get(firstFingerprintOf(credit)) : undefined;
+      const transfer = known.byFingerprint.get(fingerprint) ?? asFirstStored;
+      if (transfer) {
+        shown.add(transfer);
+      } else {
+        const row = newRow(credit, origin, fingerprint);
+        fresh.push(row);
+        rows.set(credit, row);
+      }
+    }
+    if (fresh.length === 0) continue;
+    await findNamedOrders(ctx, promoterId, storedAreNamed ? fresh : [...stored, ...fresh]);
+    for (const [row, { transfer, sure }] of await findDuplicates(fresh, known, shown)) {
+      setState(ctx, row, sure ? 'duplicate' : 'open', {
+        relatedId: transfer.id,
+        reason: sure ? null : 'possible_duplicate',
+      });
+    }
+    for (const row of fresh) known.add(row);
+  }
+  const takeBacks = rows.size > 0 ? await pairTakeBacks(stored, [...rows.values()], known) : new Map();
+  return { lastPosition: last, rows, takeBacks };
+}
