@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
 import { fold } from '@csm/contract/rules/folding';
+import { sumOf } from '@csm/contract/rules/split';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 
@@ -15,6 +16,8 @@ const SLICE_BYTES = 32 * 1024;
 const FIRST_ROWS = 200;
 /** Decoding takes some 40 ms per megabyte, in which no other request is served. */
 const DECODED_IN_PLACE_BYTES = 2 ** 20;
+/** Unpacked. Reading it takes some fifteen times as much memory. */
+const MAX_WORKBOOK_BYTES = 10 * 2 ** 20;
 
 export const HEADER_WITHIN_ROWS = 40;
 
@@ -88,9 +91,14 @@ export const tablesInText = (text: Buffer): Table[] =>
   DELIMITERS.map((delimiter) => tableOf(text, delimiter));
 
 async function textOf(file: Buffer): Promise<Buffer | undefined> {
-  if (isZip(file)) return isWorkbook(await filesInZip(file)) ? textFromWorker(file) : undefined;
+  if (isZip(file)) {
+    const parts = await filesInZip(file);
+    if (!isWorkbook(parts)) return undefined;
+    if (sumOf(parts, 'size') > MAX_WORKBOOK_BYTES) throw invalid('sheet_too_large');
+    return textFromWorker(file);
+  }
   if (file.length > DECODED_IN_PLACE_BYTES) return textFromWorker(file);
-  const text = decodeText(file);
+  const text = await decodeText(file);
   return text === undefined ? undefined : Buffer.from(text);
 }
 

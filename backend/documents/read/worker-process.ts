@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { invalid } from '../../support/refusal';
 
 const GIVE_UP_MS = 60_000;
-const HEAP_MB = 110;
+const HEAP_MB = 100;
 const MAX_TEXT_BYTES = 40 * 2 ** 20;
 
 /** The worker's exit code for a file that is no table. */

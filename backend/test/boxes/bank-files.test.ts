@@ -125,6 +125,18 @@ describe('a table', () => {
     expect([status, body.message]).toEqual([422, expect.stringContaining(message)]);
   });
 
+  it('that an English spreadsheet saved again does not turn thousands into decimals', async () => {
+    const file = csv(downloadOf('dkb', [bookings[3]])).replace('2.300', '2,300');
+    const { layout, problem } = await preview(file);
+    expect(problem.code).toBe('statement_ambiguous_figure');
+    expect(await amountsIn(file, { ...layout, decimalMark: '.' })).toEqual([230_000]);
+  });
+
+  it('without a header keeps a first row that has an odd cell', async () => {
+    const [first, second] = downloadOf('asn-sns', [bookings[0], bookings[3]]);
+    expect(await amountsIn(csv([first.with(8, 'n/a'), second]))).toEqual([4550, 230_000]);
+  });
+
   it('of over a megabyte has its one late accent read', async () => {
     const rows = downloadOf('volksbank', [
       ...Array(4000).fill({ cents: -1, text: 'x'.repeat(200) }),

@@ -75,7 +75,7 @@ function ofKnownBank(table: Table): BankTable | undefined {
           cellKinds[kind](cells[Number(number) - 1] ?? ''),
         ),
     );
-    if (bare) return describe(table, index, false, bare);
+    if (bare) return describe(table, 0, false, bare);
   }
   return undefined;
 }

@@ -98,6 +98,9 @@ function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Rea
   const dayIn = memoized((cell) => readDay(cell, layout.dayOrder) ?? readDayNumber(cell));
   const accountIn = memoized(readAccount);
   const inRow = table.bank?.inRow ?? {};
+  // No known bank writes three decimals. `1,250` in a German file is from a spreadsheet that may have meant thousands.
+  const decimalMarkFor = (figure: string) =>
+    table.bank && layout.decimalMark && figure.includes(layout.decimalMark) ? undefined : layout.decimalMark;
   const above = accountAbove(table) ?? '';
 
   return ({ row, cells }) => {
@@ -131,10 +134,10 @@ function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Rea
       ? readCurrency(at(columns.currency))
       : (written.currency ?? layout.defaultCurrency);
     if (!currency) throw refuse('statement_bad_currency', columns.currency ?? source);
-    const centsOf = ({ figure }: WrittenAmount) => readFigure(figure, currency, layout.decimalMark);
+    const centsOf = ({ figure }: WrittenAmount) => readFigure(figure, currency, decimalMarkFor(figure));
     const amountCents = centsOf(written);
     if (amountCents === undefined) {
-      const open = isAmbiguous(written.figure) && !layout.decimalMark;
+      const open = isAmbiguous(written.figure) && !decimalMarkFor(written.figure);
       throw refuse(open ? 'statement_ambiguous_figure' : 'statement_bad_figure', source);
     }
     if (amountCents === 0) return 'nothing';
