@@ -128,7 +128,7 @@ export const readAccount = (cell: string): string | undefined =>
 
 export const cellKinds = {
   day: looksLikeDay,
-  amount: (cell: string) => splitAmount(cell) !== undefined,
-  currency: (cell: string) => readCurrency(cell) !== undefined,
-  account: (cell: string) => readAccount(cell) !== undefined,
+  amount: (cell: string): boolean => splitAmount(cell) !== undefined,
+  currency: (cell: string): boolean => readCurrency(cell) !== undefined,
+  account: (cell: string): boolean => readAccount(cell) !== undefined,
 };

@@ -5,7 +5,7 @@ import { columnNamed, type BankTable } from './bank-table';
 
 /** A layout in this table's own spelling, without the columns that it lacks. */
 function fitted(table: BankTable, layout: BankLayout): BankLayout {
-  const names = columnRoleNames.map((role) => [role, columnNamed(table, layout[role])?.name]);
+  const names = columnRoleNames.map((role) => [role, columnNamed(table, layout[role])?.name] as const);
   const text = layout.text.flatMap((name) => columnNamed(table, name)?.name ?? []);
   return { ...layout, ...Object.fromEntries(names), text };
 }
