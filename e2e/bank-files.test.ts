@@ -16,7 +16,6 @@ test('a new bank’s table is shown, corrected once and remembered', async ({ pa
   await upload('2-3-2027;Zoë Smit;50,00;45,50;ONT;Sponsor', '2-3-2027;Zaal;9,00;9,00;BET;Huur');
   const sheet = topDialog(page);
   await expect(group(page, 'Money in: 0')).toBeVisible();
-  await press(sheet, 'Correct the columns');
   await sheet.getByRole('checkbox', { name: 'ONT' }).click();
   await sheet.getByLabel('Amount, or money in').selectOption({ label: 'Netto: 45,50' });
   await expect(sheet).toContainText('€45.50');

@@ -31,7 +31,8 @@ export function StatementPreviewSheet({ file, onImport, onClose }: StatementPrev
   function draw(preview: StatementPreview): ReactNode {
     const { known, problem, columns } = preview;
     const layout = corrected ?? preview.layout ?? undefined;
-    const showsFields = correcting || !!corrected || !!problem;
+    const hasQuestion = !known && columns.some(({ unknownMarks }) => unknownMarks.length > 0);
+    const showsFields = correcting || !!corrected || !!problem || hasQuestion;
     return (
       <>
         {!known && <Notice message={t('bankFiles.newLayout')} />}
