@@ -70,9 +70,9 @@ export const owedOn = (order: Balance): number =>
 export const shortfallOn = (order: Balance): number =>
   holdsSeats(order) ? 0 : Math.max(0, chargeOf(order) - inHand(order));
 
-/** Whether an order is pending again once a payment of this amount is reversed. */
+/** Whether an order is pending again once a payment of this amount is reversed. A free one keeps its tickets. */
 export const reversalReopens = (order: Balance, cents: number): boolean =>
-  mayMoveOrder(order, 'reopen') && inHand(order) - cents < order.totalCents;
+  mayMoveOrder(order, 'reopen') && order.totalCents > 0 && inHand(order) - cents < order.totalCents;
 
 type Money = Required<ExpectedMoney>;
 
