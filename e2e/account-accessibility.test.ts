@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { gymFields } from '../backend/test/support/fighters';
-import { button, expect, expectAccessible, newAddress, ok, PASSWORD, signIn, test, wide } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  newAddress,
+  ok,
+  PASSWORD,
+  signIn,
+  test,
+  wide,
+  type Site,
+} from './support';
 import { expectTitle, field, tabTo } from './support/sign-in';
 
 test.use({ mode: 'serve' });
@@ -11,7 +22,7 @@ const guestScreens = {
   '/login': 'Create free account',
   '/signup': 'Create account',
   '/forgot-password': 'Send reset link',
-  '/reset#token': 'Save and sign in',
+  '/reset': 'Save and sign in',
 };
 const accountScreens = {
   '/home': 'Add: Matchmaker',
@@ -56,14 +67,22 @@ async function expectUsable(page: Page, path: string, control: string) {
   await expectAccessible(page);
 }
 
+async function workingResetLink(site: Site) {
+  const { email } = await site.makeAccount({ verified: false });
+  await ok(site.guest().post('/auth/reset', { email }));
+  return site.mailedLink(email, '/reset');
+}
+
 for (const [path, control] of Object.entries(guestScreens)) {
   test(`${path} passes axe in both themes, by keyboard and at 200% text, narrow and split`, async ({
     page,
+    site,
   }) => {
-    await expectUsable(page, path, control);
+    const address = path === '/reset' ? await workingResetLink(site) : path;
+    await expectUsable(page, address, control);
     await page.goto('about:blank');
     await page.setViewportSize(wide);
-    await expectUsable(page, path, control);
+    await expectUsable(page, address, control);
   });
 }
 

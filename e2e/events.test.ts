@@ -129,14 +129,18 @@ test('offline, the cached list stays and says how old it is', async ({ page, sit
   await expect(card(page, first.name)).toBeVisible();
 });
 
-test("a fighter's link carries its code to the checkout, where an unknown one is named", async ({
+test("a link's unknown fighter code is named on the gala's page, and at the checkout", async ({
   page,
   site,
 }) => {
   const { gala } = await openShop(site);
   await page.goto(`/events/${gala.id}?code=NOSUCH`);
+  await expect(page.getByText('No fighter at this gala has the code NOSUCH')).toBeVisible();
   await page.getByRole('button', { name: 'Buy tickets' }).click();
   const code = page.getByRole('textbox', { name: 'Fighter code' });
+  await expect(code).toHaveValue('');
+
+  await page.goto(`${page.url()}?code=NOSUCH`);
   await expect(code).toHaveValue('NOSUCH');
   await checkOut(page);
   await expect(code).toHaveAttribute('aria-invalid', 'true');

@@ -75,7 +75,8 @@ test('a coach confirms one fighter, rejects another, and removes the first after
 }) => {
   const gym = await makeGym(site);
   for (const firstName of ['Ada', 'Bo']) {
-    await ok((await makeFighter(site)).put('/fighter', { ...yara, firstName, gymId: gym.gymId }));
+    const fighter = await makeFighter(site, { firstName });
+    await ok(fighter.put('/fighter', { ...yara, firstName, gymId: gym.gymId }));
   }
   await signIn(page, gym, '/gym/roster');
   await expect(page.getByRole('tab', { name: 'Pending (2)' })).toHaveAttribute('aria-selected', 'true');
