@@ -1,6 +1,5 @@
 import { sumOf } from '@csm/contract/rules/split';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Context } from '../../context';
 import type { CommissionStatement } from '../../documents/commission-pdf';
@@ -22,7 +21,7 @@ export async function readCommissionStatement(
       'promoters.accountHolder as promoterName',
       'gyms.name as gymName',
       'gyms.address as gymAddress',
-      jsonArrayFrom(takingsByFighter(db, eventId).where('salesByLink.gymId', '=', gymId)).as('fighters'),
+      takingsByFighter(db, eventId, gymId).as('fighters'),
       payoutsOf(eventId, gymId).as('payouts'),
     ])
     .where('events.id', '=', eventId)

@@ -70,7 +70,7 @@ export async function readReport(ctx: Context, eventId: string): Promise<GalaRep
       jsonArrayFrom(selectFrom('moneyTotals').select(['kind', 'cents']).where('eventId', '=', eventId)).as(
         'money',
       ),
-      jsonArrayFrom(takingsByFighter(ctx.db, eventId)).as('fighters'),
+      takingsByFighter(ctx.db, eventId).as('fighters'),
       jsonArrayFrom(
         selectFrom('salesByLink')
           .innerJoin('gyms', 'gyms.id', 'salesByLink.gymId')
