@@ -103,7 +103,9 @@ async function pairTakeBacks(
 ): Promise<Plan['takeBacks']> {
   const isFresh = new Set(fresh);
   const debits = [
-    ...stored.filter((row) => row.state === 'open' && row.reason === 'taken_back' && !row.relatedId),
+    ...stored.filter(
+      (row) => fresh.length > 0 && row.state === 'open' && row.reason === 'taken_back' && !row.relatedId,
+    ),
     ...fresh.filter((row) => isDebit(row) && !row.relatedId),
   ];
   const pairs: Plan['takeBacks'] = new Map();
@@ -167,6 +169,6 @@ export async function planImport(ctx: Context, { promoterId, digest, statements 
     }
     for (const row of fresh) known.add(row);
   }
-  const takeBacks = rows.size > 0 ? await pairTakeBacks(stored, [...rows.values()], known) : new Map();
+  const takeBacks = await pairTakeBacks(stored, [...rows.values()], known);
   return { lastPosition: last, rows, takeBacks };
 }
