@@ -185,6 +185,20 @@ describe('a table in another layout', () => {
     expect(await amountsIn(tables.French, { ...layout, amount: 'Débit euros' })).toEqual([]);
   });
 
+  it('keeps out an unbooked row whose status was taken for text', async () => {
+    const file =
+      'Date;Amount;Phase;For\n2027-03-02;1,00;Final;a b\n2027-03-02;2,00;Final;c d\n2027-03-02;3,00;Pending;e f';
+    expect(await preview(file)).toMatchObject({ layout: { text: ['Phase'] }, creditCount: 2, unbooked: 1 });
+  });
+
+  it('reads a credit beside a debit of zero that has its currency', async () => {
+    const file = 'Date,Details,Paid out,Paid in\n2027-03-02,first,£0.00,£45.50\n2027-03-03,out,£7.00,£0.00';
+    expect(await preview(file)).toMatchObject({
+      debits: 1,
+      credits: [{ amountCents: 4550, currency: 'GBP' }],
+    });
+  });
+
   it('books nothing under marks that nobody has explained', async () => {
     const file = 'Date;Amount;Direction;Text\n2027-03-02;1,00;MA;a\n2027-03-02;2,00;WN;b';
     const { layout, credits, columns } = await preview(file);
@@ -235,6 +249,14 @@ describe('CAMT', () => {
       'readme.txt': 'Your statements',
     });
     expect(await preview(zip)).toMatchObject({ known: true, layout: null, creditCount: 3, unbooked: 3 });
+  });
+
+  it('tells a recalled credit from a debit by its return reason alone', async () => {
+    const file = camt([{ direction: 'DBIT' }, { direction: 'DBIT' }]).replace(
+      '</TxDtls>',
+      '<RtrInf><Rsn><Cd>FOCR</Cd></Rsn></RtrInf></TxDtls>',
+    );
+    expect(await preview(file)).toMatchObject({ credits: [], takenBack: 1, debits: 1 });
   });
 
   it('is read in the encoding that it declares', async () => {

@@ -20,6 +20,7 @@ const ENTRY = '/Ntry';
 const DETAIL = `${ENTRY}/NtryDtls/TxDtls`;
 const ACCOUNT = ['/Acct/Id/IBAN', '/Acct/Id/Othr/Id'];
 const REMITTANCE = ['RmtInf/Strd/CdtrRefInf/Ref', 'RmtInf/Ustrd', 'RmtInf/Strd/AddtlRmtInf', 'AddtlTxInf'];
+const RETURN_REASON = ['RtrInf/Rsn/Cd', 'RtrInf/Rsn/Prtry'];
 /** An entry is held until it ends. This is the memory of a batch of some 15,000 transfers. */
 const MAX_ENTRY_BYTES = 40e6;
 const BYTES_PER_FIELD = 250;
@@ -71,7 +72,10 @@ function creditsIn(
   if (!status || (direction !== 'CRDT' && direction !== 'DBIT')) {
     throw invalid('statement_bad_entry', { values: { place } });
   }
-  const reversal = ['true', '1'].includes(first(entry, 'RvslInd'));
+  // A return or a recall may have only its reason to show for it.
+  const reversal =
+    ['true', '1'].includes(first(entry, 'RvslInd')) ||
+    (details.length === 1 && details.every((detail) => first(detail, ...RETURN_REASON)));
   if (status !== 'BOOK') return 'unbooked';
   if (direction === 'DBIT' && !reversal) return 'debits';
 

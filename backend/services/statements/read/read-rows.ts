@@ -42,7 +42,9 @@ function memoized<Result>(read: (cell: string) => Result): (cell: string) => Res
 const marked = (means: (cell: string) => boolean | undefined, marks: string[] = []) =>
   memoized((cell) => means(cell) ?? marks.some((mark) => fold(mark) === fold(cell)));
 
-const isNothing = (cell: string): boolean => /^[\s\p{Pd}0.,€+]*$/u.test(cell);
+/** Empty, a dash or a zero, which may have its currency: `£0.00`. */
+const isNothing = (cell: string): boolean =>
+  /^[\s\p{Pd}0.,€+]*$/u.test(cell) || (!/[1-9]/.test(cell) && cellKinds.amount(cell));
 
 const unquoted = (cell: string): string => cell.replace(/^'(.*)'$/s, '$1');
 
@@ -85,8 +87,11 @@ function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Rea
   for (const role of columnRoleNames) if (layout[role]) columns[role] = find(layout[role]);
   const texts = layout.text.map(find);
   const others = table.columns.filter((column) => !texts.includes(column) && column !== columns.endToEndId);
-  // A payer may write anything, so their words never count as a status.
-  const statuses = others.filter((column) => column !== columns.payerName && !headedAs('text', column));
+  // A payer may write anything, so their words never count as a status. In an unknown table, a column that was only
+  // taken for text may still be the bank's.
+  const statuses = (table.bank ? others : [...others, ...texts]).filter(
+    (column) => column !== columns.payerName && !headedAs('text', column),
+  );
   const { directions, debits } = debitSigns(table, columns.direction);
   if (columns.debit) debits.push(columns.debit);
 
