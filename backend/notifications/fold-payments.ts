@@ -3,6 +3,7 @@ import type { Channel } from '@csm/contract/schemas/notifications';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Context } from '../context';
+import { accountsWith } from '../policies/members';
 import { notify, type Notice } from './notify';
 
 const PAUSE_SECONDS: Record<Channel, number> = { push: 60, email: 15 * 60 };
@@ -41,7 +42,10 @@ function noticeFor({ userId, channel, galas }: Summary): Notice {
   };
 }
 
-/** Turns what is due into one summary per promoter and channel. It passes over a tally that a sale is raising. */
+/**
+ * Turns what is due into one summary per promoter and channel, which their managers get too. It passes over a tally
+ * that a sale is raising.
+ */
 export async function foldPayments(tx: Context): Promise<void> {
   const now = tx.clock.now();
   const { rows } = await sql<Summary>`
@@ -56,9 +60,10 @@ export async function foldPayments(tx: Context): Promise<void> {
       from taken
       on conflict (user_id, channel) do update set ends_at = excluded.ends_at
     )
-    select user_id, channel, json_agg(json_build_object(
+    select team.user_id, channel, json_agg(json_build_object(
       'event_id', event_id, 'gala', name, 'currency', currency, 'count', orders, 'cents', cents)) as galas
-    from taken join events on events.id = taken.event_id
-    group by user_id, channel`.execute(tx.db);
+    from taken join events on events.id = taken.event_id,
+         lateral ${accountsWith('reports.read', sql.ref('events.promoterId'))} team
+    group by team.user_id, channel`.execute(tx.db);
   await notify(tx, 'payment', rows.map(noticeFor));
 }

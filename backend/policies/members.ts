@@ -44,6 +44,17 @@ export const permittedGalas = (
 export const roleAt = (actor: Someone, promoterId: Expression<string>): RawBuilder<PromoterRole | null> =>
   sql`(select place.role from ${placesOf(actor)} where place.promoter_id = ${promoterId})`;
 
+/** For a lateral join: the `user_id` of each account that has the permission at this promoter. */
+export const accountsWith = (
+  permission: Permission,
+  promoterId: Expression<string>,
+): RawBuilder<unknown> => sql`(
+  select user_id from (
+    select role, user_id from memberships where promoter_id = ${promoterId} and state = 'accepted'
+    union all
+    select 'owner', owned.user_id from promoters owned where owned.id = ${promoterId}) member
+  where user_id is not null and role = any(${rolesWith(permission)}))`;
+
 /** To a stranger the record does not exist. A member is told that it is not theirs to do. */
 export function mustBePermitted<Found extends { actorRole: MemberRole | null }>(
   found: Found | undefined,

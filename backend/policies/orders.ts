@@ -64,13 +64,13 @@ export function mustTakeMoneyBy(role: PromoterRole, method: MeansOfPayment): voi
 export const usualMethodOf = (role: PromoterRole): 'transfer' | 'cash' =>
   may(role, 'orders.manage') ? 'transfer' : 'cash';
 
-/** A cashier sees what is due and the tickets, but no history, bank account or online buyer's address. */
+/** A cashier sees what is due and the tickets, but no history, bank account or other online buyer's address. */
 export const shownTo = (role: PromoterRole, order: PromoterOrder): PromoterOrder =>
   may(role, 'orders.manage')
     ? order
     : {
         ...order,
-        buyerEmail: order.channel === 'online' ? '' : order.buyerEmail,
+        buyerEmail: order.channel === 'online' && !order.mine ? '' : order.buyerEmail,
         history: [],
         payments: order.payments.map((payment) => ({
           ...payment,

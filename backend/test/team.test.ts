@@ -4,6 +4,7 @@ import { makeAccount, newAddress, PASSWORD } from './support/accounts';
 import { ok, refusal, type Client } from './support/client';
 import { galaFields, makeGala, makePromoter } from './support/galas';
 import { listen } from './support/live';
+import { inboxOf } from './support/notifications';
 import { orderFields, paidOrder, placeOrder } from './support/orders';
 import { useServer } from './support/server';
 import { mailedToken } from './support/sign-in';
@@ -74,6 +75,21 @@ it('a manager edits the profile, but not the bank account, and cancels no gala b
   );
 });
 
+it('a manager hears of sales and held seats, and a cashier or a revoked manager does not', async () => {
+  const { owner, gala, manager, cashier } = await makeTeam();
+  const revoked = await makeMember(server, owner.promoterId, 'manager');
+  await ok(owner.delete(`/promoter/team/${revoked.membershipId}`));
+  await paidOrder(server, owner, gala);
+  await placeOrder(server, gala, { type: 1, qty: gala.ticketTypes[1].capacity });
+  await server.sweep();
+
+  const heardBy = async (member: Client) =>
+    (await inboxOf(member, 'payment')).map(({ link }) => link.split('/').at(-1)).toSorted();
+  for (const member of [owner, manager])
+    await expect.poll(() => heardBy(member), { timeout: 60_000 }).toEqual(['boxes', 'holds']);
+  expect([await heardBy(cashier), await heardBy(revoked)]).toEqual([[], []]);
+});
+
 describe('a cashier', () => {
   it('takes cash and card, gives nothing away and books no transfer', async () => {
     const { gala, cashier } = await makeTeam();
@@ -98,6 +114,8 @@ describe('a cashier', () => {
     expect((await ok(cashier.get('/promoter'))).iban).toBeNull();
     for (const path of [`/orders/${order.id}`, `/galas/${gala.id}/orders/${order.number}`])
       expect(await ok(cashier.get(path))).toMatchObject({ buyerEmail: '', history: [] });
+    const own = await placeOrder(cashier, gala, { buyerEmail: cashier.email });
+    expect((await ok(cashier.get(`/orders/${own.id}`))).buyerEmail).toBe(cashier.email);
     expect(await refusal(cashier.get(`/live?gala=${gala.id}`))).toBe('403 permission_missing');
   });
 });

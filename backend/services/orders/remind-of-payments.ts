@@ -8,6 +8,7 @@ import { inTransaction, type Context } from '../../context';
 import { bundleMail } from '../../mail/bundles';
 import { notify } from '../../notifications/notify';
 import { notifyOrdersUnpaid, type OrderNotice } from '../../notifications/payments';
+import { accountsWith } from '../../policies/members';
 import { inSlices } from '../slices';
 
 /** Whoever has only just ordered needs no reminder. */
@@ -69,10 +70,8 @@ const remindPromoters = (ctx: Context): Promise<void> =>
         on conflict do nothing returning about_id as event_id, expires_at
       )
       select user_id, gala, sum(count)::integer as count
-      from due join first using (event_id, expires_at), lateral (
-        select user_id from promoters where id = due.promoter_id and user_id is not null
-        union
-        select user_id from memberships where promoter_id = due.promoter_id and role = 'manager' and state = 'accepted') team
+      from due join first using (event_id, expires_at),
+           lateral ${accountsWith('orders.manage', sql.ref('due.promoterId'))} team
       group by user_id, event_id, gala`.execute(tx.db);
     await notify(
       tx,
