@@ -13,10 +13,10 @@ const flatten = (texts, path = ''): [string, string][] =>
   );
 
 async function textsOf(language: string) {
-  const [app, server] = await Promise.all(
-    ['app', 'server'].map(async (side) => (await import(`./${language}/${side}.ts`)).default),
+  const [app, backOffice, server] = await Promise.all(
+    ['app', 'back-office', 'server'].map(async (side) => (await import(`./${language}/${side}.ts`)).default),
   );
-  return new Map([...flatten(app, 'app '), ...flatten(server, 'server ')]);
+  return new Map([...flatten({ ...app, ...backOffice }, 'app '), ...flatten(server, 'server ')]);
 }
 
 const english = await textsOf('en');

@@ -8,7 +8,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { firstTexts } from './first-texts';
+import { firstTexts, startsWithBackOffice } from './first-texts';
 
 /** The key of any text of the app, for tables that name a text before it is translated. */
 export type AppText = TextKey<typeof firstTexts>;
@@ -31,6 +31,14 @@ const fetchLanguage: Record<Language, () => Promise<[{ default: object }, Locale
     Promise.all([import('@csm/contract/locales/fr/app'), import('date-fns/locale/fr').then((m) => m.fr)]),
   it: () =>
     Promise.all([import('@csm/contract/locales/it/app'), import('date-fns/locale/it').then((m) => m.it)]),
+};
+
+const fetchBackOffice: Record<Language, () => Promise<{ default: object }>> = {
+  en: () => import('@csm/contract/locales/en/back-office'),
+  nl: () => import('@csm/contract/locales/nl/back-office'),
+  de: () => import('@csm/contract/locales/de/back-office'),
+  fr: () => import('@csm/contract/locales/fr/back-office'),
+  it: () => import('@csm/contract/locales/it/back-office'),
 };
 
 const calendars = new Map<Language, Locale>();
@@ -58,9 +66,24 @@ export const deviceLanguage = (): Language =>
 
 let wanted: Language = 'en';
 
+let needsBackOffice = startsWithBackOffice;
+
+async function addBackOffice(language: Language): Promise<void> {
+  i18n.addResourceBundle(language, 'translation', (await fetchBackOffice[language]()).default);
+}
+
+/** The texts that only lazy screens show. From now on they come with every language. */
+export async function loadBackOfficeTexts(): Promise<void> {
+  needsBackOffice = true;
+  await Promise.all([wanted, currentLanguage()].map(addBackOffice));
+}
+
 export async function showLanguage(language: Language): Promise<void> {
   wanted = language;
-  const [texts, calendar] = await fetchLanguage[language]();
+  const [[texts, calendar]] = await Promise.all([
+    fetchLanguage[language](),
+    needsBackOffice && addBackOffice(language),
+  ]);
   i18n.addResourceBundle(language, 'translation', texts.default);
   calendars.set(language, calendar);
   // A slow download must not overrule a later choice.
