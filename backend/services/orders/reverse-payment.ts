@@ -5,6 +5,7 @@ import type { ReversalInput } from '@csm/contract/schemas/orders';
 import type { Context } from '../../context';
 import type { OrderRow, PaymentRow } from '../../database/tables/orders';
 import { conflict, notFound } from '../../support/refusal';
+import { reviewPartsOf } from '../statements/marked-payments';
 import { mustHaveExpectedMoney } from './expected-money';
 import { countPayment } from './book-totals';
 import { amend, known, moveOrder, type Ledger } from './ledger';
@@ -61,5 +62,6 @@ export const reverseOrderPayment = (
     // That it is reversed already says more than that the money has moved.
     if (!payment.reversedAt) mustHaveExpectedMoney(ledger, [order], { [order.id]: expected });
     reversePayment(ledger, order, payment, reason);
+    await reviewPartsOf(ledger.tx, payment);
     return order.id;
   });

@@ -31,6 +31,10 @@ export const mayBeTakenBack = ({ doubt, state, reason }: CreditRow): boolean =>
 const interchangeable = (a: NamingCredit, b: NamingCredit): boolean =>
   (shareOrder(a, b) && a.orders.length === b.orders.length) || (a.orderId === b.orderId && sameText(a, b));
 
+/** It may have been dismissed because its order was marked by hand, and only the promoter knows which. */
+const dismissedUnbooked = ({ state, reason }: CreditRow): boolean =>
+  state === 'dismissed' && !(reason === 'marked_paid' || reason === 'rest' || reason === 'reversed');
+
 /** The credit that the bank took back with this debit, among the transfers of its amount, if that is beyond doubt. */
 export function findOriginal(debit: NamingCredit, transfers: KnownTransfer[]): NamingCredit | undefined {
   const possible = transfers.filter(
@@ -46,5 +50,6 @@ export function findOriginal(debit: NamingCredit, transfers: KnownTransfer[]): N
   }, undefined);
   const credits = fitting?.flatMap(({ rows }) => rows.slice(0, 1)) ?? [];
   const latest = credits.at(-1);
-  return latest && credits.every((credit) => interchangeable(credit, latest)) ? latest : undefined;
+  if (!latest || dismissedUnbooked(latest)) return undefined;
+  return credits.every((credit) => interchangeable(credit, latest)) ? latest : undefined;
 }

@@ -91,9 +91,9 @@ async function importSlice(
   const gone = new Set(takeBacks.map(({ credit }) => credit.id));
   const fresh = rows.filter(({ state }) => state !== 'duplicate');
   for (const row of fresh) leaveForReview(tx, row, row.reason ?? row.doubt ?? 'no_reference');
-  const bookable = fresh.filter(({ id, relatedId }) => !relatedId && !gone.has(id));
+  const bookable = fresh.filter(({ relatedId }) => !relatedId);
   const effects = [
-    ...(await bookCredits(tx, bookable, () => insertCredits(tx, rows))),
+    ...(await bookCredits(tx, bookable, () => insertCredits(tx, rows), gone)),
     ...(await takeBack(tx, takeBacks)),
   ];
 

@@ -16,6 +16,11 @@ export interface Marks {
 
 export const isMark = sql<boolean>`(payments.method = 'transfer' and payments.credit_id is null and payments.reversed_at is null)`;
 
+/** For a row of `bank_credits` named `part`: it showed a part of a mark, so no payment bears its id. */
+const IS_PART = sql<boolean>`(
+  part.reason = 'marked_paid' and part.state <> 'taken_back'
+  and not exists (select from payments own where own.credit_id = part.id))`;
+
 /** Has an entry for each of these orders that has marks. To change anything, read it under their galas' locks. */
 export async function marksOn({ db }: Context, orderIds: string[]): Promise<Map<string, Marks>> {
   if (orderIds.length === 0) return new Map();
@@ -25,8 +30,7 @@ export async function marksOn({ db }: Context, orderIds: string[]): Promise<Map<
     .select(
       sql<number>`(
         select coalesce(sum(amount_cents), 0)::bigint from bank_credits part
-        where part.order_id = payments.order_id and reason = 'marked_paid' and state <> 'taken_back'
-          and not exists (select from payments own where own.credit_id = part.id))`.as('shownCents'),
+        where part.order_id = payments.order_id and ${IS_PART})`.as('shownCents'),
     )
     .where('orderId', '=', sql<string>`any(${orderIds})`)
     .where(isMark)
@@ -46,6 +50,11 @@ export async function marksOn({ db }: Context, orderIds: string[]): Promise<Map<
 export const showsMarks = (marks: Marks, cents: number, missingCents: number): boolean =>
   marks.unshownCents > 0 &&
   (cents > missingCents || marks.payments.some((mark) => mark.amountCents === cents));
+
+/** Whether a credit is exactly the marked money of several orders, of which no other credit has shown a part. */
+export const showsWholeMarks = (all: Marks[], cents: number): boolean =>
+  sumOf(all, 'unshownCents') === cents &&
+  all.every(({ payments, unshownCents }) => sumOf(payments, 'amountCents') === unshownCents);
 
 export type Link = Pick<PaymentRow, 'id' | 'creditId' | 'payerName' | 'payerIban'>;
 
@@ -104,4 +113,13 @@ export async function unlinkMarks({ db }: Context, credit: CreditRow): Promise<v
     .where((eb) => eb('creditId', 'is', null).or('creditId', '=', credit.id))
     .execute();
   credit.markedIds = [];
+}
+
+/** Call it before a mark's reversal is written. Credits that showed a part of it go back under review. */
+export async function reviewPartsOf(tx: Context, { id, orderId, amountCents }: PaymentRow): Promise<void> {
+  const marks = (await marksOn(tx, [orderId])).get(orderId);
+  if (!marks?.payments.some((mark) => mark.id === id) || marks.unshownCents >= amountCents) return;
+  await sql`
+    update bank_credits part set state = 'open', reason = 'reversed', settled_at = null
+    where part.order_id = ${orderId} and ${IS_PART}`.execute(tx.db);
 }

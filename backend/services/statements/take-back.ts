@@ -65,9 +65,11 @@ export async function reverseCredits(
       const mark = candidates.find((payment) => !payment.reversedAt && payment.amountCents >= amountCents);
       if (!mark) continue;
       const order = known(orders, mark.orderId);
-      reversePayment(ledger, order, mark);
       const rest = mark.amountCents - amountCents;
+      // In this sequence, the order neither loses tickets that the rest covers nor gets any for a moment.
+      if (!order.paidAt) reversePayment(ledger, order, mark);
       if (rest > 0) candidates.push(receive(ledger, order, { ...mark, amountCents: rest }));
+      if (!mark.reversedAt) reversePayment(ledger, order, mark);
     }
     return effects();
   });

@@ -183,6 +183,53 @@ describe('money that was marked by hand', () => {
     await upload({ reference, amount: amounts[0], ...TAKEN_BACK });
     expect(await read({ id })).toMatchObject({ status: 'pending', receivedCents });
   });
+
+  it.each([
+    [['30'], { status: 'pending', receivedCents: 0 }],
+    [['10', '20'], { status: 'pending', receivedCents: 2000 }],
+    [['30', '30'], { status: 'paid', receivedCents: 3000, tickets: [{ void: false }] }],
+  ])('that came as %o is also reversed if one file has the credit and its debit', async (amounts, after) => {
+    const { id, paymentRef: reference } = await shop.sell({ qty: 1 });
+    const credits = amounts.map((amount) => ({ reference, amount }));
+    await upload(...credits, { ...credits[0], ...TAKEN_BACK });
+    expect(await read({ id })).toMatchObject({ ...after, owedCents: 0 });
+  });
+
+  it('on several orders is reversed with the one transfer that names them', async () => {
+    const orders = [await shop.sell({ qty: 1 }), await shop.sell({ qty: 1 })];
+    const entry = { amount: '60', text: orders.map(({ number }) => number) };
+    await upload(entry);
+    expect(await list()).toMatchObject([{ reason: 'marked_paid' }]);
+    expect(await upload({ ...entry, ...TAKEN_BACK })).toMatchObject({ ordersReversed: 2, toReview: 0 });
+    expect(await list()).toEqual([]);
+  });
+
+  it('keeps its tickets if what the bank left of it still covers them', async () => {
+    const { id, paymentRef: reference } = await shop.pay(await place(), 6000);
+    await upload({ reference }, { reference });
+    await upload({ reference, ...TAKEN_BACK });
+    expect(await read({ id })).toMatchObject({ status: 'paid', owedCents: 0, tickets: [{ void: false }] });
+  });
+
+  it('as €300 for €30 gives its credit back for review when it is reversed', async () => {
+    const order = await shop.pay(await place(), 30_000);
+    await upload({ reference: order.paymentRef });
+    await accept((await list())[0]);
+    await ok(shop.act(order, `payments/${order.payments[0].id}/reverse`));
+    const [credit] = await list();
+    expect(credit).toMatchObject({ reason: 'reversed', leftCents: 3000 });
+    await accept(credit);
+    expect(await read(order)).toMatchObject({ status: 'paid', receivedCents: 3000, owedCents: 0 });
+  });
+
+  it('for a credit that was then dismissed is not forgotten when the bank takes that back', async () => {
+    await shop.sell({ qty: 1 });
+    await upload({ text: 'tickets' });
+    const [credit] = await list();
+    await ok(act(credit, 'dismiss'));
+    expect(await upload({ text: 'tickets', ...TAKEN_BACK })).toMatchObject({ toReview: 1 });
+    expect(await list()).toMatchObject([{ debit: true, originals: [{ id: credit.id }] }]);
+  });
 });
 
 describe('a credit that the bank took back', () => {
