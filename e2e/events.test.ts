@@ -177,7 +177,7 @@ test.describe('on a new server', () => {
 
 test('long words stay inside an event’s card', async ({ page, site }) => {
   const word = 'Kampfsportweltmeisterschaftsqualifikationsturnierhalle';
-  await openShop(site, { name: word, venueName: word, city: word, startsAt: soon(20) });
+  await openShop(site, { name: word, venueName: word, city: word, startsAt: soon(4) });
   await page.setViewportSize(smallPhone);
   await page.goto('/');
   const texts = card(page, word).getByText(word);
