@@ -86,10 +86,13 @@ function withNet<Line extends { amountCents: number }>(
   vatCents: number,
 ): (Line & { netCents: number })[] {
   const shares = splitInProportion(
-    vatCents,
-    lines.map(({ amountCents }) => amountCents),
+    Math.abs(vatCents),
+    lines.map(({ amountCents }) => Math.abs(amountCents)),
   );
-  return lines.map((line, index) => ({ ...line, netCents: line.amountCents - (shares[index] ?? 0) }));
+  return lines.map((line, index) => ({
+    ...line,
+    netCents: line.amountCents - Math.sign(vatCents) * (shares[index] ?? 0),
+  }));
 }
 
 const amountColumns = (invoice: Invoice, share: number, t: Translate): Column[] =>

@@ -39,7 +39,11 @@ alter table credit_notes
   add unique (refund_id),
   add column invoice_number integer,
   add unique (promoter_id, invoice_number),
-  add check (num_nonnulls(refund_id, invoice_number) = 1),
+  add column order_id uuid references orders,
+  add column lines jsonb,
+  add check (num_nonnulls(refund_id, invoice_number, order_id) = 1),
+  add check ((order_id is null) = (lines is null)),
   drop constraint credit_notes_promoter_id_number_key,
   add primary key (promoter_id, number);
+create index on credit_notes (order_id) where order_id is not null;
 `;

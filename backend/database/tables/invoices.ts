@@ -1,9 +1,10 @@
 import type { BillingDetails } from '@csm/contract/schemas/documents';
 import type { OrderLine } from '@csm/contract/schemas/orders';
-import type { Selectable } from 'kysely';
+import type { ColumnType, Selectable } from 'kysely';
 
 import type { Json, Moment } from './columns';
 import type { GalaRow } from './galas';
+import type { RefundRow } from './orders';
 
 /** All that an invoice says, copied when it is issued so that no later edit reaches it. */
 export interface InvoiceFacts {
@@ -36,8 +37,15 @@ export interface InvoiceTables {
     eventId: string;
     vatPercent: number;
   };
-  /** For a refund, or for the whole invoice of a sale that a reversal undid. */
-  creditNotes: Numbered & { refundId: string | null; invoiceNumber: number | null; vatCents: number };
+  /** For a refund, for the whole invoice of a sale that a reversal undid, or for an order's shortfall. */
+  creditNotes: Numbered & {
+    refundId: string | null;
+    invoiceNumber: number | null;
+    orderId: string | null;
+    /** Only for a shortfall. They are negative in the note that withdraws an earlier one. */
+    lines: ColumnType<RefundRow['lines'] | null, string | undefined, never>;
+    vatCents: number;
+  };
 }
 
 export type InvoiceRow = Selectable<InvoiceTables['invoices']>;

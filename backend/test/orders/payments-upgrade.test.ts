@@ -61,6 +61,9 @@ it('keeps every payment of the first release, finds its credit, and can reverse 
   await reverseOrderPayment(ctx, order, PAYMENT, {});
   const reversed = await orderById(ctx, ORDER);
   expect(reversed).toMatchObject({ status: 'partially_refunded', receivedCents: 1000, owedCents: 0 });
-  expect(await issueCreditNotes(ctx, reversed)).toMatchObject([{ number: 1, invoice: { number: 1 } }]);
+  expect(await issueCreditNotes(ctx, reversed)).toMatchObject([
+    { number: 1, invoice: { number: 1 } },
+    { number: 2, invoice: { number: 1 } },
+  ]);
   await expectFiguresToMatchOrders(ctx.db, order.eventId);
 });

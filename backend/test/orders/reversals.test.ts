@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { sum, sumOf } from '@csm/contract/rules/split';
 import { describe, expect, it } from 'vitest';
 
 import { actingAs } from '../../context';
+import { issueCreditNotes } from '../../services/invoices/issue-credit-notes';
 import { known } from '../../services/orders/ledger';
 import { withOrders } from '../../services/orders/open-ledger';
+import { orderById } from '../../services/orders/read-orders';
 import { payOrder, receive } from '../../services/orders/record-payments';
 import { reversePayment } from '../../services/orders/reverse-payment';
 import { makeAccount, PASSWORD } from '../support/accounts';
@@ -116,6 +119,23 @@ describe('reversing a payment', () => {
     await mailTo(order, /already used/);
   });
 
+  it('and then no money frees the seat of a ticket that came in, as a refund or a void does', async () => {
+    const orders = [];
+    for (let count = 0; count < 4; count++) orders.push(await shop.sell({ qty: 1 }));
+    for (const { tickets } of orders) await scan(tickets[0]);
+    const [refunded, voided, cancelled, expired] = orders;
+    await ok(shop.act(refunded, 'refund', { amountCents: 3000 }));
+    await ok(voidTicket(voided));
+    expect(await box()).toMatchObject({ sold: 2, held: 0, scanned: 4 });
+
+    for (const order of [cancelled, expired]) await ok(reverse(order));
+    expect(await box()).toMatchObject({ sold: 0, held: 2, scanned: 4 });
+    await ok(shop.act(cancelled, 'cancel'));
+    await shop.letOrdersExpire();
+    expect(await box()).toMatchObject({ sold: 0, held: 0, scanned: 4 });
+    expect(await scan(valid(await shop.pay(expired, 3000))[0])).toBe('used');
+  });
+
   it('after the gala leaves time to record the right amount, also for a box-office sale', async () => {
     const sale = { lines: orderFields(shop.gala).lines, method: 'cash' };
     const order = await ok(shop.promoter.post(`/galas/${shop.gala.id}/sales`, sale));
@@ -186,6 +206,35 @@ describe('reversing a payment', () => {
       expect.stringMatching(/CN-000002.*INV-000002.*-€10.00/),
     ]);
     expect(await pagesOf(await ok(file('credit-note')))).toEqual(notes);
+  });
+
+  it('on a partly refunded order keeps the invoice, less its credit notes, equal to the report', async () => {
+    await ok(editGala(shop.promoter, shop.gala.id, { vatPercent: 21 }));
+    const placed = await shop.place();
+    await shop.pay(placed, 2000);
+    const order = await shop.pay(placed, 4000);
+    const invoice = await textOf(await ok(shop.promoter.get(`/orders/${order.id}/invoice`)));
+    expect(invoice).toContain('€10.41');
+    async function creditedAmounts() {
+      const notes = await issueCreditNotes(server.ctx, await orderById(server.ctx, order.id));
+      const amounts = notes.map(({ lines }) => sumOf(lines, 'amountCents'));
+      expect(await ok(shop.promoter.get(`/galas/${shop.gala.id}/report`))).toMatchObject({
+        revenueCents: 6000 - sum(amounts),
+        vatCents: 1041 - sumOf(notes, 'vatCents'),
+      });
+      return amounts;
+    }
+
+    await ok(shop.act(order, 'refund', { amountCents: 1000 }));
+    await ok(reverse(order, 1));
+    expect([await creditedAmounts(), await creditedAmounts()]).toEqual(Array(2).fill([1000, 3000]));
+    await shop.pay(order, 500);
+    expect(await creditedAmounts()).toEqual([1000, 3000, -3000, 2500]);
+    await ok(shop.act(order, 'cancel'));
+    expect(await creditedAmounts()).toEqual([1000, 3000, -3000, 2500, -2500, 5000]);
+    const pages = await pagesOf(await ok(shop.promoter.get(`/orders/${order.id}/credit-note`)));
+    expect(pages[1]).toMatch(/CN-000002.*INV-000001.*-€24.80.*-€5.20.*-€30.00/);
+    expect(pages[2]).toMatch(/CN-000003.*INV-000001.* €24.80.* €5.20.* €30.00/);
   });
 
   it('in the transaction that recorded it leaves no ticket', async () => {
