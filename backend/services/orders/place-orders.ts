@@ -20,9 +20,7 @@ import { linkCredits, mustCost, openOrder, priceLines, shopClosed } from './new-
 import { inLedger } from './open-ledger';
 import { presenterFor, type Viewer } from './present-order';
 import { orderById, readOrder } from './read-orders';
-
-/** From this many orders in one batch, ticket mail gives way. */
-const RUSH_BATCH = 8;
+import { signalRush } from './rush';
 
 export interface OrderRequest extends OrderInput {
   buyer: Viewer;
@@ -114,7 +112,7 @@ async function answerAgain(ctx: Context, orderId: string, buyer: Viewer): Promis
 /** Answers the function that places an order. Each gala's orders commit in batches, and none is answered before. */
 export function createOrderQueue(ctx: Context): (request: OrderRequest) => Promise<PlacedOrder> {
   const queue = groupCommit<OrderRequest, Placed>((eventId, requests) => {
-    if (requests.length >= RUSH_BATCH) ctx.signals.emit('rush');
+    signalRush(ctx, requests.length);
     return inLedger(ctx, [eventId], (ledger) => takeOrders(ledger, eventId, requests), 'stock');
   });
   return async (request) => {

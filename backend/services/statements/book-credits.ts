@@ -8,6 +8,7 @@ import type { CreditRow } from '../../database/tables/statements';
 import { known, type Ledger } from '../orders/ledger';
 import { withOrders } from '../orders/open-ledger';
 import { receive } from '../orders/record-payments';
+import { signalRush } from '../orders/rush';
 import {
   linkMarks,
   marksOn,
@@ -89,6 +90,7 @@ export async function bookCredits(
     .sort((a, b) => Number(gone.has(a.id)) - Number(gone.has(b.id)));
   if (payable.length === 0) return save().then(() => []);
 
+  signalRush(tx, payable.length);
   return withOrders(
     tx,
     payable.flatMap(({ orders }) => orders),

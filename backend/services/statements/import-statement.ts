@@ -19,7 +19,7 @@ import { takeBack, type TakeBack } from './take-back';
 
 /** The work of one transaction, in rows that are only stored. Paying an order is as much work as this many of them. */
 const SLICE_ROWS = 1200;
-const ROWS_PER_ORDER = 6;
+const ROWS_PER_ORDER = 5;
 
 interface SliceOutcome {
   /** How many of the upload's credits it dealt with. */
