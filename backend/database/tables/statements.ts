@@ -25,6 +25,11 @@ export interface StatementTables {
     bankReference: string | null;
     endToEndId: Generated<string>;
     balanceCents: number | null;
+    /** Tells the file that brought this row from other files. Empty in the rows of the first release. */
+    fileKey: Generated<string>;
+    /** Whether that file plainly shows the row's day from its start, and to its end. */
+    fromDayStart: Generated<boolean>;
+    toDayEnd: Generated<boolean>;
     doubt: Extract<ReviewReason, 'returned' | 'taken_back' | 'batch'> | null;
     state: CreditState;
     reason: ReviewReason | null;

@@ -1,6 +1,7 @@
 import { foldCode } from '@csm/contract/rules/folding';
 
 import { nameWordsOf, wordsOf } from './credit-text';
+import { factsDigestOf } from './fingerprints';
 import type { NamingCredit } from './named-orders';
 
 export type Likeness = 'same' | 'unsure' | 'different';
@@ -61,6 +62,7 @@ const otherEndToEndId: Test = (a, b) => differ(given(a.endToEndId), given(b.endT
 
 /** One format shows a transfer alike in every download, and then the fingerprints would be equal. */
 function inOneFormat(fresh: NamingCredit, stored: NamingCredit): Likeness {
+  if (factsDigestOf(fresh) === factsDigestOf(stored)) return 'same';
   if (sameBankReference(fresh, stored)) {
     return fresh.bookedOn === stored.bookedOn && sameText(fresh, stored) ? 'same' : 'unsure';
   }

@@ -1,3 +1,4 @@
+import type { CreditRow } from '../../database/tables/statements';
 import { digestOf } from '../../support/secrets';
 import type { Credit, Statement } from './read/statement';
 
@@ -35,6 +36,12 @@ export const fingerprinter = (promoterId: string, { format }: Statement, fileKey
     ...[promoterId, format, ...basics(credit), credit.payerName, credit.balanceCents],
     format === 'camt.054' && !credit.bankReference && fileKey,
   ]);
+
+/** Equal for rows that say the same in one format, whichever copy each is. */
+export const factsDigestOf = ({ fingerprint }: CreditRow): string => fingerprint.split(' ', 1).join();
+
+/** For a row that is asked about although its fingerprint is stored. Its own file finds it again by this one. */
+export const fingerprintInFile = ({ fingerprint, fileKey }: CreditRow): string => `${fingerprint} ${fileKey}`;
 
 /** As the first release made them, whose credits are still stored. */
 export const firstFingerprinter = (promoterId: string): Fingerprinter =>

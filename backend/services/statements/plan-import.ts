@@ -8,13 +8,15 @@ import type { Context } from '../../context';
 import { DAYS_APART } from './compare-credits';
 import { findDuplicates } from './find-duplicates';
 import { findOriginal } from './find-original';
-import { fingerprinter, firstFingerprinter } from './fingerprints';
+import { fingerprinter, fingerprintInFile, firstFingerprinter } from './fingerprints';
 import { amountKey, KnownTransfers, type KnownTransfer } from './known-transfers';
 import { findNamedOrders, naming, type NamingCredit } from './named-orders';
+import { coverageOf, Overlap, provesRepeat, type Coverage } from './overlap';
 import type { Credit, Statement } from './read/statement';
 import { isDebit, lastPosition, setState } from './store-credits';
 
 const ROWS_AT_A_TIME = 1000;
+const FILE_KEY_LENGTH = 16;
 
 export interface Upload {
   promoterId: string;
@@ -25,7 +27,7 @@ export interface Upload {
 /** What an upload adds. It holds for as long as no other import has stored a row after `lastPosition`. */
 export interface Plan {
   lastPosition: number;
-  /** Without the credits whose fingerprint is stored. A row that is `open` without a reason is still to be booked. */
+  /** Without the credits that are surely stored already. A row that is `open` without a reason is still to be booked. */
   rows: Map<Credit, NamingCredit>;
   /** Under the id of whichever of the two is stored last. */
   takeBacks: Map<string, { debitId: string; creditId: string }>;
@@ -66,7 +68,8 @@ async function readStored(
 
 const newRow = (
   credit: Credit,
-  origin: Pick<NamingCredit, 'promoterId' | 'format' | 'createdAt'>,
+  origin: Pick<NamingCredit, 'promoterId' | 'format' | 'fileKey' | 'createdAt'>,
+  { fromDayStart, toDayEnd }: Coverage,
   fingerprint: string,
 ): NamingCredit => ({
   id: randomUUID(),
@@ -84,6 +87,9 @@ const newRow = (
   bankReference: credit.bankReference,
   endToEndId: credit.endToEndId,
   balanceCents: credit.balanceCents,
+  fileKey: origin.fileKey,
+  fromDayStart,
+  toDayEnd,
   doubt: credit.doubt ?? null,
   state: 'open',
   reason: null,
@@ -94,6 +100,12 @@ const newRow = (
   settledAt: null,
   orders: [],
 });
+
+const relate = (ctx: Context, row: NamingCredit, { id }: KnownTransfer, sure: boolean): void =>
+  setState(ctx, row, sure ? 'duplicate' : 'open', {
+    relatedId: id,
+    reason: sure ? null : 'possible_duplicate',
+  });
 
 /** Debits are stored before credits, so a new credit that the bank has already taken back never pays. */
 async function pairTakeBacks(
@@ -138,34 +150,48 @@ export async function planImport(ctx: Context, { promoterId, digest, statements 
   const hasFirstRows = stored.some(({ bankReference }) => bankReference === null);
   const createdAt = ctx.clock.now().toISOString();
   const rows: Plan['rows'] = new Map();
+  let unnamed = stored;
 
   for (const [index, statement] of statements.entries()) {
-    const fingerprintOf = fingerprinter(promoterId, statement, `${digest} ${index}`);
+    const fileKey = `${digest.slice(0, FILE_KEY_LENGTH)} ${index}`;
+    const fingerprintOf = fingerprinter(promoterId, statement, fileKey);
     const firstFingerprintOf = firstFingerprinter(promoterId);
-    const origin = { promoterId, format: statement.format, createdAt };
-    const shown = new Set<KnownTransfer>();
+    const origin = { promoterId, format: statement.format, fileKey, createdAt };
+    const coverageOn = coverageOf(statement);
+    const [shown, overlap] = [new Set<KnownTransfer>(), new Overlap()];
     const fresh: NamingCredit[] = [];
-    const storedAreNamed = rows.size > 0;
+    const unproven: { credit: Credit; row: NamingCredit; transfer: KnownTransfer }[] = [];
     for (const [place, credit] of statement.credits.entries()) {
       if (place % ROWS_AT_A_TIME === 0) await nextTurn();
-      const fingerprint = fingerprintOf(credit);
+      const row = newRow(credit, origin, coverageOn(credit.bookedOn), fingerprintOf(credit));
       const asFirstStored = hasFirstRows ? known.byFingerprint.get(firstFingerprintOf(credit)) : undefined;
-      const transfer = known.byFingerprint.get(fingerprint) ?? asFirstStored;
+      const transfer =
+        known.byFingerprint.get(fingerprintInFile(row)) ??
+        known.byFingerprint.get(row.fingerprint) ??
+        asFirstStored;
       if (transfer) {
         shown.add(transfer);
+        overlap.add(row, transfer);
+        if (!provesRepeat(row, transfer)) unproven.push({ credit, row, transfer });
       } else {
-        const row = newRow(credit, origin, fingerprint);
         fresh.push(row);
         rows.set(credit, row);
       }
     }
-    if (fresh.length === 0) continue;
-    await findNamedOrders(ctx, promoterId, storedAreNamed ? fresh : [...stored, ...fresh]);
-    for (const [row, { transfer, sure }] of await findDuplicates(fresh, known, shown)) {
-      setState(ctx, row, sure ? 'duplicate' : 'open', {
-        relatedId: transfer.id,
-        reason: sure ? null : 'possible_duplicate',
-      });
+    if (fresh.length === 0 && (unproven.length === 0 || overlap.isPlain)) continue;
+    await findNamedOrders(ctx, promoterId, [...unnamed, ...fresh, ...unproven.map(({ row }) => row)]);
+    unnamed = [];
+
+    const duplicates = await findDuplicates(fresh, known, shown);
+    for (const [row, { transfer, sure }] of duplicates) if (sure) overlap.add(row, transfer);
+    for (const [row, { transfer, sure }] of duplicates) {
+      relate(ctx, row, transfer, sure && (overlap.isPlain || provesRepeat(row, transfer)));
+    }
+    for (const { credit, row, transfer } of overlap.isPlain ? [] : unproven) {
+      row.fingerprint = fingerprintInFile(row);
+      relate(ctx, row, transfer, false);
+      fresh.push(row);
+      rows.set(credit, row);
     }
     for (const row of fresh) known.add(row);
   }

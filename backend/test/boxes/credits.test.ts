@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { digestOf } from '../../support/secrets';
 import { ok, refusal } from '../support/client';
@@ -23,14 +23,17 @@ const notification = (entries: Entries, id = 'N1') =>
     .replaceAll('BkToCstmrStmt', 'BkToCstmrDbtCdtNtfctn')
     .replace(/(<\/?)Stmt>/g, '$1Ntfctn>');
 /** Rows of €30, in a layout that wraps the payer's words and gives no reference. */
-const csv = (...rows: { text: string; day?: string; label?: string }[]) =>
+const csv = (...rows: { text: string; day?: string; label?: string; direction?: string }[]) =>
   [
     'Datum;Naam / Omschrijving;Rekening;Tegenrekening;Code;Af Bij;Bedrag (EUR);Mutatiesoort;Mededelingen',
     ...rows.map(
-      ({ text, day = '20270301', label = 'Kenmerk' }) =>
-        `${day};Z. & Co;${IBAN};${PAYER_IBAN};OV;Bij;30,00;Overschrijving;${label}: ${text}`,
+      ({ text, day = '20270301', label = 'Kenmerk', direction = 'Bij' }) =>
+        `${day};Z. & Co;${IBAN};${PAYER_IBAN};OV;${direction};30,00;Overschrijving;${label}: ${text}`,
     ),
   ].join('\n');
+
+const RENT_BEFORE = { text: 'rent', day: '20270226', direction: 'Af' };
+const RENT_AFTER = { ...RENT_BEFORE, day: '20270303' };
 
 const place = (wish = {}) => shop.place({ qty: 1, ...wish });
 const read = ({ id }: Identified) => ok(shop.promoter.get(`/orders/${id}`));
@@ -73,6 +76,16 @@ describe('a credit pays', () => {
     expect(await Promise.all(orders.map(read))).toMatchObject(
       Array(4).fill({ status: 'paid', owedCents: 0 }),
     );
+  });
+
+  it('many orders while their mail gives way, which then catches up', async () => {
+    const orders = [];
+    for (let count = 0; count < 8; count++) orders.push(await place());
+    const onRush = vi.fn();
+    server.ctx.signals.once('rush', onRush);
+    await upload(...orders.map(({ paymentRef }) => ({ reference: paymentRef })));
+    expect(onRush).toHaveBeenCalled();
+    for (const { buyerEmail } of orders) await server.mail.waitFor(buyerEmail, /Your tickets/);
   });
 
   it('and the result says what became of the orders', async () => {
@@ -374,11 +387,20 @@ describe('one transfer is money once', () => {
       'two notifications have no reference',
       (text: string) => [notification([{ text }]), notification([{ text }], 'N2')],
     ],
+    [
+      'one download ends and the next begins with an identical transfer',
+      (text: string) => [csv(RENT_BEFORE, { text }), csv({ text }, RENT_AFTER)],
+    ],
+    [
+      'two formats each show a part of its day',
+      (text: string) => [csv({ text }), notification([{ text, bankReference: 'B1' }])],
+    ],
   ])('and the promoter is asked if %s', async (_when, filesFor) => {
     const order = await place();
     const [first = '', second = ''] = filesFor(order.paymentRef);
     await send(first);
     expect(await send(second)).toMatchObject({ matched: 0, toReview: 1, owed: [] });
+    for (const file of [first, second]) expect(await send(file)).toMatchObject({ repeated: 1, toReview: 0 });
     const [credit] = await list();
     expect(credit).toMatchObject({ reason: 'possible_duplicate', related: { amountCents: 3000 } });
     await ok(act(credit, 'dismiss'));
@@ -389,6 +411,33 @@ describe('one transfer is money once', () => {
     await ok(act(credit, 'separate'));
     expect(await refusal(act(credit, 'separate'))).toBe('409 credit_settled');
     expect((await read(order)).receivedCents).toBe(6000);
+  });
+
+  const [gift, advert] = [{ text: 'gift' }, { text: 'advert' }];
+
+  it.each([
+    ['the first holds the whole day', [RENT_BEFORE, gift, RENT_AFTER], [gift], 1],
+    ['the second holds the whole day', [gift], [RENT_BEFORE, gift, RENT_AFTER], 1],
+    [
+      'both began before that day',
+      [RENT_BEFORE, gift],
+      [RENT_BEFORE, gift, { ...RENT_BEFORE, text: 'fee' }],
+      1,
+    ],
+    ['they share another transfer too', [RENT_BEFORE, gift, advert], [gift, advert, RENT_AFTER], 2],
+  ])('and two downloads raise no question if %s', async (_when, first, second, repeated) => {
+    await send(csv(...first));
+    expect(await send(csv(...second))).toMatchObject({ repeated, toReview: 0 });
+  });
+
+  it('and two that the promoter told apart are both known in a later download', async () => {
+    const { id, paymentRef: text } = await place();
+    await send(csv(RENT_BEFORE, { text }));
+    await send(csv({ text }, RENT_AFTER));
+    await ok(act((await list())[0], 'separate'));
+    const wholeDay = csv(RENT_BEFORE, { text }, { text }, RENT_AFTER);
+    expect(await send(wholeDay)).toMatchObject({ repeated: 2, toReview: 0 });
+    expect((await read({ id })).receivedCents).toBe(6000);
   });
 
   it('also if the first release stored it, with or without broken letters', async () => {

@@ -37,6 +37,9 @@ function amountAt(fields: Fields, path: string): Pick<Credit, 'amountCents' | 'c
   return amountCents === undefined ? undefined : { amountCents, currency };
 }
 
+const bookingDay = (entry: Fields): string | null =>
+  day.safeParse(first(entry, 'BookgDt/Dt', 'BookgDt/DtTm').slice(0, 10)).data ?? null;
+
 const describe = (detail: Fields): string => REMITTANCE.flatMap((path) => detail.get(path) ?? []).join(' ');
 
 const transferIn = (detail: Fields, entry: Fields) => ({
@@ -84,7 +87,7 @@ function creditsIn(
   const transfer = transferIn(details[0] ?? new Map(), entry);
   const whole: Credit = {
     iban,
-    bookedOn: day.safeParse(first(entry, 'BookgDt/Dt', 'BookgDt/DtTm').slice(0, 10)).data ?? null,
+    bookedOn: bookingDay(entry),
     ...amount,
     balanceCents: null,
     position: place,
@@ -127,6 +130,9 @@ export async function readCamt(file: Buffer): Promise<Statement> {
       const credits = creditsIn(entry, details, iban, entries);
       if (typeof credits === 'string') read[credits]++;
       else for (const credit of credits) addCredit(read, credit);
+      const bookedOn =
+        credits === 'debits' ? bookingDay(entry) : credits !== 'unbooked' && credits[0]?.bookedOn;
+      if (bookedOn) read.days.add(bookedOn);
       entry = new Map();
       details = [];
       entryBytes = 0;

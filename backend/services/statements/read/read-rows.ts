@@ -77,7 +77,8 @@ function accountAbove({ top, hasHeader, bank }: BankTable): string | undefined {
 
 type Reading = Credit | 'debit' | 'unbooked' | 'nothing';
 
-function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Reading {
+/** Adds the day of each booked row to `days`. */
+function rowReader(table: BankTable, layout: BankLayout, days: Set<string>): (row: TableRow) => Reading {
   const find = (name: LayoutColumn): Column => {
     const column = columnNamed(table, name);
     if (!column) throw invalid('statement_column_missing', { values: { column: name } });
@@ -124,6 +125,8 @@ function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Rea
     if (columns.status && !isBooked(at(columns.status))) return 'unbooked';
     if (statuses.some((column) => saysUnbooked(at(column)))) return 'unbooked';
 
+    const bookedOn = dayIn(at(columns.date));
+    if (bookedOn) days.add(bookedOn);
     const plainDebit =
       !!paidOut ||
       written?.negative ||
@@ -132,7 +135,6 @@ function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Rea
     const reversal = isReversal(at(columns.kind)) || at(columns.returnReason) !== '';
     if (plainDebit ? !reversal : columns.direction && !isCredit(at(columns.direction))) return 'debit';
 
-    const bookedOn = dayIn(at(columns.date));
     if (!bookedOn) throw refuse('statement_bad_day', columns.date);
     if (!written) throw refuse('statement_bad_figure', source);
     const currency = at(columns.currency)
@@ -175,7 +177,7 @@ function rowReader(table: BankTable, layout: BankLayout): (row: TableRow) => Rea
 /** The booked credits of a bank's table, and the credits that the bank took back. */
 export async function readRows(table: BankTable, layout: BankLayout): Promise<Statement> {
   const statement = emptyStatement(table.bank?.format ?? `table ${table.signature}`);
-  const read = rowReader(table, layout);
+  const read = rowReader(table, layout, statement.days);
   const width = table.hasHeader ? (table.top.at(-1)?.length ?? 0) : Infinity;
   for await (const row of table.table.rowsBelow({ row: table.top.length, width })) {
     const reading = read(row);

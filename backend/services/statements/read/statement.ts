@@ -38,6 +38,8 @@ export interface Statement {
   accounts: Set<string>;
   /** In the order of the file, which may be newest first. */
   credits: Credit[];
+  /** The days of its bookings, debits included. */
+  days: Set<string>;
   /** Counts of what was left out. */
   debits: number;
   unbooked: number;
@@ -47,6 +49,7 @@ export const emptyStatement = (format: string): Statement => ({
   format,
   accounts: new Set(),
   credits: [],
+  days: new Set(),
   debits: 0,
   unbooked: 0,
 });
