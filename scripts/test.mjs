@@ -1,5 +1,5 @@
 // Usage: test.mjs [--all]. Runs what `npm test` checks, and with --all also what `.ci/run` adds.
-import { browsers, half } from './cores.mjs';
+import { browsers, cores, half } from './cores.mjs';
 import { runStages } from './stages.mjs';
 
 await import('./install.mjs');
@@ -16,16 +16,17 @@ const stages = [
     command: `npm test --workspace frontend -- --maxWorkers 1 --selectProjects ${platform}`,
   })),
   { name: 'api', command: `npm run test:api -- --maxWorkers ${half}`, needs: built, weight: half },
-  { name: 'install', command: 'npm run check:install', needs: built, onlyInAll: true },
-  { name: 'lint', command: 'npm run lint' },
+  // Its workers wait for PostgreSQL half of the time. The stages after it are short, and fill the cores at the end.
   {
     name: 'postgres',
-    command: `npm run test:postgres -- --maxWorkers ${half}`,
+    command: `npm run test:postgres -- --maxWorkers ${cores}`,
     needs: built,
     weight: half,
     onlyInAll: true,
   },
   { name: 'phones', command: 'npm run check:phones', needs: built, weight: half, onlyInAll: true },
+  { name: 'install', command: 'npm run check:install', needs: built, onlyInAll: true },
+  { name: 'lint', command: 'npm run lint' },
   { name: 'types', command: 'npm run types' },
 ];
 
