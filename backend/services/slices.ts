@@ -1,24 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-import pLimit from 'p-limit';
-
 import { inTransaction, type Context } from '../context';
+import { inTurn } from '../database/embedded/turns';
 
 /** On PostgreSQL only a slice's own galas wait for it. On the embedded database, every request does. */
 export const sliceSize = ({ settings }: Context): number => (settings.databaseUrl ? 200 : 50);
 
-/** A request needs several queries in a row. Without a pause, each of them would wait for a slice. */
-const PAUSE_MS = 15;
-
-const oneAtATime = pLimit(1);
-
 /** One transaction of a bulk change. On the embedded database's one connection, the slices of all such changes take turns. */
 export function inSlice<Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> {
   if (ctx.settings.databaseUrl || ctx.db.isTransaction) return inTransaction(ctx, work);
-  return oneAtATime(async () => {
-    await sleep(PAUSE_MS);
-    return inTransaction(ctx, work);
-  });
+  return inTurn(() => inTransaction(ctx, work));
 }
 
 /** Each slice commits by itself, so `work` must be safe to repeat on all items after a failure halfway. */

@@ -18,7 +18,7 @@ import { creditsById, insertCredits, isDebit, lastPosition, lockCredits } from '
 import { takeBack, type TakeBack } from './take-back';
 
 /** The work of one transaction, in rows that are only stored. Paying an order is as much work as this many of them. */
-const SLICE_ROWS = 1200;
+const SLICE_ROWS = 1800;
 const ROWS_PER_ORDER = 5;
 
 interface SliceOutcome {
