@@ -5,7 +5,7 @@ interface Transfer {
   euroCents: number;
 }
 
-const MAX_NAME_LENGTH = 70;
+const LONGEST_PAYEE = 70;
 
 /** What the QR code for a SEPA transfer holds, by EPC069-12: version 2, in UTF-8, without a BIC or a purpose. */
 export const epcPayload = ({ iban, accountHolder, reference, euroCents }: Transfer): string =>
@@ -16,7 +16,7 @@ export const epcPayload = ({ iban, accountHolder, reference, euroCents }: Transf
     'SCT',
     '',
     // A payer's name comes from a bank's file. A line break in it would move the IBAN and the amount.
-    [...accountHolder.replace(/\s+/g, ' ')].slice(0, MAX_NAME_LENGTH).join(''),
+    [...accountHolder.replace(/\s+/g, ' ')].slice(0, LONGEST_PAYEE).join(''),
     iban,
     `EUR${(euroCents / 100).toFixed(2)}`,
     '',
