@@ -50,7 +50,8 @@ afterEach(async () => {
   await server.mailSent();
 });
 
-const skipWaits = () => sql`update pgboss.job set start_after = now()`.execute(server.ctx.db);
+const skipWaits = () =>
+  sql`update pgboss.job set start_after = now() where start_after > now()`.execute(server.ctx.db);
 const health = async () => (await ok(server.guest().get('/health'))).mail;
 const asPromoter = ({ id }: { id: string }) => ok(promoter.get(`/orders/${id}`));
 const refusedOrders = async () => (await ok(promoter.get(`/orders?mail=refused`))).items;

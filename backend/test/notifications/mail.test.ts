@@ -97,7 +97,8 @@ describe('when the mail server is down', () => {
       return rows.length === count && rows[0]!.seconds;
     }) as Promise<number>;
   // The queue goes by the database's clock.
-  const skipTheWait = () => sql`update pgboss.job set start_after = now()`.execute(server.ctx.db);
+  const skipTheWait = () =>
+    sql`update pgboss.job set start_after = now() where start_after > now()`.execute(server.ctx.db);
 
   test('it is retried within a minute and for over a day, the health call shows it, and it arrives once', async () => {
     const person = await makeAccount(server);

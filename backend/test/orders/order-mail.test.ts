@@ -92,7 +92,9 @@ describe('the ticket mail', () => {
 
     // The queue keeps the database's time, which the test's clock does not move.
     server.clock.advance({ hours: 1 });
-    await sql`update pgboss.job set start_after = start_after - interval '1 hour'`.execute(server.ctx.db);
+    await sql`update pgboss.job set start_after = start_after - interval '1 hour' where start_after > now()`.execute(
+      server.ctx.db,
+    );
     await server.mailSent();
     expect(new Set(ticketMails(buyerEmail).map(({ text }) => text)).size).toBe(12);
   });

@@ -127,12 +127,12 @@ it(
     await expectFiguresToMatchOrders(server.ctx.db, gala.id);
 
     // Mail that a killed process had taken comes back after about a minute. Ageing the queue spares that wait.
+    // Waiting for the rows that a sender has locked could deadlock with it.
     await eventually(
       'the mail queue to empty',
       async () => {
-        await sql`update pgboss.job set started_on = started_on - interval '5 seconds', start_after = start_after - interval '5 seconds'`.execute(
-          server.ctx.db,
-        );
+        await sql`update pgboss.job set started_on = started_on - interval '5 seconds', start_after = start_after - interval '5 seconds'
+          where id in (select id from pgboss.job for update skip locked)`.execute(server.ctx.db);
         return (await ok(server.guest().get('/health'))).mail.waiting === 0;
       },
       LONG_MS,
